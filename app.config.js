@@ -1,0 +1,35 @@
+const BRAND_COLOR = '#CE1A5E';
+const APPLICATION_ID = 'jp.ichizen.app';
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Ichizen',
+  slug: 'ichizen',
+  scheme: 'ichizen',
+  version: require('./package.json').version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: require.resolve('./assets/icon.png'),
+  ios: { bundleIdentifier: APPLICATION_ID },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: require.resolve('./assets/adaptive-icon.png'),
+      monochromeImage: require.resolve('./assets/adaptive-icon.png'),
+      backgroundColor: BRAND_COLOR,
+    },
+  },
+  plugins: [
+    'expo-router',
+    ['expo-localization', { supportedLocales: ['en', 'ja'] }],
+    [
+      'expo-splash-screen',
+      {
+        image: require.resolve('./assets/splash.png'),
+        imageWidth: 140,
+        backgroundColor: BRAND_COLOR,
+      },
+    ],
+  ],
+};
