@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+const errorCodeSchema = z.enum([
+  // Raised by the app, without a reply from the server.
+  'offline',
+  'unreachable',
+
+  'internal',
+  'invalid-input',
+  'rate-limited',
+  'id-conflict',
+  'provider-unavailable',
+
+  'unauthenticated',
+  'permission-denied',
+  'profile-required',
+  'email-required',
+  'account-suspended',
+  'account-deleted',
+
+  'post-unavailable',
+  'activity-date-out-of-range',
+  'queued-post-expired',
+  'self-like',
+  'blocked',
+]);
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
+
+/** The part of an ApiError that travels in a callable error's `details`. */
+export const errorDetailsSchema = z.object({
+  code: errorCodeSchema,
+  values: z.record(z.string(), z.union([z.string(), z.number()])),
+});
+type ErrorValues = z.infer<typeof errorDetailsSchema>['values'];
+
+/** An expected refusal. `message` is for logs; the app translates `code` with `values`. */
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly values: ErrorValues;
+
+  constructor(code: ErrorCode, message: string, values: ErrorValues = {}) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+    this.values = values;
+  }
+}

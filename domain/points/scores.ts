@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { instantSchema, type CollectionDefinition } from '../documents';
+import type { User } from '../users/user';
+
+export const ALL_TIME_PERIOD = 'all';
+
+const scoreSchema = z.object({
+  userId: z.string(),
+  points: z.int(),
+  reachedAt: instantSchema,
+  prefecture: z.string().nullable(),
+  isListed: z.boolean(),
+});
+export type Score = z.infer<typeof scoreSchema>;
+
+/** `period` is ALL_TIME_PERIOD or a `YYYY-MM` month. */
+export function defineScores(period: string): CollectionDefinition<Score> {
+  return { path: `leaderboards/${period}/scores`, schema: scoreSchema };
+}
+
+/** Returns the user's fields that a score repeats, because ranking queries filter on them. */
+export function getScoreListing(user: User): Pick<Score, 'prefecture' | 'isListed'> {
+  return { prefecture: user.prefecture, isListed: user.status === 'active' && !user.isUnderReview };
+}

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { countsSchema } from '../counts';
+import { instantSchema, type CollectionDefinition } from '../documents';
+import { getJstMonth } from '../time/calendar';
+import { categorySchema } from './categories';
+
+export const postSchema = z.object({
+  id: z.string(),
+  authorId: z.string(),
+  category: categorySchema,
+  text: z.string(),
+  photoUrls: z.array(z.string()),
+  placeName: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  minutes: z.int(),
+  activityDate: z.string(),
+  /** When the author submitted the post. Earlier than `createdAt` if it waited offline. */
+  composedAt: instantSchema,
+  createdAt: instantSchema,
+  editedAt: instantSchema.nullable(),
+  status: z.enum(['visible', 'hidden', 'deleted']),
+  /** `author` means that the author is suspended or under review. */
+  hiddenReason: z.enum(['reports', 'moderator', 'author']).nullable(),
+  likeCount: z.int(),
+  commentCount: z.int(),
+  /** Activity points, without likes. 0 for a post over the daily cap. */
+  pointsAwarded: z.int(),
+
+  /** Counts saves, and is part of the id of each save's ledger rows. */
+  revision: z.int(),
+  /** Activity and like points by the month in which they were earned. */
+  earnedPoints: countsSchema,
+  /** The sum of the post's ledger rows, by month. */
+  creditedPoints: countsSchema,
+  /** The post's likes in the author's statistics, by activity date. */
+  countedLikes: countsSchema,
+});
+export type Post = z.infer<typeof postSchema>;
+
+export const POSTS: CollectionDefinition<Post> = { path: 'posts', schema: postSchema };
+
+type NewPostFields = Pick<
+  Post,
+  | 'id'
+  | 'authorId'
+  | 'category'
+  | 'text'
+  | 'minutes'
+  | 'activityDate'
+  | 'composedAt'
+  | 'createdAt'
+  | 'pointsAwarded'
+>;
+
+/** Builds a post that has earned `pointsAwarded` and has not been credited yet. */
+export function buildNewPost(fields: NewPostFields): Post {
+  return {
+    photoUrls: [],
+    placeName: null,
+    lat: null,
+    lng: null,
+    editedAt: null,
+    status: 'visible',
+    hiddenReason: null,
+    likeCount: 0,
+    commentCount: 0,
+    revision: 0,
+    earnedPoints: { [getJstMonth(fields.createdAt)]: fields.pointsAwarded },
+    creditedPoints: {},
+    countedLikes: {},
+    ...fields,
+  };
+}

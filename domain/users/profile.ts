@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { prefectureCodeSchema } from '../places/prefectures';
+import { buildTextSchema } from '../text/userText';
+
+export const MAX_DISPLAY_NAME_LENGTH = 20;
+
+export const displayNameSchema = buildTextSchema({
+  minLength: 2,
+  maxLength: MAX_DISPLAY_NAME_LENGTH,
+  tooShort: 'displayNameTooShort',
+  tooLong: 'displayNameTooLong',
+}).regex(/^[^\p{Cc}\u2028-\u202e]*$/u, 'displayNameHasControlCharacter');
+
+export const profileInputSchema = z.object({
+  displayName: displayNameSchema,
+  prefecture: prefectureCodeSchema.nullable(),
+});
+export type ProfileInput = z.infer<typeof profileInputSchema>;
+
+export const createProfileContract = {
+  name: 'createProfile',
+  input: profileInputSchema,
+  output: z.null(),
+};

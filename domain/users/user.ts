@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { instantSchema, type CollectionDefinition } from '../documents';
+import { rankSchema } from '../points/ranks';
+
+/** A public profile. Every member can read it, so it holds no contact information. */
+export const userSchema = z.object({
+  id: z.string(),
+  authId: z.string(),
+  isAnonymous: z.boolean(),
+  emailVerified: z.boolean(),
+  displayName: z.string(),
+  avatarUrl: z.string().nullable(),
+  prefecture: z.string().nullable(),
+  role: z.enum(['member', 'moderator']),
+  status: z.enum(['active', 'suspended', 'deleted']),
+  /** Hidden by reports until a moderator decides. */
+  isUnderReview: z.boolean(),
+  totalPoints: z.int(),
+  rank: rankSchema,
+  /** The highest rank ever announced, so that each rank is announced once. */
+  highestRank: rankSchema,
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const USERS: CollectionDefinition<User> = { path: 'users', schema: userSchema };
+
+type NewUserFields = Pick<
+  User,
+  'id' | 'displayName' | 'prefecture' | 'emailVerified' | 'createdAt'
+>;
+
+export function buildNewUser(fields: NewUserFields): User {
+  return {
+    authId: fields.id,
+    isAnonymous: !fields.emailVerified,
+    avatarUrl: null,
+    role: 'member',
+    status: 'active',
+    isUnderReview: false,
+    totalPoints: 0,
+    rank: 'C',
+    highestRank: 'C',
+    ...fields,
+  };
+}
