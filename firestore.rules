@@ -1,0 +1,70 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied. Points, ranks, roles, statuses and counts are written
+// only by Cloud Functions, which bypass these rules.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    // A user's id and authId are both their Auth uid.
+    function isOwner(userId) {
+      return isSignedIn() && request.auth.uid == userId;
+    }
+
+    function getOwnProfile() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    function isActiveOwner(userId) {
+      return isOwner(userId) && getOwnProfile().status == 'active';
+    }
+
+    function isModerator() {
+      return isSignedIn() && getOwnProfile().role == 'moderator' && getOwnProfile().status == 'active';
+    }
+
+    function hasLimit(maxCount) {
+      return request.query.limit <= maxCount;
+    }
+
+    match /users/{userId} {
+      allow get: if isSignedIn();
+      allow list: if isSignedIn() && hasLimit(30);
+    }
+
+    match /statistics/{userId} {
+      allow get: if isSignedIn();
+    }
+
+    match /dailyPostCounts/{userId} {
+      allow get: if isOwner(userId);
+    }
+
+    match /posts/{postId} {
+      function canReadPost() {
+        return isSignedIn() && (resource.data.status == 'visible' || isOwner(resource.data.authorId));
+      }
+
+      allow get: if canReadPost();
+      allow list: if canReadPost() && hasLimit(100);
+    }
+
+    match /likes/{likeId} {
+      allow list: if isOwner(resource.data.userId) && hasLimit(30);
+    }
+
+    match /ledger/{rowId} {
+      allow list: if isOwner(resource.data.userId) && hasLimit(50);
+    }
+
+    match /leaderboards/{period}/scores/{userId} {
+      allow list: if isSignedIn() && resource.data.isListed == true && hasLimit(50);
+    }
+
+    match /notifications/{notificationId} {
+      allow list: if isOwner(resource.data.userId) && hasLimit(50);
+    }
+  }
+}

@@ -1,0 +1,12 @@
+import { setGlobalOptions } from 'firebase-functions/options';
+import { FUNCTIONS_REGION } from '@/domain/api/contract';
+import { FUNCTION_DEFINITIONS } from './definitions';
+import type { ServerServices } from './runtime/services';
+
+/** Binds every function to `services`, and returns the Cloud Functions by name. */
+export function createFunctions(services: ServerServices): Record<string, unknown> {
+  setGlobalOptions({ region: FUNCTIONS_REGION });
+  return Object.fromEntries(
+    FUNCTION_DEFINITIONS.map(({ name, createFunction }) => [name, createFunction(services)]),
+  );
+}

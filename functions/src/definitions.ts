@@ -1,0 +1,15 @@
+import { onLikeWritten } from './likes/onLikeWritten';
+import { setLike } from './likes/setLike';
+import { createPost } from './posts/createPost';
+import type { FunctionDefinition } from './runtime/definition';
+import { createProfile } from './users/createProfile';
+import { onUserWritten } from './users/onUserWritten';
+
+/** Every deployed function, in alphabetical order. */
+export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
+  createPost,
+  createProfile,
+  onLikeWritten,
+  onUserWritten,
+  setLike,
+];

@@ -1,0 +1,31 @@
+import { LIKES } from '@/domain/likes/like';
+import { POSTS } from '@/domain/posts/post';
+import { isPostSettled } from '@/domain/posts/settlement';
+import { USERS } from '@/domain/users/user';
+import { notifyLike } from '../notifications/notifyLike';
+import { savePost } from '../posts/savePost';
+import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+import { defineTrigger } from '../runtime/trigger';
+
+export const onLikeWritten = defineTrigger({
+  name: 'onLikeWritten',
+  collection: LIKES,
+  handle: async (services, { before, after }) => {
+    const like = after ?? before;
+    const post = like && (await fetchDocument(services, POSTS, like.postId));
+    if (!post) return;
+
+    // A like takes no lock, so it can commit just after its post was deleted, hidden or re-dated.
+    if (!isPostSettled(post)) await resettlePost(services, post.id);
+    if (after && post.status === 'visible') await notifyLike(services, post, after);
+  },
+});
+
+function resettlePost(services: ServerServices, postId: string): Promise<void> {
+  return runTransaction(services, async (transaction) => {
+    const post = (await transaction.get(getCollection(services, POSTS).doc(postId))).data();
+    const author = post && (await fetchDocument(services, USERS, post.authorId));
+    if (author) savePost(services, transaction, { author, before: post, after: post });
+  });
+}

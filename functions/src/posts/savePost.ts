@@ -1,0 +1,50 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { diffCounts } from '@/domain/counts';
+import type { HeroRow } from '@/domain/points/ledger';
+import { POSTS, type Post } from '@/domain/posts/post';
+import { settlePost } from '@/domain/posts/settlement';
+import type { User } from '@/domain/users/user';
+import { addHeroRow } from '../ledger/ledger';
+import { getCollection } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+import { countLikes, countPost } from '../users/statistics';
+
+interface PostChange {
+  author: User;
+  /** The post as read in this transaction; absent for a new post. */
+  before?: Post;
+  after: Post;
+}
+
+/**
+ * Writes a post with the ledger rows and statistics that its change implies. Publishing, editing,
+ * deleting, hiding and restoring all go through here, so each post's points are right by month.
+ */
+export function savePost(
+  services: ServerServices,
+  transaction: Transaction,
+  change: PostChange,
+): void {
+  const { author, before, after } = change;
+  const post = { ...settlePost(after), revision: after.revision + 1 };
+  transaction.set(getCollection(services, POSTS).doc(post.id), post);
+
+  const reason = getLedgerReason(change);
+  for (const [month, amount] of diffCounts(after.creditedPoints, post.creditedPoints)) {
+    const id = `post_${post.id}_${post.revision}_${month}`;
+    addHeroRow(services, transaction, { id, user: author, reason, amount, month, refId: post.id });
+  }
+
+  if (before?.status === 'visible') countPost(services, transaction, before, -1);
+  if (post.status === 'visible') countPost(services, transaction, post, 1);
+  for (const [activityDate, difference] of diffCounts(after.countedLikes, post.countedLikes)) {
+    countLikes(services, transaction, { authorId: author.id, activityDate, difference });
+  }
+}
+
+function getLedgerReason({ before, after }: PostChange): HeroRow['reason'] {
+  if (!before) return 'post-published';
+  if (after.status === 'deleted') return 'post-deleted';
+  if (after.hiddenReason === 'moderator') return 'post-hidden';
+  return before.hiddenReason === 'moderator' ? 'post-restored' : 'post-edited';
+}

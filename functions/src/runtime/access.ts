@@ -1,0 +1,66 @@
+import { ApiError } from '@/domain/api/errors';
+import { USERS, type User } from '@/domain/users/user';
+import { fetchDocument } from './database';
+import type { ServerServices } from './services';
+
+/** The verified claims of a request's ID token. */
+export interface Identity {
+  uid: string;
+  emailVerified: boolean;
+}
+
+/** Refuses a request, or returns what its handler receives as `caller`. */
+export type AccessCheck<Caller> = (
+  identity: Identity | null,
+  services: ServerServices,
+) => Caller | Promise<Caller>;
+
+export function requireSignIn(identity: Identity | null): Identity {
+  if (!identity) throw new ApiError('unauthenticated', 'the request has no ID token');
+  return identity;
+}
+
+/** Admits active and suspended users. An ID token outlives a deletion, so `status` decides. */
+export async function requireProfile(
+  identity: Identity | null,
+  services: ServerServices,
+): Promise<User> {
+  const { uid } = requireSignIn(identity);
+  const user = await fetchDocument(services, USERS, uid);
+  if (!user) throw new ApiError('profile-required', `uid (${uid}) has no profile`);
+  if (user.status === 'deleted') throw new ApiError('account-deleted', `uid (${uid}) is deleted`);
+  return user;
+}
+
+export async function requireActiveUser(
+  identity: Identity | null,
+  services: ServerServices,
+): Promise<User> {
+  const user = await requireProfile(identity, services);
+  if (user.status === 'suspended') {
+    throw new ApiError('account-suspended', `uid (${user.id}) is suspended`);
+  }
+  return user;
+}
+
+export async function requireVerifiedUser(
+  identity: Identity | null,
+  services: ServerServices,
+): Promise<User> {
+  const user = await requireActiveUser(identity, services);
+  if (!user.emailVerified) {
+    throw new ApiError('email-required', `uid (${user.id}) has no verified e-mail address`);
+  }
+  return user;
+}
+
+export async function requireModerator(
+  identity: Identity | null,
+  services: ServerServices,
+): Promise<User> {
+  const user = await requireActiveUser(identity, services);
+  if (user.role !== 'moderator') {
+    throw new ApiError('permission-denied', `role (${user.role}) is not moderator`);
+  }
+  return user;
+}

@@ -1,0 +1,93 @@
+import { HttpsError, onCall, type CallableOptions } from 'firebase-functions/https';
+import type { IncomingHttpHeaders } from 'node:http';
+import type { z } from 'zod';
+import type { Contract } from '@/domain/api/contract';
+import { ApiError, type ErrorCode } from '@/domain/api/errors';
+import type { AccessCheck, Identity } from './access';
+import type { FunctionDefinition } from './definition';
+import { enforceDailyLimit } from './rateLimit';
+import type { ServerServices } from './services';
+
+const HTTPS_STATUSES: Partial<Record<ErrorCode, HttpsError['code']>> = {
+  'invalid-input': 'invalid-argument',
+  'permission-denied': 'permission-denied',
+  'provider-unavailable': 'unavailable',
+  'rate-limited': 'resource-exhausted',
+  unauthenticated: 'unauthenticated',
+};
+
+interface CallRequest {
+  identity: Identity | null;
+  data: unknown;
+  headers: IncomingHttpHeaders;
+}
+
+interface CallContext<Caller, Input> {
+  services: ServerServices;
+  caller: Caller;
+  input: Input;
+  headers: IncomingHttpHeaders;
+}
+
+interface CallableSpecification<Input extends z.ZodType, Output extends z.ZodType, Caller> {
+  contract: Contract<Input, Output>;
+  checkAccess: AccessCheck<Caller>;
+  /** Calls per signed-in user and JST day. */
+  dailyLimit: number;
+  options?: Pick<CallableOptions, 'concurrency' | 'memory' | 'secrets' | 'timeoutSeconds'>;
+  handle: (context: CallContext<Caller, z.output<Input>>) => Promise<z.input<Output>>;
+}
+
+export interface CallableDefinition<Result> extends FunctionDefinition {
+  /** Runs everything that follows App Check and token verification. */
+  execute: (services: ServerServices, request: CallRequest) => Promise<Result>;
+}
+
+/** Gives a handler App Check, an access check, parsed input, a rate limit and error mapping. */
+export function defineCallable<Input extends z.ZodType, Output extends z.ZodType, Caller>(
+  specification: CallableSpecification<Input, Output, Caller>,
+): CallableDefinition<z.input<Output>> {
+  const { contract, checkAccess, dailyLimit, options, handle } = specification;
+
+  async function execute(
+    services: ServerServices,
+    { identity, data, headers }: CallRequest,
+  ): Promise<z.input<Output>> {
+    const caller = await checkAccess(identity, services);
+    const input = parseInput(contract.input, data);
+    if (identity) {
+      const limit = { userId: identity.uid, callableName: contract.name, dailyLimit };
+      await enforceDailyLimit(services, limit);
+    }
+    return handle({ services, caller, input, headers });
+  }
+
+  function createFunction(services: ServerServices): unknown {
+    return onCall({ ...options, enforceAppCheck: true }, async ({ auth, data, rawRequest }) => {
+      const identity = auth
+        ? { uid: auth.uid, emailVerified: auth.token.email_verified === true }
+        : null;
+      try {
+        return await execute(services, { identity, data, headers: rawRequest.headers });
+      } catch (error) {
+        // onCall logs any other error, and answers `internal` without its message.
+        throw error instanceof ApiError ? convertToHttpsError(error) : error;
+      }
+    });
+  }
+
+  return { name: contract.name, execute, createFunction };
+}
+
+function parseInput<Input extends z.ZodType>(schema: Input, data: unknown): z.output<Input> {
+  const result = schema.safeParse(data);
+  if (result.success) return result.data;
+  const issues = Object.fromEntries(
+    result.error.issues.map(({ path, message }) => [path.join('.') || 'input', message]),
+  );
+  throw new ApiError('invalid-input', `input is invalid: ${JSON.stringify(issues)}`, issues);
+}
+
+function convertToHttpsError({ code, message, values }: ApiError): HttpsError {
+  return new HttpsError(HTTPS_STATUSES[code] ?? 'failed-precondition', message, { code, values });
+}

@@ -1,0 +1,9 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+/** Everything outside the process that a handler uses. An entry point hands these in. */
+export interface ServerServices {
+  auth: Auth;
+  firestore: Firestore;
+  getNow: () => Date;
+}

@@ -1,0 +1,31 @@
+import { FieldPath } from 'firebase-admin/firestore';
+import { ApiError } from '@/domain/api/errors';
+import { BLOCKS, getBlockId } from '@/domain/safety/block';
+import { getCollection } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+
+/** Tells whether either user blocks the other. One query costs one read; two gets cost two. */
+export async function hasBlockBetween(
+  services: ServerServices,
+  userId: string,
+  otherUserId: string,
+): Promise<boolean> {
+  const blockIds = [getBlockId(userId, otherUserId), getBlockId(otherUserId, userId)];
+  const blocks = await getCollection(services, BLOCKS)
+    .where(FieldPath.documentId(), 'in', blockIds)
+    .get();
+  return !blocks.empty;
+}
+
+export async function assertNotBlocked(
+  services: ServerServices,
+  userId: string,
+  otherUserId: string,
+): Promise<void> {
+  if (await hasBlockBetween(services, userId, otherUserId)) {
+    throw new ApiError(
+      'blocked',
+      `userId (${userId}) and otherUserId (${otherUserId}) have a block`,
+    );
+  }
+}

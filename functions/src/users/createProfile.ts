@@ -1,0 +1,27 @@
+import { createProfileContract } from '@/domain/users/profile';
+import { STATISTICS, statisticsSchema } from '@/domain/users/statistics';
+import { buildNewUser, USERS } from '@/domain/users/user';
+import { ApiError } from '@/domain/api/errors';
+import { requireSignIn } from '../runtime/access';
+import { defineCallable } from '../runtime/callable';
+import { getCollection, runTransaction } from '../runtime/database';
+
+export const createProfile = defineCallable({
+  contract: createProfileContract,
+  checkAccess: requireSignIn,
+  dailyLimit: 20,
+  handle: ({ services, caller: { uid, emailVerified }, input }) =>
+    runTransaction(services, async (transaction) => {
+      const userReference = getCollection(services, USERS).doc(uid);
+      const existingUser = (await transaction.get(userReference)).data();
+      if (existingUser?.status === 'deleted') {
+        throw new ApiError('account-deleted', `uid (${uid}) is deleted`);
+      }
+      if (existingUser) return null;
+
+      const user = buildNewUser({ ...input, id: uid, emailVerified, createdAt: services.getNow() });
+      transaction.create(userReference, user);
+      transaction.create(getCollection(services, STATISTICS).doc(uid), statisticsSchema.parse({}));
+      return null;
+    }),
+});

@@ -1,0 +1,62 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { isPromptPost } from '@/domain/posts/activityDate';
+import type { Post } from '@/domain/posts/post';
+import { getWeekStart } from '@/domain/time/calendar';
+import { getWindowStart, STATISTICS } from '@/domain/users/statistics';
+import { getCollection, type Writer } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+
+/** Adds `post` to its author's statistics (`sign` 1) or removes it (`sign` -1), without likes. */
+export function countPost(
+  services: ServerServices,
+  writer: Writer,
+  post: Post,
+  sign: 1 | -1,
+): void {
+  const postCount = FieldValue.increment(sign);
+  const promptPostCount = FieldValue.increment(isPromptPost(post) ? sign : 0);
+  const minutes = FieldValue.increment(sign * post.minutes);
+  writer.set(
+    getCollection(services, STATISTICS).doc(post.authorId),
+    {
+      postCount,
+      minutes,
+      postCountByCategory: { [post.category]: postCount },
+      postCountByWeek: { [getWeekStart(post.activityDate)]: postCount },
+      days: { [post.activityDate]: { postCount, promptPostCount, minutes } },
+    },
+    { merge: true },
+  );
+}
+
+interface LikeCountChange {
+  authorId: string;
+  activityDate: string;
+  difference: number;
+}
+
+export function countLikes(
+  services: ServerServices,
+  writer: Writer,
+  { authorId, activityDate, difference }: LikeCountChange,
+): void {
+  const likeCount = FieldValue.increment(difference);
+  writer.set(
+    getCollection(services, STATISTICS).doc(authorId),
+    { likeCount, days: { [activityDate]: { likeCount } } },
+    { merge: true },
+  );
+}
+
+/** Removes the days that have left the 90-day window, which bounds the document's size. */
+export async function pruneStatistics(services: ServerServices, userId: string): Promise<void> {
+  const snapshot = await getCollection(services, STATISTICS).doc(userId).get();
+  const windowStart = getWindowStart(services.getNow());
+  const expiredDates = Object.keys(snapshot.data()?.days ?? {}).filter(
+    (date) => date < windowStart,
+  );
+  if (expiredDates.length === 0) return;
+
+  const days = Object.fromEntries(expiredDates.map((date) => [date, FieldValue.delete()]));
+  await snapshot.ref.set({ days }, { merge: true });
+}
