@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useColor } from '@/shared/theme/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+const VARIANTS = {
+  primary: { background: 'bg-primary', color: 'on-primary' },
+  soft: { background: 'bg-primary-soft', color: 'primary' },
+  secondary: { background: 'bg-secondary', color: 'on-primary' },
+  neutral: { background: 'bg-surface-muted', color: 'text' },
+  danger: { background: 'bg-danger', color: 'on-primary' },
+  dangerSoft: { background: 'bg-danger-soft', color: 'danger' },
+  onMedia: { background: 'bg-white/15', color: 'on-media' },
+  text: { background: 'bg-transparent', color: 'primary' },
+} as const;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  isCompact?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  className?: string;
+}
+
+export function Button(props: ButtonProps): ReactNode {
+  const {
+    label,
+    onPress,
+    variant = 'primary',
+    icon,
+    isCompact,
+    isBusy,
+    isDisabled,
+    className = '',
+  } = props;
+  const color = useColor(VARIANTS[variant].color);
+  const sizeClasses = isCompact
+    ? 'min-h-11 rounded-input px-3'
+    : 'min-h-[52px] rounded-button px-5';
+  const opacityClass = isDisabled ? 'opacity-40' : 'opacity-100';
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isBusy || isDisabled}
+      onPress={() => onPress()}
+      className={`flex-row items-center justify-center gap-2 py-2 ${sizeClasses} ${opacityClass} ${VARIANTS[variant].background} ${className}`}
+    >
+      {isBusy ? <ActivityIndicator color={color} /> : icon && <Icon name={icon} color={color} />}
+      <Typography
+        variant={isCompact ? 'strong' : 'button'}
+        color={color}
+        className="shrink text-center"
+      >
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Color } from '@/shared/theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  accessibilityLabel?: string;
+  icon?: IconName;
+  iconColor?: Color;
+  /** `block` chips are taller and share their row's width. */
+  shape?: 'pill' | 'block';
+}
+
+/** One option of a single choice. */
+export function Chip(props: ChipProps): ReactNode {
+  const {
+    label,
+    isSelected,
+    onPress,
+    accessibilityLabel = label,
+    icon,
+    iconColor,
+    shape = 'pill',
+  } = props;
+  const colorClasses = isSelected ? 'border-primary bg-primary' : 'border-border bg-surface';
+  const shapeClasses =
+    shape === 'pill' ? 'min-h-9 rounded-full px-3.5' : 'min-h-11 rounded-input px-2';
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      className={`min-h-11 justify-center ${shape === 'block' ? 'grow' : ''}`}
+    >
+      <View
+        className={`flex-row items-center justify-center gap-1.5 border ${colorClasses} ${shapeClasses}`}
+      >
+        {icon && <Icon name={icon} size={15} color={isSelected ? 'on-primary' : iconColor} />}
+        <Typography
+          variant={shape === 'pill' ? 'label' : 'strong'}
+          color={isSelected ? 'on-primary' : 'text'}
+        >
+          {label}
+        </Typography>
+      </View>
+    </Touchable>
+  );
+}

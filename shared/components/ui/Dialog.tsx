@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Button } from './Button';
+import { InlineError } from './InlineError';
+import { Overlay, type OverlayProps } from './Overlay';
+import { Typography } from './Typography';
+
+interface DialogProps extends Omit<OverlayProps, 'children'> {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  errorMessage?: string | null;
+}
+
+/** Asks for a confirmation. */
+export function Dialog(props: DialogProps): ReactNode {
+  const {
+    title,
+    message,
+    confirmLabel,
+    onConfirm,
+    cancelLabel,
+    isDestructive,
+    isBusy,
+    errorMessage,
+    ...overlayProps
+  } = props;
+  const { t } = useTranslation();
+
+  return (
+    <Overlay {...overlayProps} placement="center">
+      <View role="alertdialog" className="shrink rounded-sheet bg-surface">
+        <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 p-5 pt-6">
+          <Typography role="heading" variant="subtitle" className="text-center">
+            {title}
+          </Typography>
+          <Typography color="text-muted" className="mb-2 text-center">
+            {message}
+          </Typography>
+          <InlineError message={errorMessage} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isBusy={isBusy}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel ?? t('ui.cancel')} variant="neutral" onPress={props.onClose} />
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}

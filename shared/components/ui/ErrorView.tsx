@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { useIsOnline } from '@/shared/network/connectivity';
+import { Button } from './Button';
+import { EmptyView } from './EmptyView';
+
+interface ErrorViewProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** Stands in for content that failed to load, or that cannot load because the device is offline. */
+export function ErrorView({ error, onRetry }: ErrorViewProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <EmptyView
+      icons={[isOnline ? 'alert-circle' : 'cloud-offline', 'wifi', 'refresh']}
+      title={isOnline ? t('ui.errorTitle') : t('ui.offline')}
+      message={isOnline ? translateError(error) : t('ui.offlineMessage')}
+    >
+      <Button label={t('ui.retry')} icon="refresh" onPress={onRetry} />
+    </EmptyView>
+  );
+}

@@ -1,0 +1,21 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { Icon } from './Icon';
+import { Typography } from './Typography';
+
+/** An error beside its field or button. Renders nothing without a `message`. */
+export function InlineError({ message }: { message?: string | null }): ReactNode {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (!message) return null;
+  return (
+    <View className="flex-row gap-1.5">
+      <Icon name="alert-circle" size={17} color="danger" />
+      <Typography role="alert" variant="caption" color="danger" className="flex-1">
+        {message}
+      </Typography>
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import type { Tone } from '@/shared/theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+interface LinkRowProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** Names the field for screen readers, where `label` shows only its value. */
+  fieldName?: string;
+  value?: string;
+  tone?: Tone;
+}
+
+/** A row that opens a screen or a picker. */
+export function LinkRow({ icon, label, onPress, fieldName, value, tone }: LinkRowProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={[fieldName, label, value].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+      className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2"
+    >
+      <IconTile icon={icon} tone={tone} />
+      <Typography className="flex-1">{label}</Typography>
+      {value !== undefined && (
+        <Typography variant="caption" color="text-muted" className="max-w-[45%]">
+          {value}
+        </Typography>
+      )}
+      <Icon name="chevron-forward" size={18} color="text-muted" />
+    </Touchable>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Sheet } from './Sheet';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+export interface OptionSheetProps<Value> {
+  isVisible: boolean;
+  title: string;
+  options: { value: Value; label: string }[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+  onClose: () => void;
+}
+
+/** A sheet for choosing one value from a list. It closes on a choice. */
+export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactNode {
+  const { isVisible, title, options, selectedValue, onSelect, onClose } = props;
+
+  function selectValue(value: Value): void {
+    onClose();
+    onSelect(value);
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title={title} onClose={onClose}>
+      <View role="radiogroup">
+        {options.map(({ value, label }) => {
+          const isSelected = value === selectedValue;
+          return (
+            <Touchable
+              key={label}
+              role="radio"
+              aria-checked={isSelected}
+              aria-label={label}
+              onPress={() => selectValue(value)}
+              className={`min-h-12 flex-row items-center rounded-input px-3.5 py-2 ${isSelected ? 'bg-primary-soft' : 'bg-surface'}`}
+            >
+              <Typography
+                variant={isSelected ? 'strong' : 'body'}
+                color={isSelected ? 'primary' : 'text'}
+                className="flex-1"
+              >
+                {label}
+              </Typography>
+              {isSelected && <Icon name="checkmark" color="primary" />}
+            </Touchable>
+          );
+        })}
+      </View>
+    </Sheet>
+  );
+}

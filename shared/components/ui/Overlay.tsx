@@ -1,0 +1,60 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ThemeScope } from '@/shared/theme/ThemeScope';
+import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
+
+const PLACEMENTS = {
+  bottom: { animationIn: 'slideInUp', animationOut: 'slideOutDown', className: 'justify-end' },
+  center: { animationIn: 'fadeIn', animationOut: 'fadeOut', className: 'justify-center p-6' },
+} as const;
+
+export interface OverlayProps extends PropsWithChildren {
+  isVisible: boolean;
+  /** Called for a press on the backdrop, Android's back button and the screen reader's escape. */
+  onClose: () => void;
+  /** Called once it has left the screen. iOS can present the next modal only after that. */
+  onHidden?: () => void;
+}
+
+/** The modal layer under Sheet and Dialog. It keeps its content above the keyboard. */
+export function Overlay(props: OverlayProps & { placement: keyof typeof PLACEMENTS }): ReactNode {
+  const { isVisible, onClose, onHidden, placement, children } = props;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  // react-native-modal replaces a duration of 0 with its default.
+  const duration = useReducedMotion() ? 1 : MOTION_DURATION_MS;
+  const { className, ...animations } = PLACEMENTS[placement];
+
+  return (
+    <Modal
+      {...animations}
+      isVisible={isVisible}
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropColor="#1C0A15"
+      backdropOpacity={0.55}
+      onBackButtonPress={onClose}
+      onModalHide={() => onHidden?.()}
+      statusBarTranslucent
+      useNativeDriverForBackdrop
+      style={{ margin: 0 }}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top + 24 }}>
+        <ThemeScope className={`flex-1 ${className}`} onAccessibilityEscape={onClose}>
+          <Pressable
+            role="button"
+            aria-label={t('ui.close')}
+            onPress={onClose}
+            className="absolute inset-0"
+          />
+          {children}
+        </ThemeScope>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

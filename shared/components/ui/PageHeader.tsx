@@ -1,0 +1,35 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { goBack } from '@/shared/navigation/goBack';
+import { IconButton } from './IconButton';
+import { Typography } from './Typography';
+
+interface PageHeaderProps extends PropsWithChildren {
+  title: string;
+  exit?: 'back' | 'close';
+  onExit?: () => void;
+}
+
+/** The top bar of a stacked screen. `children` are its trailing actions. */
+export function PageHeader({
+  title,
+  exit = 'back',
+  onExit = goBack,
+  children,
+}: PageHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-14 flex-row items-center gap-1 pl-1.5 pr-3">
+      <IconButton
+        icon={exit === 'back' ? 'chevron-back' : 'close'}
+        label={t(`ui.${exit}`)}
+        onPress={onExit}
+      />
+      <Typography role="heading" variant="heading" className="flex-1">
+        {title}
+      </Typography>
+      {children}
+    </View>
+  );
+}

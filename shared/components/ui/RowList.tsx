@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { PagedItems } from '@/shared/firebase/usePagedQuery';
+import { useIsOnline } from '@/shared/network/connectivity';
+import { ErrorView } from './ErrorView';
+import { GroupedRow } from './GroupedRow';
+import { PagingFooter } from './PagingFooter';
+import { RowsSkeleton } from './RowsSkeleton';
+import { SectionLabel } from './SectionLabel';
+import { useRefreshControl } from './useRefreshControl';
+
+interface RowListProps<Item> {
+  source: PagedItems<Item>;
+  getKey: (item: Item) => string;
+  renderRow: (item: Item, index: number) => ReactNode;
+  emptyView: ReactElement | null;
+  header?: ReactElement;
+  /** Consecutive items with the same title share a card under it. */
+  getSectionTitle?: (item: Item) => string;
+  testID?: string;
+}
+
+/** A virtualised, paged list of rows, with its loading, empty, error and offline states. */
+export function RowList<Item>(props: RowListProps<Item>): ReactNode {
+  const { source, getKey, renderRow, emptyView, header, getSectionTitle, testID } = props;
+  const { items, error } = source;
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const refreshControl = useRefreshControl(source.isRefreshing, source.refreshItems);
+
+  function isSameSection(item: Item, otherItem: Item | undefined): boolean {
+    return otherItem !== undefined && getSectionTitle?.(item) === getSectionTitle?.(otherItem);
+  }
+
+  function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
+    const isFirst = !isSameSection(item, items?.[index - 1]);
+    return (
+      <View>
+        {isFirst && getSectionTitle && (
+          <View className={`px-4 pb-2 ${index === 0 ? 'pt-1' : 'pt-4'}`}>
+            <SectionLabel>{getSectionTitle(item)}</SectionLabel>
+          </View>
+        )}
+        <GroupedRow isFirst={isFirst} isLast={!isSameSection(item, items?.[index + 1])}>
+          {renderRow(item, index)}
+        </GroupedRow>
+      </View>
+    );
+  }
+
+  function renderPlaceholder(): ReactElement | null {
+    if (items) return emptyView;
+    return error || !isOnline ? (
+      <ErrorView error={error} onRetry={source.retryRequest} />
+    ) : (
+      <RowsSkeleton />
+    );
+  }
+
+  return (
+    <FlashList
+      testID={testID}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={source.loadNextPage}
+      refreshControl={refreshControl}
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={
+        items && (
+          <PagingFooter
+            isLoading={source.isLoadingNextPage}
+            error={error}
+            onRetry={source.retryRequest}
+          />
+        )
+      }
+    />
+  );
+}

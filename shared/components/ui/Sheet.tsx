@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Overlay, type OverlayProps } from './Overlay';
+import { Typography } from './Typography';
+
+const CLOSE_DRAG_DISTANCE = 70;
+
+interface SheetProps extends OverlayProps {
+  title?: string;
+}
+
+/** A bottom sheet that scrolls when it is too tall, and closes when its handle is dragged down. */
+export function Sheet({ title, children, ...overlayProps }: SheetProps): ReactNode {
+  return (
+    <Overlay {...overlayProps} placement="bottom">
+      <SheetPanel title={title} onClose={overlayProps.onClose}>
+        {children}
+      </SheetPanel>
+    </Overlay>
+  );
+}
+
+function SheetPanel({
+  title,
+  onClose,
+  children,
+}: Pick<SheetProps, 'title' | 'onClose' | 'children'>): ReactNode {
+  const insets = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      dragOffset.set(withTiming(0));
+      if (translationY > CLOSE_DRAG_DISTANCE) onClose();
+    });
+
+  return (
+    <GestureHandlerRootView style={{ flexShrink: 1 }}>
+      <Animated.View style={[{ flexShrink: 1 }, dragStyle]}>
+        <View className="shrink rounded-t-sheet bg-surface">
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} className="items-center gap-3 px-4 pb-3 pt-2.5">
+              <View className="h-[5px] w-10 rounded-full bg-border" />
+              {title !== undefined && (
+                <Typography role="heading" variant="subtitle" className="text-center">
+                  {title}
+                </Typography>
+              )}
+            </View>
+          </GestureDetector>
+          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+            <View className="gap-3 px-4" style={{ paddingBottom: insets.bottom + 16 }}>
+              {children}
+            </View>
+          </ScrollView>
+        </View>
+      </Animated.View>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,15 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Typography } from './Typography';
+
+/** The large title of a tab. `children` are its controls, which wrap on a narrow screen. */
+export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+  return (
+    <View className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-2 px-4 py-1.5">
+      <Typography role="heading" variant="title">
+        {title}
+      </Typography>
+      <View className="max-w-full flex-row flex-wrap items-center gap-x-1.5">{children}</View>
+    </View>
+  );
+}

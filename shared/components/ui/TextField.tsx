@@ -1,0 +1,66 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { measureText } from '@/domain/text/userText';
+import { useTheme } from '@/shared/theme/useTheme';
+import { InlineError } from './InlineError';
+import { SectionLabel } from './SectionLabel';
+import { Typography } from './Typography';
+
+// A native maxLength cuts off Japanese text while it is being converted, so there is none.
+interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
+  label: string;
+  value: string;
+  isLabelHidden?: boolean;
+  /** Shows a grapheme counter. The form's schema enforces the limit. */
+  lengthLimit?: number;
+  errorMessage?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField(props: TextFieldProps): ReactNode {
+  const { label, isLabelHidden, lengthLimit, errorMessage, onFocus, onBlur, ...inputProps } = props;
+  const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const restingBorderClass = isFocused ? 'border-primary' : 'border-border';
+
+  return (
+    <View className="gap-2">
+      {!isLabelHidden && <SectionLabel>{label}</SectionLabel>}
+      <View
+        className={`rounded-input border bg-surface ${errorMessage ? 'border-danger' : restingBorderClass} ${props.multiline ? '' : 'flex-row items-center'}`}
+      >
+        <TextInput
+          {...inputProps}
+          aria-label={label}
+          keyboardAppearance={scheme}
+          placeholderTextColor={colors['text-muted']}
+          cursorColor={colors.primary}
+          textAlignVertical={props.multiline ? 'top' : 'center'}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          className={`px-3.5 text-[16px] text-text ${props.multiline ? 'max-h-56 min-h-[76px] pt-3' : 'min-h-[50px] min-w-0 flex-1'}`}
+        />
+        {lengthLimit !== undefined && (
+          <View className={`items-end pr-3.5 ${props.multiline ? 'pb-2.5 pt-1' : ''}`}>
+            <LengthCounter length={measureText(props.value)} limit={lengthLimit} />
+          </View>
+        )}
+      </View>
+      <InlineError message={errorMessage} />
+    </View>
+  );
+}
+
+function LengthCounter({ length, limit }: { length: number; limit: number }): ReactNode {
+  return (
+    <Typography variant="caption" color={length > limit ? 'danger' : 'text-muted'}>
+      {`${length} / ${limit}`}
+    </Typography>
+  );
+}

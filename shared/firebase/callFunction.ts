@@ -1,0 +1,24 @@
+import { httpsCallable } from 'firebase/functions';
+import type { z } from 'zod';
+import type { Contract } from '@/domain/api/contract';
+import { assertOnline } from '@/shared/network/connectivity';
+import { convertToApiError } from './convertToApiError';
+import type { FirebaseClients } from './firebaseClients';
+
+const DEFAULT_TIMEOUT_MS = 30_000;
+
+/** Calls a Cloud Function. Rejects with an ApiError, and at once when the device is offline. */
+export async function callFunction<Input extends z.ZodType, Output extends z.ZodType>(
+  { functions }: FirebaseClients,
+  contract: Contract<Input, Output>,
+  input: z.input<Input>,
+  timeoutMs: number = DEFAULT_TIMEOUT_MS,
+): Promise<z.output<Output>> {
+  assertOnline();
+  try {
+    const { data } = await httpsCallable(functions, contract.name, { timeout: timeoutMs })(input);
+    return contract.output.parse(data);
+  } catch (error) {
+    throw convertToApiError(error);
+  }
+}

@@ -1,0 +1,46 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { getJstDate, getJstDayStart } from '@/domain/time/calendar';
+import { i18n } from './i18n';
+
+// These read the current language. A component that calls useTranslation re-renders on a change.
+
+function getLocale(): string {
+  return i18n.language === 'ja' ? 'ja-JP' : 'en-GB';
+}
+
+export function formatNumber(value: number): string {
+  return value.toLocaleString(getLocale());
+}
+
+/** Formats a `YYYY-MM-DD` date. */
+export function formatDate(date: string, options: Intl.DateTimeFormatOptions): string {
+  return getJstDayStart(date).toLocaleDateString(getLocale(), {
+    ...options,
+    timeZone: 'Asia/Tokyo',
+  });
+}
+
+/** Formats a `YYYY-MM-DD` date as "3 April", with the year unless it is the year of `now`. */
+export function formatDay(date: string, now: Date): string {
+  const isCurrentYear = date.startsWith(getJstDate(now).slice(0, 'YYYY'.length));
+  return formatDate(date, {
+    day: 'numeric',
+    month: 'long',
+    year: isCurrentYear ? undefined : 'numeric',
+  });
+}
+
+/** Formats `instant` as "12 min ago" within a day of `now`, and as its date after that. */
+export function formatAge(instant: Date, now: Date): string {
+  const minuteCount = differenceInMinutes(now, instant);
+  const hourCount = Math.floor(minuteCount / 60);
+  if (minuteCount < 1) return i18n.t('units.justNow');
+  if (hourCount < 1) return i18n.t('units.minutesAgo', { count: minuteCount });
+  if (hourCount < 24) return i18n.t('units.hoursAgo', { count: hourCount });
+  return formatDay(getJstDate(instant), now);
+}
+
+/** Joins details with the language's middle dot, and leaves out those that do not apply. */
+export function joinDetails(...details: (string | false | null)[]): string {
+  return details.filter(Boolean).join(i18n.t('ui.separator'));
+}

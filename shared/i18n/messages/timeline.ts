@@ -1,0 +1,22 @@
+import { defineMessages } from '../defineMessages';
+
+export const timeline = defineMessages({
+  en: {
+    allCategories: 'All',
+    newActivities: 'New activities',
+    emptyTitle: 'No activities yet — post the first one',
+    emptyMessage: 'Even five minutes counts.',
+    emptyAction: 'Post an activity',
+    offlineMessage: 'Showing saved posts',
+    endOfList: 'You are all caught up',
+  },
+  ja: {
+    allCategories: 'すべて',
+    newActivities: '新しい活動',
+    emptyTitle: 'まだ活動がありません\n最初の投稿をしてみましょう',
+    emptyMessage: 'たった5分でも、立派な一善です。',
+    emptyAction: '活動を投稿する',
+    offlineMessage: '保存済みの投稿を表示中',
+    endOfList: 'すべての活動を表示しました',
+  },
+});

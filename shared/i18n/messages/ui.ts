@@ -1,0 +1,26 @@
+import { defineMessages } from '../defineMessages';
+
+export const ui = defineMessages({
+  en: {
+    back: 'Back',
+    cancel: 'Cancel',
+    close: 'Close',
+    errorTitle: 'That did not load',
+    loading: 'Loading',
+    offline: 'Offline',
+    offlineMessage: 'This will load when you are back online.',
+    retry: 'Try again',
+    separator: ' · ',
+  },
+  ja: {
+    back: '戻る',
+    cancel: 'キャンセル',
+    close: '閉じる',
+    errorTitle: '読み込めませんでした',
+    loading: '読み込み中',
+    offline: 'オフライン',
+    offlineMessage: '接続が戻ると表示されます。',
+    retry: 'もう一度試す',
+    separator: '・',
+  },
+});

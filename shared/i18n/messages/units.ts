@@ -1,0 +1,21 @@
+import { defineMessages } from '../defineMessages';
+
+export const units = defineMessages({
+  en: {
+    pointsEarned_one: '+{{count, number}} point',
+    pointsEarned_other: '+{{count, number}} points',
+    pointsEarnedShort: '+{{count, number}} pts',
+    minutes: '{{count, number}} min',
+    justNow: 'Just now',
+    minutesAgo: '{{count}} min ago',
+    hoursAgo: '{{count}} h ago',
+  },
+  ja: {
+    pointsEarned_other: '+{{count, number}}ポイント',
+    pointsEarnedShort: '+{{count, number}} pt',
+    minutes: '{{count, number}}分',
+    justNow: 'たった今',
+    minutesAgo: '{{count}}分前',
+    hoursAgo: '{{count}}時間前',
+  },
+});

@@ -1,0 +1,29 @@
+import { defineMessages } from '../defineMessages';
+
+/** Keyed by the issue messages of the schemas in domain/. */
+export const validation = defineMessages({
+  en: {
+    displayNameTooShort: 'Use at least 2 characters. For a name like 林, try 林さん.',
+    displayNameTooLong: 'Use 20 characters or fewer.',
+    displayNameHasControlCharacter: 'Remove line breaks and hidden characters from the name.',
+
+    categoryRequired: 'Choose a category.',
+    postTextRequired: 'Describe what you did.',
+    postTextTooLong: 'Use 500 characters or fewer.',
+    minutesRequired: 'Choose how long it took.',
+    minutesNotInteger: 'Enter whole minutes as a number, such as 45.',
+    minutesOutOfRange: 'Enter 5 to 720 minutes.',
+  },
+  ja: {
+    displayNameTooShort: '2文字以上で入力してください。1文字のお名前は「林さん」のようにどうぞ。',
+    displayNameTooLong: '20文字以内で入力してください。',
+    displayNameHasControlCharacter: '改行や制御文字は使えません。',
+
+    categoryRequired: 'カテゴリーを選んでください。',
+    postTextRequired: '活動の内容を入力してください。',
+    postTextTooLong: '500文字以内で入力してください。',
+    minutesRequired: '活動時間を選んでください。',
+    minutesNotInteger: '「45」のように、分を整数で入力してください。',
+    minutesOutOfRange: '5〜720分の範囲で入力してください。',
+  },
+});

@@ -1,0 +1,21 @@
+import { createContext, use, type ComponentType } from 'react';
+import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
+import type { DatePickerProps } from './datePicker/datePickerProps';
+
+/** What only a phone provides. The browser preview and the tests hand in stand-ins. */
+export interface DeviceServices {
+  DatePicker: ComponentType<DatePickerProps>;
+}
+
+/** Everything that an entry point hands to the app. */
+export interface AppServices extends DeviceServices {
+  firebase: FirebaseClients;
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}

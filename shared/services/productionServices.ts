@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { initializeApp } from 'firebase/app';
+import { getReactNativePersistence } from 'firebase/auth';
+import type { Configuration } from '@/shared/config/configuration';
+import { createFirebaseClients } from '@/shared/firebase/firebaseClients';
+import type { AppServices } from './appServices';
+import { NATIVE_DEVICE_SERVICES } from './nativeDeviceServices';
+
+export function createProductionServices(configuration: Configuration): AppServices {
+  const app = initializeApp({
+    apiKey: configuration.EXPO_PUBLIC_FIREBASE_API_KEY,
+    projectId: configuration.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    appId: configuration.EXPO_PUBLIC_FIREBASE_APP_ID,
+  });
+  const firebase = createFirebaseClients(app, getReactNativePersistence(AsyncStorage));
+  return {
+    ...NATIVE_DEVICE_SERVICES,
+    firebase,
+  };
+}
