@@ -1,0 +1,2 @@
+export { RootLayout as default } from '@/features/shell/layouts/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/features/shell/screens/CrashScreen';

@@ -1,0 +1,8 @@
+import { createContext, use } from 'react';
+import type { Session } from '../services/watchSession';
+
+export const SessionContext = createContext<Session>({ status: 'signed-out' });
+
+export function useSession(): Session {
+  return use(SessionContext);
+}

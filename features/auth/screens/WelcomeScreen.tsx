@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BrandBackdrop } from '@/shared/components/brand/BrandBackdrop';
+import { Logo } from '@/shared/components/brand/Logo';
+import { Wordmark } from '@/shared/components/brand/Wordmark';
+import { Button } from '@/shared/components/ui/Button';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { LightStatusBar } from '@/shared/components/ui/LightStatusBar';
+import { Typography } from '@/shared/components/ui/Typography';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { WelcomeCollage } from '../components/WelcomeCollage';
+import { useAnonymousSignIn } from '../hooks/useAnonymousSignIn';
+
+export function WelcomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const signIn = useAnonymousSignIn();
+
+  return (
+    <ScrollView bounces={false} className="bg-canvas" contentContainerClassName="grow">
+      <LightStatusBar />
+      <View
+        className="grow justify-center overflow-hidden pb-12"
+        style={{ paddingTop: insets.top + 16 }}
+      >
+        <BrandBackdrop />
+        <WelcomeCollage />
+      </View>
+      <View
+        className="-mt-7 grow justify-between gap-6 rounded-t-sheet bg-canvas px-6 pt-6"
+        style={{ paddingBottom: insets.bottom + 20 }}
+      >
+        <View className="items-center gap-1.5">
+          <View className="flex-row items-center gap-3">
+            <Logo size={48} />
+            <Wordmark size={46} />
+          </View>
+          <Typography variant="subtitle" className="text-center">
+            {t('auth.tagline')}
+          </Typography>
+          <Typography color="text-muted" className="text-center">
+            {t('auth.introduction')}
+          </Typography>
+        </View>
+        <View className="gap-3">
+          <InlineError message={signIn.error && translateError(signIn.error)} />
+          <Button
+            label={t('auth.continueAnonymously')}
+            isBusy={signIn.isPending}
+            onPress={signIn.mutate}
+          />
+        </View>
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,77 @@
+import { onAuthStateChanged } from 'firebase/auth';
+import { USERS, userSchema, type User } from '@/domain/users/user';
+import { cacheUsers } from '@/features/users/services/userCache';
+import { createAccount, type Account } from '@/shared/account/account';
+import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
+import { getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
+
+const SAVED_PROFILE = { name: 'profile', version: 1, schema: userSchema };
+
+export type Session =
+  | { status: 'signed-out' }
+  /** Signed in, and not yet known to have a profile or to lack one. */
+  | { status: 'connecting'; account: Account; error?: Error; retry: () => void }
+  | { status: 'needs-profile'; account: Account }
+  | { status: 'ready'; account: Account; user: User };
+
+type SessionListener = (session: Session) => void;
+
+/** Reports each change of the signed-in account and its profile. Returns an unsubscribe function. */
+export function watchSession(firebase: FirebaseClients, onSession: SessionListener): () => void {
+  let unsubscribeFromProfile: (() => void) | undefined;
+
+  const unsubscribeFromAuth = onAuthStateChanged(firebase.auth, (authUser) => {
+    unsubscribeFromProfile?.();
+    if (authUser) {
+      unsubscribeFromProfile = watchProfile(createAccount(authUser.uid, firebase), onSession);
+    } else {
+      onSession({ status: 'signed-out' });
+    }
+  });
+
+  return () => {
+    unsubscribeFromAuth();
+    unsubscribeFromProfile?.();
+  };
+}
+
+function watchProfile(account: Account, onSession: SessionListener): () => void {
+  let isActive = true;
+  let unsubscribe: (() => void) | undefined;
+
+  /** Starts from the saved profile, so that the app opens without a connection. */
+  async function subscribe(): Promise<void> {
+    const savedUser = await account.storage.read(SAVED_PROFILE);
+    if (!isActive) return;
+    if (savedUser) {
+      reportProfile(savedUser);
+    } else {
+      onSession({ status: 'connecting', account, retry });
+    }
+
+    unsubscribe?.();
+    unsubscribe = watchDocument(getCollection(account.firebase, USERS), account.uid, {
+      onValue: (user) => {
+        if (!user) return onSession({ status: 'needs-profile', account });
+        void account.storage.write(SAVED_PROFILE, user);
+        reportProfile(user);
+      },
+      onError: (error) => onSession({ status: 'connecting', account, error, retry }),
+    });
+  }
+
+  function reportProfile(user: User): void {
+    cacheUsers(account, [user]);
+    onSession({ status: 'ready', account, user });
+  }
+
+  function retry(): void {
+    void subscribe();
+  }
+
+  void subscribe();
+  return () => {
+    isActive = false;
+    unsubscribe?.();
+  };
+}

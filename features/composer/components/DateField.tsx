@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getActivityDateRange } from '@/domain/posts/activityDate';
+import { getJstDate, shiftDate } from '@/domain/time/calendar';
+import { LinkRow } from '@/shared/components/ui/LinkRow';
+import { formatDay } from '@/shared/i18n/format';
+import { useServices } from '@/shared/services/appServices';
+import { useNow } from '@/shared/time/useNow';
+import type { PostFieldProps } from '../services/postForm';
+
+export function DateField({ control }: PostFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { DatePicker } = useServices();
+  const { field } = useController({ control, name: 'activityDate' });
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const now = useNow();
+
+  function formatLabel(): string {
+    const today = getJstDate(now);
+    const date = formatDay(field.value, now);
+    if (field.value === today) return t('composer.today', { date });
+    return field.value === shiftDate(today, -1) ? t('composer.yesterday', { date }) : date;
+  }
+
+  return (
+    <>
+      <LinkRow
+        icon="calendar"
+        fieldName={t('composer.date')}
+        label={formatLabel()}
+        onPress={() => setIsPickerVisible(true)}
+      />
+      <DatePicker
+        isVisible={isPickerVisible}
+        title={t('composer.date')}
+        date={field.value}
+        range={getActivityDateRange(now)}
+        onSelect={field.onChange}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Post } from '@/domain/posts/post';
+import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { Avatar } from '@/shared/components/ui/Avatar';
+import { Typography } from '@/shared/components/ui/Typography';
+import { UserName } from '@/shared/components/ui/UserName';
+import { formatAge, joinDetails } from '@/shared/i18n/format';
+import { useNow } from '@/shared/time/useNow';
+import { CategoryTag } from './CategoryTag';
+
+export function PostHeader({ post }: { post: Post }): ReactNode {
+  const { t } = useTranslation();
+  const author = useUserSummary(post.authorId);
+  const now = useNow();
+  const details = joinDetails(
+    formatAge(post.createdAt, now),
+    post.pointsAwarded > 0 && t('units.pointsEarnedShort', { count: post.pointsAwarded }),
+  );
+
+  return (
+    <View className="flex-row items-center gap-2.5 px-3.5 py-3">
+      <Avatar user={author} />
+      <View className="flex-1">
+        <UserName user={author} />
+        <Typography variant="caption" color="text-muted">
+          {details}
+        </Typography>
+      </View>
+      <View className="max-w-[45%]">
+        <CategoryTag category={post.category} />
+      </View>
+    </View>
+  );
+}

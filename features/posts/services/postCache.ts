@@ -1,0 +1,15 @@
+import { createStore } from 'zustand';
+import type { Post } from '@/domain/posts/post';
+import { defineAccountValue, type Account } from '@/shared/account/account';
+
+/** The latest known version of each post by id, so that a change shows on every screen at once. */
+export const getPostCache = defineAccountValue(() => createStore<Record<string, Post>>(() => ({})));
+
+/** An unchanged post keeps its identity, so that its card does not re-render. */
+export function cachePosts(account: Account, posts: Post[]): void {
+  const cache = getPostCache(account);
+  const changedPosts = posts.filter(
+    (post) => JSON.stringify(post) !== JSON.stringify(cache.getState()[post.id]),
+  );
+  cache.setState(Object.fromEntries(changedPosts.map((post) => [post.id, post])));
+}

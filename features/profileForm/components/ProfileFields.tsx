@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getPrefectureName } from '@/domain/places/prefectures';
+import { MAX_DISPLAY_NAME_LENGTH, type ProfileInput } from '@/domain/users/profile';
+import { PrefectureSheet } from '@/shared/components/PrefectureSheet';
+import { LinkRow } from '@/shared/components/ui/LinkRow';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { SectionLabel } from '@/shared/components/ui/SectionLabel';
+import { TextField } from '@/shared/components/ui/TextField';
+import { translateIssue } from '@/shared/i18n/errorMessages';
+
+interface FieldProps {
+  control: Control<ProfileInput>;
+}
+
+export function ProfileFields({ control }: FieldProps): ReactNode {
+  return (
+    <View className="gap-5">
+      <DisplayNameField control={control} />
+      <PrefectureField control={control} />
+    </View>
+  );
+}
+
+function DisplayNameField({ control }: FieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'displayName' });
+  return (
+    <TextField
+      label={t('profileForm.displayName')}
+      placeholder={t('profileForm.displayNamePlaceholder')}
+      autoComplete="nickname"
+      returnKeyType="done"
+      lengthLimit={MAX_DISPLAY_NAME_LENGTH}
+      value={field.value}
+      onChangeText={field.onChange}
+      errorMessage={translateIssue(fieldState.error)}
+    />
+  );
+}
+
+function PrefectureField({ control }: FieldProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { field } = useController({ control, name: 'prefecture' });
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const noneLabel = t('profileForm.noPrefecture');
+
+  return (
+    <View className="gap-2">
+      <SectionLabel>{t('profileForm.optionalPrefecture')}</SectionLabel>
+      <RowGroup>
+        <LinkRow
+          icon="location"
+          fieldName={t('profileForm.prefecture')}
+          label={field.value ? getPrefectureName(field.value, i18n.language) : noneLabel}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      </RowGroup>
+      <PrefectureSheet
+        isVisible={isSheetVisible}
+        title={t('profileForm.prefecture')}
+        noneLabel={noneLabel}
+        selectedValue={field.value}
+        onSelect={field.onChange}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/shared/components/ui/Icon';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { Typography } from '@/shared/components/ui/Typography';
+import { FLOATING_SHADOW } from '@/shared/theme/tokens';
+
+const TAB_ICONS = {
+  index: 'home',
+  ranking: 'podium',
+  history: 'calendar',
+  profile: 'person-circle',
+} as const;
+
+export function TabBar(props: BottomTabBarProps): ReactNode {
+  return (
+    <View
+      role="tablist"
+      className="flex-row items-center border-t border-border bg-surface px-1 pt-1.5"
+      style={{ paddingBottom: Math.max(props.insets.bottom, 8) }}
+    >
+      <TabButton {...props} name="index" />
+      <NewPostButton />
+    </View>
+  );
+}
+
+function TabButton({
+  name,
+  state,
+  navigation,
+}: BottomTabBarProps & { name: keyof typeof TAB_ICONS }): ReactNode {
+  const { t } = useTranslation();
+  const route = state.routes.find((candidate) => candidate.name === name);
+  const isSelected = state.routes[state.index] === route;
+  const color = isSelected ? 'primary' : 'text-muted';
+  const label = t(`shell.tabs.${name}`);
+
+  function selectTab(): void {
+    // useScrollToTop listens for this event.
+    navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={label}
+      onPress={selectTab}
+      className="min-h-12 flex-auto items-center justify-center gap-0.5"
+    >
+      <Icon
+        name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+        size={25}
+        color={color}
+      />
+      <Typography
+        variant="tiny"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        className="min-w-14 text-center"
+      >
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}
+
+function NewPostButton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t('shell.newPost')}
+      onPress={() => router.navigate('/new-post')}
+      className="mx-1.5 h-11 w-14 items-center justify-center rounded-button bg-primary"
+      style={FLOATING_SHADOW}
+    >
+      <Icon name="add" size={26} color="on-primary" />
+    </Touchable>
+  );
+}

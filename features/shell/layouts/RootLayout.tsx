@@ -1,0 +1,52 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { SessionProvider } from '@/features/auth/components/SessionProvider';
+import { useSession } from '@/features/auth/hooks/useSession';
+import { WORDMARK_FONT } from '@/shared/components/brand/Wordmark';
+import { useDeviceStateSync } from '@/shared/network/useDeviceStateSync';
+import { useTheme } from '@/shared/theme/useTheme';
+import { UiProviders } from '../components/UiProviders';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout(): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts({ ...Ionicons.font, ...WORDMARK_FONT });
+  useDeviceStateSync();
+
+  return (
+    <UiProviders>
+      <SessionProvider>{(areFontsLoaded || fontError) && <RootNavigator />}</SessionProvider>
+    </UiProviders>
+  );
+}
+
+function RootNavigator(): ReactNode {
+  const { status } = useSession();
+  const { colors } = useTheme();
+
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <ThemeProvider
+      value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.canvas } }}
+    >
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={status === 'ready'}>
+          <Stack.Screen name="(app)" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={status === 'signed-out'}>
+          <Stack.Screen name="(auth)/welcome" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={status === 'needs-profile'}>
+          <Stack.Screen name="(auth)/profile-setup" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={status === 'connecting'}>
+          <Stack.Screen name="(auth)/connecting" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,30 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSession } from '@/features/auth/hooks/useSession';
+import { AccountContext } from '@/shared/account/account';
+import { CurrentUserContext } from '@/shared/account/currentUser';
+
+export function SignedInLayout(): ReactNode {
+  const session = useSession();
+  if (session.status !== 'ready') return null;
+
+  return (
+    <AccountContext key={session.account.uid} value={session.account}>
+      <CurrentUserContext value={session.user}>
+        <QueryClientProvider client={session.account.queryClient}>
+          <SignedInNavigator />
+        </QueryClientProvider>
+      </CurrentUserContext>
+    </AccountContext>
+  );
+}
+
+function SignedInNavigator(): ReactNode {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="new-post" options={{ animation: 'slide_from_bottom' }} />
+    </Stack>
+  );
+}

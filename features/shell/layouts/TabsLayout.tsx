@@ -1,0 +1,7 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { TabBar } from '../components/TabBar';
+
+export function TabsLayout(): ReactNode {
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+}

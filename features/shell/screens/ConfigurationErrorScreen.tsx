@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { Page } from '@/shared/components/ui/Page';
+import { PageBody } from '@/shared/components/ui/PageBody';
+import { Tag } from '@/shared/components/ui/Tag';
+import { i18n } from '@/shared/i18n/i18n';
+import { UiProviders } from '../components/UiProviders';
+
+/** The whole app of a build that lacks configuration. It runs without the router. */
+export function ConfigurationErrorScreen({
+  missingVariables,
+}: {
+  missingVariables: string[];
+}): ReactNode {
+  return (
+    <SafeAreaProvider>
+      <UiProviders>
+        <Page>
+          <PageBody>
+            <EmptyView
+              icons={['alert-circle', 'key', 'construct']}
+              title={i18n.t('shell.configurationTitle')}
+              message={i18n.t('shell.configurationMessage')}
+            >
+              {missingVariables.map((name) => (
+                <Tag key={name} label={name} tone="danger" />
+              ))}
+            </EmptyView>
+          </PageBody>
+        </Page>
+      </UiProviders>
+    </SafeAreaProvider>
+  );
+}

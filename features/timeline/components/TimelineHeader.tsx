@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { PointsPill } from '@/features/points/components/PointsPill';
+import { Wordmark } from '@/shared/components/brand/Wordmark';
+
+export function TimelineHeader(): ReactNode {
+  return (
+    <View className="z-10 min-h-14 flex-row items-center justify-between px-4">
+      <Wordmark size={30} />
+      <View className="flex-row items-center gap-1">
+        <PointsPill />
+      </View>
+    </View>
+  );
+}

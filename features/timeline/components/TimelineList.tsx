@@ -1,0 +1,72 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Category } from '@/domain/posts/categories';
+import type { Post } from '@/domain/posts/post';
+import { PostCard } from '@/features/posts/components/PostCard';
+import { PagingFooter } from '@/shared/components/ui/PagingFooter';
+import { useRefreshControl } from '@/shared/components/ui/useRefreshControl';
+import { useIsOnline } from '@/shared/network/connectivity';
+import { useTimeline } from '../hooks/useTimeline';
+import { NewActivitiesPill } from './NewActivitiesPill';
+import { TimelineBanner } from './TimelineBanner';
+import { TimelinePlaceholder } from './TimelinePlaceholder';
+
+const SCROLLED_OFFSET = 40;
+
+export function TimelineList({ category }: { category: Category | null }): ReactNode {
+  const { t } = useTranslation();
+  const timeline = useTimeline(category);
+  const isOnline = useIsOnline();
+  const refreshControl = useRefreshControl(
+    timeline.isRefreshing && isOnline,
+    timeline.refreshPosts,
+  );
+  const listRef = useRef<FlashListRef<Post>>(null);
+  useScrollToTop(listRef);
+
+  const footer = (
+    <PagingFooter
+      isLoading={timeline.isLoadingNextPage}
+      error={timeline.nextPageError}
+      onRetry={() => void timeline.loadNextPage()}
+      endMessage={timeline.hasNextPage ? undefined : t('timeline.endOfList')}
+    />
+  );
+
+  return (
+    <View className="flex-1">
+      <TimelineBanner timeline={timeline} />
+      <FlashList
+        ref={listRef}
+        testID="timeline-list"
+        data={timeline.posts}
+        keyExtractor={(post) => post.id}
+        renderItem={renderPost}
+        // The store decides when new posts appear, so the list must not compensate for them.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={({ nativeEvent }) =>
+          timeline.setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)
+        }
+        onEndReached={() => void timeline.loadNextPage()}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        ListEmptyComponent={<TimelinePlaceholder timeline={timeline} category={category} />}
+        ListFooterComponent={timeline.posts?.length ? footer : null}
+      />
+      {timeline.pendingPage && (
+        <NewActivitiesPill onPress={() => listRef.current?.scrollToTop({ animated: true })} />
+      )}
+    </View>
+  );
+}
+
+function renderPost({ item: post }: { item: Post }): ReactElement {
+  return (
+    <View className="px-4 pb-3">
+      <PostCard postId={post.id} />
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Category } from '@/domain/posts/categories';
+import { PostCardSkeleton } from '@/features/posts/components/PostCardSkeleton';
+import { Button } from '@/shared/components/ui/Button';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { ErrorView } from '@/shared/components/ui/ErrorView';
+import { Skeleton } from '@/shared/components/ui/Skeleton';
+import { useIsOnline } from '@/shared/network/connectivity';
+import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
+import type { Timeline } from '../services/timelineStore';
+
+interface TimelinePlaceholderProps {
+  timeline: Timeline;
+  category: Category | null;
+}
+
+/** What the timeline shows while it has no cards: empty, failed, offline or loading. */
+export function TimelinePlaceholder({ timeline, category }: TimelinePlaceholderProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  if (timeline.posts) {
+    return (
+      <EmptyView
+        icons={[category ? CATEGORY_STYLES[category].icon : 'heart', 'sparkles', 'camera']}
+        title={t('timeline.emptyTitle')}
+        message={t('timeline.emptyMessage')}
+      >
+        <Button
+          label={t('timeline.emptyAction')}
+          icon="add"
+          onPress={() => router.navigate('/new-post')}
+        />
+      </EmptyView>
+    );
+  }
+  if (timeline.error || !isOnline) {
+    return <ErrorView error={timeline.error} onRetry={timeline.refreshPosts} />;
+  }
+  return (
+    <Skeleton className="gap-3 px-4">
+      <PostCardSkeleton />
+      <PostCardSkeleton />
+    </Skeleton>
+  );
+}

@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import type { Category } from '@/domain/posts/categories';
+import { useAccount } from '@/shared/account/account';
+import { createTimelineStore, type Timeline } from '../services/timelineStore';
+
+/** `category` is read once: the caller is keyed by it, which also resets its scroll position. */
+export function useTimeline(category: Category | null): Timeline {
+  const account = useAccount();
+  const [store] = useState(() => createTimelineStore(account, category));
+
+  useEffect(() => {
+    const { startListening, stopListening } = store.getState();
+    startListening();
+    return stopListening;
+  }, [store]);
+
+  return useStore(store);
+}

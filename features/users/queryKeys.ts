@@ -1,0 +1,3 @@
+export const userKeys = {
+  byId: (userId: string) => ['users', userId] as const,
+};

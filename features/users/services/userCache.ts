@@ -1,0 +1,19 @@
+import type { User } from '@/domain/users/user';
+import type { Account } from '@/shared/account/account';
+import { userKeys } from '../queryKeys';
+import { fetchUsers } from './userRepository';
+
+export const USER_STALE_TIME_MS = 5 * 60_000;
+
+export function cacheUsers({ queryClient }: Account, users: User[]): void {
+  for (const user of users) queryClient.setQueryData(userKeys.byId(user.id), user);
+}
+
+/** Fetches the missing and stale users of a page in one batch, so that its rows need no read. */
+export async function preloadUsers(account: Account, userIds: string[]): Promise<void> {
+  const staleIds = userIds.filter((userId) => {
+    const state = account.queryClient.getQueryState(userKeys.byId(userId));
+    return !state || Date.now() - state.dataUpdatedAt > USER_STALE_TIME_MS;
+  });
+  cacheUsers(account, await fetchUsers(account.firebase, staleIds));
+}

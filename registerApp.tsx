@@ -1,0 +1,19 @@
+import './global.css';
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { ConfigurationErrorScreen } from '@/features/shell/screens/ConfigurationErrorScreen';
+import { ServicesContext, type AppServices } from '@/shared/services/appServices';
+
+/** Starts the app on `services`. Both the production and the dev entry call this. */
+export function registerApp(services: AppServices): void {
+  const routes = require.context('./app');
+  registerRootComponent(() => (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routes} />
+    </ServicesContext>
+  ));
+}
+
+export function registerConfigurationError(missingVariables: string[]): void {
+  registerRootComponent(() => <ConfigurationErrorScreen missingVariables={missingVariables} />);
+}
