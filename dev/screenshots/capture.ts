@@ -1,0 +1,71 @@
+import express, { static as serveStatic } from 'express';
+import { inMemoryPersistence } from 'firebase/auth';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { connectEmulators } from '../client/connectEmulators';
+import { createDevServerServices } from '../server/createDevServerServices';
+import { getStackEndpoints } from '../stacks';
+import { launchChromium } from './launchChromium';
+import { runScenario } from './runScenario';
+import type { Scenario } from './scenario';
+import { VARIANTS } from './variants';
+
+// Usage: capture.ts [--variant <name>] [--serve <exported preview>] [<scenario or file name>...]
+// Without --serve, it drives the preview of a running `npm run dev`.
+
+const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
+
+const { values: options, positionals: nameFilters } = parseArgs({
+  allowPositionals: true,
+  options: { serve: { type: 'string' }, variant: { type: 'string', default: '' } },
+});
+
+async function loadScenarios(): Promise<Scenario[]> {
+  const scenarios: Scenario[] = [];
+  for (const fileName of readdirSync(SCENARIO_DIRECTORY)) {
+    const scenarioModule = (await import(path.join(SCENARIO_DIRECTORY, fileName))) as Record<
+      string,
+      Scenario
+    >;
+    for (const [name, scenario] of Object.entries(scenarioModule)) {
+      const isSelected =
+        nameFilters.length === 0 ||
+        nameFilters.some((filter) => [name, path.parse(fileName).name].includes(filter));
+      if (name.startsWith('capture') && isSelected) scenarios.push(scenario);
+    }
+  }
+  return scenarios;
+}
+
+function servePreview(directory: string, port: number): void {
+  express()
+    .use(serveStatic(directory))
+    .use((_request, response) => response.sendFile('index.html', { root: directory }))
+    .listen(port, '127.0.0.1');
+}
+
+async function captureScenarios(): Promise<void> {
+  const endpoints = getStackEndpoints(options.serve ? 'screenshots' : 'dev');
+  const appUrl = new URL(`http://127.0.0.1:${endpoints.ports.app}`);
+  if (options.serve) servePreview(options.serve, endpoints.ports.app);
+  const preview = {
+    appUrl,
+    browser: await launchChromium(),
+    firebase: connectEmulators(appUrl, inMemoryPersistence),
+    server: createDevServerServices(endpoints),
+  };
+
+  let errorCount = 0;
+  for (const scenario of await loadScenarios()) {
+    for (const variant of VARIANTS.filter(({ name }) => name.includes(options.variant))) {
+      const errors = await runScenario(preview, scenario, variant);
+      console.log(errors.length === 0 ? 'ok' : 'FAILED', scenario.name, variant.name, ...errors);
+      errorCount += errors.length;
+    }
+  }
+  await preview.browser.close();
+  process.exit(errorCount === 0 ? 0 : 1);
+}
+
+void captureScenarios();

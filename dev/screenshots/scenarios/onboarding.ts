@@ -1,0 +1,54 @@
+import type { ScenarioContext } from '../scenario';
+
+export async function captureFirstPost({
+  page,
+  t,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  await openApp('/');
+  await page.getByText(t('auth.tagline')).waitFor();
+  await capture('welcome');
+
+  await page.getByRole('button', { name: t('auth.continueAnonymously') }).click();
+  await page.getByLabel(t('profileForm.displayName')).fill('林');
+  await page.getByRole('button', { name: t('profileForm.start'), exact: true }).click();
+  await capture('profile-setup-invalid');
+
+  await page.getByLabel(t('profileForm.displayName')).fill('Aoi');
+  await page.getByRole('button', { name: t('profileForm.prefecture') }).click();
+  await capture('profile-setup-prefectures');
+  await page.getByRole('radio').nth(4).click();
+  await capture('profile-setup');
+  await page.getByRole('button', { name: t('profileForm.start'), exact: true }).click();
+
+  const submitButton = page.getByRole('button', { name: t('composer.submit'), exact: true });
+  await page.getByRole('button', { name: t('shell.newPost'), exact: true }).click();
+  await submitButton.click();
+  await capture('new-post-invalid');
+
+  await page.getByRole('radio', { name: t('categories.litter.full') }).click();
+  await page
+    .getByLabel(t('composer.description'))
+    .fill('Cleared the beach path with two neighbours.');
+  await page.getByRole('radio', { name: t('units.minutes', { count: 60 }) }).click();
+  await capture('new-post');
+
+  await submitButton.click();
+  await page
+    .getByRole('alert')
+    .getByText(t('units.pointsEarned', { count: 16 }))
+    .waitFor();
+  await capture('timeline-points-toast');
+}
+
+export async function captureNotFound({
+  page,
+  t,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  await openApp('/missing-page', 'haruka');
+  await page.getByText(t('shell.notFoundTitle')).waitFor();
+  await capture('not-found');
+}

@@ -1,0 +1,20 @@
+import { getParentEndpoints } from '../endpoints';
+import { createDevServerServices } from '../server/createDevServerServices';
+import { buildActivity } from './activity';
+import { PEOPLE } from './people';
+import { createSeedWriter } from './seedWriter';
+import { seedMember } from './seedMember';
+
+async function seedEmulators(): Promise<void> {
+  const services = createDevServerServices(getParentEndpoints());
+  const writer = createSeedWriter(services);
+  const now = services.getNow();
+  console.log('Seeding the emulators…');
+
+  const activities = PEOPLE.map((person) => buildActivity(person, now));
+  for (const activity of activities) await seedMember(services, writer, activity);
+
+  console.log(`Seeded ${PEOPLE.length} members in ${await writer.commitAll()} documents.`);
+}
+
+void seedEmulators();

@@ -1,0 +1,20 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import type { ServerServices } from '@/functions/src/runtime/services';
+import type { Endpoints } from '../endpoints';
+
+/** Builds the server's services on a local stack, for the emulator, the seed and the tests. */
+export function createDevServerServices({ projectId, ports }: Endpoints): ServerServices {
+  // The Admin SDK takes these settings from the environment only.
+  process.env.FIREBASE_AUTH_EMULATOR_HOST = `127.0.0.1:${ports.auth}`;
+  process.env.FIRESTORE_EMULATOR_HOST = `127.0.0.1:${ports.firestore}`;
+  process.env.METADATA_SERVER_DETECTION = 'none';
+
+  const app = initializeApp({ projectId, serviceAccountId: `dev@${projectId}.invalid` });
+  return {
+    auth: getAuth(app),
+    firestore: getFirestore(app),
+    getNow: () => new Date(),
+  };
+}

@@ -1,0 +1,13 @@
+import type { Endpoints } from '../endpoints';
+
+/** Starts a provider's stand-in on its port, and resolves to a function that stops it. */
+type StartServer = (endpoints: Endpoints, host: string) => Promise<() => void>;
+
+const SERVER_STARTERS: StartServer[] = [];
+
+export async function startLocalServers(endpoints: Endpoints, host: string): Promise<() => void> {
+  const stopFunctions = await Promise.all(
+    SERVER_STARTERS.map((startServer) => startServer(endpoints, host)),
+  );
+  return () => stopFunctions.forEach((stopServer) => stopServer());
+}

@@ -1,0 +1,54 @@
+import { USERS } from '@/domain/users/user';
+import { createPost } from '@/functions/src/posts/createPost';
+import { createProfile } from '@/functions/src/users/createProfile';
+import { buildPostInput } from '../support/posts';
+import { server, setServerTime, writeDocument } from '../support/server';
+import { createCaller, createTestUser } from '../support/users';
+
+const profileInput = { displayName: 'Aoi', prefecture: null };
+
+test('a callable refuses a signed-out request', async () => {
+  const request = { identity: null, data: buildPostInput(), headers: {} };
+
+  await expect(createPost.execute(server, request)).rejects.toMatchObject({
+    code: 'unauthenticated',
+  });
+});
+
+test('a callable refuses a caller without a profile', async () => {
+  await expect(createCaller().call(createPost, buildPostInput())).rejects.toMatchObject({
+    code: 'profile-required',
+  });
+});
+
+test.each(['suspended', 'deleted'])('a callable refuses a %s user', async (status) => {
+  const user = await createTestUser();
+  await writeDocument(USERS, user.id, { status });
+
+  await expect(user.call(createPost, buildPostInput())).rejects.toMatchObject({
+    code: `account-${status}`,
+  });
+});
+
+describe('a callable whose dailyLimit is used up', () => {
+  let caller;
+
+  beforeEach(async () => {
+    caller = createCaller();
+    setServerTime('2027-03-10T23:59:00+09:00');
+    for (let callCount = 0; callCount < 20; callCount += 1)
+      await caller.call(createProfile, profileInput);
+  });
+
+  test('refuses the next call', async () => {
+    await expect(caller.call(createProfile, profileInput)).rejects.toMatchObject({
+      code: 'rate-limited',
+    });
+  });
+
+  test('accepts calls again from 00:00 JST', async () => {
+    setServerTime('2027-03-11T00:00:00+09:00');
+
+    await expect(caller.call(createProfile, profileInput)).resolves.toBeNull();
+  });
+});

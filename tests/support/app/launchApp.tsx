@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { cleanup, render } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import { deleteApp } from 'firebase/app';
+import { getReactNativePersistence, signInWithCustomToken } from 'firebase/auth';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { createDevServices } from '@/dev/client/createDevServices';
+import { hideToast } from '@/shared/components/ui/toastStore';
+import { ServicesContext } from '@/shared/services/appServices';
+import { endpoints, server } from '../server';
+import { createTestDeviceServices } from './deviceServices';
+import './network';
+
+let deviceServices;
+let runningApp;
+
+beforeEach(() => {
+  deviceServices = createTestDeviceServices();
+});
+afterEach(quitApp);
+
+/**
+ * Renders the real routes against the emulators, and returns the app's services. A second call in
+ * one test is a restart: the device keeps its storage. `services` replaces single services.
+ */
+export async function launchApp({ user, path = '/', services: overrides } = {}) {
+  await quitApp();
+  const services = {
+    ...createDevServices({
+      appUrl: new URL(`http://127.0.0.1:${endpoints.ports.app}`),
+      persistence: getReactNativePersistence(AsyncStorage),
+      deviceServices,
+    }),
+    ...overrides,
+  };
+  const { auth, firestore } = services.firebase;
+  if (user) await signInWithCustomToken(auth, await server.auth.createCustomToken(user.id));
+
+  const unsubscribe = NetInfo.addEventListener(({ isConnected }) =>
+    isConnected ? enableNetwork(firestore) : disableNetwork(firestore),
+  );
+  runningApp = { firebaseApp: auth.app, unsubscribe };
+  render(
+    <ServicesContext value={services}>
+      <ExpoRoot context={getMockContext('app')} location={path} />
+    </ServicesContext>,
+  );
+  return services;
+}
+
+/** Ends the app as the system would: nothing in memory survives. */
+export async function quitApp() {
+  if (!runningApp) return;
+  cleanup();
+  hideToast();
+  runningApp.unsubscribe();
+  await deleteApp(runningApp.firebaseApp);
+  runningApp = undefined;
+}
