@@ -5,7 +5,12 @@ import { Tag } from '@/shared/components/ui/Tag';
 import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
 import { useTheme } from '@/shared/theme/useTheme';
 
-export function CategoryTag({ category }: { category: Category }): ReactNode {
+interface CategoryTagProps {
+  category: Category;
+  nameLength?: 'short' | 'full';
+}
+
+export function CategoryTag({ category, nameLength = 'short' }: CategoryTagProps): ReactNode {
   const { t } = useTranslation();
   const { scheme } = useTheme();
   const style = CATEGORY_STYLES[category];
@@ -13,7 +18,7 @@ export function CategoryTag({ category }: { category: Category }): ReactNode {
     <Tag
       icon={style.icon}
       tone={style[scheme]}
-      label={t(`categories.${category}.short`)}
+      label={t(`categories.${category}.${nameLength}`)}
       accessibilityLabel={t(`categories.${category}.full`)}
     />
   );

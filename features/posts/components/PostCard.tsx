@@ -1,27 +1,25 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { LikeButton } from '@/features/likes/components/LikeButton';
+import { Pressable } from 'react-native';
 import { Card } from '@/shared/components/ui/Card';
 import { useCachedPost } from '../hooks/useCachedPost';
-import { PostFacts } from './PostFacts';
+import { openPost } from '../services/openPost';
+import { PostActions } from './PostActions';
+import { PostBody } from './PostBody';
 import { PostHeader } from './PostHeader';
-import { PostTextPanel } from './PostTextPanel';
 
 /** Shows a post that preloadPostCards has cached, and re-renders only when that post changes. */
 export const PostCard = memo(function PostCard({ postId }: { postId: string }): ReactNode {
   const post = useCachedPost(postId);
-  if (!post) return null;
+  if (post?.status !== 'visible') return null;
 
   return (
     <Card testID="post-card">
-      <PostHeader post={post} />
-      <PostTextPanel post={post} />
-      <View className="px-3.5 pb-1 pt-3">
-        <PostFacts post={post} />
-        <View className="flex-row items-center gap-3">
-          <LikeButton post={post} />
-        </View>
-      </View>
+      {/* An accessible parent would hide the buttons inside. Screen readers use the text's link. */}
+      <Pressable accessible={false} onPress={() => openPost(postId)}>
+        <PostHeader post={post} />
+        <PostBody post={post} />
+      </Pressable>
+      <PostActions post={post} />
     </Card>
   );
 });

@@ -7,13 +7,19 @@ import { Icon, type IconName } from '@/shared/components/ui/Icon';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDay } from '@/shared/i18n/format';
 
-export function PostFacts({ post }: { post: Post }): ReactNode {
+interface PostFactsProps {
+  post: Post;
+  /** Shows the date also when it is the day of posting. */
+  isExpanded?: boolean;
+}
+
+export function PostFacts({ post, isExpanded }: PostFactsProps): ReactNode {
   const { t } = useTranslation();
-  const isBackdated = post.activityDate !== getJstDate(post.createdAt);
+  const isDateShown = isExpanded || post.activityDate !== getJstDate(post.createdAt);
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-1">
       <Fact icon="time" text={t('units.minutes', { count: post.minutes })} />
-      {isBackdated && <Fact icon="calendar" text={formatDay(post.activityDate, post.createdAt)} />}
+      {isDateShown && <Fact icon="calendar" text={formatDay(post.activityDate, post.createdAt)} />}
     </View>
   );
 }

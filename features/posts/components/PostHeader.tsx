@@ -10,13 +10,20 @@ import { formatAge, joinDetails } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
 import { CategoryTag } from './CategoryTag';
 
-export function PostHeader({ post }: { post: Post }): ReactNode {
+interface PostHeaderProps {
+  post: Post;
+  /** Shows the category's full name. */
+  isExpanded?: boolean;
+}
+
+export function PostHeader({ post, isExpanded }: PostHeaderProps): ReactNode {
   const { t } = useTranslation();
   const author = useUserSummary(post.authorId);
   const now = useNow();
   const details = joinDetails(
     formatAge(post.createdAt, now),
     post.pointsAwarded > 0 && t('units.pointsEarnedShort', { count: post.pointsAwarded }),
+    post.editedAt !== null && t('posts.edited'),
   );
 
   return (
@@ -29,7 +36,7 @@ export function PostHeader({ post }: { post: Post }): ReactNode {
         </Typography>
       </View>
       <View className="max-w-[45%]">
-        <CategoryTag category={post.category} />
+        <CategoryTag category={post.category} nameLength={isExpanded ? 'full' : 'short'} />
       </View>
     </View>
   );

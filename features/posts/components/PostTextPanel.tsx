@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type TextProps } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Typography } from '@/shared/components/ui/Typography';
@@ -8,8 +8,13 @@ import { useTheme } from '@/shared/theme/useTheme';
 
 const MAX_HEADLINE_LENGTH = 120;
 
+interface PostTextPanelProps {
+  post: Pick<Post, 'category' | 'text'>;
+  textProps?: TextProps;
+}
+
 /** The text of a post without photos, on its category's tint. */
-export function PostTextPanel({ post }: { post: Pick<Post, 'category' | 'text'> }): ReactNode {
+export function PostTextPanel({ post, textProps }: PostTextPanelProps): ReactNode {
   const { scheme } = useTheme();
   const style = CATEGORY_STYLES[post.category];
 
@@ -21,7 +26,10 @@ export function PostTextPanel({ post }: { post: Pick<Post, 'category' | 'text'> 
       <View className="absolute -bottom-6 -right-3 -rotate-12 opacity-[0.13]">
         <Icon name={style.icon} size={132} color={style[scheme].foreground} />
       </View>
-      <Typography variant={post.text.length > MAX_HEADLINE_LENGTH ? 'body' : 'heading'}>
+      <Typography
+        {...textProps}
+        variant={post.text.length > MAX_HEADLINE_LENGTH ? 'body' : 'heading'}
+      >
         {post.text}
       </Typography>
     </View>

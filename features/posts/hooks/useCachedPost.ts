@@ -4,5 +4,8 @@ import { useAccount } from '@/shared/account/account';
 import { getPostCache } from '../services/postCache';
 
 export function useCachedPost(postId: string): Post | undefined {
-  return useStore(getPostCache(useAccount()), (posts) => posts[postId]);
+  // A deep link's `postId` can name an inherited property, such as `constructor`.
+  return useStore(getPostCache(useAccount()), (posts) =>
+    Object.hasOwn(posts, postId) ? posts[postId] : undefined,
+  );
 }

@@ -13,3 +13,10 @@ export function cachePosts(account: Account, posts: Post[]): void {
   );
   cache.setState(Object.fromEntries(changedPosts.map((post) => [post.id, post])));
 }
+
+/** Removes a post that the account can no longer read from every screen. */
+export function evictPost(account: Account, postId: string): void {
+  const cache = getPostCache(account);
+  const remainingEntries = Object.entries(cache.getState()).filter(([id]) => id !== postId);
+  cache.setState(Object.fromEntries(remainingEntries), true);
+}

@@ -5,9 +5,66 @@ export const posts = defineMessages({
     like_one: 'Like, {{count, number}} like',
     like_other: 'Like, {{count, number}} likes',
     unknownAuthor: 'A neighbour',
+    edited: 'edited',
+
+    title: 'Activity',
+    offlineMessage: 'This may be out of date.',
+    unavailableTitle: 'This activity is no longer available',
+    unavailableMessage: 'It may have been deleted or hidden.',
+    unavailableAction: 'See other activities',
+    underReview: {
+      title: 'Under review',
+      message: 'Only you can see this activity for now. You keep its points.',
+    },
+    hidden: {
+      title: 'Hidden',
+      message: 'A moderator hid this activity and took back its points. Only you can see it.',
+    },
+
+    menu: 'More options',
+    shareLink: 'Share link',
+    linkMessage: 'A good deed on Ichizen: {{category}}\n{{url}}',
+    edit: 'Edit activity',
+    delete: 'Delete activity',
+    deleteTitle: 'Delete this activity?',
+    deleteMessage: 'You keep any tips. This cannot be undone.',
+    deletePointsMessage_one:
+      'You lose the {{count, number}} point it earned, and keep any tips. This cannot be undone.',
+    deletePointsMessage_other:
+      'You lose the {{count, number}} points it earned, and keep any tips. This cannot be undone.',
+    deleteConfirm: 'Delete',
+    deleted: 'Activity deleted',
   },
   ja: {
     like_other: 'いいね、{{count, number}}件',
     unknownAuthor: 'ご近所さん',
+    edited: '編集済み',
+
+    title: '活動',
+    offlineMessage: '最新の内容ではない場合があります。',
+    unavailableTitle: 'この活動は表示できません',
+    unavailableMessage: '削除されたか、非表示になった可能性があります。',
+    unavailableAction: 'ほかの活動を見る',
+    underReview: {
+      title: '確認中',
+      message: 'この活動は現在あなたにだけ表示されています。ポイントはそのままです。',
+    },
+    hidden: {
+      title: '非表示',
+      message:
+        '運営がこの活動を非表示にし、ポイントを取り消しました。あなたにだけ表示されています。',
+    },
+
+    menu: 'その他の操作',
+    shareLink: 'リンクをシェア',
+    linkMessage: 'Ichizenの一日一善：{{category}}\n{{url}}',
+    edit: '活動を編集',
+    delete: '活動を削除',
+    deleteTitle: 'この活動を削除しますか？',
+    deleteMessage: '受け取った応援は残ります。この操作は元に戻せません。',
+    deletePointsMessage_other:
+      '獲得した{{count, number}}ポイントは取り消されます。受け取った応援は残ります。この操作は元に戻せません。',
+    deleteConfirm: '削除する',
+    deleted: '活動を削除しました',
   },
 });

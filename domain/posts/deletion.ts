@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { idSchema } from '../documents';
+import type { Post } from './post';
+
+export const deletePostContract = {
+  name: 'deletePost',
+  input: z.object({ postId: idSchema }),
+  output: z.null(),
+};
+
+/**
+ * Returns the tombstone of `post`: no text, place or photos. It keeps the id, so that a retried
+ * createPost cannot publish it again, and the point counts, so that a late like can be reversed.
+ */
+export function buildPostTombstone(post: Post): Post {
+  return {
+    ...post,
+    status: 'deleted',
+    hiddenReason: null,
+    text: '',
+    photoUrls: [],
+    placeName: null,
+    lat: null,
+    lng: null,
+  };
+}
+
+/** Returns the activity and like points that deleting `post` reverses. */
+export function sumCreditedPoints(post: Pick<Post, 'creditedPoints'>): number {
+  return Object.values(post.creditedPoints).reduce((sum, points) => sum + points, 0);
+}

@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sumCreditedPoints } from '@/domain/posts/deletion';
+import type { Post } from '@/domain/posts/post';
+import { Dialog } from '@/shared/components/ui/Dialog';
+import { showToast } from '@/shared/components/ui/toastStore';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { goBack } from '@/shared/navigation/goBack';
+import { useDeletePost } from '../hooks/useDeletePost';
+
+interface DeletePostDialogProps {
+  post: Post;
+  onCancel: () => void;
+}
+
+/** Opens when mounted. After a deletion it closes the screen. */
+export function DeletePostDialog({ post, onCancel }: DeletePostDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const deletion = useDeletePost(post.id);
+  const [isCancelled, setIsCancelled] = useState(false);
+  const points = sumCreditedPoints(post);
+
+  function handleHidden(): void {
+    if (!deletion.isSuccess) return onCancel();
+    showToast(t('posts.deleted'));
+    goBack();
+  }
+
+  return (
+    <Dialog
+      isVisible={!isCancelled && !deletion.isSuccess}
+      title={t('posts.deleteTitle')}
+      message={
+        points > 0 ? t('posts.deletePointsMessage', { count: points }) : t('posts.deleteMessage')
+      }
+      confirmLabel={t('posts.deleteConfirm')}
+      isDestructive
+      isBusy={deletion.isPending}
+      errorMessage={deletion.error && translateError(deletion.error)}
+      onConfirm={deletion.mutate}
+      // A request in flight cannot be cancelled.
+      onClose={() => setIsCancelled(!deletion.isPending)}
+      onHidden={handleHidden}
+    />
+  );
+}

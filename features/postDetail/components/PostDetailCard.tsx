@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Post } from '@/domain/posts/post';
+import { PostActions } from '@/features/posts/components/PostActions';
+import { PostBody } from '@/features/posts/components/PostBody';
+import { PostHeader } from '@/features/posts/components/PostHeader';
+import { Card } from '@/shared/components/ui/Card';
+import { PostStatusBanner } from './PostStatusBanner';
+
+/** The whole post under its status banner. It has no gutter, so that a list can use it as a header. */
+export function PostDetailCard({ post }: { post: Post }): ReactNode {
+  return (
+    <View className="gap-3">
+      <PostStatusBanner post={post} />
+      <Card testID="post-detail">
+        <PostHeader post={post} isExpanded />
+        <PostBody post={post} isExpanded />
+        {post.status === 'visible' ? <PostActions post={post} /> : <View className="h-3.5" />}
+      </Card>
+    </View>
+  );
+}

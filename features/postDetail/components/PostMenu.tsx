@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Post } from '@/domain/posts/post';
+import { useAccount } from '@/shared/account/account';
+import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
+import { ActionSheet } from '@/shared/components/ui/ActionSheet';
+import { IconButton } from '@/shared/components/ui/IconButton';
+import { showErrorToast } from '@/shared/components/ui/toastStore';
+import { sharePostLink } from '../services/sharePostLink';
+
+interface PostMenuProps {
+  post: Post;
+  onDelete: () => void;
+}
+
+/** The overflow button of Post Detail, with its menu. */
+export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const isOwn = post.authorId === useAccount().uid;
+  const isVisible = post.status === 'visible';
+
+  const actions: ActionRowProps[] = [];
+  if (isVisible) {
+    actions.push({
+      icon: 'link',
+      label: t('posts.shareLink'),
+      onPress: () => void sharePostLink(post).catch(showErrorToast),
+    });
+  }
+  if (isOwn && isVisible) {
+    actions.push({
+      icon: 'create',
+      label: t('posts.edit'),
+      onPress: () => router.navigate(`/edit-post/${post.id}`),
+    });
+  }
+  if (isOwn) {
+    actions.push({
+      icon: 'trash',
+      label: t('posts.delete'),
+      isDestructive: true,
+      onPress: onDelete,
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('posts.menu')}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet isVisible={isOpen} actions={actions} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { useCallback } from 'react';
+import type { Post } from '@/domain/posts/post';
+import { useCachedPost } from '@/features/posts/hooks/useCachedPost';
+import { useAccount } from '@/shared/account/account';
+import {
+  useSubscription,
+  type Subscribe,
+  type Subscription,
+} from '@/shared/firebase/useSubscription';
+import { watchPost } from '../services/watchPost';
+
+/** Returns the cached post at once, then each change. `value` is `null` for an unavailable post. */
+export function useLivePost(postId: string): Subscription<Post | null> {
+  const account = useAccount();
+  const post = useCachedPost(postId);
+  const subscribe = useCallback<Subscribe<{ isAvailable: boolean }>>(
+    (observer) => watchPost(account, postId, observer),
+    [account, postId],
+  );
+  const { value, error, retry } = useSubscription(subscribe);
+  return { value: value?.isAvailable === false ? null : post, error, retry };
+}

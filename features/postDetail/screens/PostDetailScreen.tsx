@@ -1,0 +1,41 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Post } from '@/domain/posts/post';
+import { Page } from '@/shared/components/ui/Page';
+import { PageBody } from '@/shared/components/ui/PageBody';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { DeletePostDialog } from '../components/DeletePostDialog';
+import { PostDetailCard } from '../components/PostDetailCard';
+import { PostDetailPlaceholder } from '../components/PostDetailPlaceholder';
+import { PostMenu } from '../components/PostMenu';
+import { useLivePost } from '../hooks/useLivePost';
+
+export function PostDetailScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { postId } = useLocalSearchParams<{ postId: string }>();
+  const { value: livePost, error, retry } = useLivePost(postId);
+  // The listener can report a deletion before its request returns. This copy stays on screen.
+  const [postToDelete, setPostToDelete] = useState<Post | null>(null);
+  const post = postToDelete ?? livePost;
+
+  return (
+    <Page>
+      <PageHeader title={t('posts.title')}>
+        {post && <PostMenu post={post} onDelete={() => setPostToDelete(post)} />}
+      </PageHeader>
+      {post ? (
+        <PageBody>
+          <PostDetailCard post={post} />
+        </PageBody>
+      ) : (
+        <PageBody>
+          <PostDetailPlaceholder isUnavailable={post === null} error={error} onRetry={retry} />
+        </PageBody>
+      )}
+      {postToDelete && (
+        <DeletePostDialog post={postToDelete} onCancel={() => setPostToDelete(null)} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openPost(postId: string): void {
+  router.navigate(`/post/${postId}`);
+}

@@ -1,0 +1,26 @@
+import { ApiError } from '@/domain/api/errors';
+import { buildPostTombstone, deletePostContract } from '@/domain/posts/deletion';
+import { POSTS } from '@/domain/posts/post';
+import { requireActiveUser } from '../runtime/access';
+import { defineCallable } from '../runtime/callable';
+import { getCollection, runTransaction } from '../runtime/database';
+import { savePost } from './savePost';
+
+export const deletePost = defineCallable({
+  contract: deletePostContract,
+  checkAccess: requireActiveUser,
+  dailyLimit: 500,
+  handle: ({ services, caller: author, input: { postId } }) =>
+    runTransaction(services, async (transaction) => {
+      const post = (await transaction.get(getCollection(services, POSTS).doc(postId))).data();
+      if (!post) throw new ApiError('post-unavailable', `postId (${postId}) does not exist`);
+      if (post.authorId !== author.id) {
+        throw new ApiError('permission-denied', `postId (${postId}) has another author`);
+      }
+      // A retry after a lost reply succeeds without a second write.
+      if (post.status === 'deleted') return null;
+
+      savePost(services, transaction, { author, before: post, after: buildPostTombstone(post) });
+      return null;
+    }),
+});
