@@ -1,6 +1,7 @@
 import { onLikeWritten } from './likes/onLikeWritten';
 import { setLike } from './likes/setLike';
 import { createPost } from './posts/createPost';
+import { deletePost } from './posts/deletePost';
 import type { FunctionDefinition } from './runtime/definition';
 import { createProfile } from './users/createProfile';
 import { onUserWritten } from './users/onUserWritten';
@@ -9,6 +10,7 @@ import { onUserWritten } from './users/onUserWritten';
 export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   createPost,
   createProfile,
+  deletePost,
   onLikeWritten,
   onUserWritten,
   setLike,
