@@ -2,23 +2,50 @@ import { z } from 'zod';
 import { instantSchema, type CollectionDefinition } from '../documents';
 import { rankSchema } from '../points/ranks';
 
-const baseSchema = z.object({
-  id: z.string(),
-  userId: z.string(),
-  targetId: z.string(),
-  read: z.boolean(),
-  createdAt: instantSchema,
-});
+const baseSchema = z.object({ userId: z.string(), targetId: z.string() });
 
-const notificationSchema = z.discriminatedUnion('type', [
+const contentSchema = z.discriminatedUnion('type', [
   /** `targetId` is the user. */
   baseSchema.extend({ type: z.literal('rank-up'), rank: rankSchema }),
   /** One row per post, which is `targetId`. `actorIds` lists the latest likers, newest first. */
   baseSchema.extend({ type: z.literal('like'), actorIds: z.array(z.string()) }),
+  /** `targetId` is the comment. The row quotes it, so it exists only while that is visible. */
+  baseSchema.extend({
+    type: z.enum(['comment', 'reply']),
+    actorId: z.string(),
+    postId: z.string(),
+    text: z.string(),
+  }),
+  /** `targetId` is the tip. `postId` is `null` for a tip from a profile. */
+  baseSchema.extend({
+    type: z.literal('tip'),
+    actorId: z.string(),
+    postId: z.string().nullable(),
+    amount: z.int(),
+  }),
+  /** `targetId` is the post, comment or user. `postId` is the post, or the comment's post. */
+  baseSchema.extend({
+    type: z.literal('moderation'),
+    targetType: z.enum(['post', 'comment', 'user']),
+    /** For a user, `hidden` means that their content is hidden without a suspension. */
+    notice: z.enum(['under-review', 'hidden', 'restored', 'suspended']),
+    postId: z.string().nullable(),
+  }),
 ]);
+export type NotificationContent = z.infer<typeof contentSchema>;
+
+const notificationSchema = contentSchema.and(
+  z.object({ id: z.string(), read: z.boolean(), createdAt: instantSchema }),
+);
 export type Notification = z.infer<typeof notificationSchema>;
 
 export const NOTIFICATIONS: CollectionDefinition<Notification> = {
   path: 'notifications',
   schema: notificationSchema,
 };
+
+/** Returns the users whose action caused `notification`, newest first. */
+export function getActorIds(notification: NotificationContent): string[] {
+  if (notification.type === 'like') return notification.actorIds;
+  return 'actorId' in notification ? [notification.actorId] : [];
+}

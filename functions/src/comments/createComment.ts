@@ -1,0 +1,67 @@
+import { ApiError } from '@/domain/api/errors';
+import {
+  buildNewComment,
+  COMMENTS,
+  createCommentContract,
+  type Comment,
+} from '@/domain/comments/comment';
+import { POSTS } from '@/domain/posts/post';
+import { addCommentNotifications } from '../notifications/commentNotifications';
+import { requireActiveUser } from '../runtime/access';
+import { defineCallable } from '../runtime/callable';
+import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+import { assertNotBlocked } from '../safety/assertNotBlocked';
+import { incrementCommentCount } from './incrementCommentCount';
+
+export const createComment = defineCallable({
+  contract: createCommentContract,
+  checkAccess: requireActiveUser,
+  dailyLimit: 500,
+  handle: ({ services, caller, input: { id, postId, replyTargetId, text } }) =>
+    runTransaction(services, async (transaction) => {
+      const reference = getCollection(services, COMMENTS).doc(id);
+      const existingComment = (await transaction.get(reference)).data();
+      if (existingComment?.authorId === caller.id) return { sortKey: existingComment.sortKey };
+      if (existingComment) throw new ApiError('id-conflict', `id (${id}) has another author`);
+
+      const post = await fetchDocument(services, POSTS, postId);
+      if (post?.status !== 'visible') {
+        throw new ApiError('post-unavailable', `postId (${postId}) is not a visible post`);
+      }
+      await assertNotBlocked(services, caller.id, post.authorId);
+      const replyTarget = await fetchReplyTarget(services, postId, replyTargetId);
+      if (replyTarget) await assertNotBlocked(services, caller.id, replyTarget.authorId);
+
+      const fields = { id, postId, authorId: caller.id, text, createdAt: services.getNow() };
+      const comment = buildNewComment(fields, replyTarget);
+      if (caller.isUnderReview) {
+        transaction.create(reference, { ...comment, status: 'hidden', hiddenReason: 'author' });
+      } else {
+        transaction.create(reference, comment);
+        incrementCommentCount(services, transaction, postId, 1);
+        addCommentNotifications(services, transaction, comment, {
+          postAuthorId: post.authorId,
+          replyTargetAuthorId: replyTarget?.authorId,
+        });
+      }
+      return { sortKey: comment.sortKey };
+    }),
+});
+
+async function fetchReplyTarget(
+  services: ServerServices,
+  postId: string,
+  replyTargetId: string | null,
+): Promise<Comment | null> {
+  if (replyTargetId === null) return null;
+
+  const comment = await fetchDocument(services, COMMENTS, replyTargetId);
+  if (comment?.status !== 'visible' || comment.postId !== postId) {
+    throw new ApiError(
+      'comment-unavailable',
+      `replyTargetId (${replyTargetId}) is not a visible comment of postId (${postId})`,
+    );
+  }
+  return comment;
+}

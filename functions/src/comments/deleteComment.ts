@@ -1,0 +1,28 @@
+import { ApiError } from '@/domain/api/errors';
+import { COMMENTS, deleteCommentContract } from '@/domain/comments/comment';
+import { requireActiveUser } from '../runtime/access';
+import { defineCallable } from '../runtime/callable';
+import { getCollection, runTransaction } from '../runtime/database';
+import { changeCommentStatus } from './changeCommentStatus';
+
+export const deleteComment = defineCallable({
+  contract: deleteCommentContract,
+  checkAccess: requireActiveUser,
+  dailyLimit: 500,
+  handle: ({ services, caller, input: { commentId } }) =>
+    runTransaction(services, async (transaction) => {
+      const reference = getCollection(services, COMMENTS).doc(commentId);
+      const comment = (await transaction.get(reference)).data();
+      if (!comment) {
+        throw new ApiError('comment-unavailable', `commentId (${commentId}) does not exist`);
+      }
+      if (comment.authorId !== caller.id) {
+        throw new ApiError('permission-denied', `commentId (${commentId}) has another author`);
+      }
+      changeCommentStatus(services, transaction, comment, {
+        status: 'deleted',
+        hiddenReason: null,
+      });
+      return null;
+    }),
+});
