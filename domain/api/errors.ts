@@ -22,6 +22,7 @@ const errorCodeSchema = z.enum([
   'activity-date-out-of-range',
   'queued-post-expired',
   'self-like',
+  'comment-unavailable',
   'blocked',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;

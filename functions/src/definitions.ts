@@ -1,3 +1,5 @@
+import { createComment } from './comments/createComment';
+import { deleteComment } from './comments/deleteComment';
 import { onLikeWritten } from './likes/onLikeWritten';
 import { setLike } from './likes/setLike';
 import { createPost } from './posts/createPost';
@@ -8,9 +10,11 @@ import { onUserWritten } from './users/onUserWritten';
 
 /** Every deployed function, in alphabetical order. */
 export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
+  createComment,
   createPost,
   createProfile,
   deletePost,
+  deleteComment,
   onLikeWritten,
   onUserWritten,
   setLike,

@@ -23,6 +23,7 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'activity-date-out-of-range': 'Choose today or one of the 7 days before it.',
     'queued-post-expired': 'This post has waited over 30 days. Choose a new date to send it.',
     'self-like': 'You cannot like your own activity.',
+    'comment-unavailable': 'This comment is no longer available.',
     blocked: 'You cannot interact with this person.',
   },
   ja: {
@@ -46,6 +47,7 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'activity-date-out-of-range': '今日から7日前までの日付を選んでください。',
     'queued-post-expired': '作成から30日を過ぎています。日付を選び直して送信してください。',
     'self-like': '自分の活動にはいいねできません。',
+    'comment-unavailable': 'このコメントは表示できなくなりました。',
     blocked: 'このユーザーとはやりとりできません。',
   },
 });

@@ -13,6 +13,9 @@ export const validation = defineMessages({
     minutesRequired: 'Choose how long it took.',
     minutesNotInteger: 'Enter whole minutes as a number, such as 45.',
     minutesOutOfRange: 'Enter 5 to 720 minutes.',
+
+    commentRequired: 'Write a comment first.',
+    commentTooLong: 'Use 300 characters or fewer.',
   },
   ja: {
     displayNameTooShort: '2文字以上で入力してください。1文字のお名前は「林さん」のようにどうぞ。',
@@ -25,5 +28,8 @@ export const validation = defineMessages({
     minutesRequired: '活動時間を選んでください。',
     minutesNotInteger: '「45」のように、分を整数で入力してください。',
     minutesOutOfRange: '5〜720分の範囲で入力してください。',
+
+    commentRequired: 'コメントを入力してください。',
+    commentTooLong: '300文字以内で入力してください。',
   },
 });
