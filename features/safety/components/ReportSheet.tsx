@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  MAX_REPORT_NOTE_LENGTH,
+  reportFormSchema,
+  type ReportTarget,
+} from '@/domain/safety/report';
+import { Button } from '@/shared/components/ui/Button';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { Sheet } from '@/shared/components/ui/Sheet';
+import { TextField } from '@/shared/components/ui/TextField';
+import { Typography } from '@/shared/components/ui/Typography';
+import { translateError, translateIssue } from '@/shared/i18n/errorMessages';
+import { useCreateReport } from '../hooks/useCreateReport';
+import { ReportReasonField } from './ReportReasonField';
+
+interface ReportSheetProps {
+  target: ReportTarget;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/** Keeps its reason and note when it is closed or the report is refused. */
+export function ReportSheet({ target, isVisible, onClose }: ReportSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { mutate: createReport, error, isPending } = useCreateReport(target);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(reportFormSchema),
+    defaultValues: { note: '' },
+  });
+  const note = useController({ control, name: 'note' });
+  const submitForm = handleSubmit((form) => createReport(form, { onSuccess: onClose }));
+
+  return (
+    <Sheet isVisible={isVisible} title={t(`safety.report.${target.targetType}`)} onClose={onClose}>
+      <Typography variant="caption" color="text-muted" className="text-center">
+        {t('safety.reportPrivacy')}
+      </Typography>
+      <ReportReasonField control={control} />
+      <TextField
+        label={t('safety.note')}
+        placeholder={t('safety.notePlaceholder')}
+        multiline
+        lengthLimit={MAX_REPORT_NOTE_LENGTH}
+        value={note.field.value}
+        onChangeText={note.field.onChange}
+        errorMessage={translateIssue(note.fieldState.error)}
+      />
+      <InlineError message={error && translateError(error)} />
+      <Button label={t('safety.sendReport')} isBusy={isPending} onPress={() => void submitForm()} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ReportTarget } from '@/domain/safety/report';
+import { useAccount } from '@/shared/account/account';
+import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
+import { BlockDialog } from '../components/BlockDialog';
+import { ReportSheet } from '../components/ReportSheet';
+import { useOutgoingBlockIds } from './useBlockedUserIds';
+import { useSetBlock } from './useSetBlock';
+
+interface SafetyTarget extends ReportTarget {
+  /** The author of the post or comment, or the user. */
+  ownerId: string;
+}
+
+interface SafetyActions {
+  /** For an ActionSheet. Empty without a target, and for the user's own content. */
+  actions: ActionRowProps[];
+  /** The report sheet and the block dialog. Render them beside the ActionSheet, not inside it. */
+  overlays: ReactNode;
+}
+
+export function useSafetyActions(target: SafetyTarget | null): SafetyActions {
+  const { t } = useTranslation();
+  const { uid } = useAccount();
+  const outgoingBlockIds = useOutgoingBlockIds();
+  const { mutate: setBlock } = useSetBlock();
+  // A menu may clear its `target` on closing, so the overlays keep their own.
+  const [overlayTarget, setOverlayTarget] = useState<SafetyTarget | null>(null);
+  const [visibleOverlay, setVisibleOverlay] = useState<'report' | 'block' | null>(null);
+
+  function buildActions(menuTarget: SafetyTarget): ActionRowProps[] {
+    function openOverlay(overlay: 'report' | 'block'): void {
+      setOverlayTarget(menuTarget);
+      setVisibleOverlay(overlay);
+    }
+
+    return [
+      {
+        icon: 'flag',
+        label: t(`safety.report.${menuTarget.targetType}`),
+        onPress: () => openOverlay('report'),
+      },
+      outgoingBlockIds.includes(menuTarget.ownerId)
+        ? {
+            icon: 'lock-open',
+            label: t('safety.unblockAction'),
+            onPress: () => setBlock({ userId: menuTarget.ownerId, isBlocked: false }),
+          }
+        : {
+            icon: 'ban',
+            label: t('safety.blockAction'),
+            isDestructive: true,
+            onPress: () => openOverlay('block'),
+          },
+    ];
+  }
+
+  return {
+    actions: target && target.ownerId !== uid ? buildActions(target) : [],
+    overlays: overlayTarget && (
+      <>
+        <ReportSheet
+          key={overlayTarget.targetId}
+          target={overlayTarget}
+          isVisible={visibleOverlay === 'report'}
+          onClose={() => setVisibleOverlay(null)}
+        />
+        <BlockDialog
+          userId={overlayTarget.ownerId}
+          isVisible={visibleOverlay === 'block'}
+          onClose={() => setVisibleOverlay(null)}
+          onConfirmed={() => setBlock({ userId: overlayTarget.ownerId, isBlocked: true })}
+        />
+      </>
+    ),
+  };
+}
