@@ -55,6 +55,21 @@ service cloud.firestore {
       allow list: if isOwner(resource.data.userId) && hasLimit(30);
     }
 
+    match /blocks/{blockId} {
+      function isValidBlock(block) {
+        return block.keys().hasOnly(['blockerId', 'blockedId', 'userIds'])
+          && blockId == block.blockerId + '_' + block.blockedId
+          && block.userIds == [block.blockerId, block.blockedId]
+          && block.blockedId != block.blockerId
+          && exists(/databases/$(database)/documents/users/$(block.blockedId));
+      }
+
+      // No limit: a truncated list would let blocked content through.
+      allow list: if isSignedIn() && request.auth.uid in resource.data.userIds;
+      allow create, update: if isActiveOwner(request.resource.data.blockerId) && isValidBlock(request.resource.data);
+      allow delete: if isActiveOwner(blockId.split('_')[0]);
+    }
+
     match /ledger/{rowId} {
       allow list: if isOwner(resource.data.userId) && hasLimit(50);
     }

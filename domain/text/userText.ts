@@ -16,7 +16,7 @@ interface TextRules {
   minLength: number;
   maxLength: number;
   /** Issue messages, which the app translates as `validation.<message>`. */
-  tooShort: string;
+  tooShort?: string;
   tooLong: string;
 }
 

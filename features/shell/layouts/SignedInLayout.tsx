@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSession } from '@/features/auth/hooks/useSession';
+import { BlockListLoader } from '@/features/safety/components/BlockListLoader';
 import { AccountContext } from '@/shared/account/account';
 import { CurrentUserContext } from '@/shared/account/currentUser';
 
@@ -13,7 +14,9 @@ export function SignedInLayout(): ReactNode {
     <AccountContext key={session.account.uid} value={session.account}>
       <CurrentUserContext value={session.user}>
         <QueryClientProvider client={session.account.queryClient}>
-          <SignedInNavigator />
+          <BlockListLoader>
+            <SignedInNavigator />
+          </BlockListLoader>
         </QueryClientProvider>
       </CurrentUserContext>
     </AccountContext>

@@ -6,6 +6,7 @@ export { errors } from './errors';
 export { posts } from './posts';
 export { profileForm } from './profileForm';
 export { ranks } from './ranks';
+export { safety } from './safety';
 export { shell } from './shell';
 export { timeline } from './timeline';
 export { ui } from './ui';

@@ -7,6 +7,9 @@ export const validation = defineMessages({
     displayNameTooLong: 'Use 20 characters or fewer.',
     displayNameHasControlCharacter: 'Remove line breaks and hidden characters from the name.',
 
+    reportReasonRequired: 'Choose a reason.',
+    reportNoteTooLong: 'Use 300 characters or fewer.',
+
     categoryRequired: 'Choose a category.',
     postTextRequired: 'Describe what you did.',
     postTextTooLong: 'Use 500 characters or fewer.',
@@ -21,6 +24,9 @@ export const validation = defineMessages({
     displayNameTooShort: '2文字以上で入力してください。1文字のお名前は「林さん」のようにどうぞ。',
     displayNameTooLong: '20文字以内で入力してください。',
     displayNameHasControlCharacter: '改行や制御文字は使えません。',
+
+    reportReasonRequired: '理由を選んでください。',
+    reportNoteTooLong: '300文字以内で入力してください。',
 
     categoryRequired: 'カテゴリーを選んでください。',
     postTextRequired: '活動の内容を入力してください。',
