@@ -1,0 +1,72 @@
+import type { default as createSharp, Sharp } from 'sharp';
+import { ApiError } from '@/domain/api/errors';
+import { MAX_PHOTO_EDGES, MAX_UPLOAD_PIXELS, type PhotoVariant } from '@/domain/media/photos';
+
+// Leaves room for the document's name under Firestore's limit of 1 MiB.
+const MAX_FILE_BYTES = 1_000_000;
+const OVERSIZE_SCALE = 0.75;
+const WEBP_QUALITY = 72;
+
+// Every other decoder, such as SVG's, stays closed to uploaded bytes.
+const ALLOWED_DECODERS = [
+  'VipsForeignLoadJpegBuffer',
+  'VipsForeignLoadPngBuffer',
+  'VipsForeignLoadWebpBuffer',
+];
+
+export type PhotoFiles = Record<PhotoVariant, Buffer>;
+
+let sharpPromise: Promise<typeof createSharp> | undefined;
+
+/** Re-encodes an image as upright WebP variants without metadata. It never enlarges one. */
+export async function encodePhoto(source: Buffer): Promise<PhotoFiles> {
+  const sharp = await (sharpPromise ??= loadSharp());
+  try {
+    // assertPixelCount applies a lower limit than sharp's own, with its own error code.
+    const image = sharp(source, { autoOrient: true, limitInputPixels: false });
+    await assertPixelCount(image);
+    const [full, card, thumbnail] = await Promise.all([
+      encodeVariant(image, MAX_PHOTO_EDGES.full),
+      encodeVariant(image, MAX_PHOTO_EDGES.card),
+      encodeVariant(image, MAX_PHOTO_EDGES.thumbnail),
+    ]);
+    return { full, card, thumbnail };
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    throw new ApiError(
+      'photo-invalid',
+      `source is not a valid JPEG, PNG or WebP: ${String(error)}`,
+    );
+  }
+}
+
+/** Imports sharp on first use, so that the other functions start without its native library. */
+async function loadSharp(): Promise<typeof createSharp> {
+  const { default: sharp } = await import('sharp');
+  sharp.block({ operation: ['VipsForeignLoad'] });
+  sharp.unblock({ operation: ALLOWED_DECODERS });
+  return sharp;
+}
+
+/** Reads the header only, so an oversized image is refused before it is decoded. */
+async function assertPixelCount(image: Sharp): Promise<void> {
+  const { width, height } = await image.metadata();
+  if (width * height > MAX_UPLOAD_PIXELS) {
+    throw new ApiError(
+      'photo-too-large',
+      `width (${width}) × height (${height}) exceeds ${MAX_UPLOAD_PIXELS} pixels`,
+    );
+  }
+}
+
+async function encodeVariant(image: Sharp, maxEdge: number): Promise<Buffer> {
+  const bytes = await image
+    .clone()
+    .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .webp({ quality: WEBP_QUALITY })
+    .toBuffer();
+  return bytes.length <= MAX_FILE_BYTES
+    ? bytes
+    : encodeVariant(image, Math.floor(maxEdge * OVERSIZE_SCALE));
+}

@@ -1,0 +1,23 @@
+import { ApiError } from '@/domain/api/errors';
+import { getHiddenPhotoContract } from '@/domain/media/photos';
+import { requireProfile } from '../runtime/access';
+import { defineCallable } from '../runtime/callable';
+import { fetchPhotoBytes, fetchUpload, PHOTO_CONTENT_TYPE } from './uploads';
+
+/** Returns a photo to a moderator or to its owner, also while servePhoto answers 404 for it. */
+export const getHiddenPhoto = defineCallable({
+  contract: getHiddenPhotoContract,
+  checkAccess: requireProfile,
+  dailyLimit: 2_000,
+  handle: async ({ services, caller, input: { url, variant } }) => {
+    const upload = await fetchUpload(services, url);
+    const isModerator = caller.role === 'moderator' && caller.status === 'active';
+    if (!isModerator && upload?.ownerId !== caller.id) {
+      throw new ApiError('permission-denied', `uid (${caller.id}) does not own url (${url})`);
+    }
+
+    const bytes = upload && (await fetchPhotoBytes(services, upload, variant));
+    if (!bytes) throw new ApiError('photo-missing', `url (${url}) has no upload`, { url });
+    return { dataUri: `data:${PHOTO_CONTENT_TYPE};base64,${bytes.toString('base64')}` };
+  },
+});

@@ -1,0 +1,25 @@
+import { removePhotoContract } from '@/domain/media/photos';
+import { parseUploadId } from '@/domain/media/uploadUrl';
+import { requireSignIn } from '../runtime/access';
+import { defineCallable } from '../runtime/callable';
+import { getCollection, runTransaction } from '../runtime/database';
+import { deleteUploads, UPLOADS } from './uploads';
+
+/** Deletes the caller's upload unless it is in use: after a lost reply, its post may be published. */
+export const removePhoto = defineCallable({
+  contract: removePhotoContract,
+  checkAccess: requireSignIn,
+  dailyLimit: 300,
+  handle: async ({ services, caller, input: { url } }) => {
+    const uploadId = parseUploadId(url);
+    if (uploadId === null) return null;
+
+    return runTransaction(services, async (transaction) => {
+      const upload = (await transaction.get(getCollection(services, UPLOADS).doc(uploadId))).data();
+      if (upload?.ownerId === caller.uid && upload.target === null) {
+        deleteUploads(services, transaction, [url]);
+      }
+      return null;
+    });
+  },
+});

@@ -1,0 +1,70 @@
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { instantSchema, type CollectionDefinition } from '@/domain/documents';
+import { photoVariantSchema, type PhotoVariant } from '@/domain/media/photos';
+import { parseUploadId } from '@/domain/media/uploadUrl';
+import { fetchDocument, getCollection } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+
+export const PHOTO_CONTENT_TYPE = 'image/webp';
+
+const uploadTargetSchema = z.object({ type: z.enum(['post', 'user']), id: z.string() });
+export type UploadTarget = z.infer<typeof uploadTargetSchema>;
+
+const uploadSchema = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  /** The one post or profile that shows the photo; `null` until it is attached. */
+  target: uploadTargetSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type Upload = z.infer<typeof uploadSchema>;
+
+export const UPLOADS: CollectionDefinition<Upload> = { path: 'uploads', schema: uploadSchema };
+
+const uploadFileSchema = z.object({ bytes: z.custom<Buffer>((value) => Buffer.isBuffer(value)) });
+type UploadFile = z.infer<typeof uploadFileSchema>;
+
+/** One document for each variant of an upload. */
+export const UPLOAD_FILES: CollectionDefinition<UploadFile> = {
+  path: 'uploadFiles',
+  schema: uploadFileSchema,
+};
+
+export function getFileReference(
+  services: ServerServices,
+  uploadId: string,
+  variant: PhotoVariant,
+): DocumentReference<UploadFile> {
+  return getCollection(services, UPLOAD_FILES).doc(`${uploadId}_${variant}`);
+}
+
+export async function fetchUpload(
+  services: ServerServices,
+  url: string,
+): Promise<Upload | undefined> {
+  const uploadId = parseUploadId(url);
+  return uploadId === null ? undefined : fetchDocument(services, UPLOADS, uploadId);
+}
+
+export async function fetchPhotoBytes(
+  services: ServerServices,
+  upload: Upload,
+  variant: PhotoVariant,
+): Promise<Buffer | undefined> {
+  return (await getFileReference(services, upload.id, variant).get()).data()?.bytes;
+}
+
+/** Deletes uploads with their files. It reads nothing, so `urls` must come from a stored document. */
+export function deleteUploads(
+  services: ServerServices,
+  transaction: Transaction,
+  urls: string[],
+): void {
+  for (const uploadId of urls.map(parseUploadId).filter((id) => id !== null)) {
+    transaction.delete(getCollection(services, UPLOADS).doc(uploadId));
+    for (const variant of photoVariantSchema.options) {
+      transaction.delete(getFileReference(services, uploadId, variant));
+    }
+  }
+}

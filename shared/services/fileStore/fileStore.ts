@@ -1,0 +1,14 @@
+/**
+ * Photos that must outlive the cache directory. Store a file's name, never its URI: on iOS the
+ * document directory moves with each update of the app.
+ */
+export interface FileStore {
+  /** Copies a JPEG into the account's directory, and resolves to its relative name. */
+  save(uid: string, sourceUri: string): Promise<string>;
+  resolveUri(name: string): string;
+  readBase64(uri: string): Promise<string>;
+  /** Does nothing if the file is missing. */
+  remove(name: string): Promise<void>;
+  /** Removes every file of the account. */
+  clear(uid: string): Promise<void>;
+}

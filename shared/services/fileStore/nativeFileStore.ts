@@ -1,0 +1,33 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import type { FileStore } from './fileStore';
+
+const ROOT_DIRECTORY = 'photos';
+
+export const NATIVE_FILE_STORE: FileStore = {
+  async save(uid, sourceUri) {
+    const name = `${uid}/${randomUUID()}.jpg`;
+    getAccountDirectory(uid).create({ idempotent: true, intermediates: true });
+    await new File(sourceUri).copy(getFile(name));
+    return name;
+  },
+  resolveUri: (name) => getFile(name).uri,
+  readBase64: async (uri) => new File(uri).base64(),
+  remove: (name) => deleteIfPresent(getFile(name)),
+  clear: (uid) => deleteIfPresent(getAccountDirectory(uid)),
+};
+
+function getAccountDirectory(uid: string): Directory {
+  return new Directory(Paths.document, ROOT_DIRECTORY, uid);
+}
+
+function getFile(name: string): File {
+  return new File(Paths.document, ROOT_DIRECTORY, name);
+}
+
+function deleteIfPresent(entry: Directory | File): Promise<void> {
+  return new Promise((resolve) => {
+    if (entry.exists) entry.delete();
+    resolve();
+  });
+}

@@ -1,0 +1,46 @@
+import { ApiError } from '@/domain/api/errors';
+import {
+  assertUploadSize,
+  getHiddenPhotoContract,
+  PHOTO_ENDPOINT_NAME,
+  removePhotoContract,
+  uploadPhotoContract,
+} from '@/domain/media/photos';
+import { parseUploadId } from '@/domain/media/uploadUrl';
+import { callFunction } from '@/shared/firebase/callFunction';
+import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
+import type { FileStore } from '../fileStore/fileStore';
+import type { MediaStore } from './mediaStore';
+
+// Enough for a 500 KB photo at 50 kbit/s.
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** `functionsUrl` is the address of the HTTP functions, without a trailing slash. */
+export function createFirebaseMediaStore(
+  firebase: FirebaseClients,
+  fileStore: FileStore,
+  functionsUrl: string,
+): MediaStore {
+  return {
+    async upload(localUri) {
+      const base64 = await fileStore.readBase64(localUri).catch((error: unknown) => {
+        throw new ApiError('photo-invalid', `localUri cannot be read: ${String(error)}`);
+      });
+      assertUploadSize(base64);
+      return callFunction(firebase, uploadPhotoContract, { base64 }, UPLOAD_TIMEOUT_MS);
+    },
+    async remove(url) {
+      await callFunction(firebase, removePhotoContract, { url });
+    },
+    resolveUri(url, variant) {
+      const uploadId = parseUploadId(url);
+      return uploadId === null
+        ? url
+        : `${functionsUrl}/${PHOTO_ENDPOINT_NAME}/${uploadId}/${variant}`;
+    },
+    async fetchHiddenUri(url, variant) {
+      const { dataUri } = await callFunction(firebase, getHiddenPhotoContract, { url, variant });
+      return dataUri;
+    },
+  };
+}
