@@ -3,6 +3,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { registerApp } from '@/registerApp';
 import { createDevServices } from './client/createDevServices';
 import { ListDatePicker } from './standIns/ListDatePicker';
+import { createMemoryFileStore } from './standIns/memoryFileStore';
 
 registerApp(
   createDevServices({
@@ -10,6 +11,7 @@ registerApp(
     persistence: browserLocalPersistence,
     deviceServices: {
       DatePicker: ListDatePicker,
+      fileStore: createMemoryFileStore(localStorage),
     },
   }),
 );

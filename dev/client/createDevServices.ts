@@ -1,5 +1,8 @@
 import type { Persistence } from 'firebase/auth';
+import { FUNCTIONS_REGION } from '@/domain/api/contract';
 import type { AppServices, DeviceServices } from '@/shared/services/appServices';
+import { createFirebaseMediaStore } from '@/shared/services/mediaStore/firebaseMediaStore';
+import { getEndpoints } from '../endpoints';
 import { connectEmulators } from './connectEmulators';
 
 interface DevServiceOptions {
@@ -15,8 +18,11 @@ export function createDevServices({
   deviceServices,
 }: DevServiceOptions): AppServices {
   const firebase = connectEmulators(appUrl, persistence);
+  const { projectId, ports } = getEndpoints(Number(appUrl.port));
+  const functionsUrl = `http://${appUrl.hostname}:${ports.functions}/${projectId}/${FUNCTIONS_REGION}`;
   return {
     ...deviceServices,
     firebase,
+    mediaStore: createFirebaseMediaStore(firebase, deviceServices.fileStore, functionsUrl),
   };
 }

@@ -18,6 +18,10 @@ const errorCodeSchema = z.enum([
   'account-suspended',
   'account-deleted',
 
+  'photo-invalid',
+  'photo-too-large',
+  'photo-missing',
+
   'post-unavailable',
   'activity-date-out-of-range',
   'queued-post-expired',

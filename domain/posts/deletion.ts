@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../documents';
+import { buildPlaceFields } from '../places/place';
 import type { Post } from './post';
 
 export const deletePostContract = {
@@ -19,9 +20,7 @@ export function buildPostTombstone(post: Post): Post {
     hiddenReason: null,
     text: '',
     photoUrls: [],
-    placeName: null,
-    lat: null,
-    lng: null,
+    ...buildPlaceFields(null),
   };
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { countsSchema } from '../counts';
 import { instantSchema, type CollectionDefinition } from '../documents';
+import { buildPlaceFields, placeSchema } from '../places/place';
 import { getJstMonth } from '../time/calendar';
 import { categorySchema } from './categories';
 
@@ -10,6 +11,8 @@ export const postSchema = z.object({
   category: categorySchema,
   text: z.string(),
   photoUrls: z.array(z.string()),
+  /** buildPlaceFields derives the next three fields from this one. */
+  place: placeSchema.nullable(),
   placeName: z.string().nullable(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
@@ -51,15 +54,14 @@ type NewPostFields = Pick<
   | 'composedAt'
   | 'createdAt'
   | 'pointsAwarded'
->;
+> &
+  Partial<Pick<Post, 'photoUrls' | 'place'>>;
 
 /** Builds a post that has earned `pointsAwarded` and has not been credited yet. */
 export function buildNewPost(fields: NewPostFields): Post {
   return {
     photoUrls: [],
-    placeName: null,
-    lat: null,
-    lng: null,
+    ...buildPlaceFields(fields.place ?? null),
     editedAt: null,
     status: 'visible',
     hiddenReason: null,

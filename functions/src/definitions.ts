@@ -2,6 +2,11 @@ import { createComment } from './comments/createComment';
 import { deleteComment } from './comments/deleteComment';
 import { onLikeWritten } from './likes/onLikeWritten';
 import { setLike } from './likes/setLike';
+import { getHiddenPhoto } from './media/getHiddenPhoto';
+import { removePhoto } from './media/removePhoto';
+import { removeUnusedUploads } from './media/removeUnusedUploads';
+import { servePhoto } from './media/servePhoto';
+import { uploadPhoto } from './media/uploadPhoto';
 import { createPost } from './posts/createPost';
 import { deletePost } from './posts/deletePost';
 import type { FunctionDefinition } from './runtime/definition';
@@ -15,7 +20,12 @@ export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   createProfile,
   deletePost,
   deleteComment,
+  getHiddenPhoto,
   onLikeWritten,
   onUserWritten,
+  removePhoto,
+  removeUnusedUploads,
+  servePhoto,
   setLike,
+  uploadPhoto,
 ];

@@ -1,15 +1,19 @@
 import { createContext, use, type ComponentType } from 'react';
 import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
 import type { DatePickerProps } from './datePicker/datePickerProps';
+import type { FileStore } from './fileStore/fileStore';
+import type { MediaStore } from './mediaStore/mediaStore';
 
 /** What only a phone provides. The browser preview and the tests hand in stand-ins. */
 export interface DeviceServices {
   DatePicker: ComponentType<DatePickerProps>;
+  fileStore: FileStore;
 }
 
 /** Everything that an entry point hands to the app. */
 export interface AppServices extends DeviceServices {
   firebase: FirebaseClients;
+  mediaStore: MediaStore;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

@@ -1,6 +1,8 @@
 import type { DeviceServices } from './appServices';
 import { NativeDatePicker } from './datePicker/NativeDatePicker';
+import { NATIVE_FILE_STORE } from './fileStore/nativeFileStore';
 
 export const NATIVE_DEVICE_SERVICES: DeviceServices = {
   DatePicker: NativeDatePicker,
+  fileStore: NATIVE_FILE_STORE,
 };

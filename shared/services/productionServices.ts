@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
+import { FUNCTIONS_REGION } from '@/domain/api/contract';
 import type { Configuration } from '@/shared/config/configuration';
 import { createFirebaseClients } from '@/shared/firebase/firebaseClients';
 import type { AppServices } from './appServices';
+import { createFirebaseMediaStore } from './mediaStore/firebaseMediaStore';
 import { NATIVE_DEVICE_SERVICES } from './nativeDeviceServices';
 
 export function createProductionServices(configuration: Configuration): AppServices {
@@ -13,8 +15,10 @@ export function createProductionServices(configuration: Configuration): AppServi
     appId: configuration.EXPO_PUBLIC_FIREBASE_APP_ID,
   });
   const firebase = createFirebaseClients(app, getReactNativePersistence(AsyncStorage));
+  const functionsUrl = `https://${FUNCTIONS_REGION}-${app.options.projectId}.cloudfunctions.net`;
   return {
     ...NATIVE_DEVICE_SERVICES,
     firebase,
+    mediaStore: createFirebaseMediaStore(firebase, NATIVE_DEVICE_SERVICES.fileStore, functionsUrl),
   };
 }

@@ -1,6 +1,7 @@
 import { ApiError } from '@/domain/api/errors';
 import { buildPostTombstone, deletePostContract } from '@/domain/posts/deletion';
 import { POSTS } from '@/domain/posts/post';
+import { deleteUploads } from '../media/uploads';
 import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getCollection, runTransaction } from '../runtime/database';
@@ -20,6 +21,7 @@ export const deletePost = defineCallable({
       // A retry after a lost reply succeeds without a second write.
       if (post.status === 'deleted') return null;
 
+      deleteUploads(services, transaction, post.photoUrls);
       savePost(services, transaction, { author, before: post, after: buildPostTombstone(post) });
       return null;
     }),

@@ -19,6 +19,10 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'account-suspended': 'Your account is suspended.',
     'account-deleted': 'This account has been deleted.',
 
+    'photo-invalid': 'That file could not be read as a photo. Choose another one.',
+    'photo-too-large': 'That photo is too large. Choose one of up to 5 MB and 25 megapixels.',
+    'photo-missing': 'A photo is no longer available. Add it again.',
+
     'post-unavailable': 'This activity is no longer available.',
     'activity-date-out-of-range': 'Choose today or one of the 7 days before it.',
     'queued-post-expired': 'This post has waited over 30 days. Choose a new date to send it.',
@@ -42,6 +46,10 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'email-required': '先にメールアドレスを認証してください。',
     'account-suspended': 'このアカウントは利用停止中です。',
     'account-deleted': 'このアカウントは削除されました。',
+
+    'photo-invalid': '写真として読み込めないファイルです。別の写真を選んでください。',
+    'photo-too-large': '写真が大きすぎます。5MB・2,500万画素までの写真を選んでください。',
+    'photo-missing': '写真が見つかりません。もう一度追加してください。',
 
     'post-unavailable': 'この活動は表示できなくなりました。',
     'activity-date-out-of-range': '今日から7日前までの日付を選んでください。',

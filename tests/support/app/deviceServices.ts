@@ -1,8 +1,10 @@
 import { ListDatePicker } from '@/dev/standIns/ListDatePicker';
+import { createMemoryFileStore } from '@/dev/standIns/memoryFileStore';
 
 /** Builds one test's device. It outlives a restart of the app. */
 export function createTestDeviceServices() {
   return {
     DatePicker: ListDatePicker,
+    fileStore: createMemoryFileStore(),
   };
 }
