@@ -23,7 +23,10 @@ export function TabBar(props: BottomTabBarProps): ReactNode {
       style={{ paddingBottom: Math.max(props.insets.bottom, 8) }}
     >
       <TabButton {...props} name="index" />
+      <TabButton {...props} name="ranking" />
       <NewPostButton />
+      <TabButton {...props} name="history" />
+      <TabButton {...props} name="profile" />
     </View>
   );
 }

@@ -1,0 +1,1 @@
+export { PointHistoryScreen as default } from '@/features/points/screens/PointHistoryScreen';

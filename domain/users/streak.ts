@@ -1,0 +1,36 @@
+import { getJstDate, getWeekStart, shiftDate } from '../time/calendar';
+import type { Statistics } from './statistics';
+
+const DAYS_PER_WEEK = 7;
+
+/** Returns the Monday of the JST week that is `weekOffset` weeks before the week of `now`. */
+export function getPastWeekStart(now: Date, weekOffset: number): string {
+  return getWeekStart(shiftDate(getJstDate(now), -weekOffset * DAYS_PER_WEEK));
+}
+
+/** Returns the Mondays of the weeks that have a visible post, in ascending order. */
+export function getActiveWeeks({ postCountByWeek }: Statistics): string[] {
+  return Object.entries(postCountByWeek)
+    .filter(([, postCount]) => postCount > 0)
+    .map(([weekStart]) => weekStart)
+    .sort();
+}
+
+/** Maps each active week to the length of the streak that ends with it. */
+function getStreakLengths(statistics: Statistics): Map<string, number> {
+  const lengths = new Map<string, number>();
+  for (const weekStart of getActiveWeeks(statistics)) {
+    lengths.set(weekStart, (lengths.get(shiftDate(weekStart, -DAYS_PER_WEEK)) ?? 0) + 1);
+  }
+  return lengths;
+}
+
+/** Counts consecutive active weeks. The week of `now` cannot break the streak before it ends. */
+export function calculateCurrentStreak(statistics: Statistics, now: Date): number {
+  const lengths = getStreakLengths(statistics);
+  return lengths.get(getPastWeekStart(now, 0)) ?? lengths.get(getPastWeekStart(now, 1)) ?? 0;
+}
+
+export function calculateLongestStreak(statistics: Statistics): number {
+  return Math.max(0, ...getStreakLengths(statistics).values());
+}

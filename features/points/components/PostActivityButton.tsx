@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/shared/components/ui/Button';
+
+/** The next action wherever a user has no points yet. */
+export function PostActivityButton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Button
+      icon="add"
+      label={t('ranks.postActivity')}
+      onPress={() => router.navigate('/new-post')}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getRankProgress } from '@/domain/points/ranks';
+import { ProgressBar } from '@/shared/components/ui/ProgressBar';
+import { RankBadge } from '@/shared/components/ui/RankBadge';
+import { Typography } from '@/shared/components/ui/Typography';
+
+/** The rank, total and distance to the next rank, in white for a coloured background. */
+export function RankProgress({ totalPoints }: { totalPoints: number }): ReactNode {
+  const { t } = useTranslation();
+  const { rank, nextRank, remainingPoints, fraction } = getRankProgress(totalPoints);
+
+  return (
+    <View className="flex-row items-center gap-3 px-3.5 py-3">
+      <RankBadge rank={rank} size={48} />
+      <View className="flex-1 gap-1">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <Typography variant="strong" color="on-media">
+            {t(`ranks.titles.${rank}`)}
+          </Typography>
+          <Typography variant="heading" color="on-media">
+            {t('ranks.points', { count: totalPoints })}
+          </Typography>
+        </View>
+        <ProgressBar
+          fraction={fraction}
+          label={t('ranks.progress')}
+          color="highlight"
+          trackColor="#FFFFFF38"
+        />
+        <Typography variant="caption" color="on-media">
+          {nextRank
+            ? t('ranks.remaining', { count: remainingPoints, rank: nextRank })
+            : t('ranks.topRank')}
+        </Typography>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  BASE_POINTS,
+  EARNING_POSTS_PER_DAY,
+  MAX_DURATION_POINTS,
+  MINUTES_PER_POINT,
+  POINTS_PER_LIKE,
+} from '@/domain/points/activityPoints';
+import { RANK_THRESHOLDS, RANKS } from '@/domain/points/ranks';
+import { useCurrentUser } from '@/shared/account/currentUser';
+import { IconTile } from '@/shared/components/ui/IconTile';
+import { LinkRow } from '@/shared/components/ui/LinkRow';
+import { RankBadge } from '@/shared/components/ui/RankBadge';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { SectionLabel } from '@/shared/components/ui/SectionLabel';
+import { Sheet } from '@/shared/components/ui/Sheet';
+import { Typography } from '@/shared/components/ui/Typography';
+import { HEADER_GRADIENT } from '@/shared/theme/tokens';
+import { ExplanationRow } from './ExplanationRow';
+import { RankProgress } from './RankProgress';
+
+const EARNING_RULES = [
+  { name: 'post', icon: 'sparkles', tone: 'points', points: BASE_POINTS },
+  { name: 'duration', icon: 'time', tone: 'success', points: 1 },
+  { name: 'like', icon: 'heart', tone: 'primary', points: POINTS_PER_LIKE },
+] as const;
+
+const RULE_VALUES = {
+  postLimit: EARNING_POSTS_PER_DAY,
+  minutes: MINUTES_PER_POINT,
+  maxPoints: MAX_DURATION_POINTS,
+};
+
+interface RanksSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function RanksSheet({ isVisible, onClose }: RanksSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { totalPoints } = useCurrentUser();
+
+  function openPointHistory(): void {
+    onClose();
+    router.navigate('/point-history');
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title={t('ranks.sheetTitle')} onClose={onClose}>
+      <RowGroup>
+        <View style={{ backgroundColor: HEADER_GRADIENT[1] }}>
+          <RankProgress totalPoints={totalPoints} />
+        </View>
+        <LinkRow
+          icon="receipt"
+          tone="secondary"
+          label={t('pointHistory.title')}
+          onPress={openPointHistory}
+        />
+      </RowGroup>
+
+      <SectionLabel>{t('ranks.earningTitle')}</SectionLabel>
+      <RowGroup>
+        {EARNING_RULES.map(({ name, icon, tone, points }) => (
+          <ExplanationRow
+            key={name}
+            icon={<IconTile icon={icon} tone={tone} size={36} />}
+            title={t(`ranks.rules.${name}.title`, RULE_VALUES)}
+            description={t(`ranks.rules.${name}.description`, RULE_VALUES)}
+            value={`+${points}`}
+          />
+        ))}
+      </RowGroup>
+
+      <SectionLabel>{t('ranks.ranksTitle')}</SectionLabel>
+      <RowGroup>
+        {RANKS.map((rank) => (
+          <ExplanationRow
+            key={rank}
+            icon={<RankBadge rank={rank} size={36} />}
+            title={t(`ranks.titles.${rank}`)}
+            description={t(`ranks.descriptions.${rank}`)}
+            value={t('ranks.threshold', { count: RANK_THRESHOLDS[rank] })}
+          />
+        ))}
+      </RowGroup>
+      <Typography variant="caption" color="text-muted" className="text-center">
+        {t('ranks.footnote')}
+      </Typography>
+    </Sheet>
+  );
+}

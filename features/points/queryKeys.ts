@@ -1,0 +1,3 @@
+export const pointKeys = {
+  history: ['pointHistory'] as const,
+};

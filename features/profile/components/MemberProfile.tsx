@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import type { User } from '@/domain/users/user';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { BadgesRow } from './BadgesRow';
+import { ProfileView } from './ProfileView';
+
+/** The profile of anyone but the signed-in user. */
+export function MemberProfile({ user }: { user: User }): ReactNode {
+  return (
+    <ProfileView user={user} isStacked>
+      <RowGroup>
+        <BadgesRow userId={user.id} />
+      </RowGroup>
+    </ProfileView>
+  );
+}

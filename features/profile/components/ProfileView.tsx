@@ -1,0 +1,95 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { User } from '@/domain/users/user';
+import { useStatistics } from '@/features/users/hooks/useStatistics';
+import { BrandBackdrop } from '@/shared/components/brand/BrandBackdrop';
+import { LightStatusBar } from '@/shared/components/ui/LightStatusBar';
+import { RowList } from '@/shared/components/ui/RowList';
+import { Typography } from '@/shared/components/ui/Typography';
+import { goBack } from '@/shared/navigation/goBack';
+import { useRecentPosts } from '../hooks/useRecentPosts';
+import { HeaderButton } from './HeaderButton';
+import { NoActivitiesView } from './NoActivitiesView';
+import { ProfileHeader } from './ProfileHeader';
+import { RecentPostRow } from './RecentPostRow';
+import { StatisticsCards } from './StatisticsCards';
+
+const NAVIGATION_BAR_HEIGHT = 56;
+const ESTIMATED_HEADER_HEIGHT = 240;
+
+interface ProfileViewProps extends PropsWithChildren {
+  user: User;
+  /** Adds a fixed bar with a back button, and moves `headerActions` into it. */
+  isStacked: boolean;
+  /** HeaderButtons. */
+  headerActions?: ReactNode;
+}
+
+/** A profile's header, statistics and activities. `children` go between the last two. */
+export function ProfileView({
+  user,
+  isStacked,
+  headerActions,
+  children,
+}: ProfileViewProps): ReactNode {
+  const { t } = useTranslation();
+  const statistics = useStatistics(user.id);
+  const posts = useRecentPosts(user.id, statistics.value?.postCount);
+  const barHeight = useSafeAreaInsets().top + (isStacked ? NAVIGATION_BAR_HEIGHT : 0);
+  const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
+
+  /** The fixed bar and the scrolling header each clip their part of one backdrop. */
+  function renderBackdrop(top: number): ReactNode {
+    return (
+      <View className="absolute inset-x-0" style={{ top, height: barHeight + headerHeight }}>
+        <BrandBackdrop />
+      </View>
+    );
+  }
+
+  const header = (
+    <View>
+      <View
+        className="overflow-hidden"
+        onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+      >
+        {renderBackdrop(-barHeight)}
+        <ProfileHeader user={user} statistics={statistics.value}>
+          {!isStacked && headerActions}
+        </ProfileHeader>
+      </View>
+      <View className="-mt-7 gap-3 rounded-t-sheet bg-canvas px-4 pb-2.5 pt-4">
+        <StatisticsCards statistics={statistics} />
+        {children}
+        <Typography role="heading" variant="heading" className="mt-2">
+          {t('profile.recentActivities')}
+        </Typography>
+      </View>
+    </View>
+  );
+
+  return (
+    <View className="flex-1 bg-canvas">
+      <LightStatusBar />
+      <View className="justify-end overflow-hidden" style={{ height: barHeight }}>
+        {renderBackdrop(0)}
+        {isStacked && (
+          <View className="flex-row justify-between px-4 py-1.5">
+            <HeaderButton icon="chevron-back" label={t('ui.back')} onPress={goBack} />
+            <View className="flex-row gap-2">{headerActions}</View>
+          </View>
+        )}
+      </View>
+      <RowList
+        testID="profile-list"
+        source={posts}
+        header={header}
+        getKey={(post) => post.id}
+        renderRow={(post) => <RecentPostRow postId={post.id} />}
+        emptyView={<NoActivitiesView userId={user.id} />}
+      />
+    </View>
+  );
+}

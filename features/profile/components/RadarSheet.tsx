@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CONTINUITY_WEEK_COUNT, RADAR_AXES, type RadarScores } from '@/domain/users/radar';
+import { WINDOW_DAY_COUNT } from '@/domain/users/statistics';
+import { ExplanationRow } from '@/features/points/components/ExplanationRow';
+import { IconTile } from '@/shared/components/ui/IconTile';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { Sheet } from '@/shared/components/ui/Sheet';
+import { Typography } from '@/shared/components/ui/Typography';
+
+const AXIS_TILES = {
+  contribution: { icon: 'time', tone: 'success' },
+  continuity: { icon: 'flame', tone: 'points' },
+  popularity: { icon: 'heart', tone: 'primary' },
+  speed: { icon: 'flash', tone: 'secondary' },
+} as const;
+
+interface RadarSheetProps {
+  scores: RadarScores | undefined;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function RadarSheet({ scores, ...sheetProps }: RadarSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const windows = { dayCount: WINDOW_DAY_COUNT, weekCount: CONTINUITY_WEEK_COUNT };
+  return (
+    <Sheet {...sheetProps} title={t('radar.explanationTitle')}>
+      <RowGroup>
+        {RADAR_AXES.map((axis) => (
+          <ExplanationRow
+            key={axis}
+            icon={<IconTile {...AXIS_TILES[axis]} size={36} />}
+            title={t(`radar.axes.${axis}.name`)}
+            description={t(`radar.axes.${axis}.description`, windows)}
+            value={scores?.[axis]}
+          />
+        ))}
+      </RowGroup>
+      <Typography variant="caption" color="text-muted" className="text-center">
+        {t('radar.footnote')}
+      </Typography>
+    </Sheet>
+  );
+}

@@ -1,0 +1,19 @@
+import type { Post } from '@/domain/posts/post';
+import { cachePosts } from '@/features/posts/services/postCache';
+import { useAccount } from '@/shared/account/account';
+import { usePagedQuery, type PagedItems } from '@/shared/firebase/usePagedQuery';
+import { useRefetchOnFocus } from '@/shared/network/useRefetchOnFocus';
+import { profileKeys } from '../queryKeys';
+import { fetchRecentPosts } from '../services/profileRepository';
+
+/** `postCount` is the user's live total, whose change makes the list stale. */
+export function useRecentPosts(userId: string, postCount: number | undefined): PagedItems<Post> {
+  const account = useAccount();
+  const posts = usePagedQuery(profileKeys.posts(userId), async (cursor) => {
+    const page = await fetchRecentPosts(account.firebase, userId, cursor);
+    cachePosts(account, page.items);
+    return page;
+  });
+  useRefetchOnFocus(profileKeys.allPosts, postCount);
+  return posts;
+}

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '@/shared/account/currentUser';
+import { LinkRow } from '@/shared/components/ui/LinkRow';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { BadgesRow } from '../components/BadgesRow';
+import { HeaderButton } from '../components/HeaderButton';
+import { ProfileView } from '../components/ProfileView';
+
+/** The Profile tab. `isStacked` is set when the user opens their own name from another screen. */
+export function OwnProfileScreen({ isStacked = false }: { isStacked?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const headerActions = (
+    <HeaderButton
+      icon="settings-outline"
+      label={t('profile.settings')}
+      onPress={() => router.navigate('/settings')}
+    />
+  );
+
+  return (
+    <ProfileView user={user} isStacked={isStacked} headerActions={headerActions}>
+      <RowGroup>
+        <BadgesRow userId={user.id} />
+        <LinkRow
+          icon="receipt"
+          tone="secondary"
+          label={t('pointHistory.title')}
+          onPress={() => router.navigate('/point-history')}
+        />
+        <LinkRow
+          icon="pencil"
+          label={t('profile.edit')}
+          onPress={() => router.navigate('/edit-profile')}
+        />
+      </RowGroup>
+    </ProfileView>
+  );
+}

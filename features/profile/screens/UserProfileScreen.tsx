@@ -1,0 +1,53 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '@/features/users/hooks/useUser';
+import { useCurrentUser } from '@/shared/account/currentUser';
+import { Button } from '@/shared/components/ui/Button';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { ErrorView } from '@/shared/components/ui/ErrorView';
+import { Page } from '@/shared/components/ui/Page';
+import { PageBody } from '@/shared/components/ui/PageBody';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { goBack } from '@/shared/navigation/goBack';
+import type { User } from '@/domain/users/user';
+import { MemberProfile } from '../components/MemberProfile';
+import { StatisticsSkeleton } from '../components/StatisticsSkeleton';
+import { OwnProfileScreen } from './OwnProfileScreen';
+
+export function UserProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useLocalSearchParams<{ userId: string }>();
+  const viewer = useCurrentUser();
+  const { data: user, error, refetch } = useUser(userId, { staleTime: 0 });
+
+  if (userId === viewer.id) return <OwnProfileScreen isStacked />;
+  if (user && canViewProfile(viewer, user)) return <MemberProfile user={user} />;
+
+  function renderPlaceholder(): ReactNode {
+    if (error) return <ErrorView error={error} onRetry={() => void refetch()} />;
+    if (user === undefined) return <StatisticsSkeleton />;
+    return (
+      <EmptyView
+        icons={['eye-off', 'person', 'search']}
+        title={t('profile.unavailableTitle')}
+        message={t('profile.unavailableMessage')}
+      >
+        <Button label={t('profile.goBack')} variant="soft" onPress={goBack} />
+      </EmptyView>
+    );
+  }
+
+  return (
+    <Page>
+      <PageHeader title={t('shell.tabs.profile')} />
+      <PageBody>{renderPlaceholder()}</PageBody>
+    </Page>
+  );
+}
+
+/** Only moderators see a user who is suspended or under review. */
+function canViewProfile(viewer: User, user: User): boolean {
+  if (user.status === 'deleted') return false;
+  return viewer.role === 'moderator' || (user.status === 'active' && !user.isUnderReview);
+}

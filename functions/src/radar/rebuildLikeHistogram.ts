@@ -1,0 +1,52 @@
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { Counts } from '@/domain/counts';
+import { HISTOGRAMS, LIKE_HISTOGRAM_ID, type LikeHistogram } from '@/domain/users/likeHistogram';
+import { STATISTICS, sumRecentDays, type Statistics } from '@/domain/users/statistics';
+import { USERS } from '@/domain/users/user';
+import { getCollection } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+
+const PAGE_SIZE = 500;
+
+/** Counts every active user, and records each user's bin so that Popularity can leave them out. */
+export async function rebuildLikeHistogram(services: ServerServices): Promise<LikeHistogram> {
+  const now = services.getNow();
+  const suspendedIds = await fetchSuspendedUserIds(services);
+  const userCountByLikeCount: Counts = {};
+
+  for await (const snapshots of readStatisticsPages(services)) {
+    const batch = services.firestore.batch();
+    for (const snapshot of snapshots) {
+      const statistics = snapshot.data();
+      const { postCount, likeCount } = sumRecentDays(statistics, now);
+      const isActive = postCount > 0 && !suspendedIds.has(snapshot.id);
+      if (isActive) userCountByLikeCount[likeCount] = (userCountByLikeCount[likeCount] ?? 0) + 1;
+
+      const histogramLikeCount = isActive ? likeCount : null;
+      if (histogramLikeCount !== statistics.histogramLikeCount) {
+        batch.update(snapshot.ref, { histogramLikeCount });
+      }
+    }
+    await batch.commit();
+  }
+
+  const histogram = { userCountByLikeCount };
+  await getCollection(services, HISTOGRAMS).doc(LIKE_HISTOGRAM_ID).set(histogram);
+  return histogram;
+}
+
+async function fetchSuspendedUserIds(services: ServerServices): Promise<Set<string>> {
+  const { docs } = await getCollection(services, USERS).where('status', '==', 'suspended').get();
+  return new Set(docs.map(({ id }) => id));
+}
+
+async function* readStatisticsPages(
+  services: ServerServices,
+): AsyncGenerator<QueryDocumentSnapshot<Statistics>[]> {
+  const pageQuery = getCollection(services, STATISTICS).limit(PAGE_SIZE);
+  let page = await pageQuery.get();
+  while (!page.empty) {
+    yield page.docs;
+    page = await pageQuery.startAfter(page.docs.at(-1)).get();
+  }
+}

@@ -1,0 +1,55 @@
+import { defineMessages } from '../defineMessages';
+
+export const radar = defineMessages({
+  en: {
+    title: 'Strengths',
+    explanationTitle: 'How strengths are scored',
+    score: '{{name}}, {{score}} out of {{maxScore}}',
+    axes: {
+      contribution: {
+        name: 'Contribution',
+        description: 'One for each hour given in the last {{dayCount}} days.',
+      },
+      continuity: {
+        name: 'Continuity',
+        description: 'The share of the last {{weekCount}} weeks that had an activity.',
+      },
+      popularity: {
+        name: 'Popularity',
+        description:
+          'The share of other active members with fewer likes in the last {{dayCount}} days.',
+      },
+      speed: {
+        name: 'Speed',
+        description:
+          'The share of activities in the last {{dayCount}} days that were posted by the next day.',
+      },
+    },
+    footnote: 'Each runs from 0 to 100. Strengths do not affect points or rank.',
+  },
+  ja: {
+    title: '強み',
+    explanationTitle: '強みの計算方法',
+    score: '{{name}}、{{maxScore}}点中{{score}}点',
+    axes: {
+      contribution: {
+        name: '貢献度',
+        description: '直近{{dayCount}}日間の活動時間。1時間ごとに1点です。',
+      },
+      continuity: {
+        name: '継続力',
+        description: '直近{{weekCount}}週のうち、活動した週の割合です。',
+      },
+      popularity: {
+        name: '人気',
+        description:
+          '活動中のほかのメンバーのうち、直近{{dayCount}}日間のいいねがより少ない人の割合です。',
+      },
+      speed: {
+        name: 'スピード',
+        description: '直近{{dayCount}}日間の活動のうち、翌日までに投稿したものの割合です。',
+      },
+    },
+    footnote: 'それぞれ100点満点です。ポイントやランクには影響しません。',
+  },
+});
