@@ -38,6 +38,10 @@ service cloud.firestore {
       allow get: if isSignedIn();
     }
 
+    match /histograms/{histogramId} {
+      allow get: if isSignedIn();
+    }
+
     match /dailyPostCounts/{userId} {
       allow get: if isOwner(userId);
     }

@@ -9,6 +9,8 @@ import { servePhoto } from './media/servePhoto';
 import { uploadPhoto } from './media/uploadPhoto';
 import { createPost } from './posts/createPost';
 import { deletePost } from './posts/deletePost';
+import { ensureLikeHistogram } from './radar/ensureLikeHistogram';
+import { refreshLikeHistogram } from './radar/refreshLikeHistogram';
 import type { FunctionDefinition } from './runtime/definition';
 import { createProfile } from './users/createProfile';
 import { onUserWritten } from './users/onUserWritten';
@@ -18,7 +20,6 @@ export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   createComment,
   createPost,
   createProfile,
-  deletePost,
   deleteComment,
   getHiddenPhoto,
   onLikeWritten,
@@ -26,6 +27,11 @@ export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   removePhoto,
   removeUnusedUploads,
   servePhoto,
+  deletePost,
+  ensureLikeHistogram,
+  onLikeWritten,
+  onUserWritten,
+  refreshLikeHistogram,
   setLike,
   uploadPhoto,
 ];

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
+import { ProfileLink } from '@/features/users/components/ProfileLink';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { Typography } from '@/shared/components/ui/Typography';
@@ -28,13 +29,15 @@ export function PostHeader({ post, isExpanded }: PostHeaderProps): ReactNode {
 
   return (
     <View className="flex-row items-center gap-2.5 px-3.5 py-3">
-      <Avatar user={author} />
-      <View className="flex-1">
-        <UserName user={author} />
-        <Typography variant="caption" color="text-muted">
-          {details}
-        </Typography>
-      </View>
+      <ProfileLink userId={post.authorId} className="flex-1 flex-row items-center gap-2.5">
+        <Avatar user={author} />
+        <View className="flex-1">
+          <UserName user={author} />
+          <Typography variant="caption" color="text-muted">
+            {details}
+          </Typography>
+        </View>
+      </ProfileLink>
       <View className="max-w-[45%]">
         <CategoryTag category={post.category} nameLength={isExpanded ? 'full' : 'short'} />
       </View>
