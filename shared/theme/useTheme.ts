@@ -1,4 +1,5 @@
 import { useColorScheme } from 'react-native';
+import { usePreferences } from '@/shared/preferences/preferences';
 import {
   DARK_COLORS,
   LIGHT_COLORS,
@@ -18,7 +19,10 @@ const LIGHT_THEME: Theme = { scheme: 'light', colors: LIGHT_COLORS };
 const DARK_THEME: Theme = { scheme: 'dark', colors: DARK_COLORS };
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const systemScheme = useColorScheme();
+  const appearance = usePreferences((preferences) => preferences.appearance);
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  return scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
 }
 
 export function useColor(color: Color): HexColor {

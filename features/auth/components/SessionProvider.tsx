@@ -7,12 +7,12 @@ import { watchSession, type Session } from '../services/watchSession';
 
 /** Renders its children once the stored sign-in has been read. */
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
-  const { firebase } = useServices();
+  const services = useServices();
   const [session, setSession] = useState<Session>();
   // Serves the screens before sign-in. SignedInLayout provides the account's own client.
   const [queryClient] = useState(createQueryClient);
 
-  useEffect(() => watchSession(firebase, setSession), [firebase]);
+  useEffect(() => watchSession(services, setSession), [services]);
 
   if (!session) return null;
   return (

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,11 +13,19 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { WelcomeCollage } from '../components/WelcomeCollage';
 import { useAnonymousSignIn } from '../hooks/useAnonymousSignIn';
+import { signInStorage } from '../services/deviceData';
+import { loadPendingCode } from '../services/pendingCode';
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const signIn = useAnonymousSignIn();
+
+  useEffect(() => {
+    void loadPendingCode(signInStorage).then((pendingCode) => {
+      if (pendingCode) router.navigate('/sign-in');
+    });
+  }, []);
 
   return (
     <ScrollView bounces={false} className="bg-canvas" contentContainerClassName="grow">
@@ -50,6 +59,13 @@ export function WelcomeScreen(): ReactNode {
             label={t('auth.continueAnonymously')}
             isBusy={signIn.isPending}
             onPress={signIn.mutate}
+          />
+          <Button
+            label={t('auth.signInWithEmail')}
+            icon="mail"
+            variant="soft"
+            isDisabled={signIn.isPending}
+            onPress={() => router.navigate('/sign-in')}
           />
         </View>
       </View>

@@ -2,8 +2,10 @@ import { onAuthStateChanged } from 'firebase/auth';
 import { USERS, userSchema, type User } from '@/domain/users/user';
 import { cacheUsers } from '@/features/users/services/userCache';
 import { createAccount, type Account } from '@/shared/account/account';
-import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
 import { getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
+import type { AppServices } from '@/shared/services/appServices';
+import { clearPreviousAccount } from './deviceData';
+import { signOut } from './signOut';
 
 const SAVED_PROFILE = { name: 'profile', version: 1, schema: userSchema };
 
@@ -17,13 +19,19 @@ export type Session =
 type SessionListener = (session: Session) => void;
 
 /** Reports each change of the signed-in account and its profile. Returns an unsubscribe function. */
-export function watchSession(firebase: FirebaseClients, onSession: SessionListener): () => void {
+export function watchSession(services: AppServices, onSession: SessionListener): () => void {
+  const { firebase } = services;
   let unsubscribeFromProfile: (() => void) | undefined;
 
   const unsubscribeFromAuth = onAuthStateChanged(firebase.auth, (authUser) => {
     unsubscribeFromProfile?.();
     if (authUser) {
-      unsubscribeFromProfile = watchProfile(createAccount(authUser.uid, firebase), onSession);
+      void clearPreviousAccount(services, authUser.uid);
+      unsubscribeFromProfile = watchProfile(
+        services,
+        createAccount(authUser.uid, firebase),
+        onSession,
+      );
     } else {
       onSession({ status: 'signed-out' });
     }
@@ -35,8 +43,13 @@ export function watchSession(firebase: FirebaseClients, onSession: SessionListen
   };
 }
 
-function watchProfile(account: Account, onSession: SessionListener): () => void {
+function watchProfile(
+  services: AppServices,
+  account: Account,
+  onSession: SessionListener,
+): () => void {
   let isActive = true;
+  let hadProfile = false;
   let unsubscribe: (() => void) | undefined;
 
   /** Starts from the saved profile, so that the app opens without a connection. */
@@ -51,16 +64,22 @@ function watchProfile(account: Account, onSession: SessionListener): () => void 
 
     unsubscribe?.();
     unsubscribe = watchDocument(getCollection(account.firebase, USERS), account.uid, {
-      onValue: (user) => {
-        if (!user) return onSession({ status: 'needs-profile', account });
-        void account.storage.write(SAVED_PROFILE, user);
-        reportProfile(user);
-      },
+      onValue: handleServerProfile,
       onError: (error) => onSession({ status: 'connecting', account, error, retry }),
     });
   }
 
+  /** Only the server's own answer ends a session. An unreachable server gives none. */
+  function handleServerProfile(user: User | null): void {
+    const isDeleted = user ? user.status === 'deleted' : hadProfile;
+    if (isDeleted) return void signOut(services, account);
+    if (!user) return onSession({ status: 'needs-profile', account });
+    void account.storage.write(SAVED_PROFILE, user);
+    reportProfile(user);
+  }
+
   function reportProfile(user: User): void {
+    hadProfile = true;
     cacheUsers(account, [user]);
     onSession({ status: 'ready', account, user });
   }

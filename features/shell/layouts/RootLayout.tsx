@@ -5,8 +5,10 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { SessionProvider } from '@/features/auth/components/SessionProvider';
 import { useSession } from '@/features/auth/hooks/useSession';
+import { useLanguageSync } from '@/features/settings/hooks/useLanguageSync';
 import { WORDMARK_FONT } from '@/shared/components/brand/Wordmark';
 import { useDeviceStateSync } from '@/shared/network/useDeviceStateSync';
+import { useAppliedPreferences } from '@/shared/preferences/useAppliedPreferences';
 import { useTheme } from '@/shared/theme/useTheme';
 import { UiProviders } from '../components/UiProviders';
 
@@ -14,11 +16,13 @@ void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...Ionicons.font, ...WORDMARK_FONT });
+  const arePreferencesLoaded = useAppliedPreferences();
+  const isReady = arePreferencesLoaded && (areFontsLoaded || fontError !== null);
   useDeviceStateSync();
 
   return (
     <UiProviders>
-      <SessionProvider>{(areFontsLoaded || fontError) && <RootNavigator />}</SessionProvider>
+      <SessionProvider>{isReady && <RootNavigator />}</SessionProvider>
     </UiProviders>
   );
 }
@@ -27,6 +31,7 @@ function RootNavigator(): ReactNode {
   const { status } = useSession();
   const { colors } = useTheme();
 
+  useLanguageSync();
   useEffect(() => SplashScreen.hide(), []);
 
   return (
@@ -39,6 +44,7 @@ function RootNavigator(): ReactNode {
         </Stack.Protected>
         <Stack.Protected guard={status === 'signed-out'}>
           <Stack.Screen name="(auth)/welcome" options={{ animation: 'fade' }} />
+          <Stack.Screen name="(auth)/sign-in" />
         </Stack.Protected>
         <Stack.Protected guard={status === 'needs-profile'}>
           <Stack.Screen name="(auth)/profile-setup" options={{ animation: 'fade' }} />

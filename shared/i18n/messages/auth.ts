@@ -5,10 +5,101 @@ export const auth = defineMessages({
     tagline: 'One good deed a day',
     introduction: 'Share what you did for your town, and cheer on the heroes next door.',
     continueAnonymously: 'Continue anonymously',
+    signInWithEmail: 'Sign in with e-mail',
+
+    addressTitle: 'What is your e-mail address?',
+    signInMessage: 'We will send you a 6-digit code. New here? The same code creates your account.',
+    linkMessage: 'We will send you a 6-digit code. Your posts, points and rank stay as they are.',
+    addressPrivacy: 'Other members and moderators never see your address.',
+    email: 'E-mail address',
+    sendCode: 'Send code',
+
+    codeTitle: 'Check your e-mail',
+    codeMessage: 'Enter the 6-digit code that we sent to',
+    code: '6-digit code',
+    verifyCode: 'Verify',
+    resendCountdown: 'Send a new code in {{seconds}} s',
+    resendCode: 'Send a new code',
+    changeAddress: 'Use another address',
+    deliveryHint: 'The code works for 10 minutes. If it has not arrived, look in your spam folder.',
+
+    linkEmail: 'Link an e-mail address',
+    linkedTitle: 'Your address is linked',
+    linkedMessage: 'You can now sign in on any phone, tip heroes and cash out.',
+    done: 'Done',
+    takenTitle: 'This address already has an account',
+    takenMessage: 'Accounts cannot be merged. Use another address, or switch to the account of',
+    switchWarningTitle: 'If you switch',
+    switchAccount: 'Switch and lose this account',
+
+    promptTitle: 'Verify your e-mail address first',
+    promptMessages: {
+      tip: 'Tips need a verified account. It takes a minute, and you keep all your points.',
+      shop: 'This keeps the points you buy safe if you change phones. It takes a minute.',
+      earnings: 'Tips are kept for you. Verify an address to cash them out.',
+    },
+    promptAction: 'Verify e-mail address',
+
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    linkedWarning: 'You can sign in again with your e-mail address at any time.',
+    unlinkedWarning_one:
+      'This account has no e-mail address, so you cannot sign in to it again. You will lose it for good, with its posts and {{count, number}} point.',
+    unlinkedWarning_other:
+      'This account has no e-mail address, so you cannot sign in to it again. You will lose it for good, with its posts and {{count, number}} points.',
+    unsentWarning_one: '{{count}} post has not been uploaded yet and will be discarded.',
+    unsentWarning_other: '{{count}} posts have not been uploaded yet and will be discarded.',
+    confirmSignOut: 'Yes, sign out',
+    confirmDataLoss: 'Sign out and lose data',
   },
   ja: {
     tagline: '一日一善、はじめよう',
     introduction: 'まちのためにしたことをシェアして、\n身近なヒーローを応援しよう。',
     continueAnonymously: '登録せずにはじめる',
+    signInWithEmail: 'メールでログイン',
+
+    addressTitle: 'メールアドレスを入力',
+    signInMessage: '6桁の認証コードをお送りします。\nはじめての方もこちらからどうぞ。',
+    linkMessage: '6桁の認証コードをお送りします。\n投稿やポイントはそのままです。',
+    addressPrivacy: 'アドレスがほかのメンバーやモデレーターに表示されることはありません。',
+    email: 'メールアドレス',
+    sendCode: 'コードを送信',
+
+    codeTitle: 'メールをご確認ください',
+    codeMessage: '次の宛先に認証コードを送りました。',
+    code: '6桁の認証コード',
+    verifyCode: '認証する',
+    resendCountdown: 'あと{{seconds}}秒で再送信できます',
+    resendCode: 'コードを再送信',
+    changeAddress: '別のアドレスを使う',
+    deliveryHint:
+      'コードの有効期限は10分です。届かないときは、迷惑メールフォルダや受信設定をご確認ください。',
+
+    linkEmail: 'メールアドレスを登録',
+    linkedTitle: '登録が完了しました',
+    linkedMessage: 'ほかの端末でのログインや、ヒーローへの応援、換金ができるようになりました。',
+    done: '完了',
+    takenTitle: '登録済みのアドレスです',
+    takenMessage:
+      'アカウントは統合できません。別のアドレスを使うか、次のアカウントに切り替えてください。',
+    switchWarningTitle: '切り替える前にご確認ください',
+    switchAccount: 'データを手放して切り替える',
+
+    promptTitle: 'メール認証が必要です',
+    promptMessages: {
+      tip: '応援を送るには、メールアドレスを認証してください。ポイントはそのまま残ります。',
+      shop: '購入したポイントを機種変更後も使えるよう、先にメールアドレスを認証してください。',
+      earnings: '届いた応援は保管されています。メールアドレスを認証すると換金できます。',
+    },
+    promptAction: 'メールアドレスを認証',
+
+    signOut: 'ログアウト',
+    signOutTitle: 'ログアウトしますか？',
+    linkedWarning: 'メールアドレスで、いつでもログインし直せます。',
+    unlinkedWarning_other:
+      'メールアドレスが未登録のため、今のアカウントには二度とログインできません。投稿と{{count, number}}ポイントは引き継げなくなります。',
+    unsentWarning_other: 'アップロード待ちの投稿{{count}}件は破棄されます。',
+    confirmSignOut: 'ログアウトする',
+    confirmDataLoss: 'データを捨ててログアウト',
   },
 });

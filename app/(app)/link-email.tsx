@@ -1,0 +1,1 @@
+export { LinkEmailScreen as default } from '@/features/auth/screens/LinkEmailScreen';

@@ -1,0 +1,1 @@
+export { EmailSignInScreen as default } from '@/features/auth/screens/EmailSignInScreen';

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import type { CollectionDefinition } from '../documents';
+
+export const languageSchema = z.enum(['en', 'ja']);
+export type Language = z.infer<typeof languageSchema>;
+
+/** Private, and written by its owner one field at a time, so every field has a default. */
+export const settingsSchema = z.object({
+  /** The language of the text that the server sends. */
+  language: languageSchema.default('ja'),
+  pushLikes: z.boolean().default(true),
+  /** Covers replies too. */
+  pushComments: z.boolean().default(true),
+  pushTips: z.boolean().default(true),
+  pushRankUps: z.boolean().default(true),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+export type PushToggle = Exclude<keyof Settings, 'language'>;
+
+/** Applies to a user without a document. */
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+/** The document id is the uid. */
+export const SETTINGS: CollectionDefinition<Settings> = {
+  path: 'settings',
+  schema: settingsSchema,
+};

@@ -1,0 +1,110 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ApiError } from '@/domain/api/errors';
+import { CODE_LENGTH, codeSchema, normalizeCode } from '@/domain/auth/emailCode';
+import { Button } from '@/shared/components/ui/Button';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { Typography } from '@/shared/components/ui/Typography';
+import { translateError, translateIssue } from '@/shared/i18n/errorMessages';
+import { useResendCountdown } from '../hooks/useResendCountdown';
+import type { PendingCode } from '../services/pendingCode';
+import { CodeField } from './CodeField';
+import { StepHeading } from './StepHeading';
+
+interface CodeStepProps extends PendingCode {
+  onVerify: (code: string) => Promise<void>;
+  onResend: () => Promise<void>;
+  onChangeAddress: () => void;
+}
+
+export function CodeStep({
+  email,
+  sentAt,
+  onVerify,
+  onResend,
+  onChangeAddress,
+}: CodeStepProps): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [issueMessage, setIssueMessage] = useState<string>();
+  const verification = useMutation({
+    mutationFn: onVerify,
+    onError: (error) => {
+      if (error instanceof ApiError && error.code === 'code-incorrect') setText('');
+    },
+  });
+  // It stays busy after a success, until the session or the profile replaces this step.
+  const isBusy = verification.isPending || verification.isSuccess;
+
+  function submitCode(typedText: string): void {
+    const { data: code, error } = codeSchema.safeParse(typedText);
+    setIssueMessage(translateIssue(error?.issues[0]));
+    if (code) verification.mutate(code);
+  }
+
+  function changeText(typedText: string): void {
+    if (isBusy) return;
+    setText(typedText);
+    setIssueMessage(undefined);
+    verification.reset();
+    if (normalizeCode(typedText).length >= CODE_LENGTH) submitCode(typedText);
+  }
+
+  return (
+    <View className="gap-4">
+      <StepHeading
+        icon="mail-unread"
+        title={t('auth.codeTitle')}
+        message={t('auth.codeMessage')}
+        email={email}
+      />
+      <CodeField
+        text={text}
+        onChangeText={changeText}
+        errorMessage={issueMessage ?? (verification.error && translateError(verification.error))}
+      />
+      <Button label={t('auth.verifyCode')} isBusy={isBusy} onPress={() => submitCode(text)} />
+      <View>
+        <ResendButton sentAt={sentAt} onResend={onResend} />
+        <Button
+          label={t('auth.changeAddress')}
+          variant="text"
+          isCompact
+          isDisabled={isBusy}
+          onPress={onChangeAddress}
+        />
+      </View>
+      <Typography variant="caption" color="text-muted" className="px-2 text-center">
+        {t('auth.deliveryHint')}
+      </Typography>
+    </View>
+  );
+}
+
+function ResendButton({ sentAt, onResend }: Pick<CodeStepProps, 'sentAt' | 'onResend'>): ReactNode {
+  const { t } = useTranslation();
+  const seconds = useResendCountdown(sentAt);
+  const { mutate: resendCode, isPending, error } = useMutation({ mutationFn: onResend });
+
+  if (seconds > 0) {
+    return (
+      <Typography color="text-muted" className="py-[11px] text-center">
+        {t('auth.resendCountdown', { seconds })}
+      </Typography>
+    );
+  }
+  return (
+    <>
+      <InlineError message={error && translateError(error)} />
+      <Button
+        label={t('auth.resendCode')}
+        variant="text"
+        isCompact
+        isBusy={isPending}
+        onPress={resendCode}
+      />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { signInWithCustomToken } from 'firebase/auth';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestLinkCodeContract, verifyLinkCodeContract } from '@/domain/auth/emailCode';
+import { useAccount } from '@/shared/account/account';
+import { callFunction } from '@/shared/firebase/callFunction';
+import { EmailCodeFlow } from './EmailCodeFlow';
+import { TakenAddressStep, type TakenAddress } from './TakenAddressStep';
+
+/** Links an address to the current account. Success shows as the live profile's `emailVerified`. */
+export function LinkEmailFlow(): ReactNode {
+  const { t } = useTranslation();
+  const { firebase, storage } = useAccount();
+  const [takenAddress, setTakenAddress] = useState<TakenAddress | null>(null);
+
+  if (takenAddress) {
+    return <TakenAddressStep {...takenAddress} onChangeAddress={() => setTakenAddress(null)} />;
+  }
+  return (
+    <EmailCodeFlow
+      storage={storage}
+      addressMessage={t('auth.linkMessage')}
+      requestCode={(request) => callFunction(firebase, requestLinkCodeContract, request)}
+      verifyCode={(attempt) => callFunction(firebase, verifyLinkCodeContract, attempt)}
+      onVerified={async ({ status, customToken }, email) => {
+        if (status === 'taken') return setTakenAddress({ email, customToken });
+        // A change of address can revoke the refresh token, so the same uid signs in afresh.
+        await signInWithCustomToken(firebase.auth, customToken);
+      }}
+    />
+  );
+}

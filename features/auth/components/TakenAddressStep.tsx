@@ -1,0 +1,61 @@
+import { useMutation } from '@tanstack/react-query';
+import { signInWithCustomToken } from 'firebase/auth';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAccount } from '@/shared/account/account';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Button } from '@/shared/components/ui/Button';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { assertOnline } from '@/shared/network/connectivity';
+import { useSignOutWarning } from '../hooks/useSignOutWarning';
+import { StepHeading } from './StepHeading';
+
+export interface TakenAddress {
+  email: string;
+  /** Signs in to the account that has `email`. */
+  customToken: string;
+}
+
+export function TakenAddressStep({
+  email,
+  customToken,
+  onChangeAddress,
+}: TakenAddress & { onChangeAddress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { firebase } = useAccount();
+  const warning = useSignOutWarning();
+  const switching = useMutation({
+    mutationFn: async () => {
+      assertOnline();
+      // No sign-out precedes this, so a failure leaves the anonymous account signed in.
+      await signInWithCustomToken(firebase.auth, customToken);
+    },
+  });
+
+  return (
+    <View className="gap-3">
+      <StepHeading
+        icon="people"
+        tone="points"
+        title={t('auth.takenTitle')}
+        message={t('auth.takenMessage')}
+        email={email}
+      />
+      <Banner icon="warning" title={t('auth.switchWarningTitle')} message={warning.message} />
+      <InlineError message={switching.error && translateError(switching.error)} />
+      <Button
+        label={t('auth.changeAddress')}
+        isDisabled={switching.isPending}
+        onPress={onChangeAddress}
+      />
+      <Button
+        label={t('auth.switchAccount')}
+        variant="dangerSoft"
+        isBusy={switching.isPending}
+        onPress={switching.mutate}
+      />
+    </View>
+  );
+}

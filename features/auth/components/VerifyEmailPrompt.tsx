@@ -1,0 +1,33 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/shared/components/ui/Button';
+import { LinkEmailFlow } from './LinkEmailFlow';
+import { StepHeading } from './StepHeading';
+
+/**
+ * Render this inside a Sheet or PageBody, in place of the content, while the current user's
+ * `emailVerified` is false. It links the address without navigating, so the user stays where they were.
+ */
+export function VerifyEmailPrompt({ reason }: { reason: 'tip' | 'shop' | 'earnings' }): ReactNode {
+  const { t } = useTranslation();
+  const [isLinking, setIsLinking] = useState(false);
+
+  if (isLinking) return <LinkEmailFlow />;
+  return (
+    <View className="gap-4">
+      <StepHeading
+        icon="shield-checkmark"
+        tone="secondary"
+        title={t('auth.promptTitle')}
+        message={t(`auth.promptMessages.${reason}`)}
+      />
+      <Button
+        label={t('auth.promptAction')}
+        icon="mail"
+        variant="secondary"
+        onPress={() => setIsLinking(true)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import type { AppServices } from '@/shared/services/appServices';
+import { createDeviceStorage } from '@/shared/storage/deviceStorage';
+
+const LAST_UID = { name: 'last-uid', version: 1, schema: z.string() };
+
+/** Holds what sign-in itself needs, outside any account. */
+export const signInStorage = createDeviceStorage('sign-in');
+
+export async function clearDeviceData(services: AppServices, uid: string): Promise<void> {
+  await createDeviceStorage(uid).clear();
+}
+
+/**
+ * Removes the data of the account that used the device before `uid`. A session that Firebase ends
+ * by itself leaves its data, so that the same person finds their unsent posts on signing in again.
+ */
+export async function clearPreviousAccount(services: AppServices, uid: string): Promise<void> {
+  const lastUid = await signInStorage.read(LAST_UID);
+  if (lastUid === uid) return;
+  if (lastUid !== null) await clearDeviceData(services, lastUid);
+  await signInStorage.write(LAST_UID, uid);
+}

@@ -1,0 +1,54 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { subSeconds } from 'date-fns/subSeconds';
+import { z } from 'zod';
+import { ApiError } from '@/domain/api/errors';
+import {
+  CODE_LIFETIME_MINUTES,
+  RESEND_INTERVAL_SECONDS,
+  type CodeRequest,
+} from '@/domain/auth/emailCode';
+import { instantSchema } from '@/domain/documents';
+import { getAppLanguage } from '@/shared/i18n/i18n';
+import type { DeviceStorage } from '@/shared/storage/deviceStorage';
+
+/** An address that awaits its code. It is saved, since the system may end the app meanwhile. */
+const pendingCodeSchema = z.object({ email: z.string(), sentAt: instantSchema });
+export type PendingCode = z.infer<typeof pendingCodeSchema>;
+
+const PENDING_CODE = { name: 'pending-code', version: 1, schema: pendingCodeSchema };
+
+/** What differs between a code for signing in and one for linking. */
+export interface CodeChannel {
+  storage: DeviceStorage;
+  requestCode: (request: CodeRequest) => Promise<unknown>;
+}
+
+export async function sendCode(
+  { storage, requestCode }: CodeChannel,
+  email: string,
+): Promise<PendingCode> {
+  let ageSeconds = 0;
+  try {
+    await requestCode({ email, language: getAppLanguage() });
+  } catch (error) {
+    // After a lost reply, or a step back, the code from moments ago is still the one to enter.
+    if (!(error instanceof ApiError && error.code === 'code-already-sent')) throw error;
+    ageSeconds = RESEND_INTERVAL_SECONDS - Number(error.values.seconds);
+  }
+  const pendingCode = { email, sentAt: subSeconds(new Date(), ageSeconds) };
+  await storage.write(PENDING_CODE, pendingCode);
+  return pendingCode;
+}
+
+/** Resolves to `null`, and forgets the address, once the code has expired. */
+export async function loadPendingCode(storage: DeviceStorage): Promise<PendingCode | null> {
+  const pendingCode = await storage.read(PENDING_CODE);
+  if (!pendingCode || addMinutes(pendingCode.sentAt, CODE_LIFETIME_MINUTES) > new Date())
+    return pendingCode;
+  await clearPendingCode(storage);
+  return null;
+}
+
+export function clearPendingCode(storage: DeviceStorage): Promise<void> {
+  return storage.remove(PENDING_CODE);
+}

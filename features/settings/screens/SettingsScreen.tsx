@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LinkRow } from '@/shared/components/ui/LinkRow';
+import { Page } from '@/shared/components/ui/Page';
+import { PageBody } from '@/shared/components/ui/PageBody';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { SectionLabel } from '@/shared/components/ui/SectionLabel';
+import { AccountCard } from '../components/AccountCard';
+import { AppearanceRow, LanguageRow } from '../components/PreferenceRows';
+import { PushSection } from '../components/PushSection';
+import { SignOutRow } from '../components/SignOutRow';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Page>
+      <PageHeader title={t('settings.title')} />
+      <PageBody>
+        <AccountCard />
+        <PushSection />
+
+        <SectionLabel>{t('settings.accountTitle')}</SectionLabel>
+        <RowGroup>
+          <LinkRow
+            icon="person"
+            tone="secondary"
+            label={t('settings.editProfile')}
+            onPress={() => router.push('/edit-profile')}
+          />
+        </RowGroup>
+
+        <SectionLabel>{t('settings.appTitle')}</SectionLabel>
+        <RowGroup>
+          <LanguageRow />
+          <AppearanceRow />
+        </RowGroup>
+
+        <RowGroup>
+          <SignOutRow />
+        </RowGroup>
+      </PageBody>
+    </Page>
+  );
+}

@@ -1,0 +1,83 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { timingSafeEqual } from 'node:crypto';
+import { z } from 'zod';
+import { ApiError } from '@/domain/api/errors';
+import {
+  CODE_LIFETIME_MINUTES,
+  MAX_CODE_ATTEMPTS,
+  type CodeAttempt,
+} from '@/domain/auth/emailCode';
+import { instantSchema } from '@/domain/documents';
+import { getCollection, runTransaction } from '../runtime/database';
+import { computeKeyedHash } from '../runtime/keyedHash';
+import type { ServerServices } from '../runtime/services';
+
+const codeRecordSchema = z.object({
+  codeHash: z.string(),
+  failureCount: z.int(),
+  expiresAt: instantSchema,
+});
+type CodeRecord = z.infer<typeof codeRecordSchema>;
+
+const EMAIL_CODES = { path: 'emailCodes', schema: codeRecordSchema };
+
+interface BoundCode extends CodeAttempt {
+  /** The one account that the code can link to; `null` for a code that signs in. */
+  userId: string | null;
+}
+
+/** Replaces any earlier code of the same address and `userId`. */
+export async function saveEmailCode(services: ServerServices, boundCode: BoundCode): Promise<void> {
+  await getRecordReference(services, boundCode).set({
+    codeHash: hashCode(services, boundCode),
+    failureCount: 0,
+    expiresAt: addMinutes(services.getNow(), CODE_LIFETIME_MINUTES),
+  });
+}
+
+/** Deletes the stored code if `attempt` matches it. Otherwise counts the failure and throws. */
+export async function consumeEmailCode(
+  services: ServerServices,
+  attempt: BoundCode,
+): Promise<void> {
+  const reference = getRecordReference(services, attempt);
+  const attemptHash = Buffer.from(hashCode(services, attempt));
+
+  // The refusal is returned, because throwing it would roll back the failure count.
+  const refusal = await runTransaction(services, async (transaction) => {
+    const record = (await transaction.get(reference)).data();
+    if (!record || record.expiresAt <= services.getNow()) {
+      return new ApiError('code-expired', 'email has no unused, unexpired code');
+    }
+    if (record.failureCount >= MAX_CODE_ATTEMPTS) return buildFailureError(record.failureCount);
+    if (timingSafeEqual(attemptHash, Buffer.from(record.codeHash))) {
+      transaction.delete(reference);
+      return null;
+    }
+    transaction.update(reference, { failureCount: record.failureCount + 1 });
+    return buildFailureError(record.failureCount + 1);
+  });
+  if (refusal) throw refusal;
+}
+
+function getRecordReference(
+  services: ServerServices,
+  { email, userId }: BoundCode,
+): DocumentReference<CodeRecord> {
+  return getCollection(services, EMAIL_CODES).doc(computeKeyedHash(services, [email, userId]));
+}
+
+function hashCode(services: ServerServices, { email, userId, code }: BoundCode): string {
+  return computeKeyedHash(services, [email, userId, code]);
+}
+
+function buildFailureError(failureCount: number): ApiError {
+  const remainingCount = MAX_CODE_ATTEMPTS - failureCount;
+  return remainingCount > 0
+    ? new ApiError('code-incorrect', 'code does not match codeHash', { remainingCount })
+    : new ApiError(
+        'code-attempts-exceeded',
+        `failureCount (${failureCount}) has reached its limit`,
+      );
+}

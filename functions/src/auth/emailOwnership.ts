@@ -1,0 +1,43 @@
+import { FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '@/domain/api/errors';
+import { USERS } from '@/domain/users/user';
+import { getCollection, runTransaction } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+
+/** Returns the uid that has verified `email`, if any. Call it only after a correct code. */
+export async function resolveEmailOwner(
+  services: ServerServices,
+  email: string,
+): Promise<string | null> {
+  const authUser = await findAuthUser(services, email);
+  if (!authUser) return null;
+  if (authUser.emailVerified) return authUser.uid;
+
+  // Auth's public API lets a client put any address on its own account, unverified. That account
+  // must not receive the real owner. The Admin SDK can replace an address, but not remove one.
+  await services.auth.updateUser(authUser.uid, { email: `${randomUUID()}@unverified.invalid` });
+  return null;
+}
+
+/** Copies the verification to the profile, if there is one. Refuses a deleted account. */
+export function markProfileVerified(services: ServerServices, uid: string): Promise<void> {
+  return runTransaction(services, async (transaction) => {
+    const reference = getCollection(services, USERS).doc(uid);
+    const user = (await transaction.get(reference)).data();
+    if (user?.status === 'deleted')
+      throw new ApiError('account-deleted', `uid (${uid}) is deleted`);
+    if (user && !user.emailVerified) {
+      transaction.update(reference, { emailVerified: true, isAnonymous: false });
+    }
+  });
+}
+
+async function findAuthUser({ auth }: ServerServices, email: string): Promise<UserRecord | null> {
+  try {
+    return await auth.getUserByEmail(email);
+  } catch (error) {
+    if (error instanceof FirebaseAuthError && error.code === 'auth/user-not-found') return null;
+    throw error;
+  }
+}

@@ -1,0 +1,22 @@
+import { verifySignInCodeContract } from '@/domain/auth/emailCode';
+import { allowSignedOut } from '../runtime/access';
+import { defineCallable } from '../runtime/callable';
+import { HASH_KEY_SECRET } from '../runtime/keyedHash';
+import { consumeEmailCode } from './emailCodes';
+import { markProfileVerified, resolveEmailOwner } from './emailOwnership';
+
+export const verifySignInCode = defineCallable({
+  contract: verifySignInCodeContract,
+  checkAccess: allowSignedOut,
+  dailyLimit: 100,
+  options: { secrets: [HASH_KEY_SECRET] },
+  async handle({ services, input: { email, code } }) {
+    await consumeEmailCode(services, { email, code, userId: null });
+
+    const ownerId = await resolveEmailOwner(services, email);
+    const uid = ownerId ?? (await services.auth.createUser({ email, emailVerified: true })).uid;
+    // Completes a link that was interrupted between its writes to Auth and to the profile.
+    await markProfileVerified(services, uid);
+    return { customToken: await services.auth.createCustomToken(uid) };
+  },
+});

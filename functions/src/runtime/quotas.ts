@@ -1,0 +1,65 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { ApiError, type ErrorCode } from '@/domain/api/errors';
+import { instantSchema } from '@/domain/documents';
+import { getCollection, runTransaction } from './database';
+import { computeKeyedHash } from './keyedHash';
+import type { ServerServices } from './services';
+
+const usageSchema = z.object({ usedCount: z.int(), expiresAt: instantSchema });
+type Usage = z.infer<typeof usageSchema>;
+
+const QUOTAS = { path: 'quotas', schema: usageSchema };
+
+/** A limit for requests that have no uid to count by. Its window starts with the first use. */
+export interface Quota {
+  name: string;
+  /** What is counted, such as an IP address. Only its keyed hash is stored. */
+  subject: string;
+  limit: number;
+  windowSeconds: number;
+  /** Thrown with the remaining `seconds` and `minutes` of the window. */
+  errorCode: ErrorCode;
+}
+
+/** Uses one unit of every quota, or of none if one of them is exhausted. */
+export function consumeQuotas(services: ServerServices, quotas: Quota[]): Promise<void> {
+  return runTransaction(services, async (transaction) => {
+    const updates: [DocumentReference<Usage>, Usage][] = [];
+    for (const quota of quotas) {
+      const snapshot = await transaction.get(getUsageReference(services, quota));
+      updates.push([snapshot.ref, incrementUsage(quota, snapshot.data(), services.getNow())]);
+    }
+    for (const [reference, usage] of updates) transaction.set(reference, usage);
+  });
+}
+
+export async function refundQuotas(services: ServerServices, quotas: Quota[]): Promise<void> {
+  const batch = services.firestore.batch();
+  for (const quota of quotas) {
+    batch.update(getUsageReference(services, quota), { usedCount: FieldValue.increment(-1) });
+  }
+  await batch.commit();
+}
+
+function getUsageReference(
+  services: ServerServices,
+  { name, subject }: Quota,
+): DocumentReference<Usage> {
+  return getCollection(services, QUOTAS).doc(computeKeyedHash(services, [name, subject]));
+}
+
+function incrementUsage(quota: Quota, usage: Usage | undefined, now: Date): Usage {
+  if (!usage || usage.usedCount <= 0 || usage.expiresAt <= now) {
+    return { usedCount: 1, expiresAt: addSeconds(now, quota.windowSeconds) };
+  }
+  if (usage.usedCount < quota.limit) return { ...usage, usedCount: usage.usedCount + 1 };
+
+  const seconds = differenceInSeconds(usage.expiresAt, now, { roundingMethod: 'ceil' });
+  throw new ApiError(quota.errorCode, `quota (${quota.name}) has reached limit (${quota.limit})`, {
+    seconds,
+    minutes: Math.ceil(seconds / 60),
+  });
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Switch, View } from 'react-native';
+import type { Tone } from '@/shared/theme/tokens';
+import { useTheme } from '@/shared/theme/useTheme';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { SkeletonBlock } from './Skeleton';
+import { Typography } from './Typography';
+
+interface SwitchRowProps {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  /** `undefined` while the value is unknown. */
+  isOn: boolean | undefined;
+  onChange: (isOn: boolean) => void;
+}
+
+export function SwitchRow({ icon, tone, label, isOn, onChange }: SwitchRowProps): ReactNode {
+  const { colors } = useTheme();
+  const offColor = `${colors['text-muted']}66`;
+  return (
+    <View className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2">
+      <IconTile icon={icon} tone={tone} />
+      <Typography className="flex-1">{label}</Typography>
+      <View>
+        {isOn === undefined ? (
+          <SkeletonBlock className="h-7 w-12 rounded-full" />
+        ) : (
+          <Switch
+            aria-label={label}
+            value={isOn}
+            onValueChange={onChange}
+            thumbColor={colors['on-media']}
+            trackColor={{ false: offColor, true: colors.primary }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
