@@ -9,6 +9,7 @@ export const signInStorage = createDeviceStorage('sign-in');
 
 export async function clearDeviceData(services: AppServices, uid: string): Promise<void> {
   await createDeviceStorage(uid).clear();
+  await services.fileStore.clear(uid);
 }
 
 /**
