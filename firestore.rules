@@ -34,6 +34,20 @@ service cloud.firestore {
       allow list: if isSignedIn() && hasLimit(30);
     }
 
+    match /settings/{userId} {
+      function isValidSettings(settings) {
+        return settings.keys().hasOnly(['language', 'pushLikes', 'pushComments', 'pushTips', 'pushRankUps'])
+          && settings.get('language', 'ja') in ['en', 'ja']
+          && settings.get('pushLikes', true) is bool
+          && settings.get('pushComments', true) is bool
+          && settings.get('pushTips', true) is bool
+          && settings.get('pushRankUps', true) is bool;
+      }
+
+      allow get: if isOwner(userId);
+      allow create, update: if isActiveOwner(userId) && isValidSettings(request.resource.data);
+    }
+
     match /statistics/{userId} {
       allow get: if isSignedIn();
     }

@@ -12,6 +12,7 @@ registerApp(
     deviceServices: {
       DatePicker: ListDatePicker,
       fileStore: createMemoryFileStore(localStorage),
+      setNativeColorScheme: () => undefined,
     },
   }),
 );

@@ -1,6 +1,7 @@
 import { getParentEndpoints } from '../endpoints';
 import { createDevServerServices } from '../server/createDevServerServices';
 import { buildActivity } from './activity';
+import { seedLogins } from './logins';
 import { PEOPLE } from './people';
 import { createSeedWriter } from './seedWriter';
 import { seedMember } from './seedMember';
@@ -15,6 +16,7 @@ async function seedEmulators(): Promise<void> {
   for (const activity of activities) await seedMember(services, writer, activity);
 
   console.log(`Seeded ${PEOPLE.length} members in ${await writer.commitAll()} documents.`);
+  await seedLogins(services);
 }
 
 void seedEmulators();

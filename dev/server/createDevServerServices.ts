@@ -1,6 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { createSmtpMailer } from '@/functions/src/mail/smtpMailer';
 import type { ServerServices } from '@/functions/src/runtime/services';
 import type { Endpoints } from '../endpoints';
 
@@ -15,6 +16,12 @@ export function createDevServerServices({ projectId, ports }: Endpoints): Server
   return {
     auth: getAuth(app),
     firestore: getFirestore(app),
+    getHashKey: () => 'dev',
     getNow: () => new Date(),
+    mailer: createSmtpMailer(() => ({
+      fromAddress: 'no-reply@example.com',
+      host: '127.0.0.1',
+      port: ports.smtp,
+    })),
   };
 }

@@ -1,9 +1,10 @@
 import type { Endpoints } from '../endpoints';
+import { startInbox } from '../mail/startInbox';
 
 /** Starts a provider's stand-in on its port, and resolves to a function that stops it. */
 type StartServer = (endpoints: Endpoints, host: string) => Promise<() => void>;
 
-const SERVER_STARTERS: StartServer[] = [];
+const SERVER_STARTERS: StartServer[] = [startInbox];
 
 export async function startLocalServers(endpoints: Endpoints, host: string): Promise<() => void> {
   const stopFunctions = await Promise.all(

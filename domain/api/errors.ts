@@ -21,6 +21,13 @@ const errorCodeSchema = z.enum([
   'photo-invalid',
   'photo-too-large',
   'photo-missing',
+  'code-already-sent',
+  'code-requests-exceeded',
+  'code-incorrect',
+  'code-expired',
+  'code-attempts-exceeded',
+  'mail-not-sent',
+  'email-already-linked',
 
   'post-unavailable',
   'activity-date-out-of-range',

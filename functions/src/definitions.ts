@@ -1,3 +1,7 @@
+import { requestLinkCode } from './auth/requestLinkCode';
+import { requestSignInCode } from './auth/requestSignInCode';
+import { verifyLinkCode } from './auth/verifyLinkCode';
+import { verifySignInCode } from './auth/verifySignInCode';
 import { createComment } from './comments/createComment';
 import { deleteComment } from './comments/deleteComment';
 import { onLikeWritten } from './likes/onLikeWritten';
@@ -34,4 +38,9 @@ export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   refreshLikeHistogram,
   setLike,
   uploadPhoto,
+  requestLinkCode,
+  requestSignInCode,
+  setLike,
+  verifyLinkCode,
+  verifySignInCode,
 ];

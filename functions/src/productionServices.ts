@@ -1,12 +1,16 @@
 import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { createSmtpMailer, readSmtpConfiguration } from './mail/smtpMailer';
+import { readHashKey } from './runtime/keyedHash';
 import type { ServerServices } from './runtime/services';
 
 export function createProductionServices(app: App): ServerServices {
   return {
     auth: getAuth(app),
     firestore: getFirestore(app),
+    getHashKey: readHashKey,
     getNow: () => new Date(),
+    mailer: createSmtpMailer(readSmtpConfiguration),
   };
 }

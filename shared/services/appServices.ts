@@ -8,6 +8,8 @@ import type { MediaStore } from './mediaStore/mediaStore';
 export interface DeviceServices {
   DatePicker: ComponentType<DatePickerProps>;
   fileStore: FileStore;
+  /** Themes what the system draws, such as pickers and the share sheet. */
+  setNativeColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void;
 }
 
 /** Everything that an entry point hands to the app. */

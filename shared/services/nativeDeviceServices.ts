@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import type { DeviceServices } from './appServices';
 import { NativeDatePicker } from './datePicker/NativeDatePicker';
 import { NATIVE_FILE_STORE } from './fileStore/nativeFileStore';
@@ -5,4 +6,5 @@ import { NATIVE_FILE_STORE } from './fileStore/nativeFileStore';
 export const NATIVE_DEVICE_SERVICES: DeviceServices = {
   DatePicker: NativeDatePicker,
   fileStore: NATIVE_FILE_STORE,
+  setNativeColorScheme: Appearance.setColorScheme,
 };

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-const UPDATE_INTERVAL_MS = 60_000;
+const DEFAULT_INTERVAL_MS = 60_000;
 
-/** Returns the current time, and re-renders once a minute. */
-export function useNow(): Date {
+/** Returns the current time, and re-renders every `intervalMs`. */
+export function useNow(intervalMs: number = DEFAULT_INTERVAL_MS): Date {
   const [now, setNow] = useState(() => new Date());
   useEffect(() => {
-    const interval = setInterval(() => setNow(new Date()), UPDATE_INTERVAL_MS);
+    const interval = setInterval(() => setNow(new Date()), intervalMs);
     return () => clearInterval(interval);
-  }, []);
+  }, [intervalMs]);
   return now;
 }

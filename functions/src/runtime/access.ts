@@ -15,6 +15,10 @@ export type AccessCheck<Caller> = (
   services: ServerServices,
 ) => Caller | Promise<Caller>;
 
+export function allowSignedOut(): null {
+  return null;
+}
+
 export function requireSignIn(identity: Identity | null): Identity {
   if (!identity) throw new ApiError('unauthenticated', 'the request has no ID token');
   return identity;

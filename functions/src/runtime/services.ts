@@ -1,9 +1,12 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { Mailer } from '../mail/mailer';
 
 /** Everything outside the process that a handler uses. An entry point hands these in. */
 export interface ServerServices {
   auth: Auth;
   firestore: Firestore;
+  getHashKey: () => string;
   getNow: () => Date;
+  mailer: Mailer;
 }

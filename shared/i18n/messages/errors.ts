@@ -22,6 +22,13 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'photo-invalid': 'That file could not be read as a photo. Choose another one.',
     'photo-too-large': 'That photo is too large. Choose one of up to 5 MB and 25 megapixels.',
     'photo-missing': 'A photo is no longer available. Add it again.',
+    'code-already-sent': 'A code is on its way. You can ask for another in {{seconds}} s.',
+    'code-requests-exceeded': 'Too many codes have been requested. Try again in {{minutes}} min.',
+    'code-incorrect': 'That code is not right. Tries left: {{remainingCount}}.',
+    'code-expired': 'This code has expired or has already been used. Send a new code.',
+    'code-attempts-exceeded': 'Too many wrong tries. Wait a moment, then send a new code.',
+    'mail-not-sent': 'We could not send the e-mail. Check the address, or try again later.',
+    'email-already-linked': 'This account already has an e-mail address.',
 
     'post-unavailable': 'This activity is no longer available.',
     'activity-date-out-of-range': 'Choose today or one of the 7 days before it.',
@@ -50,6 +57,16 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'photo-invalid': '写真として読み込めないファイルです。別の写真を選んでください。',
     'photo-too-large': '写真が大きすぎます。5MB・2,500万画素までの写真を選んでください。',
     'photo-missing': '写真が見つかりません。もう一度追加してください。',
+    'code-already-sent': 'コードは送信済みです。再送信は{{seconds}}秒後にできます。',
+    'code-requests-exceeded':
+      'コードの送信回数が上限に達しました。{{minutes}}分後にお試しください。',
+    'code-incorrect': 'コードが正しくありません。あと{{remainingCount}}回入力できます。',
+    'code-expired': 'このコードは期限切れか、使用済みです。コードを再送信してください。',
+    'code-attempts-exceeded':
+      '入力回数の上限に達しました。少し待ってから、コードを再送信してください。',
+    'mail-not-sent':
+      'メールを送信できませんでした。アドレスを確認するか、時間をおいてお試しください。',
+    'email-already-linked': 'このアカウントはメールアドレスを登録済みです。',
 
     'post-unavailable': 'この活動は表示できなくなりました。',
     'activity-date-out-of-range': '今日から7日前までの日付を選んでください。',

@@ -11,6 +11,7 @@ export { profileForm } from './profileForm';
 export { radar } from './radar';
 export { ranks } from './ranks';
 export { safety } from './safety';
+export { settings } from './settings';
 export { shell } from './shell';
 export { timeline } from './timeline';
 export { ui } from './ui';

@@ -3,6 +3,11 @@ import { defineMessages } from '../defineMessages';
 /** Keyed by the issue messages of the schemas in domain/. */
 export const validation = defineMessages({
   en: {
+    emailRequired: 'Enter your e-mail address.',
+    emailInvalid: 'Check the address. It should look like name@example.com.',
+    emailMultiple: 'Enter one address only, with a single @.',
+    codeInvalid: 'Enter the 6 digits from the e-mail.',
+
     displayNameTooShort: 'Use at least 2 characters. For a name like 林, try 林さん.',
     displayNameTooLong: 'Use 20 characters or fewer.',
     displayNameHasControlCharacter: 'Remove line breaks and hidden characters from the name.',
@@ -23,6 +28,11 @@ export const validation = defineMessages({
     commentTooLong: 'Use 300 characters or fewer.',
   },
   ja: {
+    emailRequired: 'メールアドレスを入力してください。',
+    emailInvalid: '「name@example.com」の形式で入力してください。',
+    emailMultiple: '「@」が複数あります。アドレスは1つだけ入力してください。',
+    codeInvalid: 'メールに記載された6桁の数字を入力してください。',
+
     displayNameTooShort: '2文字以上で入力してください。1文字のお名前は「林さん」のようにどうぞ。',
     displayNameTooLong: '20文字以内で入力してください。',
     displayNameHasControlCharacter: '改行や制御文字は使えません。',

@@ -6,5 +6,6 @@ export function createTestDeviceServices() {
   return {
     DatePicker: ListDatePicker,
     fileStore: createMemoryFileStore(),
+    setNativeColorScheme: jest.fn(),
   };
 }
