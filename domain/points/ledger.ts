@@ -44,6 +44,7 @@ const supportRowSchema = baseRowSchema.extend({
   /** The wallet field that the row moves. */
   balance: z.enum(['supportBalance', 'receivedBalance']),
 });
+export type SupportRow = z.infer<typeof supportRowSchema>;
 
 const ledgerRowSchema = z.discriminatedUnion('wallet', [heroRowSchema, supportRowSchema]);
 export type LedgerRow = z.infer<typeof ledgerRowSchema>;

@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { HERO_ROW_KINDS, LEDGER, type HeroRow } from '@/domain/points/ledger';
+import { WALLETS } from '@/domain/money/wallet';
+import { HERO_ROW_KINDS, LEDGER, type HeroRow, type SupportRow } from '@/domain/points/ledger';
 import { ALL_TIME_PERIOD, defineScores, getScoreListing } from '@/domain/points/scores';
 import { USERS, type User } from '@/domain/users/user';
 import { getCollection, type Writer } from '../runtime/database';
@@ -35,4 +36,29 @@ export function addHeroRow(
       { merge: true },
     );
   }
+}
+
+interface SupportEntry extends Omit<SupportRow, 'wallet' | 'createdAt'> {
+  /** Marks the wallet as holding points from a store's test purchase. */
+  isTest?: boolean;
+}
+
+/** Adds a support row, and moves one balance of the user's wallet. A deleted user has no wallet. */
+export function addSupportRow(
+  services: ServerServices,
+  writer: Writer,
+  { isTest, ...entry }: SupportEntry,
+): void {
+  const { id, userId, balance, amount } = entry;
+  writer.create(getCollection(services, LEDGER).doc(id), {
+    ...entry,
+    wallet: 'support',
+    createdAt: services.getNow(),
+  });
+  if (userId === null) return;
+  writer.set(
+    getCollection(services, WALLETS).doc(userId),
+    { userId, [balance]: FieldValue.increment(amount), ...(isTest && { hasTestPoints: true }) },
+    { merge: true },
+  );
 }

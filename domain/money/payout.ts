@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, type CollectionDefinition } from '../documents';
+
+export const MIN_PAYOUT_POINTS = 1_000;
+export const PLATFORM_FEE_PERCENT = 10;
+
+/** One point is one yen. The fee rounds down, in the hero's favour. */
+export function calculateFeeYen(points: number): number {
+  return Math.floor((points * PLATFORM_FEE_PERCENT) / 100);
+}
+
+export function calculatePayoutYen(points: number): number {
+  return points - calculateFeeYen(points);
+}
+
+const payoutSchema = z.object({
+  id: z.string(),
+  /** `null` once the account is deleted, which waits for a pending payout. */
+  userId: z.string().nullable(),
+  points: z.int(),
+  yenAmount: z.int(),
+  status: z.enum(['requested', 'processing', 'paid', 'failed']),
+  /** The id of Stripe's transfer. */
+  providerRef: z.string().nullable(),
+  createdAt: instantSchema,
+
+  attemptCount: z.int(),
+  /** The earliest start of the next attempt. `null` once the payout is paid or failed. */
+  nextAttemptAt: instantSchema.nullable(),
+  /** Part of Stripe's idempotency key. Stripe replays a refusal for as long as the key is the same. */
+  keyIndex: z.int(),
+  /** When an attempt last ended with no way to tell whether Stripe made the transfer. */
+  unknownOutcomeAt: instantSchema.nullable(),
+});
+export type Payout = z.infer<typeof payoutSchema>;
+
+export const PAYOUTS: CollectionDefinition<Payout> = { path: 'payouts', schema: payoutSchema };
+
+export const PENDING_PAYOUT_STATUSES: Payout['status'][] = ['requested', 'processing'];
+
+export function isPayoutPending({ status }: Payout): boolean {
+  return PENDING_PAYOUT_STATUSES.includes(status);
+}
+
+export function buildNewPayout(
+  fields: Pick<Payout, 'id' | 'userId' | 'points' | 'createdAt'>,
+): Payout {
+  return {
+    yenAmount: calculatePayoutYen(fields.points),
+    status: 'requested',
+    providerRef: null,
+    attemptCount: 0,
+    nextAttemptAt: fields.createdAt,
+    keyIndex: 0,
+    unknownOutcomeAt: null,
+    ...fields,
+  };
+}
+
+export const requestPayoutContract = {
+  name: 'requestPayout',
+  // `points` is the balance that the hero confirmed, so a tip that arrives meanwhile stays.
+  input: z.object({ id: idSchema, points: z.int().min(MIN_PAYOUT_POINTS) }),
+  output: payoutSchema.pick({ status: true, yenAmount: true }),
+};

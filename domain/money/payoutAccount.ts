@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { instantSchema, type CollectionDefinition } from '../documents';
+
+const payoutAccountSchema = z.object({
+  userId: z.string(),
+  providerAccountId: z.string(),
+  status: z.enum(['pending', 'enabled', 'restricted']),
+  /** Stripe has the hero's details and is checking them. */
+  isVerifying: z.boolean(),
+  /** Missing details mean `pending` until the account is first enabled, and `restricted` after. */
+  wasEnabled: z.boolean(),
+  checkedAt: instantSchema,
+});
+export type PayoutAccount = z.infer<typeof payoutAccountSchema>;
+
+/** Keyed by uid. */
+export const PAYOUT_ACCOUNTS: CollectionDefinition<PayoutAccount> = {
+  path: 'payoutAccounts',
+  schema: payoutAccountSchema,
+};
+
+export const createPayoutAccountLinkContract = {
+  name: 'createPayoutAccountLink',
+  input: z.null(),
+  // `url` works once, for a few minutes. Stripe's page ends by opening `returnUrl`.
+  output: z.object({ url: z.string(), returnUrl: z.string() }),
+};
+export type PayoutAccountLink = z.infer<typeof createPayoutAccountLinkContract.output>;
+
+export const refreshPayoutAccountContract = {
+  name: 'refreshPayoutAccount',
+  input: z.null(),
+  output: z.null(),
+};

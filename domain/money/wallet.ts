@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import type { CollectionDefinition } from '../documents';
+
+// Each field is created by the first ledger row that changes it.
+const walletSchema = z.object({
+  userId: z.string(),
+  /** Bought points, for tips only. A refund can make it negative. */
+  supportBalance: z.int().default(0),
+  /** Tips received, for cash-outs only. */
+  receivedBalance: z.int().default(0),
+  /** Set, and never cleared, once points from a store's free test purchase reach the wallet. */
+  hasTestPoints: z.boolean().default(false),
+});
+export type Wallet = z.infer<typeof walletSchema>;
+
+/** Keyed by uid. */
+export const WALLETS: CollectionDefinition<Wallet> = { path: 'wallets', schema: walletSchema };
+
+/** Builds the wallet of a user who has no wallet document yet. */
+export function buildEmptyWallet(userId: string): Wallet {
+  return walletSchema.parse({ userId });
+}

@@ -1,0 +1,73 @@
+import { warn } from 'firebase-functions/logger';
+import { ApiError } from '@/domain/api/errors';
+import { PAYOUTS, type Payout } from '@/domain/money/payout';
+import { PAYOUT_ACCOUNTS } from '@/domain/money/payoutAccount';
+import { USERS } from '@/domain/users/user';
+import { addPayoutRow } from '../ledger/supportRows';
+import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+import { finishAttempt, isAttemptDue, startAttempt } from './payoutTransitions';
+import type { TransferResult } from './provider/payoutProvider';
+
+/** Makes one attempt at a payout's transfer, if one is due. It is safe to call at any time. */
+export async function processPayout(services: ServerServices, payoutId: string): Promise<void> {
+  const reference = getCollection(services, PAYOUTS).doc(payoutId);
+  const startedAt = services.getNow();
+
+  const payout = await runTransaction(services, async (transaction) => {
+    const storedPayout = (await transaction.get(reference)).data();
+    if (!storedPayout || !isAttemptDue(storedPayout, startedAt)) return null;
+    const startedPayout = startAttempt(storedPayout, startedAt);
+    transaction.set(reference, startedPayout);
+    return startedPayout;
+  });
+  if (!payout) return;
+
+  const result = await attemptTransfer(services, payout).catch((error: unknown): TransferResult => {
+    if (error instanceof ApiError) return { outcome: 'unavailable', message: error.message };
+    throw error;
+  });
+  if (result.outcome !== 'transferred') {
+    warn(`payout (${payoutId}) ended with outcome (${result.outcome}): ${result.message}`);
+  }
+
+  await runTransaction(services, async (transaction) => {
+    const storedPayout = (await transaction.get(reference)).data();
+    const isCurrentAttempt =
+      storedPayout?.status === 'processing' && storedPayout.attemptCount === payout.attemptCount;
+    if (!isCurrentAttempt) return;
+    const finishedPayout = finishAttempt(payout, result, startedAt);
+    transaction.set(reference, finishedPayout);
+    if (finishedPayout.status === 'failed') addPayoutRow(services, transaction, payout, 'reversal');
+  });
+}
+
+async function attemptTransfer(services: ServerServices, payout: Payout): Promise<TransferResult> {
+  const { id, userId, yenAmount, attemptCount, keyIndex } = payout;
+  // Stripe forgets an idempotency key after 24 hours, so the key alone cannot prevent a duplicate.
+  const transferId = attemptCount > 1 && (await services.payoutProvider.findTransferId(id));
+  if (transferId) return { outcome: 'transferred', transferId };
+
+  const providerAccountId = userId && (await findDestination(services, userId));
+  if (!providerAccountId) {
+    return { outcome: 'rejected', message: `userId (${userId}) is not an active user` };
+  }
+  return services.payoutProvider.createTransfer({
+    payoutId: id,
+    providerAccountId,
+    yenAmount,
+    idempotencyKey: `payout_${id}_${keyIndex}`,
+  });
+}
+
+/** A suspended user has no destination, so that the points return to their frozen balance. */
+async function findDestination(
+  services: ServerServices,
+  userId: string,
+): Promise<string | undefined> {
+  const [user, account] = await Promise.all([
+    fetchDocument(services, USERS, userId),
+    fetchDocument(services, PAYOUT_ACCOUNTS, userId),
+  ]);
+  return user?.status === 'active' ? account?.providerAccountId : undefined;
+}

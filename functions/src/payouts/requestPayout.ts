@@ -1,0 +1,69 @@
+import { ApiError } from '@/domain/api/errors';
+import { buildNewPayout, PAYOUTS, requestPayoutContract, type Payout } from '@/domain/money/payout';
+import { PAYOUT_ACCOUNTS } from '@/domain/money/payoutAccount';
+import type { Wallet } from '@/domain/money/wallet';
+import { addPayoutRow } from '../ledger/supportRows';
+import { isReviewerWallet, requireActiveWallet } from '../ledger/wallets';
+import { requireVerifiedUser } from '../runtime/access';
+import { defineCallable } from '../runtime/callable';
+import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+import { assertNoPendingPayout } from './assertNoPendingPayout';
+
+/** Debits the points and stores the payout as `requested`. onPayoutWritten then calls Stripe. */
+export const requestPayout = defineCallable({
+  contract: requestPayoutContract,
+  checkAccess: requireVerifiedUser,
+  dailyLimit: 20,
+  handle: async ({ services, caller, input }) => {
+    const { status, yenAmount } = await createPayout(services, caller.id, input);
+    return { status, yenAmount };
+  },
+});
+
+function createPayout(
+  services: ServerServices,
+  userId: string,
+  { id, points }: Pick<Payout, 'id' | 'points'>,
+): Promise<Payout> {
+  const reference = getCollection(services, PAYOUTS).doc(id);
+  return runTransaction(services, async (transaction) => {
+    const existingPayout = (await transaction.get(reference)).data();
+    if (existingPayout?.userId === userId && existingPayout.points === points)
+      return existingPayout;
+    if (existingPayout) throw new ApiError('id-conflict', `id (${id}) belongs to another payout`);
+
+    const wallet = await requireActiveWallet(services, transaction, userId);
+    await assertNoPendingPayout(services, transaction, userId);
+    await assertPayable(services, wallet, points);
+
+    const payout = buildNewPayout({ id, userId, points, createdAt: services.getNow() });
+    transaction.create(reference, payout);
+    addPayoutRow(services, transaction, payout, 'cashout');
+    return payout;
+  });
+}
+
+async function assertPayable(
+  services: ServerServices,
+  wallet: Wallet,
+  points: number,
+): Promise<void> {
+  const { userId, receivedBalance } = wallet;
+  if (isReviewerWallet(services, wallet)) {
+    throw new ApiError('reviewer-restricted', `userId (${userId}) is a reviewer`);
+  }
+  if (points > receivedBalance) {
+    throw new ApiError(
+      'insufficient-balance',
+      `points (${points}) exceeds receivedBalance (${receivedBalance})`,
+    );
+  }
+  const account = await fetchDocument(services, PAYOUT_ACCOUNTS, userId);
+  if (account?.status !== 'enabled') {
+    throw new ApiError(
+      'payout-account-required',
+      `payout account status (${account?.status}) is not enabled`,
+    );
+  }
+}

@@ -1,0 +1,39 @@
+import { PAYOUT_ACCOUNTS, type PayoutAccount } from '@/domain/money/payoutAccount';
+import { getCollection, runTransaction } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+import type { AccountState } from './provider/payoutProvider';
+
+/** Stores the account's current state at Stripe. Of two overlapping calls, the later one decides. */
+export async function syncPayoutAccount(
+  services: ServerServices,
+  { userId, providerAccountId }: PayoutAccount,
+): Promise<void> {
+  const checkedAt = services.getNow();
+  const state = await services.payoutProvider.fetchAccountState(providerAccountId);
+
+  await runTransaction(services, async (transaction) => {
+    const reference = getCollection(services, PAYOUT_ACCOUNTS).doc(userId);
+    const account = (await transaction.get(reference)).data();
+    if (!account || account.checkedAt > checkedAt) return;
+    transaction.set(reference, {
+      ...account,
+      status: getAccountStatus(state, account.wasEnabled),
+      isVerifying: state === 'verifying',
+      wasEnabled: account.wasEnabled || state === 'active',
+      checkedAt,
+    });
+  });
+}
+
+function getAccountStatus(state: AccountState, wasEnabled: boolean): PayoutAccount['status'] {
+  switch (state) {
+    case 'active':
+      return 'enabled';
+    case 'verifying':
+      return 'pending';
+    case 'incomplete':
+      return wasEnabled ? 'restricted' : 'pending';
+    case 'rejected':
+      return 'restricted';
+  }
+}

@@ -1,0 +1,34 @@
+import { warn } from 'firebase-functions/logger';
+import { PURCHASES } from '@/domain/money/purchase';
+import { getCollection } from '../runtime/database';
+import { defineSchedule } from '../runtime/schedule';
+import type { ServerServices } from '../runtime/services';
+import { redeemReceipt } from './redeemReceipt';
+import { recordRefund } from './refunds';
+
+/** Polls Google Play for refunds and for pending payments that have completed or expired. */
+export const syncPlayPurchases = defineSchedule({
+  name: 'syncPlayPurchases',
+  schedule: 'every 1 hours',
+  options: { timeoutSeconds: 540 },
+  run: async (services) => {
+    for (const refund of await services.stores.googlePlay.listRefunds()) {
+      await recordRefund(services, 'googlePlay', refund);
+    }
+    await redeemPendingPurchases(services);
+  },
+});
+
+/** A buyer who pays at a convenience store may not reopen the app before Google's 3-day refund. */
+async function redeemPendingPurchases(services: ServerServices): Promise<void> {
+  const pendingPurchases = await getCollection(services, PURCHASES)
+    .where('status', '==', 'pending')
+    .get();
+  for (const snapshot of pendingPurchases.docs) {
+    const { id, userId, store, storeTxId } = snapshot.data();
+    if (userId === null) continue;
+    await redeemReceipt(services, userId, { store, receipt: storeTxId }).catch((error: unknown) =>
+      warn(`pending purchase (${id}) was not redeemed: ${String(error)}`),
+    );
+  }
+}
