@@ -6,6 +6,7 @@ import { POSTS } from '@/domain/posts/post';
 import { STATISTICS } from '@/domain/users/statistics';
 import { addTipRows } from '../ledger/supportRows';
 import { isReviewerWallet, readActiveWallet, requireActiveWallet } from '../ledger/wallets';
+import { addNotification } from '../notifications/addNotification';
 import { requireVerifiedUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { fetchDocument, getCollection, runTransaction, type Writer } from '../runtime/database';
@@ -48,6 +49,7 @@ export const sendTip = defineCallable({
       transaction.create(reference, tip);
       addTipRows(services, transaction, tip, { isTest });
       countTip(services, transaction, tip);
+      notifyRecipient(services, transaction, tip);
       return { isReplay: false };
     }),
 });
@@ -90,4 +92,15 @@ function assertAffordable({ supportBalance }: Wallet, amount: number): void {
 function countTip(services: ServerServices, writer: Writer, { toId }: TipRequest): void {
   const tipCount = FieldValue.increment(1);
   writer.set(getCollection(services, STATISTICS).doc(toId), { tipCount }, { merge: true });
+}
+
+function notifyRecipient(services: ServerServices, writer: Writer, tip: TipRequest): void {
+  addNotification(services, writer, {
+    type: 'tip',
+    userId: tip.toId,
+    actorId: tip.fromId,
+    targetId: tip.id,
+    postId: tip.postId,
+    amount: tip.amount,
+  });
 }

@@ -1,4 +1,5 @@
 import type Stripe from 'stripe';
+import { z } from 'zod';
 import { ApiError } from '@/domain/api/errors';
 import type { PayoutProvider, TransferFailure } from './payoutProvider';
 import { buildAccountParameters, getAccountState } from './stripeAccounts';
@@ -6,6 +7,11 @@ import type { StripeConfiguration } from './stripeConfiguration';
 
 // The SDK's default of 80 seconds, with two retries, outlasts a function.
 const REQUEST_OPTIONS = { timeout: 10_000, maxNetworkRetries: 0 };
+
+const accountEventSchema = z.object({
+  livemode: z.boolean(),
+  related_object: z.object({ id: z.string(), type: z.literal('v2.core.account') }),
+});
 
 export function createStripeProvider(readConfiguration: () => StripeConfiguration): PayoutProvider {
   async function createClient(): Promise<Stripe> {
@@ -88,9 +94,9 @@ export function createStripeProvider(readConfiguration: () => StripeConfiguratio
         .catch((error: unknown) => {
           throw new ApiError('invalid-input', `the event failed verification: ${String(error)}`);
         });
-      const relatedObject = 'related_object' in event ? event.related_object : null;
-      const isSameMode = event.livemode === secretKey.includes('_live_');
-      return isSameMode && relatedObject?.type === 'v2.core.account' ? relatedObject.id : null;
+      const accountEvent = accountEventSchema.safeParse(event).data;
+      const isLive = secretKey.includes('_live_');
+      return accountEvent?.livemode === isLive ? accountEvent.related_object.id : null;
     },
   };
 }
