@@ -92,6 +92,26 @@ service cloud.firestore {
       allow list: if isOwner(resource.data.userId) && hasLimit(50);
     }
 
+    match /wallets/{userId} {
+      allow get: if isOwner(userId);
+    }
+
+    match /purchases/{purchaseId} {
+      allow list: if isOwner(resource.data.userId) && hasLimit(50);
+    }
+
+    match /tips/{tipId} {
+      allow list: if (isOwner(resource.data.fromId) || isOwner(resource.data.toId)) && hasLimit(50);
+    }
+
+    match /payouts/{payoutId} {
+      allow list: if isOwner(resource.data.userId) && hasLimit(50);
+    }
+
+    match /payoutAccounts/{userId} {
+      allow get: if isOwner(userId);
+    }
+
     match /leaderboards/{period}/scores/{userId} {
       allow list: if isSignedIn() && resource.data.isListed == true && hasLimit(50);
     }

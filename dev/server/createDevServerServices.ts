@@ -2,8 +2,11 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createSmtpMailer } from '@/functions/src/mail/smtpMailer';
+import { createStripeProvider } from '@/functions/src/payouts/provider/stripeProvider';
 import type { ServerServices } from '@/functions/src/runtime/services';
+import { FAKE_STORES } from '../billing/fakeStores';
 import type { Endpoints } from '../endpoints';
+import { getStripeStandInConfiguration } from '../stripe/configuration';
 
 /** Builds the server's services on a local stack, for the emulator, the seed and the tests. */
 export function createDevServerServices({ projectId, ports }: Endpoints): ServerServices {
@@ -23,5 +26,7 @@ export function createDevServerServices({ projectId, ports }: Endpoints): Server
       host: '127.0.0.1',
       port: ports.smtp,
     })),
+    payoutProvider: createStripeProvider(() => getStripeStandInConfiguration({ projectId, ports })),
+    stores: FAKE_STORES,
   };
 }

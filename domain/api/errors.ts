@@ -29,6 +29,17 @@ const errorCodeSchema = z.enum([
   'mail-not-sent',
   'email-already-linked',
 
+  'insufficient-balance',
+  'self-tip',
+  'recipient-unavailable',
+  'tip-already-sent',
+  'receipt-invalid',
+  'receipt-account-mismatch',
+  'test-purchase-refused',
+  'reviewer-restricted',
+  'payout-account-required',
+  'payout-pending',
+
   'post-unavailable',
   'activity-date-out-of-range',
   'queued-post-expired',

@@ -11,36 +11,60 @@ import { removePhoto } from './media/removePhoto';
 import { removeUnusedUploads } from './media/removeUnusedUploads';
 import { servePhoto } from './media/servePhoto';
 import { uploadPhoto } from './media/uploadPhoto';
+import { createPayoutAccountLink } from './payouts/createPayoutAccountLink';
+import { onPayoutWritten } from './payouts/onPayoutWritten';
+import { receiveStripeEvent } from './payouts/receiveStripeEvent';
+import { refreshPayoutAccount } from './payouts/refreshPayoutAccount';
+import { requestPayout } from './payouts/requestPayout';
+import { retryPayouts } from './payouts/retryPayouts';
+import { servePayoutReturnPage } from './payouts/servePayoutReturnPage';
 import { createPost } from './posts/createPost';
 import { deletePost } from './posts/deletePost';
+import { preparePurchase } from './purchases/preparePurchase';
+import { receiveAppStoreNotification } from './purchases/receiveAppStoreNotification';
+import { syncPlayPurchases } from './purchases/syncPlayPurchases';
+import { verifyReceipt } from './purchases/verifyReceipt';
 import { ensureLikeHistogram } from './radar/ensureLikeHistogram';
 import { refreshLikeHistogram } from './radar/refreshLikeHistogram';
 import type { FunctionDefinition } from './runtime/definition';
+import { sendTip } from './tips/sendTip';
 import { createProfile } from './users/createProfile';
 import { onUserWritten } from './users/onUserWritten';
 
 /** Every deployed function, in alphabetical order. */
 export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   createComment,
+  createPayoutAccountLink,
   createPost,
   createProfile,
   deleteComment,
-  getHiddenPhoto,
-  onLikeWritten,
-  onUserWritten,
-  removePhoto,
-  removeUnusedUploads,
-  servePhoto,
   deletePost,
   ensureLikeHistogram,
+  getHiddenPhoto,
   onLikeWritten,
+  onLikeWritten,
+  onPayoutWritten,
   onUserWritten,
+  onUserWritten,
+  preparePurchase,
+  receiveAppStoreNotification,
+  receiveStripeEvent,
   refreshLikeHistogram,
+  refreshPayoutAccount,
+  removePhoto,
+  removeUnusedUploads,
+  requestPayout,
+  retryPayouts,
+  sendTip,
+  servePayoutReturnPage,
+  servePhoto,
   setLike,
+  syncPlayPurchases,
   uploadPhoto,
   requestLinkCode,
   requestSignInCode,
   setLike,
   verifyLinkCode,
   verifySignInCode,
+  verifyReceipt,
 ];

@@ -3,6 +3,9 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createSmtpMailer, readSmtpConfiguration } from './mail/smtpMailer';
 import { readHashKey } from './runtime/keyedHash';
+import { readStripeConfiguration } from './payouts/provider/stripeConfiguration';
+import { createStripeProvider } from './payouts/provider/stripeProvider';
+import { createProductionStores } from './purchases/stores/productionStores';
 import type { ServerServices } from './runtime/services';
 
 export function createProductionServices(app: App): ServerServices {
@@ -12,5 +15,7 @@ export function createProductionServices(app: App): ServerServices {
     getHashKey: readHashKey,
     getNow: () => new Date(),
     mailer: createSmtpMailer(readSmtpConfiguration),
+    payoutProvider: createStripeProvider(readStripeConfiguration),
+    stores: createProductionStores(),
   };
 }

@@ -1,6 +1,8 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Mailer } from '../mail/mailer';
+import type { PayoutProvider } from '../payouts/provider/payoutProvider';
+import type { Stores } from '../purchases/stores/stores';
 
 /** Everything outside the process that a handler uses. An entry point hands these in. */
 export interface ServerServices {
@@ -9,4 +11,6 @@ export interface ServerServices {
   getHashKey: () => string;
   getNow: () => Date;
   mailer: Mailer;
+  payoutProvider: PayoutProvider;
+  stores: Stores;
 }

@@ -30,6 +30,18 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'mail-not-sent': 'We could not send the e-mail. Check the address, or try again later.',
     'email-already-linked': 'This account already has an e-mail address.',
 
+    'insufficient-balance': 'You do not have enough points.',
+    'self-tip': 'You cannot tip yourself.',
+    'recipient-unavailable': 'This person cannot receive tips right now.',
+    'tip-already-sent':
+      'Your earlier tip of {{amount, number}} went through. Send again only if you want to add another.',
+    'receipt-invalid': 'The store could not confirm this purchase.',
+    'receipt-account-mismatch': 'This purchase belongs to another account.',
+    'test-purchase-refused': 'Test purchases do not add points to this account.',
+    'reviewer-restricted': 'Review accounts can tip only each other, and cannot cash out.',
+    'payout-account-required': 'Finish setting up your payout account first.',
+    'payout-pending': 'A cash-out is in progress. Wait until it has finished.',
+
     'post-unavailable': 'This activity is no longer available.',
     'activity-date-out-of-range': 'Choose today or one of the 7 days before it.',
     'queued-post-expired': 'This post has waited over 30 days. Choose a new date to send it.',
@@ -67,6 +79,19 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'mail-not-sent':
       'メールを送信できませんでした。アドレスを確認するか、時間をおいてお試しください。',
     'email-already-linked': 'このアカウントはメールアドレスを登録済みです。',
+
+    'insufficient-balance': 'ポイントが足りません。',
+    'self-tip': '自分にチップは送れません。',
+    'recipient-unavailable': 'このユーザーは現在チップを受け取れません。',
+    'tip-already-sent':
+      '先ほどの{{amount, number}}ポイントのチップは送信済みです。追加で送る場合のみ、もう一度送信してください。',
+    'receipt-invalid': 'ストアで購入を確認できませんでした。',
+    'receipt-account-mismatch': 'この購入は別のアカウントで行われたものです。',
+    'test-purchase-refused': 'このアカウントでは、テスト購入でポイントは追加されません。',
+    'reviewer-restricted':
+      '審査用アカウントのチップは審査用アカウント同士に限られ、出金はできません。',
+    'payout-account-required': '先に受け取り口座の設定を完了してください。',
+    'payout-pending': '出金の手続き中です。完了するまでお待ちください。',
 
     'post-unavailable': 'この活動は表示できなくなりました。',
     'activity-date-out-of-range': '今日から7日前までの日付を選んでください。',

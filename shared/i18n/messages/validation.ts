@@ -15,6 +15,10 @@ export const validation = defineMessages({
     reportReasonRequired: 'Choose a reason.',
     reportNoteTooLong: 'Use 300 characters or fewer.',
 
+    tipAmountRequired: 'Choose or enter an amount.',
+    tipAmountNotInteger: 'Enter whole points as a number, such as 300.',
+    tipAmountOutOfRange: 'Enter 1 to 10,000 points.',
+
     categoryRequired: 'Choose a category.',
     postTextRequired: 'Describe what you did.',
     postTextTooLong: 'Use 500 characters or fewer.',
@@ -39,6 +43,10 @@ export const validation = defineMessages({
 
     reportReasonRequired: '理由を選んでください。',
     reportNoteTooLong: '300文字以内で入力してください。',
+
+    tipAmountRequired: 'ポイント数を選ぶか、入力してください。',
+    tipAmountNotInteger: '「300」のように、ポイント数を整数で入力してください。',
+    tipAmountOutOfRange: '1〜10,000ポイントの範囲で入力してください。',
 
     categoryRequired: 'カテゴリーを選んでください。',
     postTextRequired: '活動の内容を入力してください。',
