@@ -1,0 +1,1 @@
+export { ActivityReportScreen as default } from '@/features/activityReport/screens/ActivityReportScreen';

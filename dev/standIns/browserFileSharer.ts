@@ -1,0 +1,26 @@
+import { captureRef } from 'react-native-view-shot';
+import type { FileSharer } from '@/shared/services/fileSharer/fileSharer';
+
+/** Downloads each file. A report opens in a new tab, from which the browser prints it. */
+export const BROWSER_FILE_SHARER: FileSharer = {
+  shareCsv(fileName, text) {
+    downloadFile(fileName, URL.createObjectURL(new Blob([text], { type: 'text/csv' })));
+    return Promise.resolve();
+  },
+
+  sharePdf(_fileName, html) {
+    window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+    return Promise.resolve();
+  },
+
+  async shareViewImage(viewRef) {
+    downloadFile('ichizen.png', await captureRef(viewRef, { result: 'data-uri' }));
+  },
+};
+
+function downloadFile(fileName: string, url: string): void {
+  const link = document.createElement('a');
+  link.download = fileName;
+  link.href = url;
+  link.click();
+}

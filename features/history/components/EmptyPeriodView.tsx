@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Period } from '@/domain/history/period';
+import { Button } from '@/shared/components/ui/Button';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { formatPeriod, formatStartYear } from '../services/periodLabels';
+
+interface EmptyPeriodViewProps {
+  period: Period;
+  onChangePeriod: (period: Period) => void;
+}
+
+export function EmptyPeriodView({ period, onChangePeriod }: EmptyPeriodViewProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyView
+      icons={['calendar', 'sparkles', 'time']}
+      title={t('history.emptyTitle', { period: formatPeriod(period) })}
+      message={t('history.emptyMessage')}
+    >
+      <Button
+        label={t('timeline.emptyAction')}
+        icon="add"
+        onPress={() => router.navigate('/new-post')}
+      />
+      {period.kind === 'month' && (
+        <Button
+          label={t('history.showYear', { year: formatStartYear('year', period.year) })}
+          variant="text"
+          onPress={() => onChangePeriod({ ...period, kind: 'year' })}
+        />
+      )}
+    </EmptyView>
+  );
+}

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { filterCountedPosts } from '@/domain/history/activityTotals';
+import type { Period } from '@/domain/history/period';
+import type { Post } from '@/domain/posts/post';
+import { MonthShareSheet } from '@/features/shareCards/components/MonthShareSheet';
+import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
+import { ActionSheet } from '@/shared/components/ui/ActionSheet';
+import { IconButton } from '@/shared/components/ui/IconButton';
+
+/** The export button of History, with its menu. */
+export function HistoryMenu({ period, posts }: { period: Period; posts: Post[] }): ReactNode {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'share' | null>(null);
+
+  const actions: ActionRowProps[] = [
+    {
+      icon: 'document-text',
+      label: t('history.openReport'),
+      onPress: () => router.navigate({ pathname: '/activity-report', params: { ...period } }),
+    },
+  ];
+  if (period.kind === 'month' && filterCountedPosts(posts).length > 0) {
+    actions.push({
+      icon: 'image',
+      label: t('shareCards.monthTitle'),
+      onPress: () => setOpenSheet('share'),
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="share-outline"
+        label={t('history.menu')}
+        onPress={() => setOpenSheet('menu')}
+        className="-ml-1 -mr-2.5"
+      />
+      <ActionSheet
+        isVisible={openSheet === 'menu'}
+        actions={actions}
+        onClose={() => setOpenSheet(null)}
+      />
+      <MonthShareSheet
+        month={period}
+        posts={posts}
+        isVisible={openSheet === 'share'}
+        onClose={() => setOpenSheet(null)}
+      />
+    </>
+  );
+}

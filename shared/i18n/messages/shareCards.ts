@@ -1,0 +1,23 @@
+import { defineMessages } from '../defineMessages';
+
+export const shareCards = defineMessages({
+  en: {
+    activityTitle: 'Share as an image',
+    rankTitle: 'Share your rank',
+    monthTitle: 'Share this month',
+    share: 'Share',
+    shareImage: 'Share image',
+    shareFailed: 'The image could not be created. Please try again.',
+    totalPoints_one: '{{count, number}} point',
+    totalPoints_other: '{{count, number}} points',
+  },
+  ja: {
+    activityTitle: '画像でシェア',
+    rankTitle: 'ランクをシェア',
+    monthTitle: 'この月のまとめをシェア',
+    share: 'シェアする',
+    shareImage: '画像をシェア',
+    shareFailed: '画像を作成できませんでした。もう一度お試しください。',
+    totalPoints_other: '{{count, number}}ポイント',
+  },
+});

@@ -1,0 +1,14 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+
+/** In points (1/72 inch). */
+export const A4_PAGE = { width: 595, height: 842, margin: 42 };
+
+/** Creates a file and hands it to the system's share sheet. Dismissing the sheet is no error. */
+export interface FileSharer {
+  shareCsv: (fileName: string, text: string) => Promise<void>;
+  /** Prints `html` on A4 pages. */
+  sharePdf: (fileName: string, html: string) => Promise<void>;
+  /** Captures a mounted view as a PNG. */
+  shareViewImage: (viewRef: RefObject<View | null>) => Promise<void>;
+}

@@ -1,0 +1,31 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { captureRef } from 'react-native-view-shot';
+import { A4_PAGE, type FileSharer } from './fileSharer';
+
+// Files stay in the cache directory: on Android the receiving app reads them after shareAsync ends.
+export const NATIVE_FILE_SHARER: FileSharer = {
+  async shareCsv(fileName, text) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    // Bytes, because the conversion to a native string can drop a leading byte order mark.
+    file.write(new TextEncoder().encode(text));
+    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  },
+
+  async sharePdf(fileName, html) {
+    const { width, height, margin } = A4_PAGE;
+    // iOS reads `margins`; Android reads the `@page` rule in `html`.
+    const margins = { top: margin, right: margin, bottom: margin, left: margin };
+    const { uri } = await printToFileAsync({ html, width, height, margins });
+    const file = new File(Paths.cache, fileName);
+    await new File(uri).move(file, { overwrite: true });
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  async shareViewImage(viewRef) {
+    const uri = await captureRef(viewRef, { format: 'png' });
+    await shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' });
+  },
+};
