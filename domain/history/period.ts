@@ -3,7 +3,7 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import type { DateRange } from '../posts/activityDate';
 import { formatLocalDate, getJstMonth } from '../time/calendar';
 
-export const MONTH_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
+const MONTHS_PER_YEAR = 12;
 const FIRST_FISCAL_MONTH = 4;
 
 export const PERIOD_KINDS = ['month', 'year', 'fiscalYear'] as const;
@@ -59,5 +59,5 @@ function getFirstDay(period: Period): Date {
 }
 
 function countMonths({ kind }: Period): number {
-  return kind === 'month' ? 1 : MONTH_NUMBERS.length;
+  return kind === 'month' ? 1 : MONTHS_PER_YEAR;
 }

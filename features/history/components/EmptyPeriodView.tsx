@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Period } from '@/domain/history/period';
+import { PostActivityButton } from '@/features/points/components/PostActivityButton';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { formatPeriod, formatStartYear } from '../services/periodLabels';
@@ -19,11 +19,7 @@ export function EmptyPeriodView({ period, onChangePeriod }: EmptyPeriodViewProps
       title={t('history.emptyTitle', { period: formatPeriod(period) })}
       message={t('history.emptyMessage')}
     >
-      <Button
-        label={t('timeline.emptyAction')}
-        icon="add"
-        onPress={() => router.navigate('/new-post')}
-      />
+      <PostActivityButton />
       {period.kind === 'month' && (
         <Button
           label={t('history.showYear', { year: formatStartYear('year', period.year) })}

@@ -13,7 +13,7 @@ import { SelectButton } from '@/shared/components/ui/SelectButton';
 import { useNow } from '@/shared/time/useNow';
 import { formatMonthName, formatStartYear } from '../services/periodLabels';
 
-interface PeriodPickerProps {
+export interface PeriodPickerProps {
   period: Period;
   onChange: (period: Period) => void;
 }

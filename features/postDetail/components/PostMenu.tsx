@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@/domain/posts/post';
+import { ActivityShareSheet } from '@/features/shareCards/components/ActivityShareSheet';
 import { useAccount } from '@/shared/account/account';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
@@ -18,6 +19,7 @@ interface PostMenuProps {
 export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const [isShareCardOpen, setIsShareCardOpen] = useState(false);
   const isOwn = post.authorId === useAccount().uid;
   const isVisible = post.status === 'visible';
 
@@ -30,6 +32,11 @@ export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
     });
   }
   if (isOwn && isVisible) {
+    actions.push({
+      icon: 'image',
+      label: t('shareCards.activityTitle'),
+      onPress: () => setIsShareCardOpen(true),
+    });
     actions.push({
       icon: 'create',
       label: t('posts.edit'),
@@ -53,6 +60,11 @@ export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet isVisible={isOpen} actions={actions} onClose={() => setIsOpen(false)} />
+      <ActivityShareSheet
+        post={post}
+        isVisible={isShareCardOpen}
+        onClose={() => setIsShareCardOpen(false)}
+      />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatPlaceName } from '@/domain/places/place';
 import type { Post } from '@/domain/posts/post';
 import { getJstDate } from '@/domain/time/calendar';
 import { Icon, type IconName } from '@/shared/components/ui/Icon';
@@ -14,10 +15,11 @@ interface PostFactsProps {
 }
 
 export function PostFacts({ post, isExpanded }: PostFactsProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const isDateShown = isExpanded || post.activityDate !== getJstDate(post.createdAt);
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+      {post.place && <Fact icon="location" text={formatPlaceName(post.place, i18n.language)} />}
       <Fact icon="time" text={t('units.minutes', { count: post.minutes })} />
       {isDateShown && <Fact icon="calendar" text={formatDay(post.activityDate, post.createdAt)} />}
     </View>
