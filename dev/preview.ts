@@ -2,6 +2,7 @@ import './preview.css';
 import { browserLocalPersistence } from 'firebase/auth';
 import { registerApp } from '@/registerApp';
 import { createDevServices } from './client/createDevServices';
+import { BROWSER_FILE_SHARER } from './standIns/browserFileSharer';
 import { ListDatePicker } from './standIns/ListDatePicker';
 import { createMemoryFileStore } from './standIns/memoryFileStore';
 
@@ -11,6 +12,7 @@ registerApp(
     persistence: browserLocalPersistence,
     deviceServices: {
       DatePicker: ListDatePicker,
+      fileSharer: BROWSER_FILE_SHARER,
       fileStore: createMemoryFileStore(localStorage),
       setNativeColorScheme: () => undefined,
     },

@@ -1,12 +1,14 @@
 import { createContext, use, type ComponentType } from 'react';
 import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
 import type { DatePickerProps } from './datePicker/datePickerProps';
+import type { FileSharer } from './fileSharer/fileSharer';
 import type { FileStore } from './fileStore/fileStore';
 import type { MediaStore } from './mediaStore/mediaStore';
 
 /** What only a phone provides. The browser preview and the tests hand in stand-ins. */
 export interface DeviceServices {
   DatePicker: ComponentType<DatePickerProps>;
+  fileSharer: FileSharer;
   fileStore: FileStore;
   /** Themes what the system draws, such as pickers and the share sheet. */
   setNativeColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void;

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ShareRankButton } from '@/features/shareCards/components/ShareRankButton';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
@@ -13,11 +14,14 @@ export function OwnProfileScreen({ isStacked = false }: { isStacked?: boolean })
   const { t } = useTranslation();
   const user = useCurrentUser();
   const headerActions = (
-    <HeaderButton
-      icon="settings-outline"
-      label={t('profile.settings')}
-      onPress={() => router.navigate('/settings')}
-    />
+    <>
+      <HeaderButton
+        icon="settings-outline"
+        label={t('profile.settings')}
+        onPress={() => router.navigate('/settings')}
+      />
+      <ShareRankButton />
+    </>
   );
 
   return (

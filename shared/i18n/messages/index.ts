@@ -1,9 +1,11 @@
 // Each export is one top-level key, in alphabetical order: t('auth.tagline').
+export { activityReport } from './activityReport';
 export { auth } from './auth';
 export { badges } from './badges';
 export { categories } from './categories';
 export { composer } from './composer';
 export { errors } from './errors';
+export { history } from './history';
 export { pointHistory } from './pointHistory';
 export { posts } from './posts';
 export { profile } from './profile';
@@ -12,6 +14,7 @@ export { radar } from './radar';
 export { ranks } from './ranks';
 export { safety } from './safety';
 export { settings } from './settings';
+export { shareCards } from './shareCards';
 export { shell } from './shell';
 export { timeline } from './timeline';
 export { ui } from './ui';
