@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { instantSchema, type CollectionDefinition } from '../documents';
+
+const logEntrySchema = z.object({
+  caseId: z.string(),
+  reportIds: z.array(z.string()),
+  ownerId: z.string(),
+  moderatorId: z.string(),
+  action: z.enum(['dismiss', 'hide', 'suspend', 'undo']),
+  createdAt: instantSchema,
+});
+
+export const MODERATION_LOG: CollectionDefinition<z.infer<typeof logEntrySchema>> = {
+  path: 'moderationLog',
+  schema: logEntrySchema,
+};

@@ -1,0 +1,25 @@
+import type { Post } from '../posts/post';
+import type { User } from '../users/user';
+import type { ModerationCase } from './moderationCase';
+
+const AUTO_HIDE_REPORT_COUNT = 3;
+
+/** The fields by which rules and queries decide who sees a post or a comment. */
+export type Visibility = Pick<Post, 'status' | 'hiddenReason'>;
+type CaseHiddenReason = 'reports' | 'moderator' | null;
+
+export function isUserHidden(user: Pick<User, 'status' | 'isUnderReview'>): boolean {
+  return user.status !== 'active' || user.isUnderReview;
+}
+
+/** Returns why the case hides its own target. A suspension hides it through its owner instead. */
+export function getCaseHiddenReason({ decision, reportIds }: ModerationCase): CaseHiddenReason {
+  if (decision === 'hide') return 'moderator';
+  return decision === null && reportIds.length >= AUTO_HIDE_REPORT_COUNT ? 'reports' : null;
+}
+
+/** `caseReason` takes precedence, so that restoring `author` leaves such content hidden. */
+export function resolveVisibility(author: User, caseReason: CaseHiddenReason = null): Visibility {
+  const hiddenReason = caseReason ?? (isUserHidden(author) ? 'author' : null);
+  return { status: hiddenReason ? 'hidden' : 'visible', hiddenReason };
+}

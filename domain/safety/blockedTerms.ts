@@ -1,0 +1,70 @@
+import { toHiragana } from 'wanakana';
+import { z } from 'zod';
+import type { CollectionDefinition } from '../documents';
+
+export const TERM_LISTS: CollectionDefinition<{ terms: string[] }> = {
+  path: 'termLists',
+  schema: z.object({ terms: z.array(z.string()) }),
+};
+export const BLOCKED_TERM_LIST_ID = 'blocked';
+
+const LATIN_PAIR = /^\p{Script=Latin}{2}$/u;
+const KANA_PAIR = /^([\p{Script=Hiragana}ー]{2}|[\p{Script=Katakana}ー]{2})$/u;
+// Short kana terms occur inside many innocent words: ばか in ばかり, シネ in シネマ.
+const MAX_AMBIGUOUS_KANA_LENGTH = 3;
+
+function foldWidthAndCase(text: string): string {
+  return text
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Converts katakana to hiragana, and keeps every index of `text`. */
+function foldKana(text: string): string {
+  return toHiragana(text, { passRomaji: true, convertLongVowelMark: false });
+}
+
+/** Returns the form in which the list stores `term`. */
+export function normalizeTerm(term: string): string {
+  return foldKana(foldWidthAndCase(term));
+}
+
+/** Returns the first part of `text` that matches one of the normalised `terms`, or `null`. */
+export function findBlockedTerm(text: string, terms: string[]): string | null {
+  const foldedText = foldWidthAndCase(text);
+  const searchText = foldKana(foldedText);
+
+  for (const term of terms) {
+    const start = findOccurrences(searchText, term).find(
+      (index) =>
+        !isInsideWord(foldedText, index, term) &&
+        !isInsideWord(foldedText, index + term.length, term),
+    );
+    if (start !== undefined) return foldedText.slice(start, start + term.length);
+  }
+  return null;
+}
+
+function findOccurrences(text: string, term: string): number[] {
+  const indexes: number[] = [];
+  let index = text.indexOf(term);
+  while (index !== -1 && index < text.length) {
+    indexes.push(index);
+    index = text.indexOf(term, index + 1);
+  }
+  return indexes;
+}
+
+/** Tells whether an edge of `term` at `index` would split a longer word of `text`. */
+function isInsideWord(text: string, index: number, term: string): boolean {
+  const adjacentCharacters = text.charAt(index - 1) + text.charAt(index);
+  if (LATIN_PAIR.test(adjacentCharacters)) return true;
+  if (!KANA_PAIR.test(adjacentCharacters) || term.length > MAX_AMBIGUOUS_KANA_LENGTH) return false;
+
+  // Only the server runs this: Hermes has no Intl.Segmenter.
+  const words = new Intl.Segmenter('ja', { granularity: 'word' }).segment(text);
+  return words.containing(index)?.index !== index;
+}

@@ -1,0 +1,59 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { MODERATION_CASES, type ModerationCase } from '@/domain/moderation/moderationCase';
+import { getCaseHiddenReason, resolveVisibility } from '@/domain/moderation/visibility';
+import { USERS, type User } from '@/domain/users/user';
+import { changeCommentStatus } from '../comments/changeCommentStatus';
+import { savePost } from '../posts/savePost';
+import { getCollection } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+import { notifyOwner, type CaseChange } from './notifyOwner';
+
+/**
+ * Derives the state of the target and its owner from the changed case, and returns the updated
+ * owner. Reports, decisions and undoing all go through here, so none needs an inverse. It reads, so
+ * it must precede the transaction's other writes.
+ */
+export async function applyCase(
+  services: ServerServices,
+  transaction: Transaction,
+  change: CaseChange,
+): Promise<User> {
+  const { target, after } = change;
+  const caseReason = getCaseHiddenReason(after);
+  const status = (await hasSuspension(services, transaction, after)) ? 'suspended' : 'active';
+  const isUnderReview =
+    after.targetType === 'user' ? caseReason !== null : target.owner.isUnderReview;
+  const owner: User = { ...target.owner, status, isUnderReview };
+  if (status !== target.owner.status || isUnderReview !== target.owner.isUnderReview) {
+    transaction.update(getCollection(services, USERS).doc(owner.id), { status, isUnderReview });
+  }
+
+  const { post, comment } = target;
+  const visibility = resolveVisibility(owner, caseReason);
+  if (post && post.status !== 'deleted' && post.hiddenReason !== visibility.hiddenReason) {
+    savePost(services, transaction, {
+      author: owner,
+      before: post,
+      after: { ...post, ...visibility },
+    });
+  }
+  if (comment) changeCommentStatus(services, transaction, comment, visibility);
+
+  notifyOwner(services, transaction, change, owner);
+  return owner;
+}
+
+/** A user is suspended while any of their cases has that decision. */
+async function hasSuspension(
+  services: ServerServices,
+  transaction: Transaction,
+  { id, ownerId, decision }: ModerationCase,
+): Promise<boolean> {
+  if (decision === 'suspend') return true;
+  const suspendingCases = await transaction.get(
+    getCollection(services, MODERATION_CASES)
+      .where('ownerId', '==', ownerId)
+      .where('decision', '==', 'suspend'),
+  );
+  return suspendingCases.docs.some((document) => document.id !== id);
+}

@@ -1,0 +1,74 @@
+import { isDeepStrictEqual } from 'node:util';
+import { ApiError } from '@/domain/api/errors';
+import { addReportToCase, getCaseId, MODERATION_CASES } from '@/domain/moderation/moderationCase';
+import { isUserHidden } from '@/domain/moderation/visibility';
+import {
+  contentSnapshotSchema,
+  createReportContract,
+  REPORTS,
+  type Report,
+} from '@/domain/safety/report';
+import { measureText } from '@/domain/text/userText';
+import { requireActiveUser } from '../runtime/access';
+import { defineCallable } from '../runtime/callable';
+import { getCollection, runTransaction } from '../runtime/database';
+import { applyCase } from './applyCase';
+import { readTarget, type TargetDocuments } from './readTarget';
+
+export const createReport = defineCallable({
+  contract: createReportContract,
+  checkAccess: requireActiveUser,
+  dailyLimit: 50,
+  handle: ({ services, caller, input }) =>
+    runTransaction(services, async (transaction) => {
+      const { targetType, targetId, note } = input;
+      const caseReference = getCollection(services, MODERATION_CASES).doc(getCaseId(input));
+      const before = (await transaction.get(caseReference)).data();
+      const target = await readTarget(services, transaction, input);
+      if (!target || !isTargetVisible(target)) {
+        throw new ApiError('report-target-unavailable', `targetId (${targetId}) is not visible`);
+      }
+      if (target.owner.id === caller.id) {
+        throw new ApiError('self-report', `targetId (${targetId}) belongs to the caller`);
+      }
+
+      const reports = getCollection(services, REPORTS);
+      const content = target.post ?? target.comment ?? target.owner;
+      const report: Report = {
+        ...input,
+        id: reports.doc().id,
+        reporterId: caller.id,
+        ownerId: target.owner.id,
+        note: measureText(note) > 0 ? note : null,
+        snapshot: contentSnapshotSchema.parse({ ...content, type: targetType }),
+        status: 'open',
+        createdAt: services.getNow(),
+      };
+      const earlierReports = await transaction.get(
+        reports
+          .where('reporterId', '==', caller.id)
+          .where('targetType', '==', targetType)
+          .where('targetId', '==', targetId),
+      );
+      for (const earlierReport of earlierReports.docs)
+        assertNotRepeated(report, earlierReport.data());
+
+      const after = addReportToCase(before, report);
+      await applyCase(services, transaction, { target, before, after });
+      transaction.set(caseReference, after);
+      transaction.create(reports.doc(report.id), report);
+      return null;
+    }),
+});
+
+function isTargetVisible({ owner, post, comment }: TargetDocuments): boolean {
+  const content = post ?? comment;
+  return !isUserHidden(owner) && (!content || content.status === 'visible');
+}
+
+function assertNotRepeated(report: Report, { id, status, snapshot }: Report): void {
+  if (status === 'open') throw new ApiError('already-reported', `report (${id}) is still open`);
+  if (status === 'dismissed' && isDeepStrictEqual(snapshot, report.snapshot)) {
+    throw new ApiError('report-dismissed', `report (${id}) on the same content was dismissed`);
+  }
+}

@@ -1,0 +1,55 @@
+import type { Query } from 'firebase-admin/firestore';
+import { COMMENTS } from '@/domain/comments/comment';
+import { isUserHidden, resolveVisibility } from '@/domain/moderation/visibility';
+import { POSTS } from '@/domain/posts/post';
+import { USERS, type User } from '@/domain/users/user';
+import { changeCommentStatus } from '../comments/changeCommentStatus';
+import { savePost } from '../posts/savePost';
+import { getCollection, runTransaction } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+
+// A commit allows 500 increments on one document, and each post makes 9 on the statistics.
+const BATCH_SIZE = 40;
+
+/**
+ * Hides or restores all of a user's posts and comments to match their profile. Each batch reads the
+ * profile and queries for what still differs, so an interrupted run resumes and concurrent runs
+ * converge.
+ */
+export async function syncAuthorVisibility(
+  services: ServerServices,
+  authorId: string,
+): Promise<void> {
+  let changedCount: number;
+  do {
+    changedCount = await syncBatch(services, authorId);
+  } while (changedCount > 0);
+}
+
+function syncBatch(services: ServerServices, authorId: string): Promise<number> {
+  return runTransaction(services, async (transaction) => {
+    const author = (await transaction.get(getCollection(services, USERS).doc(authorId))).data();
+    if (!author || author.status === 'deleted') return 0;
+
+    const posts = await transaction.get(buildBatchQuery(getCollection(services, POSTS), author));
+    const comments = await transaction.get(
+      buildBatchQuery(getCollection(services, COMMENTS), author),
+    );
+    const visibility = resolveVisibility(author);
+    for (const document of posts.docs) {
+      const post = document.data();
+      savePost(services, transaction, { author, before: post, after: { ...post, ...visibility } });
+    }
+    for (const document of comments.docs) {
+      changeCommentStatus(services, transaction, document.data(), visibility);
+    }
+    return posts.size + comments.size;
+  });
+}
+
+function buildBatchQuery<Content>(collection: Query<Content>, author: User): Query<Content> {
+  const ownContent = collection.where('authorId', '==', author.id).limit(BATCH_SIZE);
+  return isUserHidden(author)
+    ? ownContent.where('status', '==', 'visible')
+    : ownContent.where('hiddenReason', '==', 'author');
+}

@@ -1,0 +1,63 @@
+import type { User } from '@/domain/users/user';
+import type { ServerServices } from '../runtime/services';
+import { fetchBlockedTerms } from '../safety/assertNoBlockedTerm';
+import { setRole } from './setRole';
+import { updateBlockedTerms } from './updateBlockedTerms';
+
+export const USAGE = `Usage: npm run operator -- --project <project id> <command>
+
+Commands:
+  grant-moderator <uid or e-mail address>
+  revoke-moderator <uid or e-mail address>
+  list-terms
+  add-terms <term>...
+  remove-terms <term>...`;
+
+/** Runs one command, and resolves to its output. */
+export async function runOperatorCommand(
+  services: ServerServices,
+  [command, ...operands]: string[],
+): Promise<string> {
+  switch (command) {
+    case 'grant-moderator':
+      return changeRole(services, operands, 'moderator');
+    case 'revoke-moderator':
+      return changeRole(services, operands, 'member');
+    case 'list-terms':
+      return listTerms(services);
+    case 'add-terms':
+      return changeTerms(services, operands, 'add');
+    case 'remove-terms':
+      return changeTerms(services, operands, 'remove');
+    default:
+      throw new Error(`command (${command}) is unknown\n\n${USAGE}`);
+  }
+}
+
+async function changeRole(
+  services: ServerServices,
+  operands: string[],
+  role: User['role'],
+): Promise<string> {
+  const [identifier] = operands;
+  if (identifier === undefined || operands.length > 1) {
+    throw new Error(`expected 1 uid or e-mail address, received ${operands.length}`);
+  }
+  const user = await setRole(services, identifier, role);
+  return `${user.displayName} (${user.id}) is now a ${user.role}.`;
+}
+
+async function changeTerms(
+  services: ServerServices,
+  terms: string[],
+  operation: 'add' | 'remove',
+): Promise<string> {
+  if (terms.length === 0) throw new Error('expected at least 1 term, received 0');
+  await updateBlockedTerms(services, operation, terms);
+  return listTerms(services);
+}
+
+async function listTerms(services: ServerServices): Promise<string> {
+  const terms = await fetchBlockedTerms(services);
+  return [`Blocked terms (${terms.length}):`, ...terms].join('\n');
+}
