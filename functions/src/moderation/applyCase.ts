@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { MODERATION_CASES, type ModerationCase } from '@/domain/moderation/moderationCase';
+import { MODERATION_CASES } from '@/domain/moderation/moderationCase';
 import { getCaseHiddenReason, resolveVisibility } from '@/domain/moderation/visibility';
 import { USERS, type User } from '@/domain/users/user';
 import { changeCommentStatus } from '../comments/changeCommentStatus';
@@ -20,7 +20,7 @@ export async function applyCase(
 ): Promise<User> {
   const { target, after } = change;
   const caseReason = getCaseHiddenReason(after);
-  const status = (await hasSuspension(services, transaction, after)) ? 'suspended' : 'active';
+  const status = await resolveOwnerStatus(services, transaction, change);
   const isUnderReview =
     after.targetType === 'user' ? caseReason !== null : target.owner.isUnderReview;
   const owner: User = { ...target.owner, status, isUnderReview };
@@ -43,17 +43,19 @@ export async function applyCase(
   return owner;
 }
 
-/** A user is suspended while any of their cases has that decision. */
-async function hasSuspension(
+/** A user stays suspended while any of their cases has that decision. */
+async function resolveOwnerStatus(
   services: ServerServices,
   transaction: Transaction,
-  { id, ownerId, decision }: ModerationCase,
-): Promise<boolean> {
-  if (decision === 'suspend') return true;
+  { target, before, after }: CaseChange,
+): Promise<User['status']> {
+  if (after.decision === 'suspend') return 'suspended';
+  if (before?.decision !== 'suspend') return target.owner.status;
+
   const suspendingCases = await transaction.get(
     getCollection(services, MODERATION_CASES)
-      .where('ownerId', '==', ownerId)
+      .where('ownerId', '==', after.ownerId)
       .where('decision', '==', 'suspend'),
   );
-  return suspendingCases.docs.some((document) => document.id !== id);
+  return suspendingCases.docs.some(({ id }) => id !== after.id) ? 'suspended' : 'active';
 }
