@@ -88,6 +88,19 @@ service cloud.firestore {
       allow delete: if isActiveOwner(blockId.split('_')[0]);
     }
 
+    // A moderator never reads the reports on themself, because those name the reporters.
+    function canReview() {
+      return isModerator() && resource.data.ownerId != request.auth.uid;
+    }
+
+    match /reports/{reportId} {
+      allow list: if canReview() && hasLimit(30);
+    }
+
+    match /moderationCases/{caseId} {
+      allow list: if canReview() && hasLimit(100);
+    }
+
     match /ledger/{rowId} {
       allow list: if isOwner(resource.data.userId) && hasLimit(50);
     }

@@ -46,6 +46,12 @@ const errorCodeSchema = z.enum([
   'self-like',
   'comment-unavailable',
   'blocked',
+  'blocked-term',
+  'self-report',
+  'already-reported',
+  'report-dismissed',
+  'report-target-unavailable',
+  'case-changed',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

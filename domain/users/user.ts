@@ -13,7 +13,7 @@ export const userSchema = z.object({
   prefecture: z.string().nullable(),
   role: z.enum(['member', 'moderator']),
   status: z.enum(['active', 'suspended', 'deleted']),
-  /** Hidden by reports until a moderator decides. */
+  /** Hidden from others, by reports or by a moderator, without being suspended. */
   isUnderReview: z.boolean(),
   totalPoints: z.int(),
   rank: rankSchema,

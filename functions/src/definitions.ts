@@ -18,6 +18,9 @@ import { refreshPayoutAccount } from './payouts/refreshPayoutAccount';
 import { requestPayout } from './payouts/requestPayout';
 import { retryPayouts } from './payouts/retryPayouts';
 import { servePayoutReturnPage } from './payouts/servePayoutReturnPage';
+import { createReport } from './moderation/createReport';
+import { onModerationCaseWritten } from './moderation/onModerationCaseWritten';
+import { setCaseDecision } from './moderation/setCaseDecision';
 import { createPost } from './posts/createPost';
 import { deletePost } from './posts/deletePost';
 import { preparePurchase } from './purchases/preparePurchase';
@@ -37,7 +40,15 @@ export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   createPayoutAccountLink,
   createPost,
   createProfile,
+  createReport,
   deleteComment,
+  getHiddenPhoto,
+  onLikeWritten,
+  onModerationCaseWritten,
+  onUserWritten,
+  removePhoto,
+  removeUnusedUploads,
+  servePhoto,
   deletePost,
   ensureLikeHistogram,
   getHiddenPhoto,
@@ -58,6 +69,7 @@ export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   sendTip,
   servePayoutReturnPage,
   servePhoto,
+  setCaseDecision,
   setLike,
   syncPlayPurchases,
   uploadPhoto,

@@ -6,11 +6,13 @@ import {
   type Comment,
 } from '@/domain/comments/comment';
 import { POSTS } from '@/domain/posts/post';
+import { readAuthorVisibility } from '../moderation/readAuthorVisibility';
 import { addCommentNotifications } from '../notifications/commentNotifications';
 import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
+import { assertNoBlockedTerm } from '../safety/assertNoBlockedTerm';
 import { assertNotBlocked } from '../safety/assertNotBlocked';
 import { incrementCommentCount } from './incrementCommentCount';
 
@@ -32,11 +34,13 @@ export const createComment = defineCallable({
       await assertNotBlocked(services, caller.id, post.authorId);
       const replyTarget = await fetchReplyTarget(services, postId, replyTargetId);
       if (replyTarget) await assertNotBlocked(services, caller.id, replyTarget.authorId);
+      await assertNoBlockedTerm(services, text);
 
       const fields = { id, postId, authorId: caller.id, text, createdAt: services.getNow() };
       const comment = buildNewComment(fields, replyTarget);
-      if (caller.isUnderReview) {
-        transaction.create(reference, { ...comment, status: 'hidden', hiddenReason: 'author' });
+      const visibility = await readAuthorVisibility(services, transaction, caller);
+      if (visibility.status === 'hidden') {
+        transaction.create(reference, { ...comment, ...visibility });
       } else {
         transaction.create(reference, comment);
         incrementCommentCount(services, transaction, postId, 1);

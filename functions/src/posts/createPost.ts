@@ -6,9 +6,11 @@ import { DAILY_POST_COUNTS, getPublishedTodayCount } from '@/domain/posts/dailyP
 import { buildNewPost, POSTS } from '@/domain/posts/post';
 import { createPostContract } from '@/domain/posts/postInput';
 import { getJstDate } from '@/domain/time/calendar';
+import { readAuthorVisibility } from '../moderation/readAuthorVisibility';
 import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getCollection, runTransaction } from '../runtime/database';
+import { assertNoBlockedTerm } from '../safety/assertNoBlockedTerm';
 import { pruneStatistics } from '../users/statistics';
 import { assertActivityDate } from './assertActivityDate';
 import { savePost } from './savePost';
@@ -28,7 +30,9 @@ export const createPost = defineCallable({
         return { pointsAwarded: existingPost.pointsAwarded };
       if (existingPost) throw new ApiError('id-conflict', `id (${input.id}) has another author`);
 
+      await assertNoBlockedTerm(services, input.text);
       const dailyCount = (await transaction.get(dailyCountReference)).data();
+      const visibility = await readAuthorVisibility(services, transaction, author);
       const now = services.getNow();
       const composedAt = resolveComposedAt(input.composedAt, now);
       assertActivityDate(input.activityDate, composedAt);
@@ -42,7 +46,7 @@ export const createPost = defineCallable({
         createdAt: now,
         pointsAwarded,
       });
-      savePost(services, transaction, { author, after: post });
+      savePost(services, transaction, { author, after: { ...post, ...visibility } });
       transaction.set(dailyCountReference, {
         date: getJstDate(now),
         postCount: publishedTodayCount + 1,

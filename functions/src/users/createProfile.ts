@@ -5,6 +5,7 @@ import { ApiError } from '@/domain/api/errors';
 import { requireSignIn } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getCollection, runTransaction } from '../runtime/database';
+import { assertNoBlockedTerm } from '../safety/assertNoBlockedTerm';
 
 export const createProfile = defineCallable({
   contract: createProfileContract,
@@ -18,6 +19,7 @@ export const createProfile = defineCallable({
         throw new ApiError('account-deleted', `uid (${uid}) is deleted`);
       }
       if (existingUser) return null;
+      await assertNoBlockedTerm(services, input.displayName);
 
       const user = buildNewUser({ ...input, id: uid, emailVerified, createdAt: services.getNow() });
       transaction.create(userReference, user);
