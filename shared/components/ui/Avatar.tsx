@@ -2,18 +2,24 @@ import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import type { User } from '@/domain/users/user';
+import { StoredImage } from '@/shared/components/StoredImage';
 import type { Tone } from '@/shared/theme/tokens';
 import { useColorPair } from '@/shared/theme/useTheme';
 
 const TONES: Tone[] = ['secondary', 'primary', 'success', 'points'];
+const MAX_THUMBNAIL_SIZE = 80;
 
 interface AvatarProps {
   user: Pick<User, 'displayName' | 'avatarUrl'>;
   size?: number;
   borderRadius?: number;
+  /** Shows a moderator the photo of a user who is suspended or under review. */
+  isHidden?: boolean;
 }
 
-export function Avatar({ user, size = 40, borderRadius = size / 2 }: AvatarProps): ReactNode {
+/** The user's photo. Their initial shows while it loads, if it fails and if there is none. */
+export function Avatar(props: AvatarProps): ReactNode {
+  const { user, size = 40, borderRadius = size / 2, isHidden } = props;
   const [initial = ''] = splitGraphemes(user.displayName);
   const tone = TONES[initial.charCodeAt(0) % TONES.length] ?? 'primary';
   const { foreground, background } = useColorPair(tone);
@@ -31,6 +37,13 @@ export function Avatar({ user, size = 40, borderRadius = size / 2 }: AvatarProps
       >
         {initial.toUpperCase()}
       </Text>
+      {user.avatarUrl !== null && (
+        <StoredImage
+          url={user.avatarUrl}
+          variant={size > MAX_THUMBNAIL_SIZE ? 'card' : 'thumbnail'}
+          isHidden={isHidden}
+        />
+      )}
     </View>
   );
 }

@@ -1,0 +1,51 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
+
+interface PhotoPagerProps {
+  photoUrls: string[];
+  /** The page to show when the pager is laid out. */
+  index: number;
+  onIndexChange: (index: number) => void;
+  renderPhoto: (url: string, index: number) => ReactNode;
+  isLocked?: boolean;
+}
+
+/** Pages through photos. It mounts a photo only when the one before it is reached. */
+export function PhotoPager(props: PhotoPagerProps): ReactNode {
+  const { photoUrls, index, onIndexChange, renderPhoto, isLocked } = props;
+  const scrollRef = useRef<ScrollView>(null);
+  const [pageSize, setPageSize] = useState({ width: 0, height: 0 });
+  const pageCount = photoUrls.length;
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      testID="photo-pager"
+      horizontal
+      pagingEnabled
+      scrollEnabled={pageCount > 1 && !isLocked}
+      scrollsToTop={false}
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setPageSize({ width: layout.width, height: layout.height })
+      }
+      onContentSizeChange={(width) =>
+        scrollRef.current?.scrollTo({ x: (width / pageCount) * index, animated: false })
+      }
+      onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+        if (layoutMeasurement.width === 0) return;
+        const nearestIndex = Math.round(contentOffset.x / layoutMeasurement.width);
+        onIndexChange(clamp(nearestIndex, 0, pageCount - 1));
+      }}
+    >
+      {photoUrls.map((url, pageIndex) => (
+        <View key={url} className="overflow-hidden" style={pageSize}>
+          {pageIndex <= index + 1 && renderPhoto(url, pageIndex)}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
+import { ActionSheet } from '@/shared/components/ui/ActionSheet';
+import type { PhotoSource } from '../hooks/usePhotoSources';
+
+interface PhotoSourceSheetProps {
+  isVisible: boolean;
+  onSelect: (source: PhotoSource) => void;
+  onClose: () => void;
+  extraActions?: ActionRowProps[];
+}
+
+export function PhotoSourceSheet(props: PhotoSourceSheetProps): ReactNode {
+  const { onSelect, extraActions = [], ...sheetProps } = props;
+  const { t } = useTranslation();
+  const actions: ActionRowProps[] = [
+    { icon: 'camera', label: t('photos.takePhoto'), onPress: () => onSelect('camera') },
+    { icon: 'images', label: t('photos.chooseFromLibrary'), onPress: () => onSelect('library') },
+  ];
+  return <ActionSheet {...sheetProps} actions={[...actions, ...extraActions]} />;
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StoredImage } from '@/shared/components/StoredImage';
+import { Icon } from '@/shared/components/ui/Icon';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { Typography } from '@/shared/components/ui/Typography';
+
+interface PhotoTileProps {
+  url: string;
+  /** Counts from 1, which is the cover. */
+  number: number;
+  isCoverLabelVisible: boolean;
+  isDisabled: boolean;
+  onSelectCover: () => void;
+  onRemove: () => void;
+}
+
+export function PhotoTile(props: PhotoTileProps): ReactNode {
+  const { url, number, isCoverLabelVisible, isDisabled, onSelectCover, onRemove } = props;
+  const { t } = useTranslation();
+
+  return (
+    <View className="w-1/4 px-1">
+      <Touchable
+        role="radio"
+        aria-checked={number === 1}
+        aria-label={t('photos.selectCover', { number })}
+        disabled={isDisabled}
+        onPress={onSelectCover}
+        className="aspect-square justify-end overflow-hidden rounded-input bg-surface-muted"
+      >
+        <StoredImage url={url} variant="card" />
+        {isCoverLabelVisible && (
+          <View className="items-center bg-primary py-0.5">
+            <Typography variant="tiny" color="on-primary" maxFontSizeMultiplier={1.4}>
+              {t('photos.cover')}
+            </Typography>
+          </View>
+        )}
+      </Touchable>
+      <Touchable
+        aria-label={t('photos.remove', { number })}
+        disabled={isDisabled}
+        onPress={onRemove}
+        className="absolute -top-1.5 right-0 h-11 w-11 items-end pr-2 pt-2.5"
+      >
+        <View className="h-[22px] w-[22px] items-center justify-center rounded-full bg-black/70">
+          <Icon name="close" size={15} color="on-media" />
+        </View>
+      </Touchable>
+    </View>
+  );
+}

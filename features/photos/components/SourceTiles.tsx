@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { Icon, type IconName } from '@/shared/components/ui/Icon';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { Typography } from '@/shared/components/ui/Typography';
+import { useColor } from '@/shared/theme/useTheme';
+import type { PhotoSource } from '../hooks/usePhotoSources';
+import { PhotoSourceSheet } from './PhotoSourceSheet';
+
+interface SourceTilesProps {
+  freeCount: number;
+  isBusy: boolean;
+  onSelect: (source: PhotoSource) => void;
+}
+
+/** The Camera and Library tiles. With room for one tile only, it opens a menu of both. */
+export function SourceTiles({ freeCount, isBusy, onSelect }: SourceTilesProps): ReactNode {
+  const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  if (freeCount === 0) return null;
+  if (isBusy) return <SourceTile label={t('photos.adding')} />;
+  if (freeCount > 1) {
+    return (
+      <>
+        <SourceTile icon="camera" label={t('photos.camera')} onPress={() => onSelect('camera')} />
+        <SourceTile icon="images" label={t('photos.library')} onPress={() => onSelect('library')} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <SourceTile icon="add" label={t('photos.add')} onPress={() => setIsSheetVisible(true)} />
+      <PhotoSourceSheet
+        isVisible={isSheetVisible}
+        onSelect={onSelect}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+interface SourceTileProps {
+  label: string;
+  /** A tile without an icon shows a spinner. */
+  icon?: IconName;
+  onPress?: () => void;
+}
+
+function SourceTile({ label, icon, onPress }: SourceTileProps): ReactNode {
+  const color = useColor('primary');
+  return (
+    <View className="w-1/4 px-1">
+      <Touchable
+        aria-label={label}
+        disabled={!onPress}
+        onPress={onPress}
+        className="aspect-square items-center justify-center gap-0.5 rounded-input border border-dashed border-petal"
+      >
+        {icon ? <Icon name={icon} size={22} color={color} /> : <ActivityIndicator color={color} />}
+        <Typography variant="small" color="text-muted" numberOfLines={1} adjustsFontSizeToFit>
+          {label}
+        </Typography>
+      </Touchable>
+    </View>
+  );
+}

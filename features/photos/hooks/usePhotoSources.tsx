@@ -1,0 +1,91 @@
+import { useMutation } from '@tanstack/react-query';
+import { Camera } from 'expo-camera';
+import {
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+  type ImagePickerOptions,
+} from 'expo-image-picker';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ApiError } from '@/domain/api/errors';
+import { Dialog } from '@/shared/components/ui/Dialog';
+import { FullScreenModal } from '@/shared/components/ui/FullScreenModal';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { useServices } from '@/shared/services/appServices';
+import { CameraScreen } from '../screens/CameraScreen';
+
+export type PhotoSource = 'camera' | 'library';
+
+interface PhotoSources {
+  openSource: (source: PhotoSource) => void;
+  isBusy: boolean;
+  errorMessage: string | null;
+  /** The camera screen and the permission dialog, which the caller renders. */
+  modals: ReactNode;
+}
+
+/** Gets photos from the camera or the library. `importPhotos` receives the unprocessed files. */
+export function usePhotoSources(
+  libraryOptions: ImagePickerOptions,
+  importPhotos: (sourceUris: string[]) => Promise<void>,
+): PhotoSources {
+  const { t } = useTranslation();
+  const { openSystemSettings } = useServices();
+  const [source, setSource] = useState<PhotoSource>('camera');
+  const [modal, setModal] = useState<'camera' | 'permission' | null>(null);
+  const {
+    mutate: runTask,
+    isPending,
+    error,
+  } = useMutation({ mutationFn: (task: () => Promise<void>) => task() });
+
+  async function openCamera(): Promise<void> {
+    const { granted } = await Camera.requestCameraPermissionsAsync();
+    setModal(granted ? 'camera' : 'permission');
+  }
+
+  async function openLibrary(): Promise<void> {
+    const { granted } = await requestMediaLibraryPermissionsAsync();
+    if (!granted) return setModal('permission');
+    const { assets } = await launchImageLibraryAsync(libraryOptions).catch((cause: unknown) => {
+      throw new ApiError('photo-invalid', `the picked file cannot be read: ${String(cause)}`);
+    });
+    if (assets) await importPhotos(assets.map(({ uri }) => uri));
+  }
+
+  function openSource(selectedSource: PhotoSource): void {
+    setSource(selectedSource);
+    runTask(selectedSource === 'camera' ? openCamera : openLibrary);
+  }
+
+  function closeModal(): void {
+    setModal(null);
+  }
+
+  const modals = (
+    <>
+      <FullScreenModal isBlack isVisible={modal === 'camera'} onClose={closeModal}>
+        <CameraScreen
+          onClose={closeModal}
+          onConfirm={(uri) => {
+            closeModal();
+            runTask(() => importPhotos([uri]));
+          }}
+        />
+      </FullScreenModal>
+      <Dialog
+        isVisible={modal === 'permission'}
+        title={t(`photos.denied.${source}.title`)}
+        message={t(`photos.denied.${source}.message`)}
+        confirmLabel={t('photos.openSettings')}
+        onConfirm={() => {
+          closeModal();
+          void openSystemSettings();
+        }}
+        onClose={closeModal}
+      />
+    </>
+  );
+
+  return { openSource, isBusy: isPending, errorMessage: error && translateError(error), modals };
+}

@@ -1,0 +1,53 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Landmark } from '@/domain/places/place';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Button } from '@/shared/components/ui/Button';
+import { Typography } from '@/shared/components/ui/Typography';
+import { useServices } from '@/shared/services/appServices';
+import { locateNearestLandmark } from '../services/locateNearestLandmark';
+
+interface CurrentLocationButtonProps {
+  onLocate: (landmark: Landmark) => void;
+}
+
+export function CurrentLocationButton({ onLocate }: CurrentLocationButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { openSystemSettings } = useServices();
+  const location = useMutation({
+    mutationFn: locateNearestLandmark,
+    onSuccess: (result) => {
+      if (typeof result !== 'string') onLocate(result);
+    },
+  });
+  const outcome = location.isError ? 'unavailable' : location.data;
+
+  return (
+    <View className="gap-2">
+      <Button
+        icon="navigate"
+        label={t('places.useCurrentLocation')}
+        variant="soft"
+        isBusy={location.isPending}
+        onPress={location.mutate}
+      />
+      {typeof outcome === 'string' ? (
+        <Banner icon="information-circle" message={t(`places.locationFailures.${outcome}`)} />
+      ) : (
+        <Typography variant="caption" color="text-muted" className="px-2 text-center">
+          {t('places.locationPrivacy')}
+        </Typography>
+      )}
+      {outcome === 'denied' && (
+        <Button
+          isCompact
+          label={t('photos.openSettings')}
+          variant="text"
+          onPress={() => void openSystemSettings()}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatPlaceName, type Place } from '@/domain/places/place';
+import { FullScreenModal } from '@/shared/components/ui/FullScreenModal';
+import { LinkRow } from '@/shared/components/ui/LinkRow';
+import { translateIssue } from '@/shared/i18n/errorMessages';
+import { useRecentPlaces } from '../hooks/useRecentPlaces';
+import { PlacePickerScreen } from '../screens/PlacePickerScreen';
+import { parseEditedPlace } from '../services/parseEditedPlace';
+
+interface PlaceRowProps {
+  place: Place | null;
+  /** Receives only values that placeInputSchema accepts. */
+  onChange: (place: Place | null) => void;
+}
+
+/** A form's row, for a RowGroup. Every way out of its picker keeps the selection. */
+export function PlaceRow({ place, onChange }: PlaceRowProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { recentPlaces, addRecentPlace } = useRecentPlaces();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const [editedPlace, setEditedPlace] = useState<Place | null>(null);
+  const result = parseEditedPlace(editedPlace);
+
+  function openPicker(): void {
+    setEditedPlace(place);
+    setIsPickerVisible(true);
+  }
+
+  function submitPlace(selectedPlace: Place | null): void {
+    setIsPickerVisible(false);
+    onChange(selectedPlace);
+    if (selectedPlace) addRecentPlace(selectedPlace);
+  }
+
+  function closePicker(): void {
+    if (result.success) submitPlace(result.data);
+  }
+
+  return (
+    <>
+      <LinkRow
+        icon="location"
+        fieldName={t('places.title')}
+        label={place ? formatPlaceName(place, i18n.language) : t('places.add')}
+        onPress={openPicker}
+      />
+      <FullScreenModal isVisible={isPickerVisible} onClose={closePicker}>
+        <PlacePickerScreen
+          place={editedPlace}
+          errorMessage={translateIssue(result.error?.issues[0])}
+          recentPlaces={recentPlaces}
+          onChange={setEditedPlace}
+          onSelectRecent={submitPlace}
+          onClose={closePicker}
+        />
+      </FullScreenModal>
+    </>
+  );
+}

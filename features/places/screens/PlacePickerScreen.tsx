@@ -1,0 +1,92 @@
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { formatPlaceName, type Place } from '@/domain/places/place';
+import { measureText } from '@/domain/text/userText';
+import { ActionRow } from '@/shared/components/ui/ActionRow';
+import { Button } from '@/shared/components/ui/Button';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { Page } from '@/shared/components/ui/Page';
+import { PageBody } from '@/shared/components/ui/PageBody';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { SectionLabel } from '@/shared/components/ui/SectionLabel';
+import { TextField } from '@/shared/components/ui/TextField';
+import { CurrentLocationButton } from '../components/CurrentLocationButton';
+import { PlaceEditor } from '../components/PlaceEditor';
+import { PlaceSearchResults } from '../components/PlaceSearchResults';
+
+const EMPTY_PLACE: Place = { label: null, landmark: null, isNearby: false };
+
+interface PlacePickerScreenProps {
+  place: Place | null;
+  errorMessage?: string;
+  recentPlaces: Place[];
+  onChange: (place: Place | null) => void;
+  onSelectRecent: (place: Place) => void;
+  onClose: () => void;
+}
+
+export function PlacePickerScreen(props: PlacePickerScreenProps): ReactNode {
+  const { place, errorMessage, recentPlaces, onChange, onSelectRecent, onClose } = props;
+  const { t, i18n } = useTranslation();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const isSearching = measureText(deferredQuery) > 0;
+
+  function updatePlace(fields: Partial<Place>): void {
+    Keyboard.dismiss();
+    setQuery('');
+    onChange({ ...EMPTY_PLACE, ...place, ...fields });
+  }
+
+  return (
+    <Page>
+      <PageHeader title={t('places.title')} exit="close" onExit={onClose} />
+      <View className="px-4 pb-2">
+        <TextField
+          isLabelHidden
+          label={t('places.search')}
+          placeholder={t('places.searchPlaceholder')}
+          autoCorrect={false}
+          clearButtonMode="always"
+          returnKeyType="search"
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      {isSearching ? (
+        <PageBody key="results">
+          <InlineError message={errorMessage} />
+          <PlaceSearchResults
+            query={deferredQuery}
+            onSelectLandmark={(landmark) => updatePlace({ landmark, isNearby: false })}
+            onSelectLabel={(label) => updatePlace({ label })}
+          />
+        </PageBody>
+      ) : (
+        <PageBody footer={<Button label={t('places.done')} onPress={onClose} />}>
+          {place && <PlaceEditor place={place} errorMessage={errorMessage} onChange={onChange} />}
+          <CurrentLocationButton
+            onLocate={(landmark) => updatePlace({ landmark, isNearby: true })}
+          />
+          {recentPlaces.length > 0 && (
+            <View className="gap-2 pt-2">
+              <SectionLabel>{t('places.recent')}</SectionLabel>
+              <RowGroup>
+                {recentPlaces.map((recentPlace, index) => (
+                  <ActionRow
+                    key={index}
+                    icon="time"
+                    label={formatPlaceName(recentPlace, i18n.language)}
+                    onPress={() => onSelectRecent(recentPlace)}
+                  />
+                ))}
+              </RowGroup>
+            </View>
+          )}
+        </PageBody>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,55 @@
+import { defineMessages } from '../defineMessages';
+
+export const places = defineMessages({
+  en: {
+    title: 'Place',
+    add: 'Add a place (optional)',
+    done: 'Done',
+    remove: 'Remove place',
+    map: 'Map of {{name}}',
+    recent: 'Recent places',
+
+    search: 'Search places',
+    searchPlaceholder: 'Station, town or the name of a spot',
+    useLabel: 'Use “{{label}}” as the name',
+    noResults:
+      'No station or town matches. Try kanji, kana or romaji, or use your own name for it.',
+    label: 'Name of the spot (optional)',
+    labelPlaceholder: 'e.g. Kugenuma Beach',
+    labelOnlyHint: 'Search for a nearby station or town to show it on the map.',
+
+    useCurrentLocation: 'Use current location',
+    locationPrivacy:
+      'Only the nearest station or town is shown. Your exact position never leaves this phone.',
+    locationFailures: {
+      denied: 'Location access is off. You can still search for a place.',
+      unavailable: 'Your location could not be found. Try again, or search for a place.',
+      distant: 'No station or town is near you. Search for a place, or type its name.',
+    },
+  },
+  ja: {
+    title: '場所',
+    add: '場所を追加（任意）',
+    done: '完了',
+    remove: '場所を削除',
+    map: '{{name}}の地図',
+    recent: '最近使った場所',
+
+    search: '場所を検索',
+    searchPlaceholder: '駅名・市区町村・場所の名前',
+    useLabel: '「{{label}}」を場所の名前にする',
+    noResults: '駅や市区町村は見つかりませんでした。入力した名前をそのまま使うこともできます。',
+    label: '場所の名前（任意）',
+    labelPlaceholder: '例：鵠沼海岸',
+    labelOnlyHint: '近くの駅や市区町村を検索すると、地図に表示できます。',
+
+    useCurrentLocation: '現在地を使う',
+    locationPrivacy:
+      '表示されるのは最寄りの駅や市区町村だけです。正確な位置が端末の外に送られることはありません。',
+    locationFailures: {
+      denied: '位置情報の利用がオフです。場所は検索でも選べます。',
+      unavailable: '現在地を取得できませんでした。もう一度試すか、場所を検索してください。',
+      distant: '近くに駅や市区町村が見つかりません。検索するか、場所の名前を入力してください。',
+    },
+  },
+});
