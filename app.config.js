@@ -1,5 +1,6 @@
 const BRAND_COLOR = '#CE1A5E';
 const APPLICATION_ID = 'jp.ichizen.app';
+const ANDROID_MAP_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -20,8 +21,10 @@ module.exports = {
       backgroundColor: BRAND_COLOR,
     },
   },
+  extra: { hasAndroidMapKey: Boolean(ANDROID_MAP_KEY) },
   plugins: [
     'expo-router',
+    ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAP_KEY }],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
     [
       'expo-splash-screen',

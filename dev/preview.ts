@@ -3,6 +3,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { registerApp } from '@/registerApp';
 import { createDevServices } from './client/createDevServices';
 import { BROWSER_FILE_SHARER } from './standIns/browserFileSharer';
+import { DrawnMap } from './standIns/DrawnMap';
 import { ListDatePicker } from './standIns/ListDatePicker';
 import { createMemoryFileStore } from './standIns/memoryFileStore';
 
@@ -14,6 +15,8 @@ registerApp(
       DatePicker: ListDatePicker,
       fileSharer: BROWSER_FILE_SHARER,
       fileStore: createMemoryFileStore(localStorage),
+      openSystemSettings: () => Promise.resolve(window.alert('A phone opens its settings here.')),
+      StaticMap: DrawnMap,
       setNativeColorScheme: () => undefined,
     },
   }),

@@ -3,6 +3,7 @@ import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
 import type { DatePickerProps } from './datePicker/datePickerProps';
 import type { FileSharer } from './fileSharer/fileSharer';
 import type { FileStore } from './fileStore/fileStore';
+import type { MapProps } from './map/mapProps';
 import type { MediaStore } from './mediaStore/mediaStore';
 
 /** What only a phone provides. The browser preview and the tests hand in stand-ins. */
@@ -10,6 +11,9 @@ export interface DeviceServices {
   DatePicker: ComponentType<DatePickerProps>;
   fileSharer: FileSharer;
   fileStore: FileStore;
+  openSystemSettings: () => Promise<void>;
+  /** `null` in a build that cannot show a map. */
+  StaticMap: ComponentType<MapProps> | null;
   /** Themes what the system draws, such as pickers and the share sheet. */
   setNativeColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void;
 }

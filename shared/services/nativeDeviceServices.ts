@@ -1,12 +1,16 @@
+import { openSettings } from 'expo-linking';
 import { Appearance } from 'react-native';
 import type { DeviceServices } from './appServices';
 import { NativeDatePicker } from './datePicker/NativeDatePicker';
 import { NATIVE_FILE_SHARER } from './fileSharer/nativeFileSharer';
 import { NATIVE_FILE_STORE } from './fileStore/nativeFileStore';
+import { canShowNativeMap, NativeMap } from './map/NativeMap';
 
 export const NATIVE_DEVICE_SERVICES: DeviceServices = {
   DatePicker: NativeDatePicker,
   fileSharer: NATIVE_FILE_SHARER,
   fileStore: NATIVE_FILE_STORE,
+  openSystemSettings: openSettings,
+  StaticMap: canShowNativeMap() ? NativeMap : null,
   setNativeColorScheme: Appearance.setColorScheme,
 };

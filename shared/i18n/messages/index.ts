@@ -6,6 +6,8 @@ export { categories } from './categories';
 export { composer } from './composer';
 export { errors } from './errors';
 export { history } from './history';
+export { photos } from './photos';
+export { places } from './places';
 export { pointHistory } from './pointHistory';
 export { posts } from './posts';
 export { profile } from './profile';

@@ -1,3 +1,4 @@
+import { DrawnMap } from '@/dev/standIns/DrawnMap';
 import { ListDatePicker } from '@/dev/standIns/ListDatePicker';
 import { createMemoryFileStore } from '@/dev/standIns/memoryFileStore';
 import { createRecordingFileSharer } from './recordingFileSharer';
@@ -8,6 +9,8 @@ export function createTestDeviceServices() {
     DatePicker: ListDatePicker,
     fileSharer: createRecordingFileSharer(),
     fileStore: createMemoryFileStore(),
+    openSystemSettings: jest.fn(),
+    StaticMap: DrawnMap,
     setNativeColorScheme: jest.fn(),
   };
 }

@@ -16,6 +16,7 @@ global.XMLHttpRequest = class extends XMLHttpRequest {
 };
 
 require('react-native-gesture-handler/jestSetup');
+require('./mediaMocks');
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
