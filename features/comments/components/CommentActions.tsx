@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '@/shared/components/ui/Icon';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { Typography } from '@/shared/components/ui/Typography';
+
+interface CommentActionsProps {
+  authorName: string;
+  onReply?: () => void;
+  onOpenMenu: () => void;
+}
+
+export function CommentActions({
+  authorName,
+  onReply,
+  onOpenMenu,
+}: CommentActionsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {onReply && (
+        <Touchable
+          aria-label={t('comments.replyTo', { name: authorName })}
+          onPress={onReply}
+          className="min-h-11 min-w-11 items-end justify-center"
+        >
+          <Typography variant="label" color="text-muted">
+            {t('comments.reply')}
+          </Typography>
+        </Touchable>
+      )}
+      <Touchable
+        aria-label={t('comments.menu', { name: authorName })}
+        onPress={onOpenMenu}
+        className="h-11 w-11 items-center justify-center"
+      >
+        <Icon name="ellipsis-horizontal" size={16} color="text-muted" />
+      </Touchable>
+    </>
+  );
+}

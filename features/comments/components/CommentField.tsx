@@ -1,0 +1,43 @@
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { MAX_COMMENT_LENGTH } from '@/domain/comments/comment';
+import { measureText } from '@/domain/text/userText';
+import { LengthCounter } from '@/shared/components/ui/TextField';
+import { useTheme } from '@/shared/theme/useTheme';
+
+const MIN_COUNTED_LENGTH = 200;
+
+interface CommentFieldProps {
+  ref: Ref<TextInput>;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+/** A field that grows with its text, and shows a counter as the text nears the limit. */
+export function CommentField({ value, ...inputProps }: CommentFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, scheme } = useTheme();
+  const length = measureText(value);
+
+  return (
+    <View className="flex-1 rounded-[22px] bg-surface-muted">
+      <TextInput
+        {...inputProps}
+        value={value}
+        multiline
+        aria-label={t('comments.field')}
+        placeholder={t('comments.placeholder')}
+        placeholderTextColor={colors['text-muted']}
+        cursorColor={colors.primary}
+        keyboardAppearance={scheme}
+        className="max-h-32 min-h-11 px-4 py-3 text-[16px] text-text"
+      />
+      {length >= MIN_COUNTED_LENGTH && (
+        <View className="items-end px-4 pb-2">
+          <LengthCounter length={length} limit={MAX_COMMENT_LENGTH} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { commentTextSchema } from '@/domain/comments/comment';
+import { useAccount } from '@/shared/account/account';
+import { useCurrentUser } from '@/shared/account/currentUser';
+import { Avatar } from '@/shared/components/ui/Avatar';
+import { IconButton } from '@/shared/components/ui/IconButton';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { translateIssue } from '@/shared/i18n/errorMessages';
+import { useIsOnline } from '@/shared/network/connectivity';
+import {
+  EMPTY_COMMENT_DRAFT,
+  getCommentDraftStore,
+  updateCommentDraft,
+} from '../services/commentDrafts';
+import { submitComment } from '../services/pendingComments';
+import { CommentField } from './CommentField';
+import { ReplyTargetBar } from './ReplyTargetBar';
+
+interface CommentFormProps {
+  postId: string;
+  fieldRef: Ref<TextInput>;
+  onSubmitted: (commentId: string) => void;
+}
+
+export function CommentForm({ postId, fieldRef, onSubmitted }: CommentFormProps): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const user = useCurrentUser();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const { text, replyTarget } = useStore(
+    getCommentDraftStore(account),
+    (drafts) => drafts[postId] ?? EMPTY_COMMENT_DRAFT,
+  );
+  const [wasRefused, setWasRefused] = useState(false);
+  const parsedText = commentTextSchema.safeParse(text);
+  const errorMessage = isOnline ? translateIssue(parsedText.error?.issues[0]) : t('errors.offline');
+  const canSubmit = isOnline && parsedText.success;
+
+  function changeText(newText: string): void {
+    setWasRefused(false);
+    updateCommentDraft(account, postId, { text: newText });
+  }
+
+  function submitDraft(): void {
+    setWasRefused(!canSubmit);
+    if (canSubmit)
+      onSubmitted(submitComment(account, postId, { text: parsedText.data, replyTarget }));
+  }
+
+  return (
+    <View
+      className="gap-2 border-t border-border bg-surface px-4 pt-3"
+      style={{ paddingBottom: insets.bottom + 12 }}
+    >
+      {replyTarget && (
+        <ReplyTargetBar
+          comment={replyTarget}
+          onCancel={() => updateCommentDraft(account, postId, { replyTarget: null })}
+        />
+      )}
+      <InlineError message={wasRefused ? errorMessage : null} />
+      <View className="flex-row items-end gap-2">
+        <View className="h-11 justify-center">
+          <Avatar user={user} size={34} />
+        </View>
+        <CommentField ref={fieldRef} value={text} onChangeText={changeText} />
+        <IconButton
+          icon="arrow-up"
+          label={t('comments.send')}
+          color={canSubmit ? 'on-primary' : 'primary'}
+          onPress={submitDraft}
+          className={canSubmit ? 'bg-primary' : 'bg-primary-soft'}
+        />
+      </View>
+    </View>
+  );
+}

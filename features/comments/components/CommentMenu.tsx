@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Comment } from '@/domain/comments/comment';
+import { useSafetyActions } from '@/features/safety/hooks/useSafetyActions';
+import { useAccount } from '@/shared/account/account';
+import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
+import { ActionSheet } from '@/shared/components/ui/ActionSheet';
+import { Dialog } from '@/shared/components/ui/Dialog';
+import { showToast } from '@/shared/components/ui/toastStore';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { useDeleteComment } from '../hooks/useDeleteComment';
+
+interface CommentMenuProps {
+  /** The comment whose menu was opened last. */
+  comment?: Comment;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/** Offers deletion for the user's own comment, and report and block for anyone else's. */
+export function CommentMenu({ comment, isVisible, onClose }: CommentMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const { uid } = useAccount();
+  const deletion = useDeleteComment();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const safety = useSafetyActions(
+    comment ? { targetType: 'comment', targetId: comment.id, ownerId: comment.authorId } : null,
+  );
+  if (!comment) return null;
+
+  const deleteAction: ActionRowProps = {
+    icon: 'trash',
+    label: t('comments.delete'),
+    isDestructive: true,
+    onPress: () => setIsConfirming(true),
+  };
+
+  function handleDeleted(): void {
+    setIsConfirming(false);
+    showToast(t('comments.deleted'));
+  }
+
+  return (
+    <>
+      <ActionSheet
+        isVisible={isVisible}
+        actions={comment.authorId === uid ? [deleteAction] : safety.actions}
+        onClose={onClose}
+      />
+      <Dialog
+        isVisible={isConfirming}
+        title={t('comments.deleteTitle')}
+        message={t('comments.deleteMessage')}
+        confirmLabel={t('comments.deleteConfirm')}
+        isDestructive
+        isBusy={deletion.isPending}
+        errorMessage={deletion.error && translateError(deletion.error)}
+        onConfirm={() => deletion.mutate(comment.id, { onSuccess: handleDeleted })}
+        onClose={() => setIsConfirming(deletion.isPending)}
+        onHidden={deletion.reset}
+      />
+      {safety.overlays}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Comment } from '@/domain/comments/comment';
+import { ProfileLink } from '@/features/users/components/ProfileLink';
+import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { Avatar } from '@/shared/components/ui/Avatar';
+import { Typography } from '@/shared/components/ui/Typography';
+import { UserName } from '@/shared/components/ui/UserName';
+import { formatAge } from '@/shared/i18n/format';
+import { useNow } from '@/shared/time/useNow';
+import { usePendingComment } from '../hooks/usePendingComment';
+import { CommentActions } from './CommentActions';
+import { CommentText } from './CommentText';
+import { FailedCommentNotice } from './FailedCommentNotice';
+import { HiddenCommentNotice } from './HiddenCommentNotice';
+
+interface CommentRowProps {
+  comment: Comment;
+  isHighlighted: boolean;
+  /** Absent where the user cannot comment. */
+  onReply?: () => void;
+  onOpenMenu: () => void;
+}
+
+export function CommentRow({
+  comment,
+  isHighlighted,
+  onReply,
+  onOpenMenu,
+}: CommentRowProps): ReactNode {
+  const { t } = useTranslation();
+  const author = useUserSummary(comment.authorId);
+  const pending = usePendingComment(comment.id);
+  const now = useNow();
+  const state = pending?.state ?? 'sent';
+  const isReply = comment.parentId !== null;
+  const opacityClass = state === 'sending' ? 'opacity-70' : 'opacity-100';
+  const colorClasses = isHighlighted
+    ? 'border-primary bg-primary-soft'
+    : 'border-border bg-surface';
+
+  return (
+    <View
+      testID={isReply ? 'reply' : 'comment'}
+      className={`flex-row items-start gap-2 pb-2 pr-4 ${isReply ? 'pl-[58px]' : 'pl-4'} ${opacityClass}`}
+    >
+      <ProfileLink userId={comment.authorId} hitSlop={8} aria-hidden>
+        <Avatar user={author} size={isReply ? 28 : 34} />
+      </ProfileLink>
+      <View className={`flex-1 rounded-button border ${colorClasses}`}>
+        <View className="z-10 flex-row items-start pl-3">
+          <View className="min-h-11 flex-1 flex-row flex-wrap items-center gap-x-1.5 py-[11px]">
+            <ProfileLink
+              userId={comment.authorId}
+              hitSlop={{ top: 12, bottom: 12 }}
+              className="max-w-full"
+            >
+              <UserName user={author} />
+            </ProfileLink>
+            <Typography variant="caption" color="text-muted">
+              {state === 'sent' ? formatAge(comment.createdAt, now) : t(`comments.${state}`)}
+            </Typography>
+          </View>
+          {state === 'sent' && (
+            <CommentActions
+              authorName={author.displayName}
+              onReply={comment.status === 'visible' ? onReply : undefined}
+              onOpenMenu={onOpenMenu}
+            />
+          )}
+        </View>
+        {/* The negative margin takes back the padding that the header's touch targets need. */}
+        <View className="-mt-2.5 gap-2 px-3 pb-2.5">
+          <CommentText comment={comment} />
+          {comment.status === 'hidden' && <HiddenCommentNotice comment={comment} />}
+          {pending?.state === 'failed' && <FailedCommentNotice pending={pending} />}
+        </View>
+      </View>
+    </View>
+  );
+}

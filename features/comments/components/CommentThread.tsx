@@ -1,0 +1,94 @@
+import { FlashList } from '@shopify/flash-list';
+import { useRef, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Comment } from '@/domain/comments/comment';
+import type { Post } from '@/domain/posts/post';
+import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
+import { useAccount } from '@/shared/account/account';
+import { useLinkedComment } from '../hooks/useLinkedComment';
+import { useThread } from '../hooks/useThread';
+import { useThreadScroll } from '../hooks/useThreadScroll';
+import { updateCommentDraft } from '../services/commentDrafts';
+import { FocusCommentFieldContext } from '../services/commentFieldContext';
+import type { ThreadRow } from '../services/threadRows';
+import { CommentForm } from './CommentForm';
+import { CommentMenu } from './CommentMenu';
+import { CommentRow } from './CommentRow';
+import { NextPageRow } from './NextPageRow';
+import { RemovedParentRow } from './RemovedParentRow';
+import { ThreadHeader } from './ThreadHeader';
+import { ThreadPlaceholder } from './ThreadPlaceholder';
+
+/** A post's live comments above the comment form. `children` is the post, which scrolls with them. */
+export function CommentThread({ post, children }: PropsWithChildren<{ post: Post }>): ReactNode {
+  const account = useAccount();
+  const insets = useSafeAreaInsets();
+  const isAuthorBlocked = useBlockedUserIds().has(post.authorId);
+  const linkedComment = useLinkedComment(post.id);
+  const thread = useThread(post.id, linkedComment.comments);
+  const { listRef, setAnchorId } = useThreadScroll(thread.rows, linkedComment.id);
+  const fieldRef = useRef<TextInput>(null);
+  const [menu, setMenu] = useState<{ comment?: Comment; isVisible: boolean }>({ isVisible: false });
+  const canComment = post.status === 'visible' && !isAuthorBlocked;
+
+  function focusField(): void {
+    fieldRef.current?.focus();
+  }
+
+  function startReply(comment: Comment): void {
+    updateCommentDraft(account, post.id, { replyTarget: comment });
+    setAnchorId(comment.id);
+    focusField();
+  }
+
+  function renderRow({ item: row }: { item: ThreadRow }): ReactElement {
+    if (row.type !== 'comment') {
+      return row.type === 'next-page' ? <NextPageRow thread={thread} /> : <RemovedParentRow />;
+    }
+    return (
+      <CommentRow
+        comment={row.comment}
+        isHighlighted={row.id === linkedComment.id}
+        onReply={canComment ? () => startReply(row.comment) : undefined}
+        onOpenMenu={() => setMenu({ comment: row.comment, isVisible: true })}
+      />
+    );
+  }
+
+  return (
+    <FocusCommentFieldContext value={focusField}>
+      {/* The keyboard covers the bottom inset, which the form already pads. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={{ flex: 1 }}
+      >
+        <FlashList
+          ref={listRef}
+          testID="comment-list"
+          data={thread.rows}
+          keyExtractor={(row) => row.id}
+          getItemType={(row) => row.type}
+          renderItem={renderRow}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          onScrollBeginDrag={() => setAnchorId(null)}
+          contentContainerStyle={{ paddingBottom: canComment ? 8 : insets.bottom + 8 }}
+          ListHeaderComponent={
+            <ThreadHeader post={post} isLinkUnavailable={linkedComment.isUnavailable}>
+              {children}
+            </ThreadHeader>
+          }
+          ListFooterComponent={<ThreadPlaceholder thread={thread} canComment={canComment} />}
+        />
+        {canComment && (
+          <CommentForm postId={post.id} fieldRef={fieldRef} onSubmitted={setAnchorId} />
+        )}
+      </KeyboardAvoidingView>
+      <CommentMenu {...menu} onClose={() => setMenu({ ...menu, isVisible: false })} />
+    </FocusCommentFieldContext>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAccount } from '@/shared/account/account';
+import { Button } from '@/shared/components/ui/Button';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { translateError } from '@/shared/i18n/errorMessages';
+import {
+  editPendingComment,
+  sendPendingComment,
+  type PendingComment,
+} from '../services/pendingComments';
+
+export function FailedCommentNotice({ pending }: { pending: PendingComment }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  return (
+    <>
+      <InlineError message={translateError(pending.error)} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label={t('ui.retry')}
+          variant="soft"
+          isCompact
+          onPress={() => void sendPendingComment(account, pending)}
+          className="grow"
+        />
+        <Button
+          label={t('comments.edit')}
+          variant="neutral"
+          isCompact
+          onPress={() => editPendingComment(account, pending)}
+          className="grow"
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Post } from '@/domain/posts/post';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Typography } from '@/shared/components/ui/Typography';
+
+interface ThreadHeaderProps extends PropsWithChildren {
+  post: Post;
+  isLinkUnavailable: boolean;
+}
+
+export function ThreadHeader({ post, isLinkUnavailable, children }: ThreadHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const count = post.commentCount;
+  return (
+    <View className="gap-3 px-4 pb-2.5 pt-1">
+      {isLinkUnavailable && <Banner icon="eye-off" message={t('errors.comment-unavailable')} />}
+      {children}
+      <Typography role="heading" variant="heading">
+        {count > 0 ? t('comments.count', { count }) : t('comments.title')}
+      </Typography>
+    </View>
+  );
+}

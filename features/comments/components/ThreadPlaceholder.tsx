@@ -1,0 +1,63 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/shared/components/ui/Button';
+import type { IconName } from '@/shared/components/ui/Icon';
+import { IconTile } from '@/shared/components/ui/IconTile';
+import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
+import { Typography } from '@/shared/components/ui/Typography';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { useIsOnline } from '@/shared/network/connectivity';
+import type { Thread } from '../hooks/useThread';
+
+const SKELETON_ROW_COUNT = 3;
+
+interface ThreadPlaceholderProps {
+  thread: Thread;
+  canComment: boolean;
+}
+
+/** The thread's empty, offline, error and loading states. */
+export function ThreadPlaceholder({ thread, canComment }: ThreadPlaceholderProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  if (thread.pages) {
+    const message = canComment ? t('comments.empty') : t('comments.closed');
+    return thread.rows.length === 0 && <ThreadMessage icon="chatbubbles" message={message} />;
+  }
+  if (!isOnline) return <ThreadMessage icon="cloud-offline" message={t('comments.offline')} />;
+  if (thread.error) {
+    return (
+      <ThreadMessage icon="alert-circle" message={translateError(thread.error)}>
+        <Button label={t('ui.retry')} variant="soft" isCompact onPress={thread.retry} />
+      </ThreadMessage>
+    );
+  }
+  return (
+    <Skeleton className="gap-2 px-4">
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <View key={index} className="flex-row gap-2">
+          <SkeletonBlock className="h-[34px] w-[34px] rounded-full" />
+          <SkeletonBlock className="h-16 flex-1 rounded-button" />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+function ThreadMessage({
+  icon,
+  message,
+  children,
+}: PropsWithChildren<{ icon: IconName; message: string }>): ReactNode {
+  return (
+    <View className="items-center gap-2.5 px-10 py-4">
+      <IconTile icon={icon} size={52} />
+      <Typography color="text-muted" className="text-center">
+        {message}
+      </Typography>
+      {children}
+    </View>
+  );
+}

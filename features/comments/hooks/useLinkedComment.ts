@@ -1,0 +1,43 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback } from 'react';
+import type { Comment } from '@/domain/comments/comment';
+import { idSchema } from '@/domain/documents';
+import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
+import { useAccount } from '@/shared/account/account';
+import { useSubscription, type Subscribe } from '@/shared/firebase/useSubscription';
+import { watchComment } from '../services/commentRepository';
+
+interface LinkedComment {
+  id: string | null;
+  /** The comment and its root comment, once both have loaded. */
+  comments: Comment[];
+  isUnavailable: boolean;
+}
+
+/** Follows the comment that the route's `commentId` names, which may be on any page. */
+export function useLinkedComment(postId: string): LinkedComment {
+  const { commentId } = useLocalSearchParams();
+  const id = idSchema.safeParse(commentId).data ?? null;
+  const blockedUserIds = useBlockedUserIds();
+  const comment = useLiveComment(id);
+  const parent = useLiveComment(comment?.parentId ?? null);
+
+  if (id === null || comment === undefined || parent === undefined) {
+    return { id, comments: [], isUnavailable: false };
+  }
+  if (comment?.postId !== postId || blockedUserIds.has(comment.authorId)) {
+    return { id, comments: [], isUnavailable: true };
+  }
+  return { id, comments: parent ? [parent, comment] : [comment], isUnavailable: false };
+}
+
+/** Returns `undefined` while loading, and `null` without a readable comment. */
+function useLiveComment(commentId: string | null): Comment | null | undefined {
+  const account = useAccount();
+  const subscribe = useCallback<Subscribe<Comment | null>>(
+    (observer) => (commentId === null ? () => {} : watchComment(account, commentId, observer)),
+    [account, commentId],
+  );
+  const { value } = useSubscription(subscribe);
+  return commentId === null ? null : value;
+}

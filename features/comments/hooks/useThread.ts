@@ -1,0 +1,63 @@
+import { useCallback, useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { Comment } from '@/domain/comments/comment';
+import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
+import { useAccount } from '@/shared/account/account';
+import { useSubscription, type Subscribe } from '@/shared/firebase/useSubscription';
+import type { LivePages } from '@/shared/firebase/watchPages';
+import { watchCommentPages, watchOwnHiddenComments } from '../services/commentRepository';
+import {
+  getPendingCommentStore,
+  removePendingComment,
+  removeSentComments,
+} from '../services/pendingComments';
+import { buildThreadRows, type ThreadRow } from '../services/threadRows';
+
+export interface Thread {
+  rows: ThreadRow[];
+  /** `undefined` until the first page arrives. */
+  pages?: LivePages<Comment>;
+  error?: Error;
+  retry: () => void;
+}
+
+/** Merges a post's loaded pages with `linkedComments` and the user's hidden and pending comments. */
+export function useThread(postId: string, linkedComments: Comment[]): Thread {
+  const account = useAccount();
+  const blockedUserIds = useBlockedUserIds();
+  const subscribeToPages = useCallback<Subscribe<LivePages<Comment>>>(
+    (observer) => watchCommentPages(account, postId, observer),
+    [account, postId],
+  );
+  const subscribeToHiddenComments = useCallback<Subscribe<Comment[]>>(
+    (observer) => watchOwnHiddenComments(account, postId, observer),
+    [account, postId],
+  );
+  const { value: pages, error, retry } = useSubscription(subscribeToPages);
+  const { value: hiddenComments = [] } = useSubscription(subscribeToHiddenComments);
+  const pendingComments = useStore(
+    getPendingCommentStore(account),
+    useShallow(({ entries }) =>
+      entries.map(({ comment }) => comment).filter((comment) => comment.postId === postId),
+    ),
+  );
+
+  const pageEndKey = (pages?.hasNextPage && pages.items.at(-1)?.sortKey) || null;
+  const storedComments = [
+    ...linkedComments,
+    ...hiddenComments.filter(({ sortKey }) => pageEndKey === null || sortKey <= pageEndKey),
+    ...(pages?.items ?? []),
+  ];
+
+  const deliveredId = pendingComments.find(({ id }) =>
+    storedComments.some((comment) => comment.id === id),
+  )?.id;
+  useEffect(() => {
+    if (deliveredId) removePendingComment(account, deliveredId);
+  }, [account, deliveredId]);
+  useEffect(() => () => removeSentComments(account, postId), [account, postId]);
+
+  const comments = [...pendingComments, ...storedComments];
+  return { rows: buildThreadRows({ comments, pageEndKey, blockedUserIds }), pages, error, retry };
+}

@@ -1,0 +1,29 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { Keyboard } from 'react-native';
+import type { ThreadRow } from '../services/threadRows';
+
+interface ThreadScroll {
+  listRef: RefObject<FlashListRef<ThreadRow> | null>;
+  /** `null` releases the anchor. */
+  setAnchorId: (rowId: string | null) => void;
+}
+
+/** Keeps one row, the anchor, in view while rows arrive above it and when the keyboard opens. */
+export function useThreadScroll(rows: ThreadRow[], initialAnchorId: string | null): ThreadScroll {
+  const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const [anchorId, setAnchorId] = useState(initialAnchorId);
+  const index = rows.findIndex((row) => row.id === anchorId);
+
+  useEffect(() => {
+    if (index === -1) return;
+    function scrollToAnchor(): void {
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+    }
+    scrollToAnchor();
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToAnchor);
+    return () => subscription.remove();
+  }, [index]);
+
+  return { listRef, setAnchorId };
+}

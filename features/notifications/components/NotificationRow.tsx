@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Notification } from '@/domain/notifications/notification';
+import { getNotificationTarget, getRelatedPostId } from '@/domain/notifications/target';
+import { getJstDate } from '@/domain/time/calendar';
+import { PostThumbnail } from '@/features/posts/components/PostThumbnail';
+import { useCachedPost } from '@/features/posts/hooks/useCachedPost';
+import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
+import { useAccount } from '@/shared/account/account';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { Typography } from '@/shared/components/ui/Typography';
+import { formatAge, formatTime } from '@/shared/i18n/format';
+import { openNotification } from '../services/openNotification';
+import { NotificationIcon } from './NotificationIcon';
+import { NotificationMessage } from './NotificationMessage';
+
+interface NotificationRowProps {
+  notification: Notification;
+  now: Date;
+}
+
+export function NotificationRow({ notification, now }: NotificationRowProps): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { id, read, createdAt } = notification;
+  const postId = getRelatedPostId(notification);
+  const isToday = getJstDate(createdAt) === getJstDate(now);
+
+  return (
+    <Touchable
+      testID="notification"
+      onPress={() => openNotification(account, id, getNotificationTarget(notification))}
+      className={`flex-row items-center gap-3 px-3.5 py-3 ${read ? 'bg-surface' : 'bg-primary-soft'}`}
+    >
+      <NotificationIcon notification={notification} />
+      <View className="flex-1">
+        <Typography>
+          <NotificationMessage notification={notification} />
+        </Typography>
+        <View className="flex-row items-center gap-1.5">
+          {!read && (
+            <View
+              aria-label={t('notifications.unread')}
+              className="h-2 w-2 rounded-full bg-primary"
+            />
+          )}
+          <Typography variant="caption" color="text-muted">
+            {isToday ? formatAge(createdAt, now) : formatTime(createdAt)}
+          </Typography>
+        </View>
+      </View>
+      {postId !== null && <RelatedPost postId={postId} />}
+    </Touchable>
+  );
+}
+
+function RelatedPost({ postId }: { postId: string }): ReactNode {
+  const post = useCachedPost(postId);
+  const blockedUserIds = useBlockedUserIds();
+  if (post?.status !== 'visible' || blockedUserIds.has(post.authorId)) return null;
+  return <PostThumbnail post={post} size={44} />;
+}

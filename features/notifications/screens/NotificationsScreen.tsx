@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Notification } from '@/domain/notifications/notification';
+import { getJstDate, shiftDate } from '@/domain/time/calendar';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Button } from '@/shared/components/ui/Button';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { Page } from '@/shared/components/ui/Page';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { RowList } from '@/shared/components/ui/RowList';
+import { formatDay } from '@/shared/i18n/format';
+import { useIsOnline } from '@/shared/network/connectivity';
+import { useNow } from '@/shared/time/useNow';
+import { MarkAllReadButton } from '../components/MarkAllReadButton';
+import { NotificationRow } from '../components/NotificationRow';
+import { useNotifications } from '../hooks/useNotifications';
+import { useUnreadCount } from '../hooks/useUnreadCount';
+
+export function NotificationsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const notifications = useNotifications();
+  const unreadCount = useUnreadCount();
+  const isOnline = useIsOnline();
+  const now = useNow();
+  const hasUnread = unreadCount > 0 || notifications.items?.some(({ read }) => !read);
+
+  function getDayTitle({ createdAt }: Notification): string {
+    const date = getJstDate(createdAt);
+    const today = getJstDate(now);
+    if (date === today) return t('notifications.today');
+    return date === shiftDate(today, -1) ? t('notifications.yesterday') : formatDay(date, now);
+  }
+
+  return (
+    <Page>
+      <PageHeader title={t('notifications.title')}>{hasUnread && <MarkAllReadButton />}</PageHeader>
+      {!isOnline && notifications.items && (
+        <Banner
+          icon="cloud-offline"
+          title={t('ui.offline')}
+          message={t('notifications.offline')}
+          className="mx-4 mb-2"
+        />
+      )}
+      <RowList
+        testID="notification-list"
+        source={notifications}
+        getKey={({ id }) => id}
+        getSectionTitle={getDayTitle}
+        renderRow={(notification) => <NotificationRow notification={notification} now={now} />}
+        emptyView={
+          <EmptyView
+            icons={['heart', 'notifications', 'chatbubble']}
+            title={t('notifications.emptyTitle')}
+            message={t('notifications.emptyMessage')}
+          >
+            <Button
+              label={t('notifications.emptyAction')}
+              icon="add"
+              onPress={() => router.replace('/new-post')}
+            />
+          </EmptyView>
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,73 @@
+import {
+  doc,
+  documentId,
+  limit,
+  orderBy,
+  query,
+  where,
+  writeBatch,
+  type Query,
+  type Unsubscribe,
+} from 'firebase/firestore';
+import { NOTIFICATIONS, type Notification } from '@/domain/notifications/notification';
+import type { Account } from '@/shared/account/account';
+import {
+  fetchDocuments,
+  getCollection,
+  watchDocuments,
+  type Observer,
+} from '@/shared/firebase/firestoreReads';
+import { watchPages, type LivePages } from '@/shared/firebase/watchPages';
+import { createRowPreloader } from './createRowPreloader';
+
+const WRITE_BATCH_SIZE = 100;
+
+function buildOwnQuery({ firebase, uid }: Account): Query<Notification> {
+  return query(
+    getCollection(firebase, NOTIFICATIONS),
+    where('userId', '==', uid),
+    orderBy('createdAt', 'desc'),
+    orderBy(documentId(), 'desc'),
+  );
+}
+
+function buildUnreadQuery(account: Account, maxCount: number): Query<Notification> {
+  return query(buildOwnQuery(account), where('read', '==', false), limit(maxCount));
+}
+
+export function watchNotificationPages(
+  account: Account,
+  observer: Observer<LivePages<Notification>>,
+): Unsubscribe {
+  return watchPages(
+    {
+      orderedQuery: buildOwnQuery(account),
+      getCursor: ({ createdAt, id }) => [createdAt, id],
+      preloadItems: createRowPreloader(account),
+    },
+    observer,
+  );
+}
+
+export function watchUnreadNotifications(
+  account: Account,
+  maxCount: number,
+  observer: Observer<Notification[]>,
+): Unsubscribe {
+  return watchDocuments(buildUnreadQuery(account, maxCount), observer);
+}
+
+/** Offline, the SDK holds the write until the connection returns. */
+export function markNotificationsRead({ firebase }: Account, ids: string[]): Promise<void> {
+  const batch = writeBatch(firebase.firestore);
+  for (const id of ids)
+    batch.update(doc(firebase.firestore, NOTIFICATIONS.path, id), { read: true });
+  return batch.commit();
+}
+
+export async function markAllNotificationsRead(account: Account): Promise<void> {
+  const unread = await fetchDocuments(buildUnreadQuery(account, WRITE_BATCH_SIZE));
+  const unreadIds = unread.map(({ id }) => id);
+  await markNotificationsRead(account, unreadIds);
+  if (unreadIds.length === WRITE_BATCH_SIZE) await markAllNotificationsRead(account);
+}
