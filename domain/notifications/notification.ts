@@ -49,3 +49,12 @@ export function getActorIds(notification: NotificationContent): string[] {
   if (notification.type === 'like') return notification.actorIds;
   return 'actorId' in notification ? [notification.actorId] : [];
 }
+
+export function isOwnAction(notification: NotificationContent): boolean {
+  return getActorIds(notification).includes(notification.userId);
+}
+
+/** Identifies the event that `notification` reports. A like row reports each new liker anew. */
+export function getEventId({ id, createdAt }: Notification): string {
+  return `${id}_${createdAt.getTime()}`;
+}

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { COMMENTS } from '@/domain/comments/comment';
+import { changeCommentStatus } from '@/functions/src/comments/changeCommentStatus';
 import { createComment } from '@/functions/src/comments/createComment';
-import { readDocument } from './server';
+import { runTransaction } from '@/functions/src/runtime/database';
+import { readDocument, server } from './server';
+
+export const HIDDEN_BY_REPORTS = { status: 'hidden', hiddenReason: 'reports' };
 
 export function buildCommentInput(post, overrides = {}) {
   return {
@@ -17,4 +21,11 @@ export async function createTestComment(author, post, overrides = {}) {
   const input = buildCommentInput(post, overrides);
   await author.call(createComment, input);
   return readDocument(COMMENTS, input.id);
+}
+
+export async function changeTestComment({ id }, change) {
+  const comment = await readDocument(COMMENTS, id);
+  await runTransaction(server, async (transaction) =>
+    changeCommentStatus(server, transaction, comment, change),
+  );
 }

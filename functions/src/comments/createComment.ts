@@ -7,7 +7,8 @@ import {
 } from '@/domain/comments/comment';
 import { POSTS } from '@/domain/posts/post';
 import { readAuthorVisibility } from '../moderation/readAuthorVisibility';
-import { addCommentNotifications } from '../notifications/commentNotifications';
+import { addNotification } from '../notifications/addNotification';
+import { buildCommentNotifications } from '../notifications/commentNotifications';
 import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
@@ -44,10 +45,9 @@ export const createComment = defineCallable({
       } else {
         transaction.create(reference, comment);
         incrementCommentCount(services, transaction, postId, 1);
-        addCommentNotifications(services, transaction, comment, {
-          postAuthorId: post.authorId,
-          replyTargetAuthorId: replyTarget?.authorId,
-        });
+        for (const notification of buildCommentNotifications(comment, post, replyTarget)) {
+          addNotification(services, transaction, notification);
+        }
       }
       return { sortKey: comment.sortKey };
     }),

@@ -1,5 +1,5 @@
 import {
-  getActorIds,
+  isOwnAction,
   NOTIFICATIONS,
   type NotificationContent,
 } from '@/domain/notifications/notification';
@@ -15,7 +15,7 @@ export function addNotification(
   writer: Writer,
   content: NotificationContent & { id?: string },
 ): void {
-  if (getActorIds(content).includes(content.userId)) return;
+  if (isOwnAction(content)) return;
 
   const notifications = getCollection(services, NOTIFICATIONS);
   const id = content.id ?? notifications.doc().id;

@@ -1,40 +1,31 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Comment } from '@/domain/comments/comment';
-import { NOTIFICATIONS } from '@/domain/notifications/notification';
+import { NOTIFICATIONS, type NotificationContent } from '@/domain/notifications/notification';
+import type { Post } from '@/domain/posts/post';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
-import { addNotification } from './addNotification';
 
 const TYPES = ['comment', 'reply'] as const;
 type CommentNotificationType = (typeof TYPES)[number];
 
-interface Recipients {
-  postAuthorId: string;
-  /** Absent for a root comment. */
-  replyTargetAuthorId?: string;
-}
-
-/** Notifies the person addressed and the post's author, once if they are the same user. */
-export function addCommentNotifications(
-  services: ServerServices,
-  transaction: Transaction,
+/** Addresses the post's author and the person replied to, once if they are the same user. */
+export function buildCommentNotifications(
   comment: Comment,
-  { postAuthorId, replyTargetAuthorId }: Recipients,
-): void {
-  function notifyUser(userId: string, type: CommentNotificationType): void {
-    addNotification(services, transaction, {
-      id: getNotificationId(type, comment),
-      type,
-      userId,
-      targetId: comment.id,
-      actorId: comment.authorId,
-      postId: comment.postId,
-      text: comment.text,
-    });
-  }
+  post: Post,
+  replyTarget: Comment | null,
+): (NotificationContent & { id: string })[] {
+  const typesByUserId = new Map<string, CommentNotificationType>([[post.authorId, 'comment']]);
+  if (replyTarget) typesByUserId.set(replyTarget.authorId, 'reply');
 
-  if (replyTargetAuthorId) notifyUser(replyTargetAuthorId, 'reply');
-  if (postAuthorId !== replyTargetAuthorId) notifyUser(postAuthorId, 'comment');
+  return [...typesByUserId].map(([userId, type]) => ({
+    id: getNotificationId(type, comment),
+    type,
+    userId,
+    targetId: comment.id,
+    actorId: comment.authorId,
+    postId: comment.postId,
+    text: comment.text,
+  }));
 }
 
 export function deleteCommentNotifications(

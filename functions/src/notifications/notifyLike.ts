@@ -11,7 +11,7 @@ const MAX_ACTOR_COUNT = 100;
  * lock: of two simultaneous likers one may go unnamed, and the count shown is the post's.
  */
 export async function notifyLike(services: ServerServices, post: Post, like: Like): Promise<void> {
-  const reference = getCollection(services, NOTIFICATIONS).doc(`like_${post.id}`);
+  const reference = getCollection(services, NOTIFICATIONS).doc(getLikeNotificationId(post.id));
   const existing = (await reference.get()).data();
   const actorIds = existing?.type === 'like' ? existing.actorIds : [];
   if (actorIds.includes(like.userId)) return;
@@ -25,4 +25,8 @@ export async function notifyLike(services: ServerServices, post: Post, like: Lik
     read: false,
     createdAt: like.createdAt,
   });
+}
+
+export function getLikeNotificationId(postId: string): string {
+  return `like_${postId}`;
 }

@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { COMMENTS, type Comment } from '@/domain/comments/comment';
+import { buildNewPost } from '@/domain/posts/post';
+import { changeCommentStatus } from '@/functions/src/comments/changeCommentStatus';
+import { createComment } from '@/functions/src/comments/createComment';
+import { savePost } from '@/functions/src/posts/savePost';
+import { requireActiveUser } from '@/functions/src/runtime/access';
+import { fetchDocument, runTransaction } from '@/functions/src/runtime/database';
+import type { ServerServices } from '@/functions/src/runtime/services';
+import { createProfile } from '@/functions/src/users/createProfile';
+
+interface ArrangedThread {
+  uid: string;
+  postId: string;
+  /** Resolves to the comment's id. */
+  addComment: (authorId: string, text: string, replyTargetId?: string) => Promise<string>;
+  changeStatus: (
+    commentId: string,
+    change: Pick<Comment, 'status' | 'hiddenReason'>,
+  ) => Promise<void>;
+}
+
+/** Creates a member with one post, which is dated far back so that it stays off Timeline. */
+export async function arrangeThread(server: ServerServices): Promise<ArrangedThread> {
+  const identity = { uid: randomUUID(), emailVerified: false };
+  const profile = { displayName: 'Aoi', prefecture: null };
+  await createProfile.execute(server, { identity, data: profile, headers: {} });
+  const author = await requireActiveUser(identity, server);
+  const createdAt = new Date('2026-04-03T10:00:00+09:00');
+  const post = buildNewPost({
+    id: randomUUID(),
+    authorId: author.id,
+    category: 'litter',
+    text: 'Four bags from the riverbank before the blossom crowds arrive.',
+    minutes: 90,
+    activityDate: '2026-04-03',
+    composedAt: createdAt,
+    createdAt,
+    pointsAwarded: 0,
+  });
+  await runTransaction(server, (transaction) =>
+    Promise.resolve(savePost(server, transaction, { author, after: post })),
+  );
+
+  return {
+    uid: author.id,
+    postId: post.id,
+    async addComment(uid, text, replyTargetId) {
+      const data = {
+        id: randomUUID(),
+        postId: post.id,
+        text,
+        replyTargetId: replyTargetId ?? null,
+      };
+      await createComment.execute(server, { identity: { ...identity, uid }, data, headers: {} });
+      return data.id;
+    },
+    changeStatus: (commentId, change) =>
+      runTransaction(server, async (transaction) => {
+        const comment = await fetchDocument(server, COMMENTS, commentId);
+        if (comment) changeCommentStatus(server, transaction, comment, change);
+      }),
+  };
+}

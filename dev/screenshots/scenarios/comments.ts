@@ -1,0 +1,125 @@
+import { arrangeThread } from '../arrangeThread';
+import type { ScenarioContext } from '../scenario';
+
+export async function captureCommentThread({
+  page,
+  t,
+  server,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const { uid, postId, addComment, changeStatus } = await arrangeThread(server);
+  await openApp(`/post/${postId}`, uid);
+  await page.getByText(t('comments.empty')).waitFor();
+  await capture('comments-empty');
+
+  const rootId = await addComment('naomi', 'I walked there today. Spotless!');
+  const replyId = await addComment(uid, 'Come along on Saturday.', rootId);
+  await addComment('shonan', '私たちも参加します！', replyId);
+  await addComment('kenji', 'Thank you for doing this.');
+  await page.getByText('Thank you for doing this.').scrollIntoViewIfNeeded();
+  await capture('comments');
+
+  await page.getByRole('button', { name: t('comments.menu', { name: 'Kenji' }) }).click();
+  await capture('comments-menu');
+  await page.mouse.click(160, 80);
+
+  await changeStatus(rootId, { status: 'deleted', hiddenReason: null });
+  await changeStatus(replyId, { status: 'hidden', hiddenReason: 'reports' });
+  await page.getByText(t('comments.hidden')).waitFor();
+  await capture('comments-removed');
+
+  await page.getByRole('button', { name: t('comments.menu', { name: 'Aoi' }) }).click();
+  await page.getByRole('button', { name: t('comments.delete') }).click();
+  await page.getByText(t('comments.deleteTitle')).waitFor();
+  await capture('comments-delete');
+}
+
+export async function captureCommentForm({
+  page,
+  t,
+  server,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const { uid, postId, addComment } = await arrangeThread(server);
+  const field = page.getByRole('textbox', { name: t('comments.field') });
+  const sendButton = page.getByRole('button', { name: t('comments.send') });
+  await addComment('naomi', 'I walked there today. Spotless!');
+  await openApp(`/post/${postId}`, uid);
+
+  await page.getByRole('button', { name: t('comments.replyTo', { name: 'Naomi' }) }).click();
+  await field.fill('Thank you so much! '.repeat(17));
+  await sendButton.click();
+  await capture('comments-too-long');
+
+  await field.fill('Come along on Saturday.');
+  await capture('comments-replying');
+
+  await page.route('**/createComment', async (route) => {
+    await capture('comments-sending');
+    await route.abort();
+  });
+  await sendButton.click();
+  await page.getByRole('button', { name: t('ui.retry') }).scrollIntoViewIfNeeded();
+  await capture('comments-failed');
+
+  await page.context().setOffline(true);
+  await field.fill('See you there.');
+  await sendButton.click();
+  await capture('comments-offline');
+}
+
+export async function captureLinkedComment({
+  page,
+  server,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const { uid, postId, addComment } = await arrangeThread(server);
+  for (let index = 0; index < 22; index += 1) await addComment('emma', 'Wonderful work.');
+  const rootId = await addComment(uid, 'Next time is Thursday at nine.');
+  const commentId = await addComment('kenji', 'See you on Thursday!', rootId);
+
+  await openApp(`/post/${postId}?commentId=${commentId}`, uid);
+  await page.getByText('See you on Thursday!').waitFor();
+  await page.getByText('Wonderful work.').first().waitFor();
+  await capture('comments-linked');
+}
+
+export async function captureUnavailableComment({
+  page,
+  t,
+  server,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const { uid, postId } = await arrangeThread(server);
+  await openApp(`/post/${postId}?commentId=missing`, uid);
+  await page.getByText(t('errors.comment-unavailable')).waitFor();
+  await capture('comments-link-unavailable');
+}
+
+export async function captureCommentsLoading({
+  page,
+  t,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  await openApp('/', 'haruka');
+  const commentButton = page
+    .getByRole('button', { name: new RegExp(`^${t('comments.field')}`) })
+    .first();
+  await commentButton.waitFor();
+  await page.route('**/Listen/**', () => {});
+  await commentButton.click();
+  await page
+    .getByRole('progressbar', { name: t('ui.loading') })
+    .last()
+    .scrollIntoViewIfNeeded();
+  await capture('comments-loading');
+
+  await page.context().setOffline(true);
+  await page.getByText(t('comments.offline')).scrollIntoViewIfNeeded();
+  await capture('comments-offline-unloaded');
+}

@@ -1,0 +1,75 @@
+import { subHours } from 'date-fns/subHours';
+import type { NotificationContent } from '@/domain/notifications/notification';
+import { addNotification } from '@/functions/src/notifications/addNotification';
+import { arrangeThread } from '../arrangeThread';
+import type { ScenarioContext } from '../scenario';
+
+export async function captureNotifications({
+  page,
+  t,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  await openApp('/', 'haruka');
+  await page.getByTestId('post-card').first().waitFor();
+  await capture('notifications-bell');
+
+  await page.getByRole('button', { name: t('notifications.title') }).click();
+  await page.getByTestId('notification').first().waitFor();
+  await capture('notifications');
+
+  await page.context().setOffline(true);
+  await capture('notifications-offline');
+}
+
+export async function captureNotificationTypes({
+  page,
+  t,
+  server,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const { uid: userId, postId } = await arrangeThread(server);
+  await openApp('/notifications', userId);
+  await page.getByText(t('notifications.emptyTitle')).waitFor();
+  await capture('notifications-empty');
+
+  const target = { userId, targetId: postId, postId };
+  const contents: NotificationContent[] = [
+    { userId, targetId: 'takeshi-0', type: 'like', actorIds: ['mei'] },
+    { ...target, type: 'tip', actorId: 'naomi', amount: 100 },
+    { ...target, type: 'reply', actorId: 'shonan', text: 'See you on Thursday! '.repeat(6) },
+    { ...target, type: 'moderation', targetType: 'post', notice: 'restored' },
+    { ...target, type: 'moderation', targetType: 'post', notice: 'under-review' },
+    { userId, targetId: userId, type: 'rank-up', rank: 'B' },
+  ];
+  const batch = server.firestore.batch();
+  for (const [index, content] of contents.entries()) {
+    addNotification({ ...server, getNow: () => subHours(new Date(), index * 3) }, batch, content);
+  }
+  await batch.commit();
+  await page.getByTestId('notification').first().waitFor();
+  await capture('notifications-types');
+
+  await page.getByRole('button', { name: t('notifications.markAllRead') }).click();
+  await page
+    .getByRole('button', { name: t('notifications.markAllRead') })
+    .waitFor({ state: 'hidden' });
+  await capture('notifications-read');
+}
+
+export async function captureNotificationsLoading({
+  page,
+  t,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  await openApp('/', 'haruka');
+  await page.getByTestId('post-card').first().waitFor();
+  await page.route('**/Listen/**', () => {});
+  await page.getByRole('button', { name: t('notifications.title') }).click();
+  await capture('notifications-loading');
+
+  await page.context().setOffline(true);
+  await capture('notifications-offline-unloaded');
+}

@@ -1,0 +1,144 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { COMMENTS } from '@/domain/comments/comment';
+import { deleteComment } from '@/functions/src/comments/deleteComment';
+import { fillField, findAlert, pressButton, scrollList } from '../support/app/actions';
+import { launchApp } from '../support/app/launchApp';
+import { setAirplaneMode } from '../support/app/network';
+import { changeTestComment, createTestComment, HIDDEN_BY_REPORTS } from '../support/comments';
+import { createTestPost } from '../support/posts';
+import { readDocuments } from '../support/server';
+import { createTestUser } from '../support/users';
+
+let author;
+let user;
+let post;
+
+beforeEach(async () => {
+  author = await createTestUser({ displayName: 'Takeshi' });
+  user = await createTestUser({ displayName: 'Haruka' });
+  post = await createTestPost(author);
+});
+
+async function openThread(search = '') {
+  await launchApp({ user, path: `/post/${post.id}${search}` });
+}
+
+async function sendComment(text) {
+  await fillField('Comment', text);
+  await pressButton('Send comment');
+}
+
+/** Sends a comment while the Functions SDK's requests fail. */
+async function sendFailingComment(text) {
+  await screen.findByText(/No comments yet/);
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('connection reset'));
+  await sendComment(text);
+  await screen.findByText('Not sent').finally(() => fetchSpy.mockRestore());
+}
+
+describe('the comment form', () => {
+  test('shows a comment at once, and counts it when it is stored', async () => {
+    await openThread();
+
+    await sendComment('Spotless!');
+
+    expect(screen.getByTestId('comment')).toHaveTextContent(/Sending….*Spotless!/);
+    expect(await screen.findByText('1 comment')).toBeOnTheScreen();
+  });
+
+  test('sends a reply', async () => {
+    const root = await createTestComment(author, post);
+    await openThread();
+    await pressButton('Reply to Takeshi');
+    await screen.findByText('Replying to Takeshi');
+
+    await sendComment('See you there.');
+
+    await within(screen.getByTestId('reply')).findByText('Just now');
+    expect(await readDocuments(COMMENTS, { authorId: user.id })).toMatchObject([
+      { parentId: root.id, text: 'See you there.' },
+    ]);
+  });
+
+  test('retries a failed comment', async () => {
+    await openThread();
+    await sendFailingComment('Spotless!');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('1 comment')).toBeOnTheScreen();
+  });
+
+  test('takes a failed comment back for editing', async () => {
+    await openThread();
+    await sendFailingComment('Spotless!');
+
+    await pressButton('Edit');
+
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Spotless!');
+    expect(screen.queryByText('Not sent')).not.toBeOnTheScreen();
+  });
+
+  test('refuses a comment offline, and keeps its text', async () => {
+    await openThread();
+    await screen.findByText(/No comments yet/);
+    await setAirplaneMode(true);
+
+    await sendComment('Spotless!');
+
+    expect(await findAlert(/You are offline/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Spotless!');
+  });
+});
+
+describe('the thread', () => {
+  test('leaves a placeholder above the replies of a deleted comment', async () => {
+    const root = await createTestComment(user, post, { text: 'Spotless!' });
+    await createTestComment(author, post, { text: 'Thanks!', replyTargetId: root.id });
+    await openThread();
+
+    await pressButton('Options for the comment by Haruka');
+    await pressButton('Delete comment');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('This comment is not available.')).toBeOnTheScreen();
+    expect(screen.getByText('Thanks!')).toBeOnTheScreen();
+    expect(screen.queryByText('Spotless!')).not.toBeOnTheScreen();
+  });
+
+  test("marks the user's hidden comment, and removes anyone else's", async () => {
+    const ownComment = await createTestComment(user, post, { text: 'Mine' });
+    const otherComment = await createTestComment(author, post, { text: 'Theirs' });
+    await openThread();
+    await screen.findByText('Theirs');
+
+    await changeTestComment(ownComment, HIDDEN_BY_REPORTS);
+    await changeTestComment(otherComment, HIDDEN_BY_REPORTS);
+
+    await waitFor(() =>
+      expect(screen.getByTestId('comment')).toHaveTextContent(/Mine.*Under review/),
+    );
+  });
+
+  test('loads the next page on request', async () => {
+    for (let number = 1; number <= 21; number += 1) {
+      await createTestComment(author, post, { text: `Comment ${number}` });
+    }
+    await openThread();
+    await screen.findByText('Comment 1');
+    scrollList('comment-list', 1300);
+
+    await pressButton('Show more comments');
+
+    expect(await screen.findByText('Comment 21')).toBeOnTheScreen();
+  });
+
+  test('says that a linked comment is no longer available', async () => {
+    const comment = await createTestComment(author, post);
+    await author.call(deleteComment, { commentId: comment.id });
+
+    await openThread(`?commentId=${comment.id}`);
+
+    expect(await screen.findByText('This comment is no longer available.')).toBeOnTheScreen();
+  });
+});
