@@ -1,6 +1,7 @@
 import { COMMENTS } from '@/domain/comments/comment';
 import { NOTIFICATIONS } from '@/domain/notifications/notification';
 import { POSTS } from '@/domain/posts/post';
+import { BLOCKS, buildBlock, getBlockId } from '@/domain/safety/block';
 import { USERS } from '@/domain/users/user';
 import { createComment } from '@/functions/src/comments/createComment';
 import { deleteComment } from '@/functions/src/comments/deleteComment';
@@ -11,7 +12,6 @@ import {
   HIDDEN_BY_REPORTS,
 } from '../support/comments';
 import { changeTestPost, createTestPost } from '../support/posts';
-import { blockUser } from '../support/safety';
 import { readDocument, readDocuments, writeDocument } from '../support/server';
 import { createTestUsers } from '../support/users';
 
@@ -116,7 +116,11 @@ test("createComment refuses another author's id", async () => {
 });
 
 test("createComment refuses a user whom the post's author blocks", async () => {
-  await blockUser(author, commenter);
+  await writeDocument(
+    BLOCKS,
+    getBlockId(author.id, commenter.id),
+    buildBlock(author.id, commenter.id),
+  );
 
   await expect(createTestComment(commenter, post)).rejects.toMatchObject({ code: 'blocked' });
 });
@@ -133,7 +137,11 @@ describe('createComment refuses a reply', () => {
   }
 
   test('to a blocked user', async () => {
-    await blockUser(replier, commenter);
+    await writeDocument(
+      BLOCKS,
+      getBlockId(replier.id, commenter.id),
+      buildBlock(replier.id, commenter.id),
+    );
 
     await expect(createReply()).rejects.toMatchObject({ code: 'blocked' });
   });
