@@ -73,6 +73,21 @@ service cloud.firestore {
       allow list: if isOwner(resource.data.userId) && hasLimit(30);
     }
 
+    match /comments/{commentId} {
+      function canReadCommentedPost() {
+        let post = get(/databases/$(database)/documents/posts/$(resource.data.postId)).data;
+        return post.status == 'visible' || (post.status == 'hidden' && isOwner(post.authorId));
+      }
+
+      function canReadComment() {
+        return isOwner(resource.data.authorId)
+          || (isSignedIn() && resource.data.status == 'visible' && canReadCommentedPost());
+      }
+
+      allow get: if canReadComment();
+      allow list: if canReadComment() && hasLimit(100);
+    }
+
     match /blocks/{blockId} {
       function isValidBlock(block) {
         return block.keys().hasOnly(['blockerId', 'blockedId', 'userIds'])
@@ -130,7 +145,10 @@ service cloud.firestore {
     }
 
     match /notifications/{notificationId} {
-      allow list: if isOwner(resource.data.userId) && hasLimit(50);
+      allow list: if isOwner(resource.data.userId) && hasLimit(100);
+      allow update: if isOwner(resource.data.userId)
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['read'])
+        && request.resource.data.read == true;
     }
   }
 }

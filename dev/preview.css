@@ -10,3 +10,8 @@ textarea {
   font-family: -apple-system, Inter, 'Noto Sans CJK JP', sans-serif;
   outline: none;
 }
+
+/* A phone's multiline input starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -1,7 +1,9 @@
 import { getParentEndpoints } from '../endpoints';
 import { createDevServerServices } from '../server/createDevServerServices';
 import { buildActivity } from './activity';
+import { seedComments } from './comments';
 import { seedLogins } from './logins';
+import { seedNotifications } from './notifications';
 import { PEOPLE } from './people';
 import { createSeedWriter } from './seedWriter';
 import { seedMember } from './seedMember';
@@ -12,8 +14,9 @@ async function seedEmulators(): Promise<void> {
   const now = services.getNow();
   console.log('Seeding the emulators…');
 
-  const activities = PEOPLE.map((person) => buildActivity(person, now));
+  const activities = PEOPLE.map((person) => seedComments(writer, buildActivity(person, now), now));
   for (const activity of activities) await seedMember(services, writer, activity);
+  for (const activity of activities) seedNotifications(writer, activity, now);
 
   console.log(`Seeded ${PEOPLE.length} members in ${await writer.commitAll()} documents.`);
   await seedLogins(services);

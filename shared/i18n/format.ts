@@ -30,6 +30,15 @@ export function formatDay(date: string, now: Date): string {
   });
 }
 
+/** Formats the time of day of `instant` in Asia/Tokyo. */
+export function formatTime(instant: Date): string {
+  return instant.toLocaleTimeString(getLocale(), {
+    hour: '2-digit',
+    minute: '2-digit',
+    timeZone: 'Asia/Tokyo',
+  });
+}
+
 /** Formats `instant` as "12 min ago" within a day of `now`, and as its date after that. */
 export function formatAge(instant: Date, now: Date): string {
   const minuteCount = differenceInMinutes(now, instant);

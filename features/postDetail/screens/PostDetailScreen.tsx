@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@/domain/posts/post';
+import { CommentThread } from '@/features/comments/components/CommentThread';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
@@ -25,9 +26,9 @@ export function PostDetailScreen(): ReactNode {
         {post && <PostMenu post={post} onDelete={() => setPostToDelete(post)} />}
       </PageHeader>
       {post ? (
-        <PageBody>
+        <CommentThread key={post.id} post={post}>
           <PostDetailCard post={post} />
-        </PageBody>
+        </CommentThread>
       ) : (
         <PageBody>
           <PostDetailPlaceholder isUnavailable={post === null} error={error} onRetry={retry} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
+import { CommentButton } from '@/features/comments/components/CommentButton';
 import { LikeButton } from '@/features/likes/components/LikeButton';
 
 /** The action row of a post, on its card and on Post Detail. */
@@ -9,6 +10,7 @@ export function PostActions({ post }: { post: Post }): ReactNode {
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-3.5 pb-1">
       <View className="flex-row items-center gap-3">
         <LikeButton post={post} />
+        <CommentButton post={post} />
       </View>
     </View>
   );

@@ -4,6 +4,8 @@ const UNDER_REVIEW = { name: 'underReview', icon: 'hourglass', tone: 'points' } 
 const HIDDEN = { name: 'hidden', icon: 'eye-off', tone: 'danger' } as const;
 
 /** Returns how a hidden post is marked for its author. `name` is a key under `posts`. */
-export function getHiddenNotice(post: Post): typeof UNDER_REVIEW | typeof HIDDEN {
+export function getHiddenNotice(
+  post: Pick<Post, 'hiddenReason'>,
+): typeof UNDER_REVIEW | typeof HIDDEN {
   return post.hiddenReason === 'moderator' ? HIDDEN : UNDER_REVIEW;
 }

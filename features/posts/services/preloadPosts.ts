@@ -8,7 +8,12 @@ import { cachePosts, getPostCache } from './postCache';
 /** Caches the visible posts that a page of rows refers to, in one batch, for useCachedPost. */
 export async function preloadPosts(account: Account, postIds: string[]): Promise<void> {
   const missingIds = postIds.filter((postId) => !getPostCache(account).getState()[postId]);
-  const posts = await fetchInBatches(missingIds, (batchIds) =>
+  await refreshPosts(account, missingIds);
+}
+
+/** Like preloadPosts, but also replaces the posts that are cached already. */
+export async function refreshPosts(account: Account, postIds: string[]): Promise<void> {
+  const posts = await fetchInBatches(postIds, (batchIds) =>
     query(
       getCollection(account.firebase, POSTS),
       where('status', '==', 'visible'),

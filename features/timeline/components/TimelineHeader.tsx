@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { NotificationBell } from '@/features/notifications/components/NotificationBell';
 import { PointsPill } from '@/features/points/components/PointsPill';
 import { Wordmark } from '@/shared/components/brand/Wordmark';
 
@@ -9,6 +10,7 @@ export function TimelineHeader(): ReactNode {
       <Wordmark size={30} />
       <View className="flex-row items-center gap-1">
         <PointsPill />
+        <NotificationBell />
       </View>
     </View>
   );

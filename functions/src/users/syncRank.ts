@@ -1,6 +1,6 @@
-import { NOTIFICATIONS } from '@/domain/notifications/notification';
 import { getRankForPoints, isHigherRank } from '@/domain/points/ranks';
 import { USERS } from '@/domain/users/user';
+import { addNotification } from '../notifications/addNotification';
 import { getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 
@@ -17,16 +17,7 @@ export function syncRank(services: ServerServices, userId: string): Promise<void
       return;
     }
 
-    const notificationReference = getCollection(services, NOTIFICATIONS).doc();
     transaction.update(userReference, { rank, highestRank: rank });
-    transaction.create(notificationReference, {
-      id: notificationReference.id,
-      type: 'rank-up',
-      userId,
-      targetId: userId,
-      rank,
-      read: false,
-      createdAt: services.getNow(),
-    });
+    addNotification(services, transaction, { type: 'rank-up', userId, targetId: userId, rank });
   });
 }

@@ -57,7 +57,7 @@ export function TextField(props: TextFieldProps): ReactNode {
   );
 }
 
-function LengthCounter({ length, limit }: { length: number; limit: number }): ReactNode {
+export function LengthCounter({ length, limit }: { length: number; limit: number }): ReactNode {
   return (
     <Typography variant="caption" color={length > limit ? 'danger' : 'text-muted'}>
       {`${length} / ${limit}`}
