@@ -1,0 +1,1 @@
+export { PayoutAccountScreen as default } from '@/features/earnings/screens/PayoutAccountScreen';

@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { PayoutAccount } from '@/domain/money/payoutAccount';
+import { Button } from '@/shared/components/ui/Button';
+import { Card } from '@/shared/components/ui/Card';
+import { IconTile } from '@/shared/components/ui/IconTile';
+import { Tag } from '@/shared/components/ui/Tag';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { Typography } from '@/shared/components/ui/Typography';
+
+const STATE_STYLES = {
+  missing: { tone: 'secondary' },
+  pending: { tone: 'points', icon: 'time' },
+  verifying: { tone: 'points', icon: 'time' },
+  enabled: { tone: 'success', icon: 'checkmark-circle' },
+  restricted: { tone: 'danger', icon: 'alert-circle' },
+} as const;
+
+export function PayoutAccountCard({
+  payoutAccount,
+}: {
+  payoutAccount: PayoutAccount | null;
+}): ReactNode {
+  const { t } = useTranslation();
+  const state = payoutAccount?.isVerifying ? 'verifying' : (payoutAccount?.status ?? 'missing');
+  const stateLabel = t(`earnings.accountStates.${state}`);
+
+  return (
+    <Card>
+      <Touchable
+        aria-label={`${t('earnings.account')}, ${stateLabel}`}
+        onPress={openPayoutAccount}
+        className="flex-row items-center gap-3 px-3.5 py-3"
+      >
+        <IconTile icon="card" tone={STATE_STYLES[state].tone} size={36} />
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
+          <View>
+            <Typography variant="strong">{t('earnings.account')}</Typography>
+            <Typography variant="caption" color="text-muted">
+              {t('earnings.provider')}
+            </Typography>
+          </View>
+          <Tag {...STATE_STYLES[state]} label={stateLabel} />
+        </View>
+      </Touchable>
+      {state !== 'enabled' && (
+        <View className="gap-3 px-3.5 pb-3.5">
+          <Typography variant="caption" color="text-muted">
+            {t(`earnings.accountMessages.${state}`)}
+          </Typography>
+          <Button
+            label={t(`earnings.accountActions.${state}`)}
+            variant="soft"
+            isCompact
+            onPress={openPayoutAccount}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function openPayoutAccount(): void {
+  router.navigate('/payout-account');
+}

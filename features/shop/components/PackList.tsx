@@ -1,0 +1,55 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { POINT_PACKS } from '@/domain/money/packs';
+import { Card } from '@/shared/components/ui/Card';
+import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
+import type { Billing } from '@/shared/services/billing/billing';
+import { useBuyPack } from '../hooks/useBuyPack';
+import { shopKeys } from '../queryKeys';
+import { PackCard } from './PackCard';
+import { PacksUnavailableCard } from './PacksUnavailableCard';
+
+/** The packs that the store sells, at the store's prices. */
+export function PackList({ billing }: { billing: Billing }): ReactNode {
+  const products = useQuery({ queryKey: shopKeys.products, queryFn: () => billing.listProducts() });
+  const buying = useBuyPack(billing);
+  const offers = POINT_PACKS.flatMap((pack) => {
+    const product = products.data?.find(({ productId }) => productId === pack.productId);
+    return product ? { pack, price: product.price } : [];
+  });
+
+  if (offers.length === 0) {
+    return products.isFetching ? (
+      <PacksSkeleton />
+    ) : (
+      <PacksUnavailableCard onRetry={() => void products.refetch()} />
+    );
+  }
+  return offers.map(({ pack, price }) => (
+    <PackCard
+      key={pack.productId}
+      pack={pack}
+      price={price}
+      busyProductId={buying.isPending ? buying.variables : null}
+      onPress={() => buying.mutate(pack.productId)}
+    />
+  ));
+}
+
+function PacksSkeleton(): ReactNode {
+  return (
+    <Skeleton className="gap-3">
+      {POINT_PACKS.map(({ productId }) => (
+        <Card key={productId} className="flex-row items-center gap-3 p-3.5">
+          <SkeletonBlock className="h-[52px] w-[52px] rounded-button" />
+          <View className="flex-1 gap-2">
+            <SkeletonBlock className="h-4 w-3/4 rounded-full" />
+            <SkeletonBlock className="h-3.5 w-1/2 rounded-full" />
+          </View>
+          <SkeletonBlock className="h-11 w-[76px] rounded-input" />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}

@@ -1,0 +1,4 @@
+export const shopKeys = {
+  products: ['storeProducts'] as const,
+  recovery: ['purchaseRecovery'] as const,
+};

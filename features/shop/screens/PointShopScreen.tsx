@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { VerifyEmailPrompt } from '@/features/auth/components/VerifyEmailPrompt';
+import { ConnectionBanner } from '@/features/wallet/components/ConnectionBanner';
+import { WalletRecordList } from '@/features/wallet/components/WalletRecordList';
+import { useWallet } from '@/features/wallet/hooks/useWallet';
+import { useCurrentUser } from '@/shared/account/currentUser';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Card } from '@/shared/components/ui/Card';
+import { Page } from '@/shared/components/ui/Page';
+import { PageBody } from '@/shared/components/ui/PageBody';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { Typography } from '@/shared/components/ui/Typography';
+import { useServices } from '@/shared/services/appServices';
+import { PackList } from '../components/PackList';
+import { PacksUnavailableCard } from '../components/PacksUnavailableCard';
+import { SupportBalanceCard } from '../components/SupportBalanceCard';
+import { UnfinishedPurchaseBanner } from '../components/UnfinishedPurchaseBanner';
+
+export function PointShopScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { emailVerified } = useCurrentUser();
+  return (
+    <Page>
+      <PageHeader title={t('shop.title')} />
+      {emailVerified ? <VerifiedShop /> : <UnverifiedShop />}
+    </Page>
+  );
+}
+
+function UnverifiedShop(): ReactNode {
+  return (
+    <PageBody>
+      <SupportBalanceCard balance={0} />
+      <Card className="p-4">
+        <VerifyEmailPrompt reason="shop" />
+      </Card>
+    </PageBody>
+  );
+}
+
+function VerifiedShop(): ReactNode {
+  const { t } = useTranslation();
+  const { billing } = useServices();
+  const wallet = useWallet();
+  const balance = wallet.value?.supportBalance;
+
+  return (
+    <WalletRecordList listNames={['purchases', 'tipsSent']} revision={balance}>
+      <ConnectionBanner subscriptions={[wallet]} offlineMessage={t('shop.offline')} />
+      <SupportBalanceCard balance={balance} />
+      {balance !== undefined && balance < 0 && (
+        <Banner icon="alert-circle" tone="danger" message={t('shop.negativeBalance')} />
+      )}
+      <UnfinishedPurchaseBanner />
+      <Typography role="heading" variant="heading" className="mt-1">
+        {t('shop.choosePack')}
+      </Typography>
+      {billing ? <PackList billing={billing} /> : <PacksUnavailableCard />}
+      <Typography variant="caption" color="text-muted" className="mb-2 px-4 text-center">
+        {t('shop.notice')}
+      </Typography>
+    </WalletRecordList>
+  );
+}

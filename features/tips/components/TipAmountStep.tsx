@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ConnectionBanner } from '@/features/wallet/components/ConnectionBanner';
+import { useWallet } from '@/features/wallet/hooks/useWallet';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Button } from '@/shared/components/ui/Button';
+import { Typography } from '@/shared/components/ui/Typography';
+import { useIsOnline } from '@/shared/network/connectivity';
+import { tipFormSchema, type TipForm } from '../services/tipForm';
+import { TipAmountField } from './TipAmountField';
+import type { TipQuote } from './TipConfirmationStep';
+import { TipHeading, type TipRecipient } from './TipHeading';
+
+interface TipAmountStepProps {
+  recipient: TipRecipient;
+  form: TipForm;
+  onSubmit: (quote: TipQuote) => void;
+}
+
+export function TipAmountStep({ recipient, form, onSubmit }: TipAmountStepProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const wallet = useWallet();
+  const balance = wallet.value?.supportBalance;
+  const amount = tipFormSchema.safeParse(useWatch({ control: form.control })).data?.amount;
+  const hasLiveBalance = balance !== undefined && isOnline;
+  const submitForm = form.handleSubmit((values) => {
+    if (hasLiveBalance) onSubmit({ amount: values.amount, balance });
+  });
+
+  return (
+    <>
+      <TipHeading recipient={recipient} title={t('tips.title', { name: recipient.displayName })} />
+      <TipAmountField control={form.control} />
+      <BalanceRow balance={balance} />
+      <ConnectionBanner subscriptions={[wallet]} offlineMessage={t('tips.offline')} />
+      {hasLiveBalance && amount !== undefined && amount > balance ? (
+        <ShortBalanceNotice amount={amount} balance={balance} />
+      ) : (
+        <Button
+          label={
+            amount === undefined ? t('tips.sendWithoutAmount') : t('tips.send', { count: amount })
+          }
+          isDisabled={!hasLiveBalance}
+          onPress={() => void submitForm()}
+        />
+      )}
+    </>
+  );
+}
+
+function BalanceRow({ balance }: { balance: number | undefined }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="-my-2 flex-row items-center">
+      <Typography className="flex-1">
+        {t('tips.balance')}{' '}
+        <Typography variant="strong">
+          {balance === undefined ? '–' : t('wallet.points', { count: balance })}
+        </Typography>
+      </Typography>
+      <Button
+        label={t('tips.getPoints')}
+        variant="text"
+        isCompact
+        onPress={openShop}
+        className="-mr-3"
+      />
+    </View>
+  );
+}
+
+function ShortBalanceNotice({ amount, balance }: TipQuote): ReactNode {
+  const { t } = useTranslation();
+  const message =
+    balance < 0 ? t('shop.negativeBalance') : t('tips.shortfall', { count: amount - balance });
+  return (
+    <>
+      <Banner icon="information-circle" message={message} />
+      <Button label={t('tips.openShop')} icon="bag-handle" variant="secondary" onPress={openShop} />
+    </>
+  );
+}
+
+function openShop(): void {
+  router.navigate('/shop');
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { User } from '@/domain/users/user';
+import { Avatar } from '@/shared/components/ui/Avatar';
+import { Typography } from '@/shared/components/ui/Typography';
+
+export type TipRecipient = Pick<User, 'displayName' | 'avatarUrl'>;
+
+export function TipHeading({
+  recipient,
+  title,
+}: {
+  recipient: TipRecipient;
+  title: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="items-center gap-1.5">
+      <Avatar user={recipient} size={68} />
+      <Typography role="heading" variant="subtitle" className="text-center">
+        {title}
+      </Typography>
+      <Typography variant="caption" color="text-muted" className="text-center">
+        {t('tips.notice')}
+      </Typography>
+    </View>
+  );
+}

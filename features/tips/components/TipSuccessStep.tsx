@@ -1,0 +1,73 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { Avatar } from '@/shared/components/ui/Avatar';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Button } from '@/shared/components/ui/Button';
+import { Icon } from '@/shared/components/ui/Icon';
+import { Typography } from '@/shared/components/ui/Typography';
+import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
+import type { TipRecipient } from './TipHeading';
+
+const DECORATION_DELAY_MS = 60;
+
+const DECORATIONS = [
+  { name: 'heart', color: 'primary', size: 30, left: 8, top: 26 },
+  { name: 'sparkles', color: 'highlight', size: 28, left: 190, top: 8 },
+  { name: 'flower', color: 'petal', size: 22, left: 22, top: 108 },
+  { name: 'gift', color: 'secondary', size: 30, left: 194, top: 100 },
+  { name: 'heart', color: 'petal', size: 16, left: 218, top: 60 },
+] as const;
+
+interface TipSuccessStepProps {
+  recipient: TipRecipient;
+  amount: number;
+  isReplay: boolean;
+  onClose: () => void;
+}
+
+export function TipSuccessStep({
+  recipient,
+  amount,
+  isReplay,
+  onClose,
+}: TipSuccessStepProps): ReactNode {
+  const { t } = useTranslation();
+  const message = t('tips.sent', { count: amount, name: recipient.displayName });
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+
+  return (
+    <>
+      <View className="items-center gap-1.5 py-2">
+        <View className="mb-2 w-60 items-center">
+          <View className="rounded-full bg-primary-soft p-4">
+            <View className="rounded-full bg-surface p-1">
+              <Avatar user={recipient} size={96} />
+            </View>
+          </View>
+          {DECORATIONS.map(({ left, top, ...icon }, index) => (
+            <Animated.View
+              key={index}
+              entering={ZoomIn.duration(MOTION_DURATION_MS).delay(index * DECORATION_DELAY_MS)}
+              style={{ position: 'absolute', left, top }}
+            >
+              <Icon {...icon} />
+            </Animated.View>
+          ))}
+        </View>
+        <Typography role="heading" variant="title" className="text-center">
+          {t('tips.thanksTitle')}
+        </Typography>
+        <Typography color="text-muted" className="text-center">
+          {message}
+        </Typography>
+      </View>
+      {isReplay && (
+        <Banner icon="checkmark-circle" tone="success" message={t('tips.replayNotice')} />
+      )}
+      <Button label={t('tips.done')} onPress={onClose} />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Payout } from '@/domain/money/payout';
+import { IconTile } from '@/shared/components/ui/IconTile';
+import { Tag } from '@/shared/components/ui/Tag';
+import { RecordRow } from './RecordRow';
+
+export const PAYOUT_STATUS_STYLES = {
+  requested: { icon: 'time', tone: 'points' },
+  processing: { icon: 'paper-plane', tone: 'secondary' },
+  paid: { icon: 'checkmark-circle', tone: 'success' },
+  failed: { icon: 'alert-circle', tone: 'danger' },
+} as const;
+
+export function PayoutRow({ payout }: { payout: Payout }): ReactNode {
+  const { t } = useTranslation();
+  const { status, points, yenAmount, createdAt } = payout;
+  const { icon, tone } = PAYOUT_STATUS_STYLES[status];
+
+  return (
+    <RecordRow
+      image={<IconTile icon={icon} tone={tone} size={40} />}
+      title={t('wallet.yen', { yen: yenAmount })}
+      detail={t(status === 'failed' ? 'wallet.pointsReturned' : 'wallet.points', { count: points })}
+      createdAt={createdAt}
+    >
+      <Tag label={t(`wallet.statuses.${status}`)} tone={tone} />
+    </RecordRow>
+  );
+}

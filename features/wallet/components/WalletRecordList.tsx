@@ -1,0 +1,55 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { RowList } from '@/shared/components/ui/RowList';
+import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
+import { useWalletRecords } from '../hooks/useWalletRecords';
+import type { WalletListName, WalletRecord } from '../services/walletHistory';
+import { PayoutRow } from './PayoutRow';
+import { PurchaseRow } from './PurchaseRow';
+import { TipRow } from './TipRow';
+
+interface WalletRecordListProps extends PropsWithChildren {
+  listNames: [WalletListName, WalletListName];
+  /** The lists refetch when this changes. */
+  revision: string | number | undefined;
+}
+
+/** The body of Point Shop and Earnings: `children`, then two lists under a segmented control. */
+export function WalletRecordList({
+  listNames,
+  revision,
+  children,
+}: WalletRecordListProps): ReactNode {
+  const { t } = useTranslation();
+  const [listName, setListName] = useState(listNames[0]);
+  const records = useWalletRecords(listName, revision);
+  const options = listNames.map((value) => ({ value, label: t(`wallet.lists.${value}`) }));
+
+  return (
+    <RowList
+      source={records}
+      getKey={(record) => record.id}
+      renderRow={renderRecord}
+      header={
+        <View className="gap-3 px-4 pb-3 pt-1">
+          {children}
+          <SegmentedControl options={options} selectedValue={listName} onSelect={setListName} />
+        </View>
+      }
+      emptyView={
+        <EmptyView
+          icons={['heart', 'wallet', 'gift']}
+          title={t(`wallet.emptyTitles.${listName}`)}
+          message={t(`wallet.emptyMessages.${listName}`)}
+        />
+      }
+    />
+  );
+}
+
+function renderRecord(record: WalletRecord): ReactNode {
+  if ('productId' in record) return <PurchaseRow purchase={record} />;
+  return 'yenAmount' in record ? <PayoutRow payout={record} /> : <TipRow tip={record} />;
+}
