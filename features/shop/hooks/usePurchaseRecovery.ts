@@ -1,5 +1,7 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { WALLET_RECORDS_KEY } from '@/features/wallet/hooks/useWalletRecords';
+import { useAccount } from '@/shared/account/account';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { useServices } from '@/shared/services/appServices';
 import type { Billing } from '@/shared/services/billing/billing';
@@ -9,12 +11,16 @@ import { recoverPurchases, type RecoveryResult } from '../services/purchaseFlow'
 /** Recovers unfinished purchases on mount, on reconnection and on each return to the foreground. */
 export function usePurchaseRecovery(): UseQueryResult<RecoveryResult> {
   const { t } = useTranslation();
-  const { billing, firebase } = useServices();
+  const { firebase, queryClient } = useAccount();
+  const { billing } = useServices();
 
   async function runRecovery(storeBilling: Billing): Promise<RecoveryResult> {
     const result = await recoverPurchases(firebase, storeBilling);
     if (result.creditedPoints > 0)
       showToast(t('shop.outcomes.credited', { count: result.creditedPoints }));
+    // A pending purchase joins the list without a change of balance, which would refetch it.
+    if (result.hasPendingPurchase)
+      void queryClient.invalidateQueries({ queryKey: WALLET_RECORDS_KEY });
     return result;
   }
 

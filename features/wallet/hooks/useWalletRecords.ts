@@ -7,7 +7,7 @@ import {
   type WalletRecord,
 } from '../services/walletHistory';
 
-const QUERY_KEY = ['walletRecords'];
+export const WALLET_RECORDS_KEY = ['walletRecords'];
 
 /** Pages a list, and refetches it when `revision`, a value from a listener, changes. */
 export function useWalletRecords(
@@ -15,14 +15,14 @@ export function useWalletRecords(
   revision: string | number | undefined,
 ): PagedItems<WalletRecord> {
   const account = useAccount();
-  const records = usePagedQuery([...QUERY_KEY, listName], (cursor) =>
+  const records = usePagedQuery([...WALLET_RECORDS_KEY, listName], (cursor) =>
     fetchWalletRecords(account, listName, cursor),
   );
 
   // The clean-up also runs on unmount, after which no listener would notice a change.
   useEffect(() => {
     if (revision === undefined) return;
-    return () => void account.queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+    return () => void account.queryClient.invalidateQueries({ queryKey: WALLET_RECORDS_KEY });
   }, [account, revision]);
 
   return records;
