@@ -4,18 +4,22 @@ import { registerApp } from '@/registerApp';
 import { createDevServices } from './client/createDevServices';
 import { BROWSER_FILE_SHARER } from './standIns/browserFileSharer';
 import { DrawnMap } from './standIns/DrawnMap';
+import { FRAME_BROWSER } from './standIns/frameBrowser';
 import { ListDatePicker } from './standIns/ListDatePicker';
 import { createMemoryFileStore } from './standIns/memoryFileStore';
+import { PLAIN_SECURE_STORE } from './standIns/plainSecureStore';
 
 registerApp(
   createDevServices({
     appUrl: new URL(window.location.href),
     persistence: browserLocalPersistence,
     deviceServices: {
+      browser: FRAME_BROWSER,
       DatePicker: ListDatePicker,
       fileSharer: BROWSER_FILE_SHARER,
       fileStore: createMemoryFileStore(localStorage),
       openSystemSettings: () => Promise.resolve(window.alert('A phone opens its settings here.')),
+      secureStore: PLAIN_SECURE_STORE,
       StaticMap: DrawnMap,
       setNativeColorScheme: () => undefined,
     },

@@ -2,8 +2,10 @@ import type { Persistence } from 'firebase/auth';
 import { FUNCTIONS_REGION } from '@/domain/api/contract';
 import type { AppServices, DeviceServices } from '@/shared/services/appServices';
 import { createFirebaseMediaStore } from '@/shared/services/mediaStore/firebaseMediaStore';
+import { FAKE_BILLING } from '../billing/fakeBilling';
 import { getEndpoints } from '../endpoints';
 import { connectEmulators } from './connectEmulators';
+import { redirectLoopback } from './redirectLoopback';
 
 interface DevServiceOptions {
   appUrl: URL;
@@ -22,6 +24,8 @@ export function createDevServices({
   const functionsUrl = `http://${appUrl.hostname}:${ports.functions}/${projectId}/${FUNCTIONS_REGION}`;
   return {
     ...deviceServices,
+    billing: FAKE_BILLING,
+    browser: redirectLoopback(deviceServices.browser, appUrl.hostname),
     firebase,
     mediaStore: createFirebaseMediaStore(firebase, deviceServices.fileStore, functionsUrl),
   };

@@ -1,17 +1,22 @@
 import { createContext, use, type ComponentType } from 'react';
 import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
+import type { Billing } from './billing/billing';
+import type { Browser } from './browser/browser';
 import type { DatePickerProps } from './datePicker/datePickerProps';
 import type { FileSharer } from './fileSharer/fileSharer';
 import type { FileStore } from './fileStore/fileStore';
 import type { MapProps } from './map/mapProps';
 import type { MediaStore } from './mediaStore/mediaStore';
+import type { SecureStore } from './secureStore/secureStore';
 
 /** What only a phone provides. The browser preview and the tests hand in stand-ins. */
 export interface DeviceServices {
+  browser: Browser;
   DatePicker: ComponentType<DatePickerProps>;
   fileSharer: FileSharer;
   fileStore: FileStore;
   openSystemSettings: () => Promise<void>;
+  secureStore: SecureStore;
   /** `null` in a build that cannot show a map. */
   StaticMap: ComponentType<MapProps> | null;
   /** Themes what the system draws, such as pickers and the share sheet. */
@@ -20,6 +25,8 @@ export interface DeviceServices {
 
 /** Everything that an entry point hands to the app. */
 export interface AppServices extends DeviceServices {
+  /** `null` in a build without a store adapter, where Point Shop sells nothing. */
+  billing: Billing | null;
   firebase: FirebaseClients;
   mediaStore: MediaStore;
 }

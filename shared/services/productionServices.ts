@@ -18,6 +18,7 @@ export function createProductionServices(configuration: Configuration): AppServi
   const functionsUrl = `https://${FUNCTIONS_REGION}-${app.options.projectId}.cloudfunctions.net`;
   return {
     ...NATIVE_DEVICE_SERVICES,
+    billing: null,
     firebase,
     mediaStore: createFirebaseMediaStore(firebase, NATIVE_DEVICE_SERVICES.fileStore, functionsUrl),
   };

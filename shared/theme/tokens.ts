@@ -60,6 +60,7 @@ export const DARK_COLORS: Colors = {
 };
 
 export const HEADER_GRADIENT = ['#CE1A5E', '#9C1660'] as const;
+export const SUPPORT_GRADIENT = ['#545ED8', '#3841B0'] as const;
 
 export const RANK_COLORS = {
   S: { gradient: ['#FFD75E', '#E89A0C'], letter: '#4A2C00' },

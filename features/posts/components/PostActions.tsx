@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { CommentButton } from '@/features/comments/components/CommentButton';
 import { LikeButton } from '@/features/likes/components/LikeButton';
+import { TipButton } from '@/features/tips/components/TipButton';
 
 /** The action row of a post, on its card and on Post Detail. */
 export function PostActions({ post }: { post: Post }): ReactNode {
@@ -12,6 +13,7 @@ export function PostActions({ post }: { post: Post }): ReactNode {
         <LikeButton post={post} />
         <CommentButton post={post} />
       </View>
+      <TipButton post={post} />
     </View>
   );
 }

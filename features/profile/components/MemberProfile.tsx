@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { User } from '@/domain/users/user';
+import { ProfileTipButton } from '@/features/tips/components/ProfileTipButton';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { BadgesRow } from './BadgesRow';
 import { ProfileView } from './ProfileView';
@@ -8,6 +9,7 @@ import { ProfileView } from './ProfileView';
 export function MemberProfile({ user }: { user: User }): ReactNode {
   return (
     <ProfileView user={user} isStacked>
+      <ProfileTipButton user={user} />
       <RowGroup>
         <BadgesRow userId={user.id} />
       </RowGroup>

@@ -29,6 +29,18 @@ export function OwnProfileScreen({ isStacked = false }: { isStacked?: boolean })
       <RowGroup>
         <BadgesRow userId={user.id} />
         <LinkRow
+          icon="wallet"
+          tone="success"
+          label={t('earnings.title')}
+          onPress={() => router.navigate('/earnings')}
+        />
+        <LinkRow
+          icon="gift"
+          tone="secondary"
+          label={t('shop.title')}
+          onPress={() => router.navigate('/shop')}
+        />
+        <LinkRow
           icon="receipt"
           tone="secondary"
           label={t('pointHistory.title')}

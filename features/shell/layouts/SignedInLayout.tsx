@@ -3,6 +3,8 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSession } from '@/features/auth/hooks/useSession';
 import { BlockListLoader } from '@/features/safety/components/BlockListLoader';
+import { PurchaseRecovery } from '@/features/shop/components/PurchaseRecovery';
+import { TipSheetHost } from '@/features/tips/components/TipSheetHost';
 import { AccountContext } from '@/shared/account/account';
 import { CurrentUserContext } from '@/shared/account/currentUser';
 
@@ -16,6 +18,8 @@ export function SignedInLayout(): ReactNode {
         <QueryClientProvider client={session.account.queryClient}>
           <BlockListLoader>
             <SignedInNavigator />
+            <PurchaseRecovery />
+            <TipSheetHost />
           </BlockListLoader>
         </QueryClientProvider>
       </CurrentUserContext>
