@@ -1,13 +1,16 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import type { Like } from '@/domain/likes/like';
+import { buildPlaceFields } from '@/domain/places/place';
 import { calculateActivityPoints } from '@/domain/points/activityPoints';
 import { getRankForPoints } from '@/domain/points/ranks';
 import { buildNewPost, type Post } from '@/domain/posts/post';
 import { settlePost } from '@/domain/posts/settlement';
 import { getJstDate, getJstMonth, shiftDate } from '@/domain/time/calendar';
 import { PEOPLE, type Person } from './people';
+import { listPlaces } from './places';
 import { POST_TEXTS } from './postTexts';
 import { pickDistinctItems, pickInteger, pickItem } from './random';
+import { listPhotoUrls } from './uploads';
 
 const MINUTES_PER_DAY = 24 * 60;
 // Older posts get fewer likes, which keeps the seed small enough to load in seconds.
@@ -32,12 +35,19 @@ export interface Activity {
 export function buildActivity(person: Person, now: Date): Activity {
   const { maxGapDays } = HABITS_BY_RANK[getRankForPoints(person.targetPoints)];
   const others = PEOPLE.filter((other) => other !== person);
+  const places = listPlaces(person);
   const activity: Activity = { person, posts: [], likes: [] };
   let createdAt = subMinutes(now, pickInteger(10, maxGapDays ** 2 * 30));
   let totalPoints = 0;
 
   while (totalPoints < person.targetPoints) {
-    const post = buildPost(person, activity.posts.length, createdAt);
+    const index = activity.posts.length;
+    const textPost = buildPost(person, index, createdAt);
+    const post = {
+      ...textPost,
+      ...buildPlaceFields(places[index % places.length] ?? null),
+      photoUrls: listPhotoUrls(person, textPost, index, now),
+    };
     const likers = pickDistinctItems(others, post.likeCount);
     activity.posts.push(post);
     activity.likes.push(

@@ -13,6 +13,7 @@ import type { ServerServices } from '@/functions/src/runtime/services';
 import type { Activity } from './activity';
 import { buildStatistics } from './buildStatistics';
 import type { SeedWriter } from './seedWriter';
+import { getAvatarUrl } from './uploads';
 
 /** Adds a member with their posts and likes, and the ledger, scores and statistics that follow. */
 export async function seedMember(
@@ -32,6 +33,7 @@ export async function seedMember(
   const createdAt = posts.at(-1)?.createdAt ?? now;
   const user = {
     ...buildNewUser({ id, displayName, prefecture, emailVerified: false, createdAt }),
+    avatarUrl: getAvatarUrl(id),
     totalPoints,
     rank,
     highestRank: rank,

@@ -63,9 +63,7 @@ function decodePrefecture(encoded: (typeof encodedLandmarks)[number]): LandmarkR
         lat: latUnits / UNITS_PER_DEGREE,
         lng: lngUnits / UNITS_PER_DEGREE,
       },
-      searchKeys: isStation
-        ? [`${nameKey}駅`, ...readingKeys.map((key) => `${key}eki`)]
-        : [nameKey, ...readingKeys],
+      searchKeys: [nameKey, ...readingKeys].map((key) => (isStation ? `${key}eki` : key)),
     };
   });
 }

@@ -10,6 +10,7 @@ export function buildSearchKey(text: string): string {
     .replace(/[\u0300-\u036f]/g, '') // Tōkyō
     .normalize('NFC')
     .toLowerCase()
+    .replaceAll('駅', 'えき')
     .replace(/([\u4e00-\u9fff々])[ヶケヵ]/g, '$1が'); // 茅ヶ崎, 茅ケ崎
 
   // The conversion through kana also reads other romanisations, such as `sibuya`.
@@ -18,5 +19,5 @@ export function buildSearchKey(text: string): string {
     .replace(/m(?=[bmp])/g, 'n') // Shimbashi
     .replace(/oh(?=[^aeiouy])/g, 'o') // Ohta
     .replace(/o[ou]+/g, 'o')
-    .replace(/([aeu])\1+/g, '$1');
+    .replace(/uu+/g, 'u');
 }

@@ -5,10 +5,10 @@ import { buildSearchKey } from './searchKey';
 const MAX_RESULT_COUNT = 30;
 const MAX_QUERY_LENGTH = 100;
 
-const ENGLISH_SUFFIX = /[\s-]+(city|ward|town|village|prefecture)\b/gi;
-const STATION_SUFFIX = /(\S)[\s-]+(?:station\b|sta\b\.?|eki\b|駅)/gi;
+const IGNORED_WORDS = /^\s*JR|[\s-](city|ward|town|village|prefecture)\b/gi;
+const STATION_WORD = /[\s-]+(station\b|sta\b|eki\b|駅)/gi;
 /** What may follow a whole name: 渋谷 is all of the name of 渋谷区 and of 渋谷駅. */
-const NAME_SUFFIX = /^([都府県市区町村駅]|to|fu|ken|shi|ku|machi|cho|mura|son|eki)?$/;
+const NAME_SUFFIX = /^([都府県市区町村]|to|fu|ken|shi|ku|machi|cho|mura|son|eki)?$/;
 
 interface IndexEntry extends LandmarkRecord {
   /** The keys of the prefecture, municipality and station, joined as in an address. */
@@ -17,40 +17,45 @@ interface IndexEntry extends LandmarkRecord {
 
 let searchIndex: IndexEntry[] | undefined;
 
-/** Finds stations, municipalities and prefectures by kanji, kana or romaji, best match first. */
-export function searchPlaces(query: string): Landmark[] {
-  const terms = query.length > MAX_QUERY_LENGTH ? [] : parseTerms(query);
-  if (terms.length === 0) return [];
-
+/** Builds the index on the first call. */
+export function loadSearchIndex(): IndexEntry[] {
   searchIndex ??= buildSearchIndex();
-  return searchIndex
-    .filter(({ addressKeys }) => terms.every((term) => addressKeys.includes(term)))
-    .map(({ landmark, searchKeys }) => ({ landmark, score: scoreMatch(searchKeys, terms) }))
-    .sort((first, second) => second.score - first.score)
-    .slice(0, MAX_RESULT_COUNT)
-    .map(({ landmark }) => landmark);
+  return searchIndex;
 }
 
-function parseTerms(query: string): string[] {
-  return query
-    .normalize('NFKC')
-    .replace(ENGLISH_SUFFIX, '')
-    .replace(STATION_SUFFIX, '$1駅')
+/** Finds stations, municipalities and prefectures by kanji, kana or romaji, best match first. */
+export function searchPlaces(query: string): Landmark[] {
+  if (query.length > MAX_QUERY_LENGTH) return [];
+  const text = query.normalize('NFKC').replace(IGNORED_WORDS, '').replace(STATION_WORD, '駅');
+  const wordKeys = text
     .split(/[\s,、]+/)
     .map(buildSearchKey)
-    .map((term) => term.replace(/^(\w+)駅$/, '$1eki').replace(/(\W)eki$/, '$1駅'))
     .filter(Boolean);
+  if (wordKeys.length === 0) return [];
+
+  // Several words are one name ("Shin Osaka"), or else parts of an address ("Fuchu Tokyo").
+  const nameMatches = wordKeys.length > 1 ? findMatches([buildSearchKey(text)]) : [];
+  return nameMatches.length > 0 ? nameMatches : findMatches(wordKeys);
+}
+
+function findMatches(terms: string[]): Landmark[] {
+  const matchesByScore: Landmark[][] = [];
+  for (const { landmark, searchKeys, addressKeys } of loadSearchIndex()) {
+    if (!terms.every((term) => addressKeys.includes(term))) continue;
+    const score = terms.reduce((sum, term) => sum + scoreMatch(searchKeys, term), 0);
+    const matches = (matchesByScore[score] ??= []);
+    if (matches.length < MAX_RESULT_COUNT) matches.push(landmark);
+  }
+  return matchesByScore.reverse().flat().slice(0, MAX_RESULT_COUNT);
 }
 
 /** Scores 3 for a whole name, 2 for its start, 1 for a part, and 0 for a match of the address only. */
-function scoreMatch(searchKeys: string[], terms: string[]): number {
+function scoreMatch(searchKeys: string[], term: string): number {
   let score = 0;
-  for (const term of terms) {
-    for (const key of searchKeys) {
-      const index = key.indexOf(term);
-      if (index === 0 && NAME_SUFFIX.test(key.slice(term.length))) return 3;
-      if (index >= 0) score = Math.max(score, index === 0 ? 2 : 1);
-    }
+  for (const key of searchKeys) {
+    const index = key.indexOf(term);
+    if (index === 0 && NAME_SUFFIX.test(key.slice(term.length))) return 3;
+    if (index >= 0) score = Math.max(score, index === 0 ? 2 : 1);
   }
   return score;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { photoUrlSchema } from '../media/photos';
 import { prefectureCodeSchema } from '../places/prefectures';
 import { buildTextSchema } from '../text/userText';
 
@@ -14,11 +15,18 @@ export const displayNameSchema = buildTextSchema({
 export const profileInputSchema = z.object({
   displayName: displayNameSchema,
   prefecture: prefectureCodeSchema.nullable(),
+  avatarUrl: photoUrlSchema.nullable(),
 });
 export type ProfileInput = z.infer<typeof profileInputSchema>;
 
 export const createProfileContract = {
   name: 'createProfile',
+  input: profileInputSchema.extend({ avatarUrl: photoUrlSchema.nullable().default(null) }),
+  output: z.null(),
+};
+
+export const updateProfileContract = {
+  name: 'updateProfile',
   input: profileInputSchema,
   output: z.null(),
 };

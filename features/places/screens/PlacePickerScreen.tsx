@@ -1,7 +1,8 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { formatPlaceName, type Place } from '@/domain/places/place';
+import { loadSearchIndex } from '@/domain/places/searchPlaces';
 import { measureText } from '@/domain/text/userText';
 import { ActionRow } from '@/shared/components/ui/ActionRow';
 import { Button } from '@/shared/components/ui/Button';
@@ -33,6 +34,9 @@ export function PlacePickerScreen(props: PlacePickerScreenProps): ReactNode {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const isSearching = measureText(deferredQuery) > 0;
+
+  // Builds the index while the screen slides in, so that the first keystroke does not wait.
+  useEffect(() => void loadSearchIndex(), []);
 
   function updatePlace(fields: Partial<Place>): void {
     Keyboard.dismiss();

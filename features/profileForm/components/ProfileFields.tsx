@@ -10,6 +10,7 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { TextField } from '@/shared/components/ui/TextField';
 import { translateIssue } from '@/shared/i18n/errorMessages';
+import { AvatarField } from './AvatarField';
 
 interface FieldProps {
   control: Control<ProfileInput>;
@@ -17,7 +18,8 @@ interface FieldProps {
 
 export function ProfileFields({ control }: FieldProps): ReactNode {
   return (
-    <View className="gap-5">
+    <View className="gap-5 pt-2">
+      <AvatarField control={control} />
       <DisplayNameField control={control} />
       <PrefectureField control={control} />
     </View>

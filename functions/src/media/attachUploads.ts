@@ -1,6 +1,7 @@
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { ApiError } from '@/domain/api/errors';
 import { parseUploadId } from '@/domain/media/uploadUrl';
+import type { User } from '@/domain/users/user';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 import { deleteUploads, UPLOADS, type Upload, type UploadTarget } from './uploads';
@@ -45,4 +46,19 @@ export async function attachUploads(
 
   for (const reference of references) transaction.update(reference, { target });
   deleteUploads(services, transaction, removedUrls);
+}
+
+/** attachUploads for `avatarUrl`, which replaces the stored avatar of `user`. */
+export function attachAvatar(
+  services: ServerServices,
+  transaction: Transaction,
+  user: Pick<User, 'id' | 'avatarUrl'>,
+  avatarUrl: string | null,
+): Promise<void> {
+  return attachUploads(services, transaction, {
+    ownerId: user.id,
+    target: { type: 'user', id: user.id },
+    urls: avatarUrl === null ? [] : [avatarUrl],
+    previousUrls: user.avatarUrl === null ? [] : [user.avatarUrl],
+  });
 }

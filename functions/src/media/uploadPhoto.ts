@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { assertUploadSize, photoVariantSchema, uploadPhotoContract } from '@/domain/media/photos';
+import { assertUploadSize, uploadPhotoContract } from '@/domain/media/photos';
 import { buildUploadUrl } from '@/domain/media/uploadUrl';
 import { USERS } from '@/domain/users/user';
 import { requireActiveUser, requireSignIn, type Identity } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
-import { fetchDocument, getCollection } from '../runtime/database';
+import { fetchDocument } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 import { encodePhoto } from './encodePhoto';
-import { getFileReference, UPLOADS } from './uploads';
+import { createUpload } from './uploads';
 
 export const uploadPhoto = defineCallable({
   contract: uploadPhotoContract,
@@ -19,17 +19,8 @@ export const uploadPhoto = defineCallable({
     const files = await encodePhoto(Buffer.from(input.base64, 'base64'));
 
     const id = randomUUID();
-    const batch = services.firestore.batch();
-    batch.create(getCollection(services, UPLOADS).doc(id), {
-      id,
-      ownerId: caller.uid,
-      target: null,
-      createdAt: services.getNow(),
-    });
-    for (const variant of photoVariantSchema.options) {
-      batch.create(getFileReference(services, id, variant), { bytes: files[variant] });
-    }
-    await batch.commit();
+    const upload = { id, ownerId: caller.uid, target: null, createdAt: services.getNow() };
+    await createUpload(services, upload, files);
     return { url: buildUploadUrl(id) };
   },
 });

@@ -5,6 +5,7 @@ import { photoVariantSchema, type PhotoVariant } from '@/domain/media/photos';
 import { parseUploadId } from '@/domain/media/uploadUrl';
 import { fetchDocument, getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
+import type { PhotoFiles } from './encodePhoto';
 
 export const PHOTO_CONTENT_TYPE = 'image/webp';
 
@@ -31,12 +32,25 @@ export const UPLOAD_FILES: CollectionDefinition<UploadFile> = {
   schema: uploadFileSchema,
 };
 
-export function getFileReference(
+function getFileReference(
   services: ServerServices,
   uploadId: string,
   variant: PhotoVariant,
 ): DocumentReference<UploadFile> {
   return getCollection(services, UPLOAD_FILES).doc(`${uploadId}_${variant}`);
+}
+
+export async function createUpload(
+  services: ServerServices,
+  upload: Upload,
+  files: PhotoFiles,
+): Promise<void> {
+  const batch = services.firestore.batch();
+  batch.create(getCollection(services, UPLOADS).doc(upload.id), upload);
+  for (const variant of photoVariantSchema.options) {
+    batch.create(getFileReference(services, upload.id, variant), { bytes: files[variant] });
+  }
+  await batch.commit();
 }
 
 export async function fetchUpload(

@@ -2,6 +2,7 @@ import { createProfileContract } from '@/domain/users/profile';
 import { STATISTICS, statisticsSchema } from '@/domain/users/statistics';
 import { buildNewUser, USERS } from '@/domain/users/user';
 import { ApiError } from '@/domain/api/errors';
+import { attachAvatar } from '../media/attachUploads';
 import { requireSignIn } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getCollection, runTransaction } from '../runtime/database';
@@ -20,9 +21,10 @@ export const createProfile = defineCallable({
       }
       if (existingUser) return null;
       await assertNoBlockedTerm(services, input.displayName);
+      await attachAvatar(services, transaction, { id: uid, avatarUrl: null }, input.avatarUrl);
 
       const user = buildNewUser({ ...input, id: uid, emailVerified, createdAt: services.getNow() });
-      transaction.create(userReference, user);
+      transaction.create(userReference, { ...user, avatarUrl: input.avatarUrl });
       transaction.create(getCollection(services, STATISTICS).doc(uid), statisticsSchema.parse({}));
       return null;
     }),

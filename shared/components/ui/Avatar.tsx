@@ -5,6 +5,7 @@ import type { User } from '@/domain/users/user';
 import { StoredImage } from '@/shared/components/StoredImage';
 import type { Tone } from '@/shared/theme/tokens';
 import { useColorPair } from '@/shared/theme/useTheme';
+import { Icon } from './Icon';
 
 const TONES: Tone[] = ['secondary', 'primary', 'success', 'points'];
 const MAX_THUMBNAIL_SIZE = 80;
@@ -30,13 +31,17 @@ export function Avatar(props: AvatarProps): ReactNode {
       className="items-center justify-center overflow-hidden"
       style={{ width: size, height: size, borderRadius, backgroundColor: background }}
     >
-      <Text
-        allowFontScaling={false}
-        className="font-bold"
-        style={{ color: foreground, fontSize: size * 0.4 }}
-      >
-        {initial.toUpperCase()}
-      </Text>
+      {initial === '' ? (
+        <Icon name="person" size={size * 0.46} color={foreground} />
+      ) : (
+        <Text
+          allowFontScaling={false}
+          className="font-bold"
+          style={{ color: foreground, fontSize: size * 0.4 }}
+        >
+          {initial.toUpperCase()}
+        </Text>
+      )}
       {user.avatarUrl !== null && (
         <StoredImage
           url={user.avatarUrl}

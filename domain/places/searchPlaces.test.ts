@@ -1,0 +1,57 @@
+import { listLandmarkNames } from './place';
+import { searchPlaces } from './searchPlaces';
+
+function searchNames(query) {
+  return searchPlaces(query).map((landmark) => listLandmarkNames(landmark, 'ja').join(' '));
+}
+
+test.each(['渋谷', 'しぶや', 'シブヤ', 'ｼﾌﾞﾔ', 'Shibuya', ' ＳＨＩＢＵＹＡ　', 'sibuya', 'しぶy'])(
+  'searchPlaces lists the ward and then the station for %j',
+  (query) => {
+    expect(searchNames(query).slice(0, 2)).toEqual(['渋谷区 東京都', '渋谷駅 渋谷区 東京都']);
+  },
+);
+
+test.each([
+  '渋谷駅',
+  '渋谷 駅',
+  'JR渋谷駅',
+  'しぶやえき',
+  'しぶや駅',
+  'Shibuya Station',
+  'shibuya-eki',
+])('searchPlaces lists the station first for %j', (query) => {
+  expect(searchNames(query)[0]).toBe('渋谷駅 渋谷区 東京都');
+});
+
+test.each([
+  ['Tōkyō', '東京都'],
+  ['toukyou', '東京都'],
+  ['Yokohama City', '横浜市 神奈川県'],
+  ['Shin Osaka', '新大阪駅 大阪市淀川区 大阪府'],
+  ['Gumma', '群馬県'],
+  ['かわごええき', '川越駅 川越市 埼玉県'],
+  ['茅ケ崎', '茅ヶ崎市 神奈川県'],
+  ['自由ヶ丘 東京', '自由が丘駅 目黒区 東京都'],
+  ['神奈川県藤沢市', '藤沢市 神奈川県'],
+  ['Fuchu, Hiroshima', '府中市 広島県'],
+  ['Chuo-ku, Hamamatsu', '浜松市中央区 静岡県'],
+  ['西８丁目', '西8丁目駅 札幌市中央区 北海道'],
+])('searchPlaces reads %j as %s', (query, expected) => {
+  expect(searchNames(query)[0]).toBe(expected);
+});
+
+test('searchPlaces tells cities of one name apart by prefecture', () => {
+  expect(searchNames('府中市').slice(0, 2)).toEqual(['府中市 東京都', '府中市 広島県']);
+});
+
+test.each(['', '　', '.*', 'Kugenuma Beach', 'あ'.repeat(101)])(
+  'searchPlaces finds nothing for %j',
+  (query) => {
+    expect(searchPlaces(query)).toEqual([]);
+  },
+);
+
+test('searchPlaces returns at most 30 results', () => {
+  expect(searchPlaces('a')).toHaveLength(30);
+});

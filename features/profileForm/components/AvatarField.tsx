@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import type { ProfileInput } from '@/domain/users/profile';
+import { PhotoSourceSheet } from '@/features/photos/components/PhotoSourceSheet';
+import { usePhotoSources } from '@/features/photos/hooks/usePhotoSources';
+import { prepareAvatar } from '@/features/photos/services/preparePhoto';
+import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
+import { Avatar } from '@/shared/components/ui/Avatar';
+import { Icon } from '@/shared/components/ui/Icon';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { Typography } from '@/shared/components/ui/Typography';
+import { useColor } from '@/shared/theme/useTheme';
+
+export function AvatarField({ control }: { control: Control<ProfileInput> }): ReactNode {
+  const { t } = useTranslation();
+  const iconColor = useColor('on-primary');
+  const { field } = useController({ control, name: 'avatarUrl' });
+  const displayName = useWatch({ control, name: 'displayName' }).trim();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { openSource, isBusy, errorMessage, modals } = usePhotoSources(
+    { allowsEditing: true, aspect: [1, 1] },
+    async ([sourceUri]) => {
+      if (sourceUri !== undefined) field.onChange(await prepareAvatar(sourceUri));
+    },
+  );
+
+  const label = field.value ? t('profileForm.changePhoto') : t('profileForm.addPhoto');
+  const removeAction: ActionRowProps = {
+    icon: 'trash',
+    label: t('profileForm.removePhoto'),
+    isDestructive: true,
+    onPress: () => field.onChange(null),
+  };
+
+  return (
+    <View>
+      <Touchable
+        aria-label={label}
+        aria-busy={isBusy}
+        disabled={isBusy}
+        onPress={() => setIsSheetVisible(true)}
+        className="items-center gap-2 self-center pb-1"
+      >
+        <View>
+          <Avatar user={{ displayName, avatarUrl: field.value }} size={104} />
+          <View className="absolute -bottom-0.5 -right-0.5 h-9 w-9 items-center justify-center rounded-full border-[3px] border-canvas bg-primary">
+            {isBusy ? (
+              <ActivityIndicator color={iconColor} />
+            ) : (
+              <Icon name="camera" size={16} color={iconColor} />
+            )}
+          </View>
+        </View>
+        <Typography variant="label" color="primary" className="text-center">
+          {label}
+        </Typography>
+      </Touchable>
+      <InlineError message={errorMessage} />
+      <PhotoSourceSheet
+        isVisible={isSheetVisible}
+        extraActions={field.value ? [removeAction] : []}
+        onSelect={openSource}
+        onClose={() => setIsSheetVisible(false)}
+      />
+      {modals}
+    </View>
+  );
+}

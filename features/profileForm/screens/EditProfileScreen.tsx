@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { updateProfileContract } from '@/domain/users/profile';
+import { useCurrentUser } from '@/shared/account/currentUser';
+import { Button } from '@/shared/components/ui/Button';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { Page } from '@/shared/components/ui/Page';
+import { PageBody } from '@/shared/components/ui/PageBody';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { showToast } from '@/shared/components/ui/toastStore';
+import { Typography } from '@/shared/components/ui/Typography';
+import { callFunction } from '@/shared/firebase/callFunction';
+import { goBack } from '@/shared/navigation/goBack';
+import { useServices } from '@/shared/services/appServices';
+import { ProfileFields } from '../components/ProfileFields';
+import { useProfileForm } from '../hooks/useProfileForm';
+
+export function EditProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const { displayName, prefecture, avatarUrl } = useCurrentUser();
+  const form = useProfileForm({
+    storedProfile: { displayName, prefecture, avatarUrl },
+    saveProfile: (input) => callFunction(firebase, updateProfileContract, input),
+    onSaved: () => {
+      showToast(t('profileForm.saved'));
+      goBack();
+    },
+  });
+
+  const footer = (
+    <>
+      <InlineError message={form.errorMessage} />
+      <Button
+        label={t('profileForm.save')}
+        isBusy={form.isSaving}
+        isDisabled={!form.isDirty}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Page>
+      <PageHeader title={t('profileForm.editTitle')} />
+      <PageBody footer={footer}>
+        <ProfileFields control={form.control} />
+        <Typography variant="caption" color="text-muted">
+          {t('profileForm.visibility')}
+        </Typography>
+      </PageBody>
+    </Page>
+  );
+}
