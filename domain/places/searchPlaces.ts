@@ -34,11 +34,12 @@ export function searchPlaces(query: string): Landmark[] {
   if (wordKeys.length === 0) return [];
 
   // Several words are one name ("Shin Osaka"), or else parts of an address ("Fuchu Tokyo").
-  const nameMatches = wordKeys.length > 1 ? findMatches([buildSearchKey(text)]) : [];
-  return nameMatches.length > 0 ? nameMatches : findMatches(wordKeys);
+  const nameMatches =
+    wordKeys.length > 1 ? findMatches([buildSearchKey(text)], { minScore: 1 }) : [];
+  return nameMatches.length > 0 ? nameMatches : findMatches(wordKeys, { minScore: 0 });
 }
 
-function findMatches(terms: string[]): Landmark[] {
+function findMatches(terms: string[], { minScore }: { minScore: number }): Landmark[] {
   const matchesByScore: Landmark[][] = [];
   for (const { landmark, searchKeys, addressKeys } of loadSearchIndex()) {
     if (!terms.every((term) => addressKeys.includes(term))) continue;
@@ -46,7 +47,7 @@ function findMatches(terms: string[]): Landmark[] {
     const matches = (matchesByScore[score] ??= []);
     if (matches.length < MAX_RESULT_COUNT) matches.push(landmark);
   }
-  return matchesByScore.reverse().flat().slice(0, MAX_RESULT_COUNT);
+  return matchesByScore.slice(minScore).reverse().flat().slice(0, MAX_RESULT_COUNT);
 }
 
 /** Scores 3 for a whole name, 2 for its start, 1 for a part, and 0 for a match of the address only. */
