@@ -7,6 +7,7 @@ import { seedNotifications } from './notifications';
 import { PEOPLE } from './people';
 import { createSeedWriter } from './seedWriter';
 import { seedMember } from './seedMember';
+import { seedUploads } from './uploads';
 
 async function seedEmulators(): Promise<void> {
   const services = createDevServerServices(getParentEndpoints());
@@ -17,6 +18,10 @@ async function seedEmulators(): Promise<void> {
   const activities = PEOPLE.map((person) => seedComments(writer, buildActivity(person, now), now));
   for (const activity of activities) await seedMember(services, writer, activity);
   for (const activity of activities) seedNotifications(writer, activity, now);
+  await seedUploads(
+    services,
+    activities.flatMap(({ posts }) => posts),
+  );
 
   console.log(`Seeded ${PEOPLE.length} members in ${await writer.commitAll()} documents.`);
   await seedLogins(services);

@@ -33,6 +33,7 @@ import type { FunctionDefinition } from './runtime/definition';
 import { sendTip } from './tips/sendTip';
 import { createProfile } from './users/createProfile';
 import { onUserWritten } from './users/onUserWritten';
+import { updateProfile } from './users/updateProfile';
 
 /** Every deployed function, in alphabetical order. */
 export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
@@ -72,6 +73,7 @@ export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   setCaseDecision,
   setLike,
   syncPlayPurchases,
+  updateProfile,
   uploadPhoto,
   requestLinkCode,
   requestSignInCode,
