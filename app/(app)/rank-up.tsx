@@ -1,0 +1,1 @@
+export { RankUpScreen as default } from '@/features/celebrations/screens/RankUpScreen';

@@ -1,0 +1,122 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getPrefectureName } from '@/domain/places/prefectures';
+import type { OwnPosition } from '@/domain/points/ranking';
+import { getScoreListing } from '@/domain/points/scores';
+import { useCurrentUser } from '@/shared/account/currentUser';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { formatPosition } from '../services/formatPosition';
+import { PinnedBar } from './PinnedBar';
+
+interface AreaProps {
+  /** The ranking's prefecture; `null` means nationwide. */
+  prefecture: string | null;
+  onSelectPrefecture: (prefecture: string) => void;
+}
+
+interface OwnPositionBarProps extends AreaProps {
+  result: UseQueryResult<OwnPosition | null>;
+}
+
+export function OwnPositionBar({ result, ...areaProps }: OwnPositionBarProps): ReactNode {
+  const { t } = useTranslation();
+  if (result.data) return <RankedBar ownPosition={result.data} />;
+  if (result.data === null) return <UnrankedBar {...areaProps} />;
+  if (!result.error) {
+    return (
+      <PinnedBar
+        title={t('ranking.you')}
+        message={t('ranking.loadingPosition')}
+        onPress={openOwnProfile}
+      />
+    );
+  }
+  return (
+    <PinnedBar
+      title={t('ranking.positionError')}
+      message={translateError(result.error)}
+      actionIcon="refresh"
+      onPress={() => void result.refetch()}
+    />
+  );
+}
+
+function RankedBar({ ownPosition }: { ownPosition: OwnPosition }): ReactNode {
+  const { t } = useTranslation();
+  const { position, points, pointsBehind } = ownPosition;
+  const labelParts = [
+    t('ranking.you'),
+    formatPosition(position),
+    t('ranking.points', { count: points }),
+  ];
+
+  function describeDistance(): string {
+    if (pointsBehind === null) return t('ranking.leading');
+    const previousPosition = formatPosition(position - 1);
+    return pointsBehind === 0
+      ? t('ranking.tied', { position: previousPosition })
+      : t('ranking.behind', { count: pointsBehind, position: previousPosition });
+  }
+
+  return (
+    <PinnedBar
+      title={t('ranking.you')}
+      message={describeDistance()}
+      ownPosition={ownPosition}
+      accessibilityLabel={labelParts.join(', ')}
+      onPress={openOwnProfile}
+    />
+  );
+}
+
+/** Names the reason why the user is not in this ranking, and offers the step that changes it. */
+function UnrankedBar({ prefecture, onSelectPrefecture }: AreaProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { isListed, prefecture: homePrefecture } = getScoreListing(useCurrentUser());
+
+  if (!isListed) {
+    return (
+      <PinnedBar
+        title={t('ranking.you')}
+        message={t('ranking.unlisted')}
+        onPress={openOwnProfile}
+      />
+    );
+  }
+  if (prefecture === null || prefecture === homePrefecture) {
+    return (
+      <PinnedBar
+        title={t('ranking.unrankedTitle')}
+        message={t('ranking.unrankedMessage')}
+        actionIcon="add-circle"
+        onPress={() => router.navigate('/new-post')}
+      />
+    );
+  }
+  if (homePrefecture === null) {
+    return (
+      <PinnedBar
+        title={t('ranking.noPrefectureTitle')}
+        message={t('ranking.noPrefectureMessage')}
+        actionIcon="chevron-forward"
+        onPress={() => router.navigate('/edit-profile')}
+      />
+    );
+  }
+  return (
+    <PinnedBar
+      title={t('ranking.otherPrefectureTitle', {
+        name: getPrefectureName(homePrefecture, i18n.language),
+      })}
+      message={t('ranking.otherPrefectureMessage')}
+      actionIcon="chevron-forward"
+      onPress={() => onSelectPrefecture(homePrefecture)}
+    />
+  );
+}
+
+function openOwnProfile(): void {
+  router.navigate('/profile');
+}

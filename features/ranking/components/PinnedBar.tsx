@@ -1,0 +1,68 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { OwnPosition } from '@/domain/points/ranking';
+import { useCurrentUser } from '@/shared/account/currentUser';
+import { Avatar } from '@/shared/components/ui/Avatar';
+import { Icon, type IconName } from '@/shared/components/ui/Icon';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { Typography } from '@/shared/components/ui/Typography';
+import { formatNumber } from '@/shared/i18n/format';
+import { FLOATING_SHADOW, HEADER_GRADIENT } from '@/shared/theme/tokens';
+
+// The bar does not scroll, so its text scales less than the list's.
+const TEXT_PROPS = { color: 'on-media', maxFontSizeMultiplier: 1.3 } as const;
+
+interface PinnedBarProps {
+  title: string;
+  message: string;
+  onPress: () => void;
+  ownPosition?: OwnPosition;
+  actionIcon?: IconName;
+  accessibilityLabel?: string;
+}
+
+/** The signed-in user's row, which floats over the end of the list. */
+export function PinnedBar(props: PinnedBarProps): ReactNode {
+  const { title, message, onPress, ownPosition, actionIcon, accessibilityLabel = title } = props;
+  const user = useCurrentUser();
+
+  return (
+    <View className="mx-2.5 -mt-5 mb-2 rounded-card" style={FLOATING_SHADOW}>
+      <Touchable
+        aria-label={`${accessibilityLabel}, ${message}`}
+        onPress={() => onPress()}
+        className="min-h-16 flex-row items-center gap-2.5 overflow-hidden rounded-card px-4 py-2"
+      >
+        <LinearGradient
+          colors={HEADER_GRADIENT}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 1 }}
+          style={StyleSheet.absoluteFill}
+        />
+        {ownPosition && (
+          <Typography {...TEXT_PROPS} variant="strong" className="min-w-6 text-center">
+            {formatNumber(ownPosition.position)}
+          </Typography>
+        )}
+        <View className="rounded-full bg-on-media p-0.5">
+          <Avatar user={user} size={36} />
+        </View>
+        <View className="flex-1">
+          <Typography {...TEXT_PROPS} variant="strong">
+            {title}
+          </Typography>
+          <Typography {...TEXT_PROPS} variant="caption">
+            {message}
+          </Typography>
+        </View>
+        {ownPosition && (
+          <Typography {...TEXT_PROPS} variant="heading">
+            {formatNumber(ownPosition.points)}
+          </Typography>
+        )}
+        {actionIcon && <Icon name={actionIcon} size={24} color="on-media" />}
+      </Touchable>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/shared/components/ui/Banner';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { RowList } from '@/shared/components/ui/RowList';
+import type { PagedItems } from '@/shared/firebase/usePagedQuery';
+import { useIsOnline } from '@/shared/network/connectivity';
+import type { RankingEntry } from '../services/rankingEntries';
+import { RankingRow } from './RankingRow';
+import { TopThree, TopThreeSkeleton } from './TopThree';
+
+const MEDAL_COUNT = 3;
+
+export function RankingList({ entries }: { entries: PagedItems<RankingEntry> }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { items, error } = entries;
+
+  const header = (
+    <>
+      {!items && !error && isOnline && <TopThreeSkeleton />}
+      {items && !isOnline && (
+        <Banner
+          icon="cloud-offline"
+          title={t('ui.offline')}
+          message={t('ranking.offlineMessage')}
+          className="mx-4 mb-3"
+        />
+      )}
+      {items && <TopThree entries={items} />}
+    </>
+  );
+  const emptyView = (
+    <EmptyView
+      icons={['heart', 'trophy', 'podium']}
+      title={t('ranking.emptyTitle')}
+      message={t('ranking.emptyMessage')}
+    />
+  );
+
+  return (
+    <RowList
+      testID="ranking-list"
+      source={{ ...entries, items: items?.slice(MEDAL_COUNT) }}
+      header={header}
+      getKey={(entry) => entry.userId}
+      renderRow={(entry) => <RankingRow entry={entry} />}
+      emptyView={items?.length === 0 ? emptyView : null}
+    />
+  );
+}

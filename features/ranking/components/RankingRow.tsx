@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ProfileLink } from '@/features/users/components/ProfileLink';
+import { useAccount } from '@/shared/account/account';
+import { Avatar } from '@/shared/components/ui/Avatar';
+import { Typography } from '@/shared/components/ui/Typography';
+import { UserName } from '@/shared/components/ui/UserName';
+import { formatNumber } from '@/shared/i18n/format';
+import { useRankedUser } from '../hooks/useRankedUser';
+import type { RankingEntry } from '../services/rankingEntries';
+
+export function RankingRow({ entry }: { entry: RankingEntry }): ReactNode {
+  const { user, prefectureName, isMasked, accessibilityLabel } = useRankedUser(entry);
+  const backgroundClass = useAccount().uid === entry.userId ? 'bg-primary-soft' : 'bg-surface';
+
+  return (
+    <ProfileLink
+      userId={entry.userId}
+      disabled={isMasked}
+      aria-label={accessibilityLabel}
+      className={`min-h-[62px] flex-row items-center gap-2.5 py-2 pl-2.5 pr-3.5 ${backgroundClass}`}
+    >
+      <Typography variant="strong" color="text-muted" className="min-w-6 text-center">
+        {formatNumber(entry.position)}
+      </Typography>
+      <Avatar user={user} />
+      <View className="flex-1">
+        <UserName user={user} color={isMasked ? 'text-muted' : 'text'} />
+        {prefectureName !== null && (
+          <Typography variant="caption" color="text-muted">
+            {prefectureName}
+          </Typography>
+        )}
+      </View>
+      <Typography variant="strong">{formatNumber(entry.points)}</Typography>
+    </ProfileLink>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Icon } from '@/shared/components/ui/Icon';
+import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
+import { Typography } from '@/shared/components/ui/Typography';
+import { formatPosition } from '../services/formatPosition';
+import type { RankingEntry } from '../services/rankingEntries';
+import { GoldCard, RunnerUpCard } from './MedalCards';
+
+/** The window width, divided by the font scale, below which silver and bronze are stacked. */
+const MIN_TWO_COLUMN_WIDTH = 340;
+
+export function TopThree({
+  entries: [gold, silver, bronze],
+}: {
+  entries: RankingEntry[];
+}): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const cellClass = isNarrow ? 'w-full' : 'flex-1';
+  if (!gold) return null;
+
+  return (
+    <View className="gap-3 px-4 pb-3">
+      <GoldCard entry={gold} isNarrow={isNarrow} />
+      <View className="flex-row flex-wrap gap-3">
+        <View className={cellClass}>
+          {silver ? <RunnerUpCard entry={silver} medal="silver" /> : <VacantCard position={2} />}
+        </View>
+        <View className={cellClass}>
+          {bronze ? <RunnerUpCard entry={bronze} medal="bronze" /> : <VacantCard position={3} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function VacantCard({ position }: { position: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      className="min-h-[88px] grow flex-row items-center gap-2 rounded-card border-2 border-dashed border-border px-2.5"
+    >
+      <View className="h-12 w-12 items-center justify-center rounded-full bg-surface-muted">
+        <Icon name="medal-outline" size={24} color="text-muted" />
+      </View>
+      <View className="flex-1">
+        <Typography variant="label">{formatPosition(position)}</Typography>
+        <Typography variant="caption" color="text-muted">
+          {t('ranking.vacant')}
+        </Typography>
+      </View>
+    </View>
+  );
+}
+
+export function TopThreeSkeleton(): ReactNode {
+  return (
+    <Skeleton className="gap-3 px-4 pb-3">
+      <SkeletonBlock className="h-[120px] rounded-card" />
+      <View className="flex-row gap-3">
+        <SkeletonBlock className="h-[92px] flex-1 rounded-card" />
+        <SkeletonBlock className="h-[92px] flex-1 rounded-card" />
+      </View>
+    </Skeleton>
+  );
+}

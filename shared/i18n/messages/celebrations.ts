@@ -1,0 +1,25 @@
+import { defineMessages } from '../defineMessages';
+
+export const celebrations = defineMessages({
+  en: {
+    rankUp: 'Rank up',
+    points: '{{points, number}} points for your town.',
+    pointsAndHours_one: '{{points, number}} points and {{count, number}} hour for your town.',
+    pointsAndHours_other: '{{points, number}} points and {{count, number}} hours for your town.',
+    nextRank: 'Rank {{rank}} starts at {{points, number}}.',
+    topRank: 'There is no higher rank. Thank you.',
+    continue: 'Keep going',
+    newBadge: 'New badge',
+    dismissBadge: 'Dismiss the badge',
+  },
+  ja: {
+    rankUp: 'ランクアップ',
+    points: 'まちのために{{points, number}} pt。',
+    pointsAndHours_other: 'まちのために{{count, number}}時間、{{points, number}} pt。',
+    nextRank: 'ランク{{rank}}は{{points, number}} ptからです。',
+    topRank: '最高ランクです。いつもありがとう。',
+    continue: 'これからも続ける',
+    newBadge: 'バッジ獲得',
+    dismissBadge: 'バッジの表示を消す',
+  },
+});
