@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import type { Post } from '@/domain/posts/post';
 import { cachePosts } from '@/features/posts/services/postCache';
 import { useAccount } from '@/shared/account/account';
@@ -6,14 +7,23 @@ import { useRefetchOnFocus } from '@/shared/network/useRefetchOnFocus';
 import { profileKeys } from '../queryKeys';
 import { fetchRecentPosts } from '../services/profileRepository';
 
-/** `postCount` is the user's live total, whose change makes the list stale. */
+/** `postCount` is the user's live total. A change refetches at once, so the two never disagree. */
 export function useRecentPosts(userId: string, postCount: number | undefined): PagedItems<Post> {
   const account = useAccount();
+  const previousCountRef = useRef(postCount);
   const posts = usePagedQuery(profileKeys.posts(userId), async (cursor) => {
     const page = await fetchRecentPosts(account.firebase, userId, cursor);
     cachePosts(account, page.items);
     return page;
   });
-  useRefetchOnFocus(profileKeys.allPosts, postCount);
+  useRefetchOnFocus(profileKeys.allPosts, userId);
+
+  useEffect(() => {
+    if (previousCountRef.current !== undefined) {
+      void account.queryClient.invalidateQueries({ queryKey: profileKeys.posts(userId) });
+    }
+    previousCountRef.current = postCount;
+  }, [account, userId, postCount]);
+
   return posts;
 }

@@ -1,0 +1,103 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { CELEBRATIONS } from '@/domain/celebrations/celebrations';
+import { STATISTICS } from '@/domain/users/statistics';
+import { USERS } from '@/domain/users/user';
+import { composeLitterPickup, findAlert, pressButton } from '../support/app/actions';
+import { launchApp, quitApp } from '../support/app/launchApp';
+import { changeTestPost, createTestPost, likePost } from '../support/posts';
+import { createRankedUser } from '../support/ranking';
+import { readDocument, writeDocument } from '../support/server';
+import { createTestUser } from '../support/users';
+
+test("an author's name opens their profile with progress, counts and radar", async () => {
+  const user = await createTestUser();
+  await likePost(
+    user,
+    await createTestPost(await createTestUser({ displayName: 'Mei' }), { minutes: 120 }),
+  );
+  await launchApp({ user });
+
+  fireEvent.press(await screen.findByText('Mei'));
+
+  expect(await screen.findByLabelText('Popularity, 100 out of 100')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Contribution, 2 out of 100')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Likes received, 1')).toBeOnTheScreen();
+  expect(screen.getByText('977 points to rank B')).toBeOnTheScreen();
+  expect(screen.getByText('1-week streak')).toBeOnTheScreen();
+});
+
+test("a suspended user's profile is not available to a member", async () => {
+  const suspendedUser = await createTestUser();
+  await writeDocument(USERS, suspendedUser.id, { status: 'suspended' });
+
+  await launchApp({ user: await createTestUser(), path: `/user/${suspendedUser.id}` });
+
+  expect(await screen.findByText('This profile is not available')).toBeOnTheScreen();
+});
+
+test('an open Profile lists a newly published activity', async () => {
+  const user = await createTestUser();
+  await launchApp({ user, path: '/profile' });
+  await screen.findByText('No activities yet');
+
+  await createTestPost(user, { text: 'Swept the shrine steps' });
+
+  expect(await screen.findByText('Swept the shrine steps')).toBeOnTheScreen();
+});
+
+test('the points pill leads to Point History, which explains each ledger row', async () => {
+  const user = await createTestUser();
+  const post = await createTestPost(user);
+  await likePost(await createTestUser(), post);
+  await changeTestPost(user, post, { status: 'deleted' });
+  await launchApp({ user });
+
+  await pressButton('Rank C, 0 points');
+  await pressButton('Point history');
+
+  const [deletion, like, publication] = await screen.findAllByRole('link', { name: /^You / });
+  expect(deletion).toHaveTextContent(/You deleted an activity.*−17/);
+  expect(like).toHaveTextContent(/You received a like.*\+1/);
+  expect(publication).toHaveTextContent(/You posted an activity.*\+16/);
+});
+
+test('Badges shows earned badges and the progress toward locked ones', async () => {
+  const user = await createTestUser();
+  await createTestPost(user, { minutes: 180 });
+  await launchApp({ user, path: '/profile' });
+
+  await pressButton('Badges, 1 earned');
+
+  expect(
+    await screen.findByLabelText('First step, First activity posted, Earned'),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Helper, 10 hours given, 3 / 10')).toBeOnTheScreen();
+});
+
+test('a badge unlock waits until the points toast has ended', async () => {
+  await launchApp({ user: await createTestUser() });
+  await composeLitterPickup('Cleared the beach path');
+  await pressButton('Post');
+  await findAlert('+16 points');
+
+  await screen.findByLabelText(/^New badge, First step/);
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a rank reached while the app was closed is celebrated once across devices', async () => {
+  const user = await createRankedUser({ points: 1_000 });
+  await launchApp({ user });
+  await screen.findByText('Rank A starts at 5,000.');
+  await waitFor(async () => expect(await readDocument(CELEBRATIONS, user.id)).toBeDefined());
+  await quitApp();
+  await AsyncStorage.clear();
+  // A pending rank precedes any badge, so this badge's banner shows that no rank is pending.
+  await writeDocument(STATISTICS, user.id, { postCount: 1 });
+
+  await launchApp({ user });
+
+  await screen.findByLabelText(/^New badge, First step/);
+  expect(screen.queryByText('Rank up')).toBeNull();
+});

@@ -1,0 +1,105 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BLOCKS, getBlockId } from '@/domain/safety/block';
+import { pressButton, scrollList, selectOption } from '../support/app/actions';
+import { launchApp } from '../support/app/launchApp';
+import { createRankedUser, writeTiedUsers } from '../support/ranking';
+import { setServerTime, writeDocument } from '../support/server';
+import { createTestUser, grantPoints } from '../support/users';
+
+async function selectTab(name) {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
+test('Ranking with no ranked user shows the empty state and an invitation', async () => {
+  await launchApp({ user: await createTestUser(), path: '/ranking' });
+
+  expect(await screen.findByText('Nobody is ranked yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Join the ranking')).toBeOnTheScreen();
+});
+
+test.each([
+  { otherIds: [], vacantCount: 2 },
+  { otherIds: ['ren'], vacantCount: 1 },
+])(
+  'Ranking with fewer than three users shows $vacantCount vacant cards',
+  async ({ otherIds, vacantCount }) => {
+    await writeTiedUsers(otherIds, { points: 10 });
+    await launchApp({ user: await createRankedUser({ points: 16 }), path: '/ranking' });
+
+    expect(
+      await screen.findByLabelText('You, 1st, 16 points, You are in the lead'),
+    ).toBeOnTheScreen();
+    expect(screen.getAllByText('Still open')).toHaveLength(vacantCount);
+  },
+);
+
+test('a tie continues across the page boundary, and the pinned position matches the list', async () => {
+  const tiedIds = Array.from({ length: 21 }, (_, index) => `member-${101 + index}`);
+  await writeTiedUsers(tiedIds, { points: 50 });
+  await launchApp({
+    user: await createRankedUser({ displayName: 'Aoi', points: 50 }),
+    path: '/ranking',
+  });
+  await screen.findByLabelText('You, 22nd, 50 points, Level on points with 21st');
+
+  await waitFor(() => {
+    scrollList('ranking-list', 1_100);
+    expect(screen.getByLabelText(/^22nd, Aoi/)).toBeOnTheScreen();
+  });
+
+  expect(screen.getByLabelText(/^20th, member-120/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^21st, member-121/)).toBeOnTheScreen();
+});
+
+test('This month leaves out points of earlier months', async () => {
+  const user = await createRankedUser({ displayName: 'Aoi', points: 16 });
+  setServerTime('2026-01-10T10:00:00+09:00');
+  await createRankedUser({ displayName: 'Takeshi', points: 30 });
+  await launchApp({ user, path: '/ranking' });
+  await screen.findByText('14 points behind 1st');
+
+  await selectTab('This month');
+
+  expect(await screen.findByLabelText(/^Gold, 1st, Aoi/)).toBeOnTheScreen();
+  expect(screen.queryByText('Takeshi')).toBeNull();
+});
+
+test('choosing a prefecture ranks only its members', async () => {
+  await createRankedUser({ displayName: 'Takeshi', points: 30, prefecture: '16' });
+  const user = await createRankedUser({ displayName: 'Aoi', points: 16, prefecture: '14' });
+  await launchApp({ user, path: '/ranking' });
+
+  await pressButton('Area, Nationwide');
+  await selectOption('Kanagawa');
+
+  expect(await screen.findByLabelText(/^Gold, 1st, Aoi/)).toBeOnTheScreen();
+  expect(screen.queryByText('Takeshi')).toBeNull();
+});
+
+test('a blocked user is masked and keeps their position', async () => {
+  const blockedUser = await createRankedUser({ displayName: 'Riku', points: 30, prefecture: '13' });
+  const user = await createRankedUser({ points: 16 });
+  await writeDocument(BLOCKS, getBlockId(user.id, blockedUser.id), {
+    blockerId: user.id,
+    blockedId: blockedUser.id,
+    userIds: [user.id, blockedUser.id],
+  });
+
+  await launchApp({ user, path: '/ranking' });
+
+  expect(await screen.findByLabelText('Gold, 1st, Hidden member, 30 points')).toBeDisabled();
+});
+
+test('returning to Ranking shows points earned meanwhile', async () => {
+  const user = await createRankedUser({ displayName: 'Aoi', points: 16 });
+  await launchApp({ user, path: '/ranking' });
+  await screen.findByLabelText(/^You, 1st, 16 points/);
+  await selectTab('Timeline');
+  await grantPoints(user, 10);
+  await screen.findByLabelText('Rank C, 26 points');
+
+  await selectTab('Ranking');
+
+  expect(await screen.findByLabelText(/^You, 1st, 26 points/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Gold, 1st, Aoi, Rank C, 26 points')).toBeOnTheScreen();
+});
