@@ -10,6 +10,11 @@ import { createRankedUser } from '../support/ranking';
 import { readDocument, writeDocument } from '../support/server';
 import { createTestUser } from '../support/users';
 
+async function openOwnProfile(user) {
+  await launchApp({ user });
+  fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+}
+
 test("an author's name opens their profile with progress, counts and radar", async () => {
   const user = await createTestUser();
   await likePost(
@@ -28,17 +33,20 @@ test("an author's name opens their profile with progress, counts and radar", asy
 });
 
 test("a suspended user's profile is not available to a member", async () => {
-  const suspendedUser = await createTestUser();
+  const suspendedUser = await createTestUser({ displayName: 'Riku' });
+  await createTestPost(suspendedUser);
+  await launchApp({ user: await createTestUser() });
+  const authorName = await screen.findByText('Riku');
   await writeDocument(USERS, suspendedUser.id, { status: 'suspended' });
 
-  await launchApp({ user: await createTestUser(), path: `/user/${suspendedUser.id}` });
+  fireEvent.press(authorName);
 
   expect(await screen.findByText('This profile is not available')).toBeOnTheScreen();
 });
 
 test('an open Profile lists a newly published activity', async () => {
   const user = await createTestUser();
-  await launchApp({ user, path: '/profile' });
+  await openOwnProfile(user);
   await screen.findByText('No activities yet');
 
   await createTestPost(user, { text: 'Swept the shrine steps' });
@@ -65,7 +73,7 @@ test('the points pill leads to Point History, which explains each ledger row', a
 test('Badges shows earned badges and the progress toward locked ones', async () => {
   const user = await createTestUser();
   await createTestPost(user, { minutes: 180 });
-  await launchApp({ user, path: '/profile' });
+  await openOwnProfile(user);
 
   await pressButton('Badges, 1 earned');
 

@@ -10,8 +10,13 @@ async function selectTab(name) {
   fireEvent.press(await screen.findByRole('tab', { name }));
 }
 
+async function openRanking(user) {
+  await launchApp({ user });
+  await selectTab('Ranking');
+}
+
 test('Ranking with no ranked user shows the empty state and an invitation', async () => {
-  await launchApp({ user: await createTestUser(), path: '/ranking' });
+  await openRanking(await createTestUser());
 
   expect(await screen.findByText('Nobody is ranked yet')).toBeOnTheScreen();
   expect(await screen.findByText('Join the ranking')).toBeOnTheScreen();
@@ -24,7 +29,7 @@ test.each([
   'Ranking with fewer than three users shows $vacantCount vacant cards',
   async ({ otherIds, vacantCount }) => {
     await writeTiedUsers(otherIds, { points: 10 });
-    await launchApp({ user: await createRankedUser({ points: 16 }), path: '/ranking' });
+    await openRanking(await createRankedUser({ points: 16 }));
 
     expect(
       await screen.findByLabelText('You, 1st, 16 points, You are in the lead'),
@@ -36,10 +41,7 @@ test.each([
 test('a tie continues across the page boundary, and the pinned position matches the list', async () => {
   const tiedIds = Array.from({ length: 21 }, (_, index) => `member-${101 + index}`);
   await writeTiedUsers(tiedIds, { points: 50 });
-  await launchApp({
-    user: await createRankedUser({ displayName: 'Aoi', points: 50 }),
-    path: '/ranking',
-  });
+  await openRanking(await createRankedUser({ displayName: 'Aoi', points: 50 }));
   await screen.findByLabelText('You, 22nd, 50 points, Level on points with 21st');
 
   await waitFor(() => {
@@ -55,7 +57,7 @@ test('This month leaves out points of earlier months', async () => {
   const user = await createRankedUser({ displayName: 'Aoi', points: 16 });
   setServerTime('2026-01-10T10:00:00+09:00');
   await createRankedUser({ displayName: 'Takeshi', points: 30 });
-  await launchApp({ user, path: '/ranking' });
+  await openRanking(user);
   await screen.findByText('14 points behind 1st');
 
   await selectTab('This month');
@@ -67,7 +69,7 @@ test('This month leaves out points of earlier months', async () => {
 test('choosing a prefecture ranks only its members', async () => {
   await createRankedUser({ displayName: 'Takeshi', points: 30, prefecture: '16' });
   const user = await createRankedUser({ displayName: 'Aoi', points: 16, prefecture: '14' });
-  await launchApp({ user, path: '/ranking' });
+  await openRanking(user);
 
   await pressButton('Area, Nationwide');
   await selectOption('Kanagawa');
@@ -85,14 +87,14 @@ test('a blocked user is masked and keeps their position', async () => {
     userIds: [user.id, blockedUser.id],
   });
 
-  await launchApp({ user, path: '/ranking' });
+  await openRanking(user);
 
   expect(await screen.findByLabelText('Gold, 1st, Hidden member, 30 points')).toBeDisabled();
 });
 
 test('returning to Ranking shows points earned meanwhile', async () => {
   const user = await createRankedUser({ displayName: 'Aoi', points: 16 });
-  await launchApp({ user, path: '/ranking' });
+  await openRanking(user);
   await screen.findByLabelText(/^You, 1st, 16 points/);
   await selectTab('Timeline');
   await grantPoints(user, 10);
