@@ -56,6 +56,14 @@ service cloud.firestore {
       allow get: if isSignedIn();
     }
 
+    match /celebrations/{userId} {
+      allow get: if isOwner(userId);
+      allow create, update: if isActiveOwner(userId)
+        && request.resource.data.keys().hasOnly(['shownIds'])
+        && request.resource.data.shownIds is list
+        && request.resource.data.shownIds.join(',').size() <= 2000;
+    }
+
     match /dailyPostCounts/{userId} {
       allow get: if isOwner(userId);
     }

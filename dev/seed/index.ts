@@ -5,6 +5,7 @@ import { seedComments } from './comments';
 import { seedLogins } from './logins';
 import { seedNotifications } from './notifications';
 import { PEOPLE } from './people';
+import { seedProgress } from './progress';
 import { createSeedWriter } from './seedWriter';
 import { seedMember } from './seedMember';
 import { seedUploads } from './uploads';
@@ -25,6 +26,7 @@ async function seedEmulators(): Promise<void> {
 
   console.log(`Seeded ${PEOPLE.length} members in ${await writer.commitAll()} documents.`);
   await seedLogins(services);
+  await seedProgress(services);
 }
 
 void seedEmulators();

@@ -29,6 +29,7 @@ import { syncPlayPurchases } from './purchases/syncPlayPurchases';
 import { verifyReceipt } from './purchases/verifyReceipt';
 import { ensureLikeHistogram } from './radar/ensureLikeHistogram';
 import { refreshLikeHistogram } from './radar/refreshLikeHistogram';
+import { getOwnPosition } from './ranking/getOwnPosition';
 import type { FunctionDefinition } from './runtime/definition';
 import { sendTip } from './tips/sendTip';
 import { createProfile } from './users/createProfile';
@@ -53,6 +54,11 @@ export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   deletePost,
   ensureLikeHistogram,
   getHiddenPhoto,
+  deletePost,
+  ensureLikeHistogram,
+  getHiddenPhoto,
+  getOwnPosition,
+  onLikeWritten,
   onLikeWritten,
   onLikeWritten,
   onPayoutWritten,
@@ -75,9 +81,15 @@ export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   syncPlayPurchases,
   updateProfile,
   uploadPhoto,
+  refreshLikeHistogram,
+  removePhoto,
+  removeUnusedUploads,
   requestLinkCode,
   requestSignInCode,
+  servePhoto,
   setLike,
+  setLike,
+  uploadPhoto,
   verifyLinkCode,
   verifySignInCode,
   verifyReceipt,

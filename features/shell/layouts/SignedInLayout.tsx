@@ -32,6 +32,7 @@ function SignedInNavigator(): ReactNode {
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="new-post" options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Screen name="rank-up" options={{ animation: 'fade' }} />
     </Stack>
   );
 }

@@ -1,7 +1,13 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { CelebrationHost } from '@/features/celebrations/components/CelebrationHost';
 import { TabBar } from '../components/TabBar';
 
 export function TabsLayout(): ReactNode {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+  return (
+    <>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />
+      <CelebrationHost />
+    </>
+  );
 }
