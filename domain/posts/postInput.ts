@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { idSchema, isoInstantSchema } from '../documents';
+import { photoUrlsSchema } from '../media/photos';
+import { placeInputSchema } from '../places/placeInput';
 import { buildTextSchema } from '../text/userText';
 import { categorySchema } from './categories';
 
@@ -19,14 +21,36 @@ export const postContentSchema = z.object({
     tooShort: 'postTextRequired',
     tooLong: 'postTextTooLong',
   }),
+  photoUrls: photoUrlsSchema,
   minutes: minutesSchema,
+  place: placeInputSchema.nullable(),
   activityDate: z.iso.date(),
 });
 export type PostContent = z.infer<typeof postContentSchema>;
 
 export const createPostContract = {
   name: 'createPost',
-  // The client creates `id`, so that a retry after a lost reply publishes once.
-  input: postContentSchema.extend({ id: idSchema, composedAt: isoInstantSchema }),
+  input: postContentSchema.extend({
+    // The client creates `id`, so that a retry after a lost reply publishes once.
+    id: idSchema,
+    composedAt: isoInstantSchema,
+    // A retry with a higher value was edited in the outbox, and updates the published post.
+    outboxRevision: z.int().nonnegative().default(0),
+    photoUrls: postContentSchema.shape.photoUrls.default([]),
+    place: postContentSchema.shape.place.default(null),
+  }),
   output: z.object({ pointsAwarded: z.int() }),
+};
+export type CreatePostInput = z.input<typeof createPostContract.input>;
+
+export const editPostContract = {
+  name: 'editPost',
+  input: postContentSchema.extend({ postId: idSchema }),
+  output: z.null(),
+};
+
+export const cancelPostContract = {
+  name: 'cancelPost',
+  input: z.object({ postId: idSchema }),
+  output: z.object({ isPublished: z.boolean() }),
 };

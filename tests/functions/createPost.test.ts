@@ -1,6 +1,8 @@
 import { POSTS } from '@/domain/posts/post';
 import { STATISTICS } from '@/domain/users/statistics';
+import { cancelPost } from '@/functions/src/posts/cancelPost';
 import { createPost } from '@/functions/src/posts/createPost';
+import { uploadTestPhoto } from '../support/photos';
 import { expectHeroPoints, readScorePoints } from '../support/points';
 import { buildPostInput, createTestPost, createTestPosts } from '../support/posts';
 import { readDocument, readDocuments, setServerTime } from '../support/server';
@@ -98,4 +100,57 @@ test('createPost removes days older than 90 days from the statistics', async () 
   await publishPost();
 
   expect(Object.keys((await readDocument(STATISTICS, author.id)).days)).toEqual(['2027-06-08']);
+});
+
+test('createPost stores the photos in order, and the place', async () => {
+  const photoUrls = [await uploadTestPhoto(author), await uploadTestPhoto(author)];
+  const place = { label: 'Kugenuma Beach', landmark: null, isNearby: false };
+
+  const post = await createTestPost(author, { photoUrls, place });
+
+  expect(post).toMatchObject({ photoUrls, place, placeName: 'Kugenuma Beach' });
+});
+
+test("createPost publishes nothing with another user's upload", async () => {
+  const url = await uploadTestPhoto(await createTestUser());
+
+  await expect(publishPost({ photoUrls: [url] })).rejects.toMatchObject({
+    code: 'photo-missing',
+    values: { url },
+  });
+  expect(await readDocuments(POSTS)).toEqual([]);
+});
+
+test.each([[[0, 1, 2]], [[0, 2, 1]], [[2, 1, 0]]])(
+  'createPost keeps the highest outboxRevision of %j',
+  async (revisions) => {
+    const minutesByRevision = [60, 120, 60];
+
+    for (const outboxRevision of revisions) {
+      await publishPost({ id: 'same', outboxRevision, minutes: minutesByRevision[outboxRevision] });
+    }
+
+    expect(await readDocuments(POSTS)).toMatchObject([{ outboxRevision: 2, minutes: 60 }]);
+    await expectHeroPoints(author, 16);
+  },
+);
+
+test('createPost answers an edited replay with the new points', async () => {
+  await publishPost({ id: 'same' });
+
+  expect(await publishPost({ id: 'same', outboxRevision: 1, minutes: 120 })).toEqual({
+    pointsAwarded: 22,
+  });
+});
+
+test('createPost refuses a request that arrives after cancelPost', async () => {
+  await author.call(cancelPost, { postId: 'late' });
+
+  await expect(publishPost({ id: 'late' })).rejects.toMatchObject({ code: 'post-unavailable' });
+});
+
+test("createPost ignores another user's cancelPost", async () => {
+  await (await createTestUser()).call(cancelPost, { postId: 'own' });
+
+  expect(await publishPost({ id: 'own' })).toEqual({ pointsAwarded: 16 });
 });

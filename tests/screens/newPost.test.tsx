@@ -1,6 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { subDays } from 'date-fns/subDays';
+import { ScrollView } from 'react-native';
 import { POSTS } from '@/domain/posts/post';
 import { getJstDate, shiftDate } from '@/domain/time/calendar';
+import { saveDraft } from '@/features/composer/services/draft';
+import { buildEmptyPostForm } from '@/features/composer/services/postForm';
+import { createAccount } from '@/shared/account/account';
 import {
   composeLitterPickup,
   fillField,
@@ -9,8 +14,9 @@ import {
   selectOption,
 } from '../support/app/actions';
 import { launchApp } from '../support/app/launchApp';
+import { setLibrarySelection } from '../support/app/mediaDevice';
 import { setAirplaneMode } from '../support/app/network';
-import { createTestPosts } from '../support/posts';
+import { createTestPost, createTestPosts } from '../support/posts';
 import { readDocuments } from '../support/server';
 import { createTestUser } from '../support/users';
 
@@ -62,12 +68,85 @@ test('New Post offers dates back to seven days ago', async () => {
   ]);
 });
 
-test('New Post keeps the text when the post cannot be sent', async () => {
-  await composeLitterPickup('River clean-up');
-  await setAirplaneMode(true);
+test('New Post scrolls to the first invalid field', async () => {
+  await pressButton('New activity');
+  await selectOption('Litter pickup');
+  fireEvent(screen.getByLabelText('Description'), 'layout', {
+    nativeEvent: { layout: { y: 240 } },
+  });
 
   await pressButton('Post');
 
-  await findAlert(/You are offline/);
-  expect(screen.getByDisplayValue('River clean-up')).toBeOnTheScreen();
+  await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 240 }));
+});
+
+test('New Post shows the reminder about faces and routes for child support', async () => {
+  await composeLitterPickup('Walked with the school group');
+  expect(screen.queryByText(/faces and regular routes/)).not.toBeOnTheScreen();
+
+  await selectOption('Child support');
+
+  expect(await screen.findByText(/faces and regular routes/)).toBeOnTheScreen();
+});
+
+test('New Post lands on the unfiltered Timeline from another tab', async () => {
+  await selectOption('Crime-prevention patrol');
+  fireEvent.press(screen.getByRole('tab', { name: 'History' }));
+  await composeLitterPickup('River clean-up');
+
+  await pressButton('Post');
+
+  await findAlert('+16 points');
+  expect(screen.getByRole('tab', { name: 'Timeline' })).toBeSelected();
+  expect(await screen.findByTestId('post-card')).toHaveTextContent(/River clean-up/);
+});
+
+test('"Same as last time" repeats the latest post in three taps', async () => {
+  const place = { label: 'Shrine steps', landmark: null, isNearby: false };
+  const activity = { category: 'patrol', text: 'Night round', minutes: 45, place };
+  await createTestPost(user, activity);
+
+  await pressButton('New activity');
+  await pressButton('Same as last time');
+  await pressButton('Post');
+
+  await findAlert('+14 points');
+  expect(await readDocuments(POSTS)).toMatchObject([activity, activity]);
+});
+
+describe('the draft', () => {
+  test('survives a killed app with its photos', async () => {
+    await composeLitterPickup('River clean-up');
+    setLibrarySelection(['a.jpg', 'b.jpg']);
+    await pressButton('Library');
+    await screen.findByLabelText('Remove photo 2');
+
+    await launchApp({ path: '/new-post' });
+    await pressButton('Post');
+
+    await findAlert('+16 points');
+    expect(await readDocuments(POSTS)).toMatchObject([
+      { text: 'River clean-up', photoUrls: [expect.any(String), expect.any(String)] },
+    ]);
+  });
+
+  test('is removed once the post is queued', async () => {
+    await composeLitterPickup('River clean-up');
+    await setAirplaneMode(true);
+    await pressButton('Post');
+    await screen.findByText('Waiting to upload');
+
+    await pressButton('New activity');
+
+    expect(await screen.findByLabelText('Description')).toHaveDisplayValue('');
+  });
+
+  test('asks about a date from an earlier day', async () => {
+    const values = { ...buildEmptyPostForm(subDays(new Date(), 2)), text: 'River clean-up' };
+    await saveDraft(createAccount(user.id), { postId: 'draft', values });
+
+    await pressButton('New activity');
+
+    expect(await screen.findByText(/This date is from your draft/)).toBeOnTheScreen();
+  });
 });

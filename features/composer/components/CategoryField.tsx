@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { CATEGORIES, type Category } from '@/domain/posts/categories';
+import { PrivacyReminder } from '@/features/photos/components/PrivacyReminder';
 import { Icon } from '@/shared/components/ui/Icon';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
@@ -37,6 +38,7 @@ export function CategoryField({ control }: PostFieldProps): ReactNode {
         ))}
       </View>
       <InlineError message={translateIssue(fieldState.error)} />
+      <PrivacyReminder category={field.value} />
     </View>
   );
 }

@@ -1,23 +1,30 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getActivityDateRange } from '@/domain/posts/activityDate';
+import { getActivityDateRange, isDateInRange } from '@/domain/posts/activityDate';
 import { getJstDate, shiftDate } from '@/domain/time/calendar';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { formatDay } from '@/shared/i18n/format';
 import { useServices } from '@/shared/services/appServices';
 import { useNow } from '@/shared/time/useNow';
 import type { PostFieldProps } from '../services/postForm';
+import { StaleDateNotice } from './StaleDateNotice';
 
-export function DateField({ control }: PostFieldProps): ReactNode {
+export function DateField({
+  control,
+  composedAt,
+}: PostFieldProps & { composedAt: Date | null }): ReactNode {
   const { t } = useTranslation();
   const { DatePicker } = useServices();
-  const { field } = useController({ control, name: 'activityDate' });
+  const { field, fieldState } = useController({ control, name: 'activityDate' });
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const now = useNow();
+  const today = getJstDate(now);
+  const range = getActivityDateRange(composedAt ?? now);
+  const isOutOfRange = fieldState.invalid || !isDateInRange(field.value, range);
+  const isCarriedOver = composedAt === null && !fieldState.isDirty && field.value !== today;
 
   function formatLabel(): string {
-    const today = getJstDate(now);
     const date = formatDay(field.value, now);
     if (field.value === today) return t('composer.today', { date });
     return field.value === shiftDate(today, -1) ? t('composer.yesterday', { date }) : date;
@@ -31,11 +38,17 @@ export function DateField({ control }: PostFieldProps): ReactNode {
         label={formatLabel()}
         onPress={() => setIsPickerVisible(true)}
       />
+      {(isCarriedOver || isOutOfRange) && (
+        <StaleDateNotice
+          isOutOfRange={isOutOfRange}
+          onUseToday={() => field.onChange(getJstDate(new Date()))}
+        />
+      )}
       <DatePicker
         isVisible={isPickerVisible}
         title={t('composer.date')}
         date={field.value}
-        range={getActivityDateRange(now)}
+        range={range}
         onSelect={field.onChange}
         onClose={() => setIsPickerVisible(false)}
       />

@@ -1,31 +1,50 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Category } from '@/domain/posts/categories';
 import type { Post } from '@/domain/posts/post';
+import { QueuedPostCard } from '@/features/outbox/components/QueuedPostCard';
 import { PostCard } from '@/features/posts/components/PostCard';
 import { PagingFooter } from '@/shared/components/ui/PagingFooter';
 import { useRefreshControl } from '@/shared/components/ui/useRefreshControl';
 import { useIsOnline } from '@/shared/network/connectivity';
+import { useScrollReset } from '../hooks/useScrollReset';
 import { useTimeline } from '../hooks/useTimeline';
+import { useTimelineCards } from '../hooks/useTimelineCards';
 import { NewActivitiesPill } from './NewActivitiesPill';
 import { TimelineBanner } from './TimelineBanner';
 import { TimelinePlaceholder } from './TimelinePlaceholder';
 
 const SCROLLED_OFFSET = 40;
 
-export function TimelineList({ category }: { category: Category | null }): ReactNode {
+interface TimelineListProps {
+  category: Category | null;
+  /** Each change scrolls to the top. */
+  resetCount: number;
+}
+
+export function TimelineList({ category, resetCount }: TimelineListProps): ReactNode {
   const { t } = useTranslation();
   const timeline = useTimeline(category);
+  const { queuedPosts, publishedPosts } = useTimelineCards(timeline.posts, category);
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(
     timeline.isRefreshing && isOnline,
     timeline.refreshPosts,
   );
   const listRef = useRef<FlashListRef<Post>>(null);
-  useScrollToTop(listRef);
+  useScrollReset(listRef, resetCount);
+
+  const header = (
+    <View>
+      {queuedPosts.map((post) => (
+        <View key={post.id} className="px-4 pb-3">
+          <QueuedPostCard post={post} />
+        </View>
+      ))}
+    </View>
+  );
 
   const footer = (
     <PagingFooter
@@ -42,7 +61,7 @@ export function TimelineList({ category }: { category: Category | null }): React
       <FlashList
         ref={listRef}
         testID="timeline-list"
-        data={timeline.posts}
+        data={publishedPosts}
         keyExtractor={(post) => post.id}
         renderItem={renderPost}
         // The store decides when new posts appear, so the list must not compensate for them.
@@ -53,8 +72,15 @@ export function TimelineList({ category }: { category: Category | null }): React
         onEndReached={() => void timeline.loadNextPage()}
         onEndReachedThreshold={1}
         refreshControl={refreshControl}
-        ListEmptyComponent={<TimelinePlaceholder timeline={timeline} category={category} />}
-        ListFooterComponent={timeline.posts?.length ? footer : null}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <TimelinePlaceholder
+            timeline={timeline}
+            category={category}
+            hasQueuedPosts={queuedPosts.length > 0}
+          />
+        }
+        ListFooterComponent={publishedPosts.length > 0 ? footer : null}
       />
       {timeline.pendingPage && (
         <NewActivitiesPill onPress={() => listRef.current?.scrollToTop({ animated: true })} />

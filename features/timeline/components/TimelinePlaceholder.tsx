@@ -14,14 +14,20 @@ import type { Timeline } from '../services/timelineStore';
 interface TimelinePlaceholderProps {
   timeline: Timeline;
   category: Category | null;
+  hasQueuedPosts: boolean;
 }
 
-/** What the timeline shows while it has no cards: empty, failed, offline or loading. */
-export function TimelinePlaceholder({ timeline, category }: TimelinePlaceholderProps): ReactNode {
+/** What the timeline shows while it has no published cards: empty, failed, offline or loading. */
+export function TimelinePlaceholder({
+  timeline,
+  category,
+  hasQueuedPosts,
+}: TimelinePlaceholderProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
   if (timeline.posts) {
+    if (hasQueuedPosts) return null;
     return (
       <EmptyView
         icons={[category ? CATEGORY_STYLES[category].icon : 'heart', 'sparkles', 'camera']}

@@ -1,13 +1,19 @@
+import { onlineManager } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
+import { ApiError } from '@/domain/api/errors';
 import type { Category } from '@/domain/posts/categories';
 import type { Post } from '@/domain/posts/post';
 import { preloadPostCards } from '@/features/posts/services/preloadPostCards';
 import type { Account } from '@/shared/account/account';
+import { getTimelineCache } from './timelineCache';
 import { hasNewerPosts, isFullPage, mergeNewestPage, removeMissingPosts } from './timelinePages';
 import { fetchPageAfter, watchNewestPage } from './timelineRepository';
 
+// A listener on a dead connection reports neither a value nor an error.
+const LISTENER_TIMEOUT_MS = 20_000;
+
 export interface Timeline {
-  /** `null` until the first page arrives. */
+  /** `null` until the cache or the server has provided a page. */
   posts: Post[] | null;
   /** The newest page, while it is held back so as not to move a scrolled list. */
   pendingPage: Post[] | null;
@@ -26,37 +32,59 @@ export interface Timeline {
   setIsScrolled: (isScrolled: boolean) => void;
 }
 
-/** Creates the timeline of one category filter: a live newest page, then older pages on request. */
+/** Creates one category filter's timeline: cached posts, a live newest page, then older pages. */
 export function createTimelineStore(
   account: Account,
   category: Category | null,
 ): StoreApi<Timeline> {
-  let unsubscribe: (() => void) | undefined;
+  const cache = getTimelineCache(account);
+  let unsubscribeFunctions: (() => void)[] = [];
+  let listenerTimer: ReturnType<typeof setTimeout> | undefined;
   let latestPage: Post[] | undefined;
   let isScrolled = false;
+  let isFromCache = false;
 
   return createStore<Timeline>((set, get) => {
+    async function showCachedPosts(): Promise<void> {
+      const cachedPosts = await cache.readPosts();
+      const posts = cachedPosts.filter((post) => !category || post.category === category);
+      if (get().posts || posts.length === 0) return;
+      isFromCache = true;
+      set({ posts, hasNextPage: isFullPage(cachedPosts) });
+    }
+
     async function receiveNewestPage(page: Post[]): Promise<void> {
       latestPage = page;
+      clearTimeout(listenerTimer);
+      cache.expireAuthors();
       await preloadPostCards(account, page);
       if (page !== latestPage) return;
+      if (!category) cache.writePosts(page);
 
       const posts = get().isRefreshing ? [] : (get().posts ?? []);
       if (isScrolled && hasNewerPosts(posts, page)) {
-        set({ posts: removeMissingPosts(posts, page), pendingPage: page });
+        set({ posts: removeMissingPosts(posts, page), pendingPage: page, error: null });
       } else {
         showNewestPage(posts, page);
       }
     }
 
     function showNewestPage(knownPosts: Post[], page: Post[]): void {
-      const posts = mergeNewestPage(knownPosts, page);
+      // Cached posts beyond `page` may have been edited or removed since they were saved.
+      const posts = isFromCache ? page : mergeNewestPage(knownPosts, page);
+      isFromCache = false;
       const hasNextPage = posts.length > page.length ? get().hasNextPage : isFullPage(page);
       set({ posts, hasNextPage, pendingPage: null, error: null, isRefreshing: false });
     }
 
     function reportError(error: unknown): void {
+      clearTimeout(listenerTimer);
       set({ error, isRefreshing: false });
+    }
+
+    function reportTimeout(): void {
+      if (!onlineManager.isOnline()) return;
+      reportError(new ApiError('unreachable', `no snapshot within ${LISTENER_TIMEOUT_MS} ms`));
     }
 
     return {
@@ -69,13 +97,22 @@ export function createTimelineStore(
       nextPageError: null,
 
       startListening() {
-        unsubscribe = watchNewestPage(account.firebase, category, {
-          onValue: (page) => void receiveNewestPage(page).catch(reportError),
-          onError: reportError,
-        });
+        showCachedPosts().catch(reportError);
+        listenerTimer = setTimeout(reportTimeout, LISTENER_TIMEOUT_MS);
+        unsubscribeFunctions = [
+          cache.watchChanges(),
+          watchNewestPage(account.firebase, category, {
+            onValue: (page) => void receiveNewestPage(page).catch(reportError),
+            onError: reportError,
+          }),
+        ];
       },
 
-      stopListening: () => unsubscribe?.(),
+      stopListening() {
+        latestPage = undefined;
+        clearTimeout(listenerTimer);
+        for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+      },
 
       refreshPosts() {
         set({ error: null, nextPageError: null, isRefreshing: get().posts !== null });

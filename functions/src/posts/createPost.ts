@@ -1,60 +1,100 @@
 import { min } from 'date-fns/min';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { z } from 'zod';
 import { ApiError } from '@/domain/api/errors';
 import { calculatePostAward } from '@/domain/points/activityPoints';
 import { isQueuedTooLong } from '@/domain/posts/activityDate';
 import { DAILY_POST_COUNTS, getPublishedTodayCount } from '@/domain/posts/dailyPostCounts';
-import { buildNewPost, POSTS } from '@/domain/posts/post';
+import { buildNewPost, POSTS, type Post } from '@/domain/posts/post';
 import { createPostContract } from '@/domain/posts/postInput';
 import { getJstDate } from '@/domain/time/calendar';
+import type { User } from '@/domain/users/user';
+import { attachUploads } from '../media/attachUploads';
 import { readAuthorVisibility } from '../moderation/readAuthorVisibility';
 import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getCollection, runTransaction } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
 import { assertNoBlockedTerm } from '../safety/assertNoBlockedTerm';
 import { pruneStatistics } from '../users/statistics';
+import { applyPostEdit } from './applyPostEdit';
 import { assertActivityDate } from './assertActivityDate';
+import { getCancellationReference } from './cancellations';
 import { savePost } from './savePost';
+
+interface PostRequest {
+  services: ServerServices;
+  transaction: Transaction;
+  author: User;
+  input: z.output<typeof createPostContract.input>;
+}
 
 export const createPost = defineCallable({
   contract: createPostContract,
   checkAccess: requireActiveUser,
   dailyLimit: 50,
   handle: async ({ services, caller: author, input }) => {
-    const postReference = getCollection(services, POSTS).doc(input.id);
-    const dailyCountReference = getCollection(services, DAILY_POST_COUNTS).doc(author.id);
     await pruneStatistics(services, author.id);
 
     return runTransaction(services, async (transaction) => {
-      const existingPost = (await transaction.get(postReference)).data();
-      if (existingPost?.authorId === author.id)
-        return { pointsAwarded: existingPost.pointsAwarded };
-      if (existingPost) throw new ApiError('id-conflict', `id (${input.id}) has another author`);
-
-      await assertNoBlockedTerm(services, input.text);
-      const dailyCount = (await transaction.get(dailyCountReference)).data();
-      const visibility = await readAuthorVisibility(services, transaction, author);
-      const now = services.getNow();
-      const composedAt = resolveComposedAt(input.composedAt, now);
-      assertActivityDate(input.activityDate, composedAt);
-
-      const publishedTodayCount = getPublishedTodayCount(dailyCount, now);
-      const pointsAwarded = calculatePostAward(input.minutes, publishedTodayCount);
-      const post = buildNewPost({
-        ...input,
-        authorId: author.id,
-        composedAt,
-        createdAt: now,
-        pointsAwarded,
-      });
-      savePost(services, transaction, { author, after: { ...post, ...visibility } });
-      transaction.set(dailyCountReference, {
-        date: getJstDate(now),
-        postCount: publishedTodayCount + 1,
-      });
-      return { pointsAwarded };
+      const reference = getCollection(services, POSTS).doc(input.id);
+      const existingPost = (await transaction.get(reference)).data();
+      const request = { services, transaction, author, input };
+      const post = await (existingPost
+        ? replayRequest(request, existingPost)
+        : publishPost(request));
+      return { pointsAwarded: post.pointsAwarded };
     });
   },
 });
+
+async function publishPost({ services, transaction, author, input }: PostRequest): Promise<Post> {
+  const cancellation = await transaction.get(
+    getCancellationReference(services, author.id, input.id),
+  );
+  if (cancellation.exists) throw new ApiError('post-unavailable', `id (${input.id}) is cancelled`);
+
+  const dailyCountReference = getCollection(services, DAILY_POST_COUNTS).doc(author.id);
+  const dailyCount = (await transaction.get(dailyCountReference)).data();
+  const visibility = await readAuthorVisibility(services, transaction, author);
+  const now = services.getNow();
+  const composedAt = resolveComposedAt(input.composedAt, now);
+  assertActivityDate(input.activityDate, composedAt);
+  await assertNoBlockedTerm(services, input.text, input.place?.label);
+  await attachUploads(services, transaction, {
+    ownerId: author.id,
+    target: { type: 'post', id: input.id },
+    urls: input.photoUrls,
+  });
+
+  const publishedTodayCount = getPublishedTodayCount(dailyCount, now);
+  const post = buildNewPost({
+    ...input,
+    authorId: author.id,
+    composedAt,
+    createdAt: now,
+    pointsAwarded: calculatePostAward(input.minutes, publishedTodayCount),
+  });
+  savePost(services, transaction, { author, after: { ...post, ...visibility } });
+  transaction.set(dailyCountReference, {
+    date: getJstDate(now),
+    postCount: publishedTodayCount + 1,
+  });
+  return post;
+}
+
+/** Handles a request for a published `post`. Whatever their order, the highest revision wins. */
+async function replayRequest(request: PostRequest, post: Post): Promise<Post> {
+  const { services, transaction, author, input } = request;
+  const { outboxRevision } = input;
+  if (post.authorId !== author.id)
+    throw new ApiError('id-conflict', `id (${input.id}) has another author`);
+  if (outboxRevision <= post.outboxRevision) return post;
+
+  const editedPost = await applyPostEdit(services, transaction, { author, post, content: input });
+  transaction.update(getCollection(services, POSTS).doc(post.id), { outboxRevision });
+  return editedPost;
+}
 
 /** Caps `composedAt` at `now`, because a device's clock may run ahead. */
 function resolveComposedAt(composedAt: Date, now: Date): Date {

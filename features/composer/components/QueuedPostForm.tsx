@@ -1,0 +1,42 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePausedUpload } from '@/features/outbox/hooks/usePausedUpload';
+import { reviseQueuedPost } from '@/features/outbox/services/outboxActions';
+import { getOutbox } from '@/features/outbox/services/outboxStore';
+import {
+  needsNewDate,
+  type LocalContent,
+  type QueuedPost,
+} from '@/features/outbox/services/queuedPost';
+import { useAccount } from '@/shared/account/account';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { usePostForm } from '../hooks/usePostForm';
+import { convertToFormValues } from '../services/postForm';
+import { EditorExit } from './EditorExit';
+import { PostForm } from './PostForm';
+
+export function QueuedPostForm({ post }: { post: QueuedPost }): ReactNode {
+  const { t } = useTranslation();
+  const outbox = getOutbox(useAccount());
+  const composedAt = needsNewDate(post) ? null : new Date(post.composedAt);
+  const form = usePostForm(convertToFormValues(post.content), composedAt);
+  const submission = useMutation({
+    mutationFn: (content: LocalContent) => reviseQueuedPost(outbox, post.id, content),
+  });
+  usePausedUpload(post.id);
+
+  return (
+    <>
+      <PostForm
+        form={form}
+        composedAt={composedAt}
+        status={submission.isError && <InlineError message={t('composer.storageFailed')} />}
+        submitLabel={t('composer.save')}
+        isSubmitting={submission.isPending || submission.isSuccess}
+        onSubmit={submission.mutate}
+      />
+      <EditorExit control={form.control} isSaved={submission.isSuccess} />
+    </>
+  );
+}

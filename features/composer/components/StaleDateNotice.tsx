@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/shared/components/ui/Button';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { Typography } from '@/shared/components/ui/Typography';
+
+interface StaleDateNoticeProps {
+  isOutOfRange: boolean;
+  onUseToday: () => void;
+}
+
+/** Points out a date that was set on an earlier day. Only the user changes it. */
+export function StaleDateNotice({ isOutOfRange, onUseToday }: StaleDateNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3 px-3.5 pb-3">
+      <View className="flex-1">
+        {isOutOfRange ? (
+          <InlineError message={t('composer.dateOutOfRange')} />
+        ) : (
+          <Typography variant="caption" color="points">
+            {t('composer.dateCarriedOver')}
+          </Typography>
+        )}
+      </View>
+      <Button
+        label={t('composer.useToday')}
+        variant="soft"
+        isCompact
+        onPress={onUseToday}
+        className="max-w-[45%]"
+      />
+    </View>
+  );
+}

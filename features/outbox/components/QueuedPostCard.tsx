@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { Tag } from '@/shared/components/ui/Tag';
+import { Typography } from '@/shared/components/ui/Typography';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { useUploadStatus } from '../hooks/useUploadStatus';
+import type { QueuedPost } from '../services/queuedPost';
+import { QueuedPostActions } from './QueuedPostActions';
+import { QueuedPostSummary } from './QueuedPostSummary';
+import { UploadProgress } from './UploadProgress';
+
+const PHASE_STYLES = {
+  waiting: { icon: 'cloud-upload', tone: 'secondary' },
+  uploading: { icon: 'arrow-up-circle', tone: 'secondary' },
+  refused: { icon: 'close-circle', tone: 'danger' },
+  published: { icon: 'checkmark-circle', tone: 'success' },
+} as const;
+
+export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
+  const { t } = useTranslation();
+  const { phase, error } = useUploadStatus(post);
+
+  return (
+    <View
+      testID="queued-post-card"
+      className="gap-2 rounded-card border border-dashed border-text-muted bg-surface px-3.5 pb-1.5 pt-3.5"
+    >
+      <QueuedPostSummary content={post.content} />
+      {phase === 'uploading' && <UploadProgress photos={post.content.photos} />}
+      {phase === 'refused' && <InlineError message={translateError(error)} />}
+      {phase === 'waiting' && error && (
+        <Typography variant="caption" color="text-muted">
+          {t(error.code === 'rate-limited' ? 'outbox.limitReached' : 'outbox.willRetry')}
+        </Typography>
+      )}
+      <View className="-mt-1 min-h-11 flex-row flex-wrap items-center">
+        <Tag {...PHASE_STYLES[phase]} label={t(`outbox.phases.${phase}`)} />
+        {phase !== 'published' && <QueuedPostActions postId={post.id} canRetry={Boolean(error)} />}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { ApiError } from '@/domain/api/errors';
+import { buildEditedPost, hasSameContent } from '@/domain/posts/editing';
+import type { Post } from '@/domain/posts/post';
+import type { PostContent } from '@/domain/posts/postInput';
+import type { User } from '@/domain/users/user';
+import { attachUploads } from '../media/attachUploads';
+import type { ServerServices } from '../runtime/services';
+import { assertNoBlockedTerm } from '../safety/assertNoBlockedTerm';
+import { assertActivityDate } from './assertActivityDate';
+import { savePost } from './savePost';
+
+interface PostEdit {
+  author: User;
+  /** The post as read in this transaction. */
+  post: Post;
+  content: PostContent;
+}
+
+/** Replaces a post's content, with the ledger difference. Unchanged content writes nothing. */
+export async function applyPostEdit(
+  services: ServerServices,
+  transaction: Transaction,
+  { author, post, content }: PostEdit,
+): Promise<Post> {
+  if (post.status !== 'visible') {
+    const code = post.status === 'hidden' ? 'post-hidden' : 'post-unavailable';
+    throw new ApiError(code, `status (${post.status}) of postId (${post.id}) is not visible`);
+  }
+  if (hasSameContent(post, content)) return post;
+  assertActivityDate(content.activityDate, post.composedAt);
+  await assertNoBlockedTerm(services, content.text, content.place?.label);
+
+  await attachUploads(services, transaction, {
+    ownerId: author.id,
+    target: { type: 'post', id: post.id },
+    urls: content.photoUrls,
+    previousUrls: post.photoUrls,
+  });
+  const editedPost = buildEditedPost(post, content, services.getNow());
+  savePost(services, transaction, { author, before: post, after: editedPost });
+  return editedPost;
+}

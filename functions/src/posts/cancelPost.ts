@@ -1,0 +1,25 @@
+import { addDays } from 'date-fns/addDays';
+import { POSTS } from '@/domain/posts/post';
+import { cancelPostContract } from '@/domain/posts/postInput';
+import { requireProfile } from '../runtime/access';
+import { defineCallable } from '../runtime/callable';
+import { getCollection, runTransaction } from '../runtime/database';
+import { getCancellationReference } from './cancellations';
+
+/** Stops a createPost request that timed out from publishing later, or reports that it has. */
+export const cancelPost = defineCallable({
+  contract: cancelPostContract,
+  checkAccess: requireProfile,
+  dailyLimit: 200,
+  handle: ({ services, caller, input: { postId } }) =>
+    runTransaction(services, async (transaction) => {
+      const post = (await transaction.get(getCollection(services, POSTS).doc(postId))).data();
+      if (post?.authorId === caller.id) return { isPublished: true };
+
+      transaction.set(getCancellationReference(services, caller.id, postId), {
+        userId: caller.id,
+        expiresAt: addDays(services.getNow(), 1),
+      });
+      return { isPublished: false };
+    }),
+});

@@ -1,0 +1,18 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { instantSchema } from '@/domain/documents';
+import { getCollection } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+
+const cancellationSchema = z.object({ userId: z.string(), expiresAt: instantSchema });
+
+const POST_CANCELLATIONS = { path: 'postCancellations', schema: cancellationSchema };
+
+/** While this document exists, createPost refuses to publish `postId` for `userId`. */
+export function getCancellationReference(
+  services: ServerServices,
+  userId: string,
+  postId: string,
+): DocumentReference<z.infer<typeof cancellationSchema>> {
+  return getCollection(services, POST_CANCELLATIONS).doc(`${userId}_${postId}`);
+}

@@ -1,0 +1,22 @@
+import { ApiError } from '@/domain/api/errors';
+import { POSTS } from '@/domain/posts/post';
+import { editPostContract } from '@/domain/posts/postInput';
+import { requireActiveUser } from '../runtime/access';
+import { defineCallable } from '../runtime/callable';
+import { getCollection, runTransaction } from '../runtime/database';
+import { applyPostEdit } from './applyPostEdit';
+
+export const editPost = defineCallable({
+  contract: editPostContract,
+  checkAccess: requireActiveUser,
+  dailyLimit: 200,
+  handle: ({ services, caller: author, input: { postId, ...content } }) =>
+    runTransaction(services, async (transaction) => {
+      const post = (await transaction.get(getCollection(services, POSTS).doc(postId))).data();
+      if (post?.authorId !== author.id) {
+        throw new ApiError('permission-denied', `postId (${postId}) is not a post of the caller`);
+      }
+      await applyPostEdit(services, transaction, { author, post, content });
+      return null;
+    }),
+});

@@ -1,0 +1,40 @@
+import { defineMessages } from '../defineMessages';
+
+export const outbox = defineMessages({
+  en: {
+    phases: {
+      waiting: 'Waiting to upload',
+      uploading: 'Uploading',
+      refused: 'Not posted',
+      published: 'Posted',
+    },
+    photoProgress: 'Photo {{position}} of {{total}}',
+    finishing: 'Almost done',
+    willRetry: 'That did not go through. Your post is saved, and we will keep trying.',
+    limitReached: 'You have reached today’s limit. Your post is saved, and will be sent later.',
+    retry: 'Retry',
+    edit: 'Edit',
+    discard: 'Discard',
+    discardTitle: 'Discard this post?',
+    discardMessage: 'It will not be published, and you cannot get it back.',
+    discardConfirm: 'Discard post',
+  },
+  ja: {
+    phases: {
+      waiting: 'アップロード待ち',
+      uploading: 'アップロード中',
+      refused: '未投稿',
+      published: '投稿しました',
+    },
+    photoProgress: '写真 {{position}}/{{total}}枚目',
+    finishing: 'まもなく完了します',
+    willRetry: '送信できませんでした。投稿は保存されており、自動で再送します。',
+    limitReached: '本日の上限に達しました。投稿は保存されており、あとで自動で送信します。',
+    retry: '再送',
+    edit: '編集',
+    discard: '破棄',
+    discardTitle: 'この投稿を破棄しますか？',
+    discardMessage: '投稿は公開されず、元に戻せません。',
+    discardConfirm: '投稿を破棄',
+  },
+});

@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+import { POSTS } from '@/domain/posts/post';
+import { fillField, findAlert, pressButton, selectOption } from '../support/app/actions';
+import { launchApp } from '../support/app/launchApp';
+import { setLibrarySelection } from '../support/app/mediaDevice';
+import { setAirplaneMode } from '../support/app/network';
+import { uploadTestPhoto } from '../support/photos';
+import { createTestPost } from '../support/posts';
+import { readDocument } from '../support/server';
+import { createTestUser } from '../support/users';
+
+let post;
+
+beforeEach(async () => {
+  const user = await createTestUser();
+  post = await createTestPost(user, { photoUrls: [await uploadTestPhoto(user)] });
+  await launchApp({ user, path: `/edit-post/${post.id}` });
+  await fillField('Description', 'Two hours in the end');
+});
+
+test('Edit Post saves the text, the minutes and an added photo', async () => {
+  await selectOption('120 min');
+  await screen.findByText('+6 points');
+  setLibrarySelection(['a.jpg']);
+  await pressButton('Library');
+  await screen.findByLabelText('Remove photo 2');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/\+22 pts.*edited/i)).toBeOnTheScreen();
+  expect(await readDocument(POSTS, post.id)).toMatchObject({
+    text: 'Two hours in the end',
+    photoUrls: [post.photoUrls[0], expect.any(String)],
+  });
+});
+
+test('Edit Post refuses offline and keeps the text', async () => {
+  await setAirplaneMode(true);
+
+  await pressButton('Save');
+
+  await findAlert(/You are offline/);
+  expect(screen.getByDisplayValue('Two hours in the end')).toBeOnTheScreen();
+});
+
+test('Edit Post asks before leaving with changes', async () => {
+  await pressButton('Close');
+
+  await pressButton('Discard changes');
+
+  expect(await screen.findByText(post.text)).toBeOnTheScreen();
+});
