@@ -4,8 +4,7 @@ import { fillField, findAlert, pressButton, selectOption } from '../support/app/
 import { launchApp } from '../support/app/launchApp';
 import { setLibrarySelection } from '../support/app/mediaDevice';
 import { setAirplaneMode } from '../support/app/network';
-import { uploadTestPhoto } from '../support/photos';
-import { createTestPost } from '../support/posts';
+import { changeTestPost, createTestPost } from '../support/posts';
 import { readDocument } from '../support/server';
 import { createTestUser } from '../support/users';
 
@@ -13,7 +12,8 @@ let post;
 
 beforeEach(async () => {
   const user = await createTestUser();
-  post = await createTestPost(user, { photoUrls: [await uploadTestPhoto(user)] });
+  post = await createTestPost(user);
+  await changeTestPost(user, post, { photoUrls: ['media://cover'] });
   await launchApp({ user, path: `/edit-post/${post.id}` });
   await fillField('Description', 'Two hours in the end');
 });
@@ -30,7 +30,7 @@ test('Edit Post saves the text, the minutes and an added photo', async () => {
   expect(await screen.findByText(/\+22 pts.*edited/i)).toBeOnTheScreen();
   expect(await readDocument(POSTS, post.id)).toMatchObject({
     text: 'Two hours in the end',
-    photoUrls: [post.photoUrls[0], expect.any(String)],
+    photoUrls: ['media://cover', expect.any(String)],
   });
 });
 
