@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { POSTS } from '@/domain/posts/post';
 import { fillField, findAlert, pressButton, selectOption } from '../support/app/actions';
 import { launchApp } from '../support/app/launchApp';
@@ -14,7 +15,9 @@ beforeEach(async () => {
   const user = await createTestUser();
   post = await createTestPost(user);
   await changeTestPost(user, post, { photoUrls: ['media://cover'] });
-  await launchApp({ user, path: `/edit-post/${post.id}` });
+  await launchApp({ user });
+  await screen.findByText(post.text);
+  act(() => router.navigate(`/edit-post/${post.id}`));
   await fillField('Description', 'Two hours in the end');
 });
 

@@ -104,7 +104,9 @@ describe('the like button', () => {
 
     await launchApp();
 
-    expect(await screen.findByRole('button', { name: 'Like, 1 like' })).toBeSelected();
+    expect(
+      await screen.findByRole('button', { name: 'Like, 1 like', selected: true }),
+    ).toBeOnTheScreen();
   });
 
   test('rolls back with the reason when the server refuses', async () => {
