@@ -2,6 +2,10 @@ import type { FileStore } from '@/shared/services/fileStore/fileStore';
 
 /** Keeps each file as a data URI in `files`. The preview passes `localStorage`, to survive a reload. */
 export function createMemoryFileStore(files: Record<string, string> = {}): FileStore {
+  function listNames(uid: string): string[] {
+    return Object.keys(files).filter((name) => name.startsWith(`${uid}/`));
+  }
+
   function deleteFiles(names: string[]): Promise<void> {
     for (const name of names) delete files[name];
     return Promise.resolve();
@@ -13,10 +17,11 @@ export function createMemoryFileStore(files: Record<string, string> = {}): FileS
       files[name] = `data:image/jpeg;name=${name};base64,${await readBase64(sourceUri)}`;
       return name;
     },
+    list: (uid) => Promise.resolve(listNames(uid)),
     resolveUri: (name) => files[name] ?? `missing:${name}`,
     readBase64,
     remove: (name) => deleteFiles([name]),
-    clear: (uid) => deleteFiles(Object.keys(files).filter((name) => name.startsWith(`${uid}/`))),
+    clear: (uid) => deleteFiles(listNames(uid)),
   };
 }
 

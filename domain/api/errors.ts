@@ -41,6 +41,7 @@ const errorCodeSchema = z.enum([
   'payout-pending',
 
   'post-unavailable',
+  'post-hidden',
   'activity-date-out-of-range',
   'queued-post-expired',
   'self-like',

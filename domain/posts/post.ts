@@ -30,6 +30,8 @@ export const postSchema = z.object({
   /** Activity points, without likes. 0 for a post over the daily cap. */
   pointsAwarded: z.int(),
 
+  /** The latest revision of the author's queued post that createPost has applied. */
+  outboxRevision: z.int(),
   /** Counts saves, and is part of the id of each save's ledger rows. */
   revision: z.int(),
   /** Activity and like points by the month in which they were earned. */
@@ -55,7 +57,7 @@ type NewPostFields = Pick<
   | 'createdAt'
   | 'pointsAwarded'
 > &
-  Partial<Pick<Post, 'photoUrls' | 'place'>>;
+  Partial<Pick<Post, 'photoUrls' | 'place' | 'outboxRevision'>>;
 
 /** Builds a post that has earned `pointsAwarded` and has not been credited yet. */
 export function buildNewPost(fields: NewPostFields): Post {
@@ -67,6 +69,7 @@ export function buildNewPost(fields: NewPostFields): Post {
     hiddenReason: null,
     likeCount: 0,
     commentCount: 0,
+    outboxRevision: 0,
     revision: 0,
     earnedPoints: { [getJstMonth(fields.createdAt)]: fields.pointsAwarded },
     creditedPoints: {},

@@ -21,8 +21,10 @@ import { servePayoutReturnPage } from './payouts/servePayoutReturnPage';
 import { createReport } from './moderation/createReport';
 import { onModerationCaseWritten } from './moderation/onModerationCaseWritten';
 import { setCaseDecision } from './moderation/setCaseDecision';
+import { cancelPost } from './posts/cancelPost';
 import { createPost } from './posts/createPost';
 import { deletePost } from './posts/deletePost';
+import { editPost } from './posts/editPost';
 import { preparePurchase } from './purchases/preparePurchase';
 import { receiveAppStoreNotification } from './purchases/receiveAppStoreNotification';
 import { syncPlayPurchases } from './purchases/syncPlayPurchases';
@@ -38,6 +40,7 @@ import { updateProfile } from './users/updateProfile';
 
 /** Every deployed function, in alphabetical order. */
 export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
+  cancelPost,
   createComment,
   createPayoutAccountLink,
   createPost,
@@ -52,6 +55,7 @@ export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   removeUnusedUploads,
   servePhoto,
   deletePost,
+  editPost,
   ensureLikeHistogram,
   getHiddenPhoto,
   deletePost,

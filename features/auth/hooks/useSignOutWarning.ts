@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useUnsentPosts } from '@/features/outbox/hooks/useUnsentPosts';
 import { useCurrentUser } from '@/shared/account/currentUser';
 
 interface SignOutWarning {
@@ -10,8 +11,12 @@ interface SignOutWarning {
 export function useSignOutWarning(): SignOutWarning {
   const { t } = useTranslation();
   const { emailVerified, totalPoints } = useCurrentUser();
+  const unsentCount = useUnsentPosts().length;
   const message = emailVerified
     ? t('auth.linkedWarning')
     : t('auth.unlinkedWarning', { count: totalPoints });
-  return { message, isDataLost: !emailVerified };
+  if (unsentCount === 0) return { message, isDataLost: !emailVerified };
+
+  const unsentWarning = t('auth.unsentWarning', { count: unsentCount });
+  return { message: `${message}\n\n${unsentWarning}`, isDataLost: true };
 }

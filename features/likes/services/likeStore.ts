@@ -10,6 +10,8 @@ export interface LikeState {
 interface LikeEntry {
   /** As the server last confirmed it. */
   isLiked: boolean;
+  /** Restored from the device, so the next page fetches it again. */
+  isStale?: boolean;
   /** What the button shows while a request is in flight. */
   optimistic?: LikeState;
 }
@@ -21,11 +23,17 @@ export const getLikeStore = defineAccountValue(() =>
 
 export async function preloadLikes(account: Account, postIds: string[]): Promise<void> {
   const store = getLikeStore(account);
-  const unknownIds = postIds.filter((postId) => !store.getState()[postId]);
+
+  function isUnknown(postId: string): boolean {
+    const entry = store.getState()[postId];
+    return !entry || (entry.isStale === true && !entry.optimistic);
+  }
+
+  const unknownIds = postIds.filter(isUnknown);
   const likedIds = await fetchLikedPostIds(account, unknownIds);
-  const fetchedEntries = Object.fromEntries(
-    unknownIds.map((postId) => [postId, { isLiked: likedIds.has(postId) }]),
-  );
-  // An entry that a tap created during the fetch is newer, so it wins.
-  store.setState((entries) => ({ ...fetchedEntries, ...entries }));
+  // An entry that a tap changed during the fetch is newer, so it stays.
+  const fetchedEntries = unknownIds
+    .filter(isUnknown)
+    .map((postId) => [postId, { isLiked: likedIds.has(postId) }] as const);
+  store.setState(Object.fromEntries(fetchedEntries));
 }

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { Camera } from 'expo-camera';
 import {
   launchImageLibraryAsync,
@@ -13,6 +13,8 @@ import { FullScreenModal } from '@/shared/components/ui/FullScreenModal';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { useServices } from '@/shared/services/appServices';
 import { CameraScreen } from '../screens/CameraScreen';
+
+const MUTATION_KEY = ['photoSources'];
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -37,7 +39,7 @@ export function usePhotoSources(
     mutate: runTask,
     isPending,
     error,
-  } = useMutation({ mutationFn: (task: () => Promise<void>) => task() });
+  } = useMutation({ mutationKey: MUTATION_KEY, mutationFn: (task: () => Promise<void>) => task() });
 
   async function openCamera(): Promise<void> {
     const { granted } = await Camera.requestCameraPermissionsAsync();
@@ -88,4 +90,9 @@ export function usePhotoSources(
   );
 
   return { openSource, isBusy: isPending, errorMessage: error && translateError(error), modals };
+}
+
+/** A form that is submitted while this is true would lack the photos being imported. */
+export function useIsImportingPhotos(): boolean {
+  return useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
 }

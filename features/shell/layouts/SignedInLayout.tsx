@@ -2,6 +2,8 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSession } from '@/features/auth/hooks/useSession';
+import { useDraftCleanup } from '@/features/composer/hooks/useDraftCleanup';
+import { useOutboxSender } from '@/features/outbox/hooks/useOutboxSender';
 import { BlockListLoader } from '@/features/safety/components/BlockListLoader';
 import { PurchaseRecovery } from '@/features/shop/components/PurchaseRecovery';
 import { TipSheetHost } from '@/features/tips/components/TipSheetHost';
@@ -28,6 +30,8 @@ export function SignedInLayout(): ReactNode {
 }
 
 function SignedInNavigator(): ReactNode {
+  useDraftCleanup();
+  useOutboxSender();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />

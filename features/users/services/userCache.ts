@@ -6,6 +6,8 @@ import { fetchUsers } from './userRepository';
 export const USER_STALE_TIME_MS = 5 * 60_000;
 
 export function cacheUsers({ queryClient }: Account, users: User[]): void {
+  // An author who scrolls back into view offline cannot be fetched again.
+  queryClient.setQueryDefaults(userKeys.all, { gcTime: Infinity });
   for (const user of users) queryClient.setQueryData(userKeys.byId(user.id), user);
 }
 

@@ -43,6 +43,7 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'payout-pending': 'A cash-out is in progress. Wait until it has finished.',
 
     'post-unavailable': 'This activity is no longer available.',
+    'post-hidden': 'This activity is hidden, so it cannot be edited.',
     'activity-date-out-of-range': 'Choose today or one of the 7 days before it.',
     'queued-post-expired': 'This post has waited over 30 days. Choose a new date to send it.',
     'self-like': 'You cannot like your own activity.',
@@ -100,6 +101,7 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'payout-pending': '出金の手続き中です。完了するまでお待ちください。',
 
     'post-unavailable': 'この活動は表示できなくなりました。',
+    'post-hidden': 'この活動は非表示のため、編集できません。',
     'activity-date-out-of-range': '今日から7日前までの日付を選んでください。',
     'queued-post-expired': '作成から30日を過ぎています。日付を選び直して送信してください。',
     'self-like': '自分の活動にはいいねできません。',

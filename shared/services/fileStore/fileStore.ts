@@ -5,6 +5,8 @@
 export interface FileStore {
   /** Copies a JPEG into the account's directory, and resolves to its relative name. */
   save(uid: string, sourceUri: string): Promise<string>;
+  /** Resolves to the names of the account's files. */
+  list(uid: string): Promise<string[]>;
   resolveUri(name: string): string;
   readBase64(uri: string): Promise<string>;
   /** Does nothing if the file is missing. */

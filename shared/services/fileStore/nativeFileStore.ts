@@ -11,6 +11,11 @@ export const NATIVE_FILE_STORE: FileStore = {
     await new File(sourceUri).copy(getFile(name));
     return name;
   },
+  list(uid) {
+    const directory = getAccountDirectory(uid);
+    const files = directory.exists ? directory.list() : [];
+    return Promise.resolve(files.map((file) => `${uid}/${file.name}`));
+  },
   resolveUri: (name) => getFile(name).uri,
   readBase64: async (uri) => new File(uri).base64(),
   remove: (name) => deleteIfPresent(getFile(name)),
