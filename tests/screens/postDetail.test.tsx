@@ -1,0 +1,130 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { findAlert, pressButton } from '../support/app/actions';
+import { launchApp } from '../support/app/launchApp';
+import { setAirplaneMode } from '../support/app/network';
+import { expectHeroPoints } from '../support/points';
+import { changeTestPost, createTestPost } from '../support/posts';
+import { createTestUser } from '../support/users';
+
+// createURL reads the scheme from the app's manifest, which Jest lacks.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `ichizen://${path}`,
+}));
+
+const UNAVAILABLE_TITLE = 'This activity is no longer available';
+
+let author;
+let member;
+let post;
+
+beforeEach(async () => {
+  author = await createTestUser({ displayName: 'Takeshi' });
+  member = await createTestUser();
+  post = await createTestPost(author, { category: 'patrol', text: 'Night round' });
+});
+
+function openDeepLink(user, postId = post.id) {
+  return launchApp({ user, path: `/post/${postId}` });
+}
+
+async function selectMenuAction(name) {
+  await pressButton('More options');
+  await pressButton(name);
+}
+
+describe('Post Detail', () => {
+  test("opens from a card, with the category's full name", async () => {
+    await launchApp({ user: member });
+
+    fireEvent.press(await screen.findByRole('link', { name: 'Night round' }));
+
+    expect(await screen.findByText('Crime-prevention patrol')).toBeOnTheScreen();
+  });
+
+  test('shows an edit as it happens', async () => {
+    await openDeepLink(member);
+    await screen.findByText('Night round');
+
+    await changeTestPost(author, post, { text: 'Morning round', editedAt: new Date() });
+
+    expect(await screen.findByText('Morning round')).toBeOnTheScreen();
+    expect(screen.getByText(/edited/)).toBeOnTheScreen();
+  });
+
+  test('becomes unavailable when the post is deleted', async () => {
+    await openDeepLink(member);
+    await screen.findByText('Night round');
+
+    await changeTestPost(author, post, { status: 'deleted' });
+
+    expect(await screen.findByText(UNAVAILABLE_TITLE)).toBeOnTheScreen();
+  });
+
+  test.each(['constructor', 'a%2Fb'])('is unavailable for a link to the id %j', async (postId) => {
+    await openDeepLink(member, postId);
+
+    expect(await screen.findByText(UNAVAILABLE_TITLE)).toBeOnTheScreen();
+  });
+
+  test('shows the author a reported post as under review, without the edit action', async () => {
+    await changeTestPost(author, post, { status: 'hidden', hiddenReason: 'reports' });
+    await openDeepLink(author);
+    expect(await screen.findByText('Under review')).toBeOnTheScreen();
+
+    await pressButton('More options');
+
+    expect(await screen.findByRole('button', { name: 'Delete activity' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Edit activity' })).not.toBeOnTheScreen();
+  });
+
+  test('shares a deep link', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await openDeepLink(member);
+
+    await selectMenuAction('Share link');
+
+    await waitFor(() =>
+      expect(share).toHaveBeenCalledWith({
+        message: expect.stringContaining(`ichizen://post/${post.id}`),
+      }),
+    );
+  });
+
+  test("previews the author's share card, then shares it", async () => {
+    const { fileSharer } = await openDeepLink(author);
+    await selectMenuAction('Share as an image');
+    expect(
+      within(await screen.findByTestId('share-card')).getByText('Night round'),
+    ).toBeOnTheScreen();
+
+    await pressButton('Share image');
+
+    await waitFor(() => expect(fileSharer.shareViewImage).toHaveBeenCalledTimes(1));
+  });
+});
+
+describe('deleting a post', () => {
+  beforeEach(async () => {
+    await openDeepLink(author);
+    await selectMenuAction('Delete activity');
+    await screen.findByText(/You lose the 16 points/);
+  });
+
+  test('returns to a timeline without it', async () => {
+    await pressButton('Delete');
+
+    expect(await findAlert('Activity deleted')).toBeOnTheScreen();
+    expect(await screen.findByText('No activities yet — post the first one')).toBeOnTheScreen();
+    await expectHeroPoints(author, 0);
+  });
+
+  test('is refused offline with a message', async () => {
+    await setAirplaneMode(true);
+
+    await pressButton('Delete');
+
+    expect(await findAlert(/You are offline/)).toBeOnTheScreen();
+  });
+});
