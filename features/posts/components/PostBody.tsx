@@ -1,33 +1,43 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type TextProps } from 'react-native';
 import type { Post } from '@/domain/posts/post';
+import { PhotoCarousel } from '@/features/photos/components/PhotoCarousel';
+import { PlaceMap } from '@/features/places/components/PlaceMap';
+import { Typography } from '@/shared/components/ui/Typography';
+import { openPost } from '../services/openPost';
 import { PostFacts } from './PostFacts';
 import { PostTextPanel } from './PostTextPanel';
-import { openPost } from '../services/openPost';
 
-const MAX_CARD_LINE_COUNT = 5;
+const MAX_CARD_LINE_COUNT = 4;
 
 interface PostBodyProps {
   post: Post;
-  /** Shows all of the text. Otherwise it is clamped, and links to Post Detail. */
+  /** Shows all of the text, and the map. Otherwise the text is clamped, and links to Post Detail. */
   isExpanded?: boolean;
 }
 
 export function PostBody({ post, isExpanded }: PostBodyProps): ReactNode {
-  const textProps = isExpanded
+  const hasPhotos = post.photoUrls.length > 0;
+  const textProps: TextProps = isExpanded
     ? { selectable: true }
     : {
         numberOfLines: MAX_CARD_LINE_COUNT,
-        role: 'link' as const,
+        role: 'link',
         suppressHighlighting: true,
         onPress: () => openPost(post.id),
       };
 
   return (
     <>
-      <PostTextPanel post={post} textProps={textProps} />
+      {hasPhotos ? (
+        <PhotoCarousel photoUrls={post.photoUrls} isHidden={post.status === 'hidden'} />
+      ) : (
+        <PostTextPanel post={post} textProps={textProps} />
+      )}
       <View className="gap-2 px-3.5 pt-3">
         <PostFacts post={post} isExpanded={isExpanded} />
+        {hasPhotos && <Typography {...textProps}>{post.text}</Typography>}
+        {isExpanded && <PlaceMap place={post.place} className="my-1" />}
       </View>
     </>
   );
