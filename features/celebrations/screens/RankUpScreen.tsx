@@ -6,6 +6,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getNextRank, RANK_THRESHOLDS, type Rank } from '@/domain/points/ranks';
 import type { User } from '@/domain/users/user';
+import { RankShareSheet } from '@/features/shareCards/components/RankShareSheet';
 import { useStatistics } from '@/features/users/hooks/useStatistics';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Button } from '@/shared/components/ui/Button';
@@ -22,6 +23,7 @@ export function RankUpScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   // A snapshot, so that an unlike at the threshold does not change the rank on screen.
   const [user] = useState(useCurrentUser());
+  const [isShareCardOpen, setIsShareCardOpen] = useState(false);
   if (user.rank === 'C') return <Redirect href="/profile" />;
 
   return (
@@ -45,8 +47,14 @@ export function RankUpScreen(): ReactNode {
           </Typography>
           <RankUpSummary user={user} />
         </View>
+        <Button
+          label={t('shareCards.share')}
+          icon="share-outline"
+          onPress={() => setIsShareCardOpen(true)}
+        />
         <Button label={t('celebrations.continue')} variant="onMedia" onPress={goBack} />
       </ScrollView>
+      <RankShareSheet isVisible={isShareCardOpen} onClose={() => setIsShareCardOpen(false)} />
     </View>
   );
 }

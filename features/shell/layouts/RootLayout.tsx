@@ -10,6 +10,7 @@ import { WORDMARK_FONT } from '@/shared/components/brand/Wordmark';
 import { useDeviceStateSync } from '@/shared/network/useDeviceStateSync';
 import { useAppliedPreferences } from '@/shared/preferences/useAppliedPreferences';
 import { useTheme } from '@/shared/theme/useTheme';
+import { DeferredLink } from '../components/DeferredLink';
 import { UiProviders } from '../components/UiProviders';
 
 void SplashScreen.preventAutoHideAsync();
@@ -38,6 +39,7 @@ function RootNavigator(): ReactNode {
     <ThemeProvider
       value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.canvas } }}
     >
+      <DeferredLink />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={status === 'ready'}>
           <Stack.Screen name="(app)" options={{ animation: 'fade' }} />
