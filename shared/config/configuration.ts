@@ -5,7 +5,9 @@ const requiredSchema = z.string().trim().min(1);
 const configurationSchema = z.object({
   EXPO_PUBLIC_FIREBASE_API_KEY: requiredSchema,
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: requiredSchema,
-  EXPO_PUBLIC_FIREBASE_APP_ID: requiredSchema,
+  EXPO_PUBLIC_FIREBASE_APP_ID: requiredSchema.regex(/^1:\d+:\w+:\w+$/),
+  EXPO_PUBLIC_OPERATOR_NAME: requiredSchema,
+  EXPO_PUBLIC_OPERATOR_EMAIL: requiredSchema.pipe(z.email()),
 });
 export type Configuration = z.infer<typeof configurationSchema>;
 
@@ -26,5 +28,13 @@ export function readConfiguration(): ConfigurationResult {
     EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
+    EXPO_PUBLIC_OPERATOR_NAME: process.env.EXPO_PUBLIC_OPERATOR_NAME,
+    EXPO_PUBLIC_OPERATOR_EMAIL: process.env.EXPO_PUBLIC_OPERATOR_EMAIL,
   });
+}
+
+/** A Firebase app id has the form `1:<project number>:<platform>:<hash>`. */
+export function getProjectNumber(configuration: Configuration): string {
+  const [, projectNumber = ''] = configuration.EXPO_PUBLIC_FIREBASE_APP_ID.split(':');
+  return projectNumber;
 }

@@ -2,21 +2,30 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { createQueryClient } from '@/shared/network/createQueryClient';
 import { useServices } from '@/shared/services/appServices';
+import { useIsDeviceRejected } from '../hooks/useIsDeviceRejected';
 import { SessionContext } from '../hooks/useSession';
 import { watchSession, type Session } from '../services/watchSession';
+
+const REJECTED_SESSION: Session = { status: 'device-rejected' };
 
 /** Renders its children once the stored sign-in has been read. */
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
+  const isDeviceRejected = useIsDeviceRejected();
   const [session, setSession] = useState<Session>();
   // Serves the screens before sign-in. SignedInLayout provides the account's own client.
   const [queryClient] = useState(createQueryClient);
 
-  useEffect(() => watchSession(services, setSession), [services]);
+  // Firestore ends a rejected device's listeners, so watching starts again once it passes.
+  useEffect(
+    () => (isDeviceRejected ? undefined : watchSession(services, setSession)),
+    [services, isDeviceRejected],
+  );
 
-  if (!session) return null;
+  const currentSession = isDeviceRejected ? REJECTED_SESSION : session;
+  if (!currentSession) return null;
   return (
-    <SessionContext value={session}>
+    <SessionContext value={currentSession}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </SessionContext>
   );

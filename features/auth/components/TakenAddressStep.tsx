@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { signInWithCustomToken } from 'firebase/auth';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,8 +7,8 @@ import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { translateError } from '@/shared/i18n/errorMessages';
-import { assertOnline } from '@/shared/network/connectivity';
 import { useSignOutWarning } from '../hooks/useSignOutWarning';
+import { switchAccount } from '../services/switchAccount';
 import { StepHeading } from './StepHeading';
 
 export interface TakenAddress {
@@ -26,13 +25,7 @@ export function TakenAddressStep({
   const { t } = useTranslation();
   const { firebase } = useAccount();
   const warning = useSignOutWarning();
-  const switching = useMutation({
-    mutationFn: async () => {
-      assertOnline();
-      // No sign-out precedes this, so a failure leaves the anonymous account signed in.
-      await signInWithCustomToken(firebase.auth, customToken);
-    },
-  });
+  const switching = useMutation({ mutationFn: () => switchAccount(firebase, customToken) });
 
   return (
     <View className="gap-3">

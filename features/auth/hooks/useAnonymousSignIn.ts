@@ -2,6 +2,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { signInAnonymously } from 'firebase/auth';
 import { assertOnline } from '@/shared/network/connectivity';
 import { useServices } from '@/shared/services/appServices';
+import { signInStorage } from '../services/deviceData';
+import { clearPendingCode } from '../services/pendingCode';
 
 export function useAnonymousSignIn(): UseMutationResult<void, Error, void> {
   const { firebase } = useServices();
@@ -9,6 +11,7 @@ export function useAnonymousSignIn(): UseMutationResult<void, Error, void> {
     mutationFn: async () => {
       assertOnline();
       await signInAnonymously(firebase.auth);
+      await clearPendingCode(signInStorage);
     },
   });
 }

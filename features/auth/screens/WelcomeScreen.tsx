@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConsentNotice } from '@/features/about/components/ConsentNotice';
 import { BrandBackdrop } from '@/shared/components/brand/BrandBackdrop';
 import { Logo } from '@/shared/components/brand/Logo';
 import { Wordmark } from '@/shared/components/brand/Wordmark';
@@ -67,6 +68,7 @@ export function WelcomeScreen(): ReactNode {
             isDisabled={signIn.isPending}
             onPress={() => router.navigate('/sign-in')}
           />
+          <ConsentNotice />
         </View>
       </View>
     </ScrollView>

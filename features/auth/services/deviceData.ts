@@ -2,10 +2,20 @@ import { z } from 'zod';
 import type { AppServices } from '@/shared/services/appServices';
 import { createDeviceStorage } from '@/shared/storage/deviceStorage';
 
+const SESSION_UID = { name: 'session-uid', version: 1, schema: z.string().nullable() };
+/** Unlike SESSION_UID, this outlasts the session. */
 const LAST_UID = { name: 'last-uid', version: 1, schema: z.string() };
 
 /** Holds what sign-in itself needs, outside any account. */
 export const signInStorage = createDeviceStorage('sign-in');
+
+export function readSessionUid(): Promise<string | null> {
+  return signInStorage.read(SESSION_UID);
+}
+
+export function saveSessionUid(uid: string | null): Promise<void> {
+  return signInStorage.write(SESSION_UID, uid);
+}
 
 export async function clearDeviceData(services: AppServices, uid: string): Promise<void> {
   await createDeviceStorage(uid).clear();

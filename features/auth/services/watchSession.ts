@@ -4,12 +4,13 @@ import { cacheUsers } from '@/features/users/services/userCache';
 import { createAccount, type Account } from '@/shared/account/account';
 import { getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
 import type { AppServices } from '@/shared/services/appServices';
-import { clearPreviousAccount } from './deviceData';
+import { clearPreviousAccount, readSessionUid, saveSessionUid } from './deviceData';
 import { signOut } from './signOut';
 
 const SAVED_PROFILE = { name: 'profile', version: 1, schema: userSchema };
 
 export type Session =
+  | { status: 'device-rejected' }
   | { status: 'signed-out' }
   /** Signed in, and not yet known to have a profile or to lack one. */
   | { status: 'connecting'; account: Account; error?: Error; retry: () => void }
@@ -21,23 +22,34 @@ type SessionListener = (session: Session) => void;
 /** Reports each change of the signed-in account and its profile. Returns an unsubscribe function. */
 export function watchSession(services: AppServices, onSession: SessionListener): () => void {
   const { firebase } = services;
+  let isActive = true;
+  /** `undefined` until Auth or the device's storage has answered. */
+  let currentUid: string | null | undefined;
   let unsubscribeFromProfile: (() => void) | undefined;
 
-  const unsubscribeFromAuth = onAuthStateChanged(firebase.auth, (authUser) => {
+  function setUid(uid: string | null): void {
+    if (uid === currentUid) return;
+    currentUid = uid;
     unsubscribeFromProfile?.();
-    if (authUser) {
-      void clearPreviousAccount(services, authUser.uid);
-      unsubscribeFromProfile = watchProfile(
-        services,
-        createAccount(authUser.uid, firebase),
-        onSession,
-      );
-    } else {
-      onSession({ status: 'signed-out' });
-    }
+    if (uid === null) return onSession({ status: 'signed-out' });
+    unsubscribeFromProfile = watchProfile(services, createAccount(uid, firebase), onSession);
+  }
+
+  // Auth reports a stored sign-in only after a network request, which takes up to a minute on a
+  // weak signal. The saved uid opens the cached screens meanwhile; their requests wait for Auth.
+  void readSessionUid().then((uid) => {
+    if (isActive && uid && currentUid === undefined && !firebase.auth.currentUser) setUid(uid);
+  });
+
+  const unsubscribeFromAuth = onAuthStateChanged(firebase.auth, (authUser) => {
+    const uid = authUser?.uid ?? null;
+    setUid(uid);
+    void saveSessionUid(uid);
+    if (uid) void clearPreviousAccount(services, uid);
   });
 
   return () => {
+    isActive = false;
     unsubscribeFromAuth();
     unsubscribeFromProfile?.();
   };

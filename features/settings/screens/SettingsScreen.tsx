@@ -35,6 +35,12 @@ export function SettingsScreen(): ReactNode {
         <RowGroup>
           <LanguageRow />
           <AppearanceRow />
+          <LinkRow
+            icon="information-circle"
+            tone="secondary"
+            label={t('about.title')}
+            onPress={() => router.push('/about')}
+          />
         </RowGroup>
 
         <RowGroup>

@@ -54,6 +54,9 @@ function RootNavigator(): ReactNode {
         <Stack.Protected guard={status === 'connecting'}>
           <Stack.Screen name="(auth)/connecting" options={{ animation: 'fade' }} />
         </Stack.Protected>
+        <Stack.Protected guard={status === 'device-rejected'}>
+          <Stack.Screen name="(auth)/device-rejected" options={{ animation: 'fade' }} />
+        </Stack.Protected>
       </Stack>
     </ThemeProvider>
   );

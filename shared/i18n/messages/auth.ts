@@ -51,6 +51,16 @@ export const auth = defineMessages({
     unsentWarning_other: '{{count}} posts have not been uploaded yet and will be discarded.',
     confirmSignOut: 'Yes, sign out',
     confirmDataLoss: 'Sign out and lose data',
+    leaveSetup: 'Use another account',
+
+    rejectedTitle: 'We could not verify this device',
+    rejectedMessage:
+      'To keep points and tips fair, Ichizen runs only as the official app. Your account and unsent posts are kept.',
+    rejectedRemedies: {
+      store: 'Update Ichizen in your phone’s app store.',
+      system: 'Install your phone’s system updates.',
+      device: 'Use a phone that is not rooted or jailbroken.',
+    },
   },
   ja: {
     tagline: '一日一善、はじめよう',
@@ -77,7 +87,7 @@ export const auth = defineMessages({
 
     linkEmail: 'メールアドレスを登録',
     linkedTitle: '登録が完了しました',
-    linkedMessage: 'ほかの端末でのログインや、ヒーローへの応援、換金ができるようになりました。',
+    linkedMessage: 'ほかの端末でのログインや、ヒーローへの応援、出金ができるようになりました。',
     done: '完了',
     takenTitle: '登録済みのアドレスです',
     takenMessage:
@@ -89,7 +99,7 @@ export const auth = defineMessages({
     promptMessages: {
       tip: '応援を送るには、メールアドレスを認証してください。ポイントはそのまま残ります。',
       shop: '購入したポイントを機種変更後も使えるよう、先にメールアドレスを認証してください。',
-      earnings: '届いた応援は保管されています。メールアドレスを認証すると換金できます。',
+      earnings: '届いた応援は保管されています。メールアドレスを認証すると出金できます。',
     },
     promptAction: 'メールアドレスを認証',
 
@@ -101,5 +111,15 @@ export const auth = defineMessages({
     unsentWarning_other: 'アップロード待ちの投稿{{count}}件は破棄されます。',
     confirmSignOut: 'ログアウトする',
     confirmDataLoss: 'データを捨ててログアウト',
+    leaveSetup: '別のアカウントを使う',
+
+    rejectedTitle: '端末を確認できません',
+    rejectedMessage:
+      '不正を防ぐため、Ichizenは正規のアプリでのみ動作します。アカウントと未送信の投稿は残っています。',
+    rejectedRemedies: {
+      store: '公式ストアでIchizenを更新する',
+      system: '端末のシステムを更新する',
+      device: 'root化や脱獄をしていない端末を使う',
+    },
   },
 });

@@ -1,0 +1,1 @@
+export { DeviceRejectedScreen as default } from '@/features/auth/screens/DeviceRejectedScreen';

@@ -1,0 +1,50 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { languageSchema } from '@/domain/users/settings';
+import { useHomePath } from '@/features/auth/hooks/useHomePath';
+import { Card } from '@/shared/components/ui/Card';
+import { Page } from '@/shared/components/ui/Page';
+import { PageBody } from '@/shared/components/ui/PageBody';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { Typography } from '@/shared/components/ui/Typography';
+import { DocumentLinks } from '../components/DocumentLinks';
+import { OperatorSection } from '../components/OperatorSection';
+import { documentNameSchema, DOCUMENTS } from '../documents/documents';
+
+/** Opens with or without an account. */
+export function LegalDocumentScreen(): ReactNode {
+  const { t, i18n } = useTranslation();
+  const homePath = useHomePath();
+  const name = documentNameSchema.safeParse(useLocalSearchParams().documentName).data;
+  if (!name) return <Redirect href={homePath} />;
+
+  const sections = DOCUMENTS[name].content[languageSchema.parse(i18n.language)];
+  return (
+    <Page>
+      <PageHeader
+        title={t(`about.documents.${name}`)}
+        onExit={() => (router.canGoBack() ? router.back() : router.replace(homePath))}
+      />
+      <PageBody>
+        <Card className="gap-6 p-4">
+          {sections.map(({ heading, paragraphs }) => (
+            <View key={heading} className="gap-2">
+              <Typography role="heading" variant="heading" color="primary">
+                {heading}
+              </Typography>
+              {paragraphs.map((paragraph) => (
+                <Typography key={paragraph} selectable>
+                  {paragraph}
+                </Typography>
+              ))}
+            </View>
+          ))}
+        </Card>
+        <OperatorSection />
+        <DocumentLinks excludedName={name} />
+      </PageBody>
+    </Page>
+  );
+}

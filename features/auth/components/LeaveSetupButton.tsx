@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/shared/components/ui/Button';
+import { showErrorToast } from '@/shared/components/ui/toastStore';
+import { useServices } from '@/shared/services/appServices';
+import { useSession } from '../hooks/useSession';
+import { signOut } from '../services/signOut';
+
+/** Returns from Profile Setup to Welcome. An account without a profile has nothing to lose. */
+export function LeaveSetupButton(): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const session = useSession();
+  if (session.status !== 'needs-profile') return null;
+
+  return (
+    <Button
+      label={t('auth.leaveSetup')}
+      variant="text"
+      isCompact
+      onPress={() => void signOut(services, session.account).catch(showErrorToast)}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { randomBytes } from 'node:crypto';
+import { z } from 'zod';
+import { ApiError } from '@/domain/api/errors';
+import { instantSchema } from '@/domain/documents';
+import { getCollection, runTransaction } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+
+export const CHALLENGE_LIFETIME_MINUTES = 5;
+
+const CHALLENGES = {
+  path: 'attestationChallenges',
+  schema: z.object({ expiresAt: instantSchema }),
+};
+
+export async function createChallenge(services: ServerServices): Promise<string> {
+  const challenge = randomBytes(32).toString('hex');
+  const expiresAt = addMinutes(services.getNow(), CHALLENGE_LIFETIME_MINUTES);
+  await getCollection(services, CHALLENGES).doc(challenge).create({ expiresAt });
+  return challenge;
+}
+
+export function consumeChallenge(services: ServerServices, challenge: string): Promise<void> {
+  return runTransaction(services, async (transaction) => {
+    const reference = getCollection(services, CHALLENGES).doc(challenge);
+    const record = (await transaction.get(reference)).data();
+    if (!record || record.expiresAt <= services.getNow()) {
+      throw new ApiError('challenge-invalid', 'challenge is unknown, used or expired');
+    }
+    transaction.delete(reference);
+  });
+}

@@ -1,0 +1,144 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { SETTINGS } from '@/domain/users/settings';
+import { USERS } from '@/domain/users/user';
+import { DARK_COLORS } from '@/shared/theme/tokens';
+import { pressButton, selectOption } from '../support/app/actions';
+import { verifyAddress } from '../support/app/emailCodes';
+import { launchApp, quitApp } from '../support/app/launchApp';
+import { readDocument, server, writeDocument } from '../support/server';
+import { createTestUser, grantPoints } from '../support/users';
+
+const EMAIL = 'taro@example.com';
+
+let user;
+
+beforeEach(async () => {
+  user = await createTestUser();
+  await grantPoints(user, 120);
+});
+
+async function openSettings() {
+  const services = await launchApp({ user, path: '/settings' });
+  await screen.findByRole('switch', { name: 'Likes' });
+  return services;
+}
+
+async function listStoredKeys({ id }) {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.includes(id));
+}
+
+test('linking an address keeps the account, and Settings then shows the address', async () => {
+  const { firebase } = await openSettings();
+
+  await pressButton('Link an e-mail address');
+  await verifyAddress(EMAIL);
+  await pressButton('Done');
+
+  expect(await screen.findByText(EMAIL)).toBeOnTheScreen();
+  expect(firebase.auth.currentUser.uid).toBe(user.id);
+});
+
+test('a taken address offers a switch that names the points left behind', async () => {
+  await grantPoints(await createTestUser({ email: EMAIL }), 300);
+  await launchApp({ user, path: '/link-email' });
+  await verifyAddress(EMAIL);
+  await screen.findByText(/lose it for good, with its posts and 120 points/);
+
+  await pressButton('Switch and lose this account');
+
+  expect(await screen.findByLabelText('Rank C, 300 points')).toBeOnTheScreen();
+  expect(await listStoredKeys(user)).toEqual([]);
+});
+
+test('a notification toggle is saved for the server', async () => {
+  await openSettings();
+
+  fireEvent(screen.getByRole('switch', { name: 'Likes' }), 'valueChange', false);
+
+  await screen.findByRole('switch', { name: 'Likes', checked: false });
+  await waitFor(async () =>
+    expect(await readDocument(SETTINGS, user.id)).toMatchObject({
+      pushLikes: false,
+      pushTips: true,
+    }),
+  );
+});
+
+test('a chosen language applies to the app and to the server’s messages', async () => {
+  await openSettings();
+
+  await pressButton('Language, System');
+  await selectOption('日本語');
+
+  expect(await screen.findByRole('heading', { name: '設定' })).toBeOnTheScreen();
+  await waitFor(async () =>
+    expect(await readDocument(SETTINGS, user.id)).toMatchObject({ language: 'ja' }),
+  );
+});
+
+test('a chosen appearance survives a restart', async () => {
+  await openSettings();
+  await pressButton('Appearance, System');
+  await selectOption('Dark');
+
+  const { setNativeColorScheme } = await openSettings();
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
+    color: DARK_COLORS.text,
+  });
+  expect(setNativeColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+test('signing out of an unlinked account warns, and then clears its data and files', async () => {
+  const { fileStore } = await openSettings();
+  const clearFiles = jest.spyOn(fileStore, 'clear');
+  await pressButton('Sign out');
+  await screen.findByText(/lose it for good, with its posts and 120 points/);
+
+  await pressButton('Sign out and lose data');
+
+  await screen.findByRole('button', { name: 'Continue anonymously' });
+  await waitFor(() => expect(clearFiles).toHaveBeenCalledWith(user.id));
+  expect(await listStoredKeys(user)).toEqual([]);
+});
+
+test('an account that is deleted while the app runs returns to Welcome', async () => {
+  await openSettings();
+
+  await writeDocument(USERS, user.id, { status: 'deleted' });
+
+  expect(await screen.findByRole('button', { name: 'Continue anonymously' })).toBeOnTheScreen();
+});
+
+test('an account that Auth no longer has returns to Welcome at the next start', async () => {
+  await openSettings();
+  await quitApp();
+  await server.auth.deleteUser(user.id);
+
+  await launchApp();
+
+  expect(await screen.findByRole('button', { name: 'Continue anonymously' })).toBeOnTheScreen();
+});
+
+test('About leads to the child safety standards and the operator’s contact', async () => {
+  await launchApp({
+    user,
+    path: '/settings',
+    services: { operator: { name: 'Zenko KK', email: 'help@example.org' } },
+  });
+
+  await pressButton('About Ichizen');
+  await pressButton('Community Guidelines');
+
+  expect(await screen.findByRole('heading', { name: 'Child safety standards' })).toBeOnTheScreen();
+  expect(screen.getByRole('link', { name: 'Contact us, help@example.org' })).toBeOnTheScreen();
+});
+
+test('Welcome opens the privacy policy without an account', async () => {
+  await launchApp();
+
+  fireEvent.press(await screen.findByRole('link', { name: 'Privacy Policy' }));
+
+  expect(await screen.findByRole('heading', { name: 'What stays private' })).toBeOnTheScreen();
+});

@@ -1,0 +1,16 @@
+import { screen } from '@testing-library/react-native';
+import { fetchLatestCode } from '@/dev/mail/fetchLatestCode';
+import { endpoints } from '../server';
+import { fillField, pressButton } from './actions';
+
+/** Submits the address step, and resolves to the code that the stack's SMTP server received. */
+export async function requestCode(email) {
+  await fillField('E-mail address', email);
+  await pressButton('Send code');
+  await screen.findByLabelText('6-digit code');
+  return fetchLatestCode(endpoints, email);
+}
+
+export async function verifyAddress(email) {
+  await fillField('6-digit code', await requestCode(email));
+}
