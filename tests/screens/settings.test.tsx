@@ -1,12 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { POSTS } from '@/domain/posts/post';
 import { SETTINGS } from '@/domain/users/settings';
 import { USERS } from '@/domain/users/user';
 import { DARK_COLORS } from '@/shared/theme/tokens';
-import { pressButton, selectOption } from '../support/app/actions';
+import { composeLitterPickup, findAlert, pressButton, selectOption } from '../support/app/actions';
 import { verifyAddress } from '../support/app/emailCodes';
 import { launchApp, quitApp } from '../support/app/launchApp';
-import { readDocument, server, writeDocument } from '../support/server';
+import { setAirplaneMode } from '../support/app/network';
+import { createTestPost } from '../support/posts';
+import { readDocument, readDocuments, server, writeDocument } from '../support/server';
 import { createTestUser, grantPoints } from '../support/users';
 
 const EMAIL = 'taro@example.com';
@@ -37,6 +40,17 @@ test('linking an address keeps the account, and Settings then shows the address'
 
   expect(await screen.findByText(EMAIL)).toBeOnTheScreen();
   expect(firebase.auth.currentUser.uid).toBe(user.id);
+});
+
+test('verifying an address in the Tip Sheet returns to the tip', async () => {
+  await createTestPost(await createTestUser());
+  await launchApp({ user });
+  await pressButton('Tip');
+
+  await pressButton('Verify e-mail address');
+  await verifyAddress(EMAIL);
+
+  expect(await screen.findByRole('radio', { name: '50 points' })).toBeOnTheScreen();
 });
 
 test('a taken address offers a switch that names the points left behind', async () => {
@@ -101,6 +115,32 @@ test('signing out of an unlinked account warns, and then clears its data and fil
   await screen.findByRole('button', { name: 'Continue anonymously' });
   await waitFor(() => expect(clearFiles).toHaveBeenCalledWith(user.id));
   expect(await listStoredKeys(user)).toEqual([]);
+});
+
+test('the next account neither sees nor uploads a post that was unsent at sign-out', async () => {
+  const nextUser = await createTestUser({ email: EMAIL });
+  await launchApp({ user });
+  await screen.findByLabelText('Rank C, 120 points');
+  await setAirplaneMode(true);
+  await composeLitterPickup('First account');
+  await pressButton('Post');
+  await screen.findByText('Waiting to upload');
+  await launchApp({ path: '/settings' });
+  await pressButton('Sign out');
+  await screen.findByText(/1 post has not been uploaded yet/);
+  await pressButton('Sign out and lose data');
+
+  await pressButton('Sign in with e-mail');
+  await setAirplaneMode(false);
+  await verifyAddress(EMAIL);
+  await composeLitterPickup('Second account');
+  await pressButton('Post');
+  await findAlert('+16 points');
+
+  expect(await readDocuments(POSTS)).toMatchObject([
+    { authorId: nextUser.id, text: 'Second account' },
+  ]);
+  expect(screen.queryByText('First account')).toBeNull();
 });
 
 test('an account that is deleted while the app runs returns to Welcome', async () => {

@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { ApiError } from '@/domain/api/errors';
 import { fetchLatestCode } from '@/dev/mail/fetchLatestCode';
 import { saveEmailCode } from '@/functions/src/auth/emailCodes';
@@ -93,12 +94,18 @@ test('an unreachable service shows an error and keeps the address', async () => 
 test('a restart opens the account before Auth has answered', async () => {
   await launchApp({ user: await createTestUser() });
   await screen.findByLabelText('Rank C, 0 points');
-  interceptRequests('accounts:lookup', () => new Promise(() => {}));
+  let failRequest;
+  interceptRequests(
+    'accounts:lookup',
+    () => new Promise((_resolve, reject) => (failRequest = reject)),
+  );
 
   const { firebase } = await launchApp();
 
   expect(await screen.findByLabelText('Rank C, 0 points')).toBeOnTheScreen();
   expect(firebase.auth.currentUser).toBeNull();
+  // Closing the app waits for Auth.
+  failRequest(new TypeError('Network request failed'));
 });
 
 test('an unreachable Auth server signs nobody out', async () => {
@@ -133,7 +140,12 @@ test('a rejected device gets an explanation, and its account back once it passes
 test('a build without configuration names the variables that are missing', async () => {
   const { missingVariables } = parseConfiguration({ EXPO_PUBLIC_FIREBASE_API_KEY: 'key' });
 
-  render(<ConfigurationErrorScreen missingVariables={missingVariables} />);
+  // Jest reports no insets, and a nested SafeAreaProvider starts from its parent's.
+  render(
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <ConfigurationErrorScreen missingVariables={missingVariables} />
+    </SafeAreaInsetsContext>,
+  );
 
   expect(await screen.findByText('This build is not configured')).toBeOnTheScreen();
   expect(screen.getByText('EXPO_PUBLIC_FIREBASE_PROJECT_ID')).toBeOnTheScreen();

@@ -89,6 +89,8 @@ export async function captureAbout(context: ScenarioContext): Promise<void> {
     await capture(`about-${name}`);
     await clickButton(context, t('ui.back'));
   }
+  await clickButton(context, t('about.credits'));
+  await capture('about-credits');
 }
 
 export async function captureRejectedDevice({

@@ -1,12 +1,15 @@
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Logo } from '@/shared/components/brand/Logo';
 import { Wordmark } from '@/shared/components/brand/Wordmark';
+import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Typography } from '@/shared/components/ui/Typography';
 import { DocumentLinks } from '../components/DocumentLinks';
@@ -32,6 +35,14 @@ export function AboutScreen(): ReactNode {
           />
         </View>
         <DocumentLinks />
+        <RowGroup>
+          <LinkRow
+            icon="images"
+            tone="secondary"
+            label={t('about.credits')}
+            onPress={() => router.navigate('/credits')}
+          />
+        </RowGroup>
         <OperatorSection />
       </PageBody>
     </Page>

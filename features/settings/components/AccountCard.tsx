@@ -62,7 +62,7 @@ function LinkInvitationCard({ user: { totalPoints } }: { user: User }): ReactNod
         label={t('auth.linkEmail')}
         variant="secondary"
         isCompact
-        onPress={() => router.push('/link-email')}
+        onPress={() => router.navigate('/link-email')}
       />
     </View>
   );

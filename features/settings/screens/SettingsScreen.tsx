@@ -27,7 +27,7 @@ export function SettingsScreen(): ReactNode {
             icon="person"
             tone="secondary"
             label={t('settings.editProfile')}
-            onPress={() => router.push('/edit-profile')}
+            onPress={() => router.navigate('/edit-profile')}
           />
         </RowGroup>
 
@@ -39,7 +39,7 @@ export function SettingsScreen(): ReactNode {
             icon="information-circle"
             tone="secondary"
             label={t('about.title')}
-            onPress={() => router.push('/about')}
+            onPress={() => router.navigate('/about')}
           />
         </RowGroup>
 
