@@ -12,7 +12,10 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: require.resolve('./assets/icon.png'),
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    entitlements: { 'com.apple.developer.devicecheck.appattest-environment': 'production' },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {

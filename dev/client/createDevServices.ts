@@ -6,6 +6,7 @@ import { FAKE_BILLING } from '../billing/fakeBilling';
 import { getEndpoints } from '../endpoints';
 import { connectEmulators } from './connectEmulators';
 import { redirectLoopback } from './redirectLoopback';
+import { createDevDeviceCheck } from './createDevDeviceCheck';
 
 interface DevServiceOptions {
   appUrl: URL;
@@ -26,7 +27,9 @@ export function createDevServices({
     ...deviceServices,
     billing: FAKE_BILLING,
     browser: redirectLoopback(deviceServices.browser, appUrl.hostname),
+    deviceCheck: createDevDeviceCheck(appUrl),
     firebase,
     mediaStore: createFirebaseMediaStore(firebase, deviceServices.fileStore, functionsUrl),
+    operator: { name: 'Ichizen', email: 'support@example.com' },
   };
 }

@@ -6,6 +6,7 @@ import { createStripeProvider } from '@/functions/src/payouts/provider/stripePro
 import type { ServerServices } from '@/functions/src/runtime/services';
 import { FAKE_STORES } from '../billing/fakeStores';
 import type { Endpoints } from '../endpoints';
+import { DEV_ATTESTATION_GATEWAY } from './devAttestationGateway';
 import { getStripeStandInConfiguration } from '../stripe/configuration';
 
 /** Builds the server's services on a local stack, for the emulator, the seed and the tests. */
@@ -17,6 +18,7 @@ export function createDevServerServices({ projectId, ports }: Endpoints): Server
 
   const app = initializeApp({ projectId, serviceAccountId: `dev@${projectId}.invalid` });
   return {
+    attestationGateway: DEV_ATTESTATION_GATEWAY,
     auth: getAuth(app),
     firestore: getFirestore(app),
     getHashKey: () => 'dev',

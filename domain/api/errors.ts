@@ -28,6 +28,8 @@ const errorCodeSchema = z.enum([
   'code-attempts-exceeded',
   'mail-not-sent',
   'email-already-linked',
+  'challenge-invalid',
+  'device-rejected',
 
   'insufficient-balance',
   'self-tip',

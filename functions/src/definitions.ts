@@ -1,3 +1,5 @@
+import { exchangeProof } from './attestation/exchangeProof';
+import { issueChallenge } from './attestation/issueChallenge';
 import { requestLinkCode } from './auth/requestLinkCode';
 import { requestSignInCode } from './auth/requestSignInCode';
 import { verifyLinkCode } from './auth/verifyLinkCode';
@@ -47,7 +49,9 @@ export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   createProfile,
   createReport,
   deleteComment,
+  exchangeProof,
   getHiddenPhoto,
+  issueChallenge,
   onLikeWritten,
   onModerationCaseWritten,
   onUserWritten,

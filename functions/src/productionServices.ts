@@ -1,6 +1,7 @@
 import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { createAttestationGateway } from './attestation/attestationGateway';
 import { createSmtpMailer, readSmtpConfiguration } from './mail/smtpMailer';
 import { readHashKey } from './runtime/keyedHash';
 import { readStripeConfiguration } from './payouts/provider/stripeConfiguration';
@@ -10,6 +11,7 @@ import type { ServerServices } from './runtime/services';
 
 export function createProductionServices(app: App): ServerServices {
   return {
+    attestationGateway: createAttestationGateway(app),
     auth: getAuth(app),
     firestore: getFirestore(app),
     getHashKey: readHashKey,

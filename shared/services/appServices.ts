@@ -3,6 +3,7 @@ import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
 import type { Billing } from './billing/billing';
 import type { Browser } from './browser/browser';
 import type { DatePickerProps } from './datePicker/datePickerProps';
+import type { DeviceCheck } from './deviceCheck/deviceCheck';
 import type { FileSharer } from './fileSharer/fileSharer';
 import type { FileStore } from './fileStore/fileStore';
 import type { MapProps } from './map/mapProps';
@@ -27,8 +28,10 @@ export interface DeviceServices {
 export interface AppServices extends DeviceServices {
   /** `null` in a build without a store adapter, where Point Shop sells nothing. */
   billing: Billing | null;
+  deviceCheck: DeviceCheck;
   firebase: FirebaseClients;
   mediaStore: MediaStore;
+  operator: { name: string; email: string };
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

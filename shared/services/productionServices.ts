@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp } from 'firebase/app';
+import { CustomProvider, initializeAppCheck } from 'firebase/app-check';
 import { getReactNativePersistence } from 'firebase/auth';
 import { FUNCTIONS_REGION } from '@/domain/api/contract';
-import type { Configuration } from '@/shared/config/configuration';
+import { getProjectNumber, type Configuration } from '@/shared/config/configuration';
 import { createFirebaseClients } from '@/shared/firebase/firebaseClients';
 import type { AppServices } from './appServices';
+import { createNativeDeviceCheck } from './deviceCheck/nativeDeviceCheck';
 import { createFirebaseMediaStore } from './mediaStore/firebaseMediaStore';
 import { NATIVE_DEVICE_SERVICES } from './nativeDeviceServices';
 
@@ -14,12 +16,19 @@ export function createProductionServices(configuration: Configuration): AppServi
     projectId: configuration.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     appId: configuration.EXPO_PUBLIC_FIREBASE_APP_ID,
   });
-  const firebase = createFirebaseClients(app, getReactNativePersistence(AsyncStorage));
   const functionsUrl = `https://${FUNCTIONS_REGION}-${app.options.projectId}.cloudfunctions.net`;
+  const deviceCheck = createNativeDeviceCheck(functionsUrl, getProjectNumber(configuration));
+  initializeAppCheck(app, { provider: new CustomProvider(deviceCheck) });
+  const firebase = createFirebaseClients(app, getReactNativePersistence(AsyncStorage));
   return {
     ...NATIVE_DEVICE_SERVICES,
     billing: null,
+    deviceCheck,
     firebase,
     mediaStore: createFirebaseMediaStore(firebase, NATIVE_DEVICE_SERVICES.fileStore, functionsUrl),
+    operator: {
+      name: configuration.EXPO_PUBLIC_OPERATOR_NAME,
+      email: configuration.EXPO_PUBLIC_OPERATOR_EMAIL,
+    },
   };
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createProfileContract } from '@/domain/users/profile';
+import { LeaveSetupButton } from '@/features/auth/components/LeaveSetupButton';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Page } from '@/shared/components/ui/Page';
@@ -40,6 +41,7 @@ export function ProfileSetupScreen(): ReactNode {
           </Typography>
         </View>
         <ProfileFields control={control} />
+        <LeaveSetupButton />
       </PageBody>
     </Page>
   );

@@ -79,7 +79,7 @@ export function defineCallable<Input extends z.ZodType, Output extends z.ZodType
   return { name: contract.name, execute, createFunction };
 }
 
-function parseInput<Input extends z.ZodType>(schema: Input, data: unknown): z.output<Input> {
+export function parseInput<Input extends z.ZodType>(schema: Input, data: unknown): z.output<Input> {
   const result = schema.safeParse(data);
   if (result.success) return result.data;
   const issues = Object.fromEntries(
@@ -88,6 +88,6 @@ function parseInput<Input extends z.ZodType>(schema: Input, data: unknown): z.ou
   throw new ApiError('invalid-input', `input is invalid: ${JSON.stringify(issues)}`, issues);
 }
 
-function convertToHttpsError({ code, message, values }: ApiError): HttpsError {
+export function convertToHttpsError({ code, message, values }: ApiError): HttpsError {
   return new HttpsError(HTTPS_STATUSES[code] ?? 'failed-precondition', message, { code, values });
 }

@@ -1,11 +1,13 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { AttestationGateway } from '../attestation/attestationGateway';
 import type { Mailer } from '../mail/mailer';
 import type { PayoutProvider } from '../payouts/provider/payoutProvider';
 import type { Stores } from '../purchases/stores/stores';
 
 /** Everything outside the process that a handler uses. An entry point hands these in. */
 export interface ServerServices {
+  attestationGateway: AttestationGateway;
   auth: Auth;
   firestore: Firestore;
   getHashKey: () => string;

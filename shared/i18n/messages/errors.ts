@@ -29,6 +29,8 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'code-attempts-exceeded': 'Too many wrong tries. Wait a moment, then send a new code.',
     'mail-not-sent': 'We could not send the e-mail. Check the address, or try again later.',
     'email-already-linked': 'This account already has an e-mail address.',
+    'challenge-invalid': 'The device check took too long. Please try again.',
+    'device-rejected': 'This device did not pass the check.',
 
     'insufficient-balance': 'You do not have enough points.',
     'self-tip': 'You cannot tip yourself.',
@@ -86,6 +88,8 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'mail-not-sent':
       'メールを送信できませんでした。アドレスを確認するか、時間をおいてお試しください。',
     'email-already-linked': 'このアカウントはメールアドレスを登録済みです。',
+    'challenge-invalid': '端末の確認が時間切れになりました。もう一度お試しください。',
+    'device-rejected': 'この端末は確認の条件を満たしていません。',
 
     'insufficient-balance': 'ポイントが足りません。',
     'self-tip': '自分にチップは送れません。',

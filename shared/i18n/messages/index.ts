@@ -1,4 +1,5 @@
 // Each export is one top-level key, in alphabetical order: t('auth.tagline').
+export { about } from './about';
 export { activityReport } from './activityReport';
 export { auth } from './auth';
 export { badges } from './badges';
