@@ -1,46 +1,28 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
-import { Dialog } from '@/shared/components/ui/Dialog';
+import { RemovalDialog } from '@/shared/components/ui/RemovalDialog';
+import { useSetBlock } from '../hooks/useSetBlock';
 
 interface BlockDialogProps {
   userId: string;
   isVisible: boolean;
   onClose: () => void;
-  /** Called once the dialog is hidden, because the block unmounts the content that presents it. */
-  onConfirmed: () => void;
 }
 
-export function BlockDialog({
-  userId,
-  isVisible,
-  onClose,
-  onConfirmed,
-}: BlockDialogProps): ReactNode {
+export function BlockDialog({ userId, isVisible, onClose }: BlockDialogProps): ReactNode {
   const { t } = useTranslation();
   const { displayName } = useUserSummary(userId);
-  const isConfirmedRef = useRef(false);
-
-  function confirmBlock(): void {
-    isConfirmedRef.current = true;
-    onClose();
-  }
-
-  function reportConfirmation(): void {
-    if (isConfirmedRef.current) onConfirmed();
-    isConfirmedRef.current = false;
-  }
+  const { mutate: setBlock } = useSetBlock();
 
   return (
-    <Dialog
+    <RemovalDialog
       isVisible={isVisible}
       title={t('safety.blockTitle', { name: displayName })}
       message={t('safety.blockMessage')}
       confirmLabel={t('safety.block')}
-      isDestructive
-      onConfirm={confirmBlock}
+      onConfirmed={() => setBlock({ userId, isBlocked: true })}
       onClose={onClose}
-      onHidden={reportConfirmation}
     />
   );
 }

@@ -70,7 +70,6 @@ export function useSafetyActions(target: SafetyTarget | null): SafetyActions {
           userId={overlayTarget.ownerId}
           isVisible={visibleOverlay === 'block'}
           onClose={() => setVisibleOverlay(null)}
-          onConfirmed={() => setBlock({ userId: overlayTarget.ownerId, isBlocked: true })}
         />
       </>
     ),

@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { Typography } from '@/shared/components/ui/Typography';
+import { formatAge, joinDetails } from '@/shared/i18n/format';
+import { useNow } from '@/shared/time/useNow';
+import type { QueueItem } from '../services/moderationRepository';
+import { CaseHeader } from './CaseHeader';
+import { CaseSheet } from './CaseSheet';
+import { DecisionButtons } from './DecisionButtons';
+import { DecisionRecord } from './DecisionRecord';
+import { SnapshotPreview } from './SnapshotPreview';
+
+export function CaseCard({ item }: { item: QueueItem }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [latestReport] = item.reports;
+  const note = item.reports.find((report) => report.note !== null)?.note;
+
+  return (
+    <View testID="case-card" className="gap-2.5 p-3.5">
+      <CaseHeader item={item} />
+      <Touchable
+        accessibilityHint={t('moderation.detailsHint')}
+        onPress={() => setIsSheetVisible(true)}
+        className="gap-2.5"
+      >
+        {latestReport && <SnapshotPreview report={latestReport} />}
+        <Typography variant="caption" color="text-muted" numberOfLines={3}>
+          {joinDetails(
+            note ? t('moderation.quotedNote', { note }) : t('moderation.noNote'),
+            t('moderation.firstReported', { age: formatAge(item.openedAt, now) }),
+          )}
+        </Typography>
+      </Touchable>
+      {item.decision && item.moderatorId ? (
+        <DecisionRecord item={item} decision={item.decision} moderatorId={item.moderatorId} />
+      ) : (
+        <DecisionButtons item={item} />
+      )}
+      <CaseSheet item={item} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+    </View>
+  );
+}

@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Report } from '@/domain/safety/report';
+import { PhotoCarousel } from '@/features/photos/components/PhotoCarousel';
+import { LinkRow } from '@/shared/components/ui/LinkRow';
+import { IconTile } from '@/shared/components/ui/IconTile';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { Sheet } from '@/shared/components/ui/Sheet';
+import { Typography } from '@/shared/components/ui/Typography';
+import { formatAge, joinDetails } from '@/shared/i18n/format';
+import { useNow } from '@/shared/time/useNow';
+import { getCaseHiddenReason } from '@/domain/moderation/visibility';
+import type { QueueItem } from '../services/moderationRepository';
+import { SnapshotPreview } from './SnapshotPreview';
+
+interface CaseSheetProps {
+  item: QueueItem;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/** Every report of a case, under the version of the content that its reporter saw. */
+export function CaseSheet({ item, isVisible, onClose }: CaseSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const postId = getLinkedPostId(item);
+
+  function openRoute(path: string): void {
+    onClose();
+    router.navigate(path);
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title={t('moderation.detailsTitle')} onClose={onClose}>
+      {item.reports.map((report, index) => (
+        <Fragment key={report.id}>
+          {!hasSameSnapshot(report, item.reports[index - 1]) && <SnapshotDetails report={report} />}
+          <ReportRow report={report} />
+        </Fragment>
+      ))}
+      <RowGroup>
+        {postId !== null && (
+          <LinkRow
+            icon="newspaper"
+            label={t('moderation.openPost')}
+            onPress={() => openRoute(`/post/${postId}`)}
+          />
+        )}
+        <LinkRow
+          icon="person"
+          label={t('moderation.openProfile')}
+          onPress={() => openRoute(`/user/${item.ownerId}`)}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+/** Returns the comment's post, or the reported post unless the case hides it. */
+function getLinkedPostId(item: QueueItem): string | null {
+  const snapshot = item.reports[0]?.snapshot;
+  if (snapshot?.type === 'comment') return snapshot.postId;
+  const isHidden = getCaseHiddenReason(item) !== null || item.decision === 'suspend';
+  return item.targetType === 'post' && !isHidden ? item.targetId : null;
+}
+
+function hasSameSnapshot(report: Report, otherReport: Report | undefined): boolean {
+  return JSON.stringify(report.snapshot) === JSON.stringify(otherReport?.snapshot);
+}
+
+function SnapshotDetails({ report }: { report: Report }): ReactNode {
+  const { t } = useTranslation();
+  const { snapshot } = report;
+  return (
+    <View className="overflow-hidden rounded-input bg-surface-muted">
+      {snapshot.type === 'post' && <PhotoCarousel photoUrls={snapshot.photoUrls} isHidden />}
+      <SnapshotPreview report={report} isExpanded />
+      {snapshot.type === 'post' && (
+        <Typography variant="caption" color="text-muted" className="px-3 pb-2.5">
+          {joinDetails(
+            t(`categories.${snapshot.category}.full`),
+            t('units.minutes', { count: snapshot.minutes }),
+            snapshot.placeName,
+          )}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+function ReportRow({ report }: { report: Report }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  return (
+    <View className="flex-row gap-3 px-3.5">
+      <IconTile icon="flag" tone="danger" />
+      <View className="flex-1">
+        <Typography variant="label">
+          {joinDetails(t(`safety.reasons.${report.reason}`), formatAge(report.createdAt, now))}
+        </Typography>
+        <Typography variant="caption" color="text-muted">
+          {report.note ?? t('moderation.noNote')}
+        </Typography>
+      </View>
+    </View>
+  );
+}

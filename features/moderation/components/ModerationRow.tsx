@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LinkRow } from '@/shared/components/ui/LinkRow';
+import { useOpenCountLabel } from '../hooks/useOpenCountLabel';
+
+export function ModerationRow(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <LinkRow
+      icon="shield"
+      tone="secondary"
+      label={t('moderation.title')}
+      value={useOpenCountLabel()}
+      onPress={() => router.navigate('/moderation')}
+    />
+  );
+}

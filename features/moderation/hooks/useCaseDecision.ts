@@ -1,0 +1,37 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import {
+  setCaseDecisionContract,
+  type Decision,
+  type ModerationCase,
+} from '@/domain/moderation/moderationCase';
+import { userKeys } from '@/features/users/queryKeys';
+import { useAccount } from '@/shared/account/account';
+import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
+import { callFunction } from '@/shared/firebase/callFunction';
+import { moderationKeys } from '../queryKeys';
+
+/** Decides the case, or undoes its decision with `null`. It is pending until the queue has reloaded. */
+export function useCaseDecision({
+  id: caseId,
+  revision,
+  ownerId,
+}: ModerationCase): UseMutationResult<{ isOwnerSuspended: boolean }, Error, Decision | null> {
+  const { t } = useTranslation();
+  const { firebase, queryClient } = useAccount();
+
+  return useMutation({
+    mutationFn: (decision) =>
+      callFunction(firebase, setCaseDecisionContract, { caseId, revision, decision }),
+    onSuccess: ({ isOwnerSuspended }, decision) => {
+      const undoOutcome = isOwnerSuspended ? 'undoWhileSuspended' : 'undo';
+      showToast(t(`moderation.outcomes.${decision ?? undoOutcome}`));
+    },
+    onError: (error) => showErrorToast(error),
+    onSettled: () =>
+      Promise.all([
+        queryClient.invalidateQueries({ queryKey: moderationKeys.all }),
+        queryClient.invalidateQueries({ queryKey: userKeys.byId(ownerId) }),
+      ]),
+  });
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { User } from '@/domain/users/user';
+import { Avatar } from '@/shared/components/ui/Avatar';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { Page } from '@/shared/components/ui/Page';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { RowList } from '@/shared/components/ui/RowList';
+import { Typography } from '@/shared/components/ui/Typography';
+import { UserName } from '@/shared/components/ui/UserName';
+import { UnblockButton } from '../components/UnblockButton';
+import { useBlockedUsers } from '../hooks/useBlockedUsers';
+
+export function BlockedUsersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const users = useBlockedUsers();
+  const explanation = (
+    <Typography variant="caption" color="text-muted" className="px-4 pb-3">
+      {t('safety.blockMessage')}
+    </Typography>
+  );
+
+  return (
+    <Page>
+      <PageHeader title={t('safety.blockedUsers')} />
+      <RowList
+        source={users}
+        header={users.items?.length ? explanation : undefined}
+        getKey={(user) => user.id}
+        renderRow={(user) => <BlockedUserRow key={user.id} user={user} />}
+        emptyView={
+          <EmptyView
+            icons={['ban', 'happy', 'shield-checkmark']}
+            title={t('safety.noBlocksTitle')}
+            message={t('safety.noBlocksMessage')}
+          />
+        }
+      />
+    </Page>
+  );
+}
+
+function BlockedUserRow({ user }: { user: User }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-3 px-3.5 py-2.5">
+      <Avatar user={user} size={44} />
+      <View className="flex-1">
+        <UserName user={user} />
+      </View>
+      <UnblockButton userId={user.id} isCompact />
+    </View>
+  );
+}

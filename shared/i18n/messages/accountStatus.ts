@@ -1,0 +1,34 @@
+import { defineMessages } from '../defineMessages';
+
+export const accountStatus = defineMessages({
+  en: {
+    hiddenTitle: 'Under review',
+    hiddenMessage: 'Others cannot see your profile, posts or comments for now.',
+
+    suspendedTitle: 'Your account is suspended',
+    suspendedMessage:
+      'A moderator found a breach of the community guidelines. If you think this is a mistake, please contact us.',
+    effects: {
+      content: 'Your profile, posts and comments are hidden from others.',
+      writes: 'You cannot post, like, comment or tip.',
+      balances: 'Your points and balances are kept, but frozen.',
+    },
+    contact: 'Guidelines and contact',
+    deleteAccount: 'Delete account',
+  },
+  ja: {
+    hiddenTitle: '確認中',
+    hiddenMessage: '現在、プロフィール・投稿・コメントはほかの人に表示されません。',
+
+    suspendedTitle: '利用停止中です',
+    suspendedMessage:
+      'コミュニティガイドラインへの違反が確認されたため、アカウントの利用を停止しました。お心当たりがない場合はお問い合わせください。',
+    effects: {
+      content: 'プロフィール・投稿・コメントはほかの人に表示されません。',
+      writes: '投稿・いいね・コメント・応援はできません。',
+      balances: 'ポイントと残高は残りますが、利用できません。',
+    },
+    contact: 'ガイドラインとお問い合わせ',
+    deleteAccount: 'アカウントを削除',
+  },
+});
