@@ -1,0 +1,74 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { POSTS } from '@/domain/posts/post';
+import { findAlert, pressButton } from '../support/app/actions';
+import { launchApp } from '../support/app/launchApp';
+import { addReports, buildTarget, createTestModerator, decideCase } from '../support/moderation';
+import { expectHeroPoints } from '../support/points';
+import { createTestPost } from '../support/posts';
+import { readDocument } from '../support/server';
+import { createTestUser } from '../support/users';
+
+let author;
+let moderator;
+let post;
+let target;
+
+beforeEach(async () => {
+  author = await createTestUser({ displayName: 'Riku' });
+  moderator = await createTestModerator();
+  post = await createTestPost(author);
+  target = buildTarget('post', post);
+  await addReports(target, 1);
+});
+
+describe('Moderation', () => {
+  test('sends a member to Timeline', async () => {
+    await launchApp({ user: author, path: '/moderation' });
+
+    expect(await screen.findByTestId('post-card')).toBeOnTheScreen();
+  });
+
+  test("suspending empties the queue and hides the user's post", async () => {
+    await launchApp({ user: moderator, path: '/moderation' });
+
+    await pressButton('Suspend');
+    await pressButton('Suspend user');
+
+    expect(await screen.findByText('No open reports')).toBeOnTheScreen();
+    await waitFor(async () => expect((await readDocument(POSTS, post.id)).status).toBe('hidden'));
+  });
+
+  test('undoing a hide reopens the item and returns the points', async () => {
+    await decideCase(moderator, target, 'hide');
+    await launchApp({ user: moderator, path: '/moderation' });
+    fireEvent.press(await screen.findByRole('tab', { name: 'Resolved' }));
+
+    await pressButton('Undo');
+
+    expect(await screen.findByRole('tab', { name: 'Open · 1' })).toBeOnTheScreen();
+    await expectHeroPoints(author, 16);
+  });
+
+  test('reloads with a message when another moderator was first', async () => {
+    await launchApp({ user: moderator, path: '/moderation' });
+    await screen.findByTestId('case-card');
+    await decideCase(await createTestModerator(), target, 'hide');
+
+    await pressButton('Dismiss');
+
+    expect(await findAlert(/This item has changed/)).toBeOnTheScreen();
+    expect(await screen.findByText('No open reports')).toBeOnTheScreen();
+  });
+});
+
+describe('a suspended user', () => {
+  test('sees the notice in place of the screen that was open', async () => {
+    await launchApp({ user: author });
+    await screen.findByText(post.text);
+
+    await decideCase(moderator, target, 'suspend');
+
+    expect(await screen.findByText('Your account is suspended')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'New activity' })).not.toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,127 @@
+import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { REPORTS } from '@/domain/safety/report';
+import { createComment } from '@/functions/src/comments/createComment';
+import { updateBlockedTerms } from '@/functions/src/operator/updateBlockedTerms';
+import { fillField, findAlert, pressButton, selectOption } from '../support/app/actions';
+import { launchApp } from '../support/app/launchApp';
+import { setAirplaneMode } from '../support/app/network';
+import { arrangeBlock } from '../support/moderation';
+import { createTestPost, createTestPosts } from '../support/posts';
+import { readDocuments, server } from '../support/server';
+import { createTestUser } from '../support/users';
+
+let author;
+let user;
+
+beforeEach(async () => {
+  author = await createTestUser({ displayName: 'Riku' });
+  user = await createTestUser();
+});
+
+describe('blocking', () => {
+  test('blocking from a post makes the post unavailable', async () => {
+    const post = await createTestPost(author);
+    await launchApp({ user, path: `/post/${post.id}` });
+
+    await pressButton('More options');
+    await pressButton('Block this user');
+    await pressButton('Block');
+
+    expect(await screen.findByText('This activity is no longer available')).toBeOnTheScreen();
+  });
+
+  test('blocking from a comment removes it from the thread', async () => {
+    const { id: postId } = await createTestPost(user);
+    await author.call(createComment, {
+      id: randomUUID(),
+      postId,
+      replyTargetId: null,
+      text: 'Buy now',
+    });
+    await launchApp({ user, path: `/post/${postId}` });
+
+    await pressButton('Options for the comment by Riku');
+    await pressButton('Block this user');
+    await pressButton('Block');
+
+    await screen.findByText(/No comments yet/);
+    expect(screen.queryByText('Buy now')).not.toBeOnTheScreen();
+  });
+
+  test('Timeline pages past a fully blocked page', async () => {
+    await createTestPost(user, { text: 'Oldest' });
+    await createTestPosts(author, { postCount: 20 });
+    await arrangeBlock(user, author);
+
+    await launchApp({ user });
+
+    expect(await screen.findByText('Oldest')).toBeOnTheScreen();
+    expect(screen.getAllByTestId('post-card')).toHaveLength(1);
+  });
+
+  test('unblocking in the list brings the posts back', async () => {
+    const post = await createTestPost(author);
+    await arrangeBlock(user, author);
+    await launchApp({ user, path: '/blocked-users' });
+
+    await pressButton('Unblock');
+    await screen.findByText('You have not blocked anyone');
+    await pressButton('Back');
+
+    expect(await screen.findByText(post.text)).toBeOnTheScreen();
+  });
+
+  test('blocking offline is refused with a message', async () => {
+    await launchApp({ user, path: `/user/${author.id}` });
+    await pressButton('More options');
+    await pressButton('Block this user');
+    await setAirplaneMode(true);
+
+    await pressButton('Block');
+
+    expect(await findAlert(/You are offline/)).toBeOnTheScreen();
+  });
+});
+
+describe('the report sheet', () => {
+  beforeEach(async () => {
+    await launchApp({ user, path: `/user/${author.id}` });
+    await pressButton('More options');
+    await pressButton('Report this user');
+  });
+
+  test('asks for a reason', async () => {
+    await pressButton('Send report');
+
+    expect(await findAlert('Choose a reason.')).toBeOnTheScreen();
+  });
+
+  test('keeps the reason and note through an offline refusal', async () => {
+    await selectOption('Abuse');
+    await fillField('Note (optional)', 'Insults in every thread');
+    await setAirplaneMode(true);
+    await pressButton('Send report');
+    await findAlert(/You are offline/);
+
+    await setAirplaneMode(false);
+    await pressButton('Send report');
+
+    await findAlert('Thank you. A moderator will review it.');
+    expect(await readDocuments(REPORTS)).toMatchObject([
+      { targetId: author.id, reason: 'abuse', note: 'Insults in every thread' },
+    ]);
+  });
+});
+
+test('a comment with a blocked term stays on screen with the reason', async () => {
+  await updateBlockedTerms(server, 'add', ['scam']);
+  const post = await createTestPost(author);
+  await launchApp({ user, path: `/post/${post.id}` });
+
+  await fillField('Comment', 'What a ＳＣＡＭ');
+  await pressButton('Send comment');
+
+  expect(await screen.findByText(/“scam” is not allowed/)).toBeOnTheScreen();
+  expect(screen.getByText('What a ＳＣＡＭ')).toBeOnTheScreen();
+});
