@@ -60,6 +60,31 @@ describe('blocking', () => {
     expect(screen.getAllByTestId('post-card')).toHaveLength(1);
   });
 
+  test('the cached timeline stays filtered after an offline restart', async () => {
+    await createTestPost(user, { text: 'Own post' });
+    await createTestPost(author, { text: 'Blocked post' });
+    await arrangeBlock(author, user);
+    await launchApp({ user });
+    await screen.findByText('Own post');
+    await setAirplaneMode(true);
+
+    await launchApp();
+
+    expect(await screen.findByText('Own post')).toBeOnTheScreen();
+    expect(screen.queryByText('Blocked post')).not.toBeOnTheScreen();
+  });
+
+  test("a link to the blocker's post opens as unavailable after a restart", async () => {
+    const post = await createTestPost(author);
+    await arrangeBlock(author, user);
+    await launchApp({ user });
+    await screen.findByText('No activities yet — post the first one');
+
+    await launchApp({ path: `/post/${post.id}` });
+
+    expect(await screen.findByText('This activity is no longer available')).toBeOnTheScreen();
+  });
+
   test('unblocking in the list brings the posts back', async () => {
     const post = await createTestPost(author);
     await arrangeBlock(user, author);

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { USERS } from '@/domain/users/user';
+import { getCollection } from '@/functions/src/runtime/database';
+import type { ServerServices } from '@/functions/src/runtime/services';
+import { createProfile } from '@/functions/src/users/createProfile';
+import { callAsUser } from '../../server/callAsUser';
+import type { ScenarioContext } from '../scenario';
+
+async function createMember(server: ServerServices): Promise<string> {
+  const uid = randomUUID();
+  await callAsUser(server, uid, createProfile, { displayName: 'Aoi', prefecture: null });
+  return uid;
+}
+
+export async function captureReporting({
+  page,
+  t,
+  server,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  await openApp('/post/riku-0', await createMember(server));
+  await page.getByRole('button', { name: t('posts.menu'), exact: true }).click();
+  await capture('report-menu');
+
+  await page.getByRole('button', { name: t('safety.report.post') }).click();
+  await page.getByRole('radio', { name: t('safety.reasons.fake') }).click();
+  await capture('report-sheet');
+
+  await page
+    .getByRole('textbox', { name: t('safety.note') })
+    .fill('This photo is from a travel site.');
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: t('safety.sendReport') }).click();
+  await capture('report-sheet-offline');
+}
+
+export async function captureBlocking({
+  page,
+  t,
+  server,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  await openApp('/user/shonan', await createMember(server));
+  await page.getByRole('button', { name: t('safety.userMenu') }).click();
+  await page.getByRole('button', { name: t('safety.blockAction') }).click();
+  await page.getByRole('alertdialog').waitFor();
+  await capture('block-dialog');
+
+  await page.getByRole('button', { name: t('safety.block'), exact: true }).click();
+  const unblockButton = page.getByRole('button', { name: t('safety.unblock') });
+  await unblockButton.waitFor();
+  await capture('blocked-profile');
+
+  await openApp('/blocked-users');
+  await unblockButton.waitFor();
+  await capture('blocked-users');
+
+  await unblockButton.click();
+  await page.getByText(t('safety.noBlocksTitle')).waitFor();
+  await capture('blocked-users-empty');
+}
+
+export async function captureAccountStatus({
+  page,
+  t,
+  server,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const uid = await createMember(server);
+  const reference = getCollection(server, USERS).doc(uid);
+  await reference.update({ isUnderReview: true });
+  await openApp('/', uid);
+  await page.getByTestId('post-card').first().waitFor();
+  await capture('account-under-review');
+
+  await reference.update({ status: 'suspended' });
+  await page.getByText(t('accountStatus.suspendedTitle')).waitFor();
+  await capture('account-suspended');
+}
