@@ -7,10 +7,10 @@ import { requestPayout } from '@/functions/src/payouts/requestPayout';
 import { getAccountToken } from '@/functions/src/purchases/identifiers';
 import { redeemReceipt } from '@/functions/src/purchases/redeemReceipt';
 import { recordRefund } from '@/functions/src/purchases/refunds';
-import type { CallableDefinition } from '@/functions/src/runtime/callable';
 import { getCollection } from '@/functions/src/runtime/database';
 import type { ServerServices } from '@/functions/src/runtime/services';
 import { sendTip } from '@/functions/src/tips/sendTip';
+import { callAsUser } from '../server/callAsUser';
 import { formatFakeReceipt } from './fakeReceipt';
 
 // What the seed, the screenshots and the tests do on behalf of a verified member.
@@ -97,13 +97,4 @@ export async function grantBalance(
     amount,
   });
   await batch.commit();
-}
-
-function callAsUser<Result>(
-  services: ServerServices,
-  uid: string,
-  callable: CallableDefinition<Result>,
-  data: unknown,
-): Promise<Result> {
-  return callable.execute(services, { identity: { uid, emailVerified: true }, headers: {}, data });
 }

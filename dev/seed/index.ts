@@ -3,6 +3,7 @@ import { createDevServerServices } from '../server/createDevServerServices';
 import { buildActivity } from './activity';
 import { seedComments } from './comments';
 import { seedLogins } from './logins';
+import { seedModeration } from './moderation';
 import { seedNotifications } from './notifications';
 import { PEOPLE } from './people';
 import { seedProgress } from './progress';
@@ -26,6 +27,7 @@ async function seedEmulators(): Promise<void> {
 
   console.log(`Seeded ${PEOPLE.length} members in ${await writer.commitAll()} documents.`);
   await seedLogins(services);
+  await seedModeration(services);
   await seedProgress(services);
 }
 

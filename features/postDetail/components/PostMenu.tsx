@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@/domain/posts/post';
+import { useSafetyActions } from '@/features/safety/hooks/useSafetyActions';
 import { ActivityShareSheet } from '@/features/shareCards/components/ActivityShareSheet';
 import { useAccount } from '@/shared/account/account';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
@@ -22,6 +23,11 @@ export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
   const [isShareCardOpen, setIsShareCardOpen] = useState(false);
   const isOwn = post.authorId === useAccount().uid;
   const isVisible = post.status === 'visible';
+  const safety = useSafetyActions({
+    targetType: 'post',
+    targetId: post.id,
+    ownerId: post.authorId,
+  });
 
   const actions: ActionRowProps[] = [];
   if (isVisible) {
@@ -51,6 +57,7 @@ export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
       onPress: onDelete,
     });
   }
+  actions.push(...safety.actions);
 
   return (
     <>
@@ -65,6 +72,7 @@ export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
         isVisible={isShareCardOpen}
         onClose={() => setIsShareCardOpen(false)}
       />
+      {safety.overlays}
     </>
   );
 }

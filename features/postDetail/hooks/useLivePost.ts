@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import type { Post } from '@/domain/posts/post';
 import { useCachedPost } from '@/features/posts/hooks/useCachedPost';
+import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useAccount } from '@/shared/account/account';
 import {
   useSubscription,
@@ -18,5 +19,7 @@ export function useLivePost(postId: string): Subscription<Post | null> {
     [account, postId],
   );
   const { value, error, retry } = useSubscription(subscribe);
-  return { value: value?.isAvailable === false ? null : post, error, retry };
+  const blockedIds = useBlockedUserIds();
+  const isBlocked = post !== undefined && blockedIds.has(post.authorId);
+  return { value: isBlocked || value?.isAvailable === false ? null : post, error, retry };
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HiddenProfileBanner } from '@/features/moderation/components/HiddenProfileBanner';
 import { ShareRankButton } from '@/features/shareCards/components/ShareRankButton';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
@@ -26,6 +27,7 @@ export function OwnProfileScreen({ isStacked = false }: { isStacked?: boolean })
 
   return (
     <ProfileView user={user} isStacked={isStacked} headerActions={headerActions}>
+      <HiddenProfileBanner />
       <RowGroup>
         <BadgesRow userId={user.id} />
         <LinkRow

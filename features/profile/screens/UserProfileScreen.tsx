@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
+import { BlockedProfileScreen } from '@/features/safety/screens/BlockedProfileScreen';
 import { useUser } from '@/features/users/hooks/useUser';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Button } from '@/shared/components/ui/Button';
@@ -19,9 +21,11 @@ export function UserProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { userId } = useLocalSearchParams<{ userId: string }>();
   const viewer = useCurrentUser();
+  const isBlocked = useBlockedUserIds().has(userId);
   const { data: user, error, refetch } = useUser(userId, { staleTime: 0 });
 
   if (userId === viewer.id) return <OwnProfileScreen isStacked />;
+  if (isBlocked) return <BlockedProfileScreen userId={userId} />;
   if (user && canViewProfile(viewer, user)) return <MemberProfile user={user} />;
 
   function renderPlaceholder(): ReactNode {

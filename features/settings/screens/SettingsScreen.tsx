@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ModerationRow } from '@/features/moderation/components/ModerationRow';
+import { BlockedUsersRow } from '@/features/safety/components/BlockedUsersRow';
+import { useCurrentUser } from '@/shared/account/currentUser';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
@@ -14,6 +17,7 @@ import { SignOutRow } from '../components/SignOutRow';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
+  const { role } = useCurrentUser();
   return (
     <Page>
       <PageHeader title={t('settings.title')} />
@@ -29,6 +33,8 @@ export function SettingsScreen(): ReactNode {
             label={t('settings.editProfile')}
             onPress={() => router.navigate('/edit-profile')}
           />
+          <BlockedUsersRow />
+          {role === 'moderator' && <ModerationRow />}
         </RowGroup>
 
         <SectionLabel>{t('settings.appTitle')}</SectionLabel>

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSession } from '@/features/auth/hooks/useSession';
 import { useDraftCleanup } from '@/features/composer/hooks/useDraftCleanup';
+import { SuspensionGuard } from '@/features/moderation/components/SuspensionGuard';
 import { useOutboxSender } from '@/features/outbox/hooks/useOutboxSender';
 import { BlockListLoader } from '@/features/safety/components/BlockListLoader';
 import { PurchaseRecovery } from '@/features/shop/components/PurchaseRecovery';
@@ -33,7 +34,12 @@ function SignedInNavigator(): ReactNode {
   useDraftCleanup();
   useOutboxSender();
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <SuspensionGuard routeName={route.name}>{children}</SuspensionGuard>
+      )}
+    >
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="new-post" options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="rank-up" options={{ animation: 'fade' }} />

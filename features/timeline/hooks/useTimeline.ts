@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import type { Category } from '@/domain/posts/categories';
 import { useAccount } from '@/shared/account/account';
 import { createTimelineStore, type Timeline } from '../services/timelineStore';
+import { useUnblockedTimeline } from './useUnblockedTimeline';
 
 /** `category` is read once: the caller is keyed by it, which also resets its scroll position. */
 export function useTimeline(category: Category | null): Timeline {
@@ -15,5 +16,5 @@ export function useTimeline(category: Category | null): Timeline {
     return stopListening;
   }, [store]);
 
-  return useStore(store);
+  return useUnblockedTimeline(useStore(store));
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { HiddenProfileBanner } from '@/features/moderation/components/HiddenProfileBanner';
 import { useAccount } from '@/shared/account/account';
 import { Page } from '@/shared/components/ui/Page';
 import { CategoryFilter } from '../components/CategoryFilter';
@@ -18,6 +19,7 @@ export function TimelineScreen(): ReactNode {
         selectedCategory={category}
         onSelect={(selection) => view.setState({ category: selection })}
       />
+      <HiddenProfileBanner className="mx-4 mb-3" />
       <TimelineList key={category} category={category} resetCount={resetCount} />
     </Page>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PagedItems } from '@/shared/firebase/usePagedQuery';
 import { useIsOnline } from '@/shared/network/connectivity';
+import { Card } from './Card';
 import { ErrorView } from './ErrorView';
 import { GroupedRow } from './GroupedRow';
 import { PagingFooter } from './PagingFooter';
@@ -19,6 +20,10 @@ interface RowListProps<Item> {
   header?: ReactElement;
   /** Consecutive items with the same title share a card under it. */
   getSectionTitle?: (item: Item) => string;
+  /** Gives each item a card of its own. */
+  hasSeparateCards?: boolean;
+  /** Replaces RowsSkeleton. */
+  skeleton?: ReactElement;
   testID?: string;
 }
 
@@ -35,6 +40,7 @@ export function RowList<Item>(props: RowListProps<Item>): ReactNode {
   }
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
+    if (props.hasSeparateCards) return <Card className="mx-4 mb-3">{renderRow(item, index)}</Card>;
     const isFirst = !isSameSection(item, items?.[index - 1]);
     return (
       <View>
@@ -55,7 +61,7 @@ export function RowList<Item>(props: RowListProps<Item>): ReactNode {
     return error || !isOnline ? (
       <ErrorView error={error} onRetry={source.retryRequest} />
     ) : (
-      <RowsSkeleton />
+      (props.skeleton ?? <RowsSkeleton />)
     );
   }
 

@@ -1,5 +1,6 @@
 // Each export is one top-level key, in alphabetical order: t('auth.tagline').
 export { about } from './about';
+export { accountStatus } from './accountStatus';
 export { activityReport } from './activityReport';
 export { auth } from './auth';
 export { badges } from './badges';
@@ -12,6 +13,7 @@ export { errors } from './errors';
 export { history } from './history';
 export { photos } from './photos';
 export { places } from './places';
+export { moderation } from './moderation';
 export { notifications } from './notifications';
 export { outbox } from './outbox';
 export { pointHistory } from './pointHistory';
