@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { instantSchema } from '../documents';
+
+const pushTokenSchema = z.object({
+  /** `ios` is an APNs token, and `android` an FCM token. */
+  platform: z.enum(['ios', 'android']),
+  // An APNs token becomes part of a request path.
+  token: z.string().regex(/^[\w:-]{1,1024}$/),
+});
+export type PushToken = z.infer<typeof pushTokenSchema>;
+
+const deviceTokenSchema = pushTokenSchema.extend({
+  userId: z.string(),
+  registeredAt: instantSchema,
+});
+
+export const DEVICE_TOKENS = { path: 'deviceTokens', schema: deviceTokenSchema };
+
+export const registerDeviceTokenContract = {
+  name: 'registerDeviceToken',
+  input: pushTokenSchema,
+  output: z.null(),
+};
+
+export const unregisterDeviceTokenContract = {
+  name: 'unregisterDeviceToken',
+  input: pushTokenSchema.pick({ token: true }),
+  output: z.null(),
+};

@@ -1,0 +1,32 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { openNotification } from '@/features/notifications/services/openNotification';
+import { useAccount } from '@/shared/account/account';
+import { useServices } from '@/shared/services/appServices';
+import { pushKeys } from '../queryKeys';
+import { usePushPermission } from './usePushPermission';
+
+/** Keeps this device registered once permission is granted, and opens each push that is tapped. */
+export function usePush(): void {
+  const { push } = useServices();
+  const account = useAccount();
+
+  // A query runs again on focus and reconnection, which covers a failure and a rotated token.
+  useQuery({
+    queryKey: pushKeys.registration,
+    queryFn: async () => {
+      await push.register(await push.getToken());
+      return null;
+    },
+    enabled: usePushPermission() === 'granted',
+  });
+
+  useEffect(
+    () =>
+      push.onReceive((payload) => {
+        if (payload.userId === account.uid)
+          openNotification(account, payload.notificationId, payload);
+      }),
+    [account, push],
+  );
+}

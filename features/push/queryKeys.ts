@@ -1,0 +1,5 @@
+export const pushKeys = {
+  permission: ['push', 'permission'] as const,
+  registration: ['push', 'registration'] as const,
+  promptAnswer: ['push', 'promptAnswer'] as const,
+};

@@ -1,0 +1,42 @@
+import { hash } from 'node:crypto';
+import { buildExcerpt } from '@/domain/notifications/excerpt';
+import type { Notification } from '@/domain/notifications/notification';
+import { getNotificationTarget } from '@/domain/notifications/target';
+import type { Language } from '@/domain/users/settings';
+import type { PushMessage } from './pushSender';
+import { PUSH_TEXTS } from './pushTexts';
+
+/** `actorName` is the title of a like, comment, reply or tip. */
+export function buildPushMessage(
+  notification: Notification,
+  language: Language,
+  actorName = 'Ichizen',
+): PushMessage {
+  const { id, userId } = notification;
+  return {
+    title: actorName,
+    ...buildText(notification, language),
+    collapseId: hash('sha256', id),
+    payload: { ...getNotificationTarget(notification), userId, notificationId: id },
+  };
+}
+
+function buildText(
+  notification: Notification,
+  language: Language,
+): { title?: string; body: string } {
+  const texts = PUSH_TEXTS[language];
+  switch (notification.type) {
+    case 'like':
+      return { body: texts.like };
+    case 'comment':
+    case 'reply':
+      return { body: texts[notification.type](buildExcerpt(notification.text)) };
+    case 'tip':
+      return { body: texts.tip(notification.amount) };
+    case 'rank-up':
+      return { title: texts.rankUpTitle(notification.rank), body: texts.rankUpBody };
+    case 'moderation':
+      return { title: texts.moderationTitle, body: texts.moderationBody[notification.targetType] };
+  }
+}

@@ -1,0 +1,28 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { hash } from 'node:crypto';
+import { DEVICE_TOKENS, type DeviceToken } from '@/domain/push/deviceToken';
+import { getCollection } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+
+const MAX_DEVICE_COUNT = 10;
+
+/** The id derives from the token alone, so a token belongs to one account at a time. */
+export function getDeviceTokenReference(
+  services: ServerServices,
+  token: string,
+): DocumentReference<DeviceToken> {
+  return getCollection(services, DEVICE_TOKENS).doc(hash('sha256', token));
+}
+
+/** Returns the tokens of the user's most recently registered devices. */
+export async function fetchDeviceTokens(
+  services: ServerServices,
+  userId: string,
+): Promise<DeviceToken[]> {
+  const { docs } = await getCollection(services, DEVICE_TOKENS)
+    .where('userId', '==', userId)
+    .orderBy('registeredAt', 'desc')
+    .limit(MAX_DEVICE_COUNT)
+    .get();
+  return docs.map((document) => document.data());
+}

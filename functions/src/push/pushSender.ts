@@ -1,0 +1,19 @@
+import type { PushToken } from '@/domain/push/deviceToken';
+import type { PushPayload } from '@/domain/push/pushPayload';
+
+export const PUSH_TTL_MS = 24 * 60 * 60 * 1000;
+
+export interface PushMessage {
+  title: string;
+  body: string;
+  /** A later message with the same id replaces this one on the phone. At most 64 bytes. */
+  collapseId: string;
+  payload: PushPayload;
+}
+
+export interface PushSender {
+  /** Resolves to `unregistered` for a token that is invalid for good, and rejects otherwise. */
+  sendMessage(token: string, message: PushMessage): Promise<'sent' | 'unregistered'>;
+}
+
+export type PushSenders = Record<PushToken['platform'], PushSender>;

@@ -1,0 +1,74 @@
+import * as Notifications from 'expo-notifications';
+import { ANDROID_CHANNEL_ID, pushPayloadSchema, type PushPayload } from '@/domain/push/pushPayload';
+import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
+import { i18n } from '@/shared/i18n/i18n';
+import type { PushPermission, PushService } from './pushService';
+import { createTokenRegistration } from './tokenRegistration';
+
+const FOREGROUND_BEHAVIOR = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  // Android shows no banner for a silent notification.
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
+
+/** Uses the device's own APNs or FCM token, so no relay service is involved. */
+export function createExpoPushService(firebase: FirebaseClients): PushService {
+  const registration = createTokenRegistration(firebase);
+  Notifications.setNotificationHandler({
+    handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOR),
+  });
+
+  return {
+    getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
+    async requestPermission() {
+      await createChannel();
+      return convertPermission(await Notifications.requestPermissionsAsync());
+    },
+    async getToken() {
+      await createChannel();
+      const deviceToken = await Notifications.getDevicePushTokenAsync();
+      return {
+        platform: deviceToken.type === 'ios' ? 'ios' : 'android',
+        token: String(deviceToken.data),
+      };
+    },
+    register: (token) => registration.register(token),
+    async unregister() {
+      await registration.unregister();
+      await Notifications.dismissAllNotificationsAsync();
+    },
+    onReceive: subscribeToTaps,
+  };
+}
+
+/** Android 13 needs a channel before it asks for permission or issues a token. iOS ignores this. */
+async function createChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    name: i18n.t('notifications.title'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function convertPermission({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+function subscribeToTaps(handler: (payload: PushPayload) => void): () => void {
+  function handleResponse(response: Notifications.NotificationResponse): void {
+    // Otherwise the next subscriber would receive the same tap.
+    Notifications.clearLastNotificationResponse();
+    const payload = pushPayloadSchema.safeParse(response.notification.request.content.data).data;
+    if (payload) handler(payload);
+  }
+
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) handleResponse(launchResponse);
+  return () => subscription.remove();
+}

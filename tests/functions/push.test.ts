@@ -1,0 +1,159 @@
+import * as logger from 'firebase-functions/logger';
+import { createRecordingPushSenders } from '@/dev/push/recordingPushSenders';
+import { DEVICE_TOKENS } from '@/domain/push/deviceToken';
+import { BLOCKS, buildBlock, getBlockId } from '@/domain/safety/block';
+import { SETTINGS } from '@/domain/users/settings';
+import { onNotificationWritten } from '@/functions/src/push/onNotificationWritten';
+import { registerDeviceToken } from '@/functions/src/push/registerDeviceToken';
+import { unregisterDeviceToken } from '@/functions/src/push/unregisterDeviceToken';
+import { readDocuments, server, writeDocument } from '../support/server';
+import { createTestUser } from '../support/users';
+
+jest.mock('firebase-functions/logger');
+
+const IPHONE = { platform: 'ios', token: 'iphone' };
+const ALL_TOGGLES_OFF = {
+  pushLikes: false,
+  pushComments: false,
+  pushTips: false,
+  pushRankUps: false,
+};
+
+let actor;
+let user;
+let sends;
+let pushSenders;
+
+beforeEach(async () => {
+  [actor, user] = await Promise.all([createTestUser({ displayName: 'Mei' }), createTestUser()]);
+  await user.call(registerDeviceToken, IPHONE);
+  sends = [];
+  pushSenders = createRecordingPushSenders((send) => sends.push(send));
+});
+
+function buildNotification(type, overrides = {}) {
+  const comment = { targetId: 'comment', postId: 'post', actorId: actor.id, text: '{{name}} <b>' };
+  const fields = {
+    like: { targetId: 'post', actorIds: [actor.id] },
+    comment,
+    reply: comment,
+    tip: { targetId: 'tip', postId: null, actorId: actor.id, amount: 1_000 },
+    'rank-up': { targetId: user.id, rank: 'B' },
+    moderation: { targetId: 'post', postId: 'post', targetType: 'post', notice: 'hidden' },
+  }[type];
+  return {
+    id: type,
+    type,
+    userId: user.id,
+    read: false,
+    createdAt: new Date(0),
+    ...fields,
+    ...overrides,
+  };
+}
+
+function deliverEvent(change) {
+  return onNotificationWritten.handle({ ...server, pushSenders }, change);
+}
+
+describe('onNotificationWritten', () => {
+  test.each([
+    ['like', 'en', 'Mei', 'Liked your activity'],
+    ['like', 'ja', 'Mei', 'あなたの活動にいいねしました'],
+    ['reply', 'en', 'Mei', 'Replied: “{{name}} <b>”'],
+    ['tip', 'en', 'Mei', 'Sent you 1,000 points'],
+    ['rank-up', 'ja', 'ランクBになりました', 'いつもありがとうございます。'],
+  ])('sends a %s in language %s', async (type, language, title, body) => {
+    await writeDocument(SETTINGS, user.id, { language });
+
+    await deliverEvent({ after: buildNotification(type) });
+
+    expect(sends).toMatchObject([{ ...IPHONE, title, body }]);
+  });
+
+  test.each([
+    ['pushLikes', ['like']],
+    ['pushComments', ['comment', 'reply']],
+    ['pushTips', ['tip']],
+    ['pushRankUps', ['rank-up']],
+  ])('with only %s on, sends %j and moderation notices', async (toggle, expected) => {
+    await writeDocument(SETTINGS, user.id, { ...ALL_TOGGLES_OFF, [toggle]: true });
+
+    for (const type of ['like', 'comment', 'reply', 'tip', 'rank-up', 'moderation']) {
+      await deliverEvent({ after: buildNotification(type) });
+    }
+
+    expect(sends.map(({ payload }) => payload.notificationId)).toEqual([...expected, 'moderation']);
+  });
+
+  test('sends nothing from a blocked user', async () => {
+    await writeDocument(BLOCKS, getBlockId(user.id, actor.id), buildBlock(user.id, actor.id));
+
+    await deliverEvent({ after: buildNotification('comment') });
+
+    expect(sends).toEqual([]);
+  });
+
+  test('sends once for a redelivered event', async () => {
+    const change = { after: buildNotification('comment') };
+
+    await Promise.all([deliverEvent(change), deliverEvent(change)]);
+
+    expect(sends).toHaveLength(1);
+  });
+
+  test('sends nothing when a notification is marked as read', async () => {
+    await deliverEvent({
+      before: buildNotification('like'),
+      after: buildNotification('like', { read: true }),
+    });
+
+    expect(sends).toEqual([]);
+  });
+
+  test("replaces a post's like push with its next liker's", async () => {
+    const before = buildNotification('like');
+
+    await deliverEvent({ after: before });
+    await deliverEvent({ before, after: buildNotification('like', { createdAt: new Date(1) }) });
+
+    expect(sends[1].collapseId).toBe(sends[0].collapseId);
+  });
+
+  test('removes an unregistered token', async () => {
+    pushSenders.ios.sendMessage = async () => 'unregistered';
+
+    await deliverEvent({ after: buildNotification('like') });
+
+    expect(await readDocuments(DEVICE_TOKENS)).toEqual([]);
+  });
+
+  test("logs one gateway's outage, keeps its token and sends through the other", async () => {
+    await user.call(registerDeviceToken, { platform: 'android', token: 'pixel' });
+    pushSenders.ios.sendMessage = () => Promise.reject(new Error('ServiceUnavailable'));
+
+    await deliverEvent({ after: buildNotification('like') });
+
+    expect(logger.error).toHaveBeenCalledTimes(1);
+    expect(await readDocuments(DEVICE_TOKENS)).toHaveLength(2);
+    expect(sends).toMatchObject([{ platform: 'android', token: 'pixel' }]);
+  });
+});
+
+test('registerDeviceToken moves a token to the latest account', async () => {
+  await actor.call(registerDeviceToken, IPHONE);
+
+  expect(await readDocuments(DEVICE_TOKENS)).toMatchObject([{ userId: actor.id }]);
+});
+
+test('registerDeviceToken refuses a token with a slash', async () => {
+  await expect(user.call(registerDeviceToken, { ...IPHONE, token: 'a/b' })).rejects.toMatchObject({
+    code: 'invalid-input',
+  });
+});
+
+test("unregisterDeviceToken leaves another account's token", async () => {
+  await actor.call(unregisterDeviceToken, IPHONE);
+
+  expect(await readDocuments(DEVICE_TOKENS)).toMatchObject([{ userId: user.id }]);
+});

@@ -1,0 +1,149 @@
+import { initializeApp } from 'firebase-admin/app';
+import { generateKeyPairSync, randomUUID, verify } from 'node:crypto';
+import { Agent } from 'node:https';
+import { connect } from 'node:tls';
+import { createApnsSender, readApnsConfiguration } from '@/functions/src/push/apnsSender';
+import { createFcmSender } from '@/functions/src/push/fcmSender';
+import { startPushGateway } from '../support/pushGateway';
+
+const MESSAGE = {
+  title: '𠮷田さん',
+  body: 'コメント「"<b>ありがとう</b>"」',
+  collapseId: 'collapse-id',
+  payload: { screen: 'post', postId: 'post', userId: 'user', notificationId: 'notification' },
+};
+const { title, body, collapseId, payload } = MESSAGE;
+
+let gateway;
+let sender;
+
+beforeEach(async () => {
+  gateway = await startPushGateway();
+});
+afterEach(() => {
+  gateway.stopServer();
+  jest.restoreAllMocks();
+});
+
+describe('the APNs sender', () => {
+  const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+
+  beforeEach(() => {
+    jest.replaceProperty(process, 'env', {
+      ...process.env,
+      APNS_PRIVATE_KEY: privateKey.export({ type: 'pkcs8', format: 'pem' }),
+      APNS_KEY_ID: 'KEYID',
+      APNS_ENVIRONMENT: 'production',
+      APPLE_TEAM_ID: 'TEAMID',
+      IOS_BUNDLE_ID: 'jp.ichizen.app',
+    });
+    const connection = { address: gateway.host, port: gateway.port, ca: [gateway.certificatePem] };
+    sender = createApnsSender(() => ({ ...readApnsConfiguration(), ...connection }));
+  });
+
+  test('sends an alert with the payload under `body`', async () => {
+    expect(await sender.sendMessage('a1b2', MESSAGE)).toBe('sent');
+
+    expect(gateway.requests).toMatchObject([
+      {
+        path: '/3/device/a1b2',
+        headers: {
+          'apns-topic': 'jp.ichizen.app',
+          'apns-push-type': 'alert',
+          'apns-collapse-id': collapseId,
+        },
+        body: { aps: { alert: { title, body }, sound: 'default' }, body: payload },
+      },
+    ]);
+  });
+
+  test('signs its provider token with the configured key', async () => {
+    await sender.sendMessage('a1b2', MESSAGE);
+
+    const segments = gateway.requests[0].headers.authorization.replace('bearer ', '').split('.');
+    const [header, claims, signature] = segments.map((segment) =>
+      Buffer.from(segment, 'base64url'),
+    );
+    const signedData = Buffer.from(segments.slice(0, 2).join('.'));
+    expect({ ...JSON.parse(header), ...JSON.parse(claims) }).toMatchObject({
+      kid: 'KEYID',
+      iss: 'TEAMID',
+    });
+    expect(
+      verify('sha256', signedData, { key: publicKey, dsaEncoding: 'ieee-p1363' }, signature),
+    ).toBe(true);
+  });
+
+  test('reports an unregistered token', async () => {
+    gateway.response = { status: 410, body: { reason: 'Unregistered', timestamp: 1 } };
+
+    expect(await sender.sendMessage('a1b2', MESSAGE)).toBe('unregistered');
+  });
+
+  test.each([
+    [400, 'BadDeviceToken'],
+    [503, 'ServiceUnavailable'],
+  ])('rejects on %i %s', async (status, reason) => {
+    gateway.response = { status, body: { reason } };
+
+    await expect(sender.sendMessage('a1b2', MESSAGE)).rejects.toThrow(reason);
+  });
+
+  test('names a missing environment variable', async () => {
+    delete process.env.APNS_KEY_ID;
+
+    await expect(sender.sendMessage('a1b2', MESSAGE)).rejects.toThrow('APNS_KEY_ID');
+  });
+});
+
+describe('the FCM sender', () => {
+  beforeEach(() => {
+    // The SDK has no endpoint option, so this agent connects every request to the gateway.
+    const httpAgent = new Agent();
+    httpAgent.createConnection = () =>
+      connect({ host: gateway.host, port: gateway.port, ca: gateway.certificatePem });
+    const credential = {
+      getAccessToken: async () => ({ access_token: 'access', expires_in: 3600 }),
+    };
+    sender = createFcmSender(
+      initializeApp({ projectId: 'demo-push', credential, httpAgent }, randomUUID()),
+    );
+  });
+
+  function buildErrorResponse(status, errorCode) {
+    const details = [{ '@type': 'type.googleapis.com/google.firebase.fcm.v1.FcmError', errorCode }];
+    return { status, body: { error: { code: status, message: errorCode, details } } };
+  }
+
+  test('sends a notification with a channel and flat data', async () => {
+    gateway.response = { status: 200, body: { name: 'projects/demo-push/messages/1' } };
+
+    expect(await sender.sendMessage('device:token', MESSAGE)).toBe('sent');
+
+    const android = { notification: { channel_id: 'activity', tag: collapseId } };
+    expect(gateway.requests).toMatchObject([
+      {
+        path: '/v1/projects/demo-push/messages:send',
+        headers: { authorization: 'Bearer access' },
+        body: {
+          message: { token: 'device:token', notification: { title, body }, data: payload, android },
+        },
+      },
+    ]);
+  });
+
+  test('reports an unregistered token', async () => {
+    gateway.response = buildErrorResponse(404, 'UNREGISTERED');
+
+    expect(await sender.sendMessage('device:token', MESSAGE)).toBe('unregistered');
+  });
+
+  test.each([
+    [400, 'INVALID_ARGUMENT'],
+    [500, 'INTERNAL'],
+  ])('rejects on %i %s', async (status, errorCode) => {
+    gateway.response = buildErrorResponse(status, errorCode);
+
+    await expect(sender.sendMessage('device:token', MESSAGE)).rejects.toThrow(errorCode);
+  });
+});

@@ -1,0 +1,127 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { NOTIFICATIONS } from '@/domain/notifications/notification';
+import { DEVICE_TOKENS } from '@/domain/push/deviceToken';
+import { BLOCKS, buildBlock, getBlockId } from '@/domain/safety/block';
+import { addNotification } from '@/functions/src/notifications/addNotification';
+import { buildPushMessage } from '@/functions/src/push/buildPushMessage';
+import { composeLitterPickup, pressButton } from '../support/app/actions';
+import { launchApp } from '../support/app/launchApp';
+import { createTestComment } from '../support/comments';
+import { createTestPost } from '../support/posts';
+import { readDocuments, server, writeDocument } from '../support/server';
+import { createTestUser } from '../support/users';
+
+let actor;
+let user;
+
+beforeEach(async () => {
+  actor = await createTestUser({ displayName: 'Mei' });
+  user = await createTestUser({ email: 'haruka@example.com' });
+});
+
+async function addTipNotifications(sender, count) {
+  const batch = server.firestore.batch();
+  const tip = {
+    type: 'tip',
+    userId: user.id,
+    actorId: sender.id,
+    targetId: 'tip',
+    postId: null,
+    amount: 50,
+  };
+  for (let index = 0; index < count; index += 1) addNotification(server, batch, tip);
+  await batch.commit();
+}
+
+function waitForDocumentCount(definition, filters, expected) {
+  return waitFor(async () =>
+    expect(await readDocuments(definition, filters)).toHaveLength(expected),
+  );
+}
+
+describe('Notifications', () => {
+  test('leads from the bell to a new comment, and marks it as read', async () => {
+    const post = await createTestPost(user);
+    await launchApp({ user });
+    await screen.findByRole('button', { name: 'Notifications' });
+    await createTestComment(actor, post, { text: 'Spotless!' });
+
+    await pressButton('Notifications, 1 unread');
+    await pressButton(/Mei commented: “Spotless!”/);
+
+    expect(await screen.findByTestId('comment')).toHaveTextContent(/Spotless!/);
+    await waitForDocumentCount(NOTIFICATIONS, { read: true }, 1);
+  });
+
+  test('quotes a comment as plain text', async () => {
+    const text = '<bold>{{count}}</bold> &amp; $t(ui.back)';
+    await createTestComment(actor, await createTestPost(user), { text });
+
+    await launchApp({ user, path: '/notifications' });
+
+    expect(await screen.findByText(`Mei commented: “${text}”`)).toBeOnTheScreen();
+  });
+
+  test('marks all as read, beyond the loaded pages', async () => {
+    await addTipNotifications(actor, 22);
+    await launchApp({ user });
+    await pressButton('Notifications, 5+ unread');
+
+    await pressButton('Mark all read');
+
+    await waitForDocumentCount(NOTIFICATIONS, { read: true }, 22);
+  });
+
+  test("pages past a full page of a blocked user's notifications", async () => {
+    const blockedUser = await createTestUser();
+    await addTipNotifications(actor, 1);
+    await addTipNotifications(blockedUser, 21);
+    await writeDocument(
+      BLOCKS,
+      getBlockId(user.id, blockedUser.id),
+      buildBlock(user.id, blockedUser.id),
+    );
+
+    await launchApp({ user, path: '/notifications' });
+
+    await waitFor(() =>
+      expect(screen.getByTestId('notification')).toHaveTextContent(/Mei sent you 50 points/),
+    );
+  });
+});
+
+describe('push', () => {
+  test('is offered after the first post, and registers the device', async () => {
+    await launchApp({ user });
+    await screen.findByText('No activities yet — post the first one');
+    expect(screen.queryByText('Turn on')).not.toBeOnTheScreen();
+    await composeLitterPickup('Beach clean');
+    await pressButton('Post');
+
+    await pressButton('Turn on');
+
+    await waitForDocumentCount(DEVICE_TOKENS, { userId: user.id }, 1);
+  });
+
+  test('unregisters the device at sign-out', async () => {
+    await launchApp({ user, path: '/settings' });
+    await pressButton('Turn on');
+    await waitForDocumentCount(DEVICE_TOKENS, { userId: user.id }, 1);
+
+    await pressButton('Sign out');
+    await pressButton('CONFIRM');
+
+    await screen.findByText('Continue anonymously');
+    expect(await readDocuments(DEVICE_TOKENS)).toEqual([]);
+  });
+
+  test('opens the target of the tap that launched the app', async () => {
+    await createTestComment(actor, await createTestPost(user), { text: 'Spotless!' });
+    const [notification] = await readDocuments(NOTIFICATIONS);
+
+    const { push } = await launchApp({ user });
+    push.emitTap(buildPushMessage(notification, 'en').payload);
+
+    expect(await screen.findByTestId('comment')).toHaveTextContent(/Spotless!/);
+  });
+});
