@@ -13,6 +13,7 @@ const deviceTokenSchema = pushTokenSchema.extend({
   userId: z.string(),
   registeredAt: instantSchema,
 });
+export type DeviceToken = z.infer<typeof deviceTokenSchema>;
 
 export const DEVICE_TOKENS = { path: 'deviceTokens', schema: deviceTokenSchema };
 

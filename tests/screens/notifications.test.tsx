@@ -109,7 +109,7 @@ describe('push', () => {
     await waitForDocumentCount(DEVICE_TOKENS, { userId: user.id }, 1);
 
     await pressButton('Sign out');
-    await pressButton('CONFIRM');
+    await pressButton('Yes, sign out');
 
     await screen.findByText('Continue anonymously');
     expect(await readDocuments(DEVICE_TOKENS)).toEqual([]);

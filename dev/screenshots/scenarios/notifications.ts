@@ -73,3 +73,24 @@ export async function captureNotificationsLoading({
   await page.context().setOffline(true);
   await capture('notifications-offline-unloaded');
 }
+
+export async function capturePushPrompt({
+  page,
+  t,
+  server,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const { uid } = await arrangeThread(server);
+  await openApp('/new-post', uid);
+  await page.getByRole('radio', { name: t('categories.helping.full') }).click();
+  await page.getByRole('textbox').first().fill('Showed a visitor the way to the station.');
+  await page.getByRole('radio', { name: t('units.minutes', { count: 15 }) }).click();
+  await page.getByRole('button', { name: t('composer.submit'), exact: true }).click();
+  await page.getByText(t('notifications.pushTitle')).waitFor();
+  await capture('push-prompt');
+
+  await openApp('/settings');
+  await page.getByText(t('notifications.pushTitle')).waitFor();
+  await capture('push-settings');
+}

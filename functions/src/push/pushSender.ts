@@ -12,7 +12,7 @@ export interface PushMessage {
 }
 
 export interface PushSender {
-  /** Resolves to `unregistered` for a token that is invalid for good, and rejects otherwise. */
+  /** Resolves to `unregistered` for a permanently invalid token; rejects on other failures. */
   sendMessage(token: string, message: PushMessage): Promise<'sent' | 'unregistered'>;
 }
 

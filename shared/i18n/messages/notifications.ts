@@ -41,7 +41,7 @@ export const notifications = defineMessages({
     pushTitle: 'Know when someone cheers you on',
     pushMessage: 'Get likes, comments and tips on this phone as they happen.',
     pushDeniedMessage: 'Notifications from Ichizen are off in this phone’s settings.',
-    pushEnable: 'Turn on notifications',
+    pushEnable: 'Turn on',
     pushOpenSettings: 'Open phone settings',
     pushDismiss: 'Not now',
   },
