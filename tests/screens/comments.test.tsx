@@ -19,8 +19,9 @@ beforeEach(async () => {
   post = await createTestPost(author);
 });
 
-async function openThread(search = '') {
-  await launchApp({ user, path: `/post/${post.id}${search}` });
+async function openThread() {
+  await launchApp({ user });
+  await pressButton(/^Comment, /);
 }
 
 async function sendComment(text) {
@@ -136,8 +137,10 @@ describe('the thread', () => {
   test('says that a linked comment is no longer available', async () => {
     const comment = await createTestComment(author, post);
     await author.call(deleteComment, { commentId: comment.id });
+    const { push } = await launchApp({ user });
 
-    await openThread(`?commentId=${comment.id}`);
+    const target = { screen: 'post', postId: post.id, commentId: comment.id };
+    push.emitTap({ ...target, userId: user.id, notificationId: 'deleted' });
 
     expect(await screen.findByText('This comment is no longer available.')).toBeOnTheScreen();
   });

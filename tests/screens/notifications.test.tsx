@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { NOTIFICATIONS } from '@/domain/notifications/notification';
 import { DEVICE_TOKENS } from '@/domain/push/deviceToken';
 import { BLOCKS, buildBlock, getBlockId } from '@/domain/safety/block';
@@ -57,7 +57,8 @@ describe('Notifications', () => {
     const text = '<bold>{{count}}</bold> &amp; $t(ui.back)';
     await createTestComment(actor, await createTestPost(user), { text });
 
-    await launchApp({ user, path: '/notifications' });
+    await launchApp({ user });
+    await pressButton(/^Notifications/);
 
     expect(await screen.findByText(`Mei commented: “${text}”`)).toBeOnTheScreen();
   });
@@ -82,7 +83,8 @@ describe('Notifications', () => {
       buildBlock(user.id, blockedUser.id),
     );
 
-    await launchApp({ user, path: '/notifications' });
+    await launchApp({ user });
+    await pressButton(/^Notifications/);
 
     await waitFor(() =>
       expect(screen.getByTestId('notification')).toHaveTextContent(/Mei sent you 50 points/),
@@ -104,7 +106,9 @@ describe('push', () => {
   });
 
   test('unregisters the device at sign-out', async () => {
-    await launchApp({ user, path: '/settings' });
+    await launchApp({ user });
+    fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+    await pressButton('Settings');
     await pressButton('Turn on');
     await waitForDocumentCount(DEVICE_TOKENS, { userId: user.id }, 1);
 
