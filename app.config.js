@@ -18,6 +18,7 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: require.resolve('./assets/adaptive-icon.png'),
       monochromeImage: require.resolve('./assets/adaptive-icon.png'),
@@ -29,6 +30,7 @@ module.exports = {
     'expo-router',
     ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAP_KEY }],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
+    ['expo-notifications', { icon: require.resolve('./assets/splash.png'), color: BRAND_COLOR }],
     [
       'expo-splash-screen',
       {

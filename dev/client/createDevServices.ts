@@ -4,6 +4,7 @@ import type { AppServices, DeviceServices } from '@/shared/services/appServices'
 import { createFirebaseMediaStore } from '@/shared/services/mediaStore/firebaseMediaStore';
 import { FAKE_BILLING } from '../billing/fakeBilling';
 import { getEndpoints } from '../endpoints';
+import { createFakePushService } from '../push/fakePushService';
 import { connectEmulators } from './connectEmulators';
 import { redirectLoopback } from './redirectLoopback';
 import { createDevDeviceCheck } from './createDevDeviceCheck';
@@ -31,5 +32,6 @@ export function createDevServices({
     firebase,
     mediaStore: createFirebaseMediaStore(firebase, deviceServices.fileStore, functionsUrl),
     operator: { name: 'Ichizen', email: 'support@example.com' },
+    push: createFakePushService(firebase),
   };
 }

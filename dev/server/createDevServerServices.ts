@@ -7,6 +7,7 @@ import type { ServerServices } from '@/functions/src/runtime/services';
 import { FAKE_STORES } from '../billing/fakeStores';
 import type { Endpoints } from '../endpoints';
 import { DEV_ATTESTATION_GATEWAY } from './devAttestationGateway';
+import { createRecordingPushSenders, printSend } from '../push/recordingPushSenders';
 import { getStripeStandInConfiguration } from '../stripe/configuration';
 
 /** Builds the server's services on a local stack, for the emulator, the seed and the tests. */
@@ -29,6 +30,7 @@ export function createDevServerServices({ projectId, ports }: Endpoints): Server
       port: ports.smtp,
     })),
     payoutProvider: createStripeProvider(() => getStripeStandInConfiguration({ projectId, ports })),
+    pushSenders: createRecordingPushSenders(printSend),
     stores: FAKE_STORES,
   };
 }

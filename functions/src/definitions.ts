@@ -31,6 +31,9 @@ import { preparePurchase } from './purchases/preparePurchase';
 import { receiveAppStoreNotification } from './purchases/receiveAppStoreNotification';
 import { syncPlayPurchases } from './purchases/syncPlayPurchases';
 import { verifyReceipt } from './purchases/verifyReceipt';
+import { onNotificationWritten } from './push/onNotificationWritten';
+import { registerDeviceToken } from './push/registerDeviceToken';
+import { unregisterDeviceToken } from './push/unregisterDeviceToken';
 import { ensureLikeHistogram } from './radar/ensureLikeHistogram';
 import { refreshLikeHistogram } from './radar/refreshLikeHistogram';
 import { getOwnPosition } from './ranking/getOwnPosition';
@@ -54,7 +57,9 @@ export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   issueChallenge,
   onLikeWritten,
   onModerationCaseWritten,
+  onNotificationWritten,
   onUserWritten,
+  registerDeviceToken,
   removePhoto,
   removeUnusedUploads,
   servePhoto,
@@ -88,6 +93,7 @@ export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   setLike,
   syncPlayPurchases,
   updateProfile,
+  unregisterDeviceToken,
   uploadPhoto,
   refreshLikeHistogram,
   removePhoto,

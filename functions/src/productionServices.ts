@@ -7,6 +7,8 @@ import { readHashKey } from './runtime/keyedHash';
 import { readStripeConfiguration } from './payouts/provider/stripeConfiguration';
 import { createStripeProvider } from './payouts/provider/stripeProvider';
 import { createProductionStores } from './purchases/stores/productionStores';
+import { createApnsSender, readApnsConfiguration } from './push/apnsSender';
+import { createFcmSender } from './push/fcmSender';
 import type { ServerServices } from './runtime/services';
 
 export function createProductionServices(app: App): ServerServices {
@@ -18,6 +20,7 @@ export function createProductionServices(app: App): ServerServices {
     getNow: () => new Date(),
     mailer: createSmtpMailer(readSmtpConfiguration),
     payoutProvider: createStripeProvider(readStripeConfiguration),
+    pushSenders: { ios: createApnsSender(readApnsConfiguration), android: createFcmSender(app) },
     stores: createProductionStores(),
   };
 }

@@ -9,6 +9,7 @@ import type { FileStore } from './fileStore/fileStore';
 import type { MapProps } from './map/mapProps';
 import type { MediaStore } from './mediaStore/mediaStore';
 import type { SecureStore } from './secureStore/secureStore';
+import type { PushService } from './push/pushService';
 
 /** What only a phone provides. The browser preview and the tests hand in stand-ins. */
 export interface DeviceServices {
@@ -32,6 +33,7 @@ export interface AppServices extends DeviceServices {
   firebase: FirebaseClients;
   mediaStore: MediaStore;
   operator: { name: string; email: string };
+  push: PushService;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

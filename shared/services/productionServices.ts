@@ -9,6 +9,7 @@ import type { AppServices } from './appServices';
 import { createNativeDeviceCheck } from './deviceCheck/nativeDeviceCheck';
 import { createFirebaseMediaStore } from './mediaStore/firebaseMediaStore';
 import { NATIVE_DEVICE_SERVICES } from './nativeDeviceServices';
+import { createExpoPushService } from './push/expoPushService';
 
 export function createProductionServices(configuration: Configuration): AppServices {
   const app = initializeApp({
@@ -30,5 +31,6 @@ export function createProductionServices(configuration: Configuration): AppServi
       name: configuration.EXPO_PUBLIC_OPERATOR_NAME,
       email: configuration.EXPO_PUBLIC_OPERATOR_EMAIL,
     },
+    push: createExpoPushService(firebase),
   };
 }

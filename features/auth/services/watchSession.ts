@@ -5,7 +5,7 @@ import { createAccount, type Account } from '@/shared/account/account';
 import { getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
 import type { AppServices } from '@/shared/services/appServices';
 import { clearPreviousAccount, readSessionUid, saveSessionUid } from './deviceData';
-import { signOut } from './signOut';
+import { endSession } from './signOut';
 
 const SAVED_PROFILE = { name: 'profile', version: 1, schema: userSchema };
 
@@ -84,7 +84,7 @@ function watchProfile(
   /** Only the server's own answer ends a session. An unreachable server gives none. */
   function handleServerProfile(user: User | null): void {
     const isDeleted = user ? user.status === 'deleted' : hadProfile;
-    if (isDeleted) return void signOut(services, account);
+    if (isDeleted) return void endSession(services, account);
     if (!user) return onSession({ status: 'needs-profile', account });
     void account.storage.write(SAVED_PROFILE, user);
     reportProfile(user);

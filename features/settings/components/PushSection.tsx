@@ -1,6 +1,7 @@
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PushToggle, Settings } from '@/domain/users/settings';
+import { PushPermissionCard } from '@/features/push/components/PushPermissionCard';
 import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
@@ -43,6 +44,7 @@ export function PushSection(): ReactNode {
           <Button label={t('ui.retry')} variant="text" isCompact onPress={retry} />
         </Banner>
       )}
+      <PushPermissionCard />
       <RowGroup>
         {TOGGLES.map(({ name, icon, tone }) => (
           <SwitchRow

@@ -5,6 +5,7 @@ import { useSession } from '@/features/auth/hooks/useSession';
 import { useDraftCleanup } from '@/features/composer/hooks/useDraftCleanup';
 import { SuspensionGuard } from '@/features/moderation/components/SuspensionGuard';
 import { useOutboxSender } from '@/features/outbox/hooks/useOutboxSender';
+import { usePush } from '@/features/push/hooks/usePush';
 import { BlockListLoader } from '@/features/safety/components/BlockListLoader';
 import { PurchaseRecovery } from '@/features/shop/components/PurchaseRecovery';
 import { TipSheetHost } from '@/features/tips/components/TipSheetHost';
@@ -33,6 +34,7 @@ export function SignedInLayout(): ReactNode {
 function SignedInNavigator(): ReactNode {
   useDraftCleanup();
   useOutboxSender();
+  usePush();
   return (
     <Stack
       screenOptions={{ headerShown: false }}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { HiddenProfileBanner } from '@/features/moderation/components/HiddenProfileBanner';
+import { PushPrompt } from '@/features/push/components/PushPrompt';
 import { useAccount } from '@/shared/account/account';
 import { Page } from '@/shared/components/ui/Page';
 import { CategoryFilter } from '../components/CategoryFilter';
@@ -20,6 +21,7 @@ export function TimelineScreen(): ReactNode {
         onSelect={(selection) => view.setState({ category: selection })}
       />
       <HiddenProfileBanner className="mx-4 mb-3" />
+      <PushPrompt />
       <TimelineList key={category} category={category} resetCount={resetCount} />
     </Page>
   );

@@ -4,6 +4,7 @@ import type { AttestationGateway } from '../attestation/attestationGateway';
 import type { Mailer } from '../mail/mailer';
 import type { PayoutProvider } from '../payouts/provider/payoutProvider';
 import type { Stores } from '../purchases/stores/stores';
+import type { PushSenders } from '../push/pushSender';
 
 /** Everything outside the process that a handler uses. An entry point hands these in. */
 export interface ServerServices {
@@ -14,5 +15,6 @@ export interface ServerServices {
   getNow: () => Date;
   mailer: Mailer;
   payoutProvider: PayoutProvider;
+  pushSenders: PushSenders;
   stores: Stores;
 }
