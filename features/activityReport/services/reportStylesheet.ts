@@ -30,6 +30,7 @@ dl > div { flex: 1; }
 dd { margin: 0; font-size: 10.5pt; font-weight: bold; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 tr { break-inside: avoid; }
+tbody tr:last-child { break-before: avoid; }
 th, td { padding: 4pt 5pt; text-align: left; }
 .brand, .stamp { color: ${COLORS.primary}; font-size: 11pt; font-weight: bold; }
 .stamp { padding: 3pt 10pt; border: 1.5pt solid; border-radius: 5pt; }
@@ -43,7 +44,7 @@ th, td { padding: 4pt 5pt; text-align: left; }
 .bar { min-width: 2pt; height: 9pt; border-radius: 2pt; }
 .activities th { background: ${COLORS['surface-muted']}; white-space: nowrap; }
 .activities td { border-bottom: 0.5pt solid ${COLORS.border}; vertical-align: top; }
-.date { width: 13%; white-space: nowrap; }
+.date { width: 12%; white-space: nowrap; }
 .category, .place { width: 17%; }
 .description { white-space: pre-wrap; }
 .minutes, .points { width: 10%; text-align: right; }

@@ -13,7 +13,7 @@ import { CategoryTag } from './CategoryTag';
 
 interface PostHeaderProps {
   post: Post;
-  /** Shows the category's full name. */
+  /** Shows the category's full name, on a line of its own if it is long. */
   isExpanded?: boolean;
 }
 
@@ -21,15 +21,19 @@ export function PostHeader({ post, isExpanded }: PostHeaderProps): ReactNode {
   const { t } = useTranslation();
   const author = useUserSummary(post.authorId);
   const now = useNow();
+  const hasPoints = post.pointsAwarded > 0 && post.hiddenReason !== 'moderator';
   const details = joinDetails(
     formatAge(post.createdAt, now),
-    post.pointsAwarded > 0 && t('units.pointsEarnedShort', { count: post.pointsAwarded }),
+    hasPoints && t('units.pointsEarnedShort', { count: post.pointsAwarded }),
     post.editedAt !== null && t('posts.edited'),
   );
 
   return (
-    <View className="flex-row items-center gap-2.5 px-3.5 py-3">
-      <ProfileLink userId={post.authorId} className="flex-1 flex-row items-center gap-2.5">
+    <View className="flex-row flex-wrap items-center gap-2.5 px-3.5 py-3">
+      <ProfileLink
+        userId={post.authorId}
+        className={`flex-1 flex-row items-center gap-2.5 ${isExpanded ? 'min-w-44' : 'min-w-0'}`}
+      >
         <Avatar user={author} />
         <View className="flex-1">
           <UserName user={author} />
@@ -38,7 +42,7 @@ export function PostHeader({ post, isExpanded }: PostHeaderProps): ReactNode {
           </Typography>
         </View>
       </ProfileLink>
-      <View className="max-w-[45%]">
+      <View className={isExpanded ? 'max-w-full' : 'max-w-[45%]'}>
         <CategoryTag category={post.category} nameLength={isExpanded ? 'full' : 'short'} />
       </View>
     </View>

@@ -1,0 +1,96 @@
+import { subMonths } from 'date-fns/subMonths';
+import { getPeriodAt } from '@/domain/history/period';
+import type { ScenarioContext } from '../scenario';
+
+export async function captureHistory({
+  page,
+  t,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const { year, month } = getPeriodAt(subMonths(new Date(), 1));
+  const monthPicker = page.getByRole('button', { name: new RegExp(`^${t('history.month')}, `) });
+  const allMonthsOption = page.getByRole('radio', { name: t('history.allMonths') });
+  await openApp('/history', 'haruka');
+  await page.getByRole('button', { name: `${t('history.year')}, ` }).click();
+  await page.getByRole('radio', { name: t('history.yearLabel', { year }) }).click();
+  await monthPicker.click();
+  await capture('history-month-picker');
+  await allMonthsOption.click();
+  await page.getByTestId('activity-row').first().waitFor();
+  await capture('history-year');
+
+  await monthPicker.click();
+  await page
+    .getByRole('radiogroup')
+    .filter({ has: allMonthsOption })
+    .getByRole('radio')
+    .nth(month)
+    .click();
+  await page.getByTestId('activity-row').first().waitFor();
+  await capture('history-month');
+
+  await page.getByRole('button', { name: t('history.menu') }).click();
+  await page.getByRole('button', { name: t('shareCards.monthTitle') }).click();
+  await page.getByTestId('share-card').waitFor();
+  await capture('share-card-month');
+}
+
+export async function captureEmptyHistory({
+  page,
+  t,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const year = t('history.yearLabel', { year: getPeriodAt(new Date()).year });
+  await openApp('/history', 'nozomi');
+  await page.getByText(t('history.emptyMessage')).waitFor();
+  await capture('history-empty');
+
+  await page.route('**/Listen/**', (route) => route.abort());
+  await page.getByRole('button', { name: t('history.showYear', { year }) }).click();
+  await capture('history-loading');
+  await page.context().setOffline(true);
+  await capture('history-offline');
+}
+
+/** Also prints the report to `.output/screenshots/activity-report-<language>.pdf`. */
+export async function captureActivityReport({
+  page,
+  t,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const { year, month } = getPeriodAt(subMonths(new Date(), 1));
+  await openApp(`/activity-report?kind=month&year=${year}&month=${month}`, 'haruka');
+  await page.getByText(t('activityReport.chartTitle')).waitFor();
+  await capture('activity-report-month');
+  await page.getByRole('tab', { name: t('activityReport.kinds.fiscalYear') }).click();
+  await page.getByText(t('activityReport.chartTitle')).waitFor();
+  await capture('activity-report-fiscal-year');
+
+  const [reportPage] = await Promise.all([
+    page.waitForEvent('popup'),
+    page.getByRole('button', { name: t('activityReport.exportPdf') }).click(),
+  ]);
+  const language = await reportPage.locator('html[lang]').getAttribute('lang');
+  await reportPage.pdf({
+    path: `.output/screenshots/activity-report-${language}.pdf`,
+    preferCSSPageSize: true,
+  });
+}
+
+export async function captureRankCard({
+  page,
+  t,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  await openApp('/profile', 'takeshi');
+  await page.getByRole('button', { name: t('shareCards.rankTitle') }).click();
+  await capture('share-card-rank');
+  await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: t('shareCards.shareImage') }).click(),
+  ]);
+}

@@ -1,0 +1,92 @@
+import { POSTS, type Post } from '@/domain/posts/post';
+import { savePost } from '@/functions/src/posts/savePost';
+import { requireActiveUser } from '@/functions/src/runtime/access';
+import { fetchDocument, runTransaction } from '@/functions/src/runtime/database';
+import type { ServerServices } from '@/functions/src/runtime/services';
+import { arrangeThread } from '../arrangeThread';
+import type { ScenarioContext } from '../scenario';
+
+const LONG_TEXT = 'Walked the school route, the "dark" lane and the park.\n'.repeat(9).trim();
+
+async function changePost(
+  server: ServerServices,
+  postId: string,
+  fields: Partial<Post>,
+): Promise<void> {
+  const before = await fetchDocument(server, POSTS, postId);
+  if (!before) throw new Error(`postId (${postId}) does not exist`);
+  await runTransaction(server, async (transaction) => {
+    const author = await requireActiveUser({ uid: before.authorId, emailVerified: false }, server);
+    savePost(server, transaction, { author, before, after: { ...before, ...fields } });
+  });
+}
+
+export async function captureOwnPost({
+  page,
+  t,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  await openApp('/post/haruka-0', 'haruka');
+  await page.getByTestId('post-detail').waitFor();
+  await capture('post-detail-own');
+
+  await page.getByRole('button', { name: t('posts.menu'), exact: true }).click();
+  await capture('post-detail-menu');
+  await page.getByRole('button', { name: t('posts.delete') }).click();
+  await page.getByText(t('posts.deleteTitle')).waitFor();
+  await capture('post-detail-delete');
+  await page.getByRole('button', { name: t('ui.cancel') }).click();
+
+  await page.getByRole('button', { name: t('posts.menu'), exact: true }).click();
+  await page.getByRole('button', { name: t('shareCards.activityTitle') }).click();
+  await page.getByRole('button', { name: t('shareCards.shareImage'), disabled: false }).waitFor();
+  await capture('share-card-activity');
+}
+
+export async function capturePostStatuses({
+  page,
+  t,
+  server,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const { uid, postId } = await arrangeThread(server);
+  await changePost(server, postId, { category: 'patrol', text: LONG_TEXT, editedAt: new Date() });
+  await openApp(`/post/${postId}`, uid);
+  await page.getByTestId('post-detail').waitFor();
+  await capture('post-detail-long-text');
+
+  await page.getByRole('button', { name: t('posts.menu'), exact: true }).click();
+  await page.getByRole('button', { name: t('shareCards.activityTitle') }).click();
+  await page.getByTestId('share-card').waitFor();
+  await capture('share-card-activity-without-photo');
+  await page.mouse.click(20, 40);
+
+  await changePost(server, postId, { status: 'hidden', hiddenReason: 'reports' });
+  await page.getByText(t('posts.underReview.message')).waitFor();
+  await capture('post-detail-under-review');
+  await changePost(server, postId, { hiddenReason: 'moderator' });
+  await page.getByText(t('posts.hidden.message')).waitFor();
+  await capture('post-detail-hidden');
+  await changePost(server, postId, { status: 'deleted' });
+  await page.getByText(t('posts.unavailableTitle')).waitFor();
+  await capture('post-detail-unavailable');
+}
+
+export async function capturePostLoading({
+  page,
+  t,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  await openApp('/post/takeshi-40', 'haruka');
+  await page.getByTestId('post-detail').waitFor();
+  await page.route('**/Listen/**', (route) => route.abort());
+  await page.reload();
+  await page.getByRole('heading', { name: t('posts.title'), exact: true }).waitFor();
+  await capture('post-detail-loading');
+
+  await page.context().setOffline(true);
+  await capture('post-detail-offline');
+}
