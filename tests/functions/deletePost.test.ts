@@ -1,17 +1,21 @@
+import { grantBalance } from '@/dev/billing/moneyActions';
+import { LIKES } from '@/domain/likes/like';
+import { TIPS } from '@/domain/money/tip';
+import { WALLETS } from '@/domain/money/wallet';
 import { buildPlaceFields } from '@/domain/places/place';
 import { LEDGER } from '@/domain/points/ledger';
 import { POSTS } from '@/domain/posts/post';
-import { LIKES } from '@/domain/likes/like';
 import { STATISTICS } from '@/domain/users/statistics';
 import { removeLike } from '@/functions/src/likes/likeWrites';
 import { onLikeWritten } from '@/functions/src/likes/onLikeWritten';
 import { UPLOAD_FILES, UPLOADS } from '@/functions/src/media/uploads';
 import { deletePost } from '@/functions/src/posts/deletePost';
+import { sendTip } from '@/functions/src/tips/sendTip';
 import { uploadTestPhoto } from '../support/photos';
 import { expectHeroPoints, readScorePoints } from '../support/points';
 import { changeTestPost, createTestPost, createTestPosts, likePost } from '../support/posts';
 import { readDocument, readDocuments, server, setServerTime } from '../support/server';
-import { createTestUsers } from '../support/users';
+import { createTestUser, createTestUsers } from '../support/users';
 
 let author;
 let member;
@@ -155,6 +159,17 @@ test('deletePost removes the photos with their files', async () => {
   expect((await readDocument(POSTS, post.id)).photoUrls).toEqual([]);
   expect(await readDocuments(UPLOADS)).toEqual([]);
   expect(await readDocuments(UPLOAD_FILES)).toEqual([]);
+});
+
+test('deletePost keeps the tips on the post', async () => {
+  const supporter = await createTestUser({ email: 'supporter@example.com' });
+  await grantBalance(server, supporter.id, 'supportBalance', 100);
+  await supporter.call(sendTip, { id: 'tip-1', toId: author.id, postId: post.id, amount: 50 });
+
+  await deleteAs(author);
+
+  expect(await readDocuments(TIPS)).toMatchObject([{ postId: post.id, amount: 50 }]);
+  expect((await readDocument(WALLETS, author.id)).receivedBalance).toBe(50);
 });
 
 test('a createPost retry does not publish a deleted post again', async () => {
