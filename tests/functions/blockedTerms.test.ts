@@ -25,7 +25,10 @@ test.each([
     () => user.call(updateProfile, { displayName: text, prefecture: null, avatarUrl: null }),
   ],
   ['a new post', () => createTestPost(user, { text })],
-  ['an edited post', () => user.call(editPost, buildPostInput({ postId, text }))],
+  [
+    'an edited post',
+    () => user.call(editPost, buildPostInput({ postId, text, photoUrls: [], place: null })),
+  ],
   [
     'a place label',
     () => createTestPost(user, { place: { label: text, landmark: null, isNearby: false } }),

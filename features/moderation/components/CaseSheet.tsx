@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getCaseHiddenReason } from '@/domain/moderation/visibility';
 import type { Report } from '@/domain/safety/report';
 import { PhotoCarousel } from '@/features/photos/components/PhotoCarousel';
-import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { IconTile } from '@/shared/components/ui/IconTile';
+import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatAge, joinDetails } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
-import { getCaseHiddenReason } from '@/domain/moderation/visibility';
 import type { QueueItem } from '../services/moderationRepository';
 import { SnapshotPreview } from './SnapshotPreview';
 

@@ -33,7 +33,7 @@ export function DecisionButtons({ item }: { item: ModerationCase }): ReactNode {
             onPress={() =>
               decision === 'dismiss' ? decideCase(decision) : setVisibleDialog(decision)
             }
-            className="min-w-[25%] grow"
+            className="min-w-[29%] grow"
           />
         ))}
       </View>
