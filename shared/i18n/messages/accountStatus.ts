@@ -28,7 +28,7 @@ export const accountStatus = defineMessages({
       writes: '投稿・いいね・コメント・応援はできません。',
       balances: 'ポイントと残高は残りますが、利用できません。',
     },
-    contact: 'ガイドラインとお問い合わせ',
+    contact: 'ガイドラインと連絡先',
     deleteAccount: 'アカウントを削除',
   },
 });
