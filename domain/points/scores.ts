@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instantSchema, type CollectionDefinition } from '../documents';
+import { isUserHidden } from '../moderation/visibility';
 import type { User } from '../users/user';
 
 export const ALL_TIME_PERIOD = 'all';
@@ -20,5 +21,5 @@ export function defineScores(period: string): CollectionDefinition<Score> {
 
 /** Returns the user's fields that a score repeats, because ranking queries filter on them. */
 export function getScoreListing(user: User): Pick<Score, 'prefecture' | 'isListed'> {
-  return { prefecture: user.prefecture, isListed: user.status === 'active' && !user.isUnderReview };
+  return { prefecture: user.prefecture, isListed: !isUserHidden(user) };
 }

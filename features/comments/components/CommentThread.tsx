@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRef, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -7,6 +6,7 @@ import type { Comment } from '@/domain/comments/comment';
 import type { Post } from '@/domain/posts/post';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useAccount } from '@/shared/account/account';
+import { VirtualList } from '@/shared/components/ui/VirtualList';
 import { useLinkedComment } from '../hooks/useLinkedComment';
 import { useThread } from '../hooks/useThread';
 import { useThreadScroll } from '../hooks/useThreadScroll';
@@ -65,7 +65,7 @@ export function CommentThread({ post, children }: PropsWithChildren<{ post: Post
         keyboardVerticalOffset={-insets.bottom}
         style={{ flex: 1 }}
       >
-        <FlashList
+        <VirtualList
           ref={listRef}
           testID="comment-list"
           data={thread.rows}

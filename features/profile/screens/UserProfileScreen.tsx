@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isUserHidden } from '@/domain/moderation/visibility';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { BlockedProfileScreen } from '@/features/safety/screens/BlockedProfileScreen';
 import { useUser } from '@/features/users/hooks/useUser';
@@ -53,5 +54,5 @@ export function UserProfileScreen(): ReactNode {
 /** Only moderators see a user who is suspended or under review. */
 function canViewProfile(viewer: User, user: User): boolean {
   if (user.status === 'deleted') return false;
-  return viewer.role === 'moderator' || (user.status === 'active' && !user.isUnderReview);
+  return viewer.role === 'moderator' || !isUserHidden(user);
 }

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import { QueuedPostCard } from '@/features/outbox/components/QueuedPostCard';
 import { PostCard } from '@/features/posts/components/PostCard';
 import { PagingFooter } from '@/shared/components/ui/PagingFooter';
 import { useRefreshControl } from '@/shared/components/ui/useRefreshControl';
+import { VirtualList } from '@/shared/components/ui/VirtualList';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useScrollReset } from '../hooks/useScrollReset';
 import { useTimeline } from '../hooks/useTimeline';
@@ -58,7 +59,7 @@ export function TimelineList({ category, resetCount }: TimelineListProps): React
   return (
     <View className="flex-1">
       <TimelineBanner timeline={timeline} />
-      <FlashList
+      <VirtualList
         ref={listRef}
         testID="timeline-list"
         data={publishedPosts}

@@ -1,5 +1,6 @@
 import { PHOTO_ENDPOINT_NAME, photoVariantSchema } from '@/domain/media/photos';
 import { buildUploadUrl } from '@/domain/media/uploadUrl';
+import { isUserHidden } from '@/domain/moderation/visibility';
 import { POSTS } from '@/domain/posts/post';
 import { USERS } from '@/domain/users/user';
 import { fetchDocument } from '../runtime/database';
@@ -44,5 +45,5 @@ async function isTargetVisible(
 ): Promise<boolean> {
   if (type === 'post') return (await fetchDocument(services, POSTS, id))?.status === 'visible';
   const user = await fetchDocument(services, USERS, id);
-  return user?.status === 'active' && !user.isUnderReview;
+  return user !== undefined && !isUserHidden(user);
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +10,7 @@ import { PagingFooter } from './PagingFooter';
 import { RowsSkeleton } from './RowsSkeleton';
 import { SectionLabel } from './SectionLabel';
 import { useRefreshControl } from './useRefreshControl';
+import { VirtualList } from './VirtualList';
 
 interface RowListProps<Item> {
   source: PagedItems<Item>;
@@ -66,7 +66,7 @@ export function RowList<Item>(props: RowListProps<Item>): ReactNode {
   }
 
   return (
-    <FlashList
+    <VirtualList
       testID={testID}
       data={items}
       keyExtractor={getKey}
