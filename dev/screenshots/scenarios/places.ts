@@ -1,0 +1,35 @@
+import { arrangeThread } from '../arrangeThread';
+import type { ScenarioContext } from '../scenario';
+
+export async function capturePlacePicker(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
+  const placeRow = page.getByRole('button', { name: `${t('places.title')}, ` });
+  const locationButton = page.getByRole('button', { name: t('places.useCurrentLocation') });
+  const doneButton = page.getByRole('button', { name: t('places.done') });
+  const searchField = page.getByLabel(t('places.search'));
+
+  await page.context().grantPermissions([]);
+  await openApp('/new-post', (await arrangeThread(server)).uid);
+  await placeRow.click();
+  await capture('places-empty');
+  await locationButton.click();
+  await page.getByText(t('places.locationFailures.denied')).waitFor();
+  await capture('places-denied');
+
+  await searchField.fill('Kugenuma Beach');
+  await capture('places-no-results');
+  await searchField.fill('fujisawa');
+  await capture('places-results');
+  await page.getByText('藤沢駅').first().click();
+  await page.getByLabel(t('places.label')).fill('Kugenuma Beach');
+  await doneButton.click();
+  await capture('places-row');
+
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 35.96612, longitude: 137.81148 });
+  await placeRow.click();
+  await page.getByRole('button', { name: t('places.remove') }).click();
+  await locationButton.click();
+  await page.getByText('奈良井駅').waitFor();
+  await capture('places-nearby');
+}
