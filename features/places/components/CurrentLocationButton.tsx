@@ -16,13 +16,15 @@ interface CurrentLocationButtonProps {
 export function CurrentLocationButton({ onLocate }: CurrentLocationButtonProps): ReactNode {
   const { t } = useTranslation();
   const { openSystemSettings } = useServices();
-  const location = useMutation({
-    mutationFn: locateNearestLandmark,
-    onSuccess: (result) => {
-      if (typeof result !== 'string') onLocate(result);
-    },
-  });
+  const location = useMutation({ mutationFn: locateNearestLandmark });
   const outcome = location.isError ? 'unavailable' : location.data;
+
+  function requestLocation(): void {
+    // This callback is dropped on unmount, so a late position cannot replace a searched place.
+    location.mutate(undefined, {
+      onSuccess: (result) => typeof result !== 'string' && onLocate(result),
+    });
+  }
 
   return (
     <View className="gap-2">
@@ -31,7 +33,7 @@ export function CurrentLocationButton({ onLocate }: CurrentLocationButtonProps):
         label={t('places.useCurrentLocation')}
         variant="soft"
         isBusy={location.isPending}
-        onPress={location.mutate}
+        onPress={requestLocation}
       />
       {typeof outcome === 'string' ? (
         <Banner icon="information-circle" message={t(`places.locationFailures.${outcome}`)} />

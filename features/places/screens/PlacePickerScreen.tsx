@@ -1,4 +1,11 @@
-import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { formatPlaceName, type Place } from '@/domain/places/place';
@@ -23,7 +30,7 @@ interface PlacePickerScreenProps {
   place: Place | null;
   errorMessage?: string;
   recentPlaces: Place[];
-  onChange: (place: Place | null) => void;
+  onChange: Dispatch<SetStateAction<Place | null>>;
   onSelectRecent: (place: Place) => void;
   onClose: () => void;
 }
@@ -41,7 +48,7 @@ export function PlacePickerScreen(props: PlacePickerScreenProps): ReactNode {
   function updatePlace(fields: Partial<Place>): void {
     Keyboard.dismiss();
     setQuery('');
-    onChange({ ...EMPTY_PLACE, ...place, ...fields });
+    onChange((currentPlace) => ({ ...EMPTY_PLACE, ...currentPlace, ...fields }));
   }
 
   return (
