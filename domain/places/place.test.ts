@@ -10,6 +10,7 @@ test.each([
   [{ query: '渋谷駅' }, '渋谷駅', '渋谷駅, Shibuya'],
   [{ query: '藤沢市' }, '神奈川県藤沢市', 'Fujisawa, Kanagawa'],
   [{ query: '浜松市中央区' }, '静岡県浜松市中央区', 'Chuo-ku, Hamamatsu, Shizuoka'],
+  [{ query: '富山市' }, '富山県富山市', 'Toyama'],
   [{ query: '北海道' }, '北海道', 'Hokkaido'],
   [
     { query: '鵠沼海岸駅', label: 'Kugenuma Beach' },

@@ -57,10 +57,12 @@ export function formatPlaceName({ label, landmark, isNearby }: Place, language: 
     return language === 'ja' ? `${label}（${area}）` : `${label}, ${area}`;
   }
 
-  const names = listLandmarkNames(landmark, language).slice(0, 2);
+  const [name = '', area = ''] = listLandmarkNames(landmark, language);
   if (language === 'ja') {
-    const name = landmark.station ?? names.reverse().join('');
-    return isNearby ? `${name}付近` : name;
+    const address = landmark.station ?? `${area}${name}`;
+    return isNearby ? `${address}付近` : address;
   }
-  return isNearby ? `Near ${names.join(', ')}` : names.join(', ');
+  // A capital often shares its prefecture's name: "Toyama", not "Toyama, Toyama".
+  const address = name.endsWith(area) ? name : `${name}, ${area}`;
+  return isNearby ? `Near ${address}` : address;
 }

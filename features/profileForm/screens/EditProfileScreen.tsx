@@ -11,6 +11,7 @@ import { showToast } from '@/shared/components/ui/toastStore';
 import { Typography } from '@/shared/components/ui/Typography';
 import { callFunction } from '@/shared/firebase/callFunction';
 import { goBack } from '@/shared/navigation/goBack';
+import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
 import { useServices } from '@/shared/services/appServices';
 import { ProfileFields } from '../components/ProfileFields';
 import { useProfileForm } from '../hooks/useProfileForm';
@@ -49,6 +50,7 @@ export function EditProfileScreen(): ReactNode {
           {t('profileForm.visibility')}
         </Typography>
       </PageBody>
+      <UnsavedChangesGuard hasChanges={form.isDirty && !form.isSaving} />
     </Page>
   );
 }
