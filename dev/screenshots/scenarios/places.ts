@@ -20,7 +20,7 @@ export async function capturePlacePicker(context: ScenarioContext): Promise<void
   await capture('places-no-results');
   await searchField.fill('fujisawa');
   await capture('places-results');
-  await page.getByText('藤沢駅').first().click();
+  await page.getByRole('button', { name: /^藤沢駅/ }).click();
   await page.getByLabel(t('places.label')).fill('Kugenuma Beach');
   await doneButton.click();
   await capture('places-row');
@@ -30,6 +30,6 @@ export async function capturePlacePicker(context: ScenarioContext): Promise<void
   await placeRow.click();
   await page.getByRole('button', { name: t('places.remove') }).click();
   await locationButton.click();
-  await page.getByText('奈良井駅').waitFor();
+  await page.getByRole('img', { name: '奈良井駅' }).waitFor();
   await capture('places-nearby');
 }

@@ -39,11 +39,12 @@ export function PhotoTile(props: PhotoTileProps): ReactNode {
           </View>
         )}
       </Touchable>
+      {/* The target overhangs the corner, so that a press on the tile's centre cannot remove it. */}
       <Touchable
         aria-label={t('photos.remove', { number })}
         disabled={isDisabled}
         onPress={onRemove}
-        className="absolute -top-1.5 right-0 h-11 w-11 items-end pr-2 pt-2.5"
+        className="absolute -right-2.5 -top-3.5 h-11 w-11 justify-end p-1"
       >
         <View className="h-[22px] w-[22px] items-center justify-center rounded-full bg-black/70">
           <Icon name="close" size={15} color="on-media" />

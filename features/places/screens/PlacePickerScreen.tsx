@@ -13,6 +13,7 @@ import { loadSearchIndex } from '@/domain/places/searchPlaces';
 import { measureText } from '@/domain/text/userText';
 import { ActionRow } from '@/shared/components/ui/ActionRow';
 import { Button } from '@/shared/components/ui/Button';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
@@ -81,6 +82,13 @@ export function PlacePickerScreen(props: PlacePickerScreenProps): ReactNode {
           <CurrentLocationButton
             onLocate={(landmark) => updatePlace({ landmark, isNearby: true })}
           />
+          {!place && recentPlaces.length === 0 && (
+            <EmptyView
+              icons={['location', 'map', 'train']}
+              title={t('places.emptyTitle')}
+              message={t('places.emptyMessage')}
+            />
+          )}
           {recentPlaces.length > 0 && (
             <View className="gap-2 pt-2">
               <SectionLabel>{t('places.recent')}</SectionLabel>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateProfileContract } from '@/domain/users/profile';
+import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
@@ -19,6 +20,7 @@ import { useProfileForm } from '../hooks/useProfileForm';
 export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { firebase } = useServices();
+  const isImportingPhotos = useIsImportingPhotos();
   const { displayName, prefecture, avatarUrl } = useCurrentUser();
   const form = useProfileForm({
     storedProfile: { displayName, prefecture, avatarUrl },
@@ -35,7 +37,7 @@ export function EditProfileScreen(): ReactNode {
       <Button
         label={t('profileForm.save')}
         isBusy={form.isSaving}
-        isDisabled={!form.isDirty}
+        isDisabled={!form.isDirty || isImportingPhotos}
         onPress={form.submitForm}
       />
     </>

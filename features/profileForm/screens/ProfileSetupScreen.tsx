@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createProfileContract } from '@/domain/users/profile';
 import { LeaveSetupButton } from '@/features/auth/components/LeaveSetupButton';
+import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Page } from '@/shared/components/ui/Page';
@@ -16,6 +17,7 @@ import { useProfileForm } from '../hooks/useProfileForm';
 export function ProfileSetupScreen(): ReactNode {
   const { t } = useTranslation();
   const { firebase } = useServices();
+  const isImportingPhotos = useIsImportingPhotos();
   // After a success, the profile listener replaces this screen.
   const { control, isSaving, errorMessage, submitForm } = useProfileForm({
     storedProfile: { displayName: '', prefecture: null, avatarUrl: null },
@@ -25,7 +27,12 @@ export function ProfileSetupScreen(): ReactNode {
   const footer = (
     <>
       <InlineError message={errorMessage} />
-      <Button label={t('profileForm.start')} isBusy={isSaving} onPress={submitForm} />
+      <Button
+        label={t('profileForm.start')}
+        isBusy={isSaving}
+        isDisabled={isImportingPhotos}
+        onPress={submitForm}
+      />
     </>
   );
 

@@ -48,7 +48,7 @@ export const photos = defineMessages({
     coverHint: '写真をタップするとカバーにできます。',
     selectCover: '{{number}}枚目の写真をカバーにする',
     remove: '{{number}}枚目の写真を削除',
-    privacyReminder: '顔やいつもの経路は載せないようにしましょう。',
+    privacyReminder: '顔や経路は載せないようにしましょう。',
 
     position: '写真（{{total}}枚中{{number}}枚目）',
     loadFailed: '写真を読み込めませんでした。',

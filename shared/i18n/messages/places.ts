@@ -8,9 +8,11 @@ export const places = defineMessages({
     remove: 'Remove place',
     map: 'Map of {{name}}',
     recent: 'Recent places',
+    emptyTitle: 'Where did you help?',
+    emptyMessage: 'Places that you choose are kept here for next time.',
 
     search: 'Search places',
-    searchPlaceholder: 'Station, town or the name of a spot',
+    searchPlaceholder: 'Search a station, town or spot',
     useLabel: 'Use “{{label}}” as the name',
     noResults:
       'No station or town matches. Try kanji, kana or romaji, or use your own name for it.',
@@ -34,6 +36,8 @@ export const places = defineMessages({
     remove: '場所を削除',
     map: '{{name}}の地図',
     recent: '最近使った場所',
+    emptyTitle: 'どこで活動しましたか？',
+    emptyMessage: '選んだ場所は、次回からここに表示されます。',
 
     search: '場所を検索',
     searchPlaceholder: '駅名・市区町村・場所の名前',
