@@ -44,6 +44,7 @@ const COVERS_BY_SUBJECT: [subject: RegExp, photoName: string][] = [
   [/flower|花壇/, 'flower-bed-tulips'],
   [/saplings|里山/, 'park-tree-avenue'],
   [/stream|水質/, 'rice-seedlings'],
+  [/sandbags/, 'river-dusk'],
   [/Shibas|保護犬/, 'dogs-shiba'],
   [/cats|地域猫/, 'cat-on-wall'],
   [/lanterns|提灯/, 'festival-lantern-floats'],

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { searchPlaces } from '@/domain/places/searchPlaces';
 import { POSTS } from '@/domain/posts/post';
@@ -13,9 +13,8 @@ import {
 import { launchApp } from '../support/app/launchApp';
 import { denyPermission, setDevicePosition, setLibrarySelection } from '../support/app/mediaDevice';
 import { setAirplaneMode } from '../support/app/network';
-import { uploadTestPhoto } from '../support/photos';
 import { createTestPost } from '../support/posts';
-import { readDocument, readDocuments } from '../support/server';
+import { readDocument, readDocuments, writeDocument } from '../support/server';
 import { createTestUser } from '../support/users';
 
 const [NARAI_STATION] = searchPlaces('奈良井駅');
@@ -169,9 +168,9 @@ describe('Post Detail', () => {
   async function openPost(services) {
     const user = await createTestUser();
     const post = await createTestPost(user, {
-      photoUrls: [await uploadTestPhoto(user), await uploadTestPhoto(user)],
       place: { label: null, landmark: NARAI_STATION, isNearby: true },
     });
+    await writeDocument(POSTS, post.id, { photoUrls: ['media://first', 'media://second'] });
     await launchApp({ user, path: `/post/${post.id}`, services });
     return screen.findByRole('button', { name: 'Photo 1 of 2' });
   }
@@ -232,7 +231,7 @@ describe('the profile form', () => {
     await setAirplaneMode(false);
     await pressButton('Save');
 
-    await waitFor(() => expect(screen.queryByLabelText('Display name')).toBeNull());
+    await screen.findByRole('button', { name: 'New activity' });
     expect((await user.readProfile()).displayName).toBe('あおい');
   });
 });

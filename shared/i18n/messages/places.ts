@@ -37,7 +37,7 @@ export const places = defineMessages({
     map: '{{name}}の地図',
     recent: '最近使った場所',
     emptyTitle: 'どこで活動しましたか？',
-    emptyMessage: '選んだ場所は、次回からここに表示されます。',
+    emptyMessage: '選んだ場所は、次回からすぐ使えます。',
 
     search: '場所を検索',
     searchPlaceholder: '駅名・市区町村・場所の名前',
