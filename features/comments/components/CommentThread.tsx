@@ -43,9 +43,15 @@ export function CommentThread({ post, children }: PropsWithChildren<{ post: Post
     focusField();
   }
 
+  function loadNextPage(): void {
+    setAnchorId(null);
+    thread.pages?.loadNextPage();
+  }
+
   function renderRow({ item: row }: { item: ThreadRow }): ReactElement {
-    if (row.type !== 'comment') {
-      return row.type === 'next-page' ? <NextPageRow thread={thread} /> : <RemovedParentRow />;
+    if (row.type === 'removed-parent') return <RemovedParentRow />;
+    if (row.type === 'next-page') {
+      return <NextPageRow isLoading={thread.pages?.isLoadingNextPage} onPress={loadNextPage} />;
     }
     return (
       <CommentRow

@@ -2,9 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/ui/Button';
 import { useIsOnline } from '@/shared/network/connectivity';
-import type { Thread } from '../hooks/useThread';
 
-export function NextPageRow({ thread: { pages } }: { thread: Thread }): ReactNode {
+interface NextPageRowProps {
+  isLoading?: boolean;
+  onPress: () => void;
+}
+
+export function NextPageRow({ isLoading, onPress }: NextPageRowProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
@@ -13,9 +17,9 @@ export function NextPageRow({ thread: { pages } }: { thread: Thread }): ReactNod
       variant="soft"
       icon={isOnline ? 'chevron-down' : 'cloud-offline'}
       isCompact
-      isBusy={isOnline && pages?.isLoadingNextPage}
+      isBusy={isOnline && isLoading}
       isDisabled={!isOnline}
-      onPress={() => pages?.loadNextPage()}
+      onPress={onPress}
       className="mx-4 mb-2"
     />
   );

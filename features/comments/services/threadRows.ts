@@ -2,7 +2,8 @@ import type { Comment } from '@/domain/comments/comment';
 
 export type ThreadRow =
   | { type: 'comment'; id: string; comment: Comment }
-  | { type: 'removed-parent' | 'next-page'; id: string };
+  | { type: 'removed-parent'; id: string }
+  | { type: 'next-page'; id: string };
 
 interface ThreadContent {
   /** In any order. Of two with the same id, the later one is used. */
