@@ -15,6 +15,8 @@ import { openNotification } from '../services/openNotification';
 import { NotificationIcon } from './NotificationIcon';
 import { NotificationMessage } from './NotificationMessage';
 
+const MAX_QUOTE_LINE_COUNT = 4;
+
 interface NotificationRowProps {
   notification: Notification;
   now: Date;
@@ -35,7 +37,7 @@ export function NotificationRow({ notification, now }: NotificationRowProps): Re
     >
       <NotificationIcon notification={notification} />
       <View className="flex-1">
-        <Typography>
+        <Typography numberOfLines={'text' in notification ? MAX_QUOTE_LINE_COUNT : undefined}>
           <NotificationMessage notification={notification} />
         </Typography>
         <View className="flex-row items-center gap-1.5">

@@ -54,14 +54,14 @@ export const notifications = defineMessages({
     yesterday: '昨日',
     offline: '最新の内容ではない場合があります。',
     emptyTitle: 'お知らせはまだありません',
-    emptyMessage: '活動へのいいね、コメント、応援がここに届きます。',
+    emptyMessage: '活動へのいいね、コメント、チップがここに届きます。',
     emptyAction: '活動を投稿する',
 
     like: '<actor/>があなたの活動にいいねしました',
     likes_other: '<actor/>と<bold>ほか{{count, number}}人</bold>があなたの活動にいいねしました',
     comment: '<actor/>からのコメント「<excerpt/>」',
     reply: '<actor/>からの返信「<excerpt/>」',
-    tip_other: '<actor/>から<bold>{{count, number}}ポイント</bold>の応援が届きました',
+    tip_other: '<actor/>から<bold>{{count, number}}ポイント</bold>のチップが届きました',
     rankUp: '<bold>ランク{{rank}}</bold>になりました。いつもありがとうございます。',
     'under-review': {
       post: '通報があったため、確認が終わるまであなたの活動を非表示にしています。',
@@ -81,7 +81,7 @@ export const notifications = defineMessages({
     suspended: 'ルールに反したため、アカウントを利用停止にしました。',
 
     pushTitle: '応援が届いたらお知らせします',
-    pushMessage: 'いいね、コメント、応援をこの端末ですぐに受け取れます。',
+    pushMessage: 'いいね、コメント、チップをこの端末ですぐに受け取れます。',
     pushDeniedMessage: '端末の設定で、Ichizenの通知がオフになっています。',
     pushEnable: '通知をオンにする',
     pushOpenSettings: '端末の設定を開く',
