@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { HeroRow } from '@/domain/points/ledger';
 import { getJstMonth } from '@/domain/time/calendar';
 import { useCachedPost } from '@/features/posts/hooks/useCachedPost';
+import { openPost } from '@/features/posts/services/openPost';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
@@ -29,7 +29,7 @@ export function PointHistoryRow({ row }: { row: HeroRow }): ReactNode {
   return (
     <Touchable
       role="link"
-      onPress={() => router.navigate(`/post/${row.refId}`)}
+      onPress={() => openPost(row.refId)}
       className="flex-row items-center gap-3 px-3.5 py-2.5"
     >
       <IconTile {...REASON_TILES[row.reason]} size={40} />

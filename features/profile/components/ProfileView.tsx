@@ -3,17 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { User } from '@/domain/users/user';
+import { ActivityRow } from '@/features/history/components/ActivityRow';
 import { useStatistics } from '@/features/users/hooks/useStatistics';
 import { BrandBackdrop } from '@/shared/components/brand/BrandBackdrop';
 import { LightStatusBar } from '@/shared/components/ui/LightStatusBar';
 import { RowList } from '@/shared/components/ui/RowList';
 import { Typography } from '@/shared/components/ui/Typography';
+import { formatDay } from '@/shared/i18n/format';
 import { goBack } from '@/shared/navigation/goBack';
+import { useNow } from '@/shared/time/useNow';
 import { useRecentPosts } from '../hooks/useRecentPosts';
 import { HeaderButton } from './HeaderButton';
 import { NoActivitiesView } from './NoActivitiesView';
 import { ProfileHeader } from './ProfileHeader';
-import { RecentPostRow } from './RecentPostRow';
 import { StatisticsCards } from './StatisticsCards';
 
 const NAVIGATION_BAR_HEIGHT = 56;
@@ -35,6 +37,7 @@ export function ProfileView({
   children,
 }: ProfileViewProps): ReactNode {
   const { t } = useTranslation();
+  const now = useNow();
   const statistics = useStatistics(user.id);
   const posts = useRecentPosts(user.id, statistics.value?.postCount);
   const barHeight = useSafeAreaInsets().top + (isStacked ? NAVIGATION_BAR_HEIGHT : 0);
@@ -87,7 +90,9 @@ export function ProfileView({
         source={posts}
         header={header}
         getKey={(post) => post.id}
-        renderRow={(post) => <RecentPostRow postId={post.id} />}
+        renderRow={(post) => (
+          <ActivityRow post={post} dateLabel={formatDay(post.activityDate, now)} />
+        )}
         emptyView={<NoActivitiesView userId={user.id} />}
       />
     </View>

@@ -1,6 +1,8 @@
 import { useEffect, useRef } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { Post } from '@/domain/posts/post';
-import { cachePosts } from '@/features/posts/services/postCache';
+import { cachePosts, getPostCache } from '@/features/posts/services/postCache';
 import { useAccount } from '@/shared/account/account';
 import { usePagedQuery, type PagedItems } from '@/shared/firebase/usePagedQuery';
 import { useRefetchOnFocus } from '@/shared/network/useRefetchOnFocus';
@@ -25,5 +27,10 @@ export function useRecentPosts(userId: string, postCount: number | undefined): P
     previousCountRef.current = postCount;
   }, [account, userId, postCount]);
 
-  return posts;
+  // The cache holds edits that are newer than the fetched pages.
+  const items = useStore(
+    getPostCache(account),
+    useShallow((cache) => posts.items?.map((post) => cache[post.id] ?? post)),
+  );
+  return { ...posts, items };
 }

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getPrefectureName } from '@/domain/places/prefectures';
-import { PrefectureSheet } from '@/shared/components/PrefectureSheet';
+import { getPrefectureName, PREFECTURES } from '@/domain/places/prefectures';
+import { useCurrentUser } from '@/shared/account/currentUser';
+import { OptionSheet } from '@/shared/components/ui/OptionSheet';
 import { SelectButton } from '@/shared/components/ui/SelectButton';
 
 interface AreaSelectProps {
@@ -10,25 +11,29 @@ interface AreaSelectProps {
   onSelect: (prefecture: string | null) => void;
 }
 
+/** Offers nationwide, then the user's own prefecture, then the others. */
 export function AreaSelect({ prefecture, onSelect }: AreaSelectProps): ReactNode {
   const { t, i18n } = useTranslation();
+  const { prefecture: homePrefecture } = useCurrentUser();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const areas = [...new Set([null, homePrefecture, ...PREFECTURES.map(({ code }) => code)])];
+
+  function getAreaName(code: string | null): string {
+    return code === null ? t('ranking.nationwide') : getPrefectureName(code, i18n.language);
+  }
+
   return (
     <>
       <SelectButton
         icon="location"
         fieldName={t('ranking.area')}
-        value={
-          prefecture === null
-            ? t('ranking.nationwide')
-            : getPrefectureName(prefecture, i18n.language)
-        }
+        value={getAreaName(prefecture)}
         onPress={() => setIsSheetVisible(true)}
       />
-      <PrefectureSheet
+      <OptionSheet
         isVisible={isSheetVisible}
         title={t('ranking.area')}
-        noneLabel={t('ranking.nationwide')}
+        options={areas.map((value) => ({ value, label: getAreaName(value) }))}
         selectedValue={prefecture}
         onSelect={onSelect}
         onClose={() => setIsSheetVisible(false)}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { Icon } from '@/shared/components/ui/Icon';
+import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { Typography } from '@/shared/components/ui/Typography';
 import { UserName } from '@/shared/components/ui/UserName';
 import { formatNumber, joinDetails } from '@/shared/i18n/format';
@@ -50,10 +51,15 @@ export function RunnerUpCard({ entry, medal }: { entry: RankingEntry; medal: Med
   return (
     <MedalCard entry={entry} medal={medal} avatarSize={46} className="grow gap-2 px-2.5 py-3.5">
       <View className="flex-1">
-        <Typography variant="label" color={color}>
-          {formatPosition(entry.position)}
+        <View className="flex-row items-center gap-1.5">
+          <Typography variant="label" color={color}>
+            {formatPosition(entry.position)}
+          </Typography>
+          {user.rank && <RankBadge rank={user.rank} />}
+        </View>
+        <Typography variant="strong" color={color} numberOfLines={1}>
+          {user.displayName}
         </Typography>
-        <UserName user={user} color={color} />
         <Typography variant="heading" color={color} numberOfLines={1} adjustsFontSizeToFit>
           {formatNumber(entry.points)}
         </Typography>

@@ -25,7 +25,7 @@ export const radar = defineMessages({
           'The share of activities in the last {{dayCount}} days that were posted by the next day.',
       },
     },
-    footnote: 'Each runs from 0 to 100. Strengths do not affect points or rank.',
+    footnote: 'Scores run from 0 to 100 and do not affect rank.',
   },
   ja: {
     title: '強み',

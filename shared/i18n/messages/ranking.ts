@@ -18,7 +18,7 @@ export const ranking = defineMessages({
     vacant: 'Still open',
     maskedUser: 'Hidden member',
     emptyTitle: 'Nobody is ranked yet',
-    emptyMessage: 'The first activity posted here takes the gold card.',
+    emptyMessage: 'The first to post takes the gold card.',
     offlineMessage: 'This ranking may be out of date.',
     you: 'You',
     loadingPosition: 'Finding your position…',

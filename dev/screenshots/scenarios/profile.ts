@@ -1,0 +1,111 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { CELEBRATIONS } from '@/domain/celebrations/celebrations';
+import { getCollection } from '@/functions/src/runtime/database';
+import type { ScenarioContext } from '../scenario';
+
+async function openOwnProfile({ page, t, openApp }: ScenarioContext, uid: string): Promise<void> {
+  await openApp('/', uid);
+  await page.getByRole('tab', { name: t('shell.tabs.profile') }).click();
+  await page.getByText(t('radar.axes.contribution.name'), { exact: true }).hover();
+}
+
+export async function captureOwnProfile(context: ScenarioContext): Promise<void> {
+  const { page, t, capture } = context;
+  await openOwnProfile(context, 'haruka');
+  await capture('profile');
+  await page.mouse.wheel(0, 620);
+  await capture('profile-scrolled');
+
+  await page.getByRole('button', { name: t('badges.title') }).click();
+  await page.getByText(t('badges.names.activities-1')).hover();
+  await capture('badges');
+  await page.mouse.wheel(0, 900);
+  await capture('badges-scrolled');
+
+  await page.getByRole('button', { name: t('ui.back'), exact: true }).click();
+  await page.getByRole('button', { name: t('radar.explanationTitle') }).click();
+  await capture('profile-radar-sheet');
+}
+
+export async function captureMemberProfile({
+  page,
+  t,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const radarLabel = page.getByText(t('radar.axes.contribution.name'), { exact: true });
+  await openApp('/', 'haruka');
+  await page.getByRole('tab', { name: t('shell.tabs.ranking') }).click();
+  await page.getByRole('link', { name: t('ranking.medals.gold') }).click();
+  await radarLabel.waitFor();
+  await capture('profile-top-rank');
+
+  await openApp('/user/shonan');
+  await radarLabel.waitFor();
+  await capture('profile-long-name');
+
+  await openApp('/user/missing');
+  await page.getByText(t('profile.unavailableTitle')).waitFor();
+  await capture('profile-unavailable');
+}
+
+export async function captureEmptyProfile(context: ScenarioContext): Promise<void> {
+  const { page, t, capture } = context;
+  await openOwnProfile(context, 'nozomi');
+  await capture('profile-empty');
+  await page.mouse.wheel(0, 2_000);
+  await capture('profile-empty-scrolled');
+
+  await page.getByRole('button', { name: t('pointHistory.title') }).click();
+  await page.getByText(t('pointHistory.emptyTitle')).waitFor();
+  await capture('point-history-empty');
+}
+
+export async function captureProfileLoading(context: ScenarioContext): Promise<void> {
+  const { page, t, capture } = context;
+  await openOwnProfile(context, 'haruka');
+  await page.route('**/Listen/**', (route) => route.abort());
+  await page.reload();
+  await page.getByText(t('ranks.titles.B')).waitFor();
+  await capture('profile-loading');
+
+  await page.context().setOffline(true);
+  await capture('profile-offline');
+}
+
+export async function capturePointHistory({
+  page,
+  t,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  await openApp('/', 'haruka');
+  await page
+    .getByRole('button', { name: t('ranks.label', { rank: 'B' }) })
+    .first()
+    .click();
+  await capture('ranks-sheet');
+
+  await page.getByRole('button', { name: t('pointHistory.title') }).click();
+  await page.getByText(t('pointHistory.reasons.like-added')).first().waitFor();
+  await capture('point-history');
+}
+
+export async function captureCelebrations({
+  page,
+  t,
+  server,
+  openApp,
+  capture,
+}: ScenarioContext): Promise<void> {
+  await getCollection(server, CELEBRATIONS)
+    .doc('ren')
+    .update({ shownIds: FieldValue.arrayRemove('rank-B', 'hours-10') });
+  await openApp('/', 'ren');
+  await page.getByText(t('celebrations.continue')).waitFor();
+  await capture('rank-up');
+
+  await page.getByText(t('celebrations.continue')).click();
+  await page.getByText(t('celebrations.newBadge')).waitFor();
+  await capture('badge-unlock');
+}
