@@ -18,9 +18,12 @@ import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import { CelebrationBackdrop } from '../components/CelebrationBackdrop';
 import { FallingPetals } from '../components/FallingPetals';
 
+const MIN_DISPLAY_TITLE_WIDTH = 360;
+
 export function RankUpScreen(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   // A snapshot, so that an unlike at the threshold does not change the rank on screen.
   const [user] = useState(useCurrentUser());
   const [isShareCardOpen, setIsShareCardOpen] = useState(false);
@@ -39,9 +42,9 @@ export function RankUpScreen(): ReactNode {
           </Typography>
           <Typography
             role="heading"
-            variant="display"
+            variant={width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'}
             color="on-media"
-            className="-mx-3 text-center"
+            className="text-center"
           >
             {t(`ranks.titles.${user.rank}`)}
           </Typography>

@@ -9,9 +9,8 @@ import { BrandBackdrop } from '@/shared/components/brand/BrandBackdrop';
 import { LightStatusBar } from '@/shared/components/ui/LightStatusBar';
 import { RowList } from '@/shared/components/ui/RowList';
 import { Typography } from '@/shared/components/ui/Typography';
-import { formatDay } from '@/shared/i18n/format';
+import { formatDate } from '@/shared/i18n/format';
 import { goBack } from '@/shared/navigation/goBack';
-import { useNow } from '@/shared/time/useNow';
 import { useRecentPosts } from '../hooks/useRecentPosts';
 import { HeaderButton } from './HeaderButton';
 import { NoActivitiesView } from './NoActivitiesView';
@@ -37,7 +36,6 @@ export function ProfileView({
   children,
 }: ProfileViewProps): ReactNode {
   const { t } = useTranslation();
-  const now = useNow();
   const statistics = useStatistics(user.id);
   const posts = useRecentPosts(user.id, statistics.value?.postCount);
   const barHeight = useSafeAreaInsets().top + (isStacked ? NAVIGATION_BAR_HEIGHT : 0);
@@ -63,7 +61,7 @@ export function ProfileView({
           {!isStacked && headerActions}
         </ProfileHeader>
       </View>
-      <View className="-mt-7 gap-3 rounded-t-sheet bg-canvas px-4 pb-2.5 pt-4">
+      <View className="-mt-7 gap-3 rounded-t-sheet bg-canvas px-4 pb-1 pt-4">
         <StatisticsCards statistics={statistics} />
         {children}
         <Typography role="heading" variant="heading" className="mt-2">
@@ -90,9 +88,10 @@ export function ProfileView({
         source={posts}
         header={header}
         getKey={(post) => post.id}
-        renderRow={(post) => (
-          <ActivityRow post={post} dateLabel={formatDay(post.activityDate, now)} />
-        )}
+        getSectionTitle={(post) =>
+          formatDate(post.activityDate, { month: 'long', year: 'numeric' })
+        }
+        renderRow={(post) => <ActivityRow post={post} />}
         emptyView={<NoActivitiesView userId={user.id} />}
       />
     </View>

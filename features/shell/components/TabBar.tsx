@@ -66,7 +66,7 @@ function TabButton({
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={1.1}
-        className="min-w-14 text-center"
+        className="min-w-11 text-center tracking-[-0.4px]"
       >
         {label}
       </Typography>

@@ -94,7 +94,7 @@ export const badges = defineMessages({
       'activities-100': 'まちの大黒柱',
       'hours-10': 'お手伝い',
       'hours-50': 'がんばり屋',
-      'hours-100': '縁の下の力',
+      'hours-100': 'まちの支え',
       'streak-4': 'ひと月皆勤',
       'streak-12': '三か月皆勤',
       'streak-52': '一年皆勤',
