@@ -15,7 +15,7 @@ import {
   postArbitrary,
 } from '../support/radar';
 import { readDocument, server, setServerTime, writeDocument } from '../support/server';
-import { createTestUser, createTestUsers } from '../support/users';
+import { createTestUsers } from '../support/users';
 
 const SEED = 4;
 

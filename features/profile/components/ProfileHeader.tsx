@@ -26,7 +26,7 @@ export function ProfileHeader({ user, statistics, children }: ProfileHeaderProps
 
   return (
     <View className="gap-3.5 px-4 pb-11 pt-2.5">
-      <View className="flex-row items-start gap-3.5">
+      <View className="flex-row items-start gap-3">
         <View className="rounded-[30px] bg-on-media p-[3px]">
           <Avatar user={user} size={82} borderRadius={27} />
         </View>
@@ -59,7 +59,7 @@ function StreakTag({ statistics }: { statistics: Statistics }): ReactNode {
   if (weekCount === 0) return null;
 
   return (
-    <View className="flex-row items-center gap-1 rounded-full bg-black/20 px-2.5 py-1">
+    <View className="flex-row items-center gap-1 rounded-full bg-black/20 px-2 py-1">
       <Icon name="flame" size={14} color="highlight" />
       <Typography variant="small" color="on-media" className="shrink">
         {t('profile.streak', { count: weekCount })}
