@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getActorIds, type Notification } from '@/domain/notifications/notification';
+import { ProfileLink } from '@/features/users/components/ProfileLink';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { Icon } from '@/shared/components/ui/Icon';
@@ -41,13 +42,13 @@ function ActorAvatar({ actorId, action }: ActorAvatarProps): ReactNode {
   const actor = useUserSummary(actorId);
   const { icon, className } = ACTION_STYLES[action];
   return (
-    <View>
+    <ProfileLink userId={actorId} aria-label={actor.displayName}>
       <Avatar user={actor} size={SIZE} />
       <View
         className={`absolute -bottom-1 -right-1 h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-surface ${className}`}
       >
         <Icon name={icon} size={11} color="on-primary" />
       </View>
-    </View>
+    </ProfileLink>
   );
 }
