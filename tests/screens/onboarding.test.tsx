@@ -41,6 +41,14 @@ test('an interrupted Profile Setup resumes after a restart', async () => {
   expect(await screen.findByLabelText('Display name')).toBeOnTheScreen();
 });
 
+test('Profile Setup leads back to Welcome', async () => {
+  await openProfileSetup();
+
+  await pressButton('Use another account');
+
+  expect(await screen.findByRole('button', { name: 'Sign in with e-mail' })).toBeOnTheScreen();
+});
+
 test('an account survives a restart without a connection', async () => {
   await launchApp({ user: await createTestUser() });
   await screen.findByLabelText('Rank C, 0 points');

@@ -20,7 +20,7 @@ export const PRIVACY: LegalDocument = {
       heading: 'What stays private',
       paragraphs: [
         'Your e-mail address, if you give one, is kept by our sign-in service. Members and moderators never see it.',
-        'We also store your notifications and their settings, your language, your phone’s push token, and records of your points, purchases, tips and cash-outs. We never receive card or bank details.',
+        'We also store your notifications and their settings, your language, whom you block, your phone’s push token, and records of your points, purchases, tips and cash-outs. We never receive card or bank details.',
         'Moderators see reports, with a copy of what was reported. The reported member never learns who sent one. Blocking sends no notice, but the other person may notice that your content is gone.',
       ],
     },
@@ -41,7 +41,7 @@ export const PRIVACY: LegalDocument = {
     {
       heading: 'Who handles data for us',
       paragraphs: [
-        'Google (Firebase) hosts sign-in, the database and our servers. Our mail provider delivers sign-in codes. Apple and Google deliver push notifications, draw maps and process purchases.',
+        'Google (Firebase) hosts sign-in, the database and our servers. Our mail provider delivers sign-in codes. Apple and Google deliver push notifications (which can include a name and part of a comment), draw maps and process purchases.',
         'If you connect a payout account, we pass your e-mail address to Stripe, which collects your identity and bank details itself. These companies may process data outside Japan, including in the United States. We disclose data to others only as the law requires, or to protect someone from serious harm.',
       ],
     },
@@ -67,7 +67,7 @@ export const PRIVACY: LegalDocument = {
       ],
     },
     {
-      heading: 'ほかのメンバーに公開される情報',
+      heading: 'メンバーに公開される情報',
       paragraphs: [
         '表示名、アイコン、都道府県、ランク、ポイント、活動の統計、登録日、アカウントの状態と認証の有無、コメント、投稿（写真、場所、日付、活動時間を含む）が公開されます。',
         '誰がいいねや応援をしたかは、受け取った本人にだけ伝わり、ほかの人には件数のみ表示されます。写真は、そのURLを知っている人なら誰でも開けます。',
@@ -77,7 +77,7 @@ export const PRIVACY: LegalDocument = {
       heading: '公開されない情報',
       paragraphs: [
         '登録したメールアドレスは認証サービスに保管され、メンバーやモデレーターには表示されません。',
-        'このほか、通知とその設定、言語、端末のプッシュ通知トークン、ポイント・購入・応援・出金の記録を保存します。カード情報や銀行口座の情報は受け取りません。',
+        'このほか、通知とその設定、言語、ブロックした相手、端末のプッシュ通知トークン、ポイント・購入・応援・出金の記録を保存します。カード情報や銀行口座の情報は受け取りません。',
         '報告の内容と対象の写しはモデレーターが確認します。誰が報告したかは相手に伝わりません。ブロックは通知されませんが、投稿が見えなくなることで相手が気づく場合があります。',
       ],
     },
@@ -98,7 +98,7 @@ export const PRIVACY: LegalDocument = {
     {
       heading: '外部サービス',
       paragraphs: [
-        '認証、データベース、サーバーにはGoogle（Firebase）を、認証コードの送信にはメール配信事業者を利用します。プッシュ通知、地図の表示、購入の決済はAppleとGoogleが行います。',
+        '認証、データベース、サーバーにはGoogle（Firebase）を、認証コードの送信にはメール配信事業者を利用します。プッシュ通知（表示名やコメントの一部を含みます）の配信、地図の表示、購入の決済はAppleとGoogleが行います。',
         '受取口座を連携すると、メールアドレスをStripeに提供します。本人確認情報と口座情報はStripeが直接取得します。これらの事業者は、米国など日本国外でデータを処理することがあります。法令に基づく場合や、重大な危害から人を守る場合を除き、ほかの第三者には提供しません。',
       ],
     },

@@ -14,13 +14,16 @@ import { FLOATING_SHADOW } from '@/shared/theme/tokens';
 
 const COLLAGE_WIDTH = 390;
 const COLLAGE_HEIGHT = 340;
-const MAX_HEIGHT_RATIO = 0.42;
+const MIN_COLLAGE_HEIGHT = 140;
+// What the rest of Welcome needs for its consent notice to show without scrolling.
+const RESERVED_HEIGHT = 470;
 
 /** Three example activities, laid out at a fixed size and scaled to the window. */
 export function WelcomeCollage(): ReactNode {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const scale = Math.min(width / COLLAGE_WIDTH, (height * MAX_HEIGHT_RATIO) / COLLAGE_HEIGHT);
+  const availableHeight = Math.max(height - RESERVED_HEIGHT, MIN_COLLAGE_HEIGHT);
+  const scale = Math.min(width / COLLAGE_WIDTH, availableHeight / COLLAGE_HEIGHT);
 
   return (
     <View

@@ -43,6 +43,8 @@ export const auth = defineMessages({
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
     linkedWarning: 'You can sign in again with your e-mail address at any time.',
+    unlinkedWarning_zero:
+      'This account has no e-mail address, so you cannot sign in to it again. You will lose it for good, with everything in it.',
     unlinkedWarning_one:
       'This account has no e-mail address, so you cannot sign in to it again. You will lose it for good, with its posts and {{count, number}} point.',
     unlinkedWarning_other:
@@ -106,6 +108,8 @@ export const auth = defineMessages({
     signOut: 'ログアウト',
     signOutTitle: 'ログアウトしますか？',
     linkedWarning: 'メールアドレスで、いつでもログインし直せます。',
+    unlinkedWarning_zero:
+      'メールアドレスが未登録のため、今のアカウントには二度とログインできません。データは引き継げなくなります。',
     unlinkedWarning_other:
       'メールアドレスが未登録のため、今のアカウントには二度とログインできません。投稿と{{count, number}}ポイントは引き継げなくなります。',
     unsentWarning_other: 'アップロード待ちの投稿{{count}}件は破棄されます。',
