@@ -15,3 +15,21 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* react-native-web's Switch ignores thumbColor while it is on. These rules draw a phone's switch. */
+div:has(> input[role='switch']) {
+  width: 50px !important;
+  height: 30px !important;
+}
+div:has(+ div + input[role='switch']) {
+  height: 100% !important;
+  border-radius: 15px !important;
+}
+div:has(+ input[role='switch']) {
+  top: 5px;
+  background-color: white !important;
+  transform: translateX(5px) scale(1.3) !important;
+}
+div:has(+ input[role='switch']:checked) {
+  transform: translateX(-5px) scale(1.3) !important;
+}
