@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { POSTS } from '@/domain/posts/post';
 import { getJstDate } from '@/domain/time/calendar';
 import { createPost } from '@/functions/src/posts/createPost';
+import { getCollection } from '@/functions/src/runtime/database';
 import type { ScenarioContext } from '../scenario';
 
 export async function captureTimeline({
@@ -38,18 +40,55 @@ export async function captureTimeline({
   await capture('timeline-offline');
 }
 
-export async function captureTimelineLoading({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureTimelineFailures(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
+
+  async function expireListenerTimeout(): Promise<void> {
+    await page.clock.fastForward('00:20');
+    await page.getByText(t('errors.unreachable')).waitFor();
+  }
+
+  await page.clock.install();
   await openApp('/', 'haruka');
   await page.getByTestId('post-card').first().waitFor();
   await page.route('**/Listen/**', (route) => route.abort());
-  await page.getByRole('radio', { name: t('categories.patrol.full') }).click();
+  await page.reload();
+  await page.getByTestId('post-card').first().waitFor();
+  await expireListenerTimeout();
+  await capture('timeline-error-cached');
+
+  await page.evaluate(() => localStorage.removeItem('ichizen/haruka/timeline/v1'));
+  await page.reload();
+  await page.getByRole('progressbar', { name: t('ui.loading') }).waitFor();
   await capture('timeline-loading');
+  await expireListenerTimeout();
+  await capture('timeline-error');
 
   await page.context().setOffline(true);
   await capture('timeline-offline-uncached');
+}
+
+/** Hides one category's posts for the length of the scenario. */
+export async function captureTimelineEmpty(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
+  const { docs } = await getCollection(server, POSTS)
+    .where('status', '==', 'visible')
+    .where('category', '==', 'disaster')
+    .get();
+
+  async function setStatus(status: 'hidden' | 'visible'): Promise<void> {
+    const batch = server.firestore.batch();
+    for (const { ref } of docs) batch.update(ref, { status });
+    await batch.commit();
+  }
+
+  await setStatus('hidden');
+  try {
+    await openApp('/', 'haruka');
+    await page.getByRole('radio', { name: t('categories.disaster.full') }).click();
+    await page.getByText(t('timeline.emptyMessage')).waitFor();
+    await capture('timeline-empty');
+  } finally {
+    await setStatus('visible');
+  }
 }

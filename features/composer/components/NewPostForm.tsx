@@ -38,7 +38,12 @@ export function NewPostForm({ draftValues }: { draftValues?: PostFormValues }): 
           submission.mutate(content, { onSuccess: () => openTimelineTop(account) })
         }
       >
-        {draftValues && <DraftBanner onClear={() => form.reset(buildEmptyPostForm(new Date()))} />}
+        {draftValues && (
+          <DraftBanner
+            control={form.control}
+            onClear={() => form.reset(buildEmptyPostForm(new Date()))}
+          />
+        )}
       </PostForm>
     </>
   );

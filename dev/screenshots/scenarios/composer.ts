@@ -1,0 +1,123 @@
+import { addDays } from 'date-fns/addDays';
+import type { Page } from 'playwright-core';
+import { arrangeThread } from '../arrangeThread';
+import type { ScenarioContext } from '../scenario';
+
+const PHOTO_PATHS = ['beach-white-sand', 'litter-collected-shoes'].map(
+  (name) => `dev/seed/photos/${name}.jpg`,
+);
+
+async function pressButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+async function fillPostForm({ page, t }: ScenarioContext): Promise<void> {
+  await page
+    .getByRole('radio', { name: t('categories.litter.full') })
+    .last()
+    .click();
+  await page
+    .getByLabel(t('composer.description'))
+    .fill('Cleared the beach path with two neighbours.');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, t('photos.library'));
+  await (await fileChooser).setFiles(PHOTO_PATHS);
+  await page.getByText(t('photos.coverHint')).waitFor();
+  await page.getByRole('radio', { name: t('units.minutes', { count: 60 }) }).click();
+}
+
+export async function captureOutbox(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
+  await openApp('/', (await arrangeThread(server)).uid);
+  await page.getByTestId('post-card').first().hover();
+  await page.mouse.wheel(0, 900);
+  await pressButton(page, t('shell.newPost'));
+  await page.getByText(t('composer.repeat')).waitFor();
+  await fillPostForm(context);
+  await capture('composer-filled');
+
+  await page.context().setOffline(true);
+  await pressButton(page, t('composer.submit'));
+  await page.getByText(t('outbox.phases.waiting')).waitFor();
+  await capture('outbox-waiting');
+  await pressButton(page, t('outbox.discard'));
+  await capture('outbox-discard');
+  await pressButton(page, t('ui.cancel'));
+  await pressButton(page, t('outbox.edit'));
+  await page.getByRole('radio', { name: t('units.minutes', { count: 90 }) }).click();
+  await capture('outbox-edit');
+  await pressButton(page, t('composer.save'));
+
+  await page.route('**/uploadPhoto', (route) => route.abort());
+  await page.context().setOffline(false);
+  await page.getByText(t('outbox.willRetry')).waitFor();
+  await capture('outbox-failed');
+
+  await page.unroute('**/uploadPhoto');
+  await page.route(
+    '**/uploadPhoto',
+    (route) => capture('outbox-uploading').then(() => route.continue()),
+    { times: 1 },
+  );
+  const error = {
+    status: 'FAILED_PRECONDITION',
+    details: { code: 'activity-date-out-of-range', values: {} },
+  };
+  await page.route('**/createPost', (route) => route.fulfill({ status: 400, json: { error } }), {
+    times: 1,
+  });
+  await page.getByText(t('outbox.phases.refused')).waitFor();
+  await capture('outbox-refused');
+
+  await pressButton(page, t('outbox.retry'));
+  await page.getByTestId('queued-post-card').waitFor({ state: 'detached' });
+  await capture('outbox-published');
+}
+
+export async function captureDraft(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
+
+  async function reopenAfter(dayCount: number): Promise<void> {
+    await page.clock.setSystemTime(addDays(new Date(), dayCount));
+    await pressButton(page, t('ui.close'));
+    await pressButton(page, t('shell.newPost'));
+    await page.getByText(t('composer.startOver')).waitFor();
+  }
+
+  await page.clock.install();
+  await openApp('/', (await arrangeThread(server)).uid);
+  await pressButton(page, t('shell.newPost'));
+  await page.getByLabel(t('composer.description')).fill('Walked the children to school.');
+  await page
+    .getByRole('radio', { name: t('categories.children.full') })
+    .last()
+    .click();
+  await pressButton(page, t('composer.submit'));
+  await capture('composer-first-error');
+  await pressButton(page, t('composer.repeat'));
+  await capture('composer-repeat');
+  await pressButton(page, t('composer.repeatConfirm'));
+  await page.getByRole('alertdialog').waitFor({ state: 'detached' });
+
+  await reopenAfter(2);
+  await capture('composer-draft');
+  await reopenAfter(9);
+  await pressButton(page, t('composer.submit'));
+  await capture('composer-draft-expired');
+}
+
+export async function captureEditPost(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
+  await openApp('/', 'haruka');
+  await page.getByTestId('post-card').first().waitFor();
+  await openApp('/edit-post/haruka-0');
+  await page.getByRole('radio', { name: t('units.minutes', { count: 15 }) }).click();
+  await page.getByLabel(t('composer.description')).fill('It was quicker than I thought.');
+  await capture('edit-post');
+
+  await page.context().setOffline(true);
+  await pressButton(page, t('composer.save'));
+  await capture('edit-post-offline');
+  await pressButton(page, t('ui.close'));
+  await capture('edit-post-unsaved');
+}
