@@ -82,6 +82,7 @@ export async function captureDraft(context: ScenarioContext): Promise<void> {
     await pressButton(page, t('ui.close'));
     await pressButton(page, t('shell.newPost'));
     await page.getByText(t('composer.startOver')).waitFor();
+    await page.getByText(t('composer.dailyProgress', { position: 1, limit: 5 })).waitFor();
   }
 
   await page.clock.install();

@@ -13,7 +13,7 @@ export const timeline = defineMessages({
   ja: {
     allCategories: 'すべて',
     newActivities: '新しい活動',
-    emptyTitle: 'まだ活動がありません\n最初の投稿をしてみましょう',
+    emptyTitle: 'まだ活動がありません\n最初の投稿をしましょう',
     emptyMessage: 'たった5分でも、立派な一善です。',
     emptyAction: '活動を投稿する',
     offlineMessage: '保存済みの投稿を表示中',
