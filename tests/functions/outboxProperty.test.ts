@@ -222,6 +222,8 @@ test('the outbox publishes each kept post exactly once, with its last edit and a
   await assert(asyncProperty(array(event, { minLength: 15, maxLength: 35 }), runSimulation), {
     seed: 11,
     numRuns: 15,
+    // A request that arrives after its post's discard is too rare to leave to the generator.
+    examples: [[['delayRequest', 'discardPost'].map((name) => ({ name, variant: 0 }))]],
     endOnFailure: true,
   });
 });

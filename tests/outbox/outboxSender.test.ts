@@ -1,9 +1,14 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { ApiError } from '@/domain/api/errors';
-import { buildLocalContent, createMemoryStorage } from '@/tests/support/outbox';
-import { discardQueuedPost, enqueuePost, retryQueuedPost, reviseQueuedPost } from './outboxActions';
-import { startOutboxSender } from './outboxSender';
-import { getOutbox } from './outboxStore';
+import {
+  discardQueuedPost,
+  enqueuePost,
+  retryQueuedPost,
+  reviseQueuedPost,
+} from '@/features/outbox/services/outboxActions';
+import { startOutboxSender } from '@/features/outbox/services/outboxSender';
+import { getOutbox } from '@/features/outbox/services/outboxStore';
+import { buildLocalContent, createMemoryStorage } from '../support/outbox';
 
 const UNREACHABLE = new ApiError('unreachable', 'no reply');
 const AWARD = { pointsAwarded: 16 };

@@ -1,9 +1,9 @@
 import { createMemoryFileStore } from '@/dev/standIns/memoryFileStore';
 import { enqueuePost } from '@/features/outbox/services/outboxActions';
 import { getOutbox } from '@/features/outbox/services/outboxStore';
-import { buildLocalContent, createMemoryStorage } from '@/tests/support/outbox';
-import { cleanUpDraftData, SAVED_DRAFT, saveDraft } from './draft';
-import { buildEmptyPostForm, convertToFormValues } from './postForm';
+import { cleanUpDraftData, SAVED_DRAFT, saveDraft } from '@/features/composer/services/draft';
+import { buildEmptyPostForm, convertToFormValues } from '@/features/composer/services/postForm';
+import { buildLocalContent, createMemoryStorage } from '../support/outbox';
 
 let account;
 
