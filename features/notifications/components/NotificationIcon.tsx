@@ -42,8 +42,12 @@ function ActorAvatar({ actorId, action }: ActorAvatarProps): ReactNode {
   const actor = useUserSummary(actorId);
   const { icon, className } = ACTION_STYLES[action];
   return (
-    <ProfileLink userId={actorId} aria-label={actor.displayName}>
-      <Avatar user={actor} size={SIZE} />
+    <ProfileLink
+      userId={actorId}
+      aria-label={actor.displayName}
+      className="rounded-full bg-surface p-px"
+    >
+      <Avatar user={actor} size={SIZE - 2} />
       <View
         className={`absolute -bottom-1 -right-1 h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-surface ${className}`}
       >
