@@ -1,0 +1,51 @@
+import { CELEBRATIONS } from '@/domain/celebrations/celebrations';
+import { MODERATION_CASES } from '@/domain/moderation/moderationCase';
+import { MODERATION_LOG } from '@/domain/moderation/moderationLog';
+import { PAYOUT_ACCOUNTS } from '@/domain/money/payoutAccount';
+import { WALLETS } from '@/domain/money/wallet';
+import { NOTIFICATIONS } from '@/domain/notifications/notification';
+import { defineScores, LEADERBOARDS_PATH } from '@/domain/points/scores';
+import { DAILY_POST_COUNTS } from '@/domain/posts/dailyPostCounts';
+import { DEVICE_TOKENS } from '@/domain/push/deviceToken';
+import { BLOCKS } from '@/domain/safety/block';
+import { REPORTS } from '@/domain/safety/report';
+import { SETTINGS } from '@/domain/users/settings';
+import { STATISTICS } from '@/domain/users/statistics';
+import { processInBatches } from '../runtime/processInBatches';
+import type { ServerServices } from '../runtime/services';
+
+const COLLECTIONS_KEYED_BY_USER = [
+  CELEBRATIONS,
+  DAILY_POST_COUNTS,
+  PAYOUT_ACCOUNTS,
+  SETTINGS,
+  STATISTICS,
+  WALLETS,
+];
+
+/** Deletes the records that no count or balance of another member depends on. */
+export async function deleteOwnedRecords(services: ServerServices, userId: string): Promise<void> {
+  const { firestore } = services;
+  const queries = [
+    firestore.collection(BLOCKS.path).where('userIds', 'array-contains', userId),
+    firestore.collection(DEVICE_TOKENS.path).where('userId', '==', userId),
+    firestore.collection(MODERATION_CASES.path).where('ownerId', '==', userId),
+    firestore.collection(MODERATION_LOG.path).where('ownerId', '==', userId),
+    firestore.collection(NOTIFICATIONS.path).where('actorId', '==', userId),
+    firestore.collection(NOTIFICATIONS.path).where('userId', '==', userId),
+    firestore.collection(REPORTS.path).where('ownerId', '==', userId),
+  ];
+  for (const query of queries) {
+    await processInBatches(services, query, (transaction, records) => {
+      for (const { ref } of records) transaction.delete(ref);
+    });
+  }
+
+  const leaderboards = await firestore.collection(LEADERBOARDS_PATH).listDocuments();
+  const scoreCollections = leaderboards.map(({ id }) => defineScores(id));
+  const batch = firestore.batch();
+  for (const { path } of [...COLLECTIONS_KEYED_BY_USER, ...scoreCollections]) {
+    batch.delete(firestore.collection(path).doc(userId));
+  }
+  await batch.commit();
+}

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { instantSchema } from '@/domain/documents';
+import { buildUserTombstone } from '@/domain/users/deletion';
+import { USERS } from '@/domain/users/user';
+import { assertNoPendingPayout } from '../payouts/assertNoPendingPayout';
+import { getCollection, runTransaction } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
+
+const deletionJobSchema = z.object({ userId: z.string(), requestedAt: instantSchema });
+export type DeletionJob = z.infer<typeof deletionJobSchema>;
+
+export const DELETION_JOBS = { path: 'deletionJobs', schema: deletionJobSchema };
+
+/** Closes the account at once, and queues the removal of its data. */
+export function startAccountDeletion(services: ServerServices, userId: string): Promise<void> {
+  return runTransaction(services, async (transaction) => {
+    await assertNoPendingPayout(services, transaction, userId);
+    const requestedAt = services.getNow();
+    transaction.set(
+      getCollection(services, USERS).doc(userId),
+      buildUserTombstone(userId, requestedAt),
+    );
+    transaction.set(getCollection(services, DELETION_JOBS).doc(userId), { userId, requestedAt });
+  });
+}

@@ -1,0 +1,102 @@
+import {
+  cashOutPoints,
+  enablePayoutAccount,
+  purchasePack,
+  tipUser,
+} from '@/dev/billing/moneyActions';
+import { CELEBRATIONS } from '@/domain/celebrations/celebrations';
+import { PAYOUTS } from '@/domain/money/payout';
+import { POSTS } from '@/domain/posts/post';
+import { DEVICE_TOKENS } from '@/domain/push/deviceToken';
+import { SETTINGS } from '@/domain/users/settings';
+import { notifyLike } from '@/functions/src/notifications/notifyLike';
+import { getCollection } from '@/functions/src/runtime/database';
+import { updateProfile } from '@/functions/src/users/updateProfile';
+import { createTestComment } from './comments';
+import {
+  arrangeBlock,
+  buildTarget,
+  createTestModerator,
+  decideCase,
+  reportTarget,
+} from './moderation';
+import { uploadTestPhoto } from './photos';
+import { createTestPost, likePost } from './posts';
+import { server, writeDocument } from './server';
+import { createTestUser } from './users';
+
+/** Part of the account's name, address, texts and place. */
+export const PERSONAL_MARKER = 'kitsune';
+
+/** Creates a member with every kind of record, and `neighbor`, who has dealt with them. */
+export async function createFullAccount({ postCount = 1 } = {}) {
+  const text = `Written by ${PERSONAL_MARKER}`;
+  const user = await createTestUser({ email: `${PERSONAL_MARKER}@example.com` });
+  const neighbor = await createTestUser({ email: 'neighbor@example.com' });
+  const photoUrls = [
+    await uploadTestPhoto(user),
+    await uploadTestPhoto(user),
+    await uploadTestPhoto(user),
+  ];
+  await user.call(updateProfile, {
+    displayName: PERSONAL_MARKER,
+    prefecture: '14',
+    avatarUrl: photoUrls[0],
+  });
+
+  const post = await createTestPost(user, { text, photoUrls: [photoUrls[1]], place: PLACE });
+  const neighborPost = await createTestPost(neighbor);
+  await copyPost(post, postCount - 1);
+
+  await likePost(neighbor, post);
+  await likePost(user, neighborPost);
+  await notifyLike(server, neighborPost, { userId: user.id, createdAt: server.getNow() });
+  const rootComment = await createTestComment(neighbor, neighborPost);
+  const reply = await createTestComment(user, neighborPost, {
+    text,
+    replyTargetId: rootComment.id,
+  });
+  await createTestComment(neighbor, neighborPost, { replyTargetId: reply.id });
+
+  await purchasePack(server, user.id, 'points_500');
+  await purchasePack(server, neighbor.id, 'points_1200');
+  await tipUser(server, user.id, { toId: neighbor.id, amount: 50 });
+  await tipUser(server, neighbor.id, { toId: user.id, postId: post.id, amount: 1_100 });
+  await enablePayoutAccount(server, user.id);
+  await writeDocument(PAYOUTS, await cashOutPoints(server, user.id, 1_000), { status: 'paid' });
+
+  await reportTarget(neighbor, buildTarget('post', post));
+  await reportTarget(neighbor, buildTarget('comment', reply));
+  await reportTarget(neighbor, buildTarget('user', user));
+  await reportTarget(user, buildTarget('post', neighborPost), { note: text });
+  await decideCase(await createTestModerator(), buildTarget('post', post), 'dismiss');
+
+  await arrangeBlock(neighbor, user);
+  await writeDocument(SETTINGS, user.id, { language: 'ja' });
+  await writeDocument(CELEBRATIONS, user.id, { shownIds: [] });
+  await writeDocument(DEVICE_TOKENS, 'token', { userId: user.id, token: PERSONAL_MARKER });
+  return { user, neighbor, neighborPost, photoUrls };
+}
+
+function copyPost(post, copyCount) {
+  const batch = server.firestore.batch();
+  for (let index = 0; index < copyCount; index += 1) {
+    batch.create(getCollection(server, POSTS).doc(`copy-${index}`), {
+      ...post,
+      id: `copy-${index}`,
+    });
+  }
+  return batch.commit();
+}
+
+/** Returns each document of every collection as one string: its path, then its JSON. */
+export async function scanDatabase() {
+  const queries = [
+    ...(await server.firestore.listCollections()),
+    server.firestore.collectionGroup('scores'),
+  ];
+  const snapshots = await Promise.all(queries.map((query) => query.get()));
+  return snapshots.flatMap(({ docs }) =>
+    docs.map((document) => `${document.ref.path} ${JSON.stringify(document.data())}`),
+  );
+}
