@@ -44,7 +44,11 @@ export async function createFullAccount({ postCount = 1 } = {}) {
     avatarUrl: photoUrls[0],
   });
 
-  const post = await createTestPost(user, { text, photoUrls: [photoUrls[1]], place: PLACE });
+  const post = await createTestPost(user, {
+    text,
+    photoUrls: [photoUrls[1]],
+    place: { label: PERSONAL_MARKER, landmark: null },
+  });
   const neighborPost = await createTestPost(neighbor);
   await copyPost(post, postCount - 1);
 
