@@ -1,5 +1,5 @@
 import type { Query } from 'firebase-admin/firestore';
-import { buildUploadUrl } from '@/domain/media/photos';
+import { buildUploadUrl } from '@/domain/media/uploadUrl';
 import { processInBatches } from '../runtime/processInBatches';
 import type { ServerServices } from '../runtime/services';
 import { deleteUploads, type Upload } from './uploads';
