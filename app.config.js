@@ -1,3 +1,5 @@
+const { ios: purposes } = require('./assets/locales/en.json');
+
 const BRAND_COLOR = '#CE1A5E';
 const APPLICATION_ID = 'jp.ichizen.app';
 const ANDROID_MAP_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
@@ -12,12 +14,23 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: require.resolve('./assets/icon.png'),
+  locales: { en: require('./assets/locales/en.json'), ja: require('./assets/locales/ja.json') },
   ios: {
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { ...purposes, CFBundleAllowMixedLocalizations: true },
     bundleIdentifier: APPLICATION_ID,
     entitlements: { 'com.apple.developer.devicecheck.appattest-environment': 'production' },
   },
   android: {
     package: APPLICATION_ID,
+    // Expo's template and libraries request these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: require.resolve('./assets/adaptive-icon.png'),
@@ -28,6 +41,20 @@ module.exports = {
   extra: { hasAndroidMapKey: Boolean(ANDROID_MAP_KEY) },
   plugins: [
     'expo-router',
+    [
+      'expo-camera',
+      { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
+    ],
+    ['expo-image-picker', { microphonePermission: false }],
+    [
+      'expo-location',
+      {
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAP_KEY }],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
     ['expo-notifications', { icon: require.resolve('./assets/splash.png'), color: BRAND_COLOR }],

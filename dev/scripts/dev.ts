@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { startSchedules } from '../server/startSchedules';
 import { getStackEndpoints } from '../stacks';
 import { runStack } from './runStack';
 import { writeSeedData } from './writeSeedData';
@@ -7,15 +8,11 @@ const DATA_DIRECTORY = 'dev/.data';
 
 async function runDevStack(expoArguments: string[]): Promise<void> {
   if (!existsSync(DATA_DIRECTORY)) await writeSeedData('dev', DATA_DIRECTORY);
+  const endpoints = getStackEndpoints('dev');
+  startSchedules(endpoints);
   await runStack({
     stackName: 'dev',
-    command: [
-      'expo',
-      'start',
-      'dev',
-      `--port=${getStackEndpoints('dev').ports.app}`,
-      ...expoArguments,
-    ],
+    command: ['expo', 'start', 'dev', `--port=${endpoints.ports.app}`, ...expoArguments],
     // A phone reaches the emulators over the local network.
     host: '0.0.0.0',
     importDirectory: DATA_DIRECTORY,

@@ -24,6 +24,7 @@ export function createDevServerServices({ projectId, ports }: Endpoints): Server
     firestore: getFirestore(app),
     getHashKey: () => 'dev',
     getNow: () => new Date(),
+    getOperatorEmail: () => 'support@example.com',
     mailer: createSmtpMailer(() => ({
       fromAddress: 'no-reply@example.com',
       host: '127.0.0.1',

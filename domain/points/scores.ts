@@ -3,6 +3,7 @@ import { instantSchema, type CollectionDefinition } from '../documents';
 import { isUserHidden } from '../moderation/visibility';
 import type { User } from '../users/user';
 
+export const LEADERBOARDS_PATH = 'leaderboards';
 export const ALL_TIME_PERIOD = 'all';
 
 const scoreSchema = z.object({
@@ -16,7 +17,7 @@ export type Score = z.infer<typeof scoreSchema>;
 
 /** `period` is ALL_TIME_PERIOD or a `YYYY-MM` month. */
 export function defineScores(period: string): CollectionDefinition<Score> {
-  return { path: `leaderboards/${period}/scores`, schema: scoreSchema };
+  return { path: `${LEADERBOARDS_PATH}/${period}/scores`, schema: scoreSchema };
 }
 
 /** Returns the user's fields that a score repeats, because ranking queries filter on them. */

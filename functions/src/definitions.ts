@@ -1,3 +1,7 @@
+import { deleteAccount } from './accountDeletion/deleteAccount';
+import { finishAccountDeletions } from './accountDeletion/finishAccountDeletions';
+import { onDeletionJobWritten } from './accountDeletion/onDeletionJobWritten';
+import { serveDeletionPage } from './accountDeletion/serveDeletionPage';
 import { exchangeProof } from './attestation/exchangeProof';
 import { issueChallenge } from './attestation/issueChallenge';
 import { requestLinkCode } from './auth/requestLinkCode';
@@ -13,6 +17,9 @@ import { removePhoto } from './media/removePhoto';
 import { removeUnusedUploads } from './media/removeUnusedUploads';
 import { servePhoto } from './media/servePhoto';
 import { uploadPhoto } from './media/uploadPhoto';
+import { createReport } from './moderation/createReport';
+import { onModerationCaseWritten } from './moderation/onModerationCaseWritten';
+import { setCaseDecision } from './moderation/setCaseDecision';
 import { createPayoutAccountLink } from './payouts/createPayoutAccountLink';
 import { onPayoutWritten } from './payouts/onPayoutWritten';
 import { receiveStripeEvent } from './payouts/receiveStripeEvent';
@@ -20,9 +27,6 @@ import { refreshPayoutAccount } from './payouts/refreshPayoutAccount';
 import { requestPayout } from './payouts/requestPayout';
 import { retryPayouts } from './payouts/retryPayouts';
 import { servePayoutReturnPage } from './payouts/servePayoutReturnPage';
-import { createReport } from './moderation/createReport';
-import { onModerationCaseWritten } from './moderation/onModerationCaseWritten';
-import { setCaseDecision } from './moderation/setCaseDecision';
 import { cancelPost } from './posts/cancelPost';
 import { createPost } from './posts/createPost';
 import { deletePost } from './posts/deletePost';
@@ -51,60 +55,45 @@ export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   createPost,
   createProfile,
   createReport,
+  deleteAccount,
   deleteComment,
-  exchangeProof,
-  getHiddenPhoto,
-  issueChallenge,
-  onLikeWritten,
-  onModerationCaseWritten,
-  onNotificationWritten,
-  onUserWritten,
-  registerDeviceToken,
-  removePhoto,
-  removeUnusedUploads,
-  servePhoto,
   deletePost,
   editPost,
   ensureLikeHistogram,
-  getHiddenPhoto,
-  deletePost,
-  ensureLikeHistogram,
+  exchangeProof,
+  finishAccountDeletions,
   getHiddenPhoto,
   getOwnPosition,
+  issueChallenge,
+  onDeletionJobWritten,
   onLikeWritten,
-  onLikeWritten,
-  onLikeWritten,
+  onModerationCaseWritten,
+  onNotificationWritten,
   onPayoutWritten,
-  onUserWritten,
   onUserWritten,
   preparePurchase,
   receiveAppStoreNotification,
   receiveStripeEvent,
   refreshLikeHistogram,
   refreshPayoutAccount,
+  registerDeviceToken,
   removePhoto,
   removeUnusedUploads,
+  requestLinkCode,
   requestPayout,
+  requestSignInCode,
   retryPayouts,
   sendTip,
+  serveDeletionPage,
   servePayoutReturnPage,
   servePhoto,
   setCaseDecision,
   setLike,
   syncPlayPurchases,
-  updateProfile,
   unregisterDeviceToken,
-  uploadPhoto,
-  refreshLikeHistogram,
-  removePhoto,
-  removeUnusedUploads,
-  requestLinkCode,
-  requestSignInCode,
-  servePhoto,
-  setLike,
-  setLike,
+  updateProfile,
   uploadPhoto,
   verifyLinkCode,
-  verifySignInCode,
   verifyReceipt,
+  verifySignInCode,
 ];

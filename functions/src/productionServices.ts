@@ -10,6 +10,7 @@ import { createProductionStores } from './purchases/stores/productionStores';
 import { createApnsSender, readApnsConfiguration } from './push/apnsSender';
 import { createFcmSender } from './push/fcmSender';
 import type { ServerServices } from './runtime/services';
+import { readOperatorEmail } from './accountDeletion/serveDeletionPage';
 
 export function createProductionServices(app: App): ServerServices {
   return {
@@ -18,6 +19,7 @@ export function createProductionServices(app: App): ServerServices {
     firestore: getFirestore(app),
     getHashKey: readHashKey,
     getNow: () => new Date(),
+    getOperatorEmail: readOperatorEmail,
     mailer: createSmtpMailer(readSmtpConfiguration),
     payoutProvider: createStripeProvider(readStripeConfiguration),
     pushSenders: { ios: createApnsSender(readApnsConfiguration), android: createFcmSender(app) },

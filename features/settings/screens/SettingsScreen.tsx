@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ModerationRow } from '@/features/moderation/components/ModerationRow';
 import { BlockedUsersRow } from '@/features/safety/components/BlockedUsersRow';
 import { useCurrentUser } from '@/shared/account/currentUser';
+import { ActionRow } from '@/shared/components/ui/ActionRow';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
@@ -51,6 +52,12 @@ export function SettingsScreen(): ReactNode {
 
         <RowGroup>
           <SignOutRow />
+          <ActionRow
+            icon="trash"
+            label={t('accountDeletion.title')}
+            isDestructive
+            onPress={() => router.navigate('/delete-account')}
+          />
         </RowGroup>
       </PageBody>
     </Page>

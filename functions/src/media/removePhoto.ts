@@ -1,6 +1,6 @@
 import { removePhotoContract } from '@/domain/media/photos';
 import { parseUploadId } from '@/domain/media/uploadUrl';
-import { requireSignIn } from '../runtime/access';
+import { requireNewOrActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getCollection, runTransaction } from '../runtime/database';
 import { deleteUploads, UPLOADS } from './uploads';
@@ -8,7 +8,7 @@ import { deleteUploads, UPLOADS } from './uploads';
 /** Deletes the caller's upload unless it is in use: after a lost reply, its post may be published. */
 export const removePhoto = defineCallable({
   contract: removePhotoContract,
-  checkAccess: requireSignIn,
+  checkAccess: requireNewOrActiveUser,
   dailyLimit: 300,
   handle: async ({ services, caller, input: { url } }) => {
     const uploadId = parseUploadId(url);

@@ -1,6 +1,8 @@
 import type { User } from '@/domain/users/user';
 import type { ServerServices } from '../runtime/services';
 import { fetchBlockedTerms } from '../safety/assertNoBlockedTerm';
+import { startAccountDeletion } from '../accountDeletion/deletionJobs';
+import { findUser } from './findUser';
 import { setRole } from './setRole';
 import { updateBlockedTerms } from './updateBlockedTerms';
 
@@ -9,6 +11,7 @@ export const USAGE = `Usage: npm run operator -- --project <project id> <command
 Commands:
   grant-moderator <uid or e-mail address>
   revoke-moderator <uid or e-mail address>
+  delete-account <uid or e-mail address>
   list-terms
   add-terms <term>...
   remove-terms <term>...`;
@@ -23,6 +26,8 @@ export async function runOperatorCommand(
       return changeRole(services, operands, 'moderator');
     case 'revoke-moderator':
       return changeRole(services, operands, 'member');
+    case 'delete-account':
+      return requestDeletion(services, operands);
     case 'list-terms':
       return listTerms(services);
     case 'add-terms':
@@ -39,12 +44,14 @@ async function changeRole(
   operands: string[],
   role: User['role'],
 ): Promise<string> {
-  const [identifier] = operands;
-  if (identifier === undefined || operands.length > 1) {
-    throw new Error(`expected 1 uid or e-mail address, received ${operands.length}`);
-  }
-  const user = await setRole(services, identifier, role);
+  const user = await setRole(services, await findUser(services, operands), role);
   return `${user.displayName} (${user.id}) is now a ${user.role}.`;
+}
+
+async function requestDeletion(services: ServerServices, operands: string[]): Promise<string> {
+  const user = await findUser(services, operands);
+  await startAccountDeletion(services, user.id);
+  return `${user.displayName} (${user.id}) is being deleted.`;
 }
 
 async function changeTerms(

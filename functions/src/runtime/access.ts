@@ -68,3 +68,16 @@ export async function requireModerator(
   }
   return user;
 }
+
+/** Admits an active user, and one who is still in Profile Setup. */
+export async function requireNewOrActiveUser(
+  identity: Identity | null,
+  services: ServerServices,
+): Promise<Identity> {
+  const caller = requireSignIn(identity);
+  const user = await fetchDocument(services, USERS, caller.uid);
+  if (user && user.status !== 'active') {
+    throw new ApiError(`account-${user.status}`, `uid (${user.id}) is ${user.status}`);
+  }
+  return caller;
+}

@@ -13,6 +13,7 @@ export interface ServerServices {
   firestore: Firestore;
   getHashKey: () => string;
   getNow: () => Date;
+  getOperatorEmail: () => string;
   mailer: Mailer;
   payoutProvider: PayoutProvider;
   pushSenders: PushSenders;

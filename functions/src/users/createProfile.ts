@@ -1,25 +1,20 @@
 import { createProfileContract } from '@/domain/users/profile';
 import { STATISTICS, statisticsSchema } from '@/domain/users/statistics';
 import { buildNewUser, USERS } from '@/domain/users/user';
-import { ApiError } from '@/domain/api/errors';
 import { attachAvatar } from '../media/attachUploads';
-import { requireSignIn } from '../runtime/access';
+import { requireNewOrActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getCollection, runTransaction } from '../runtime/database';
 import { assertNoBlockedTerm } from '../safety/assertNoBlockedTerm';
 
 export const createProfile = defineCallable({
   contract: createProfileContract,
-  checkAccess: requireSignIn,
+  checkAccess: requireNewOrActiveUser,
   dailyLimit: 20,
   handle: ({ services, caller: { uid, emailVerified }, input }) =>
     runTransaction(services, async (transaction) => {
       const userReference = getCollection(services, USERS).doc(uid);
-      const existingUser = (await transaction.get(userReference)).data();
-      if (existingUser?.status === 'deleted') {
-        throw new ApiError('account-deleted', `uid (${uid}) is deleted`);
-      }
-      if (existingUser) return null;
+      if ((await transaction.get(userReference)).exists) return null;
       await assertNoBlockedTerm(services, input.displayName);
       await attachAvatar(services, transaction, { id: uid, avatarUrl: null }, input.avatarUrl);
 

@@ -1,6 +1,7 @@
 // Each export is one top-level key, in alphabetical order: t('auth.tagline').
 export { about } from './about';
 export { accountStatus } from './accountStatus';
+export { accountDeletion } from './accountDeletion';
 export { activityReport } from './activityReport';
 export { auth } from './auth';
 export { badges } from './badges';
