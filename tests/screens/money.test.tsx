@@ -120,7 +120,9 @@ describe('Point Shop', () => {
 
     await launchApp({ user: supporter });
     await findAlert('Purchase complete: 525 points');
-    await launchShop();
+    await launchApp();
+    fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+    await pressButton('Point Shop');
 
     expect(await screen.findByTestId('wallet-record')).toHaveTextContent(/\+525/);
     await expectBalances(supporter, { supportBalance: 625 });
