@@ -56,10 +56,12 @@ export async function captureTipSheet(context: ScenarioContext): Promise<void> {
 
   await pressButton(page, t('tips.openShop'));
   await pressButton(page, /¥800/);
-  await page.getByRole('alert').waitFor();
+  await page.getByLabel(`${t('shop.balance')}, 525`).waitFor();
   await capture('shop-purchased');
   await page.goBack();
-  await page.getByRole('button', { name: t('tips.send', { count: 50 }) }).waitFor();
+  await page
+    .getByRole('button', { name: t('tips.send', { count: 50 }), disabled: false })
+    .waitFor();
   await capture('tip-sheet');
 
   await page.getByLabel(t('tips.customAmount')).fill('20000');
@@ -124,7 +126,7 @@ export async function capturePointShop(context: ScenarioContext): Promise<void> 
   await page.mouse.wheel(0, 2_000);
   await capture('shop-purchases');
   await page.getByRole('tab', { name: t('wallet.lists.tipsSent') }).click();
-  await page.getByText('Kenji').waitFor();
+  await page.getByTestId('wallet-record').getByText('Kenji').waitFor();
   await page.context().setOffline(true);
   await capture('shop-tips-sent-offline');
 }

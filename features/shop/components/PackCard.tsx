@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { POINT_PACKS, type PointPack } from '@/domain/money/packs';
 import { getTierIcon } from '@/features/wallet/components/tierIcons';
 import { IconTile } from '@/shared/components/ui/IconTile';
@@ -10,6 +10,8 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { joinDetails } from '@/shared/i18n/format';
 import { CARD_SHADOW } from '@/shared/theme/tokens';
 import { useColor } from '@/shared/theme/useTheme';
+
+const MIN_WIDTH_FOR_ICON = 360;
 
 interface PackCardProps {
   pack: PointPack;
@@ -21,6 +23,7 @@ interface PackCardProps {
 
 export function PackCard({ pack, price, busyProductId, onPress }: PackCardProps): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const { productId, basePoints, bonusPoints } = pack;
   const isBestValue = pack === POINT_PACKS.at(-1);
   const isBusy = busyProductId === productId;
@@ -42,7 +45,9 @@ export function PackCard({ pack, price, busyProductId, onPress }: PackCardProps)
         className={`flex-row items-center gap-3 rounded-card bg-surface ${borderClasses} ${opacityClass}`}
         style={CARD_SHADOW}
       >
-        <IconTile icon={getTierIcon(POINT_PACKS.indexOf(pack))} tone="secondary" size={52} />
+        {width / fontScale >= MIN_WIDTH_FOR_ICON && (
+          <IconTile icon={getTierIcon(POINT_PACKS.indexOf(pack))} tone="secondary" size={52} />
+        )}
         <View className="flex-1 items-start gap-0.5">
           <Typography variant="heading">{t('wallet.points', { count: basePoints })}</Typography>
           {bonusPoints > 0 ? (

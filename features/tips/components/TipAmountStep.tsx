@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Wallet } from '@/domain/money/wallet';
 import { ConnectionBanner } from '@/features/wallet/components/ConnectionBanner';
-import { useWallet } from '@/features/wallet/hooks/useWallet';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { Typography } from '@/shared/components/ui/Typography';
+import type { Subscription } from '@/shared/firebase/useSubscription';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { tipFormSchema, type TipForm } from '../services/tipForm';
 import { TipAmountField } from './TipAmountField';
@@ -17,13 +18,18 @@ import { TipHeading, type TipRecipient } from './TipHeading';
 interface TipAmountStepProps {
   recipient: TipRecipient;
   form: TipForm;
+  wallet: Subscription<Wallet>;
   onSubmit: (quote: TipQuote) => void;
 }
 
-export function TipAmountStep({ recipient, form, onSubmit }: TipAmountStepProps): ReactNode {
+export function TipAmountStep({
+  recipient,
+  form,
+  wallet,
+  onSubmit,
+}: TipAmountStepProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const wallet = useWallet();
   const balance = wallet.value?.supportBalance;
   const amount = tipFormSchema.safeParse(useWatch({ control: form.control })).data?.amount;
   const hasLiveBalance = balance !== undefined && isOnline;

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { VerifyEmailPrompt } from '@/features/auth/components/VerifyEmailPrompt';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { useWallet } from '@/features/wallet/hooks/useWallet';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { useSendTip } from '../hooks/useSendTip';
@@ -22,6 +23,7 @@ interface TipSheetProps {
 export function TipSheet({ target, isOpen, onClose }: TipSheetProps): ReactNode {
   const { emailVerified } = useCurrentUser();
   const recipient = useUserSummary(target.toId);
+  const wallet = useWallet();
   const form = useForm({
     resolver: zodResolver(tipFormSchema),
     defaultValues: { amount: '50', isCustom: false },
@@ -40,7 +42,10 @@ export function TipSheet({ target, isOpen, onClose }: TipSheetProps): ReactNode 
 
   function renderStep(): ReactNode {
     if (!emailVerified) return <VerifyEmailPrompt reason="tip" />;
-    if (!quote) return <TipAmountStep recipient={recipient} form={form} onSubmit={setQuote} />;
+    if (!quote)
+      return (
+        <TipAmountStep recipient={recipient} form={form} wallet={wallet} onSubmit={setQuote} />
+      );
     if (sending.isSuccess) {
       return (
         <TipSuccessStep

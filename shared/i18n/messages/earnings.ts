@@ -11,7 +11,8 @@ export const earnings = defineMessages({
     total: 'You receive',
     remaining_one: '{{count, number}} more point to cash out',
     remaining_other: '{{count, number}} more points to cash out',
-    terms: 'Cash out from {{minimum, number}} points. 1 point is ¥1, less a {{percent}}% fee.',
+    terms:
+      'You can cash out from {{minimum, number}} points. Each point is worth ¥1, less a {{percent}}% platform fee.',
     request: 'Request cash-out',
     confirmTitle: 'Cash out {{count, number}} points?',
     confirmNotice: 'Stripe pays it into your bank account on your payout schedule.',
@@ -61,7 +62,7 @@ export const earnings = defineMessages({
     terms:
       '{{minimum, number}}ポイントから出金できます。1ポイント＝1円、手数料は{{percent}}%です。',
     request: '出金を申請',
-    confirmTitle: '{{count, number}}ポイントを出金しますか？',
+    confirmTitle: '{{count, number}}ポイントを出金',
     confirmNotice: 'Stripeの入金スケジュールに沿って、銀行口座に振り込まれます。',
     confirm: '出金を確定',
     offline: '出金には接続が必要です。',

@@ -31,7 +31,7 @@ export const tips = defineMessages({
     action: 'チップ',
     profileAction: 'チップを送る',
     title: '{{name}}さんを応援',
-    notice: 'チップは取り消せません。ランクには影響しません。',
+    notice: 'チップは取り消せず、ランクにも影響しません',
     customAmount: 'その他（1〜10,000）',
     balance: '残高',
     getPoints: 'ポイントを購入',
