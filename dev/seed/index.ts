@@ -4,6 +4,7 @@ import { buildActivity } from './activity';
 import { seedComments } from './comments';
 import { seedLogins } from './logins';
 import { seedModeration } from './moderation';
+import { seedMoney } from './money';
 import { seedNotifications } from './notifications';
 import { PEOPLE } from './people';
 import { seedProgress } from './progress';
@@ -28,6 +29,7 @@ async function seedEmulators(): Promise<void> {
   console.log(`Seeded ${PEOPLE.length} members in ${await writer.commitAll()} documents.`);
   await seedLogins(services);
   await seedModeration(services);
+  await seedMoney(services);
   await seedProgress(services);
 }
 

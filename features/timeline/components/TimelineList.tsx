@@ -1,4 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,6 +30,7 @@ export function TimelineList({ category, resetCount }: TimelineListProps): React
   const { t } = useTranslation();
   const timeline = useTimeline(category);
   const { queuedPosts, publishedPosts } = useTimelineCards(timeline.posts, category);
+  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(
     timeline.isRefreshing && isOnline,
@@ -70,7 +72,8 @@ export function TimelineList({ category, resetCount }: TimelineListProps): React
         onScroll={({ nativeEvent }) =>
           timeline.setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)
         }
-        onEndReached={() => void timeline.loadNextPage()}
+        // A covered list can measure as empty, and would then load every page.
+        onEndReached={isFocused ? () => void timeline.loadNextPage() : undefined}
         onEndReachedThreshold={1}
         refreshControl={refreshControl}
         ListHeaderComponent={header}
