@@ -5,6 +5,8 @@ import { FUNCTION_DEFINITIONS } from '@/functions/src/definitions';
 import { server, writeDocument } from '../support/server';
 import { createTestUser } from '../support/users';
 
+jest.mock('firebase-functions/logger');
+
 const SIGNED_OUT_CALLABLE_NAMES = ['requestSignInCode', 'verifySignInCode'];
 
 const callables = FUNCTION_DEFINITIONS.filter(

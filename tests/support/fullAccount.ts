@@ -47,7 +47,7 @@ export async function createFullAccount({ postCount = 1 } = {}) {
   const post = await createTestPost(user, {
     text,
     photoUrls: [photoUrls[1]],
-    place: { label: PERSONAL_MARKER, landmark: null },
+    place: { label: PERSONAL_MARKER, landmark: null, isNearby: false },
   });
   const neighborPost = await createTestPost(neighbor);
   await copyPost(post, postCount - 1);
