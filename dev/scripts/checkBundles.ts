@@ -1,5 +1,6 @@
 import { execSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { z } from 'zod';
 import { exitWithMessage } from './prerequisites';
@@ -15,7 +16,22 @@ function findSourceMap(directory: string): string {
   return path.join(directory, fileName ?? exitWithMessage(`${directory} has no source map`));
 }
 
+/** Loads the functions as a deployment does: outside the workspace, with their own dependencies. */
+function loadFunctionsInIsolation(): void {
+  const directory = mkdtempSync(path.join(tmpdir(), 'ichizen-functions-'));
+  for (const name of ['package.json', 'lib']) {
+    cpSync(path.join('functions', name), path.join(directory, name), { recursive: true });
+  }
+  execSync('npm install --omit=dev --prefer-offline --loglevel=error && node .', {
+    cwd: directory,
+    env: { ...process.env, GCLOUD_PROJECT: 'demo-ichizen', METADATA_SERVER_DETECTION: 'none' },
+    stdio: 'inherit',
+  });
+  rmSync(directory, { recursive: true });
+}
+
 execSync('npm run build --workspace functions', { stdio: 'inherit' });
+loadFunctionsInIsolation();
 execSync(`expo export --source-maps --output-dir ${OUTPUT_DIRECTORY}`, { stdio: 'inherit' });
 
 const bundleDirectories = [

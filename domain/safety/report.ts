@@ -8,7 +8,6 @@ export const REPORT_REASONS = ['spam', 'abuse', 'fake', 'other'] as const;
 export const MAX_REPORT_NOTE_LENGTH = 300;
 
 const reportReasonSchema = z.enum(REPORT_REASONS, 'reportReasonRequired');
-export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 export const reportTargetSchema = z.object({
   targetType: z.enum(['post', 'comment', 'user']),
@@ -24,7 +23,6 @@ export const contentSnapshotSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('comment'), postId: z.string(), text: z.string() }),
   userSchema.pick({ displayName: true, avatarUrl: true }).extend({ type: z.literal('user') }),
 ]);
-export type ContentSnapshot = z.infer<typeof contentSnapshotSchema>;
 
 const reportSchema = reportTargetSchema.extend({
   id: z.string(),

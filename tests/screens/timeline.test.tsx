@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { USERS } from '@/domain/users/user';
+import * as userRepository from '@/features/users/services/userRepository';
 import { findAlert, pressButton, scrollList, selectOption } from '../support/app/actions';
 import { launchApp } from '../support/app/launchApp';
 import { setAirplaneMode } from '../support/app/network';
@@ -73,10 +74,10 @@ describe('Timeline', () => {
 
   test('recovers from an error on pull-to-refresh', async () => {
     const post = await createTestPost(author);
-    await writeDocument(USERS, author.id, { displayName: null });
+    jest.spyOn(userRepository, 'fetchUsers').mockRejectedValue(new Error('failed'));
     await launchApp({ user });
     await screen.findByText('That did not load');
-    await writeDocument(USERS, author.id, { displayName: 'Takeshi' });
+    userRepository.fetchUsers.mockRestore();
 
     act(() => screen.getByTestId('timeline-list').props.refreshControl.props.onRefresh());
 

@@ -1,17 +1,17 @@
 import { unregisterDeviceTokenContract } from '@/domain/push/deviceToken';
-import { requireSignIn } from '../runtime/access';
+import { requireProfile } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { runTransaction } from '../runtime/database';
 import { getDeviceTokenReference } from './deviceTokens';
 
 export const unregisterDeviceToken = defineCallable({
   contract: unregisterDeviceTokenContract,
-  checkAccess: requireSignIn,
+  checkAccess: requireProfile,
   dailyLimit: 100,
   handle: ({ services, caller, input: { token } }) =>
     runTransaction(services, async (transaction) => {
       const snapshot = await transaction.get(getDeviceTokenReference(services, token));
-      if (snapshot.data()?.userId === caller.uid) transaction.delete(snapshot.ref);
+      if (snapshot.data()?.userId === caller.id) transaction.delete(snapshot.ref);
       return null;
     }),
 });

@@ -6,7 +6,7 @@ import {
   type RankingScope,
 } from '@/domain/points/ranking';
 import { defineScores, type Score } from '@/domain/points/scores';
-import { requireSignIn } from '../runtime/access';
+import { requireProfile } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
@@ -14,12 +14,11 @@ import type { ServerServices } from '../runtime/services';
 /** Counts the scores ahead of the caller's, which costs one read per 1,000 of them. */
 export const getOwnPosition = defineCallable({
   contract: getOwnPositionContract,
-  // A score's `isListed` reflects its user's status, so the profile need not be read.
-  checkAccess: requireSignIn,
+  checkAccess: requireProfile,
   dailyLimit: 1_000,
   handle: async ({ services, caller, input: scope }) => {
     const ownSnapshot = await getCollection(services, defineScores(scope.period))
-      .doc(caller.uid)
+      .doc(caller.id)
       .get();
     const ownScore = ownSnapshot.data();
     if (!ownScore || !isRanked(ownScore, scope)) return null;

@@ -1,4 +1,5 @@
 /* global jest */
+const { Agent } = require('node:http');
 const XMLHttpRequest = require('xhr2');
 
 // Hermes lacks these, so code that needs them must fail here as it would on a phone.
@@ -14,6 +15,8 @@ global.XMLHttpRequest = class extends XMLHttpRequest {
     super.send(body || null);
   }
 };
+// A request on a socket that the emulator has closed fails, and Firestore waits 5 to 15 s to retry.
+XMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
 require('react-native-gesture-handler/jestSetup');
 require('./mediaMocks');
