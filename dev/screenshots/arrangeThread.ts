@@ -7,7 +7,8 @@ import { savePost } from '@/functions/src/posts/savePost';
 import { requireActiveUser } from '@/functions/src/runtime/access';
 import { fetchDocument, runTransaction } from '@/functions/src/runtime/database';
 import type { ServerServices } from '@/functions/src/runtime/services';
-import { createProfile } from '@/functions/src/users/createProfile';
+import { callAsUser } from '../server/callAsUser';
+import { createMember } from './createMember';
 
 interface ArrangedThread {
   uid: string;
@@ -22,9 +23,7 @@ interface ArrangedThread {
 
 /** Creates a member with one post, which is dated far back so that it stays off Timeline. */
 export async function arrangeThread(server: ServerServices): Promise<ArrangedThread> {
-  const identity = { uid: randomUUID(), emailVerified: false };
-  const profile = { displayName: 'Aoi', prefecture: null };
-  await createProfile.execute(server, { identity, data: profile, headers: {} });
+  const identity = { uid: await createMember(server), emailVerified: false };
   const author = await requireActiveUser(identity, server);
   const createdAt = new Date('2026-04-03T10:00:00+09:00');
   const post = buildNewPost({
@@ -52,7 +51,7 @@ export async function arrangeThread(server: ServerServices): Promise<ArrangedThr
         text,
         replyTargetId: replyTargetId ?? null,
       };
-      await createComment.execute(server, { identity: { ...identity, uid }, data, headers: {} });
+      await callAsUser(server, uid, createComment, data);
       return data.id;
     },
     changeStatus: (commentId, change) =>

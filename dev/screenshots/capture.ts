@@ -7,7 +7,7 @@ import { connectEmulators } from '../client/connectEmulators';
 import { createDevServerServices } from '../server/createDevServerServices';
 import { getStackEndpoints } from '../stacks';
 import { launchChromium } from './launchChromium';
-import { runScenario } from './runScenario';
+import { runScenario, type Preview } from './runScenario';
 import type { Scenario } from './scenario';
 import { VARIANTS } from './variants';
 
@@ -15,6 +15,7 @@ import { VARIANTS } from './variants';
 // Without --serve, it drives the preview of a running `npm run dev`.
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
+const CONCURRENT_PAGE_COUNT = 3;
 
 const { values: options, positionals: nameFilters } = parseArgs({
   allowPositionals: true,
@@ -45,6 +46,29 @@ function servePreview(directory: string, port: number): void {
     .listen(port, '127.0.0.1');
 }
 
+/** Runs each scenario in each selected variant, `pageCount` at a time. Resolves to the failure count. */
+async function runScenarios(
+  preview: Preview,
+  scenarios: Scenario[],
+  pageCount: number,
+): Promise<number> {
+  const variants = VARIANTS.filter(({ name }) => name.includes(options.variant));
+  const queue = variants.flatMap((variant) => scenarios.map((scenario) => ({ scenario, variant })));
+  let failureCount = 0;
+
+  async function drainQueue(): Promise<void> {
+    for (let job = queue.shift(); job; job = queue.shift()) {
+      const { scenario, variant } = job;
+      const errors = await runScenario(preview, scenario, variant);
+      console.log(errors.length === 0 ? 'ok' : 'FAILED', scenario.name, variant.name, ...errors);
+      if (errors.length > 0) failureCount += 1;
+    }
+  }
+
+  await Promise.all(Array.from({ length: pageCount }, drainQueue));
+  return failureCount;
+}
+
 async function captureScenarios(): Promise<void> {
   const endpoints = getStackEndpoints(options.serve ? 'screenshots' : 'dev');
   const appUrl = new URL(`http://127.0.0.1:${endpoints.ports.app}`);
@@ -56,16 +80,14 @@ async function captureScenarios(): Promise<void> {
     server: createDevServerServices(endpoints),
   };
 
-  let errorCount = 0;
-  for (const scenario of await loadScenarios()) {
-    for (const variant of VARIANTS.filter(({ name }) => name.includes(options.variant))) {
-      const errors = await runScenario(preview, scenario, variant);
-      console.log(errors.length === 0 ? 'ok' : 'FAILED', scenario.name, variant.name, ...errors);
-      errorCount += errors.length;
-    }
-  }
+  const scenarios = await loadScenarios();
+  const concurrentScenarios = scenarios.filter((scenario) => !scenario.changesSharedData);
+  const serialScenarios = scenarios.filter((scenario) => scenario.changesSharedData);
+  const failureCount =
+    (await runScenarios(preview, concurrentScenarios, CONCURRENT_PAGE_COUNT)) +
+    (await runScenarios(preview, serialScenarios, 1));
   await preview.browser.close();
-  process.exit(errorCount === 0 ? 0 : 1);
+  process.exit(failureCount === 0 ? 0 : 1);
 }
 
 void captureScenarios();

@@ -14,4 +14,8 @@ export interface ScenarioContext {
 }
 
 /** Drives the preview through some states. Each export of a file in scenarios/ is one. */
-export type Scenario = (context: ScenarioContext) => Promise<void>;
+export interface Scenario {
+  (context: ScenarioContext): Promise<void>;
+  /** Marks a scenario that changes what others show, so that it runs after them, and alone. */
+  changesSharedData?: boolean;
+}

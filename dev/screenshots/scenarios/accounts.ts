@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { buildNewUser, USERS } from '@/domain/users/user';
-import { getCollection } from '@/functions/src/runtime/database';
-import { getEndpoints, type Endpoints } from '../../endpoints';
 import { fetchLatestCode } from '../../mail/fetchLatestCode';
+import { createMember } from '../createMember';
+import { getPageEndpoints, pressButton } from '../pageActions';
+import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
 export async function captureEmailSignIn(context: ScenarioContext): Promise<void> {
   const { page, t, openApp, capture } = context;
   await openApp('/');
-  await clickButton(context, t('auth.signInWithEmail'));
+  await pressButton(page, t('auth.signInWithEmail'));
   await capture('sign-in');
 
   await page.getByLabel(t('auth.email'), { exact: true }).fill('aoi@example.com');
   await page.route('**/requestSignInCode', (route) => route.abort(), { times: 1 });
-  await clickButton(context, t('auth.sendCode'));
+  await pressButton(page, t('auth.sendCode'));
   await page.getByText(t('errors.unreachable')).waitFor();
   await capture('sign-in-unreachable');
 
@@ -25,7 +25,7 @@ export async function captureEmailSignIn(context: ScenarioContext): Promise<void
   await page.getByText(t('errors.code-incorrect', { remainingCount: 4 })).waitFor();
   await capture('sign-in-code-incorrect');
 
-  await page.goto(`http://127.0.0.1:${getPageEndpoints(context).ports.inbox}`);
+  await page.goto(`http://127.0.0.1:${getPageEndpoints(page).ports.inbox}`);
   await capture('sign-in-mail');
 }
 
@@ -33,22 +33,13 @@ export async function captureLinking(context: ScenarioContext): Promise<void> {
   const { page, t, server, openApp, capture } = context;
   const takenEmail = buildUnusedEmail();
   await server.auth.createUser({ email: takenEmail, emailVerified: true });
-  const { uid } = await server.auth.createUser({});
-  const profile = {
-    id: uid,
-    displayName: 'Aoi',
-    prefecture: null,
-    emailVerified: false,
-    createdAt: server.getNow(),
-  };
-  await getCollection(server, USERS).doc(uid).create(buildNewUser(profile));
 
-  await openApp('/link-email', uid);
+  await openApp('/link-email', await createMember(server));
   await page.getByLabel(t('auth.code')).fill(await requestCode(context, takenEmail));
   await page.getByText(t('auth.takenTitle')).waitFor();
   await capture('link-email-taken');
 
-  await clickButton(context, t('auth.changeAddress'));
+  await pressButton(page, t('auth.changeAddress'));
   await capture('link-email');
   await page.getByLabel(t('auth.code')).fill(await requestCode(context, buildUnusedEmail()));
   await page.getByText(t('auth.linkedTitle')).waitFor();
@@ -61,7 +52,7 @@ export async function captureAnonymousSettings(context: ScenarioContext): Promis
   await page.getByRole('switch', { name: t('settings.pushLikes') }).click();
   await capture('settings-anonymous');
 
-  await clickButton(context, t('auth.signOut'));
+  await pressButton(page, t('auth.signOut'));
   await capture('settings-sign-out');
 }
 
@@ -78,6 +69,15 @@ export async function captureLinkedSettings(context: ScenarioContext): Promise<v
   await capture('settings-appearance');
 }
 
+export async function captureSettingsLoading(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
+  await openApp('/profile', 'haruka');
+  await page.getByText(t('radar.title')).waitFor();
+  await stallReads(page);
+  await pressButton(page, t('profile.settings'));
+  await capture('settings-loading');
+}
+
 export async function captureAbout(context: ScenarioContext): Promise<void> {
   const { page, t, openApp, capture } = context;
   await openApp('/about', 'haruka');
@@ -85,11 +85,11 @@ export async function captureAbout(context: ScenarioContext): Promise<void> {
   await capture('about');
 
   for (const name of ['guidelines', 'terms', 'privacy'] as const) {
-    await clickButton(context, t(`about.documents.${name}`));
+    await pressButton(page, t(`about.documents.${name}`));
     await capture(`about-${name}`);
-    await clickButton(context, t('ui.back'));
+    await pressButton(page, t('ui.back'));
   }
-  await clickButton(context, t('about.credits'));
+  await pressButton(page, t('about.credits'));
   await capture('about-credits');
 }
 
@@ -104,20 +104,12 @@ export async function captureRejectedDevice({
   await capture('device-rejected');
 }
 
-function clickButton({ page }: ScenarioContext, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function requestCode(context: ScenarioContext, email: string): Promise<string> {
   const { page, t } = context;
   await page.getByLabel(t('auth.email'), { exact: true }).fill(email);
-  await clickButton(context, t('auth.sendCode'));
+  await pressButton(page, t('auth.sendCode'));
   await page.getByLabel(t('auth.code')).waitFor();
-  return fetchLatestCode(getPageEndpoints(context), email);
-}
-
-function getPageEndpoints({ page }: ScenarioContext): Endpoints {
-  return getEndpoints(Number(new URL(page.url()).port));
+  return fetchLatestCode(getPageEndpoints(page), email);
 }
 
 function buildUnusedEmail(): string {

@@ -1,4 +1,5 @@
 import { arrangeThread } from '../arrangeThread';
+import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
 export async function captureCommentThread({
@@ -111,7 +112,7 @@ export async function captureCommentsLoading({
     .getByRole('button', { name: new RegExp(`^${t('comments.field')}`) })
     .first();
   await commentButton.waitFor();
-  await page.route('**/Listen/**', () => {});
+  await stallReads(page);
   await commentButton.click();
   await page
     .getByRole('progressbar', { name: t('ui.loading') })

@@ -1,15 +1,9 @@
 import { addDays } from 'date-fns/addDays';
-import type { Page } from 'playwright-core';
 import { arrangeThread } from '../arrangeThread';
+import { getPhotoPath, pickPhotos, pressButton } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
 
-const PHOTO_PATHS = ['beach-white-sand', 'litter-collected-shoes'].map(
-  (name) => `dev/seed/photos/${name}.jpg`,
-);
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
+const PHOTO_PATHS = ['beach-white-sand', 'litter-collected-shoes'].map(getPhotoPath);
 
 async function fillPostForm({ page, t }: ScenarioContext): Promise<void> {
   await page
@@ -19,9 +13,7 @@ async function fillPostForm({ page, t }: ScenarioContext): Promise<void> {
   await page
     .getByLabel(t('composer.description'))
     .fill('Cleared the beach path with two neighbours.');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, t('photos.library'));
-  await (await fileChooser).setFiles(PHOTO_PATHS);
+  await pickPhotos(page, t('photos.library'), PHOTO_PATHS);
   await page.getByText(t('photos.coverHint')).waitFor();
   await page.getByRole('radio', { name: t('units.minutes', { count: 60 }) }).click();
 }
@@ -73,6 +65,7 @@ export async function captureOutbox(context: ScenarioContext): Promise<void> {
   await page.getByTestId('queued-post-card').waitFor({ state: 'detached' });
   await capture('outbox-published');
 }
+captureOutbox.changesSharedData = true;
 
 export async function captureDraft(context: ScenarioContext): Promise<void> {
   const { page, t, server, openApp, capture } = context;

@@ -1,5 +1,6 @@
 import { subMonths } from 'date-fns/subMonths';
 import { getPeriodAt } from '@/domain/history/period';
+import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
 export async function captureHistory({
@@ -47,7 +48,7 @@ export async function captureEmptyHistory({
   await page.getByText(t('history.emptyMessage')).waitFor();
   await capture('history-empty');
 
-  await page.route('**/Listen/**', (route) => route.abort());
+  await stallReads(page);
   await page.getByRole('button', { name: t('history.showYear', { year }) }).click();
   await capture('history-loading');
   await page.context().setOffline(true);

@@ -2,6 +2,7 @@ import { MODERATION_CASES } from '@/domain/moderation/moderationCase';
 import { setCaseDecision } from '@/functions/src/moderation/setCaseDecision';
 import { getCollection } from '@/functions/src/runtime/database';
 import { callAsUser } from '../../server/callAsUser';
+import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
 export async function captureModeration({
@@ -61,10 +62,11 @@ export async function captureModerationEmpty({
     }
   }
 
-  await page.route('**/Listen/**', () => undefined);
+  await stallReads(page);
   await page.getByRole('tab', { name: t('moderation.resolved.tab') }).click();
   await capture('moderation-loading');
 
   await page.context().setOffline(true);
   await capture('moderation-offline');
 }
+captureModerationEmpty.changesSharedData = true;

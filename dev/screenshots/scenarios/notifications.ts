@@ -2,6 +2,8 @@ import { subHours } from 'date-fns/subHours';
 import type { NotificationContent } from '@/domain/notifications/notification';
 import { addNotification } from '@/functions/src/notifications/addNotification';
 import { arrangeThread } from '../arrangeThread';
+import { pressButton } from '../pageActions';
+import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
 export async function captureNotifications({
@@ -66,7 +68,7 @@ export async function captureNotificationsLoading({
 }: ScenarioContext): Promise<void> {
   await openApp('/', 'haruka');
   await page.getByTestId('post-card').first().waitFor();
-  await page.route('**/Listen/**', () => {});
+  await stallReads(page);
   await page.getByRole('button', { name: t('notifications.title') }).click();
   await capture('notifications-loading');
 
@@ -86,11 +88,16 @@ export async function capturePushPrompt({
   await page.getByRole('radio', { name: t('categories.helping.full') }).click();
   await page.getByRole('textbox').first().fill('Showed a visitor the way to the station.');
   await page.getByRole('radio', { name: t('units.minutes', { count: 15 }) }).click();
-  await page.getByRole('button', { name: t('composer.submit'), exact: true }).click();
+  await pressButton(page, t('composer.submit'));
   await page.getByText(t('notifications.pushTitle')).waitFor();
   await capture('push-prompt');
+}
+capturePushPrompt.changesSharedData = true;
 
-  await openApp('/settings');
-  await page.getByText(t('notifications.pushTitle')).waitFor();
-  await capture('push-settings');
+export async function capturePushDenied(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
+  await openApp('/settings?denyPush', 'haruka');
+  await pressButton(page, t('notifications.pushEnable'));
+  await page.getByText(t('notifications.pushDeniedMessage')).waitFor();
+  await capture('settings-push-denied');
 }

@@ -1,3 +1,4 @@
+import { pressButton } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
 
 export async function captureFirstPost({
@@ -12,7 +13,7 @@ export async function captureFirstPost({
 
   await page.getByRole('button', { name: t('auth.continueAnonymously') }).click();
   await page.getByLabel(t('profileForm.displayName')).fill('林');
-  await page.getByRole('button', { name: t('profileForm.start'), exact: true }).click();
+  await pressButton(page, t('profileForm.start'));
   await capture('profile-setup-invalid');
 
   await page.getByLabel(t('profileForm.displayName')).fill('Aoi');
@@ -20,10 +21,10 @@ export async function captureFirstPost({
   await capture('profile-setup-prefectures');
   await page.getByRole('radio').nth(4).click();
   await capture('profile-setup');
-  await page.getByRole('button', { name: t('profileForm.start'), exact: true }).click();
+  await pressButton(page, t('profileForm.start'));
 
   const submitButton = page.getByRole('button', { name: t('composer.submit'), exact: true });
-  await page.getByRole('button', { name: t('shell.newPost'), exact: true }).click();
+  await pressButton(page, t('shell.newPost'));
   await submitButton.click();
   await capture('new-post-invalid');
 
@@ -41,6 +42,7 @@ export async function captureFirstPost({
     .waitFor();
   await capture('timeline-points-toast');
 }
+captureFirstPost.changesSharedData = true;
 
 export async function captureNotFound({
   page,

@@ -1,23 +1,10 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from 'playwright-core';
 import { arrangeThread } from '../arrangeThread';
+import { getPhotoPath, pickPhotos, pressButton } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
 
 const PHOTO_REQUESTS = '**/servePhoto/takeshi-0*/*';
-
-function getPhotoPath(name: string): string {
-  return `dev/seed/photos/${name}.jpg`;
-}
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
-
-async function pickPhotos(page: Page, buttonName: string, paths: string[]): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await fileChooser).setFiles(paths);
-}
 
 /** Gives the page a camera that films one photo. */
 async function connectCamera(page: Page, photoName: string): Promise<void> {

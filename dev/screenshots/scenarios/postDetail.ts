@@ -4,6 +4,8 @@ import { requireActiveUser } from '@/functions/src/runtime/access';
 import { fetchDocument, runTransaction } from '@/functions/src/runtime/database';
 import type { ServerServices } from '@/functions/src/runtime/services';
 import { arrangeThread } from '../arrangeThread';
+import { pressButton } from '../pageActions';
+import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
 const LONG_TEXT = 'Walked the school route, the "dark" lane and the park.\n'.repeat(9).trim();
@@ -31,14 +33,14 @@ export async function captureOwnPost({
   await page.getByTestId('post-detail').waitFor();
   await capture('post-detail-own');
 
-  await page.getByRole('button', { name: t('posts.menu'), exact: true }).click();
+  await pressButton(page, t('posts.menu'));
   await capture('post-detail-menu');
   await page.getByRole('button', { name: t('posts.delete') }).click();
   await page.getByText(t('posts.deleteTitle')).waitFor();
   await capture('post-detail-delete');
   await page.getByRole('button', { name: t('ui.cancel') }).click();
 
-  await page.getByRole('button', { name: t('posts.menu'), exact: true }).click();
+  await pressButton(page, t('posts.menu'));
   await page.getByRole('button', { name: t('shareCards.activityTitle') }).click();
   await page.getByRole('button', { name: t('shareCards.shareImage'), disabled: false }).waitFor();
   await capture('share-card-activity');
@@ -57,7 +59,7 @@ export async function capturePostStatuses({
   await page.getByTestId('post-detail').waitFor();
   await capture('post-detail-long-text');
 
-  await page.getByRole('button', { name: t('posts.menu'), exact: true }).click();
+  await pressButton(page, t('posts.menu'));
   await page.getByRole('button', { name: t('shareCards.activityTitle') }).click();
   await page.getByTestId('share-card').waitFor();
   await capture('share-card-activity-without-photo');
@@ -82,7 +84,7 @@ export async function capturePostLoading({
 }: ScenarioContext): Promise<void> {
   await openApp('/post/takeshi-40', 'haruka');
   await page.getByTestId('post-detail').waitFor();
-  await page.route('**/Listen/**', (route) => route.abort());
+  await stallReads(page);
   await page.reload();
   await page.getByRole('heading', { name: t('posts.title'), exact: true }).waitFor();
   await capture('post-detail-loading');

@@ -1,6 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { CELEBRATIONS } from '@/domain/celebrations/celebrations';
 import { getCollection } from '@/functions/src/runtime/database';
+import { pressButton } from '../pageActions';
+import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
 async function openOwnProfile({ page, t, openApp }: ScenarioContext, uid: string): Promise<void> {
@@ -22,7 +24,7 @@ export async function captureOwnProfile(context: ScenarioContext): Promise<void>
   await page.mouse.wheel(0, 900);
   await capture('badges-scrolled');
 
-  await page.getByRole('button', { name: t('ui.back'), exact: true }).click();
+  await pressButton(page, t('ui.back'));
   await page.getByRole('button', { name: t('radar.explanationTitle') }).click();
   await capture('profile-radar-sheet');
 }
@@ -64,7 +66,7 @@ export async function captureEmptyProfile(context: ScenarioContext): Promise<voi
 export async function captureProfileLoading(context: ScenarioContext): Promise<void> {
   const { page, t, capture } = context;
   await openOwnProfile(context, 'haruka');
-  await page.route('**/Listen/**', (route) => route.abort());
+  await stallReads(page);
   await page.reload();
   await page.getByText(t('ranks.titles.B')).waitFor();
   await capture('profile-loading');
@@ -109,3 +111,4 @@ export async function captureCelebrations({
   await page.getByText(t('celebrations.newBadge')).waitFor();
   await capture('badge-unlock');
 }
+captureCelebrations.changesSharedData = true;

@@ -1,3 +1,4 @@
+import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
 async function openRanking({ page, t, openApp }: ScenarioContext, uid: string): Promise<void> {
@@ -55,8 +56,7 @@ export async function captureUnrankedStates(context: ScenarioContext): Promise<v
   await selectPrefecture(context, /Toyama|富山/);
   await captureLoadedRanking(context, 'ranking-position-error');
 
-  // A request that is never answered keeps the skeleton on screen.
-  await page.route('**/Listen/**', () => undefined);
+  await stallReads(page);
   await page.getByRole('tab', { name: t('ranking.thisMonth') }).click();
   await capture('ranking-loading');
 }

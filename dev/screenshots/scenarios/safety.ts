@@ -1,16 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { USERS } from '@/domain/users/user';
 import { getCollection } from '@/functions/src/runtime/database';
-import type { ServerServices } from '@/functions/src/runtime/services';
-import { createProfile } from '@/functions/src/users/createProfile';
-import { callAsUser } from '../../server/callAsUser';
+import { createMember } from '../createMember';
+import { pressButton } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
-
-async function createMember(server: ServerServices): Promise<string> {
-  const uid = randomUUID();
-  await callAsUser(server, uid, createProfile, { displayName: 'Aoi', prefecture: null });
-  return uid;
-}
 
 export async function captureReporting({
   page,
@@ -20,7 +12,7 @@ export async function captureReporting({
   capture,
 }: ScenarioContext): Promise<void> {
   await openApp('/post/riku-0', await createMember(server));
-  await page.getByRole('button', { name: t('posts.menu'), exact: true }).click();
+  await pressButton(page, t('posts.menu'));
   await capture('report-menu');
 
   await page.getByRole('button', { name: t('safety.report.post') }).click();
@@ -48,7 +40,7 @@ export async function captureBlocking({
   await page.getByRole('alertdialog').waitFor();
   await capture('block-dialog');
 
-  await page.getByRole('button', { name: t('safety.block'), exact: true }).click();
+  await pressButton(page, t('safety.block'));
   const unblockButton = page.getByRole('button', { name: t('safety.unblock') });
   await unblockButton.waitFor();
   await capture('blocked-profile');

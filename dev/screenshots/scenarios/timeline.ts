@@ -3,42 +3,50 @@ import { POSTS } from '@/domain/posts/post';
 import { getJstDate } from '@/domain/time/calendar';
 import { createPost } from '@/functions/src/posts/createPost';
 import { getCollection } from '@/functions/src/runtime/database';
+import { callAsUser } from '../../server/callAsUser';
+import { pressButton } from '../pageActions';
+import { abortReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
-export async function captureTimeline({
-  page,
-  t,
-  server,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+const LONG_TEXT = 'Carried a pram up the station stairs, then showed a visitor the way. '.repeat(7);
+
+export async function captureTimeline(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
   await openApp('/', 'haruka');
   await page.getByTestId('post-card').first().hover();
   await capture('timeline');
-
   await page.mouse.wheel(0, 700);
   await capture('timeline-scrolled');
-  const now = new Date();
-  await createPost.execute(server, {
-    identity: { uid: 'emma', emailVerified: false },
-    headers: {},
-    data: {
-      id: randomUUID(),
-      category: 'helping',
-      text: 'Carried a pram up the station stairs.',
-      minutes: 5,
-      activityDate: getJstDate(now),
-      composedAt: now.toISOString(),
-    },
-  });
-  await page.getByRole('button', { name: t('timeline.newActivities') }).waitFor();
-  await capture('timeline-new-activities');
 
-  await page.getByRole('button', { name: t('timeline.newActivities') }).click();
+  await page.mouse.wheel(0, -700);
   await page.context().setOffline(true);
   await page.getByText(t('timeline.offlineMessage')).waitFor();
   await capture('timeline-offline');
 }
+
+export async function captureNewActivities(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
+  await openApp('/', 'haruka');
+  await page.getByTestId('post-card').first().hover();
+  await page.mouse.wheel(0, 700);
+  await page.getByTestId('post-card').nth(2).hover();
+
+  const now = new Date();
+  await callAsUser(server, 'shonan', createPost, {
+    id: randomUUID(),
+    category: 'helping',
+    text: LONG_TEXT,
+    minutes: 5,
+    activityDate: getJstDate(now),
+    composedAt: now.toISOString(),
+  });
+  await page.getByRole('button', { name: t('timeline.newActivities') }).waitFor();
+  await capture('timeline-new-activities');
+  await pressButton(page, t('timeline.newActivities'));
+  await page.getByText(LONG_TEXT).first().waitFor();
+  await capture('timeline-long-text');
+}
+captureNewActivities.changesSharedData = true;
 
 export async function captureTimelineFailures(context: ScenarioContext): Promise<void> {
   const { page, t, openApp, capture } = context;
@@ -51,7 +59,7 @@ export async function captureTimelineFailures(context: ScenarioContext): Promise
   await page.clock.install();
   await openApp('/', 'haruka');
   await page.getByTestId('post-card').first().waitFor();
-  await page.route('**/Listen/**', (route) => route.abort());
+  await abortReads(page);
   await page.reload();
   await page.getByTestId('post-card').first().waitFor();
   await expireListenerTimeout();
@@ -92,3 +100,4 @@ export async function captureTimelineEmpty(context: ScenarioContext): Promise<vo
     await setStatus('visible');
   }
 }
+captureTimelineEmpty.changesSharedData = true;

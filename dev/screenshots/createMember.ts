@@ -1,0 +1,16 @@
+import { randomUUID } from 'node:crypto';
+import type { ServerServices } from '@/functions/src/runtime/services';
+import { createProfile } from '@/functions/src/users/createProfile';
+
+/** Creates an account whose profile is called Aoi, and resolves to its uid. */
+export async function createMember(
+  server: ServerServices,
+  { emailVerified } = { emailVerified: false },
+): Promise<string> {
+  const { uid } = await server.auth.createUser(
+    emailVerified ? { email: `${randomUUID()}@example.com`, emailVerified } : {},
+  );
+  const data = { displayName: 'Aoi', prefecture: null };
+  await createProfile.execute(server, { identity: { uid, emailVerified }, data, headers: {} });
+  return uid;
+}
