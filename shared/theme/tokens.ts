@@ -72,4 +72,7 @@ export const RANK_COLORS = {
 export const CARD_SHADOW = { boxShadow: '0 6px 16px rgba(156, 22, 96, 0.06)' };
 export const FLOATING_SHADOW = { boxShadow: '0 6px 16px rgba(90, 10, 50, 0.24)' };
 
+/** Limits text in a bar that does not scroll, so that large text leaves room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 export const MOTION_DURATION_MS = 250;

@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Period } from '@/domain/history/period';
 import type { Post } from '@/domain/posts/post';
 import { getJstDate } from '@/domain/time/calendar';
 import { useCurrentUser } from '@/shared/account/currentUser';
+import { BottomBar } from '@/shared/components/ui/BottomBar';
 import { Button } from '@/shared/components/ui/Button';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { useServices } from '@/shared/services/appServices';
@@ -18,7 +17,6 @@ export function ExportBar({ period, posts }: { period: Period; posts: Post[] }):
   const { t } = useTranslation();
   const { fileSharer } = useServices();
   const { displayName } = useCurrentUser();
-  const paddingBottom = useSafeAreaInsets().bottom + 12;
 
   function exportReport(format: 'csv' | 'pdf'): Promise<void> {
     const report = buildActivityReport(period, posts);
@@ -35,10 +33,7 @@ export function ExportBar({ period, posts }: { period: Period; posts: Post[] }):
   const pendingFormat = isPending ? variables : null;
 
   return (
-    <View
-      className="flex-row gap-2 border-t border-border bg-surface px-4 pt-3"
-      style={{ paddingBottom }}
-    >
+    <BottomBar className="flex-row">
       <Button
         label={t('activityReport.exportCsv')}
         variant="soft"
@@ -54,6 +49,6 @@ export function ExportBar({ period, posts }: { period: Period; posts: Post[] }):
         onPress={() => mutate('pdf')}
         className="flex-1"
       />
-    </View>
+    </BottomBar>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Logo } from '@/shared/components/brand/Logo';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
 import { Page } from '@/shared/components/ui/Page';
@@ -15,7 +15,10 @@ export function ConnectingScreen(): ReactNode {
 
   return (
     <Page>
-      <View className="flex-1 items-center justify-center">
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerClassName="grow items-center justify-center"
+      >
         {hasFailed ? (
           <ErrorView error={session.error} onRetry={session.retry} />
         ) : (
@@ -23,7 +26,7 @@ export function ConnectingScreen(): ReactNode {
             <Logo size={96} />
           </Skeleton>
         )}
-      </View>
+      </ScrollView>
     </Page>
   );
 }

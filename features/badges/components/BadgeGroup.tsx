@@ -64,7 +64,7 @@ function BadgeTile({ badge, value, isEarned }: BadgeProgress): ReactNode {
         </Typography>
       </View>
       {!isEarned && (
-        <View className="w-4/5">
+        <View aria-hidden className="w-4/5">
           <ProgressBar fraction={value / badge.target} label={goal} />
         </View>
       )}

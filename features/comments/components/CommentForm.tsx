@@ -1,12 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { commentTextSchema } from '@/domain/comments/comment';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Avatar } from '@/shared/components/ui/Avatar';
+import { BottomBar } from '@/shared/components/ui/BottomBar';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { translateIssue } from '@/shared/i18n/errorMessages';
@@ -30,7 +30,6 @@ export function CommentForm({ postId, fieldRef, onSubmitted }: CommentFormProps)
   const { t } = useTranslation();
   const account = useAccount();
   const user = useCurrentUser();
-  const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const { text, replyTarget } = useStore(
     getCommentDraftStore(account),
@@ -53,10 +52,7 @@ export function CommentForm({ postId, fieldRef, onSubmitted }: CommentFormProps)
   }
 
   return (
-    <View
-      className="gap-2 border-t border-border bg-surface px-4 pt-3"
-      style={{ paddingBottom: insets.bottom + 12 }}
-    >
+    <BottomBar>
       {replyTarget && (
         <ReplyTargetBar
           comment={replyTarget}
@@ -77,6 +73,6 @@ export function CommentForm({ postId, fieldRef, onSubmitted }: CommentFormProps)
           className={canSubmit ? 'bg-primary' : 'bg-primary-soft'}
         />
       </View>
-    </View>
+    </BottomBar>
   );
 }

@@ -65,7 +65,7 @@ function CategoryTile({ category, isSelected, onPress }: CategoryTileProps): Rea
       style={{ backgroundColor: isSelected ? foreground : background }}
     >
       <Icon name={CATEGORY_STYLES[category].icon} size={21} color={color} />
-      <Typography variant="small" color={color} className="text-center tracking-[-0.2px]">
+      <Typography variant="small" color={color} className="text-center tracking-[-0.4px]">
         {t(`categories.${category}.short`)}
       </Typography>
     </Touchable>

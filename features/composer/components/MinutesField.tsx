@@ -26,7 +26,7 @@ export function MinutesField({ control }: PostFieldProps): ReactNode {
   return (
     <View className="gap-2">
       <SectionLabel>{t('composer.minutes')}</SectionLabel>
-      <View role="radiogroup" className="flex-row flex-wrap gap-1.5">
+      <View role="radiogroup" className="-m-[3px] flex-row flex-wrap">
         {PRESET_MINUTES.map((minutes) => (
           <Chip
             key={minutes}

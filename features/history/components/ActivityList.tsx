@@ -1,16 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPeriodRange, splitIntoMonths, type Period } from '@/domain/history/period';
 import { isDateInRange } from '@/domain/posts/activityDate';
 import type { Post } from '@/domain/posts/post';
-import { Banner } from '@/shared/components/ui/Banner';
+import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { RowList } from '@/shared/components/ui/RowList';
-import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import type { PagedItems } from '@/shared/firebase/usePagedQuery';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { formatPeriod } from '../services/periodLabels';
 import { ActivityRow } from './ActivityRow';
+import { SummarySkeleton } from './SummarySkeleton';
 
 interface ActivityListProps {
   period: Period;
@@ -22,7 +21,6 @@ interface ActivityListProps {
 
 /** The posts of a period, grouped by month. */
 export function ActivityList({ period, source, summary, emptyView }: ActivityListProps): ReactNode {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isLoading = !source.items && !source.error && isOnline;
   const sections = splitIntoMonths(period).map((month) => ({
@@ -32,14 +30,8 @@ export function ActivityList({ period, source, summary, emptyView }: ActivityLis
 
   const header = (
     <View className="gap-3 px-4 pb-3">
-      {source.items && !isOnline && (
-        <Banner icon="cloud-offline" title={t('ui.offline')} message={t('posts.offlineMessage')} />
-      )}
-      {isLoading && (
-        <Skeleton>
-          <SkeletonBlock className="h-72 rounded-card" />
-        </Skeleton>
-      )}
+      {source.items && <OfflineBanner />}
+      {isLoading && <SummarySkeleton />}
       {Boolean(source.items?.length) && summary}
     </View>
   );

@@ -53,7 +53,7 @@ export function SuspendedScreen(): ReactNode {
           <SignOutRow />
           <ActionRow
             icon="trash"
-            label={t('accountStatus.deleteAccount')}
+            label={t('accountDeletion.title')}
             isDestructive
             onPress={() => router.navigate('/delete-account')}
           />

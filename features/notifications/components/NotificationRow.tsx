@@ -30,30 +30,33 @@ export function NotificationRow({ notification, now }: NotificationRowProps): Re
   const isToday = getJstDate(createdAt) === getJstDate(now);
 
   return (
-    <Touchable
-      testID="notification"
-      onPress={() => openNotification(account, id, getNotificationTarget(notification))}
-      className={`flex-row items-center gap-3 px-3.5 py-3 ${read ? 'bg-surface' : 'bg-primary-soft'}`}
-    >
+    // The icon can be a link, which a screen reader cannot reach inside another touchable.
+    <View className={`flex-row items-center pl-3.5 ${read ? 'bg-surface' : 'bg-primary-soft'}`}>
       <NotificationIcon notification={notification} />
-      <View className="flex-1">
-        <Typography numberOfLines={'text' in notification ? MAX_QUOTE_LINE_COUNT : undefined}>
-          <NotificationMessage notification={notification} />
-        </Typography>
-        <View className="flex-row items-center gap-1.5">
-          {!read && (
-            <View
-              aria-label={t('notifications.unread')}
-              className="h-2 w-2 rounded-full bg-primary"
-            />
-          )}
-          <Typography variant="caption" color="text-muted">
-            {isToday ? formatAge(createdAt, now) : formatTime(createdAt)}
+      <Touchable
+        testID="notification"
+        onPress={() => openNotification(account, id, getNotificationTarget(notification))}
+        className="min-h-[68px] flex-1 flex-row items-center gap-3 py-3 pl-3 pr-3.5"
+      >
+        <View className="flex-1">
+          <Typography numberOfLines={'text' in notification ? MAX_QUOTE_LINE_COUNT : undefined}>
+            <NotificationMessage notification={notification} />
           </Typography>
+          <View className="flex-row items-center gap-1.5">
+            {!read && (
+              <View
+                aria-label={t('notifications.unread')}
+                className="h-2 w-2 rounded-full bg-primary"
+              />
+            )}
+            <Typography variant="caption" color="text-muted">
+              {isToday ? formatAge(createdAt, now) : formatTime(createdAt)}
+            </Typography>
+          </View>
         </View>
-      </View>
-      {postId !== null && <RelatedPost postId={postId} />}
-    </Touchable>
+        {postId !== null && <RelatedPost postId={postId} />}
+      </Touchable>
+    </View>
   );
 }
 

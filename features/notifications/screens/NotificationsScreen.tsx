@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Notification } from '@/domain/notifications/notification';
 import { getJstDate, shiftDate } from '@/domain/time/calendar';
-import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowList } from '@/shared/components/ui/RowList';
 import { formatDay } from '@/shared/i18n/format';
-import { useIsOnline } from '@/shared/network/connectivity';
 import { useNow } from '@/shared/time/useNow';
 import { MarkAllReadButton } from '../components/MarkAllReadButton';
 import { NotificationRow } from '../components/NotificationRow';
@@ -21,7 +20,6 @@ export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();
   const notifications = useNotifications();
   const unreadCount = useUnreadCount();
-  const isOnline = useIsOnline();
   const now = useNow();
   const hasUnread = unreadCount > 0 || notifications.items?.some(({ read }) => !read);
 
@@ -35,14 +33,7 @@ export function NotificationsScreen(): ReactNode {
   return (
     <Page>
       <PageHeader title={t('notifications.title')}>{hasUnread && <MarkAllReadButton />}</PageHeader>
-      {!isOnline && notifications.items && (
-        <Banner
-          icon="cloud-offline"
-          title={t('ui.offline')}
-          message={t('notifications.offline')}
-          className="mx-4 mb-2"
-        />
-      )}
+      {notifications.items && <OfflineBanner className="mx-4 mb-2" />}
       <RowList
         testID="notification-list"
         source={notifications}
@@ -56,7 +47,7 @@ export function NotificationsScreen(): ReactNode {
             message={t('notifications.emptyMessage')}
           >
             <Button
-              label={t('notifications.emptyAction')}
+              label={t('ranks.postActivity')}
               icon="add"
               onPress={() => router.replace('/new-post')}
             />

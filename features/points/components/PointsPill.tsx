@@ -8,6 +8,7 @@ import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
+import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { useAnimatedCount } from '../hooks/useAnimatedCount';
 import { getAwardStore } from '../services/announcePoints';
 import { AWARD_ANIMATION_DURATION_MS, AwardAnimation } from './AwardAnimation';
@@ -30,7 +31,9 @@ export function PointsPill(): ReactNode {
       >
         <View className="min-h-9 flex-row items-center gap-1.5 rounded-full border border-border bg-surface pl-2 pr-3">
           <RankBadge rank={rank} size={24} />
-          <Typography variant="strong">{formatNumber(displayedPoints)}</Typography>
+          <Typography variant="strong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {formatNumber(displayedPoints)}
+          </Typography>
         </View>
       </Touchable>
       {award && <AwardAnimation key={award.postId} points={award.pointsAwarded} />}

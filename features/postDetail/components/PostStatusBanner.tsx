@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { Post } from '@/domain/posts/post';
 import { getHiddenNotice } from '@/features/posts/services/hiddenNotice';
 import { Banner } from '@/shared/components/ui/Banner';
-import { useIsOnline } from '@/shared/network/connectivity';
+import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 
 /** Tells the author why others cannot see the post, or anyone that it may be out of date. */
 export function PostStatusBanner({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
 
   if (post.status === 'hidden') {
     const { name, ...style } = getHiddenNotice(post);
@@ -16,8 +15,5 @@ export function PostStatusBanner({ post }: { post: Post }): ReactNode {
       <Banner {...style} title={t(`posts.${name}.title`)} message={t(`posts.${name}.message`)} />
     );
   }
-  if (isOnline) return null;
-  return (
-    <Banner icon="cloud-offline" title={t('ui.offline')} message={t('posts.offlineMessage')} />
-  );
+  return <OfflineBanner />;
 }

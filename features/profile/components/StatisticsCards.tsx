@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { Statistics } from '@/domain/users/statistics';
 import { Card } from '@/shared/components/ui/Card';
 import { FigureRow } from '@/shared/components/ui/FigureRow';
+import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import type { Subscription } from '@/shared/firebase/useSubscription';
 import { formatNumber } from '@/shared/i18n/format';
 import { useIsOnline } from '@/shared/network/connectivity';
-import { LoadErrorBanner } from './LoadErrorBanner';
 import { RadarCard } from './RadarCard';
 import { StatisticsSkeleton } from './StatisticsSkeleton';
 

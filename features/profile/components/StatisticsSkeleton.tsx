@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/shared/components/ui/Card';
+import { FigureRowSkeleton } from '@/shared/components/ui/FigureRow';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 
 export function StatisticsSkeleton(): ReactNode {
   return (
     <Skeleton className="gap-3">
-      <Card className="flex-row justify-around py-4">
-        <SkeletonBlock className="h-10 w-16 rounded-input" />
-        <SkeletonBlock className="h-10 w-16 rounded-input" />
-        <SkeletonBlock className="h-10 w-16 rounded-input" />
+      <Card>
+        <FigureRowSkeleton />
       </Card>
       <Card className="p-3.5">
         <SkeletonBlock className="h-4 w-24 rounded-full" />

@@ -32,7 +32,7 @@ export function GoldCard({
           {joinDetails(formatPosition(entry.position), prefectureName)}
         </Typography>
         <UserName user={user} variant="subtitle" color={color} />
-        <Typography variant="title" color={color}>
+        <Typography variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
           {formatNumber(entry.points)}{' '}
           <Typography variant="label" color={color}>
             {t('ranking.pointUnit', { count: entry.points })}

@@ -8,10 +8,9 @@ import { Icon, type IconName } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
-import { FLOATING_SHADOW, HEADER_GRADIENT } from '@/shared/theme/tokens';
+import { FLOATING_SHADOW, HEADER_GRADIENT, MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 
-// The bar does not scroll, so its text scales less than the list's.
-const TEXT_PROPS = { color: 'on-media', maxFontSizeMultiplier: 1.3 } as const;
+const TEXT_PROPS = { color: 'on-media', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
 interface PinnedBarProps {
   title: string;

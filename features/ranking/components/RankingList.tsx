@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/shared/components/ui/Banner';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { RowList } from '@/shared/components/ui/RowList';
 import type { PagedItems } from '@/shared/firebase/usePagedQuery';
 import { useIsOnline } from '@/shared/network/connectivity';
@@ -19,14 +19,7 @@ export function RankingList({ entries }: { entries: PagedItems<RankingEntry> }):
   const header = (
     <>
       {!items && !error && isOnline && <TopThreeSkeleton />}
-      {items && !isOnline && (
-        <Banner
-          icon="cloud-offline"
-          title={t('ui.offline')}
-          message={t('ranking.offlineMessage')}
-          className="mx-4 mb-3"
-        />
-      )}
+      {items && <OfflineBanner message={t('ranking.offlineMessage')} className="mx-4 mb-3" />}
       {items && <TopThree entries={items} />}
     </>
   );

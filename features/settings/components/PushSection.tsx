@@ -3,16 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { PushToggle, Settings } from '@/domain/users/settings';
 import { PushPermissionCard } from '@/features/push/components/PushPermissionCard';
 import { useAccount } from '@/shared/account/account';
-import { Banner } from '@/shared/components/ui/Banner';
-import { Button } from '@/shared/components/ui/Button';
 import type { IconName } from '@/shared/components/ui/Icon';
+import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { useSubscription, type Subscribe } from '@/shared/firebase/useSubscription';
-import { translateError } from '@/shared/i18n/errorMessages';
-import { useIsOnline } from '@/shared/network/connectivity';
 import type { Tone } from '@/shared/theme/tokens';
 import { saveSettings, watchSettings } from '../services/settingsRepository';
 
@@ -26,7 +23,6 @@ const TOGGLES: { name: PushToggle; icon: IconName; tone: Tone }[] = [
 export function PushSection(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const isOnline = useIsOnline();
   const subscribe = useCallback<Subscribe<Settings>>(
     (observer) => watchSettings(account, observer),
     [account],
@@ -36,14 +32,7 @@ export function PushSection(): ReactNode {
   return (
     <>
       <SectionLabel>{t('settings.pushTitle')}</SectionLabel>
-      {!isOnline && (
-        <Banner icon="cloud-offline" title={t('ui.offline')} message={t('settings.pushOffline')} />
-      )}
-      {error && (
-        <Banner icon="alert-circle" tone="danger" message={translateError(error)}>
-          <Button label={t('ui.retry')} variant="text" isCompact onPress={retry} />
-        </Banner>
-      )}
+      <LoadErrorBanner error={error} onRetry={retry} offlineMessage={t('settings.pushOffline')} />
       <PushPermissionCard />
       <RowGroup>
         {TOGGLES.map(({ name, icon, tone }) => (

@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactNode {
           <LinkRow
             icon="person"
             tone="secondary"
-            label={t('settings.editProfile')}
+            label={t('profile.edit')}
             onPress={() => router.navigate('/edit-profile')}
           />
           <BlockedUsersRow />

@@ -54,7 +54,7 @@ function TabButton({
       aria-selected={isSelected}
       aria-label={label}
       onPress={selectTab}
-      className="min-h-12 flex-auto items-center justify-center gap-0.5"
+      className="min-h-12 shrink grow items-center justify-center gap-0.5"
     >
       <Icon
         name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}

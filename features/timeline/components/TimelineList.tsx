@@ -5,8 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Category } from '@/domain/posts/categories';
 import type { Post } from '@/domain/posts/post';
+import { HiddenProfileBanner } from '@/features/moderation/components/HiddenProfileBanner';
 import { QueuedPostCard } from '@/features/outbox/components/QueuedPostCard';
 import { PostCard } from '@/features/posts/components/PostCard';
+import { PushPrompt } from '@/features/push/components/PushPrompt';
+import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { PagingFooter } from '@/shared/components/ui/PagingFooter';
 import { useRefreshControl } from '@/shared/components/ui/useRefreshControl';
 import { VirtualList } from '@/shared/components/ui/VirtualList';
@@ -15,7 +18,6 @@ import { useScrollReset } from '../hooks/useScrollReset';
 import { useTimeline } from '../hooks/useTimeline';
 import { useTimelineCards } from '../hooks/useTimelineCards';
 import { NewActivitiesPill } from './NewActivitiesPill';
-import { TimelineBanner } from './TimelineBanner';
 import { TimelinePlaceholder } from './TimelinePlaceholder';
 
 const SCROLLED_OFFSET = 40;
@@ -41,6 +43,8 @@ export function TimelineList({ category, resetCount }: TimelineListProps): React
 
   const header = (
     <View>
+      <HiddenProfileBanner className="mx-4 mb-3" />
+      <PushPrompt />
       {queuedPosts.map((post) => (
         <View key={post.id} className="px-4 pb-3">
           <QueuedPostCard post={post} />
@@ -60,7 +64,14 @@ export function TimelineList({ category, resetCount }: TimelineListProps): React
 
   return (
     <View className="flex-1">
-      <TimelineBanner timeline={timeline} />
+      {timeline.posts && (
+        <LoadErrorBanner
+          error={timeline.error}
+          onRetry={timeline.refreshPosts}
+          offlineMessage={t('timeline.offlineMessage')}
+          className="mx-4 mb-3"
+        />
+      )}
       <VirtualList
         ref={listRef}
         testID="timeline-list"

@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Category } from '@/domain/posts/categories';
+import { PostActivityButton } from '@/features/points/components/PostActivityButton';
 import { PostCardSkeleton } from '@/features/posts/components/PostCardSkeleton';
-import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
@@ -34,11 +33,7 @@ export function TimelinePlaceholder({
         title={t('timeline.emptyTitle')}
         message={t('timeline.emptyMessage')}
       >
-        <Button
-          label={t('timeline.emptyAction')}
-          icon="add"
-          onPress={() => router.navigate('/new-post')}
-        />
+        <PostActivityButton />
       </EmptyView>
     );
   }

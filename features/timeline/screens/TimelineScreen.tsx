@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { HiddenProfileBanner } from '@/features/moderation/components/HiddenProfileBanner';
-import { PushPrompt } from '@/features/push/components/PushPrompt';
 import { useAccount } from '@/shared/account/account';
 import { Page } from '@/shared/components/ui/Page';
 import { CategoryFilter } from '../components/CategoryFilter';
@@ -20,8 +18,6 @@ export function TimelineScreen(): ReactNode {
         selectedCategory={category}
         onSelect={(selection) => view.setState({ category: selection })}
       />
-      <HiddenProfileBanner className="mx-4 mb-3" />
-      <PushPrompt />
       <TimelineList key={category} category={category} resetCount={resetCount} />
     </Page>
   );

@@ -12,7 +12,7 @@ interface ChipProps {
   accessibilityLabel?: string;
   icon?: IconName;
   iconColor?: Color;
-  /** `block` chips are taller and share their row's width. */
+  /** `block` chips are taller and share their row's width. Their touch targets include the gaps. */
   shape?: 'pill' | 'block';
 }
 
@@ -29,7 +29,7 @@ export function Chip(props: ChipProps): ReactNode {
   } = props;
   const colorClasses = isSelected ? 'border-primary bg-primary' : 'border-border bg-surface';
   const shapeClasses =
-    shape === 'pill' ? 'min-h-9 rounded-full px-3.5' : 'min-h-11 rounded-input px-2';
+    shape === 'pill' ? 'min-h-9 rounded-full px-3.5' : 'min-h-11 rounded-input px-1.5';
 
   return (
     <Touchable
@@ -37,7 +37,7 @@ export function Chip(props: ChipProps): ReactNode {
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      className={`min-h-11 justify-center ${shape === 'block' ? 'grow' : ''}`}
+      className={`min-h-11 min-w-11 justify-center ${shape === 'block' ? 'grow p-[3px]' : ''}`}
     >
       <View
         className={`flex-row items-center justify-center gap-1.5 border ${colorClasses} ${shapeClasses}`}

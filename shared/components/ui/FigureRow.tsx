@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { SkeletonBlock } from './Skeleton';
 import { Typography } from './Typography';
 
 /** A few totals side by side, each above its label. */
@@ -19,6 +20,16 @@ export function FigureRow({ figures }: { figures: { label: string; value: string
           </Typography>
         </View>
       ))}
+    </View>
+  );
+}
+
+export function FigureRowSkeleton(): ReactNode {
+  return (
+    <View className="flex-row justify-around py-4">
+      <SkeletonBlock className="h-10 w-16 rounded-input" />
+      <SkeletonBlock className="h-10 w-16 rounded-input" />
+      <SkeletonBlock className="h-10 w-16 rounded-input" />
     </View>
   );
 }

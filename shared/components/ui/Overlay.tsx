@@ -7,11 +7,17 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeScope } from '@/shared/theme/ThemeScope';
 import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
+import { useTheme } from '@/shared/theme/useTheme';
 
 const PLACEMENTS = {
   bottom: { animationIn: 'slideInUp', animationOut: 'slideOutDown', className: 'justify-end' },
   center: { animationIn: 'fadeIn', animationOut: 'fadeOut', className: 'justify-center p-6' },
 } as const;
+
+const BACKDROPS = {
+  light: { backdropColor: '#1C0A15', backdropOpacity: 0.55 },
+  dark: { backdropColor: '#000000', backdropOpacity: 0.7 },
+};
 
 export interface OverlayProps extends PropsWithChildren {
   isVisible: boolean;
@@ -25,6 +31,7 @@ export interface OverlayProps extends PropsWithChildren {
 export function Overlay(props: OverlayProps & { placement: keyof typeof PLACEMENTS }): ReactNode {
   const { isVisible, onClose, onHidden, placement, children } = props;
   const { t } = useTranslation();
+  const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
   // react-native-modal replaces a duration of 0 with its default.
   const duration = useReducedMotion() ? 1 : MOTION_DURATION_MS;
@@ -36,8 +43,7 @@ export function Overlay(props: OverlayProps & { placement: keyof typeof PLACEMEN
       isVisible={isVisible}
       animationInTiming={duration}
       animationOutTiming={duration}
-      backdropColor="#1C0A15"
-      backdropOpacity={0.55}
+      {...BACKDROPS[scheme]}
       onBackButtonPress={onClose}
       onModalHide={() => onHidden?.()}
       statusBarTranslucent

@@ -6,6 +6,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomBar } from './BottomBar';
 
 // Leaves room for a field's counter and error below the caret.
 const CARET_CLEARANCE = 64;
@@ -38,13 +39,9 @@ export function PageBody({ footer, scrollRef, children }: PageBodyProps): ReactN
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            className="gap-2 border-t border-border bg-surface px-4 pt-3"
-            style={{ paddingBottom: insets.bottom + 12 }}
-          >
+          <BottomBar onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
             {footer}
-          </View>
+          </BottomBar>
         </KeyboardStickyView>
       )}
     </>

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { goBack } from '@/shared/navigation/goBack';
+import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 
@@ -26,7 +27,12 @@ export function PageHeader({
         label={t(`ui.${exit}`)}
         onPress={onExit}
       />
-      <Typography role="heading" variant="heading" className="flex-1">
+      <Typography
+        role="heading"
+        variant="heading"
+        className="flex-1"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {title}
       </Typography>
       {children}

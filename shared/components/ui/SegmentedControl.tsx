@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useTheme } from '@/shared/theme/useTheme';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+
+// In both schemes, the selected segment is lighter than its track.
+const SCHEME_CLASSES = {
+  light: { track: 'bg-surface-muted', selection: 'border-border bg-surface' },
+  dark: { track: 'bg-surface', selection: 'border-border bg-border' },
+};
 
 interface SegmentedControlProps<Value extends string> {
   options: { value: Value; label: string }[];
@@ -14,13 +21,12 @@ export function SegmentedControl<Value extends string>({
   selectedValue,
   onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
+  const { track, selection } = SCHEME_CLASSES[useTheme().scheme];
   return (
-    <View role="tablist" className="flex-row rounded-input bg-surface-muted">
+    <View role="tablist" className={`flex-row rounded-input ${track}`}>
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
-        const colorClasses = isSelected
-          ? 'border-border bg-surface'
-          : 'border-surface-muted bg-surface-muted';
+        const colorClasses = isSelected ? selection : 'border-transparent bg-transparent';
         return (
           <Touchable
             key={value}

@@ -14,7 +14,6 @@ export const accountStatus = defineMessages({
       balances: 'Your points and balances are kept, but frozen.',
     },
     contact: 'Guidelines and contact',
-    deleteAccount: 'Delete account',
   },
   ja: {
     hiddenTitle: '確認中',
@@ -25,10 +24,9 @@ export const accountStatus = defineMessages({
       'コミュニティガイドラインへの違反が確認されたため、アカウントの利用を停止しました。お心当たりがない場合はお問い合わせください。',
     effects: {
       content: 'プロフィール・投稿・コメントはほかの人に表示されません。',
-      writes: '投稿・いいね・コメント・応援はできません。',
+      writes: '投稿・いいね・コメント・チップは利用できません。',
       balances: 'ポイントと残高は残りますが、利用できません。',
     },
     contact: 'ガイドラインと連絡先',
-    deleteAccount: 'アカウントを削除',
   },
 });

@@ -73,7 +73,7 @@ export const auth = defineMessages({
     addressTitle: 'メールアドレスを入力',
     signInMessage: '6桁の認証コードをお送りします。\nはじめての方もこちらからどうぞ。',
     linkMessage: '6桁の認証コードをお送りします。\n投稿やポイントはそのままです。',
-    addressPrivacy: 'アドレスがほかのメンバーやモデレーターに表示されることはありません。',
+    addressPrivacy: 'アドレスがほかのユーザーや運営スタッフに表示されることはありません。',
     email: 'メールアドレス',
     sendCode: 'コードを送信',
 
@@ -89,19 +89,19 @@ export const auth = defineMessages({
 
     linkEmail: 'メールアドレスを登録',
     linkedTitle: '登録が完了しました',
-    linkedMessage: 'ほかの端末でのログインや、ヒーローへの応援、出金ができるようになりました。',
+    linkedMessage: 'ほかの端末でのログインや、チップの送信、出金ができるようになりました。',
     done: '完了',
     takenTitle: '登録済みのアドレスです',
     takenMessage:
       'アカウントは統合できません。別のアドレスを使うか、次のアカウントに切り替えてください。',
     switchWarningTitle: '切り替える前にご確認ください',
-    switchAccount: 'データを手放して切り替える',
+    switchAccount: 'データを破棄して切り替える',
 
     promptTitle: 'メール認証が必要です',
     promptMessages: {
-      tip: '応援を送るには、メールアドレスを認証してください。ポイントはそのまま残ります。',
-      shop: '購入したポイントを機種変更後も使えるよう、先にメールアドレスを認証してください。',
-      earnings: '届いた応援は保管されています。メールアドレスを認証すると出金できます。',
+      tip: 'チップを送るには、メールアドレスを認証してください。ポイントはそのまま残ります。',
+      shop: '認証しておくと、購入したポイントを機種変更後もそのまま使えます。',
+      earnings: '届いたチップは保管されています。メールアドレスを認証すると出金できます。',
     },
     promptAction: 'メールアドレスを認証',
 
@@ -114,7 +114,7 @@ export const auth = defineMessages({
       'メールアドレスが未登録のため、今のアカウントには二度とログインできません。投稿と{{count, number}}ポイントは引き継げなくなります。',
     unsentWarning_other: 'アップロード待ちの投稿{{count}}件は破棄されます。',
     confirmSignOut: 'ログアウトする',
-    confirmDataLoss: 'データを捨ててログアウト',
+    confirmDataLoss: 'データを破棄してログアウト',
     leaveSetup: '別のアカウントを使う',
 
     rejectedTitle: '端末を確認できません',

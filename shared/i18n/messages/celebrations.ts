@@ -14,7 +14,7 @@ export const celebrations = defineMessages({
   },
   ja: {
     rankUp: 'ランクアップ',
-    points: 'まちのために{{points, number}} pt。',
+    points: 'まちのために{{points, number}} ptを積み重ねました。',
     pointsAndHours_other: 'まちのために{{count, number}}時間、{{points, number}} pt。',
     nextRank: 'ランク{{rank}}は{{points, number}} ptからです。',
     topRank: '最高ランクです。いつもありがとう。',

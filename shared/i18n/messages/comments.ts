@@ -57,7 +57,7 @@ export const comments = defineMessages({
     menu: '{{name}}のコメントの操作',
     delete: 'コメントを削除',
     deleteTitle: 'このコメントを削除しますか？',
-    deleteMessage: 'このコメントへの返信は残ります。この操作は元に戻せません。',
+    deleteMessage: '返信はそのまま残ります。\nこの操作は元に戻せません。',
     deleteConfirm: '削除する',
     deleted: 'コメントを削除しました',
   },

@@ -59,12 +59,12 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'case-changed': 'This item has changed since it loaded. Check its latest state.',
   },
   ja: {
-    offline: 'オフラインです。接続してからもう一度お試しください。',
+    offline: 'オフラインです。接続してからお試しください。',
     unreachable: 'サーバーに接続できませんでした。通信状況を確認して、もう一度お試しください。',
 
     internal: '問題が発生しました。もう一度お試しください。',
     'invalid-input': '入力内容に誤りがあります。確認してもう一度お試しください。',
-    'rate-limited': '回数の上限に達しました。時間をおいてお試しください。',
+    'rate-limited': '操作回数の上限に達しました。時間をおいてお試しください。',
     'id-conflict': '保存できませんでした。最初からやり直してください。',
     'provider-unavailable': '現在この機能はご利用いただけません。時間をおいてお試しください。',
 
@@ -113,8 +113,8 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     blocked: 'このユーザーとはやりとりできません。',
     'blocked-term': '「{{term}}」は使用できない言葉です。書き直してもう一度お試しください。',
     'self-report': '自分自身は通報できません。',
-    'already-reported': 'すでに通報済みです。スタッフが確認します。',
-    'report-dismissed': '以前の通報をスタッフが確認し、違反はないと判断しました。',
+    'already-reported': 'すでに通報済みです。運営スタッフが確認します。',
+    'report-dismissed': '以前の通報を運営スタッフが確認し、違反はないと判断しました。',
     'report-target-unavailable': 'この内容はすでに非表示または削除されています。',
     'case-changed': 'この項目は読み込み後に更新されました。最新の状態をご確認ください。',
   },

@@ -37,7 +37,7 @@ export const history = defineMessages({
     emptyTitle: '{{period}}の\n活動はありません',
     emptyMessage: '投稿した活動がここに残ります。',
     showYear: '{{year}}の活動をすべて見る',
-    menu: '書き出しとシェア',
+    menu: '出力とシェア',
     openReport: '活動報告書（PDF・CSV）',
   },
 });

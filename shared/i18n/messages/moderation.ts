@@ -52,7 +52,7 @@ export const moderation = defineMessages({
   },
   ja: {
     title: '通報の管理',
-    staff: 'スタッフ',
+    staff: '運営スタッフ',
     open: {
       tab: '未対応',
       emptyTitle: '未対応の通報はありません',
@@ -79,7 +79,7 @@ export const moderation = defineMessages({
     hideTitles: {
       post: 'この投稿を非表示にしますか？',
       comment: 'このコメントを非表示にしますか？',
-      user: '「{{name}}」を非表示にしますか？',
+      user: '「{{name}}」を\n非表示にしますか？',
     },
     hideMessages: {
       post: '投稿者以外には表示されなくなり、この投稿で得たポイントは取り消されます。「対応済み」から元に戻せます。',
@@ -87,9 +87,9 @@ export const moderation = defineMessages({
       user: 'プロフィール・投稿・コメントがほかの人に表示されなくなります。アプリは引き続き利用できます。「対応済み」から元に戻せます。',
     },
     confirmHide: '非表示にする',
-    suspendTitle: '「{{name}}」を利用停止にしますか？',
+    suspendTitle: '「{{name}}」を\n利用停止にしますか？',
     suspendMessage:
-      'すべての投稿とコメントが非表示になり、アプリの利用と残高が停止されます。「対応済み」から元に戻せます。',
+      'すべての投稿とコメントが非表示になり、アプリも残高も使えなくなります。「対応済み」から元に戻せます。',
     confirmSuspend: '利用停止にする',
 
     decisions: { dismiss: '通報を却下', hide: '非表示', suspend: '利用停止' },

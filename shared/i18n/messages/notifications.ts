@@ -8,10 +8,8 @@ export const notifications = defineMessages({
     unread: 'Unread',
     today: 'Today',
     yesterday: 'Yesterday',
-    offline: 'This may be out of date.',
     emptyTitle: 'No notifications yet',
     emptyMessage: 'Likes, comments and tips on your activities will appear here.',
-    emptyAction: 'Post an activity',
 
     like: '<actor/> liked your activity',
     likes_one: '<actor/> and <bold>{{count, number}} other</bold> liked your activity',
@@ -52,10 +50,8 @@ export const notifications = defineMessages({
     unread: '未読',
     today: '今日',
     yesterday: '昨日',
-    offline: '最新の内容ではない場合があります。',
     emptyTitle: 'お知らせはまだありません',
-    emptyMessage: '活動へのいいね、コメント、チップがここに届きます。',
-    emptyAction: '活動を投稿する',
+    emptyMessage: '活動へのいいね、コメント、チップが\nここに届きます。',
 
     like: '<actor/>があなたの活動にいいねしました',
     likes_other: '<actor/>と<bold>ほか{{count, number}}人</bold>があなたの活動にいいねしました',
@@ -69,16 +65,16 @@ export const notifications = defineMessages({
       user: '通報があったため、確認が終わるまであなたのプロフィールを非表示にしています。',
     },
     hidden: {
-      post: '確認の結果、ルールに反するため、あなたの活動を非表示にしました。',
-      comment: '確認の結果、ルールに反するため、あなたのコメントを非表示にしました。',
-      user: '確認の結果、ルールに反するため、あなたのプロフィールを非表示にしました。',
+      post: '確認の結果、ガイドラインに反するため、あなたの活動を非表示にしました。',
+      comment: '確認の結果、ガイドラインに反するため、あなたのコメントを非表示にしました。',
+      user: '確認の結果、ガイドラインに反するため、あなたのプロフィールを非表示にしました。',
     },
     restored: {
       post: '確認が終わり、あなたの活動は再び表示されています。',
       comment: '確認が終わり、あなたのコメントは再び表示されています。',
       user: '確認が終わり、アカウントは元どおり使えるようになりました。',
     },
-    suspended: 'ルールに反したため、アカウントを利用停止にしました。',
+    suspended: 'ガイドラインに反したため、アカウントを利用停止にしました。',
 
     pushTitle: '応援が届いたらお知らせします',
     pushMessage: 'いいね、コメント、チップをこの端末ですぐに受け取れます。',

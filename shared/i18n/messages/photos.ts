@@ -61,15 +61,15 @@ export const photos = defineMessages({
     cameraUnavailable: 'カメラを起動できませんでした。アルバムからも写真を追加できます。',
     captureFailed: '撮影できませんでした。もう一度お試しください。',
 
-    openSettings: '設定を開く',
+    openSettings: '端末の設定を開く',
     denied: {
       camera: {
         title: 'カメラを使えません',
-        message: '写真を撮るには、端末の設定でイチゼンにカメラの使用を許可してください。',
+        message: '写真を撮るには、端末の設定でIchizenにカメラの使用を許可してください。',
       },
       library: {
         title: '写真を開けません',
-        message: '写真を選ぶには、端末の設定でイチゼンに写真へのアクセスを許可してください。',
+        message: '写真を選ぶには、端末の設定でIchizenに写真へのアクセスを許可してください。',
       },
     },
   },

@@ -8,7 +8,6 @@ export const posts = defineMessages({
     edited: 'edited',
 
     title: 'Activity',
-    offlineMessage: 'This may be out of date.',
     unavailableTitle: 'This activity is no longer available',
     unavailableMessage: 'It may have been deleted or hidden.',
     unavailableAction: 'See other activities',
@@ -41,7 +40,6 @@ export const posts = defineMessages({
     edited: '編集済み',
 
     title: '活動',
-    offlineMessage: '最新の内容ではない場合があります。',
     unavailableTitle: 'この活動は表示できません',
     unavailableMessage: '削除されたか、非表示になった可能性があります。',
     unavailableAction: 'ほかの活動を見る',

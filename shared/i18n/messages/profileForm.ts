@@ -31,8 +31,8 @@ export const profileForm = defineMessages({
     removePhoto: '写真を削除',
     start: 'はじめる',
     editTitle: 'プロフィールを編集',
-    visibility: '写真・表示名・都道府県は、ほかのユーザーにも表示されます。',
-    save: '保存',
+    visibility: '写真・表示名・都道府県は全員に公開されます。',
+    save: '保存する',
     saved: 'プロフィールを更新しました',
   },
 });

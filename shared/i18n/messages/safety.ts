@@ -35,9 +35,9 @@ export const safety = defineMessages({
   ja: {
     block: 'ブロックする',
     blockAction: 'このユーザーをブロック',
-    blockTitle: '「{{name}}」をブロックしますか？',
+    blockTitle: '「{{name}}」を\nブロックしますか？',
     blockMessage:
-      'お互いの投稿とコメントが表示されなくなり、いいね・コメント・応援もできなくなります。相手には通知されません。',
+      'お互いの投稿とコメントが表示されなくなり、いいね・コメント・チップのやりとりもできなくなります。相手には通知されません。',
     blocked: 'ブロックしました。設定から解除できます。',
     unblock: '解除する',
     unblockAction: 'ブロックを解除',
@@ -46,7 +46,7 @@ export const safety = defineMessages({
     blockedUsers: 'ブロック中のユーザー',
     noBlocksTitle: 'ブロック中の人はいません',
     noBlocksMessage: '投稿・コメント・プロフィールのメニューからブロックできます。',
-    blockedProfileTitle: '「{{name}}」をブロック中です',
+    blockedProfileTitle: '「{{name}}」を\nブロック中です',
     blockedProfileMessage: 'このユーザーの活動の表示や、やりとりはできません。',
 
     report: { post: 'この投稿を通報', comment: 'このコメントを通報', user: 'このユーザーを通報' },
@@ -59,8 +59,8 @@ export const safety = defineMessages({
       other: '個人情報の掲載など、気になること',
     },
     note: '補足（任意）',
-    notePlaceholder: 'スタッフに伝えたいことがあればご記入ください',
+    notePlaceholder: '運営スタッフに伝えたいこと',
     sendReport: '通報する',
-    reportSent: '通報を受け付けました。スタッフが確認します。',
+    reportSent: '通報を受け付けました。運営スタッフが確認します。',
   },
 });

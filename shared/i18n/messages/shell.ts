@@ -19,7 +19,7 @@ export const shell = defineMessages({
     },
     newPost: '活動を投稿',
     notFoundTitle: 'ページが見つかりません',
-    notFoundMessage: 'リンクが古いか、間違っている可能性があります。',
+    notFoundMessage: 'リンクが古いか、\n間違っている可能性があります。',
     goHome: 'ホームに戻る',
     configurationTitle: 'ビルドの設定が不足しています',
     configurationMessage: '.env に次の変数を設定して、もう一度ビルドしてください。',

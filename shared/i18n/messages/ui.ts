@@ -11,6 +11,7 @@ export const ui = defineMessages({
     offlineMessage: 'This will load when you are back online.',
     retry: 'Try again',
     separator: ' · ',
+    staleMessage: 'This may be out of date.',
   },
   ja: {
     back: '戻る',
@@ -22,5 +23,6 @@ export const ui = defineMessages({
     offlineMessage: '接続が戻ると表示されます。',
     retry: 'もう一度試す',
     separator: '・',
+    staleMessage: '最新でない場合があります。',
   },
 });
