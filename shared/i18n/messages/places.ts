@@ -41,7 +41,7 @@ export const places = defineMessages({
 
     search: '場所を検索',
     searchPlaceholder: '駅名・市区町村・場所の名前',
-    useLabel: '「{{label}}」を場所の名前にする',
+    useLabel: '「{{label}}」を使う',
     noResults: '駅や市区町村は見つかりませんでした。入力した名前をそのまま使うこともできます。',
     label: '場所の名前（任意）',
     labelPlaceholder: '例：鵠沼海岸',
@@ -51,7 +51,7 @@ export const places = defineMessages({
     locationPrivacy:
       '表示されるのは最寄りの駅や市区町村だけです。正確な位置が端末の外に送られることはありません。',
     locationFailures: {
-      denied: '位置情報の利用がオフです。場所は検索でも選べます。',
+      denied: '位置情報がオフです。検索でも選べます。',
       unavailable: '現在地を取得できませんでした。もう一度試すか、場所を検索してください。',
       distant: '近くに駅や市区町村が見つかりません。検索するか、場所の名前を入力してください。',
     },

@@ -31,6 +31,6 @@ export const pointHistory = defineMessages({
     postUnavailable: 'この活動は表示されていません',
     earlierMonth: '{{month}}分に反映',
     emptyTitle: 'まだポイントがありません',
-    emptyMessage: '活動やいいねで獲得したポイントが、ここに記録されます。',
+    emptyMessage: '活動やいいねで獲得したポイントが、\nここに記録されます。',
   },
 });

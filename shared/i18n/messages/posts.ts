@@ -41,7 +41,7 @@ export const posts = defineMessages({
 
     title: '活動',
     unavailableTitle: 'この活動は表示できません',
-    unavailableMessage: '削除されたか、非表示になった可能性があります。',
+    unavailableMessage: '削除されたか、\n非表示になった可能性があります。',
     unavailableAction: 'ほかの活動を見る',
     underReview: {
       title: '確認中',

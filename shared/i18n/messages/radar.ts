@@ -50,6 +50,6 @@ export const radar = defineMessages({
         description: '直近{{dayCount}}日間の活動のうち、翌日までに投稿したものの割合です。',
       },
     },
-    footnote: 'それぞれ100点満点です。ポイントやランクには影響しません。',
+    footnote: '各100点満点です。ランクには影響しません。',
   },
 });
