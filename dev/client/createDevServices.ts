@@ -32,6 +32,9 @@ export function createDevServices({
     firebase,
     mediaStore: createFirebaseMediaStore(firebase, deviceServices.fileStore, functionsUrl),
     operator: { name: 'Ichizen', email: 'support@example.com' },
-    push: createFakePushService(firebase),
+    push: createFakePushService(
+      firebase,
+      appUrl.searchParams.has('denyPush') ? 'denied' : 'granted',
+    ),
   };
 }

@@ -8,8 +8,11 @@ interface FakePushService extends PushService {
   emitTap(payload: PushPayload): void;
 }
 
-/** Grants permission when asked, and registers a made-up token through the real callables. */
-export function createFakePushService(firebase: FirebaseClients): FakePushService {
+/** Answers a permission request with `answer`, and registers a made-up token with the server. */
+export function createFakePushService(
+  firebase: FirebaseClients,
+  answer: PushPermission,
+): FakePushService {
   const queuedPayloads: PushPayload[] = [];
   let permission: PushPermission = 'undetermined';
   let currentHandler: ((payload: PushPayload) => void) | undefined;
@@ -23,7 +26,7 @@ export function createFakePushService(firebase: FirebaseClients): FakePushServic
     ...createTokenRegistration(firebase),
     getPermission: () => Promise.resolve(permission),
     requestPermission() {
-      permission = 'granted';
+      permission = answer;
       return Promise.resolve(permission);
     },
     getToken: () =>

@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from 'playwright-core';
-import { createProfile } from '@/functions/src/users/createProfile';
 import { FAKE_BILLING_MODE_KEY, type FakeBillingMode } from '../../billing/fakeBillingMode';
 import {
   grantBalance,
@@ -10,27 +8,11 @@ import {
   enablePayoutAccount,
   cashOutPoints,
 } from '../../billing/moneyActions';
-import { getEndpoints } from '../../endpoints';
 import { configureStripeAccount, type AccountSettings } from '../../stripe/accountSettings';
+import { createMember } from '../createMember';
+import { getPageEndpoints, pressButton } from '../pageActions';
+import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
-
-async function createMember(server: ScenarioContext['server']): Promise<string> {
-  const { uid } = await server.auth.createUser({
-    email: `${randomUUID()}@example.com`,
-    emailVerified: true,
-  });
-  const data = { displayName: 'Aoi', prefecture: null };
-  await createProfile.execute(server, {
-    identity: { uid, emailVerified: true },
-    headers: {},
-    data,
-  });
-  return uid;
-}
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
 
 function setBillingMode(page: Page, mode: FakeBillingMode): Promise<void> {
   return page.evaluate(({ key, value }) => localStorage.setItem(key, value), {
@@ -44,12 +26,12 @@ function configureStripe(
   accountId: string,
   changes: Partial<AccountSettings>,
 ): Promise<void> {
-  return configureStripeAccount(getEndpoints(Number(new URL(page.url()).port)), accountId, changes);
+  return configureStripeAccount(getPageEndpoints(page), accountId, changes);
 }
 
 export async function captureTipSheet(context: ScenarioContext): Promise<void> {
   const { page, t, server, openApp, capture } = context;
-  await openApp('/post/takeshi-0', await createMember(server));
+  await openApp('/post/takeshi-0', await createMember(server, { emailVerified: true }));
   await pressButton(page, t('tips.action'));
   await page.getByText(t('tips.shortfall', { count: 50 })).waitFor();
   await capture('tip-short-balance');
@@ -74,7 +56,7 @@ export async function captureTipSheet(context: ScenarioContext): Promise<void> {
 
 export async function captureTipConfirmation(context: ScenarioContext): Promise<void> {
   const { page, t, server, openApp, capture } = context;
-  const uid = await createMember(server);
+  const uid = await createMember(server, { emailVerified: true });
   await purchasePack(server, uid, 'points_500');
   await openApp('/user/shonan', uid);
   await pressButton(page, t('tips.profileAction'));
@@ -104,7 +86,7 @@ export async function captureVerificationPrompts(context: ScenarioContext): Prom
 
 export async function capturePointShop(context: ScenarioContext): Promise<void> {
   const { page, t, server, openApp, capture } = context;
-  const uid = await createMember(server);
+  const uid = await createMember(server, { emailVerified: true });
   await purchasePack(server, uid, 'points_100');
   const storeTxId = await purchasePack(server, uid, 'points_500');
   await tipUser(server, uid, { toId: 'kenji', postId: 'kenji-0', amount: 500 });
@@ -143,7 +125,7 @@ export async function captureEarnings({
   await pressButton(page, t('earnings.request'));
   await capture('earnings-confirmation');
 
-  await page.route('**/Listen/**', () => undefined);
+  await stallReads(page);
   await page.reload();
   await page.getByText(t('earnings.balance')).waitFor();
   await capture('earnings-loading');
@@ -154,7 +136,7 @@ export async function captureEarnings({
 export async function capturePayoutOnboarding(context: ScenarioContext): Promise<void> {
   const { page, t, server, openApp, capture } = context;
   const stripePage = page.frameLocator('iframe');
-  await openApp('/earnings', await createMember(server));
+  await openApp('/earnings', await createMember(server, { emailVerified: true }));
   await page.getByText(t('wallet.emptyTitles.tipsReceived')).waitFor();
   await capture('earnings-empty');
 
@@ -176,7 +158,7 @@ export async function capturePayoutOnboarding(context: ScenarioContext): Promise
 
 export async function capturePayoutStatuses(context: ScenarioContext): Promise<void> {
   const { page, t, server, openApp, capture } = context;
-  const uid = await createMember(server);
+  const uid = await createMember(server, { emailVerified: true });
   const accountId = await enablePayoutAccount(server, uid);
   await grantBalance(server, uid, 'receivedBalance', 12_345);
   await openApp('/earnings', uid);

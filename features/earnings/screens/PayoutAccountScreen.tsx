@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ApiError } from '@/domain/api/errors';
+import { BottomBar } from '@/shared/components/ui/BottomBar';
 import { Button } from '@/shared/components/ui/Button';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
 import { Page } from '@/shared/components/ui/Page';
@@ -17,7 +17,6 @@ import { usePayoutAccountLink } from '../hooks/usePayoutAccountLink';
 /** Stripe's hosted pages. Stripe does not support them in web views, so the browser is always offered. */
 export function PayoutAccountScreen(): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const { WebPage } = useServices().browser;
   const { link, error, renewLink, isOpeningBrowser, openInBrowser } = usePayoutAccountLink();
   const [pageError, setPageError] = useState<ApiError | null>(null);
@@ -52,10 +51,7 @@ export function PayoutAccountScreen(): ReactNode {
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {renderContent()}
       </KeyboardAvoidingView>
-      <View
-        className="gap-2 border-t border-border bg-surface px-4 pt-3"
-        style={{ paddingBottom: insets.bottom + 12 }}
-      >
+      <BottomBar>
         <Typography variant="caption" color="text-muted" className="text-center">
           {t('earnings.browserHint')}
         </Typography>
@@ -67,7 +63,7 @@ export function PayoutAccountScreen(): ReactNode {
           isBusy={isOpeningBrowser}
           onPress={openInBrowser}
         />
-      </View>
+      </BottomBar>
     </Page>
   );
 }
