@@ -124,7 +124,7 @@ describe('Point Shop', () => {
     fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
     await pressButton('Point Shop');
 
-    expect(await screen.findByTestId('wallet-record')).toHaveTextContent(/\+525/);
+    expect(await screen.findByLabelText('Support points, 625')).toBeOnTheScreen();
     await expectBalances(supporter, { supportBalance: 625 });
     expect(await FAKE_BILLING.listUnfinishedPurchases()).toEqual([]);
   });

@@ -1,6 +1,6 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { WALLET_RECORDS_KEY } from '@/features/wallet/hooks/useWalletRecords';
+import { refetchWalletRecords } from '@/features/wallet/hooks/useWalletRecords';
 import { useAccount } from '@/shared/account/account';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { useServices } from '@/shared/services/appServices';
@@ -11,16 +11,15 @@ import { recoverPurchases, type RecoveryResult } from '../services/purchaseFlow'
 /** Recovers unfinished purchases on mount, on reconnection and on each return to the foreground. */
 export function usePurchaseRecovery(): UseQueryResult<RecoveryResult> {
   const { t } = useTranslation();
-  const { firebase, queryClient } = useAccount();
+  const account = useAccount();
   const { billing } = useServices();
 
   async function runRecovery(storeBilling: Billing): Promise<RecoveryResult> {
-    const result = await recoverPurchases(firebase, storeBilling);
+    const result = await recoverPurchases(account.firebase, storeBilling);
     if (result.creditedPoints > 0)
       showToast(t('shop.outcomes.credited', { count: result.creditedPoints }));
     // A pending purchase joins the list without a change of balance, which would refetch it.
-    if (result.hasPendingPurchase)
-      void queryClient.invalidateQueries({ queryKey: WALLET_RECORDS_KEY });
+    if (result.hasPendingPurchase) void refetchWalletRecords(account);
     return result;
   }
 

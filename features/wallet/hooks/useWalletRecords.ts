@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useAccount } from '@/shared/account/account';
+import { useAccount, type Account } from '@/shared/account/account';
 import { usePagedQuery, type PagedItems } from '@/shared/firebase/usePagedQuery';
 import {
   fetchWalletRecords,
@@ -7,7 +7,7 @@ import {
   type WalletRecord,
 } from '../services/walletHistory';
 
-export const WALLET_RECORDS_KEY = ['walletRecords'];
+const WALLET_RECORDS_KEY = ['walletRecords'];
 
 /** Pages a list, and refetches it when `revision`, a value from a listener, changes. */
 export function useWalletRecords(
@@ -22,8 +22,17 @@ export function useWalletRecords(
   // The clean-up also runs on unmount, after which no listener would notice a change.
   useEffect(() => {
     if (revision === undefined) return;
-    return () => void account.queryClient.invalidateQueries({ queryKey: WALLET_RECORDS_KEY });
+    return () => void refetchWalletRecords(account);
   }, [account, revision]);
 
   return records;
+}
+
+export async function refetchWalletRecords({ queryClient }: Account): Promise<void> {
+  // Awaits any request in flight, because Firestore would answer an equal query with its result.
+  await queryClient.refetchQueries(
+    { queryKey: WALLET_RECORDS_KEY, fetchStatus: 'fetching' },
+    { cancelRefetch: false },
+  );
+  await queryClient.invalidateQueries({ queryKey: WALLET_RECORDS_KEY });
 }
