@@ -7,10 +7,12 @@ import {
   type CollectionReference,
   type DocumentData,
   type Query,
+  type SnapshotMetadata,
   type Unsubscribe,
 } from 'firebase/firestore';
-import type { CollectionDefinition } from '@/domain/documents';
+import { idSchema, type CollectionDefinition } from '@/domain/documents';
 import { assertOnline } from '@/shared/network/connectivity';
+import { convertToApiError } from './convertToApiError';
 import type { FirebaseClients } from './firebaseClients';
 
 // Offline, Firestore answers from its empty memory cache as if no document existed. Every read
@@ -36,6 +38,7 @@ export async function fetchDocument<Document>(
   source: CollectionReference<Document>,
   id: string,
 ): Promise<Document | null> {
+  if (!isValidId(id)) return null;
   assertOnline();
   const snapshot = await getDocFromServer(doc(source, id));
   return snapshot.data() ?? null;
@@ -50,28 +53,50 @@ export async function fetchDocuments<Document>(source: Query<Document>): Promise
 export function watchDocument<Document>(
   source: CollectionReference<Document>,
   id: string,
-  { onValue, onError }: Observer<Document | null>,
+  observer: Observer<Document | null>,
 ): Unsubscribe {
+  if (!isValidId(id)) {
+    observer.onValue(null);
+    return () => undefined;
+  }
   return onSnapshot(
     doc(source, id),
     { includeMetadataChanges: true },
-    (snapshot) => {
-      if (!snapshot.metadata.fromCache) onValue(snapshot.data() ?? null);
-    },
-    onError,
+    (snapshot) => reportSnapshot(observer, snapshot.metadata, () => snapshot.data() ?? null),
+    observer.onError,
   );
 }
 
 export function watchDocuments<Document>(
   source: Query<Document>,
-  { onValue, onError }: Observer<Document[]>,
+  observer: Observer<Document[]>,
 ): Unsubscribe {
   return onSnapshot(
     source,
     { includeMetadataChanges: true },
-    (snapshot) => {
-      if (!snapshot.metadata.fromCache) onValue(snapshot.docs.map((document) => document.data()));
-    },
-    onError,
+    ({ metadata, docs }) =>
+      reportSnapshot(observer, metadata, () => docs.map((document) => document.data())),
+    observer.onError,
   );
+}
+
+/** A deep link can carry any text as `id`. An invalid one reads as a missing document. */
+function isValidId(id: string): boolean {
+  return idSchema.safeParse(id).success;
+}
+
+/** An error thrown inside a listener ends the app, so one from `parseValue` goes to `onError`. */
+function reportSnapshot<Value>(
+  { onValue, onError }: Observer<Value>,
+  { fromCache }: SnapshotMetadata,
+  parseValue: () => Value,
+): void {
+  if (fromCache) return;
+  let value: Value;
+  try {
+    value = parseValue();
+  } catch (error) {
+    return onError(convertToApiError(error));
+  }
+  onValue(value);
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { Observer } from './firestoreReads';
+import { watchWithRetry } from './watchWithRetry';
 
 export type Subscribe<Value> = (observer: Observer<Value>) => () => void;
 
@@ -20,7 +21,7 @@ export function useSubscription<Value>(subscribe: Subscribe<Value>): Subscriptio
 
   useEffect(
     () =>
-      subscribe({
+      watchWithRetry(subscribe, {
         onValue: (value) => setLatest({ source: subscribe, value }),
         onError: (error) => setLatest({ source: subscribe, error }),
       }),

@@ -1,11 +1,11 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { getJstDate, getJstDayStart } from '@/domain/time/calendar';
-import { i18n } from './i18n';
+import { getAppLanguage, i18n } from './i18n';
 
 // These read the current language. A component that calls useTranslation re-renders on a change.
 
 function getLocale(): string {
-  return i18n.language === 'ja' ? 'ja-JP' : 'en-GB';
+  return getAppLanguage() === 'ja' ? 'ja-JP' : 'en-GB';
 }
 
 export function formatNumber(value: number): string {

@@ -15,9 +15,11 @@ export function useDeviceStateSync(): void {
   );
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      // iOS reports no change of connection to an app in the background.
+      if (state === 'active') void NetInfo.refresh();
+    });
     return () => subscription.remove();
   }, []);
 }

@@ -1,16 +1,17 @@
 import { openSettings } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
-import { Appearance } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import type { DeviceServices } from './appServices';
 import { NATIVE_BROWSER } from './browser/nativeBrowser';
-import { NativeDatePicker } from './datePicker/NativeDatePicker';
+import { AndroidDatePicker } from './datePicker/AndroidDatePicker';
+import { IosDatePicker } from './datePicker/IosDatePicker';
 import { NATIVE_FILE_SHARER } from './fileSharer/nativeFileSharer';
 import { NATIVE_FILE_STORE } from './fileStore/nativeFileStore';
 import { canShowNativeMap, NativeMap } from './map/NativeMap';
 
 export const NATIVE_DEVICE_SERVICES: DeviceServices = {
   browser: NATIVE_BROWSER,
-  DatePicker: NativeDatePicker,
+  DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
   fileSharer: NATIVE_FILE_SHARER,
   fileStore: NATIVE_FILE_STORE,
   openSystemSettings: openSettings,

@@ -3,7 +3,8 @@ import { enqueuePost } from '@/features/outbox/services/outboxActions';
 import { getOutbox } from '@/features/outbox/services/outboxStore';
 import { cleanUpDraftData, SAVED_DRAFT, saveDraft } from '@/features/composer/services/draft';
 import { buildEmptyPostForm, convertToFormValues } from '@/features/composer/services/postForm';
-import { buildLocalContent, createMemoryStorage } from '../support/outbox';
+import { createMemoryStorage } from '../support/memoryStorage';
+import { buildLocalContent } from '../support/outbox';
 
 let account;
 

@@ -8,7 +8,8 @@ import {
 } from '@/features/outbox/services/outboxActions';
 import { startOutboxSender } from '@/features/outbox/services/outboxSender';
 import { getOutbox } from '@/features/outbox/services/outboxStore';
-import { buildLocalContent, createMemoryStorage } from '../support/outbox';
+import { createMemoryStorage } from '../support/memoryStorage';
+import { buildLocalContent } from '../support/outbox';
 
 const UNREACHABLE = new ApiError('unreachable', 'no reply');
 const AWARD = { pointsAwarded: 16 };

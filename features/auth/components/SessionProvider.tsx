@@ -4,7 +4,8 @@ import { createQueryClient } from '@/shared/network/createQueryClient';
 import { useServices } from '@/shared/services/appServices';
 import { useIsDeviceRejected } from '../hooks/useIsDeviceRejected';
 import { SessionContext } from '../hooks/useSession';
-import { watchSession, type Session } from '../services/watchSession';
+import type { Session } from '../services/session';
+import { watchSession } from '../services/watchSession';
 
 const REJECTED_SESSION: Session = { status: 'device-rejected' };
 

@@ -1,4 +1,4 @@
-import type { Session } from '../services/watchSession';
+import type { Session } from '../services/session';
 import { useSession } from './useSession';
 
 const HOME_PATHS: Record<Session['status'], string> = {

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { Session } from '../services/watchSession';
+import type { Session } from '../services/session';
 
 export const SessionContext = createContext<Session>({ status: 'signed-out' });
 

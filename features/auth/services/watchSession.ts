@@ -1,23 +1,9 @@
 import { onAuthStateChanged } from 'firebase/auth';
-import { USERS, userSchema, type User } from '@/domain/users/user';
-import { cacheUsers } from '@/features/users/services/userCache';
-import { createAccount, type Account } from '@/shared/account/account';
-import { getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
+import { createAccount } from '@/shared/account/account';
 import type { AppServices } from '@/shared/services/appServices';
 import { clearPreviousAccount, readSessionUid, saveSessionUid } from './deviceData';
-import { endSession } from './signOut';
-
-const SAVED_PROFILE = { name: 'profile', version: 1, schema: userSchema };
-
-export type Session =
-  | { status: 'device-rejected' }
-  | { status: 'signed-out' }
-  /** Signed in, and not yet known to have a profile or to lack one. */
-  | { status: 'connecting'; account: Account; error?: Error; retry: () => void }
-  | { status: 'needs-profile'; account: Account }
-  | { status: 'ready'; account: Account; user: User };
-
-type SessionListener = (session: Session) => void;
+import type { SessionListener } from './session';
+import { watchProfile } from './watchProfile';
 
 /** Reports each change of the signed-in account and its profile. Returns an unsubscribe function. */
 export function watchSession(services: AppServices, onSession: SessionListener): () => void {
@@ -52,57 +38,5 @@ export function watchSession(services: AppServices, onSession: SessionListener):
     isActive = false;
     unsubscribeFromAuth();
     unsubscribeFromProfile?.();
-  };
-}
-
-function watchProfile(
-  services: AppServices,
-  account: Account,
-  onSession: SessionListener,
-): () => void {
-  let isActive = true;
-  let hadProfile = false;
-  let unsubscribe: (() => void) | undefined;
-
-  /** Starts from the saved profile, so that the app opens without a connection. */
-  async function subscribe(): Promise<void> {
-    const savedUser = await account.storage.read(SAVED_PROFILE);
-    if (!isActive) return;
-    if (savedUser) {
-      reportProfile(savedUser);
-    } else {
-      onSession({ status: 'connecting', account, retry });
-    }
-
-    unsubscribe?.();
-    unsubscribe = watchDocument(getCollection(account.firebase, USERS), account.uid, {
-      onValue: handleServerProfile,
-      onError: (error) => onSession({ status: 'connecting', account, error, retry }),
-    });
-  }
-
-  /** Only the server's own answer ends a session. An unreachable server gives none. */
-  function handleServerProfile(user: User | null): void {
-    const isDeleted = user ? user.status === 'deleted' : hadProfile;
-    if (isDeleted) return void endSession(services, account);
-    if (!user) return onSession({ status: 'needs-profile', account });
-    void account.storage.write(SAVED_PROFILE, user);
-    reportProfile(user);
-  }
-
-  function reportProfile(user: User): void {
-    hadProfile = true;
-    cacheUsers(account, [user]);
-    onSession({ status: 'ready', account, user });
-  }
-
-  function retry(): void {
-    void subscribe();
-  }
-
-  void subscribe();
-  return () => {
-    isActive = false;
-    unsubscribe?.();
   };
 }

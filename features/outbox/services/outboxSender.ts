@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { ApiError } from '@/domain/api/errors';
 import { convertToApiError } from '@/shared/firebase/convertToApiError';
+import { applyTimeout } from '@/shared/time/applyTimeout';
 import { recordFailure, runNextStep, type StepContext } from './outboxSteps';
 import type { QueuedPost } from './queuedPost';
 
@@ -46,7 +46,7 @@ export function startOutboxSender(options: Omit<StepContext, 'awaitReply'>): () 
   }
 
   async function awaitReply<Reply>(request: Promise<Reply>): Promise<Reply> {
-    const reply = await applyTimeout(request);
+    const reply = await applyTimeout(request, REPLY_TIMEOUT_MS);
     // After a sign-out, storing the reply would bring back the account's cleared data.
     if (isStopped) throw new Error('the outbox sender stopped during a request');
     return reply;
@@ -68,14 +68,4 @@ export function startOutboxSender(options: Omit<StepContext, 'awaitReply'>): () 
     clearTimeout(retryTimer);
     for (const unsubscribe of unsubscribeFunctions) unsubscribe();
   };
-}
-
-function applyTimeout<Reply>(request: Promise<Reply>): Promise<Reply> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new ApiError('unreachable', `no reply within ${REPLY_TIMEOUT_MS} ms`)),
-      REPLY_TIMEOUT_MS,
-    );
-    request.finally(() => clearTimeout(timer)).then(resolve, reject);
-  });
 }

@@ -7,6 +7,7 @@ import {
 } from 'expo-image-picker';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { ApiError } from '@/domain/api/errors';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { FullScreenModal } from '@/shared/components/ui/FullScreenModal';
@@ -47,8 +48,7 @@ export function usePhotoSources(
   }
 
   async function openLibrary(): Promise<void> {
-    const { granted } = await requestMediaLibraryPermissionsAsync();
-    if (!granted) return setModal('permission');
+    if (!(await requestLibraryAccess())) return setModal('permission');
     const { assets } = await launchImageLibraryAsync(libraryOptions).catch((cause: unknown) => {
       throw new ApiError('photo-invalid', `the picked file cannot be read: ${String(cause)}`);
     });
@@ -90,6 +90,11 @@ export function usePhotoSources(
   );
 
   return { openSource, isBusy: isPending, errorMessage: error && translateError(error), modals };
+}
+
+/** Android's picker needs no permission, and app.config.js blocks those that Android 12 would ask for. */
+async function requestLibraryAccess(): Promise<boolean> {
+  return Platform.OS === 'android' || (await requestMediaLibraryPermissionsAsync()).granted;
 }
 
 /** A form that is submitted while this is true would lack the photos being imported. */

@@ -2,11 +2,12 @@ import {
   Accuracy,
   getCurrentPositionAsync,
   requestForegroundPermissionsAsync,
-  type LocationObject,
 } from 'expo-location';
 import { findNearestLandmark } from '@/domain/places/findNearestLandmark';
 import type { Landmark } from '@/domain/places/place';
+import { applyTimeout } from '@/shared/time/applyTimeout';
 
+// expo-location has no timeout of its own.
 const POSITION_TIMEOUT_MS = 20_000;
 
 /**
@@ -17,20 +18,8 @@ export async function locateNearestLandmark(): Promise<Landmark | 'denied' | 'di
   const { granted } = await requestForegroundPermissionsAsync();
   if (!granted) return 'denied';
 
-  const { coords } = await readPosition();
+  // High accuracy uses GPS, which works without a network.
+  const request = getCurrentPositionAsync({ accuracy: Accuracy.High });
+  const { coords } = await applyTimeout(request, POSITION_TIMEOUT_MS);
   return findNearestLandmark({ lat: coords.latitude, lng: coords.longitude }) ?? 'distant';
-}
-
-function readPosition(): Promise<LocationObject> {
-  return new Promise((resolve, reject) => {
-    // expo-location has no timeout of its own.
-    const timeout = setTimeout(
-      () => reject(new Error(`no position within ${POSITION_TIMEOUT_MS} ms`)),
-      POSITION_TIMEOUT_MS,
-    );
-    // High accuracy uses GPS, which works without a network.
-    void getCurrentPositionAsync({ accuracy: Accuracy.High })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timeout));
-  });
 }

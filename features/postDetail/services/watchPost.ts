@@ -1,4 +1,3 @@
-import { idSchema } from '@/domain/documents';
 import { POSTS, type Post } from '@/domain/posts/post';
 import { evictPost } from '@/features/posts/services/postCache';
 import { preloadPostCards } from '@/features/posts/services/preloadPostCards';
@@ -29,11 +28,6 @@ export function watchPost(
     observer.onError(error);
   }
 
-  // A deep link can carry any text as `postId`.
-  if (!idSchema.safeParse(postId).success) {
-    reportUnavailable();
-    return () => undefined;
-  }
   return watchDocument(getCollection(account.firebase, POSTS), postId, {
     onValue: receivePost,
     onError: receiveError,

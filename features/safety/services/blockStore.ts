@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { createStore } from 'zustand';
 import { blockSchema, type Block } from '@/domain/safety/block';
 import { defineAccountValue, type Account } from '@/shared/account/account';
+import { watchWithRetry } from '@/shared/firebase/watchWithRetry';
 import { watchBlocks } from './blockRepository';
 
 const SAVED_BLOCKS = { name: 'blocks', version: 1, schema: z.array(blockSchema) };
-const RESUBSCRIBE_DELAY_MS = 10_000;
 
 interface BlockState {
   /** The users whom the account blocks, and those who block it. */
@@ -30,24 +30,15 @@ export async function restoreBlocks(account: Account): Promise<void> {
   if (blocks) getBlockStore(account).setState(buildBlockState(account.uid, blocks));
 }
 
-/** Keeps the store and the device's copy current. Returns an unsubscribe function. */
+/** Keeps the store and the device's copy current. After an error, the last known blocks apply. */
 export function syncBlocks(account: Account): () => void {
-  let unsubscribe: () => void;
-
-  function subscribe(): void {
-    unsubscribe = watchBlocks(account.firebase, account.uid, {
+  return watchWithRetry<Block[]>(
+    (observer) => watchBlocks(account.firebase, account.uid, observer),
+    {
       onValue: (blocks) => {
         getBlockStore(account).setState(buildBlockState(account.uid, blocks));
         void account.storage.write(SAVED_BLOCKS, blocks);
       },
-      // An error ends the listener. The last known blocks apply until it is back.
-      onError: () => {
-        const timeout = setTimeout(subscribe, RESUBSCRIBE_DELAY_MS);
-        unsubscribe = () => clearTimeout(timeout);
-      },
-    });
-  }
-
-  subscribe();
-  return () => unsubscribe();
+    },
+  );
 }

@@ -7,6 +7,7 @@ import { SessionProvider } from '@/features/auth/components/SessionProvider';
 import { useSession } from '@/features/auth/hooks/useSession';
 import { useLanguageSync } from '@/features/settings/hooks/useLanguageSync';
 import { WORDMARK_FONT } from '@/shared/components/brand/Wordmark';
+import { useFirestoreNetworkSync } from '@/shared/firebase/useFirestoreNetworkSync';
 import { useDeviceStateSync } from '@/shared/network/useDeviceStateSync';
 import { useAppliedPreferences } from '@/shared/preferences/useAppliedPreferences';
 import { useTheme } from '@/shared/theme/useTheme';
@@ -20,6 +21,7 @@ export function RootLayout(): ReactNode {
   const arePreferencesLoaded = useAppliedPreferences();
   const isReady = arePreferencesLoaded && (areFontsLoaded || fontError !== null);
   useDeviceStateSync();
+  useFirestoreNetworkSync();
 
   return (
     <UiProviders>

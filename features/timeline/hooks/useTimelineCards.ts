@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Category } from '@/domain/posts/categories';
 import type { Post } from '@/domain/posts/post';
+import { usePublicationCleanup } from '@/features/outbox/hooks/usePublicationCleanup';
 import { getOutbox } from '@/features/outbox/services/outboxStore';
 import { useAccount } from '@/shared/account/account';
 import {
@@ -23,6 +24,7 @@ export function useTimelineCards(posts: Post[] | null, category: Category | null
     })),
   );
 
+  usePublicationCleanup();
   useEffect(() => {
     const { publications } = outbox.getState();
     const remaining = publications.filter((entry) => isAwaitingDelivery(entry, posts ?? []));

@@ -16,6 +16,7 @@ import {
   watchDocuments,
   type Observer,
 } from '@/shared/firebase/firestoreReads';
+import { watchWithRetry } from '@/shared/firebase/watchWithRetry';
 import { TIMELINE_PAGE_SIZE } from './timelinePages';
 
 function buildPageQuery(firebase: FirebaseClients, category: Category | null): Query<Post> {
@@ -34,7 +35,11 @@ export function watchNewestPage(
   category: Category | null,
   observer: Observer<Post[]>,
 ): () => void {
-  return watchDocuments(buildPageQuery(firebase, category), observer);
+  const pageQuery = buildPageQuery(firebase, category);
+  return watchWithRetry<Post[]>(
+    (pageObserver) => watchDocuments(pageQuery, pageObserver),
+    observer,
+  );
 }
 
 export function fetchPageAfter(

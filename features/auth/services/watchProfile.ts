@@ -1,0 +1,68 @@
+import { USERS, userSchema, type User } from '@/domain/users/user';
+import { cacheUsers } from '@/features/users/services/userCache';
+import type { Account } from '@/shared/account/account';
+import { getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
+import { watchWithRetry } from '@/shared/firebase/watchWithRetry';
+import type { AppServices } from '@/shared/services/appServices';
+import type { SessionListener } from './session';
+import { endSession } from './signOut';
+
+const SAVED_PROFILE = { name: 'profile', version: 1, schema: userSchema };
+
+/** Reports the session of a signed-in `account` as its profile changes. */
+export function watchProfile(
+  services: AppServices,
+  account: Account,
+  onSession: SessionListener,
+): () => void {
+  let isActive = true;
+  let profileStatus: 'unknown' | 'missing' | 'present' = 'unknown';
+  let unsubscribe: (() => void) | undefined;
+
+  function restartListener(): void {
+    reportConnecting();
+    unsubscribe?.();
+    unsubscribe = watchWithRetry<User | null>(
+      (observer) => watchDocument(getCollection(account.firebase, USERS), account.uid, observer),
+      { onValue: handleServerProfile, onError: reportConnecting },
+    );
+  }
+
+  /** Once the profile's status is known, a failed listener must not close the open screens. */
+  function reportConnecting(error?: Error): void {
+    if (profileStatus !== 'unknown') return;
+    onSession({ status: 'connecting', account, error, retry: restartListener });
+  }
+
+  /** Only the server's own answer ends a session. An unreachable server gives none. */
+  function handleServerProfile(user: User | null): void {
+    const isDeleted = user ? user.status === 'deleted' : profileStatus === 'present';
+    if (isDeleted) {
+      void endSession(services, account);
+    } else if (user) {
+      void account.storage.write(SAVED_PROFILE, user);
+      reportProfile(user);
+    } else {
+      profileStatus = 'missing';
+      onSession({ status: 'needs-profile', account });
+    }
+  }
+
+  function reportProfile(user: User): void {
+    profileStatus = 'present';
+    cacheUsers(account, [user]);
+    onSession({ status: 'ready', account, user });
+  }
+
+  // The saved profile opens the app without a connection.
+  void account.storage.read(SAVED_PROFILE).then((savedUser) => {
+    if (!isActive) return;
+    if (savedUser) reportProfile(savedUser);
+    restartListener();
+  });
+
+  return () => {
+    isActive = false;
+    unsubscribe?.();
+  };
+}

@@ -1,0 +1,29 @@
+import type { Observer } from './firestoreReads';
+
+const RETRY_DELAY_MS = 10_000;
+
+/** An error ends a Firestore listener. This reports the error, and subscribes again after a delay. */
+export function watchWithRetry<Value>(
+  subscribe: (observer: Observer<Value>) => () => void,
+  { onValue, onError }: Pick<Observer<Value>, 'onValue'> & Partial<Observer<Value>>,
+): () => void {
+  let isActive = true;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let unsubscribe = subscribe({ onValue, onError: scheduleRetry });
+
+  function scheduleRetry(error: Error): void {
+    if (!isActive) return;
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(() => {
+      unsubscribe();
+      unsubscribe = subscribe({ onValue, onError: scheduleRetry });
+    }, RETRY_DELAY_MS);
+    onError?.(error);
+  }
+
+  return () => {
+    isActive = false;
+    clearTimeout(retryTimer);
+    unsubscribe();
+  };
+}
