@@ -1,16 +1,16 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
-import { getLocales } from 'expo-localization';
+import { getLocales, type Locale } from 'expo-localization';
 import { createInstance } from 'i18next';
 import type { Language } from '@/domain/users/settings';
 import { I18N_OPTIONS } from './options';
 
 export const i18n = createInstance();
 
-void i18n.init({ ...I18N_OPTIONS, lng: getSystemLanguage() });
+void i18n.init({ ...I18N_OPTIONS, lng: selectLanguage(getLocales()) });
 
-export function getSystemLanguage(): Language {
-  return getLocales()[0].languageCode === 'ja' ? 'ja' : 'en';
+export function selectLanguage([preferredLocale]: Locale[]): Language {
+  return preferredLocale?.languageCode === 'ja' ? 'ja' : 'en';
 }
 
 export function getAppLanguage(): Language {

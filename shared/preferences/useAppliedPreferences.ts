@@ -1,5 +1,6 @@
+import { useLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
-import { getSystemLanguage, i18n } from '@/shared/i18n/i18n';
+import { i18n, selectLanguage } from '@/shared/i18n/i18n';
 import { useServices } from '@/shared/services/appServices';
 import { loadPreferences, usePreferences } from './preferences';
 
@@ -7,15 +8,21 @@ import { loadPreferences, usePreferences } from './preferences';
 export function useAppliedPreferences(): boolean {
   const { setNativeColorScheme } = useServices();
   const [isLoaded, setIsLoaded] = useState(false);
+  const { language, appearance } = usePreferences();
+  // Android can change the system's language without restarting the app.
+  const systemLanguage = selectLanguage(useLocales());
 
   useEffect(() => {
-    const unsubscribe = usePreferences.subscribe(({ language, appearance }) => {
-      void i18n.changeLanguage(language === 'system' ? getSystemLanguage() : language);
-      setNativeColorScheme(appearance === 'system' ? 'unspecified' : appearance);
-    });
     void loadPreferences().finally(() => setIsLoaded(true));
-    return unsubscribe;
-  }, [setNativeColorScheme]);
+  }, []);
+
+  useEffect(() => {
+    void i18n.changeLanguage(language === 'system' ? systemLanguage : language);
+  }, [language, systemLanguage]);
+
+  useEffect(() => {
+    setNativeColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance, setNativeColorScheme]);
 
   return isLoaded;
 }

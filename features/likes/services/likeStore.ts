@@ -10,7 +10,7 @@ export interface LikeState {
 interface LikeEntry {
   /** As the server last confirmed it. */
   isLiked: boolean;
-  /** Restored from the device, so the next page fetches it again. */
+  /** Restored from the device or left by a failed request, so the next page fetches it again. */
   isStale?: boolean;
   /** What the button shows while a request is in flight. */
   optimistic?: LikeState;

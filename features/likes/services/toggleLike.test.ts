@@ -41,7 +41,7 @@ test('toggleLike rolls back a refused like', async () => {
 
   await expect(toggleLike(account, post)).rejects.toMatchObject({ code: 'blocked' });
 
-  expect(getLikeStore(account).getState().post).toEqual({ isLiked: false });
+  expect(getLikeStore(account).getState().post).toEqual({ isLiked: false, isStale: true });
   expect(getPostCache(account).getState().post.likeCount).toBe(3);
 });
 

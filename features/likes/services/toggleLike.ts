@@ -28,14 +28,16 @@ export async function toggleLike(account: Account, post: Post): Promise<void> {
 async function sendUntilConfirmed(account: Account, post: Post, wasLiked: boolean): Promise<void> {
   const store = getLikeStore(account);
   let isLiked = wasLiked;
+  let isStale = true;
   try {
     while (store.getState()[post.id]?.optimistic?.isLiked === !isLiked) {
       await callFunction(account.firebase, setLikeContract, { postId: post.id, isLiked: !isLiked });
       isLiked = !isLiked;
     }
+    isStale = false;
   } finally {
     updateCachedLikeCount(account, post, Number(isLiked) - Number(wasLiked));
-    store.setState({ [post.id]: { isLiked } });
+    store.setState({ [post.id]: { isLiked, isStale } });
   }
 }
 
