@@ -40,7 +40,7 @@ module.exports = {
   },
   extra: { hasAndroidMapKey: Boolean(ANDROID_MAP_KEY) },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-camera',
       { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },

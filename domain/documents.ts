@@ -7,7 +7,11 @@ export interface CollectionDefinition<Document> {
 }
 
 /** One path segment. Firestore reserves ids that start and end with two underscores. */
-export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
+export const idSchema = z
+  .string()
+  .regex(/^[A-Za-z0-9][\w-]{0,199}$/)
+  // Clients choose ids, and the app's stores are objects keyed by them.
+  .refine((id) => !(id in Object.prototype));
 
 const timestampSchema = z.custom<{ toDate: () => Date }>(
   (value) => typeof value === 'object' && value !== null && 'toDate' in value,

@@ -106,6 +106,15 @@ test('watchCommentPages loses no comment when a reply enters an earlier page', a
   expect(pages.items.map(({ id }) => id)).toEqual([firstId, reply.id, ...otherIds]);
 });
 
+test('watchNotificationPages reports a document that it cannot parse as an error', async () => {
+  const notification = { type: 'unknown', userId: user.id, createdAt: new Date() };
+  await server.firestore.doc('notifications/unknown').set(notification);
+
+  watchNotificationPages(account, observer);
+
+  await expect(waitForItemCount(1)).rejects.toMatchObject({ code: 'internal' });
+});
+
 test('watchNotificationPages reads at most 60 documents in 3 calls', async () => {
   const profile = await user.readProfile();
   const batch = server.firestore.batch();

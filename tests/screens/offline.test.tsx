@@ -3,7 +3,11 @@ import { createMemoryMediaStore } from '@/dev/standIns/memoryMediaStore';
 import { POSTS } from '@/domain/posts/post';
 import { getJstDate } from '@/domain/time/calendar';
 import { USERS } from '@/domain/users/user';
-import { enqueuePost, updateQueuedPost } from '@/features/outbox/services/outboxActions';
+import {
+  discardQueuedPost,
+  enqueuePost,
+  updateQueuedPost,
+} from '@/features/outbox/services/outboxActions';
 import { getOutbox } from '@/features/outbox/services/outboxStore';
 import { createAccount } from '@/shared/account/account';
 import { composeLitterPickup, findAlert, pressButton } from '../support/app/actions';
@@ -71,6 +75,37 @@ test('a queued card shows that the upload resumes at the photo that failed', asy
   mediaStore.delayUploads();
 
   expect(await screen.findByRole('progressbar', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
+});
+
+test('a queued card leaves the timeline when its post is published as hidden', async () => {
+  await writeDocument(USERS, user.id, { isUnderReview: true });
+  await enqueuePost(getOutbox(createAccount(user.id)), 'post', buildLocalContent());
+
+  await launchApp({ user });
+  await findAlert('+16 points');
+
+  await waitFor(() => expect(screen.queryByTestId('queued-post-card')).not.toBeOnTheScreen());
+});
+
+test('the sign-out warning counts waiting and refused posts, but no discarded one', async () => {
+  const linkedUser = await createTestUser({ email: 'taro@example.com' });
+  await launchApp({ user: linkedUser });
+  await screen.findByLabelText('Rank C, 0 points');
+  await quitApp();
+  const outbox = getOutbox(createAccount(linkedUser.id));
+  for (const id of ['waiting', 'refused', 'discarded'])
+    await enqueuePost(outbox, id, buildLocalContent());
+  await updateQueuedPost(outbox, 'refused', () => ({
+    refusal: { code: 'photo-invalid', values: {} },
+  }));
+  await discardQueuedPost(outbox, 'discarded');
+  await setAirplaneMode(true);
+  await launchApp({ path: '/settings' });
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/2 posts have not been uploaded yet/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Sign out and lose data' })).toBeOnTheScreen();
 });
 
 describe('a post that has waited over 30 days', () => {

@@ -1,5 +1,5 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking, Share } from 'react-native';
 import { fillField, findAlert, pressButton } from '../support/app/actions';
 import { launchApp } from '../support/app/launchApp';
 import { setAirplaneMode } from '../support/app/network';
@@ -29,6 +29,12 @@ function openDeepLink(user, postId = post.id) {
   return launchApp({ user, path: `/post/${postId}` });
 }
 
+async function signUp() {
+  await pressButton('Continue anonymously');
+  await fillField('Display name', 'Aoi');
+  await pressButton('Get started');
+}
+
 async function selectMenuAction(name) {
   await pressButton('More options');
   await pressButton(name);
@@ -46,9 +52,20 @@ describe('Post Detail', () => {
   test("opens from a newcomer's link after Profile Setup", async () => {
     await launchApp({ path: `/post/${post.id}` });
 
-    await pressButton('Continue anonymously');
-    await fillField('Display name', 'Aoi');
-    await pressButton('Get started');
+    await signUp();
+
+    expect(await screen.findByTestId('post-detail')).toHaveTextContent(/Night round/);
+  });
+
+  test('opens after Profile Setup from a link that arrived while Welcome was open', async () => {
+    Linking.addEventListener.mockClear();
+    await launchApp();
+    await screen.findByRole('button', { name: 'Continue anonymously' });
+    const event = { url: `ichizen://post/${post.id}` };
+
+    for (const [, listener] of Linking.addEventListener.mock.calls)
+      await act(async () => listener(event));
+    await signUp();
 
     expect(await screen.findByTestId('post-detail')).toHaveTextContent(/Night round/);
   });

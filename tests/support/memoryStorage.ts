@@ -1,9 +1,10 @@
-/** A DeviceStorage for tests that run in Node. */
+/** A DeviceStorage that serialises and parses like the real one. */
 export function createMemoryStorage() {
-  const values = new Map();
+  const jsonByName = new Map();
   return {
-    read: async ({ name }) => values.get(name) ?? null,
-    write: async ({ name }, value) => void values.set(name, value),
-    remove: async ({ name }) => void values.delete(name),
+    read: async ({ name, schema }) =>
+      jsonByName.has(name) ? schema.parse(JSON.parse(jsonByName.get(name))) : null,
+    write: async ({ name }, value) => void jsonByName.set(name, JSON.stringify(value)),
+    remove: async ({ name }) => void jsonByName.delete(name),
   };
 }

@@ -1,11 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
-import { cleanup, render } from '@testing-library/react-native';
+import { cleanupAsync, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence, signInWithCustomToken } from 'firebase/auth';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { createDevServices } from '@/dev/client/createDevServices';
 import { hideToast } from '@/shared/components/ui/toastStore';
 import { ServicesContext } from '@/shared/services/appServices';
@@ -35,13 +33,10 @@ export async function launchApp({ user, path = '/', services: overrides } = {}) 
     }),
     ...overrides,
   };
-  const { auth, firestore } = services.firebase;
+  const { auth } = services.firebase;
   if (user) await signInWithCustomToken(auth, await server.auth.createCustomToken(user.id));
 
-  const unsubscribe = NetInfo.addEventListener(({ isConnected }) =>
-    isConnected ? enableNetwork(firestore) : disableNetwork(firestore),
-  );
-  runningApp = { firebaseApp: auth.app, unsubscribe };
+  runningApp = auth.app;
   render(
     <ServicesContext value={services}>
       <ExpoRoot context={getMockContext('app')} location={path} />
@@ -53,9 +48,8 @@ export async function launchApp({ user, path = '/', services: overrides } = {}) 
 /** Ends the app as the system would: nothing in memory survives. */
 export async function quitApp() {
   if (!runningApp) return;
-  cleanup();
+  await cleanupAsync();
   hideToast();
-  runningApp.unsubscribe();
-  await deleteApp(runningApp.firebaseApp);
+  await deleteApp(runningApp);
   runningApp = undefined;
 }

@@ -14,7 +14,7 @@ beforeEach(() => {
   isConnected = true;
 });
 
-/** Works before and after launchApp, which also disconnects the Firestore SDK. */
+/** Works before and after launchApp. */
 export async function setAirplaneMode(isOn) {
   isConnected = !isOn;
   await act(() => Promise.all([...listeners].map((listener) => listener({ isConnected }))));
