@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, type CollectionDefinition } from '../documents';
+import { visibilitySchema } from '../moderation/visibilitySchema';
 import { buildTextSchema } from '../text/userText';
 
 export const MAX_COMMENT_LENGTH = 300;
@@ -17,9 +18,7 @@ const commentSchema = z.object({
   /** See buildSortKey. */
   sortKey: z.string(),
   createdAt: instantSchema,
-  status: z.enum(['visible', 'hidden', 'deleted']),
-  /** `author` means that the author is suspended or under review. */
-  hiddenReason: z.enum(['reports', 'moderator', 'author']).nullable(),
+  ...visibilitySchema.shape,
 });
 export type Comment = z.infer<typeof commentSchema>;
 

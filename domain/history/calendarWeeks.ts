@@ -1,10 +1,9 @@
+import { daysInWeek } from 'date-fns/constants';
 import { getWeekStart, shiftDate } from '../time/calendar';
 import { isDateInRange } from '../posts/activityDate';
 import type { Post } from '../posts/post';
 import { filterCountedPosts } from './activityTotals';
 import { getPeriodRange, type Period } from './period';
-
-const DAYS_PER_WEEK = 7;
 
 export interface CalendarDay {
   date: string;
@@ -32,9 +31,9 @@ export function buildCalendarWeeks(month: Period, posts: Post[]): CalendarDay[][
   let monday = getWeekStart(range.firstDate);
   while (monday <= range.lastDate) {
     weeks.push(
-      Array.from({ length: DAYS_PER_WEEK }, (_, index) => buildDay(shiftDate(monday, index))),
+      Array.from({ length: daysInWeek }, (_, index) => buildDay(shiftDate(monday, index))),
     );
-    monday = shiftDate(monday, DAYS_PER_WEEK);
+    monday = shiftDate(monday, daysInWeek);
   }
   return weeks;
 }

@@ -1,11 +1,9 @@
-import type { Post } from '../posts/post';
 import type { User } from '../users/user';
 import type { ModerationCase } from './moderationCase';
+import type { Visibility } from './visibilitySchema';
 
 const AUTO_HIDE_REPORT_COUNT = 3;
 
-/** The fields by which rules and queries decide who sees a post or a comment. */
-export type Visibility = Pick<Post, 'status' | 'hiddenReason'>;
 type CaseHiddenReason = 'reports' | 'moderator' | null;
 
 export function isUserHidden(user: Pick<User, 'status' | 'isUnderReview'>): boolean {

@@ -4,7 +4,7 @@ import { placeSchema } from './place';
 
 export const MAX_PLACE_LABEL_LENGTH = 40;
 
-export const placeLabelSchema = buildTextSchema({
+const placeLabelSchema = buildTextSchema({
   minLength: 1,
   maxLength: MAX_PLACE_LABEL_LENGTH,
   tooShort: 'placeRequired',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import prefectures from './data/prefectures.json';
 
-export interface Prefecture {
+interface Prefecture {
   /** JIS X 0401 code, `01` to `47`. */
   code: string;
   name: string;

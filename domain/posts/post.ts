@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { countsSchema } from '../counts';
 import { instantSchema, type CollectionDefinition } from '../documents';
+import { visibilitySchema } from '../moderation/visibilitySchema';
 import { buildPlaceFields, placeSchema } from '../places/place';
 import { getJstMonth } from '../time/calendar';
 import { categorySchema } from './categories';
@@ -22,9 +23,7 @@ export const postSchema = z.object({
   composedAt: instantSchema,
   createdAt: instantSchema,
   editedAt: instantSchema.nullable(),
-  status: z.enum(['visible', 'hidden', 'deleted']),
-  /** `author` means that the author is suspended or under review. */
-  hiddenReason: z.enum(['reports', 'moderator', 'author']).nullable(),
+  ...visibilitySchema.shape,
   likeCount: z.int(),
   commentCount: z.int(),
   /** Activity points, without likes. 0 for a post over the daily cap. */

@@ -24,6 +24,11 @@ export const contentSnapshotSchema = z.discriminatedUnion('type', [
   userSchema.pick({ displayName: true, avatarUrl: true }).extend({ type: z.literal('user') }),
 ]);
 
+export function listSnapshotPhotoUrls(snapshot: Report['snapshot']): string[] {
+  if (snapshot.type === 'post') return snapshot.photoUrls;
+  return snapshot.type === 'user' && snapshot.avatarUrl !== null ? [snapshot.avatarUrl] : [];
+}
+
 const reportSchema = reportTargetSchema.extend({
   id: z.string(),
   /** `null` once the reporter's account is deleted. */

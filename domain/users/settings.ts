@@ -5,7 +5,7 @@ export const languageSchema = z.enum(['en', 'ja']);
 export type Language = z.infer<typeof languageSchema>;
 
 /** Private, and written by its owner one field at a time, so every field has a default. */
-export const settingsSchema = z.object({
+const settingsSchema = z.object({
   /** The language of the text that the server sends. */
   language: languageSchema.default('ja'),
   pushLikes: z.boolean().default(true),

@@ -1,11 +1,10 @@
+import { daysInWeek } from 'date-fns/constants';
 import { getJstDate, getWeekStart, shiftDate } from '../time/calendar';
 import type { Statistics } from './statistics';
 
-const DAYS_PER_WEEK = 7;
-
 /** Returns the Monday of the JST week that is `weekOffset` weeks before the week of `now`. */
 export function getPastWeekStart(now: Date, weekOffset: number): string {
-  return getWeekStart(shiftDate(getJstDate(now), -weekOffset * DAYS_PER_WEEK));
+  return getWeekStart(shiftDate(getJstDate(now), -weekOffset * daysInWeek));
 }
 
 /** Returns the Mondays of the weeks that have a visible post, in ascending order. */
@@ -20,7 +19,7 @@ export function getActiveWeeks({ postCountByWeek }: Statistics): string[] {
 function getStreakLengths(statistics: Statistics): Map<string, number> {
   const lengths = new Map<string, number>();
   for (const weekStart of getActiveWeeks(statistics)) {
-    lengths.set(weekStart, (lengths.get(shiftDate(weekStart, -DAYS_PER_WEEK)) ?? 0) + 1);
+    lengths.set(weekStart, (lengths.get(shiftDate(weekStart, -daysInWeek)) ?? 0) + 1);
   }
   return lengths;
 }

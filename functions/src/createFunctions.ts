@@ -5,7 +5,13 @@ import type { ServerServices } from './runtime/services';
 
 /** Binds every function to `services`, and returns the Cloud Functions by name. */
 export function createFunctions(services: ServerServices): Record<string, unknown> {
-  setGlobalOptions({ region: FUNCTIONS_REGION });
+  setGlobalOptions({
+    region: FUNCTIONS_REGION,
+    // An instance serves 80 requests at once, each of which can hold several copies of a 1 MB photo.
+    memory: '512MiB',
+    // Bounds the cost of the endpoints that need no App Check token.
+    maxInstances: 10,
+  });
   return Object.fromEntries(
     FUNCTION_DEFINITIONS.map(({ name, createFunction }) => [name, createFunction(services)]),
   );

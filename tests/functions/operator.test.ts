@@ -22,6 +22,15 @@ test('grant-moderator refuses an anonymous member', async () => {
   await expect(runCommand('grant-moderator', user.id)).rejects.toThrow('needs a verified e-mail');
 });
 
+test('grant-moderator ignores an account that has not verified the address', async () => {
+  const user = await createTestUser({ email: 'riku@example.com' });
+  await server.auth.updateUser(user.id, { email: 'naomi@example.com', emailVerified: false });
+
+  await expect(runCommand('grant-moderator', 'naomi@example.com')).rejects.toThrow(
+    'matches no profile',
+  );
+});
+
 test('revoke-moderator makes a moderator a member', async () => {
   const moderator = await createTestModerator();
 

@@ -3,6 +3,7 @@ import { createRecordingPushSenders } from '@/dev/push/recordingPushSenders';
 import { DEVICE_TOKENS } from '@/domain/push/deviceToken';
 import { BLOCKS, buildBlock, getBlockId } from '@/domain/safety/block';
 import { SETTINGS } from '@/domain/users/settings';
+import { USERS } from '@/domain/users/user';
 import { onNotificationWritten } from '@/functions/src/push/onNotificationWritten';
 import { registerDeviceToken } from '@/functions/src/push/registerDeviceToken';
 import { unregisterDeviceToken } from '@/functions/src/push/unregisterDeviceToken';
@@ -92,6 +93,14 @@ describe('onNotificationWritten', () => {
     await deliverEvent({ after: buildNotification('comment') });
 
     expect(sends).toEqual([]);
+  });
+
+  test('leaves out the name of a user under review', async () => {
+    await writeDocument(USERS, actor.id, { isUnderReview: true });
+
+    await deliverEvent({ after: buildNotification('like') });
+
+    expect(sends).toMatchObject([{ title: 'Ichizen' }]);
   });
 
   test('sends once for a redelivered event', async () => {

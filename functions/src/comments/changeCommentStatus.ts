@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { COMMENTS, type Comment } from '@/domain/comments/comment';
+import type { Visibility } from '@/domain/moderation/visibilitySchema';
 import { deleteCommentNotifications } from '../notifications/commentNotifications';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
@@ -13,7 +14,7 @@ export function changeCommentStatus(
   services: ServerServices,
   transaction: Transaction,
   comment: Comment,
-  { status, hiddenReason }: Pick<Comment, 'status' | 'hiddenReason'>,
+  { status, hiddenReason }: Visibility,
 ): void {
   if (comment.status === 'deleted') return;
 

@@ -2,7 +2,7 @@ import { ApiError } from '@/domain/api/errors';
 import { COMMENTS, deleteCommentContract } from '@/domain/comments/comment';
 import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
-import { getCollection, runTransaction } from '../runtime/database';
+import { readDocument, runTransaction } from '../runtime/database';
 import { changeCommentStatus } from './changeCommentStatus';
 
 export const deleteComment = defineCallable({
@@ -11,8 +11,7 @@ export const deleteComment = defineCallable({
   dailyLimit: 500,
   handle: ({ services, caller, input: { commentId } }) =>
     runTransaction(services, async (transaction) => {
-      const reference = getCollection(services, COMMENTS).doc(commentId);
-      const comment = (await transaction.get(reference)).data();
+      const comment = await readDocument(services, transaction, COMMENTS, commentId);
       if (!comment) {
         throw new ApiError('comment-unavailable', `commentId (${commentId}) does not exist`);
       }

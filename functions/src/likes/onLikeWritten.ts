@@ -4,7 +4,7 @@ import { isPostSettled } from '@/domain/posts/settlement';
 import { USERS } from '@/domain/users/user';
 import { notifyLike } from '../notifications/notifyLike';
 import { savePost } from '../posts/savePost';
-import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
+import { fetchDocument, readDocument, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 import { defineTrigger } from '../runtime/trigger';
 
@@ -24,7 +24,7 @@ export const onLikeWritten = defineTrigger({
 
 function resettlePost(services: ServerServices, postId: string): Promise<void> {
   return runTransaction(services, async (transaction) => {
-    const post = (await transaction.get(getCollection(services, POSTS).doc(postId))).data();
+    const post = await readDocument(services, transaction, POSTS, postId);
     const author = post && (await fetchDocument(services, USERS, post.authorId));
     if (author) savePost(services, transaction, { author, before: post, after: post });
   });

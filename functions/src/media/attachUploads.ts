@@ -4,7 +4,8 @@ import { parseUploadId } from '@/domain/media/uploadUrl';
 import type { User } from '@/domain/users/user';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
-import { deleteUploads, UPLOADS, type Upload, type UploadTarget } from './uploads';
+import { releaseUploads } from './releaseUploads';
+import { UPLOADS, type Upload, type UploadTarget } from './uploads';
 
 interface Attachment {
   ownerId: string;
@@ -15,7 +16,7 @@ interface Attachment {
 }
 
 /**
- * Makes `urls` the target's photos, and deletes those that it no longer has. It reads and then
+ * Makes `urls` the target's photos, and releases those that it no longer has. It reads and then
  * writes, so call it after the transaction's other reads and before its other writes.
  *
  * Throws `photo-missing`, with `values.url`, for a URL that is not an unused upload of `ownerId`.
@@ -44,8 +45,8 @@ export async function attachUploads(
   const references = [];
   for (const url of addedUrls) references.push(await findUnusedUpload(url));
 
+  await releaseUploads(services, transaction, target, removedUrls);
   for (const reference of references) transaction.update(reference, { target });
-  deleteUploads(services, transaction, removedUrls);
 }
 
 /** attachUploads for `avatarUrl`, which replaces the stored avatar of `user`. */

@@ -2,8 +2,8 @@ import { removePhotoContract } from '@/domain/media/photos';
 import { parseUploadId } from '@/domain/media/uploadUrl';
 import { requireNewOrActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
-import { getCollection, runTransaction } from '../runtime/database';
-import { deleteUploads, UPLOADS } from './uploads';
+import { readDocument, runTransaction } from '../runtime/database';
+import { deleteUpload, UPLOADS } from './uploads';
 
 /** Deletes the caller's upload unless it is in use: after a lost reply, its post may be published. */
 export const removePhoto = defineCallable({
@@ -15,9 +15,9 @@ export const removePhoto = defineCallable({
     if (uploadId === null) return null;
 
     return runTransaction(services, async (transaction) => {
-      const upload = (await transaction.get(getCollection(services, UPLOADS).doc(uploadId))).data();
+      const upload = await readDocument(services, transaction, UPLOADS, uploadId);
       if (upload?.ownerId === caller.uid && upload.target === null) {
-        deleteUploads(services, transaction, [url]);
+        deleteUpload(services, transaction, uploadId);
       }
       return null;
     });

@@ -4,16 +4,19 @@ import { defineSchedule } from '../runtime/schedule';
 import { deleteMatchingUploads } from './deleteMatchingUploads';
 import { UPLOADS } from './uploads';
 
-const RETENTION_DAYS = 30;
+const UNATTACHED_RETENTION_DAYS = 30;
 
 export const removeUnusedUploads = defineSchedule({
   name: 'removeUnusedUploads',
   schedule: 'every day 03:30',
   options: { timeoutSeconds: 540 },
-  run: (services) => {
-    const expiredUploads = getCollection(services, UPLOADS)
+  run: async (services) => {
+    const now = services.getNow();
+    const uploads = getCollection(services, UPLOADS);
+    const unattachedUploads = uploads
       .where('target', '==', null)
-      .where('createdAt', '<', subDays(services.getNow(), RETENTION_DAYS));
-    return deleteMatchingUploads(services, expiredUploads);
+      .where('createdAt', '<', subDays(now, UNATTACHED_RETENTION_DAYS));
+    await deleteMatchingUploads(services, unattachedUploads);
+    await deleteMatchingUploads(services, uploads.where('retainedUntil', '<', now));
   },
 });

@@ -35,7 +35,8 @@ async function fetchVisiblePhoto(
   if (!variant) return undefined;
 
   const upload = await fetchUpload(services, buildUploadUrl(uploadId));
-  if (!upload?.target || !(await isTargetVisible(services, upload.target))) return undefined;
+  if (!upload?.target || upload.retainedUntil) return undefined;
+  if (!(await isTargetVisible(services, upload.target))) return undefined;
   return fetchPhotoBytes(services, upload, variant);
 }
 

@@ -18,6 +18,8 @@ const uploadSchema = z.object({
   /** The one post or profile that shows the photo; `null` until it is attached. */
   target: uploadTargetSchema.nullable(),
   createdAt: instantSchema,
+  /** Set once `target` has dropped a reported photo, which stays for moderators until then. */
+  retainedUntil: instantSchema.optional(),
 });
 export type Upload = z.infer<typeof uploadSchema>;
 
@@ -69,16 +71,14 @@ export async function fetchPhotoBytes(
   return (await getFileReference(services, upload.id, variant).get()).data()?.bytes;
 }
 
-/** Deletes uploads with their files. It reads nothing, so `urls` must come from a stored document. */
-export function deleteUploads(
+/** Deletes an upload with its files. */
+export function deleteUpload(
   services: ServerServices,
   transaction: Transaction,
-  urls: string[],
+  uploadId: string,
 ): void {
-  for (const uploadId of urls.map(parseUploadId).filter((id) => id !== null)) {
-    transaction.delete(getCollection(services, UPLOADS).doc(uploadId));
-    for (const variant of photoVariantSchema.options) {
-      transaction.delete(getFileReference(services, uploadId, variant));
-    }
+  transaction.delete(getCollection(services, UPLOADS).doc(uploadId));
+  for (const variant of photoVariantSchema.options) {
+    transaction.delete(getFileReference(services, uploadId, variant));
   }
 }

@@ -1,7 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { resolveVisibility, type Visibility } from '@/domain/moderation/visibility';
+import { resolveVisibility } from '@/domain/moderation/visibility';
+import type { Visibility } from '@/domain/moderation/visibilitySchema';
 import { USERS, type User } from '@/domain/users/user';
-import { getCollection } from '../runtime/database';
+import { readDocument } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 
 /**
@@ -13,6 +14,6 @@ export async function readAuthorVisibility(
   transaction: Transaction,
   author: User,
 ): Promise<Visibility> {
-  const snapshot = await transaction.get(getCollection(services, USERS).doc(author.id));
-  return resolveVisibility(snapshot.data() ?? author);
+  const currentAuthor = await readDocument(services, transaction, USERS, author.id);
+  return resolveVisibility(currentAuthor ?? author);
 }

@@ -3,7 +3,7 @@ import { COMMENTS, type Comment } from '@/domain/comments/comment';
 import { POSTS, type Post } from '@/domain/posts/post';
 import type { ReportTarget } from '@/domain/safety/report';
 import { USERS, type User } from '@/domain/users/user';
-import { getCollection } from '../runtime/database';
+import { readDocument } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 
 /** The documents that a case changes. A user target has neither `post` nor `comment`. */
@@ -21,14 +21,13 @@ export async function readTarget(
 ): Promise<TargetDocuments | null> {
   const content: Omit<TargetDocuments, 'owner'> = {};
   if (targetType === 'post') {
-    content.post = (await transaction.get(getCollection(services, POSTS).doc(targetId))).data();
+    content.post = await readDocument(services, transaction, POSTS, targetId);
   } else if (targetType === 'comment') {
-    const reference = getCollection(services, COMMENTS).doc(targetId);
-    content.comment = (await transaction.get(reference)).data();
+    content.comment = await readDocument(services, transaction, COMMENTS, targetId);
   }
 
   const ownerId = targetType === 'user' ? targetId : (content.post ?? content.comment)?.authorId;
   if (!ownerId) return null;
-  const owner = (await transaction.get(getCollection(services, USERS).doc(ownerId))).data();
+  const owner = await readDocument(services, transaction, USERS, ownerId);
   return owner && owner.status !== 'deleted' ? { ...content, owner } : null;
 }

@@ -5,7 +5,7 @@ import { POSTS } from '@/domain/posts/post';
 import { USERS, type User } from '@/domain/users/user';
 import { changeCommentStatus } from '../comments/changeCommentStatus';
 import { savePost } from '../posts/savePost';
-import { getCollection, runTransaction } from '../runtime/database';
+import { getCollection, readDocument, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 
 // A commit allows 500 increments on one document, and each post makes 9 on the statistics.
@@ -28,7 +28,7 @@ export async function syncAuthorVisibility(
 
 function syncBatch(services: ServerServices, authorId: string): Promise<number> {
   return runTransaction(services, async (transaction) => {
-    const author = (await transaction.get(getCollection(services, USERS).doc(authorId))).data();
+    const author = await readDocument(services, transaction, USERS, authorId);
     if (!author || author.status === 'deleted') return 0;
 
     const posts = await transaction.get(buildBatchQuery(getCollection(services, POSTS), author));

@@ -3,7 +3,7 @@ import { POSTS } from '@/domain/posts/post';
 import { cancelPostContract } from '@/domain/posts/postInput';
 import { requireProfile } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
-import { getCollection, runTransaction } from '../runtime/database';
+import { readDocument, runTransaction } from '../runtime/database';
 import { getCancellationReference } from './cancellations';
 
 /** Stops a createPost request that timed out from publishing later, or reports that it has. */
@@ -13,7 +13,7 @@ export const cancelPost = defineCallable({
   dailyLimit: 200,
   handle: ({ services, caller, input: { postId } }) =>
     runTransaction(services, async (transaction) => {
-      const post = (await transaction.get(getCollection(services, POSTS).doc(postId))).data();
+      const post = await readDocument(services, transaction, POSTS, postId);
       if (post?.authorId === caller.id) return { isPublished: true };
 
       transaction.set(getCancellationReference(services, caller.id, postId), {

@@ -13,7 +13,7 @@ import { attachUploads } from '../media/attachUploads';
 import { readAuthorVisibility } from '../moderation/readAuthorVisibility';
 import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
-import { getCollection, runTransaction } from '../runtime/database';
+import { getCollection, readDocument, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 import { assertNoBlockedTerm } from '../safety/assertNoBlockedTerm';
 import { pruneStatistics } from '../users/statistics';
@@ -37,8 +37,7 @@ export const createPost = defineCallable({
     await pruneStatistics(services, author.id);
 
     return runTransaction(services, async (transaction) => {
-      const reference = getCollection(services, POSTS).doc(input.id);
-      const existingPost = (await transaction.get(reference)).data();
+      const existingPost = await readDocument(services, transaction, POSTS, input.id);
       const request = { services, transaction, author, input };
       const post = await (existingPost
         ? replayRequest(request, existingPost)

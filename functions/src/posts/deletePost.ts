@@ -1,10 +1,10 @@
 import { ApiError } from '@/domain/api/errors';
 import { buildPostTombstone, deletePostContract } from '@/domain/posts/deletion';
 import { POSTS } from '@/domain/posts/post';
-import { deleteUploads } from '../media/uploads';
+import { releaseUploads } from '../media/releaseUploads';
 import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
-import { getCollection, runTransaction } from '../runtime/database';
+import { readDocument, runTransaction } from '../runtime/database';
 import { savePost } from './savePost';
 
 export const deletePost = defineCallable({
@@ -13,7 +13,7 @@ export const deletePost = defineCallable({
   dailyLimit: 500,
   handle: ({ services, caller: author, input: { postId } }) =>
     runTransaction(services, async (transaction) => {
-      const post = (await transaction.get(getCollection(services, POSTS).doc(postId))).data();
+      const post = await readDocument(services, transaction, POSTS, postId);
       if (!post) throw new ApiError('post-unavailable', `postId (${postId}) does not exist`);
       if (post.authorId !== author.id) {
         throw new ApiError('permission-denied', `postId (${postId}) has another author`);
@@ -21,7 +21,7 @@ export const deletePost = defineCallable({
       // A retry after a lost reply succeeds without a second write.
       if (post.status === 'deleted') return null;
 
-      deleteUploads(services, transaction, post.photoUrls);
+      await releaseUploads(services, transaction, { type: 'post', id: postId }, post.photoUrls);
       savePost(services, transaction, { author, before: post, after: buildPostTombstone(post) });
       return null;
     }),

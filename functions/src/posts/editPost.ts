@@ -3,7 +3,7 @@ import { POSTS } from '@/domain/posts/post';
 import { editPostContract } from '@/domain/posts/postInput';
 import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
-import { getCollection, runTransaction } from '../runtime/database';
+import { readDocument, runTransaction } from '../runtime/database';
 import { applyPostEdit } from './applyPostEdit';
 
 export const editPost = defineCallable({
@@ -12,7 +12,7 @@ export const editPost = defineCallable({
   dailyLimit: 200,
   handle: ({ services, caller: author, input: { postId, ...content } }) =>
     runTransaction(services, async (transaction) => {
-      const post = (await transaction.get(getCollection(services, POSTS).doc(postId))).data();
+      const post = await readDocument(services, transaction, POSTS, postId);
       if (post?.authorId !== author.id) {
         throw new ApiError('permission-denied', `postId (${postId}) is not a post of the caller`);
       }

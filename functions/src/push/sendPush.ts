@@ -1,4 +1,5 @@
 import * as logger from 'firebase-functions/logger';
+import { isUserHidden } from '@/domain/moderation/visibility';
 import { getActorIds, getEventId, type Notification } from '@/domain/notifications/notification';
 import type { PushToken } from '@/domain/push/deviceToken';
 import { DEFAULT_SETTINGS, SETTINGS, type PushToggle } from '@/domain/users/settings';
@@ -37,7 +38,9 @@ export async function sendPush(
   if (actorId && (await hasBlockBetween(services, userId, actorId))) return;
 
   const actor = actorId ? await fetchDocument(services, USERS, actorId) : undefined;
-  const message = buildPushMessage(notification, settings.language, actor?.displayName);
+  // A hidden user's name can be the reported content, and a deleted user has none.
+  const actorName = actor && !isUserHidden(actor) ? actor.displayName : undefined;
+  const message = buildPushMessage(notification, settings.language, actorName);
   const isFirstAttempt = await recordPushAttempt(services, getEventId(notification));
   if (!isFirstAttempt) return;
   await Promise.all(

@@ -19,7 +19,7 @@ export function allowSignedOut(): null {
   return null;
 }
 
-export function requireSignIn(identity: Identity | null): Identity {
+function requireSignIn(identity: Identity | null): Identity {
   if (!identity) throw new ApiError('unauthenticated', 'the request has no ID token');
   return identity;
 }

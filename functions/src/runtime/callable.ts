@@ -1,20 +1,14 @@
-import { HttpsError, onCall, type CallableOptions } from 'firebase-functions/https';
+import { onCall, type CallableOptions } from 'firebase-functions/https';
 import type { IncomingHttpHeaders } from 'node:http';
 import type { z } from 'zod';
 import type { Contract } from '@/domain/api/contract';
-import { ApiError, type ErrorCode } from '@/domain/api/errors';
+import { ApiError } from '@/domain/api/errors';
 import type { AccessCheck, Identity } from './access';
 import type { FunctionDefinition } from './definition';
-import { enforceDailyLimit } from './rateLimit';
+import { enforceDailyLimit } from './enforceDailyLimit';
+import { convertToHttpsError, logRefusal } from './httpsErrors';
+import { parseInput } from './parseInput';
 import type { ServerServices } from './services';
-
-const HTTPS_STATUSES: Partial<Record<ErrorCode, HttpsError['code']>> = {
-  'invalid-input': 'invalid-argument',
-  'permission-denied': 'permission-denied',
-  'provider-unavailable': 'unavailable',
-  'rate-limited': 'resource-exhausted',
-  unauthenticated: 'unauthenticated',
-};
 
 interface CallRequest {
   identity: Identity | null;
@@ -71,23 +65,12 @@ export function defineCallable<Input extends z.ZodType, Output extends z.ZodType
         return await execute(services, { identity, data, headers: rawRequest.headers });
       } catch (error) {
         // onCall logs any other error, and answers `internal` without its message.
-        throw error instanceof ApiError ? convertToHttpsError(error) : error;
+        if (!(error instanceof ApiError)) throw error;
+        logRefusal(contract.name, error);
+        throw convertToHttpsError(error);
       }
     });
   }
 
   return { name: contract.name, execute, createFunction };
-}
-
-export function parseInput<Input extends z.ZodType>(schema: Input, data: unknown): z.output<Input> {
-  const result = schema.safeParse(data);
-  if (result.success) return result.data;
-  const issues = Object.fromEntries(
-    result.error.issues.map(({ path, message }) => [path.join('.') || 'input', message]),
-  );
-  throw new ApiError('invalid-input', `input is invalid: ${JSON.stringify(issues)}`, issues);
-}
-
-export function convertToHttpsError({ code, message, values }: ApiError): HttpsError {
-  return new HttpsError(HTTPS_STATUSES[code] ?? 'failed-precondition', message, { code, values });
 }

@@ -44,6 +44,17 @@ export async function fetchDocument<Document extends DocumentData>(
   return snapshot.data();
 }
 
+/** Like fetchDocument, but locks the document until `transaction` ends. */
+export async function readDocument<Document extends DocumentData>(
+  services: ServerServices,
+  transaction: Transaction,
+  definition: CollectionDefinition<Document>,
+  id: string,
+): Promise<Document | undefined> {
+  const snapshot = await transaction.get(getCollection(services, definition).doc(id));
+  return snapshot.data();
+}
+
 export function runTransaction<Result>(
   { firestore }: ServerServices,
   update: (transaction: Transaction) => Promise<Result>,

@@ -1,23 +1,41 @@
 import { onRequest, type HttpsFunction, type HttpsOptions } from 'firebase-functions/https';
+import { ApiError } from '@/domain/api/errors';
 import type { FunctionDefinition } from './definition';
+import { convertToHttpsError, logRefusal } from './httpsErrors';
 import type { ServerServices } from './services';
 
 interface HttpEndpointSpecification {
   name: string;
-  options?: Pick<HttpsOptions, 'cors' | 'memory' | 'secrets' | 'timeoutSeconds'>;
+  options?: Pick<HttpsOptions, 'secrets'>;
   handle: (
     services: ServerServices,
     ...exchange: Parameters<HttpsFunction>
   ) => Promise<void> | void;
 }
 
-/** Defines a public HTTP function. It has no App Check, so the handler verifies its own input. */
+/**
+ * Defines a public HTTP function. It has no App Check, so the handler verifies its own input. An
+ * ApiError becomes its HTTP status, with a body that matches errorDetailsSchema.
+ */
 export function defineHttpEndpoint(
   specification: HttpEndpointSpecification,
 ): HttpEndpointSpecification & FunctionDefinition {
-  const { options = {}, handle } = specification;
+  const { name, options = {} } = specification;
+
+  const handle: HttpEndpointSpecification['handle'] = async (services, request, response) => {
+    try {
+      await specification.handle(services, request, response);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      logRefusal(name, error);
+      const { httpErrorCode, details } = convertToHttpsError(error);
+      response.status(httpErrorCode.status).json(details);
+    }
+  };
+
   return {
-    ...specification,
+    name,
+    handle,
     createFunction: (services) =>
       onRequest(options, (request, response) => handle(services, request, response)),
   };

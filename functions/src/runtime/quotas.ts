@@ -13,7 +13,10 @@ type Usage = z.infer<typeof usageSchema>;
 
 const QUOTAS = { path: 'quotas', schema: usageSchema };
 
-/** A limit for requests that have no uid to count by. Its window starts with the first use. */
+/**
+ * A limit for requests that have no uid to count by. Unlike enforceDailyLimit, it takes a lock, so
+ * that its window can start with the first use and a refused request uses nothing.
+ */
 export interface Quota {
   name: string;
   /** What is counted, such as an IP address. Only its keyed hash is stored. */

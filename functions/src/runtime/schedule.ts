@@ -7,6 +7,7 @@ interface ScheduleSpecification {
   /** In Cloud Scheduler's syntax and Japan time, such as `every day 04:00`. */
   schedule: string;
   options?: Pick<ScheduleOptions, 'memory' | 'secrets' | 'timeoutSeconds'>;
+  /** Must be idempotent: a failed run is retried. */
   run: (services: ServerServices) => Promise<void>;
 }
 
@@ -17,6 +18,8 @@ export function defineSchedule(specification: ScheduleSpecification): ScheduleDe
   return {
     ...specification,
     createFunction: (services) =>
-      onSchedule({ ...options, schedule, timeZone: 'Asia/Tokyo' }, () => run(services)),
+      onSchedule({ ...options, schedule, timeZone: 'Asia/Tokyo', retryCount: 2 }, () =>
+        run(services),
+      ),
   };
 }

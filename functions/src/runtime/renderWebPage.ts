@@ -1,0 +1,18 @@
+/** Wraps `body` in a Japanese HTML document in the app's colours. It escapes neither argument. */
+export function renderWebPage(title: string, body: string): string {
+  return `<!doctype html>
+<html lang="ja">
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <title>${title}</title>
+  <style>
+    body { max-width: 600px; margin: 0 auto; padding: 16px; background: #FFF7F9; color: #2A1622; font: 16px/1.7 system-ui; }
+    section { margin-bottom: 16px; padding: 4px 20px; border: 1px solid #F2DAE4; border-radius: 20px; background: #FFF; }
+    h1 { font-size: 22px; }
+    h1, a { color: #CE1A5E; }
+    .centered { margin-top: 25vh; text-align: center; }
+    .button { display: inline-block; margin-top: 12px; padding: 14px 24px; border-radius: 16px; background: #CE1A5E; color: #FFF; font-weight: 700; text-decoration: none; }
+  </style>
+  ${body}
+</html>`;
+}
