@@ -64,9 +64,10 @@ export function replaceStores(overrides) {
 
 /** Calls a webhook in-process, and returns the HTTP status of its answer. */
 export async function callWebhook(webhook, request, services = server) {
-  const sendStatus = jest.fn();
-  await webhook.handle(services, request, { sendStatus });
-  return sendStatus.mock.lastCall[0];
+  const setStatus = jest.fn().mockReturnThis();
+  const response = { sendStatus: setStatus, status: setStatus, json: jest.fn() };
+  await webhook.handle(services, request, response);
+  return setStatus.mock.lastCall[0];
 }
 
 export function configureStripe({ providerAccountId }, changes) {

@@ -21,7 +21,7 @@ export const PRIVACY: LegalDocument = {
       paragraphs: [
         'Your e-mail address, if you give one, is kept by our sign-in service. Members and moderators never see it.',
         'We also store your notifications and their settings, your language, whom you block, your phone’s push token, and records of your points, purchases, tips and cash-outs. We never receive card or bank details.',
-        'Moderators see reports, with a copy of what was reported. The reported member never learns who sent one. Blocking sends no notice, but the other person may notice that your content is gone.',
+        'Moderators see reports, with a copy of what was reported. A reported photo stays visible to them for 90 days after you remove it, unless you delete your account. The reported member never learns who sent one. Blocking sends no notice, but the other person may notice that your content is gone.',
       ],
     },
     {

@@ -1,4 +1,5 @@
 import { subMinutes } from 'date-fns/subMinutes';
+import * as logger from 'firebase-functions/logger';
 import { getCollection } from '../runtime/database';
 import { defineSchedule } from '../runtime/schedule';
 import { DELETION_JOBS } from './deletionJobs';
@@ -17,8 +18,13 @@ export const finishAccountDeletions = defineSchedule({
       .where('requestedAt', '<', subMinutes(services.getNow(), MIN_JOB_AGE_MINUTES))
       .get();
     for (const job of jobs.docs) {
-      await removeAccountData(services, job.data());
-      await job.ref.delete();
+      try {
+        await removeAccountData(services, job.data());
+        await job.ref.delete();
+      } catch (error) {
+        // The job stays for the next run, and must not block the jobs after it.
+        logger.error(`deletion job (${job.id}) failed`, error);
+      }
     }
   },
 });

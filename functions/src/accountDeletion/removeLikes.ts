@@ -3,7 +3,7 @@ import { getActorIds, NOTIFICATIONS } from '@/domain/notifications/notification'
 import { POSTS } from '@/domain/posts/post';
 import { USERS } from '@/domain/users/user';
 import { savePost } from '../posts/savePost';
-import { fetchDocument, getCollection } from '../runtime/database';
+import { fetchDocument, getCollection, readDocument } from '../runtime/database';
 import { processInBatches } from '../runtime/processInBatches';
 import type { ServerServices } from '../runtime/services';
 
@@ -19,9 +19,7 @@ export function removeLikes(services: ServerServices, userId: string): Promise<v
     async (transaction, likes) => {
       const changes = [];
       for (const like of likes) {
-        const post = (
-          await transaction.get(getCollection(services, POSTS).doc(like.data().postId))
-        ).data();
+        const post = await readDocument(services, transaction, POSTS, like.data().postId);
         const author = post && (await fetchDocument(services, USERS, post.authorId));
         if (author)
           changes.push({ author, before: post, after: { ...post, likeCount: post.likeCount - 1 } });

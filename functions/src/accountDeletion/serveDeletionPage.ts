@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineHttpEndpoint } from '../runtime/httpEndpoint';
 import { readProviderConfiguration } from '../runtime/providerConfiguration';
+import { renderWebPage } from '../runtime/renderWebPage';
 
 // A valid address has no character that HTML would need escaped.
 const operatorSchema = z.object({ OPERATOR_EMAIL: z.email() });
@@ -13,23 +14,16 @@ export function readOperatorEmail(): string {
 export const serveDeletionPage = defineHttpEndpoint({
   name: 'serveDeletionPage',
   handle: (services, _request, response) => {
-    response.type('html').send(buildDeletionPage(services.getOperatorEmail()));
+    const body = renderPageBody(services.getOperatorEmail());
+    response
+      .type('html')
+      .send(renderWebPage('Ichizen アカウントの削除 / Delete your account', body));
   },
 });
 
-function buildDeletionPage(operatorEmail: string): string {
+function renderPageBody(operatorEmail: string): string {
   const contactLink = `<a href="mailto:${operatorEmail}">${operatorEmail}</a>`;
-  return `<!doctype html>
-<html lang="ja">
-  <meta charset="utf-8">
-  <meta name="viewport" content="width=device-width, initial-scale=1">
-  <title>Ichizen アカウントの削除 / Delete your account</title>
-  <style>
-    body { max-width: 600px; margin: 0 auto; padding: 16px; background: #FFF7F9; color: #2A1622; font: 16px/1.7 system-ui; }
-    section { margin-bottom: 16px; padding: 4px 20px; border: 1px solid #F2DAE4; border-radius: 20px; background: #FFF; }
-    h1 { font-size: 22px; }
-    h1, a { color: #CE1A5E; }
-  </style>
+  return `
   <section>
     <h1>Ichizen アカウントの削除</h1>
     <p>アプリの「プロフィール」→「設定」→「アカウントを削除」から、いつでも削除できます。</p>
@@ -43,6 +37,5 @@ function buildDeletionPage(operatorEmail: string): string {
     <p>Without the app, write to ${contactLink} from the account's e-mail address. A cash-out in progress must finish first.</p>
     <p><b>What goes:</b> your profile, e-mail address, posts, photos, comments, likes, rank and balances, usually within minutes.</p>
     <p><b>What stays:</b> records of points, purchases, tips and cash-outs, kept for accounting without a link to your account.</p>
-  </section>
-</html>`;
+  </section>`;
 }

@@ -2,7 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { ApiError } from '@/domain/api/errors';
 import { buildEmptyWallet, WALLETS, type Wallet } from '@/domain/money/wallet';
 import { USERS } from '@/domain/users/user';
-import { getCollection } from '../runtime/database';
+import { readDocument } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 
 /**
@@ -14,9 +14,9 @@ export async function readActiveWallet(
   transaction: Transaction,
   userId: string,
 ): Promise<Wallet | undefined> {
-  const user = (await transaction.get(getCollection(services, USERS).doc(userId))).data();
+  const user = await readDocument(services, transaction, USERS, userId);
   if (user?.status !== 'active') return undefined;
-  const wallet = (await transaction.get(getCollection(services, WALLETS).doc(userId))).data();
+  const wallet = await readDocument(services, transaction, WALLETS, userId);
   return wallet ?? buildEmptyWallet(userId);
 }
 

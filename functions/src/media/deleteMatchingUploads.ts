@@ -1,10 +1,10 @@
 import type { Query } from 'firebase-admin/firestore';
-import { buildUploadUrl } from '@/domain/media/uploadUrl';
 import { processInBatches } from '../runtime/processInBatches';
 import type { ServerServices } from '../runtime/services';
-import { deleteUploads, type Upload } from './uploads';
+import { deleteUpload, type Upload } from './uploads';
 
-const BATCH_SIZE = 20;
+// Deleted documents count toward a commit's limit of 10 MiB, and one upload's files can reach 2 MB.
+const BATCH_SIZE = 4;
 
 /** Each batch is a transaction, so an upload that stops matching at the same moment stays. */
 export function deleteMatchingUploads(
@@ -15,8 +15,7 @@ export function deleteMatchingUploads(
     services,
     query,
     (transaction, uploads) => {
-      const urls = uploads.map(({ id }) => buildUploadUrl(id));
-      deleteUploads(services, transaction, urls);
+      for (const { id } of uploads) deleteUpload(services, transaction, id);
     },
     BATCH_SIZE,
   );

@@ -21,5 +21,6 @@ export async function findUser(services: ServerServices, operands: string[]): Pr
 async function findUid({ auth }: ServerServices, identifier: string): Promise<string | undefined> {
   if (!identifier.includes('@')) return idSchema.safeParse(identifier).data;
   const { users } = await auth.getUsers([{ email: identifier.toLowerCase() }]);
-  return users[0]?.uid;
+  // Auth's public API lets a client put any address on its own account, unverified.
+  return users.find(({ emailVerified }) => emailVerified)?.uid;
 }

@@ -1,4 +1,4 @@
-import { warn } from 'firebase-functions/logger';
+import * as logger from 'firebase-functions/logger';
 import { ApiError } from '@/domain/api/errors';
 import { PAYOUTS, type Payout } from '@/domain/money/payout';
 import { PAYOUT_ACCOUNTS } from '@/domain/money/payoutAccount';
@@ -28,7 +28,7 @@ export async function processPayout(services: ServerServices, payoutId: string):
     throw error;
   });
   if (result.outcome !== 'transferred') {
-    warn(`payout (${payoutId}) ended with outcome (${result.outcome}): ${result.message}`);
+    logger.error(`payout (${payoutId}) ended with outcome (${result.outcome}): ${result.message}`);
   }
 
   await runTransaction(services, async (transaction) => {

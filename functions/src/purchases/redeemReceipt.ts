@@ -1,4 +1,4 @@
-import { warn } from 'firebase-functions/logger';
+import * as logger from 'firebase-functions/logger';
 import { ApiError } from '@/domain/api/errors';
 import { POINT_PACKS } from '@/domain/money/packs';
 import {
@@ -47,7 +47,7 @@ export async function redeemReceipt(
     await stores.googlePlay
       .consumePurchase(payment)
       .catch((error: unknown) =>
-        warn(`purchase (${purchase.id}) was not consumed: ${String(error)}`),
+        logger.warn(`purchase (${purchase.id}) was not consumed: ${String(error)}`),
       );
   }
   return { status: purchase.status, creditedPoints: getCreditedPoints(purchase) };

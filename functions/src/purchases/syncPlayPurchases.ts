@@ -1,4 +1,4 @@
-import { warn } from 'firebase-functions/logger';
+import * as logger from 'firebase-functions/logger';
 import { PURCHASES } from '@/domain/money/purchase';
 import { getCollection } from '../runtime/database';
 import { defineSchedule } from '../runtime/schedule';
@@ -28,7 +28,7 @@ async function redeemPendingPurchases(services: ServerServices): Promise<void> {
     const { id, userId, store, storeTxId } = snapshot.data();
     if (userId === null) continue;
     await redeemReceipt(services, userId, { store, receipt: storeTxId }).catch((error: unknown) =>
-      warn(`pending purchase (${id}) was not redeemed: ${String(error)}`),
+      logger.warn(`pending purchase (${id}) was not redeemed: ${String(error)}`),
     );
   }
 }

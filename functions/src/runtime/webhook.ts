@@ -1,6 +1,4 @@
 import type { HttpsOptions, Request } from 'firebase-functions/https';
-import { warn } from 'firebase-functions/logger';
-import { ApiError } from '@/domain/api/errors';
 import { defineHttpEndpoint } from './httpEndpoint';
 import type { ServerServices } from './services';
 
@@ -19,14 +17,8 @@ export function defineWebhook({
   return defineHttpEndpoint({
     ...specification,
     handle: async (services, request, response) => {
-      try {
-        await handle(services, request);
-        response.sendStatus(200);
-      } catch (error) {
-        if (!(error instanceof ApiError)) throw error;
-        warn(`${specification.name} refused an event: ${error.message}`);
-        response.sendStatus(error.code === 'provider-unavailable' ? 503 : 400);
-      }
+      await handle(services, request);
+      response.sendStatus(200);
     },
   });
 }
