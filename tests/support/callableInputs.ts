@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { grantBalance } from '@/dev/billing/moneyActions';
+import { getCaseId } from '@/domain/moderation/moderationCase';
+import { searchPlaces } from '@/domain/places/searchPlaces';
+import { USERS } from '@/domain/users/user';
+import { buildCommentInput, createTestComment } from './comments';
+import { buildTarget, reportTarget } from './moderation';
+import { buildReceiptInput, createHero } from './money';
+import { PHOTO_BASE64, uploadTestPhoto } from './photos';
+import { buildPostInput, createTestPost } from './posts';
+import { server, writeDocument } from './server';
+import { createCaller, createTestUser } from './users';
+
+const EMAIL = 'aoi@example.com';
+
+/**
+ * By callable name: arranges a caller, and returns it with an input that sets every field and
+ * passes the callable's schema.
+ */
+export const CALL_ARRANGERS = {
+  cancelPost: arrangeMemberCall(() => ({ postId: randomUUID() })),
+  createComment: arrangeMemberCall(async (member) => {
+    const post = await createTestPost(member);
+    return buildCommentInput(post, { replyTargetId: (await createTestComment(member, post)).id });
+  }),
+  createPayoutAccountLink: arrangeHeroCall(() => null),
+  createPost: arrangeMemberCall(async (member) =>
+    buildPostInput({ ...(await arrangeAttachments(member)), outboxRevision: 1 }),
+  ),
+  createProfile: arrangeCall(createCaller, arrangeProfileInput),
+  createReport: arrangeMemberCall(async () => ({
+    ...buildTarget('post', await createOtherPost()),
+    reason: 'spam',
+    note: 'An advertisement.',
+  })),
+  deleteAccount: arrangeMemberCall(() => null),
+  deleteComment: arrangeMemberCall(async (member) => ({
+    commentId: (await createTestComment(member, await createTestPost(member))).id,
+  })),
+  deletePost: arrangeMemberCall(async (member) => ({ postId: (await createTestPost(member)).id })),
+  editPost: arrangeMemberCall(async (member) => {
+    const { id: postId, category, text, minutes, activityDate } = await createTestPost(member);
+    return { postId, category, text, minutes, activityDate, ...(await arrangeAttachments(member)) };
+  }),
+  ensureLikeHistogram: arrangeMemberCall(() => null),
+  getHiddenPhoto: arrangeMemberCall(async (member) => ({
+    url: await uploadTestPhoto(member),
+    variant: 'card',
+  })),
+  getOwnPosition: arrangeMemberCall(() => ({ period: '2027-01', prefecture: '13' })),
+  preparePurchase: arrangeHeroCall(() => null),
+  refreshPayoutAccount: arrangeHeroCall(() => null),
+  registerDeviceToken: arrangeMemberCall(() => ({ platform: 'ios', token: 'token' })),
+  removePhoto: arrangeMemberCall(async (member) => ({ url: await uploadTestPhoto(member) })),
+  requestLinkCode: arrangeMemberCall(() => ({ email: EMAIL, language: 'ja' })),
+  requestPayout: arrangeHeroCall(() => ({ id: randomUUID(), points: 1_000 })),
+  requestSignInCode: arrangeCall(createCaller, () => ({ email: EMAIL, language: 'ja' })),
+  sendTip: arrangeHeroCall(async (hero) => {
+    await grantBalance(server, hero.id, 'supportBalance', 1_000);
+    const { id: postId, authorId: toId } = await createOtherPost();
+    return { id: randomUUID(), toId, postId, amount: 10 };
+  }),
+  setCaseDecision: arrangeMemberCall(async (member) => {
+    const target = buildTarget('post', await createOtherPost());
+    await reportTarget(member, target);
+    await writeDocument(USERS, member.id, { role: 'moderator' });
+    return { caseId: getCaseId(target), revision: 1, decision: 'hide' };
+  }),
+  setLike: arrangeMemberCall(async () => ({ postId: (await createOtherPost()).id, isLiked: true })),
+  unregisterDeviceToken: arrangeMemberCall(() => ({ token: 'token' })),
+  updateProfile: arrangeMemberCall(arrangeProfileInput),
+  uploadPhoto: arrangeMemberCall(() => ({ base64: PHOTO_BASE64 })),
+  verifyLinkCode: arrangeMemberCall(() => ({ email: EMAIL, code: '123456' })),
+  verifyReceipt: arrangeHeroCall((hero) => buildReceiptInput(hero)),
+  verifySignInCode: arrangeCall(createCaller, () => ({ email: EMAIL, code: '123456' })),
+};
+
+function arrangeCall(createUser, arrangeInput) {
+  return async () => {
+    const caller = await createUser();
+    return { caller, input: await arrangeInput(caller) };
+  };
+}
+
+function arrangeMemberCall(arrangeInput) {
+  return arrangeCall(createTestUser, arrangeInput);
+}
+
+function arrangeHeroCall(arrangeInput) {
+  return arrangeCall(() => createHero(5_000), arrangeInput);
+}
+
+async function createOtherPost() {
+  return createTestPost(await createTestUser());
+}
+
+async function arrangeAttachments(author) {
+  return {
+    photoUrls: [await uploadTestPhoto(author)],
+    place: { label: 'Hachiko Square', landmark: searchPlaces('渋谷駅')[0], isNearby: false },
+  };
+}
+
+async function arrangeProfileInput(user) {
+  return { displayName: 'Aoi', prefecture: '13', avatarUrl: await uploadTestPhoto(user) };
+}
