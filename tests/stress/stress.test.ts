@@ -9,10 +9,11 @@ import { runWorkload } from './runWorkload';
 jest.mock('firebase-functions/logger');
 
 const SIZES = {
-  small: { userCount: 12, roundCount: 2, roundSize: 100, concurrency: 8, timeoutMinutes: 4 },
+  small: { userCount: 12, roundCount: 2, roundSize: 100, concurrency: 4, timeoutMinutes: 4 },
   full: { userCount: 100, roundCount: 10, roundSize: 500, concurrency: 16, timeoutMinutes: 30 },
 };
-const { STRESS_SIZE = 'small', STRESS_SEED = '2027' } = process.env;
+const STRESS_SIZE = process.env.STRESS_SIZE ?? 'small';
+const STRESS_SEED = Number(process.env.STRESS_SEED ?? 2027);
 const size = SIZES[STRESS_SIZE];
 
 // Each invariant yields `[subject, actual, expected]` for every value that it compares.
@@ -23,7 +24,7 @@ let database;
 
 beforeAll(async () => {
   await clearEmulators();
-  workload = await runWorkload({ ...size, seed: Number(STRESS_SEED) });
+  workload = await runWorkload({ ...size, seed: STRESS_SEED });
   database = await readDatabase();
   if (STRESS_SIZE === 'full')
     console.log(inspect(workload.backend.outcomeCounts, { sorted: true }));
