@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ApiError } from '../api/errors';
+import { WELL_FORMED_TEXT } from '../text/userText';
 
 export const MAX_PHOTO_COUNT = 4;
 export const MAX_UPLOAD_BYTES = 5 * 1024 * 1024;
@@ -15,7 +16,7 @@ export const MAX_PHOTO_EDGES: Record<PhotoVariant, number> = {
   thumbnail: 240,
 };
 
-export const photoUrlSchema = z.string().max(200);
+export const photoUrlSchema = z.string().max(200, { abort: true }).regex(WELL_FORMED_TEXT);
 
 /** A post's photos. The first is the cover. */
 export const photoUrlsSchema = z

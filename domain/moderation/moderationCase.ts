@@ -52,9 +52,14 @@ export function addReportToCase(
   };
 }
 
+// Longer than idSchema allows, because a target's own id can have the maximum length.
+const caseIdSchema = z
+  .string()
+  .pipe(z.templateLiteral([reportTargetSchema.shape.targetType, '_', idSchema]));
+
 export const setCaseDecisionContract = {
   name: 'setCaseDecision',
   // A `decision` of `null` undoes the current one and reopens the case.
-  input: z.object({ caseId: idSchema, revision: z.int(), decision: decisionSchema.nullable() }),
+  input: z.object({ caseId: caseIdSchema, revision: z.int(), decision: decisionSchema.nullable() }),
   output: z.object({ isOwnerSuspended: z.boolean() }),
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instantSchema, type CollectionDefinition } from '../documents';
+import { WELL_FORMED_TEXT } from '../text/userText';
 
 const MAX_RECEIPT_LENGTH = 20_000;
 
@@ -45,7 +46,10 @@ export const preparePurchaseContract = {
 
 export const verifyReceiptContract = {
   name: 'verifyReceipt',
-  input: z.object({ store: storeSchema, receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH) }),
+  input: z.object({
+    store: storeSchema,
+    receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH, { abort: true }).regex(WELL_FORMED_TEXT),
+  }),
   output: z.object({
     status: z.enum([...purchaseStatusSchema.options, 'cancelled']),
     creditedPoints: z.int(),

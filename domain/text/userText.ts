@@ -5,6 +5,8 @@ export { countGraphemes };
 
 // The longest emoji takes 15 UTF-16 code units. The limit stops unbounded combining marks.
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
+// UTF-8 cannot encode a lone surrogate, which truncating an emoji leaves behind.
+export const WELL_FORMED_TEXT = /^[^\ud800-\udfff]*$/u;
 const BLANK_TEXT = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
 
 /** Returns the length that limits and counters use: graphemes after trimming, 0 if blank. */
@@ -31,6 +33,7 @@ export function buildTextSchema({
     .string()
     .trim()
     .max(maxLength * MAX_CODE_UNITS_PER_GRAPHEME, { error: tooLong, abort: true })
+    .regex(WELL_FORMED_TEXT, 'textMalformed')
     .refine((text) => measureText(text) >= minLength, tooShort)
     .refine((text) => measureText(text) <= maxLength, tooLong);
 }

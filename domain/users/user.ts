@@ -19,6 +19,8 @@ export const userSchema = z.object({
   rank: rankSchema,
   /** The highest rank ever announced, so that each rank is announced once. */
   highestRank: rankSchema,
+  /** What the latest write copied to the user's scores. Absent until the first ledger row. */
+  scoreListing: z.object({ prefecture: z.string().nullable(), isListed: z.boolean() }).optional(),
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;

@@ -41,7 +41,7 @@ export function writeDocument(definition, id, fields) {
   return getCollection(server, definition).doc(id).set(fields, { merge: true });
 }
 
-beforeEach(async () => {
+export async function clearEmulators() {
   const { projectId, ports } = endpoints;
   const projectPath = `emulator/v1/projects/${projectId}`;
   const request = { method: 'DELETE' };
@@ -51,4 +51,6 @@ beforeEach(async () => {
     request,
   );
   await fetch(`http://127.0.0.1:${ports.auth}/${projectPath}/accounts`, request);
-});
+}
+
+beforeEach(clearEmulators);

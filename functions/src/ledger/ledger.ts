@@ -20,6 +20,7 @@ export function addHeroRow(
 ): void {
   const now = services.getNow();
   const increment = FieldValue.increment(entry.amount);
+  const scoreListing = getScoreListing(user);
 
   writer.create(getCollection(services, LEDGER).doc(entry.id), {
     ...entry,
@@ -28,11 +29,14 @@ export function addHeroRow(
     userId: user.id,
     createdAt: now,
   });
-  writer.update(getCollection(services, USERS).doc(user.id), { totalPoints: increment });
+  writer.update(getCollection(services, USERS).doc(user.id), {
+    totalPoints: increment,
+    scoreListing,
+  });
   for (const period of [ALL_TIME_PERIOD, entry.month]) {
     writer.set(
       getCollection(services, defineScores(period)).doc(user.id),
-      { userId: user.id, points: increment, reachedAt: now, ...getScoreListing(user) },
+      { userId: user.id, points: increment, reachedAt: now, ...scoreListing },
       { merge: true },
     );
   }

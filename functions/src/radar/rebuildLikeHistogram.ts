@@ -1,9 +1,9 @@
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { GrpcStatus, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { Counts } from '@/domain/counts';
 import { HISTOGRAMS, LIKE_HISTOGRAM_ID, type LikeHistogram } from '@/domain/users/likeHistogram';
 import { STATISTICS, sumRecentDays, type Statistics } from '@/domain/users/statistics';
 import { USERS } from '@/domain/users/user';
-import { getCollection } from '../runtime/database';
+import { getCollection, hasGrpcStatus } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 
 const PAGE_SIZE = 500;
@@ -15,7 +15,8 @@ export async function rebuildLikeHistogram(services: ServerServices): Promise<Li
   const userCountByLikeCount: Counts = {};
 
   for await (const snapshots of readStatisticsPages(services)) {
-    const batch = services.firestore.batch();
+    const writer = services.firestore.bulkWriter();
+    const updates: Promise<unknown>[] = [];
     for (const snapshot of snapshots) {
       const statistics = snapshot.data();
       const { postCount, likeCount } = sumRecentDays(statistics, now);
@@ -24,15 +25,20 @@ export async function rebuildLikeHistogram(services: ServerServices): Promise<Li
 
       const histogramLikeCount = isActive ? likeCount : null;
       if (histogramLikeCount !== statistics.histogramLikeCount) {
-        batch.update(snapshot.ref, { histogramLikeCount });
+        updates.push(writer.update(snapshot.ref, { histogramLikeCount }).catch(ignoreNotFound));
       }
     }
-    await batch.commit();
+    await Promise.all([writer.close(), ...updates]);
   }
 
   const histogram = { userCountByLikeCount };
   await getCollection(services, HISTOGRAMS).doc(LIKE_HISTOGRAM_ID).set(histogram);
   return histogram;
+}
+
+/** An account deletion can remove a statistics document after its page was read. */
+function ignoreNotFound(error: unknown): void {
+  if (!hasGrpcStatus(error, GrpcStatus.NOT_FOUND)) throw error;
 }
 
 async function fetchSuspendedUserIds(services: ServerServices): Promise<Set<string>> {

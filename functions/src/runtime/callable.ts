@@ -33,6 +33,7 @@ interface CallableSpecification<Input extends z.ZodType, Output extends z.ZodTyp
 }
 
 export interface CallableDefinition<Result> extends FunctionDefinition {
+  inputSchema: z.ZodType;
   /** Runs everything that follows App Check and token verification. */
   execute: (services: ServerServices, request: CallRequest) => Promise<Result>;
 }
@@ -72,5 +73,5 @@ export function defineCallable<Input extends z.ZodType, Output extends z.ZodType
     });
   }
 
-  return { name: contract.name, execute, createFunction };
+  return { name: contract.name, inputSchema: contract.input, execute, createFunction };
 }

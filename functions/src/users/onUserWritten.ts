@@ -15,7 +15,8 @@ export const onUserWritten = defineTrigger({
     if (after.rank !== getRankForPoints(after.totalPoints)) {
       await syncRank(services, after.id);
     }
-    if (!isDeepStrictEqual(getScoreListing(before), getScoreListing(after))) {
+    // A ledger row copies a profile that was read without a lock, so its listing can be outdated.
+    if (!isDeepStrictEqual(after.scoreListing ?? getScoreListing(before), getScoreListing(after))) {
       await syncScoreListing(services, after.id);
     }
   },

@@ -10,10 +10,13 @@ export function syncScoreListing(services: ServerServices, userId: string): Prom
     getCollection(services, defineScores(period)).doc(userId),
   );
   return runTransaction(services, async (transaction) => {
-    const user = (await transaction.get(getCollection(services, USERS).doc(userId))).data();
+    const userReference = getCollection(services, USERS).doc(userId);
+    const user = (await transaction.get(userReference)).data();
     if (!user) return;
+    const scoreListing = getScoreListing(user);
     for (const score of await transaction.getAll(...scoreReferences)) {
-      if (score.exists) transaction.update(score.ref, getScoreListing(user));
+      if (score.exists) transaction.update(score.ref, scoreListing);
     }
+    if (user.scoreListing) transaction.update(userReference, { scoreListing });
   });
 }

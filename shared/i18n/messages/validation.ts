@@ -8,6 +8,8 @@ export const validation = defineMessages({
     emailMultiple: 'Enter one address only, with a single @.',
     codeInvalid: 'Enter the 6 digits from the e-mail.',
 
+    textMalformed: 'Remove the broken character, which may look like \ufffd.',
+
     displayNameTooShort: 'Use at least 2 characters. For a name like 林, try 林さん.',
     displayNameTooLong: 'Use 20 characters or fewer.',
     displayNameHasControlCharacter: 'Remove line breaks and hidden characters from the name.',
@@ -36,6 +38,8 @@ export const validation = defineMessages({
     emailInvalid: '「name@example.com」の形式で入力してください。',
     emailMultiple: '「@」が複数あります。アドレスは1つだけ入力してください。',
     codeInvalid: 'メールに記載された6桁の数字を入力してください。',
+
+    textMalformed: '文字化けした文字（\ufffd など）を削除してください。',
 
     displayNameTooShort: '2文字以上で入力してください。1文字のお名前は「林さん」のようにどうぞ。',
     displayNameTooLong: '20文字以内で入力してください。',
