@@ -9,6 +9,7 @@ import type { Endpoints } from '../endpoints';
 import { DEV_ATTESTATION_GATEWAY } from './devAttestationGateway';
 import { createRecordingPushSenders, printSend } from '../push/recordingPushSenders';
 import { getStripeStandInConfiguration } from '../stripe/configuration';
+import { retryClosedTransactions } from './retryClosedTransactions';
 
 /** Builds the server's services on a local stack, for the emulator, the seed and the tests. */
 export function createDevServerServices({ projectId, ports }: Endpoints): ServerServices {
@@ -21,7 +22,7 @@ export function createDevServerServices({ projectId, ports }: Endpoints): Server
   return {
     attestationGateway: DEV_ATTESTATION_GATEWAY,
     auth: getAuth(app),
-    firestore: getFirestore(app),
+    firestore: retryClosedTransactions(getFirestore(app)),
     getHashKey: () => 'dev',
     getNow: () => new Date(),
     getOperatorEmail: () => 'support@example.com',
