@@ -11,10 +11,13 @@ export const SAFETY_OPERATIONS = [
   { weight: 6, run: changeDecision },
 ];
 
-/** The app writes blocks directly, without a callable. */
+/** The app writes blocks directly. The Admin SDK bypasses the rules, so their checks are repeated. */
 async function changeBlock({ backend, random, users }) {
   const blocker = random.pickRecentItem(users);
   const blocked = random.pickRecentItem(users.filter((user) => user !== blocker));
+  if ((await blocker.readProfile()).status !== 'active') return;
+  if ((await blocked.readProfile()).status === 'deleted') return;
+
   const reference = getCollection(server, BLOCKS).doc(getBlockId(blocker.id, blocked.id));
   const isBlocked = random.hasChance(70);
   await backend.runFunction('writeBlock', () =>
