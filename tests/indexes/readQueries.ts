@@ -53,7 +53,8 @@ function findQueryExpression(node) {
 function readVariants(node) {
   if (ts.isConditionalExpression(node))
     return [node.whenTrue, node.whenFalse].flatMap(readVariants);
-  if (ts.isIdentifier(node)) return readVariants(findConstantValue(node, listFileNodes(node)));
+  if (ts.isIdentifier(node))
+    return readVariants(findConstantValue(node, listDescendants(findTopLevelStatement(node))));
   if (!ts.isCallExpression(node)) throw new UnreadableQueryError();
   if (isQueryMethodCall(node)) {
     return combineVariants(readVariants(node.expression.expression), readCall(node));
@@ -140,8 +141,12 @@ function getCalleeName(node) {
   return ts.isCallExpression(node) ? (node.expression.name ?? node.expression).text : undefined;
 }
 
+function findTopLevelStatement(node) {
+  return ts.findAncestor(node, ({ parent }) => ts.isSourceFile(parent));
+}
+
 function getLocation(node) {
-  const statement = ts.findAncestor(node, ({ parent }) => ts.isSourceFile(parent));
+  const statement = findTopLevelStatement(node);
   const { name } = statement.declarationList?.declarations[0] ?? statement;
   return `${path.basename(statement.parent.fileName)}#${name?.text}`;
 }
