@@ -102,7 +102,7 @@ service cloud.firestore {
           && blockId == block.blockerId + '_' + block.blockedId
           && block.userIds == [block.blockerId, block.blockedId]
           && block.blockedId != block.blockerId
-          && exists(/databases/$(database)/documents/users/$(block.blockedId));
+          && get(/databases/$(database)/documents/users/$(block.blockedId)).data.status != 'deleted';
       }
 
       // No limit: a truncated list would let blocked content through.

@@ -30,6 +30,14 @@ describe('blocks', () => {
     ).toEqual([]);
   });
 
+  test('nobody blocks a deleted account', async () => {
+    await arrangeDocuments({ 'users/member': { role: 'member', status: 'deleted' } });
+
+    expect(
+      await findAllowedActors((database) => database.doc('blocks/owner_member').set(BLOCK)),
+    ).toEqual([]);
+  });
+
   test('only the blocker deletes a block', async () => {
     await arrangeDocuments({ 'blocks/moderator_owner': buildBlock('moderator', 'owner') });
 
