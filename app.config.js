@@ -1,6 +1,8 @@
 const { ios: purposes } = require('./assets/locales/en.json');
 
 const BRAND_COLOR = '#CE1A5E';
+// Both stores need a higher number for each upload.
+const BUILD_NUMBER = 1;
 const APPLICATION_ID = 'jp.ichizen.app';
 const ANDROID_MAP_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
@@ -19,10 +21,12 @@ module.exports = {
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...purposes, CFBundleAllowMixedLocalizations: true },
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     entitlements: { 'com.apple.developer.devicecheck.appattest-environment': 'production' },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     // Expo's template and libraries request these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
