@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
 
-const TEST_FILES = ['tests/**', '**/*.test.{ts,tsx}'];
+const TEST_FILES = ['benchmarks/**', 'tests/**', '**/*.test.{ts,tsx}'];
 
 /** Imports point one way: app → features → shared → domain ← functions. */
 const FORBIDDEN_IMPORTS = {

@@ -13,7 +13,10 @@ export async function seedProgress(services: ServerServices): Promise<void> {
 }
 
 /** Records the user's current rank and badges as shown, so that only later ones are celebrated. */
-async function markCelebrationsShown(services: ServerServices, userId: string): Promise<void> {
+export async function markCelebrationsShown(
+  services: ServerServices,
+  userId: string,
+): Promise<void> {
   const user = await fetchDocument(services, USERS, userId);
   const statistics = await fetchDocument(services, STATISTICS, userId);
   if (!user || !statistics) throw new Error(`userId (${userId}) has no profile`);
