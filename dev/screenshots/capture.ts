@@ -15,7 +15,7 @@ import { VARIANTS } from './variants';
 // Without --serve, it drives the preview of a running `npm run dev`.
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
-const CONCURRENT_PAGE_COUNT = 3;
+const CONCURRENT_PAGE_COUNT = 4;
 
 const { values: options, positionals: nameFilters } = parseArgs({
   allowPositionals: true,

@@ -23,6 +23,13 @@ async function changePost(
   });
 }
 
+export async function capturePostDetail(context: ScenarioContext): Promise<void> {
+  const { page, openApp, capture } = context;
+  await openApp('/post/takeshi-0', 'haruka');
+  await page.getByTestId('comment').first().waitFor();
+  await capture('post-detail');
+}
+
 export async function captureOwnPost({
   page,
   t,

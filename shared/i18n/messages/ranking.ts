@@ -48,7 +48,7 @@ export const ranking = defineMessages({
     maskedUser: '非表示のユーザー',
     emptyTitle: 'まだ誰もいません',
     emptyMessage: '最初に投稿した人が1位です。',
-    offlineMessage: '最新の順位でない場合があります。',
+    offlineMessage: '順位は最新でない場合があります。',
     you: 'あなた',
     loadingPosition: '順位を確認しています…',
     positionError: '順位を取得できません',

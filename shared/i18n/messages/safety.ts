@@ -38,7 +38,7 @@ export const safety = defineMessages({
     blockTitle: '「{{name}}」を\nブロックしますか？',
     blockMessage:
       'お互いの投稿とコメントが表示されなくなり、いいね・コメント・チップのやりとりもできなくなります。相手には通知されません。',
-    blocked: 'ブロックしました。設定から解除できます。',
+    blocked: 'ブロックしました。\n設定から解除できます。',
     unblock: '解除する',
     unblockAction: 'ブロックを解除',
     unblocked: 'ブロックを解除しました',
@@ -47,7 +47,7 @@ export const safety = defineMessages({
     noBlocksTitle: 'ブロック中の人はいません',
     noBlocksMessage: '投稿・コメント・プロフィールのメニューからブロックできます。',
     blockedProfileTitle: '「{{name}}」を\nブロック中です',
-    blockedProfileMessage: 'このユーザーの活動の表示や、やりとりはできません。',
+    blockedProfileMessage: 'このユーザーの活動は表示されず、\nやりとりもできません。',
 
     report: { post: 'この投稿を通報', comment: 'このコメントを通報', user: 'このユーザーを通報' },
     reportPrivacy: '通報は運営スタッフだけが確認します。誰が通報したかは相手に伝わりません。',
