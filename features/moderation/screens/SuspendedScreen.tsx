@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DeleteAccountRow } from '@/features/settings/components/DeleteAccountRow';
 import { SignOutRow } from '@/features/settings/components/SignOutRow';
-import { ActionRow } from '@/shared/components/ui/ActionRow';
 import { Card } from '@/shared/components/ui/Card';
 import { Icon } from '@/shared/components/ui/Icon';
 import { IconTile } from '@/shared/components/ui/IconTile';
@@ -51,12 +51,7 @@ export function SuspendedScreen(): ReactNode {
             onPress={() => router.navigate('/about')}
           />
           <SignOutRow />
-          <ActionRow
-            icon="trash"
-            label={t('accountDeletion.title')}
-            isDestructive
-            onPress={() => router.navigate('/delete-account')}
-          />
+          <DeleteAccountRow />
         </RowGroup>
       </PageBody>
     </Page>

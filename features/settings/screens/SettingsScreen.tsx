@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ModerationRow } from '@/features/moderation/components/ModerationRow';
 import { BlockedUsersRow } from '@/features/safety/components/BlockedUsersRow';
 import { useCurrentUser } from '@/shared/account/currentUser';
-import { ActionRow } from '@/shared/components/ui/ActionRow';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
@@ -12,6 +11,7 @@ import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { AccountCard } from '../components/AccountCard';
+import { DeleteAccountRow } from '../components/DeleteAccountRow';
 import { AppearanceRow, LanguageRow } from '../components/PreferenceRows';
 import { PushSection } from '../components/PushSection';
 import { SignOutRow } from '../components/SignOutRow';
@@ -52,12 +52,7 @@ export function SettingsScreen(): ReactNode {
 
         <RowGroup>
           <SignOutRow />
-          <ActionRow
-            icon="trash"
-            label={t('accountDeletion.title')}
-            isDestructive
-            onPress={() => router.navigate('/delete-account')}
-          />
+          <DeleteAccountRow />
         </RowGroup>
       </PageBody>
     </Page>

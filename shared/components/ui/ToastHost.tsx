@@ -39,7 +39,7 @@ export function ToastHost(): ReactNode {
           exiting={FadeOut.duration(MOTION_DURATION_MS)}
         >
           <View
-            className="max-w-full flex-row items-center gap-2 self-center rounded-card px-4 py-3"
+            className="max-w-full flex-row items-center gap-2 self-center rounded-card border border-white/15 px-4 py-3"
             style={[FLOATING_SHADOW, { backgroundColor: DARK_COLORS.border }]}
           >
             <Icon {...ICONS[toast.kind]} />

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionRow } from '@/shared/components/ui/ActionRow';
+
+export function DeleteAccountRow(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ActionRow
+      icon="trash"
+      label={t('accountDeletion.title')}
+      isDestructive
+      onPress={() => router.navigate('/delete-account')}
+    />
+  );
+}
