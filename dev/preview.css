@@ -11,6 +11,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's list keeps its offset when content above the viewport changes. */
+* {
+  overflow-anchor: none;
+}
+
 /* A phone's multiline input starts at one line and grows with its text. */
 textarea {
   field-sizing: content;

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { CELEBRATIONS } from '@/domain/celebrations/celebrations';
 import { COMMENTS, type Comment } from '@/domain/comments/comment';
 import { buildNewPost } from '@/domain/posts/post';
 import { changeCommentStatus } from '@/functions/src/comments/changeCommentStatus';
 import { createComment } from '@/functions/src/comments/createComment';
 import { savePost } from '@/functions/src/posts/savePost';
 import { requireActiveUser } from '@/functions/src/runtime/access';
-import { fetchDocument, runTransaction } from '@/functions/src/runtime/database';
+import { fetchDocument, getCollection, runTransaction } from '@/functions/src/runtime/database';
 import type { ServerServices } from '@/functions/src/runtime/services';
 import { callAsUser } from '../server/callAsUser';
 import { createMember } from './createMember';
@@ -40,6 +41,11 @@ export async function arrangeThread(server: ServerServices): Promise<ArrangedThr
   await runTransaction(server, (transaction) =>
     Promise.resolve(savePost(server, transaction, { author, after: post })),
   );
+
+  // The badge for this first post would cover the header.
+  await getCollection(server, CELEBRATIONS)
+    .doc(author.id)
+    .set({ shownIds: ['activities-1'] });
 
   return {
     uid: author.id,

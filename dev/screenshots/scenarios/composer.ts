@@ -35,6 +35,8 @@ export async function captureOutbox(context: ScenarioContext): Promise<void> {
   await pressButton(page, t('outbox.discard'));
   await capture('outbox-discard');
   await pressButton(page, t('ui.cancel'));
+  // A click that the closing dialog intercepts is retried with a scroll.
+  await page.getByRole('alertdialog').waitFor({ state: 'detached' });
   await pressButton(page, t('outbox.edit'));
   await page.getByRole('radio', { name: t('units.minutes', { count: 90 }) }).click();
   await capture('outbox-edit');

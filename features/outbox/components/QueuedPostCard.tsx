@@ -35,7 +35,7 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
           {t(error.code === 'rate-limited' ? 'outbox.limitReached' : 'outbox.willRetry')}
         </Typography>
       )}
-      <View className="min-h-11 flex-row flex-wrap items-center">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center">
         <Tag {...PHASE_STYLES[phase]} label={t(`outbox.phases.${phase}`)} />
         {phase !== 'published' && <QueuedPostActions postId={post.id} canRetry={Boolean(error)} />}
       </View>
