@@ -1,5 +1,4 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -32,7 +31,6 @@ export function TimelineList({ category, resetCount }: TimelineListProps): React
   const { t } = useTranslation();
   const timeline = useTimeline(category);
   const { queuedPosts, publishedPosts } = useTimelineCards(timeline.posts, category);
-  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(
     timeline.isRefreshing && isOnline,
@@ -83,8 +81,7 @@ export function TimelineList({ category, resetCount }: TimelineListProps): React
         onScroll={({ nativeEvent }) =>
           timeline.setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)
         }
-        // A covered list can measure as empty, and would then load every page.
-        onEndReached={isFocused ? () => void timeline.loadNextPage() : undefined}
+        onEndReached={() => void timeline.loadNextPage()}
         onEndReachedThreshold={1}
         refreshControl={refreshControl}
         ListHeaderComponent={header}

@@ -7,8 +7,8 @@ type UserSummary = Pick<User, 'displayName' | 'avatarUrl'> & Partial<Pick<User, 
 /** Returns what Avatar and UserName show, with a neutral name for an unknown or deleted user. */
 export function useUserSummary(userId: string): UserSummary {
   const { t } = useTranslation();
-  const { data: user } = useUser(userId);
+  const { data: user, isLoading } = useUser(userId);
   return user && user.status !== 'deleted'
     ? user
-    : { displayName: t('posts.unknownAuthor'), avatarUrl: null };
+    : { displayName: isLoading ? '' : t('posts.unknownAuthor'), avatarUrl: null };
 }

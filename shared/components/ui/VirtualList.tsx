@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { createContext, use, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
@@ -16,10 +17,12 @@ export function VirtualList<Item>(
   useLayoutEffect(() => {
     itemCountRef.current = itemCount;
   }, [itemCount]);
+  // A list under another screen can measure as empty, and would then load every page.
+  const onEndReached = useIsFocused() ? props.onEndReached : undefined;
 
   return (
     <ItemCountContext value={itemCountRef}>
-      <FlashList {...props} CellRendererComponent={Cell} />
+      <FlashList {...props} onEndReached={onEndReached} CellRendererComponent={Cell} />
     </ItemCountContext>
   );
 }

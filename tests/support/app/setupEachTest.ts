@@ -10,4 +10,10 @@ console.error = (message, ...details) => {
     logError(message, ...details);
 };
 
+// react-native-modal uses InteractionManager.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!/^InteractionManager has been deprecated/.test(message)) logWarning(message, ...details);
+};
+
 beforeEach(() => AsyncStorage.clear());
