@@ -2,6 +2,8 @@ import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { VirtualList } from './VirtualList';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 function buildList(data) {
   return <VirtualList data={data} renderItem={({ item }) => <Text>{item}</Text>} />;
 }
