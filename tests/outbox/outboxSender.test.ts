@@ -1,69 +1,20 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { ApiError } from '@/domain/api/errors';
+import { retryQueuedPost } from '@/features/outbox/services/outboxActions';
 import {
-  discardQueuedPost,
-  enqueuePost,
-  retryQueuedPost,
-  reviseQueuedPost,
-} from '@/features/outbox/services/outboxActions';
-import { startOutboxSender } from '@/features/outbox/services/outboxSender';
-import { getOutbox } from '@/features/outbox/services/outboxStore';
-import { createMemoryStorage } from '../support/memoryStorage';
-import { buildLocalContent } from '../support/outbox';
-
-const UNREACHABLE = new ApiError('unreachable', 'no reply');
-const AWARD = { pointsAwarded: 16 };
-
-let storage;
-let outbox;
-let transport;
-let onPublished;
-let stopSender;
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  onlineManager.setOnline(true);
-  storage = createMemoryStorage();
-  onPublished = jest.fn();
-  transport = {
-    uploadFile: jest.fn(async (fileName) => ({ url: `url-${fileName}` })),
-    removeFile: jest.fn(async () => {}),
-    removeUpload: jest.fn(async () => {}),
-    publishPost: jest.fn(async () => AWARD),
-    retractPost: jest.fn(async () => {}),
-  };
-  startApp();
-});
-
-afterEach(() => stopSender());
-
-function startApp() {
-  stopSender?.();
-  outbox = getOutbox({ storage });
-  stopSender = startOutboxSender({ outbox, transport, onPublished });
-}
-
-function advanceTime(durationMs = 0) {
-  return jest.advanceTimersByTimeAsync(durationMs);
-}
-
-async function submitPost(overrides, id = 'post') {
-  await enqueuePost(outbox, id, buildLocalContent(overrides));
-  await advanceTime();
-}
-
-/** Leaves the next call of `mock` pending, and returns its `resolve` and `reject`. */
-function deferNextCall(mock) {
-  const deferred = {};
-  mock.mockReturnValueOnce(
-    new Promise((resolve, reject) => Object.assign(deferred, { resolve, reject })),
-  );
-  return deferred;
-}
-
-function listArguments(mock) {
-  return mock.mock.calls.map(([argument]) => argument);
-}
+  advanceTime,
+  AWARD,
+  deferNextCall,
+  listArguments,
+  onPublished,
+  outbox,
+  restartSender,
+  stopSender,
+  storage,
+  submitPost,
+  transport,
+  UNREACHABLE,
+} from '../support/outboxSender';
 
 describe('startOutboxSender', () => {
   test('announces the points only after the reply', async () => {
@@ -81,7 +32,7 @@ describe('startOutboxSender', () => {
     onlineManager.setOnline(false);
     await submitPost({}, 'first');
     await submitPost({}, 'second');
-    startApp();
+    restartSender();
     await advanceTime();
 
     onlineManager.setOnline(true);
@@ -142,7 +93,7 @@ describe('startOutboxSender', () => {
     transport.publishPost.mockRejectedValueOnce(new ApiError('account-suspended', 'refused'));
     await submitPost();
 
-    startApp();
+    restartSender();
     await advanceTime(600_000);
 
     expect(outbox.getState().posts).toMatchObject([{ refusal: { code: 'account-suspended' } }]);
@@ -169,7 +120,7 @@ describe('photos of a queued post', () => {
       .mockRejectedValueOnce(UNREACHABLE);
     await submitPost({ fileNames: ['a', 'b', 'c', 'd'] });
 
-    startApp();
+    restartSender();
     await advanceTime();
 
     expect(listArguments(transport.uploadFile)).toEqual(['a', 'b', 'c', 'c', 'd']);
@@ -207,94 +158,5 @@ describe('photos of a queued post', () => {
     await advanceTime(2_000);
 
     expect(listArguments(transport.removeFile)).toEqual(['a']);
-  });
-});
-
-describe('enqueuePost', () => {
-  test('ignores a repeated id', async () => {
-    onlineManager.setOnline(false);
-
-    await Promise.all([submitPost(), submitPost()]);
-
-    expect(outbox.getState().posts).toHaveLength(1);
-  });
-
-  test('rejects and queues nothing when the write fails', async () => {
-    jest.spyOn(storage, 'write').mockRejectedValueOnce(new Error('disk full'));
-
-    await expect(submitPost()).rejects.toThrow('disk full');
-
-    expect(outbox.getState().posts).toEqual([]);
-  });
-});
-
-describe('reviseQueuedPost', () => {
-  test('sends an edit whose editor was open when the first reply arrived', async () => {
-    const reply = deferNextCall(transport.publishPost);
-    await submitPost();
-    outbox.setState({ pausedId: 'post' });
-    reply.resolve(AWARD);
-    await advanceTime();
-
-    await reviseQueuedPost(outbox, 'post', buildLocalContent({ text: 'Edited' }));
-    outbox.setState({ pausedId: null });
-    await advanceTime();
-
-    expect(listArguments(transport.publishPost)[1]).toMatchObject({
-      text: 'Edited',
-      outboxRevision: 1,
-    });
-  });
-
-  test('is not affected by a late refusal of the previous revision', async () => {
-    const reply = deferNextCall(transport.publishPost);
-    await submitPost();
-    await reviseQueuedPost(outbox, 'post', buildLocalContent({ text: 'Edited' }));
-
-    reply.reject(new ApiError('invalid-input', 'refused'));
-    await advanceTime(2_000);
-
-    expect(onPublished).toHaveBeenCalledTimes(1);
-  });
-
-  test.each([
-    ['permission-denied', '2027-01-01T00:00:00.000Z'],
-    ['queued-post-expired', '2027-03-01T00:00:00.000Z'],
-  ])('after %s sends composedAt %s', async (code, composedAt) => {
-    jest.setSystemTime(new Date('2027-01-01T00:00:00Z'));
-    transport.publishPost.mockRejectedValueOnce(new ApiError(code, 'refused'));
-    await submitPost();
-    jest.setSystemTime(new Date('2027-03-01T00:00:00Z'));
-
-    await reviseQueuedPost(outbox, 'post', buildLocalContent());
-    await advanceTime();
-
-    expect(listArguments(transport.publishPost)[1]).toMatchObject({ composedAt });
-  });
-});
-
-describe('discardQueuedPost', () => {
-  test('removes an upload that settles afterwards, and publishes nothing', async () => {
-    const reply = deferNextCall(transport.uploadFile);
-    await submitPost({ fileNames: ['a'] });
-
-    await discardQueuedPost(outbox, 'post');
-    reply.resolve({ url: 'url-a' });
-    await advanceTime();
-
-    expect(listArguments(transport.removeUpload)).toEqual(['url-a']);
-    expect(transport.publishPost).not.toHaveBeenCalled();
-  });
-
-  test('retracts a post whose request was in flight, and announces nothing', async () => {
-    const reply = deferNextCall(transport.publishPost);
-    await submitPost();
-
-    await discardQueuedPost(outbox, 'post');
-    reply.resolve(AWARD);
-    await advanceTime();
-
-    expect(listArguments(transport.retractPost)).toEqual(['post']);
-    expect(onPublished).not.toHaveBeenCalled();
   });
 });
