@@ -108,6 +108,22 @@ test('the sign-out warning counts waiting and refused posts, but no discarded on
   expect(screen.getByRole('button', { name: 'Sign out and lose data' })).toBeOnTheScreen();
 });
 
+test('sign-out is refused offline while the server may hold a discarded post', async () => {
+  await launchApp({ user });
+  await screen.findByLabelText('Rank C, 0 points');
+  await quitApp();
+  const outbox = getOutbox(createAccount(user.id));
+  await enqueuePost(outbox, 'post', buildLocalContent());
+  await updateQueuedPost(outbox, 'post', () => ({ wasSubmitted: true, isDiscarded: true }));
+  await setAirplaneMode(true);
+  await launchApp({ path: '/settings' });
+
+  await pressButton('Sign out');
+  await pressButton('Sign out and lose data');
+
+  expect(await findAlert(/You are offline/)).toBeOnTheScreen();
+});
+
 describe('a post that has waited over 30 days', () => {
   beforeEach(async () => {
     const outbox = getOutbox(createAccount(user.id));

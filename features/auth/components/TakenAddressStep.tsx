@@ -7,6 +7,7 @@ import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { translateError } from '@/shared/i18n/errorMessages';
+import { useServices } from '@/shared/services/appServices';
 import { useSignOutWarning } from '../hooks/useSignOutWarning';
 import { switchAccount } from '../services/switchAccount';
 import { StepHeading } from './StepHeading';
@@ -23,9 +24,12 @@ export function TakenAddressStep({
   onChangeAddress,
 }: TakenAddress & { onChangeAddress: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { firebase } = useAccount();
+  const services = useServices();
+  const account = useAccount();
   const warning = useSignOutWarning();
-  const switching = useMutation({ mutationFn: () => switchAccount(firebase, customToken) });
+  const switching = useMutation({
+    mutationFn: () => switchAccount(services, account, customToken),
+  });
 
   return (
     <View className="gap-3">

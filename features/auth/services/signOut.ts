@@ -1,9 +1,13 @@
+import { getOutbox } from '@/features/outbox/services/outboxStore';
+import { createOutboxTransport } from '@/features/outbox/services/outboxTransport';
+import { retractDiscardedPosts } from '@/features/outbox/services/retractDiscardedPosts';
 import type { Account } from '@/shared/account/account';
 import type { AppServices } from '@/shared/services/appServices';
 import { clearDeviceData } from './deviceData';
 
-/** Needs a connection if this device is registered for push, which would otherwise continue. */
+/** Needs a connection if a discard has not reached the server, or the device is registered for push. */
 export async function signOut(services: AppServices, account: Account): Promise<void> {
+  await retractDiscardedPosts(getOutbox(account), createOutboxTransport(services));
   await services.push.unregister();
   await endSession(services, account);
 }
