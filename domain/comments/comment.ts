@@ -5,7 +5,7 @@ import { buildTextSchema } from '../text/userText';
 
 export const MAX_COMMENT_LENGTH = 300;
 
-const commentSchema = z.object({
+export const commentSchema = z.object({
   id: z.string(),
   postId: z.string(),
   authorId: z.string(),

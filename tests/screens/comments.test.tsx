@@ -80,6 +80,25 @@ describe('the comment form', () => {
     expect(screen.queryByText('Not sent')).not.toBeOnTheScreen();
   });
 
+  test('keeps typed text across a restart', async () => {
+    await openThread();
+    await fillField('Comment', 'Spotless!');
+
+    await openThread();
+
+    expect(await screen.findByLabelText('Comment')).toHaveDisplayValue('Spotless!');
+  });
+
+  test('retries a failed comment after a restart', async () => {
+    await openThread();
+    await sendFailingComment('Spotless!');
+    await openThread();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('1 comment')).toBeOnTheScreen();
+  });
+
   test('refuses a comment offline, and keeps its text', async () => {
     await openThread();
     await screen.findByText(/No comments yet/);

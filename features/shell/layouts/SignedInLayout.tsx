@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSession } from '@/features/auth/hooks/useSession';
+import { useCommentPersistence } from '@/features/comments/hooks/useCommentPersistence';
 import { useDraftCleanup } from '@/features/composer/hooks/useDraftCleanup';
 import { SuspensionGuard } from '@/features/moderation/components/SuspensionGuard';
 import { useOutboxSender } from '@/features/outbox/hooks/useOutboxSender';
@@ -32,6 +33,7 @@ export function SignedInLayout(): ReactNode {
 }
 
 function SignedInNavigator(): ReactNode {
+  useCommentPersistence();
   useDraftCleanup();
   useOutboxSender();
   usePush();
