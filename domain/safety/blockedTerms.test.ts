@@ -1,6 +1,8 @@
 import { findBlockedTerm, normalizeTerm } from './blockedTerms';
 
-const TERMS = ['ass', 'Free  Money', 'バカ', '死ね', 'くたばれ', 'c++'].map(normalizeTerm);
+const TERMS = ['ass', 'Free  Money', 'バカ', 'アホ', 'クソ', '死ね', 'くたばれ', 'c++'].map(
+  normalizeTerm,
+);
 
 test.each([
   ['What an ass.', 'ass'],
@@ -14,6 +16,14 @@ test.each([
   ['FREE\nMONEY', 'free money'],
   ['おまえはばかだ', 'ばか'],
   ['このバカ野郎', 'バカ'],
+  ['バカヤロウ', 'バカ'],
+  ['このバカヤローが', 'バカ'],
+  ['バカタレ', 'バカ'],
+  ['オオバカ', 'バカ'],
+  ['おおばかもの', 'ばか'],
+  ['アホンダラ', 'アホ'],
+  ['クソババア', 'クソ'],
+  ['くそったれ', 'くそ'],
   ['ﾊﾞｶだな', 'バカ'],
   ['ハ\u3099カ', 'バカ'],
   ['𠮷田😀死ねよ', '死ね'],
@@ -31,6 +41,9 @@ test.each([
   'assé',
   '始めたばかりです',
   'バカンスに行く',
+  'そればかりやろうとする',
+  'アホウドリ',
+  'やくそくどおり',
   'ccc',
   '',
 ])('findBlockedTerm accepts %j', (text) => {

@@ -12,6 +12,10 @@ const LATIN_PAIR = /^\p{Script=Latin}{2}$/u;
 const KANA_PAIR = /^([\p{Script=Hiragana}ー]{2}|[\p{Script=Katakana}ー]{2})$/u;
 // Short kana terms occur inside many innocent words: ばか in ばかり, シネ in シネマ.
 const MAX_AMBIGUOUS_KANA_LENGTH = 3;
+// ICU reads many insulting compounds as one word: バカヤロウ, オオバカ. These affixes delimit a term.
+const ABUSIVE_PREFIX = /(おお|くそ)$/;
+const ABUSIVE_SUFFIX =
+  /^(やろ|っ?たれ|んだら|も[のん]|ども|がき|じじ[いぃー]|ばば[あぁー]|おやじ|おとこ|おんな)/;
 
 function foldWidthAndCase(text: string): string {
   return text
@@ -37,12 +41,17 @@ export function findBlockedTerm(text: string, terms: string[]): string | null {
   const foldedText = foldWidthAndCase(text);
   const searchText = foldKana(foldedText);
 
-  for (const term of terms) {
-    const start = findOccurrences(searchText, term).find(
-      (index) =>
-        !isInsideWord(foldedText, index, term) &&
-        !isInsideWord(foldedText, index + term.length, term),
+  /** Tells whether a word boundary or an abusive affix is on each side of `term` at `start`. */
+  function isDelimited(term: string, start: number): boolean {
+    const end = start + term.length;
+    return (
+      (!isInsideWord(foldedText, start, term) || ABUSIVE_PREFIX.test(searchText.slice(0, start))) &&
+      (!isInsideWord(foldedText, end, term) || ABUSIVE_SUFFIX.test(searchText.slice(end)))
     );
+  }
+
+  for (const term of terms) {
+    const start = findOccurrences(searchText, term).find((index) => isDelimited(term, index));
     if (start !== undefined) return foldedText.slice(start, start + term.length);
   }
   return null;
