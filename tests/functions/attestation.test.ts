@@ -1,4 +1,6 @@
 import { setAppAttestRootCertificate } from 'appattest-checker-node';
+import { encode } from 'cbor';
+import { FieldValue } from 'firebase-admin/firestore';
 import { attestAndroidDevice } from '@/shared/services/deviceCheck/attestAndroidDevice';
 import { attestIosDevice } from '@/shared/services/deviceCheck/attestIosDevice';
 import { createAppAttestDevice, createCertificateAuthority } from '../support/appAttest';
@@ -19,6 +21,7 @@ beforeAll(async () => {
   attestationServer = await startAttestationServer(PACKAGE_NAME);
 });
 beforeEach(() => {
+  delete process.env.APP_ATTEST_ALLOW_DEVELOPMENT;
   Object.assign(process.env, {
     APPLE_TEAM_ID: 'TEAM123456',
     IOS_BUNDLE_ID: PACKAGE_NAME,
@@ -196,6 +199,57 @@ describe('attestIosDevice', () => {
     };
 
     await expect(attestDevice(replayingDevice)).rejects.toMatchObject(REJECTION);
+  });
+
+  test('keeps using a key that was stored without isDevelopment', async () => {
+    const device = createDevice();
+    await attestDevice(device);
+    const [keyReference] = await server.firestore.collection('attestedKeys').listDocuments();
+    await keyReference.update({ isDevelopment: FieldValue.delete() });
+
+    expect(await attestDevice(device)).toEqual(ISSUED_TOKEN);
+    expect(device.generateKeyAsync).toHaveBeenCalledTimes(1);
+  });
+
+  describe("in Apple's development environment", () => {
+    let device;
+
+    beforeEach(() => {
+      device = createDevice({ aaguid: 'appattestdevelop' });
+    });
+
+    test('is rejected by default', async () => {
+      await expect(attestDevice(device)).rejects.toMatchObject(REJECTION);
+    });
+
+    test('obtains a token from a project that allows it', async () => {
+      process.env.APP_ATTEST_ALLOW_DEVELOPMENT = 'true';
+
+      expect(await attestDevice(device)).toEqual(ISSUED_TOKEN);
+    });
+
+    test('is rejected with a registered key once the project stops allowing it', async () => {
+      process.env.APP_ATTEST_ALLOW_DEVELOPMENT = 'true';
+      await attestDevice(device);
+
+      process.env.APP_ATTEST_ALLOW_DEVELOPMENT = 'false';
+
+      await expect(attestDevice(device)).rejects.toMatchObject(REJECTION);
+    });
+  });
+
+  test('is rejected for an attestation whose statement is null', async () => {
+    const attestation = encode({
+      fmt: 'apple-appattest',
+      attStmt: null,
+      authData: Buffer.alloc(88),
+    });
+    const device = {
+      ...createDevice(),
+      attestKeyAsync: async () => attestation.toString('base64'),
+    };
+
+    await expect(attestDevice(device)).rejects.toMatchObject(REJECTION);
   });
 
   test('is rejected for another app', async () => {

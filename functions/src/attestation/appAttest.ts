@@ -7,17 +7,21 @@ import { instantSchema } from '@/domain/documents';
 import { getCollection, runTransaction } from '../runtime/database';
 import { readProviderConfiguration } from '../runtime/providerConfiguration';
 import type { ServerServices } from '../runtime/services';
+import { verifyKeyAttestation, type KeyAttestation } from './verifyKeyAttestation';
 
 const UNUSED_KEY_LIFETIME_DAYS = 180;
 
 const environmentSchema = z.object({
   APPLE_TEAM_ID: z.string().min(1),
   IOS_BUNDLE_ID: z.string().min(1),
+  APP_ATTEST_ALLOW_DEVELOPMENT: z.stringbool().default(false),
 });
 
 const attestedKeySchema = z.object({
   publicKeyPem: z.string(),
   signCount: z.int(),
+  /** Attested in Apple's development environment. */
+  isDevelopment: z.boolean().default(false),
   expiresAt: instantSchema,
 });
 type AttestedKey = z.infer<typeof attestedKeySchema>;
@@ -29,20 +33,12 @@ const ATTESTED_KEYS = { path: 'attestedKeys', schema: attestedKeySchema };
 export async function registerAttestedKey(
   services: ServerServices,
   challenge: string,
-  { keyId, attestation }: { keyId: string; attestation: string },
+  proof: KeyAttestation,
 ): Promise<void> {
-  const { verifyAttestation } = await import('appattest-checker-node');
-  const result = await verifyAttestation(
-    { appId: readAppleAppId(), developmentEnv: false },
-    keyId,
-    Buffer.from(challenge),
-    Buffer.from(attestation, 'base64'),
-  );
-  if ('verifyError' in result) {
-    throw new ApiError('device-rejected', `attestation is invalid (${result.verifyError})`);
-  }
-  await getKeyReference(services, keyId).set({
-    publicKeyPem: result.publicKeyPem,
+  const key = await verifyKeyAttestation(readAppleAppId(), challenge, proof);
+  assertEnvironmentAllowed(key);
+  await getKeyReference(services, proof.keyId).set({
+    ...key,
     signCount: 0,
     expiresAt: addDays(services.getNow(), UNUSED_KEY_LIFETIME_DAYS),
   });
@@ -60,6 +56,7 @@ export async function verifyKeyAssertion(
   await runTransaction(services, async (transaction) => {
     const key = (await transaction.get(reference)).data();
     if (!key) throw new ApiError('device-rejected', `keyId (${keyId}) is not registered`);
+    assertEnvironmentAllowed(key);
 
     const result = await verifyAssertion(
       challengeHash,
@@ -82,6 +79,12 @@ export async function verifyKeyAssertion(
       expiresAt: addDays(services.getNow(), UNUSED_KEY_LIFETIME_DAYS),
     });
   });
+}
+
+function assertEnvironmentAllowed({ isDevelopment }: Pick<AttestedKey, 'isDevelopment'>): void {
+  if (isDevelopment && !readProviderConfiguration(environmentSchema).APP_ATTEST_ALLOW_DEVELOPMENT) {
+    throw new ApiError('device-rejected', 'environment (development) of the key is not allowed');
+  }
 }
 
 function readAppleAppId(): string {
