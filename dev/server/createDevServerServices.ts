@@ -26,6 +26,7 @@ export function createDevServerServices({ projectId, ports }: Endpoints): Server
     getHashKey: () => 'dev',
     getNow: () => new Date(),
     getOperatorEmail: () => 'support@example.com',
+    getOperatorName: () => 'Ichizen',
     mailer: createSmtpMailer(() => ({
       fromAddress: 'no-reply@example.com',
       host: '127.0.0.1',

@@ -10,6 +10,7 @@ import { verifyLinkCode } from './auth/verifyLinkCode';
 import { verifySignInCode } from './auth/verifySignInCode';
 import { createComment } from './comments/createComment';
 import { deleteComment } from './comments/deleteComment';
+import { serveLegalPage } from './legal/serveLegalPage';
 import { onLikeWritten } from './likes/onLikeWritten';
 import { setLike } from './likes/setLike';
 import { getHiddenPhoto } from './media/getHiddenPhoto';
@@ -85,6 +86,7 @@ export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   retryPayouts,
   sendTip,
   serveDeletionPage,
+  serveLegalPage,
   servePayoutReturnPage,
   servePhoto,
   setCaseDecision,

@@ -2,6 +2,7 @@ import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createAttestationGateway } from './attestation/attestationGateway';
+import { readOperatorEmail, readOperatorName } from './legal/operatorConfiguration';
 import { createSmtpMailer, readSmtpConfiguration } from './mail/smtpMailer';
 import { readHashKey } from './runtime/keyedHash';
 import { readStripeConfiguration } from './payouts/provider/stripeConfiguration';
@@ -10,7 +11,6 @@ import { createProductionStores } from './purchases/stores/productionStores';
 import { createApnsSender, readApnsConfiguration } from './push/apnsSender';
 import { createFcmSender } from './push/fcmSender';
 import type { ServerServices } from './runtime/services';
-import { readOperatorEmail } from './accountDeletion/serveDeletionPage';
 
 export function createProductionServices(app: App): ServerServices {
   return {
@@ -20,6 +20,7 @@ export function createProductionServices(app: App): ServerServices {
     getHashKey: readHashKey,
     getNow: () => new Date(),
     getOperatorEmail: readOperatorEmail,
+    getOperatorName: readOperatorName,
     mailer: createSmtpMailer(readSmtpConfiguration),
     payoutProvider: createStripeProvider(readStripeConfiguration),
     pushSenders: { ios: createApnsSender(readApnsConfiguration), android: createFcmSender(app) },

@@ -1,14 +1,5 @@
-import { z } from 'zod';
 import { defineHttpEndpoint } from '../runtime/httpEndpoint';
-import { readProviderConfiguration } from '../runtime/providerConfiguration';
 import { renderWebPage } from '../runtime/renderWebPage';
-
-// A valid address has no character that HTML would need escaped.
-const operatorSchema = z.object({ OPERATOR_EMAIL: z.email() });
-
-export function readOperatorEmail(): string {
-  return readProviderConfiguration(operatorSchema).OPERATOR_EMAIL;
-}
 
 /** The page that Google Play's listing links to, for people who no longer have the app. */
 export const serveDeletionPage = defineHttpEndpoint({

@@ -14,6 +14,7 @@ export interface ServerServices {
   getHashKey: () => string;
   getNow: () => Date;
   getOperatorEmail: () => string;
+  getOperatorName: () => string;
   mailer: Mailer;
   payoutProvider: PayoutProvider;
   pushSenders: PushSenders;

@@ -1,0 +1,119 @@
+import type { LegalDocument } from './legalDocument';
+
+// This describes what the code stores and sends. A change to either needs a change here.
+export const PRIVACY: LegalDocument = {
+  en: [
+    {
+      heading: 'In short',
+      paragraphs: [
+        'We use your information only to run Ichizen and keep it safe. There are no advertisements, analytics or tracking, and we sell nothing about you. You can take part without giving your real name or an e-mail address.',
+      ],
+    },
+    {
+      heading: 'What other members see',
+      paragraphs: [
+        'Your display name, avatar, prefecture, rank, points and activity statistics; when you joined, your account’s status and whether it is verified; your comments; and your posts, with their photos, place, date and minutes.',
+        'A member sees who liked their post or tipped them. Others see only how many likes and tips there were. Anyone who has the web address of a photo can open it.',
+      ],
+    },
+    {
+      heading: 'What stays private',
+      paragraphs: [
+        'Your e-mail address, if you give one, is kept by our sign-in service. Members and moderators never see it.',
+        'We also store your notifications and their settings, your language, whom you block, your phone’s push token, and records of your points, purchases, tips and cash-outs. We never receive card or bank details.',
+        'Moderators see reports, with a copy of what was reported. A reported photo stays visible to them for 90 days after you remove it, unless you delete your account. The reported member never learns who sent one. Blocking sends no notice, but the other person may notice that your content is gone.',
+      ],
+    },
+    {
+      heading: 'Location and photos',
+      paragraphs: [
+        'Your exact position never leaves your phone. “Current location” finds the nearest station or municipality on the phone itself, and only the place that you confirm is posted.',
+        'Location and camera details are removed from every photo. We receive only the photos that you choose.',
+      ],
+    },
+    {
+      heading: 'Preventing abuse',
+      paragraphs: [
+        'We count requests per account, and per e-mail and IP address. Those addresses, and sign-in codes, are stored for this only in a scrambled form (a keyed hash), and are deleted within a few days. Our hosting provider’s server logs record IP addresses.',
+        'Apple’s App Attest or Google’s Play Integrity confirms that the app is genuine. For an iPhone we keep a key of the installation, unconnected to your account, until it has been unused for 180 days.',
+      ],
+    },
+    {
+      heading: 'Who handles data for us',
+      paragraphs: [
+        'Google (Firebase) hosts sign-in, the database and our servers. Our mail provider delivers sign-in codes. Apple and Google deliver push notifications (which can include a name and part of a comment), draw maps and process purchases.',
+        'If you connect a payout account, we pass your e-mail address to Stripe, which collects your identity and bank details itself. These companies may process data outside Japan, including in the United States. We disclose data to others only as the law requires, or to protect someone from serious harm.',
+      ],
+    },
+    {
+      heading: 'On your phone',
+      paragraphs: [
+        'The app saves your sign-in, profile, recent timeline, draft and unsent posts, so that it works offline. Signing out removes them.',
+      ],
+    },
+    {
+      heading: 'Deleting and your rights',
+      paragraphs: [
+        'Deleting your account in Settings removes your profile, e-mail address, posts, photos, comments and likes. Records of points and payments are kept for accounting, without anything that names you. Uploaded photos that were never used are removed after 30 days.',
+        'To see or correct your data, stop its use or make a complaint, write to the contact below. Parents and guardians can do so for a child. Our child safety standards are part of the Community Guidelines.',
+      ],
+    },
+  ],
+  ja: [
+    {
+      heading: '基本方針',
+      paragraphs: [
+        'お預かりする情報は、Ichizenの提供と安全の確保にのみ使います。広告、アクセス解析、トラッキングはなく、情報を販売することもありません。本名やメールアドレスを登録せずに利用できます。',
+      ],
+    },
+    {
+      heading: 'ほかのユーザーに公開される情報',
+      paragraphs: [
+        '表示名、アイコン、都道府県、ランク、ポイント、活動の統計、登録日、アカウントの状態と認証の有無、コメント、投稿（写真、場所、日付、活動時間を含む）が公開されます。',
+        '誰がいいねやチップを送ったかは、受け取った本人にだけ伝わり、ほかの人には件数のみ表示されます。写真は、そのURLを知っている人なら誰でも開けます。',
+      ],
+    },
+    {
+      heading: '公開されない情報',
+      paragraphs: [
+        '登録したメールアドレスは認証サービスに保管され、ほかのユーザーや運営スタッフには表示されません。',
+        'このほか、通知とその設定、言語、ブロックした相手、端末のプッシュ通知トークン、ポイント・購入・チップ・出金の記録を保存します。カード情報や銀行口座の情報は受け取りません。',
+        '通報の内容と対象の写しは運営スタッフが確認します。通報された写真は、削除後も90日間は運営スタッフが確認できます（アカウントを削除した場合を除きます）。誰が通報したかは相手に伝わりません。ブロックは通知されませんが、投稿が見えなくなることで相手が気づく場合があります。',
+      ],
+    },
+    {
+      heading: '位置情報と写真',
+      paragraphs: [
+        '正確な位置情報が端末の外に送られることはありません。「現在地」は端末内で最寄りの駅や市区町村を探し、確認いただいた場所だけを投稿します。',
+        'すべての写真から、撮影場所やカメラの情報を取り除きます。送信されるのは、ご自身で選んだ写真だけです。',
+      ],
+    },
+    {
+      heading: '不正利用の防止',
+      paragraphs: [
+        'アカウント、メールアドレス、IPアドレスごとにリクエストの回数を数えます。このためのアドレスと認証コードは、元に戻せない形式（鍵付きハッシュ）でのみ保存し、数日以内に削除します。ホスティング事業者のサーバーログにはIPアドレスが記録されます。',
+        '正規のアプリであることを、AppleのApp AttestまたはGoogleのPlay Integrityで確認します。iPhoneでは、アカウントと結び付かないインストールごとの鍵を、最後の利用から180日間保存します。',
+      ],
+    },
+    {
+      heading: '外部サービス',
+      paragraphs: [
+        '認証、データベース、サーバーにはGoogle（Firebase）を、認証コードの送信にはメール配信事業者を利用します。プッシュ通知（表示名やコメントの一部を含みます）の配信、地図の表示、購入の決済はAppleとGoogleが行います。',
+        '受け取り口座を登録すると、メールアドレスをStripeに提供します。本人確認情報と口座情報はStripeが直接取得します。これらの事業者は、米国など日本国外でデータを処理することがあります。法令に基づく場合や、重大な危害から人を守る場合を除き、ほかの第三者には提供しません。',
+      ],
+    },
+    {
+      heading: '端末に保存する情報',
+      paragraphs: [
+        'オフラインでも使えるよう、ログイン状態、プロフィール、最近のタイムライン、下書き、未送信の投稿を端末に保存します。ログアウトすると削除されます。',
+      ],
+    },
+    {
+      heading: '削除と利用者の権利',
+      paragraphs: [
+        '設定からアカウントを削除すると、プロフィール、メールアドレス、投稿、写真、コメント、いいねが削除されます。ポイントと決済の記録は、利用者を示す情報を除いて会計のために保管します。アップロード後に使われなかった写真は30日後に削除します。',
+        '情報の開示、訂正、利用停止のご請求や苦情は、下記の窓口へご連絡ください。お子さまについては保護者の方からも承ります。子どもの安全に関する基準は、コミュニティガイドラインに定めています。',
+      ],
+    },
+  ],
+};
