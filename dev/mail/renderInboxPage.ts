@@ -1,3 +1,4 @@
+import { escapeHtml } from '@/domain/text/escapeHtml';
 import type { ReceivedMail } from './mailbox';
 
 const MAX_MAIL_COUNT = 20;
@@ -24,8 +25,4 @@ function renderMail({ recipients, subject, html }: ReceivedMail): string {
   return `<h2>${escapeHtml(subject)}</h2>
 <p>To ${escapeHtml(recipients.join(', '))}</p>
 <iframe sandbox title="Mail" srcdoc="${escapeHtml(html)}"></iframe>`;
-}
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
 }

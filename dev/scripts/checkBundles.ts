@@ -19,10 +19,10 @@ function findSourceMap(directory: string): string {
 /** Loads the functions as a deployment does: outside the workspace, with their own dependencies. */
 function loadFunctionsInIsolation(): void {
   const directory = mkdtempSync(path.join(tmpdir(), 'ichizen-functions-'));
-  for (const name of ['package.json', 'lib']) {
+  for (const name of ['package.json', 'package-lock.json', 'lib']) {
     cpSync(path.join('functions', name), path.join(directory, name), { recursive: true });
   }
-  execSync('npm install --omit=dev --prefer-offline --loglevel=error && node .', {
+  execSync('npm ci --omit=dev --prefer-offline --loglevel=error && node .', {
     cwd: directory,
     env: { ...process.env, GCLOUD_PROJECT: 'demo-ichizen', METADATA_SERVER_DETECTION: 'none' },
     stdio: 'inherit',

@@ -41,7 +41,7 @@ export async function createCertificateAuthority() {
 }
 
 /** Returns the iOS functions of @expo/app-integrity, which produce App Attest's binary formats. */
-export function createAppAttestDevice({ authority, appId }) {
+export function createAppAttestDevice({ authority, appId, aaguid = 'appattest' }) {
   const keysById = new Map();
 
   function buildAuthenticatorData(signCount) {
@@ -63,7 +63,7 @@ export function createAppAttestDevice({ authority, appId }) {
     async attestKeyAsync(keyId, challenge) {
       const authData = Buffer.concat([
         buildAuthenticatorData(0),
-        Buffer.from('appattest'.padEnd(16, '\0')),
+        Buffer.from(aaguid.padEnd(16, '\0')),
         Buffer.from([0, 32]),
         Buffer.from(keyId, 'base64'),
         encode({}),

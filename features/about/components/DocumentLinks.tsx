@@ -1,9 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { documentNameSchema, type DocumentName } from '@/domain/legal/legalDocuments';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
-import { documentNameSchema, DOCUMENTS, type DocumentName } from '../documents/documents';
+
+const DOCUMENT_STYLES = {
+  guidelines: { icon: 'heart', tone: 'primary' },
+  terms: { icon: 'document-text', tone: 'points' },
+  privacy: { icon: 'lock-closed', tone: 'success' },
+} as const;
 
 export function DocumentLinks({ excludedName }: { excludedName?: DocumentName }): ReactNode {
   const { t } = useTranslation();
@@ -13,8 +19,7 @@ export function DocumentLinks({ excludedName }: { excludedName?: DocumentName })
       {names.map((name) => (
         <LinkRow
           key={name}
-          icon={DOCUMENTS[name].icon}
-          tone={DOCUMENTS[name].tone}
+          {...DOCUMENT_STYLES[name]}
           label={t(`about.documents.${name}`)}
           onPress={() => router.push(`/legal/${name}`)}
         />

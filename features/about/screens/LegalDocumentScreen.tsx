@@ -2,6 +2,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { documentNameSchema, LEGAL_DOCUMENTS } from '@/domain/legal/legalDocuments';
 import { languageSchema } from '@/domain/users/settings';
 import { useHomePath } from '@/features/auth/hooks/useHomePath';
 import { Card } from '@/shared/components/ui/Card';
@@ -11,7 +12,6 @@ import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { Typography } from '@/shared/components/ui/Typography';
 import { DocumentLinks } from '../components/DocumentLinks';
 import { OperatorSection } from '../components/OperatorSection';
-import { documentNameSchema, DOCUMENTS } from '../documents/documents';
 
 /** Opens with or without an account. */
 export function LegalDocumentScreen(): ReactNode {
@@ -20,7 +20,7 @@ export function LegalDocumentScreen(): ReactNode {
   const name = documentNameSchema.safeParse(useLocalSearchParams().documentName).data;
   if (!name) return <Redirect href={homePath} />;
 
-  const sections = DOCUMENTS[name].content[languageSchema.parse(i18n.language)];
+  const sections = LEGAL_DOCUMENTS[name][languageSchema.parse(i18n.language)];
   return (
     <Page>
       <PageHeader

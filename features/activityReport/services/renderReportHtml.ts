@@ -1,4 +1,5 @@
 import type { CategoryTotals } from '@/domain/history/activityTotals';
+import { escapeHtml } from '@/domain/text/escapeHtml';
 import { formatFullDate, formatPeriodRange } from '@/features/history/services/periodLabels';
 import { formatDuration, formatTotals } from '@/features/history/services/totalsLabels';
 import { formatNumber } from '@/shared/i18n/format';
@@ -96,8 +97,4 @@ function renderActivityRow(row: ReportRow): string {
     (column) => `<td class="${column}">${escapeHtml(String(row[column]))}</td>`,
   );
   return `<tr>${cells.join('')}</tr>`;
-}
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }

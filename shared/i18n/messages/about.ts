@@ -1,3 +1,4 @@
+import { LEGAL_DOCUMENT_TITLES } from '@/domain/legal/legalDocuments';
 import { defineMessages } from '../defineMessages';
 
 export const about = defineMessages({
@@ -5,11 +6,7 @@ export const about = defineMessages({
     title: 'About Ichizen',
     nameOrigin: 'Named after the saying ichinichi ichizen: one good deed a day.',
     version: 'Version {{version}}',
-    documents: {
-      guidelines: 'Community Guidelines',
-      terms: 'Terms of Use',
-      privacy: 'Privacy Policy',
-    },
+    documents: LEGAL_DOCUMENT_TITLES.en,
     consent:
       'By continuing you accept the <terms>Terms</terms> and <privacy>Privacy Policy</privacy>.',
     operator: 'Operated by {{name}}',
@@ -24,11 +21,7 @@ export const about = defineMessages({
     title: 'Ichizenについて',
     nameOrigin: '「一日一善」から名づけました。',
     version: 'バージョン {{version}}',
-    documents: {
-      guidelines: 'コミュニティガイドライン',
-      terms: '利用規約',
-      privacy: 'プライバシーポリシー',
-    },
+    documents: LEGAL_DOCUMENT_TITLES.ja,
     consent:
       '続けると、<terms>利用規約</terms>と<privacy>プライバシーポリシー</privacy>に\n同意したものとみなします。',
     operator: '運営者：{{name}}',
