@@ -8,7 +8,7 @@ export function renderWebPage(title: string, body: string): string {
   <style>
     body { max-width: 600px; margin: 0 auto; padding: 16px; background: #FFF7F9; color: #2A1622; font: 16px/1.7 system-ui; }
     section { margin-bottom: 16px; padding: 4px 20px; border: 1px solid #F2DAE4; border-radius: 20px; background: #FFF; }
-    h1 { font-size: 22px; }
+    h1 { font-size: 22px; line-height: 1.4; word-break: keep-all; overflow-wrap: anywhere; }
     h2 { margin: 24px 0 0; font-size: 17px; }
     h2 + p { margin-top: 6px; }
     h1, a { color: #CE1A5E; }
