@@ -12,6 +12,8 @@ export type PushToken = z.infer<typeof pushTokenSchema>;
 const deviceTokenSchema = pushTokenSchema.extend({
   userId: z.string(),
   registeredAt: instantSchema,
+  /** The start of the session that registered the token. If absent, `registeredAt` stands for it. */
+  signedInAt: instantSchema.optional(),
 });
 export type DeviceToken = z.infer<typeof deviceTokenSchema>;
 

@@ -8,7 +8,7 @@ import { onNotificationWritten } from '@/functions/src/push/onNotificationWritte
 import { registerDeviceToken } from '@/functions/src/push/registerDeviceToken';
 import { unregisterDeviceToken } from '@/functions/src/push/unregisterDeviceToken';
 import { readDocuments, server, writeDocument } from '../support/server';
-import { createTestUser } from '../support/users';
+import { createCaller, createTestUser } from '../support/users';
 
 jest.mock('firebase-functions/logger');
 
@@ -95,6 +95,14 @@ describe('onNotificationWritten', () => {
     expect(sends).toEqual([]);
   });
 
+  test('sends nothing to a user who is disabled in Auth', async () => {
+    await server.auth.updateUser(user.id, { disabled: true });
+
+    await deliverEvent({ after: buildNotification('comment') });
+
+    expect(sends).toEqual([]);
+  });
+
   test('leaves out the name of a user under review', async () => {
     await writeDocument(USERS, actor.id, { isUnderReview: true });
 
@@ -146,6 +154,55 @@ describe('onNotificationWritten', () => {
     expect(logger.error).toHaveBeenCalledTimes(1);
     expect(await readDocuments(DEVICE_TOKENS)).toHaveLength(2);
     expect(sends).toMatchObject([{ platform: 'android', token: 'pixel' }]);
+  });
+});
+
+describe('after Auth ends a session', () => {
+  const PIXEL = { platform: 'android', token: 'pixel' };
+
+  function registerPixel(signedInAt) {
+    return createCaller({ uid: user.id, signedInAt }).call(registerDeviceToken, PIXEL);
+  }
+
+  beforeEach(async () => {
+    await user.call(unregisterDeviceToken, IPHONE);
+    await registerPixel(new Date(0));
+    await server.auth.revokeRefreshTokens(user.id);
+  });
+
+  test('its device gets no push and loses its token', async () => {
+    await deliverEvent({ after: buildNotification('comment') });
+
+    expect(sends).toEqual([]);
+    expect(await readDocuments(DEVICE_TOKENS)).toEqual([]);
+  });
+
+  test('registering again with its unexpired ID token brings no push', async () => {
+    await registerPixel(new Date(0));
+
+    await deliverEvent({ after: buildNotification('comment') });
+
+    expect(sends).toEqual([]);
+  });
+
+  test('a new session on the device gets pushes', async () => {
+    await registerPixel(new Date());
+
+    await deliverEvent({ after: buildNotification('comment') });
+
+    expect(sends).toMatchObject([PIXEL]);
+  });
+
+  test.each([
+    ['2020-01-01', 0],
+    ['2100-01-01', 1],
+  ])('a token stored on %s without signedInAt gets %i push', async (date, expected) => {
+    const deviceToken = { ...IPHONE, userId: user.id, registeredAt: new Date(date) };
+    await writeDocument(DEVICE_TOKENS, 'stored', deviceToken);
+
+    await deliverEvent({ after: buildNotification('comment') });
+
+    expect(sends).toHaveLength(expected);
   });
 });
 

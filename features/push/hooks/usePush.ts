@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { onIdTokenChanged } from 'firebase/auth';
 import { useEffect } from 'react';
 import { openNotification } from '@/features/notifications/services/openNotification';
 import { useAccount } from '@/shared/account/account';
@@ -20,6 +21,16 @@ export function usePush(): void {
     },
     enabled: usePushPermission() === 'granted',
   });
+
+  // Linking an address revokes the session that registered the device, and starts another.
+  useEffect(
+    () =>
+      onIdTokenChanged(account.firebase.auth, (authUser) => {
+        if (authUser?.uid !== account.uid) return;
+        void account.queryClient.invalidateQueries({ queryKey: pushKeys.registration });
+      }),
+    [account],
+  );
 
   useEffect(
     () =>

@@ -1,3 +1,4 @@
+import type { UserRecord } from 'firebase-admin/auth';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { hash } from 'node:crypto';
 import { DEVICE_TOKENS, type DeviceToken } from '@/domain/push/deviceToken';
@@ -14,7 +15,7 @@ export function getDeviceTokenReference(
   return getCollection(services, DEVICE_TOKENS).doc(hash('sha256', token));
 }
 
-/** Returns the tokens of the user's most recently registered devices. */
+/** Returns the tokens of the user's latest signed-in devices, and deletes those of ended sessions. */
 export async function fetchDeviceTokens(
   services: ServerServices,
   userId: string,
@@ -24,5 +25,26 @@ export async function fetchDeviceTokens(
     .orderBy('registeredAt', 'desc')
     .limit(MAX_DEVICE_COUNT)
     .get();
-  return docs.map((document) => document.data());
+  if (docs.length === 0) return [];
+
+  const [authUser] = (await services.auth.getUsers([{ uid: userId }])).users;
+  const deviceTokens: DeviceToken[] = [];
+  for (const document of docs) {
+    if (hasValidSession(document.data(), authUser)) {
+      deviceTokens.push(document.data());
+    } else {
+      // The precondition spares a token that a new session has just registered again.
+      await document.ref.delete({ lastUpdateTime: document.updateTime });
+    }
+  }
+  return deviceTokens;
+}
+
+/** Applies the conditions of Auth's `verifyIdToken` with `checkRevoked`. */
+function hasValidSession(
+  { registeredAt, signedInAt = registeredAt }: DeviceToken,
+  authUser: UserRecord | undefined,
+): boolean {
+  if (!authUser || authUser.disabled) return false;
+  return signedInAt >= new Date(authUser.tokensValidAfterTime ?? 0);
 }

@@ -1,14 +1,17 @@
 import { registerDeviceTokenContract } from '@/domain/push/deviceToken';
-import { requireProfile } from '../runtime/access';
+import { requireProfile, requireSignIn } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getDeviceTokenReference } from './deviceTokens';
 
 export const registerDeviceToken = defineCallable({
   contract: registerDeviceTokenContract,
-  checkAccess: requireProfile,
+  checkAccess: async (identity, services) => {
+    await requireProfile(identity, services);
+    return requireSignIn(identity);
+  },
   dailyLimit: 100,
-  handle: async ({ services, caller, input }) => {
-    const deviceToken = { ...input, userId: caller.id, registeredAt: services.getNow() };
+  handle: async ({ services, caller: { uid, signedInAt }, input }) => {
+    const deviceToken = { ...input, userId: uid, signedInAt, registeredAt: services.getNow() };
     await getDeviceTokenReference(services, input.token).set(deviceToken);
     return null;
   },

@@ -7,6 +7,8 @@ import type { ServerServices } from './services';
 export interface Identity {
   uid: string;
   emailVerified: boolean;
+  /** The start of the session, which a token refresh does not change. */
+  signedInAt: Date;
 }
 
 /** Refuses a request, or returns what its handler receives as `caller`. */
@@ -19,7 +21,7 @@ export function allowSignedOut(): null {
   return null;
 }
 
-function requireSignIn(identity: Identity | null): Identity {
+export function requireSignIn(identity: Identity | null): Identity {
   if (!identity) throw new ApiError('unauthenticated', 'the request has no ID token');
   return identity;
 }

@@ -1,3 +1,4 @@
+import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { onCall, type CallableOptions } from 'firebase-functions/https';
 import type { IncomingHttpHeaders } from 'node:http';
 import type { z } from 'zod';
@@ -60,7 +61,11 @@ export function defineCallable<Input extends z.ZodType, Output extends z.ZodType
   function createFunction(services: ServerServices): unknown {
     return onCall({ ...options, enforceAppCheck: true }, async ({ auth, data, rawRequest }) => {
       const identity = auth
-        ? { uid: auth.uid, emailVerified: auth.token.email_verified === true }
+        ? {
+            uid: auth.uid,
+            emailVerified: auth.token.email_verified === true,
+            signedInAt: fromUnixTime(auth.token.auth_time),
+          }
         : null;
       try {
         return await execute(services, { identity, data, headers: rawRequest.headers });
