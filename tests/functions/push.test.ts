@@ -5,14 +5,16 @@ import { BLOCKS, buildBlock, getBlockId } from '@/domain/safety/block';
 import { SETTINGS } from '@/domain/users/settings';
 import { USERS } from '@/domain/users/user';
 import { onNotificationWritten } from '@/functions/src/push/onNotificationWritten';
+import { TransientPushError } from '@/functions/src/push/pushSender';
 import { registerDeviceToken } from '@/functions/src/push/registerDeviceToken';
 import { unregisterDeviceToken } from '@/functions/src/push/unregisterDeviceToken';
-import { readDocuments, server, writeDocument } from '../support/server';
+import { readDocuments, server, setServerTime, writeDocument } from '../support/server';
 import { createCaller, createTestUser } from '../support/users';
 
 jest.mock('firebase-functions/logger');
 
 const IPHONE = { platform: 'ios', token: 'iphone' };
+const PIXEL = { platform: 'android', token: 'pixel' };
 const ALL_TOGGLES_OFF = {
   pushLikes: false,
   pushComments: false,
@@ -28,6 +30,7 @@ let pushSenders;
 beforeEach(async () => {
   [actor, user] = await Promise.all([createTestUser({ displayName: 'Mei' }), createTestUser()]);
   await user.call(registerDeviceToken, IPHONE);
+  logger.error.mockClear();
   sends = [];
   pushSenders = createRecordingPushSenders((send) => sends.push(send));
 });
@@ -145,21 +148,48 @@ describe('onNotificationWritten', () => {
     expect(await readDocuments(DEVICE_TOKENS)).toEqual([]);
   });
 
-  test("logs one gateway's outage, keeps its token and sends through the other", async () => {
-    await user.call(registerDeviceToken, { platform: 'android', token: 'pixel' });
-    pushSenders.ios.sendMessage = () => Promise.reject(new Error('ServiceUnavailable'));
+  test("logs one gateway's refusal, keeps its token and sends through the other", async () => {
+    await user.call(registerDeviceToken, PIXEL);
+    pushSenders.ios.sendMessage = () => Promise.reject(new Error('BadDeviceToken'));
 
     await deliverEvent({ after: buildNotification('like') });
 
     expect(logger.error).toHaveBeenCalledTimes(1);
     expect(await readDocuments(DEVICE_TOKENS)).toHaveLength(2);
-    expect(sends).toMatchObject([{ platform: 'android', token: 'pixel' }]);
+    expect(sends).toMatchObject([PIXEL]);
+  });
+});
+
+describe('after a transient failure on one of two devices', () => {
+  let change;
+
+  beforeEach(async () => {
+    await user.call(registerDeviceToken, PIXEL);
+    jest
+      .spyOn(pushSenders.ios, 'sendMessage')
+      .mockRejectedValueOnce(new TransientPushError('timeout'));
+    change = { after: buildNotification('like', { createdAt: new Date('2027-03-10T10:00:00Z') }) };
+  });
+
+  test('the trigger rejects, and its retry sends only to that device', async () => {
+    setServerTime('2027-03-10T10:14:00Z');
+    await expect(deliverEvent(change)).rejects.toThrow('timeout');
+
+    await deliverEvent(change);
+
+    expect(sends.map(({ token }) => token)).toEqual(['pixel', 'iphone']);
+  });
+
+  test('the trigger logs it instead once the event is 15 minutes old', async () => {
+    setServerTime('2027-03-10T10:15:00Z');
+
+    await deliverEvent(change);
+
+    expect(logger.error).toHaveBeenCalledTimes(1);
   });
 });
 
 describe('after Auth ends a session', () => {
-  const PIXEL = { platform: 'android', token: 'pixel' };
-
   function registerPixel(signedInAt) {
     return createCaller({ uid: user.id, signedInAt }).call(registerDeviceToken, PIXEL);
   }

@@ -4,6 +4,7 @@ import { Agent } from 'node:https';
 import { connect } from 'node:tls';
 import { createApnsSender, readApnsConfiguration } from '@/functions/src/push/apnsSender';
 import { createFcmSender } from '@/functions/src/push/fcmSender';
+import { TransientPushError } from '@/functions/src/push/pushSender';
 import { startPushGateway } from '../support/pushGateway';
 
 const MESSAGE = {
@@ -25,6 +26,11 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
+async function captureFailure(token) {
+  const error = await sender.sendMessage(token, MESSAGE).catch((reason) => reason);
+  return { message: error.message, isTransient: error instanceof TransientPushError };
+}
+
 describe('the APNs sender', () => {
   const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
 
@@ -37,9 +43,13 @@ describe('the APNs sender', () => {
       APPLE_TEAM_ID: 'TEAMID',
       IOS_BUNDLE_ID: 'jp.ichizen.app',
     });
-    const connection = { address: gateway.host, port: gateway.port, ca: [gateway.certificatePem] };
-    sender = createApnsSender(() => ({ ...readApnsConfiguration(), ...connection }));
+    sender = createSender();
   });
+
+  function createSender(options) {
+    const connection = { address: gateway.host, port: gateway.port, ca: [gateway.certificatePem] };
+    return createApnsSender(() => ({ ...readApnsConfiguration(), ...connection, ...options }));
+  }
 
   test('sends an alert with the payload under `body`', async () => {
     expect(await sender.sendMessage('a1b2', MESSAGE)).toBe('sent');
@@ -81,12 +91,28 @@ describe('the APNs sender', () => {
   });
 
   test.each([
-    [400, 'BadDeviceToken'],
-    [503, 'ServiceUnavailable'],
-  ])('rejects on %i %s', async (status, reason) => {
+    [400, 'BadDeviceToken', false],
+    [403, 'InvalidProviderToken', false],
+    [429, 'TooManyRequests', true],
+    [503, 'ServiceUnavailable', true],
+  ])('rejects on %i %s, with isTransient %s', async (status, reason, isTransient) => {
     gateway.response = { status, body: { reason } };
 
-    await expect(sender.sendMessage('a1b2', MESSAGE)).rejects.toThrow(reason);
+    expect(await captureFailure('a1b2')).toEqual({
+      message: expect.stringContaining(reason),
+      isTransient,
+    });
+  });
+
+  test('opens a new connection after a request times out', async () => {
+    sender = createSender({ requestTimeout: 1_000 });
+    gateway.response = null;
+    expect(await captureFailure('a1b2')).toMatchObject({ isTransient: true });
+    gateway.response = { status: 200, body: {} };
+
+    await sender.sendMessage('a1b2', MESSAGE);
+
+    expect(gateway.sockets).toHaveLength(2);
   });
 
   test('names a missing environment variable', async () => {
@@ -139,11 +165,15 @@ describe('the FCM sender', () => {
   });
 
   test.each([
-    [400, 'INVALID_ARGUMENT'],
-    [500, 'INTERNAL'],
-  ])('rejects on %i %s', async (status, errorCode) => {
+    [400, 'INVALID_ARGUMENT', false],
+    [429, 'QUOTA_EXCEEDED', true],
+    [500, 'INTERNAL', true],
+  ])('rejects on %i %s, with isTransient %s', async (status, errorCode, isTransient) => {
     gateway.response = buildErrorResponse(status, errorCode);
 
-    await expect(sender.sendMessage('device:token', MESSAGE)).rejects.toThrow(errorCode);
+    expect(await captureFailure('device:token')).toEqual({
+      message: expect.stringContaining(errorCode),
+      isTransient,
+    });
   });
 });

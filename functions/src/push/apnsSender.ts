@@ -2,12 +2,13 @@ import type { Provider, ProviderOptions } from '@parse/node-apn';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { z } from 'zod';
 import { readProviderConfiguration } from '../runtime/providerConfiguration';
-import { PUSH_TTL_MS, type PushSender } from './pushSender';
+import { PUSH_TTL_MS, TransientPushError, type PushSender } from './pushSender';
 
 export const APNS_KEY_SECRET = 'APNS_PRIVATE_KEY';
 
 // `BadDeviceToken` (400) also results from a wrong APNS_ENVIRONMENT, so it removes no token.
 const UNREGISTERED_STATUS = 410;
+const PERMANENT_FAILURE_STATUSES = [400, 403, 404, 405, 413];
 
 const environmentSchema = z.object({
   [APNS_KEY_SECRET]: z.string().includes('PRIVATE KEY'),
@@ -58,7 +59,15 @@ export function createApnsSender(getConfiguration: () => ApnsConfiguration): Pus
       if (!failure) return 'sent';
       if (failure.status === UNREGISTERED_STATUS) return 'unregistered';
       const reason = failure.response?.reason ?? failure.error?.message;
-      throw new Error(`APNs request failed with status (${failure.status}) and reason (${reason})`);
+      const message = `APNs request failed with status (${failure.status}) and reason (${reason})`;
+      if (PERMANENT_FAILURE_STATUSES.includes(Number(failure.status))) throw new Error(message);
+
+      // The SDK keeps using a connection that died while the instance was idle.
+      if (failure.status === undefined) {
+        void provider?.shutdown();
+        provider = undefined;
+      }
+      throw new TransientPushError(message);
     },
   };
 }

@@ -11,6 +11,9 @@ export interface PushMessage {
   payload: PushPayload;
 }
 
+/** An outage, a rate limit or a failed connection: the same request may succeed later. */
+export class TransientPushError extends Error {}
+
 export interface PushSender {
   /** Resolves to `unregistered` for a permanently invalid token; rejects on other failures. */
   sendMessage(token: string, message: PushMessage): Promise<'sent' | 'unregistered'>;

@@ -1,16 +1,13 @@
-import * as logger from 'firebase-functions/logger';
 import { isUserHidden } from '@/domain/moderation/visibility';
 import { getActorIds, getEventId, type Notification } from '@/domain/notifications/notification';
-import type { PushToken } from '@/domain/push/deviceToken';
 import { DEFAULT_SETTINGS, SETTINGS, type PushToggle } from '@/domain/users/settings';
 import { USERS } from '@/domain/users/user';
 import { fetchDocument } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 import { hasBlockBetween } from '../safety/assertNotBlocked';
 import { buildPushMessage } from './buildPushMessage';
-import { fetchDeviceTokens, getDeviceTokenReference } from './deviceTokens';
-import type { PushMessage } from './pushSender';
-import { recordPushAttempt } from './recordPushAttempt';
+import { fetchDeviceTokens } from './deviceTokens';
+import { sendToDevice } from './sendToDevice';
 
 const TOGGLES_BY_TYPE: Record<Notification['type'], PushToggle | null> = {
   like: 'pushLikes',
@@ -21,7 +18,7 @@ const TOGGLES_BY_TYPE: Record<Notification['type'], PushToggle | null> = {
   moderation: null,
 };
 
-/** Sends `notification` to its recipient's devices at most once, unless a toggle or block stops it. */
+/** Sends `notification` once to each of its recipient's devices, unless a toggle or block stops it. */
 export async function sendPush(
   services: ServerServices,
   notification: Notification,
@@ -41,23 +38,11 @@ export async function sendPush(
   // A hidden user's name can be the reported content, and a deleted user has none.
   const actorName = actor && !isUserHidden(actor) ? actor.displayName : undefined;
   const message = buildPushMessage(notification, settings.language, actorName);
-  const isFirstAttempt = await recordPushAttempt(services, getEventId(notification));
-  if (!isFirstAttempt) return;
-  await Promise.all(
-    deviceTokens.map((deviceToken) => sendToDevice(services, deviceToken, message)),
+  const eventId = getEventId(notification);
+  // An instance loses its CPU once the function rejects, so every send must settle first.
+  const results = await Promise.allSettled(
+    deviceTokens.map((deviceToken) => sendToDevice(services, eventId, deviceToken, message)),
   );
-}
-
-/** Logs a failure instead of rejecting, because a retry would repeat the push on other devices. */
-async function sendToDevice(
-  services: ServerServices,
-  { platform, token }: PushToken,
-  message: PushMessage,
-): Promise<void> {
-  try {
-    const result = await services.pushSenders[platform].sendMessage(token, message);
-    if (result === 'unregistered') await getDeviceTokenReference(services, token).delete();
-  } catch (error) {
-    logger.error(`Push to platform (${platform}) failed`, error);
-  }
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) throw failure.reason;
 }
