@@ -1,6 +1,7 @@
+import { min } from 'date-fns/min';
 import { z } from 'zod';
 import { idSchema, instantSchema, type CollectionDefinition } from '../documents';
-import { reportTargetSchema, type Report, type ReportTarget } from '../safety/report';
+import { reportTargetSchema, type ReportTarget } from '../safety/report';
 
 const decisionSchema = z.enum(['dismiss', 'hide', 'suspend']);
 export type Decision = z.infer<typeof decisionSchema>;
@@ -9,7 +10,6 @@ export type Decision = z.infer<typeof decisionSchema>;
 const moderationCaseSchema = reportTargetSchema.extend({
   id: z.string(),
   ownerId: z.string(),
-  /** Oldest first. At most three, because the third hides the target. */
   reportIds: z.array(z.string()),
   status: z.enum(['open', 'resolved']),
   /** `null` while the case is open, as is `moderatorId`. */
@@ -27,35 +27,48 @@ export const MODERATION_CASES: CollectionDefinition<ModerationCase> = {
   schema: moderationCaseSchema,
 };
 
+const ARCHIVED_ID_PREFIX = 'archived';
+
+/** Returns the id of the target's current case, which alone determines its visibility. */
 export function getCaseId({ targetType, targetId }: ReportTarget): string {
   return `${targetType}_${targetId}`;
 }
 
-/** Adds `report` to its target's open case. A missing or resolved case starts afresh. */
-export function addReportToCase(
+/** Returns the copy that keeps a dismissal undoable after other reports have replaced its case. */
+export function buildArchivedCase(dismissedCase: ModerationCase): ModerationCase {
+  return { ...dismissedCase, id: `${ARCHIVED_ID_PREFIX}_${dismissedCase.reportIds[0]}` };
+}
+
+export function isArchivedCase(moderationCase: ModerationCase): boolean {
+  return moderationCase.id !== getCaseId(moderationCase);
+}
+
+type AddedReports = ReportTarget & Pick<ModerationCase, 'ownerId' | 'reportIds' | 'openedAt'>;
+
+/** Adds reports to their target's `current` case. A missing or dismissed case starts afresh. */
+export function addReportsToCase(
   current: ModerationCase | undefined,
-  report: Report,
+  reports: AddedReports,
+  now: Date,
 ): ModerationCase {
-  const openCase = current?.status === 'open' ? current : undefined;
+  const revision = (current?.revision ?? 0) + 1;
+  if (!current || current.decision === 'dismiss') {
+    const openState = { status: 'open', decision: null, moderatorId: null } as const;
+    return { ...reports, ...openState, id: getCaseId(reports), revision, updatedAt: now };
+  }
   return {
-    id: getCaseId(report),
-    targetType: report.targetType,
-    targetId: report.targetId,
-    ownerId: report.ownerId,
-    reportIds: [...(openCase?.reportIds ?? []), report.id],
-    status: 'open',
-    decision: null,
-    moderatorId: null,
-    revision: (current?.revision ?? 0) + 1,
-    openedAt: openCase?.openedAt ?? report.createdAt,
-    updatedAt: report.createdAt,
+    ...current,
+    reportIds: [...current.reportIds, ...reports.reportIds],
+    revision,
+    openedAt: min([current.openedAt, reports.openedAt]),
+    // The queue shows this as the time of the decision.
+    updatedAt: current.decision ? current.updatedAt : now,
   };
 }
 
+const caseIdPrefixSchema = reportTargetSchema.shape.targetType.or(z.literal(ARCHIVED_ID_PREFIX));
 // Longer than idSchema allows, because a target's own id can have the maximum length.
-const caseIdSchema = z
-  .string()
-  .pipe(z.templateLiteral([reportTargetSchema.shape.targetType, '_', idSchema]));
+const caseIdSchema = z.string().pipe(z.templateLiteral([caseIdPrefixSchema, '_', idSchema]));
 
 export const setCaseDecisionContract = {
   name: 'setCaseDecision',

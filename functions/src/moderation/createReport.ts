@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@/domain/api/errors';
-import { addReportToCase, getCaseId, MODERATION_CASES } from '@/domain/moderation/moderationCase';
+import { addReportsToCase, getCaseId, MODERATION_CASES } from '@/domain/moderation/moderationCase';
 import { isUserHidden } from '@/domain/moderation/visibility';
 import {
   contentSnapshotSchema,
@@ -11,9 +11,10 @@ import {
 import { measureText } from '@/domain/text/userText';
 import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
-import { getCollection, runTransaction } from '../runtime/database';
+import { getCollection, readDocument, runTransaction } from '../runtime/database';
 import { applyCase } from './applyCase';
 import { readTarget, type TargetDocuments } from './readTarget';
+import { saveCase } from './saveCase';
 
 export const createReport = defineCallable({
   contract: createReportContract,
@@ -22,8 +23,7 @@ export const createReport = defineCallable({
   handle: ({ services, caller, input }) =>
     runTransaction(services, async (transaction) => {
       const { targetType, targetId, note } = input;
-      const caseReference = getCollection(services, MODERATION_CASES).doc(getCaseId(input));
-      const before = (await transaction.get(caseReference)).data();
+      const before = await readDocument(services, transaction, MODERATION_CASES, getCaseId(input));
       const target = await readTarget(services, transaction, input);
       if (!target || !isTargetVisible(target)) {
         throw new ApiError('report-target-unavailable', `targetId (${targetId}) is not visible`);
@@ -53,10 +53,12 @@ export const createReport = defineCallable({
       for (const earlierReport of earlierReports.docs)
         assertNotRepeated(report, earlierReport.data());
 
-      const after = addReportToCase(before, report);
+      const { id, ownerId, createdAt } = report;
+      const addedReports = { targetType, targetId, ownerId, reportIds: [id], openedAt: createdAt };
+      const after = addReportsToCase(before, addedReports, createdAt);
       await applyCase(services, transaction, { target, before, after });
-      transaction.set(caseReference, after);
-      transaction.create(reports.doc(report.id), report);
+      saveCase(services, transaction, { before, after });
+      transaction.create(reports.doc(id), report);
       return null;
     }),
 });

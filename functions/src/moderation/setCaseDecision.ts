@@ -1,5 +1,8 @@
 import { ApiError } from '@/domain/api/errors';
 import {
+  addReportsToCase,
+  getCaseId,
+  isArchivedCase,
   MODERATION_CASES,
   setCaseDecisionContract,
   type ModerationCase,
@@ -8,9 +11,10 @@ import { MODERATION_LOG } from '@/domain/moderation/moderationLog';
 import { REPORTS } from '@/domain/safety/report';
 import { requireModerator } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
-import { getCollection, runTransaction } from '../runtime/database';
+import { getCollection, readDocument, runTransaction } from '../runtime/database';
 import { applyCase } from './applyCase';
 import { readTarget } from './readTarget';
+import { saveCase } from './saveCase';
 
 const REPORT_STATUSES = {
   dismiss: 'dismissed',
@@ -26,41 +30,62 @@ export const setCaseDecision = defineCallable({
   handle: ({ services, caller, input: { caseId, revision, decision } }) =>
     runTransaction(services, async (transaction) => {
       const caseReference = getCollection(services, MODERATION_CASES).doc(caseId);
-      const before = (await transaction.get(caseReference)).data();
-      if (before?.ownerId === caller.id) {
+      const selectedCase = (await transaction.get(caseReference)).data();
+      if (selectedCase?.ownerId === caller.id) {
         throw new ApiError('permission-denied', `caseId (${caseId}) concerns the caller`);
       }
-      if (before?.revision !== revision) {
+      if (selectedCase?.revision !== revision) {
         throw new ApiError('case-changed', `revision (${revision}) of caseId (${caseId}) is stale`);
       }
+      const isArchived = isArchivedCase(selectedCase);
+      if (isArchived && decision) {
+        throw new ApiError('case-changed', `caseId (${caseId}) is archived and can only be undone`);
+      }
 
+      // Undoing an archived dismissal moves its reports to the target's current case.
       const now = services.getNow();
-      const after: ModerationCase = {
-        ...before,
-        status: decision ? 'resolved' : 'open',
-        decision,
-        moderatorId: decision && caller.id,
-        revision: revision + 1,
-        updatedAt: now,
-      };
-      const target = await readTarget(services, transaction, before);
+      const before = isArchived
+        ? await readDocument(services, transaction, MODERATION_CASES, getCaseId(selectedCase))
+        : selectedCase;
+      const after = isArchived
+        ? addReportsToCase(before, selectedCase, now)
+        : buildDecidedCase(selectedCase, { decision, moderatorId: caller.id, updatedAt: now });
+      const target = await readTarget(services, transaction, after);
       const owner = target && (await applyCase(services, transaction, { target, before, after }));
-      transaction.set(caseReference, after);
+      saveCase(services, transaction, { before, after });
+      if (isArchived) transaction.delete(caseReference);
 
-      const { reportIds, ownerId } = after;
-      const action = decision ?? 'undo';
+      const { reportIds, ownerId } = selectedCase;
       for (const reportId of reportIds) {
         const reportReference = getCollection(services, REPORTS).doc(reportId);
-        transaction.update(reportReference, { status: REPORT_STATUSES[action] });
+        transaction.update(reportReference, { status: REPORT_STATUSES[after.decision ?? 'undo'] });
       }
       transaction.create(getCollection(services, MODERATION_LOG).doc(), {
-        caseId,
+        caseId: after.id,
         reportIds,
         ownerId,
         moderatorId: caller.id,
-        action,
+        action: decision ?? 'undo',
         createdAt: now,
       });
       return { isOwnerSuspended: owner?.status === 'suspended' };
     }),
 });
+
+function buildDecidedCase(
+  current: ModerationCase,
+  {
+    decision,
+    moderatorId,
+    updatedAt,
+  }: Pick<ModerationCase, 'decision' | 'moderatorId' | 'updatedAt'>,
+): ModerationCase {
+  return {
+    ...current,
+    status: decision ? 'resolved' : 'open',
+    decision,
+    moderatorId: decision && moderatorId,
+    revision: current.revision + 1,
+    updatedAt,
+  };
+}

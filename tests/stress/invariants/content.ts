@@ -1,4 +1,4 @@
-import { getCaseId } from '@/domain/moderation/moderationCase';
+import { getCaseId, isArchivedCase } from '@/domain/moderation/moderationCase';
 import { getCaseHiddenReason, resolveVisibility } from '@/domain/moderation/visibility';
 import { isPromptPost } from '@/domain/posts/activityDate';
 import { CATEGORIES } from '@/domain/posts/categories';
@@ -77,11 +77,18 @@ export const CONTENT_INVARIANTS = {
   },
 
   *"each open case lists exactly its target's open reports"({ cases, reports }) {
-    for (const { id, targetId, status, reportIds } of cases) {
+    const currentCases = cases.filter((moderationCase) => !isArchivedCase(moderationCase));
+    for (const { id, targetId, status, reportIds } of currentCases) {
       const openIds = selectDocuments(reports, { targetId, status: 'open' }).map(
         (report) => report.id,
       );
       yield [id, status === 'open' ? [...reportIds].sort() : [], openIds.sort()];
+    }
+  },
+
+  *'each report belongs to exactly one case'({ cases, reports }) {
+    for (const { id } of reports) {
+      yield [id, cases.filter(({ reportIds }) => reportIds.includes(id)).length, 1];
     }
   },
 
