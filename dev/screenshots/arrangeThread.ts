@@ -8,7 +8,7 @@ import { savePost } from '@/functions/src/posts/savePost';
 import { requireActiveUser } from '@/functions/src/runtime/access';
 import { fetchDocument, getCollection, runTransaction } from '@/functions/src/runtime/database';
 import type { ServerServices } from '@/functions/src/runtime/services';
-import { callAsUser } from '../server/callAsUser';
+import { buildIdentity, callAsUser } from '../server/callAsUser';
 import { createMember } from './createMember';
 
 interface ArrangedThread {
@@ -24,7 +24,7 @@ interface ArrangedThread {
 
 /** Creates a member with one post, which is dated far back so that it stays off Timeline. */
 export async function arrangeThread(server: ServerServices): Promise<ArrangedThread> {
-  const identity = { uid: await createMember(server), emailVerified: false };
+  const identity = buildIdentity(await createMember(server));
   const author = await requireActiveUser(identity, server);
   const createdAt = new Date('2026-04-03T10:00:00+09:00');
   const post = buildNewPost({

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ServerServices } from '@/functions/src/runtime/services';
 import { createProfile } from '@/functions/src/users/createProfile';
+import { buildIdentity } from '../server/callAsUser';
 
 /** Creates an account whose profile is called Aoi, and resolves to its uid. */
 export async function createMember(
@@ -11,6 +12,7 @@ export async function createMember(
     emailVerified ? { email: `${randomUUID()}@example.com`, emailVerified } : {},
   );
   const data = { displayName: 'Aoi', prefecture: null };
-  await createProfile.execute(server, { identity: { uid, emailVerified }, data, headers: {} });
+  const identity = buildIdentity(uid, { emailVerified });
+  await createProfile.execute(server, { identity, data, headers: {} });
   return uid;
 }

@@ -5,6 +5,7 @@ import { BLOCKS, buildBlock, getBlockId } from '@/domain/safety/block';
 import { addNotification } from '@/functions/src/notifications/addNotification';
 import { buildPushMessage } from '@/functions/src/push/buildPushMessage';
 import { composeLitterPickup, pressButton } from '../support/app/actions';
+import { verifyAddress } from '../support/app/emailCodes';
 import { launchApp } from '../support/app/launchApp';
 import { createTestComment } from '../support/comments';
 import { createTestPost } from '../support/posts';
@@ -103,6 +104,21 @@ describe('push', () => {
     await pressButton('Turn on');
 
     await waitForDocumentCount(DEVICE_TOKENS, { userId: user.id }, 1);
+  });
+
+  test('registers the device again for the session that linking an address starts', async () => {
+    await launchApp({ user: actor, path: '/settings' });
+    await pressButton('Turn on');
+    await waitForDocumentCount(DEVICE_TOKENS, { userId: actor.id }, 1);
+    const [{ signedInAt }] = await readDocuments(DEVICE_TOKENS);
+    // Auth records the start of a session in whole seconds.
+    await waitFor(() => expect(Date.now() - signedInAt).toBeGreaterThan(1_000));
+
+    await pressButton('Link an e-mail address');
+    await verifyAddress('mei@example.com');
+
+    await waitForDocumentCount(DEVICE_TOKENS, { signedInAt }, 0);
+    expect(await readDocuments(DEVICE_TOKENS)).toHaveLength(1);
   });
 
   test('unregisters the device at sign-out', async () => {

@@ -24,7 +24,9 @@ export async function startPushGateway() {
     host: HOST,
     port: server.address().port,
     certificatePem: certificate.toString(),
+    sockets,
     requests: [],
+    // `null` leaves each request unanswered.
     response: { status: 200, body: {} },
     stopServer() {
       server.close();
@@ -38,6 +40,7 @@ export async function startPushGateway() {
       headers: request.headers,
       body: await json(request),
     });
+    if (!gateway.response) return;
     response.writeHead(gateway.response.status, { 'content-type': 'application/json' });
     response.end(JSON.stringify(gateway.response.body));
   });

@@ -7,8 +7,12 @@ import { syncRank } from '@/functions/src/users/syncRank';
 import { readDocument, server } from './server';
 
 /** Returns a signed-in caller without a profile. `call` runs a callable in-process. */
-export function createCaller({ uid = randomUUID(), emailVerified = false } = {}) {
-  const identity = { uid, emailVerified };
+export function createCaller({
+  uid = randomUUID(),
+  emailVerified = false,
+  signedInAt = new Date(),
+} = {}) {
+  const identity = { uid, emailVerified, signedInAt };
   return {
     id: uid,
     call: (callable, data, services = server) =>

@@ -3,6 +3,7 @@ import { savePost } from '@/functions/src/posts/savePost';
 import { requireActiveUser } from '@/functions/src/runtime/access';
 import { fetchDocument, runTransaction } from '@/functions/src/runtime/database';
 import type { ServerServices } from '@/functions/src/runtime/services';
+import { buildIdentity } from '../../server/callAsUser';
 import { arrangeThread } from '../arrangeThread';
 import { pressButton } from '../pageActions';
 import { stallReads } from '../readFaults';
@@ -18,7 +19,7 @@ async function changePost(
   const before = await fetchDocument(server, POSTS, postId);
   if (!before) throw new Error(`postId (${postId}) does not exist`);
   await runTransaction(server, async (transaction) => {
-    const author = await requireActiveUser({ uid: before.authorId, emailVerified: false }, server);
+    const author = await requireActiveUser(buildIdentity(before.authorId), server);
     savePost(server, transaction, { author, before, after: { ...before, ...fields } });
   });
 }

@@ -13,7 +13,7 @@ const RENEWAL_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
 const REGISTRATION = {
   name: 'push-registration',
   version: 1,
-  schema: z.object({ token: z.string(), renewAtMs: z.number() }),
+  schema: z.object({ token: z.string(), renewAtMs: z.number(), authTime: z.string().optional() }),
 };
 
 /** The part of a PushService that talks to the server. */
@@ -30,12 +30,16 @@ export function createTokenRegistration(
       const storage = getAccountStorage();
       if (!storage) return;
       const saved = await storage.read(REGISTRATION);
-      if (saved?.token === token && Date.now() < saved.renewAtMs) return;
+      // The server binds a token to its session, so each sign-in registers it again.
+      const authTime = (await firebase.auth.currentUser?.getIdTokenResult())?.authTime;
+      const isRegistered = saved?.token === token && saved.authTime === authTime;
+      if (isRegistered && Date.now() < saved.renewAtMs) return;
 
       // Saved before the request, so that `unregister` finds a token whose response was lost.
       await storage.write(REGISTRATION, { token, renewAtMs: 0 });
       await callFunction(firebase, registerDeviceTokenContract, { platform, token });
-      await storage.write(REGISTRATION, { token, renewAtMs: Date.now() + RENEWAL_INTERVAL_MS });
+      const renewAtMs = Date.now() + RENEWAL_INTERVAL_MS;
+      await storage.write(REGISTRATION, { token, renewAtMs, authTime });
     },
 
     async unregister() {
