@@ -157,6 +157,15 @@ describe('a pending payment', () => {
     await expectBalances(buyer, { supportBalance: 525 });
   });
 
+  test('is credited by syncPlayPurchases even if listing refunds fails', async () => {
+    play.purchase = buildPurchase();
+    jest.spyOn(services.stores.googlePlay, 'listRefunds').mockRejectedValueOnce(new Error('403'));
+
+    await expect(syncPlayPurchases.run(services)).rejects.toThrow('403');
+
+    await expectBalances(buyer, { supportBalance: 525 });
+  });
+
   test('is removed by syncPlayPurchases once it expires', async () => {
     play.purchase = buildPurchase({ purchaseState: 'CANCELLED' });
 

@@ -12,10 +12,11 @@ export const syncPlayPurchases = defineSchedule({
   schedule: 'every 1 hours',
   options: { timeoutSeconds: 540 },
   run: async (services) => {
+    // This comes first, because a failure of listRefunds ends the run.
+    await redeemPendingPurchases(services);
     for (const refund of await services.stores.googlePlay.listRefunds()) {
       await recordRefund(services, 'googlePlay', refund);
     }
-    await redeemPendingPurchases(services);
   },
 });
 
