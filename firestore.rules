@@ -13,8 +13,12 @@ service cloud.firestore {
       return isSignedIn() && request.auth.uid == userId;
     }
 
+    function getProfile(userId) {
+      return get(/databases/$(database)/documents/users/$(userId)).data;
+    }
+
     function getOwnProfile() {
-      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+      return getProfile(request.auth.uid);
     }
 
     function isActiveOwner(userId) {
@@ -29,9 +33,13 @@ service cloud.firestore {
       return request.query.limit <= maxCount;
     }
 
+    function canViewUser(user) {
+      return isSignedIn() && ((user.status == 'active' && user.isUnderReview == false) || isModerator());
+    }
+
     match /users/{userId} {
-      allow get: if isSignedIn();
-      allow list: if isSignedIn() && hasLimit(30);
+      allow get: if isOwner(userId) || canViewUser(resource.data);
+      allow list: if canViewUser(resource.data) && hasLimit(30);
     }
 
     match /settings/{userId} {
@@ -49,7 +57,7 @@ service cloud.firestore {
     }
 
     match /statistics/{userId} {
-      allow get: if isSignedIn();
+      allow get: if isOwner(userId) || (isSignedIn() && canViewUser(getProfile(userId)));
     }
 
     match /histograms/{histogramId} {
@@ -102,7 +110,7 @@ service cloud.firestore {
           && blockId == block.blockerId + '_' + block.blockedId
           && block.userIds == [block.blockerId, block.blockedId]
           && block.blockedId != block.blockerId
-          && get(/databases/$(database)/documents/users/$(block.blockedId)).data.status != 'deleted';
+          && getProfile(block.blockedId).status != 'deleted';
       }
 
       // No limit: a truncated list would let blocked content through.

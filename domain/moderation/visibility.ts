@@ -10,6 +10,10 @@ export function isUserHidden(user: Pick<User, 'status' | 'isUnderReview'>): bool
   return user.status !== 'active' || user.isUnderReview;
 }
 
+export function isActiveModerator(user: Pick<User, 'role' | 'status'>): boolean {
+  return user.role === 'moderator' && user.status === 'active';
+}
+
 /** Returns why the case hides its own target. A suspension hides it through its owner instead. */
 export function getCaseHiddenReason({ decision, reportIds }: ModerationCase): CaseHiddenReason {
   if (decision === 'hide') return 'moderator';

@@ -3,7 +3,13 @@ import { ALL_TIME_PERIOD, defineScores } from '@/domain/points/scores';
 import { USERS } from '@/domain/users/user';
 import { createProfile } from '@/functions/src/users/createProfile';
 import { onUserWritten } from '@/functions/src/users/onUserWritten';
-import { readDocument, readDocuments, server, writeDocument } from '../support/server';
+import {
+  readDocument,
+  readDocuments,
+  server,
+  setServerTime,
+  writeDocument,
+} from '../support/server';
 import { createCaller, createTestUser, grantPoints } from '../support/users';
 
 async function writeProfile(user, fields) {
@@ -68,11 +74,24 @@ test('onUserWritten ignores a redelivered event that is out of date', async () =
   expect((await user.readProfile()).rank).toBe('C');
 });
 
-test('onUserWritten unlists the score of a suspended user', async () => {
-  const user = await createTestUser();
-  await grantPoints(user, 50);
+describe.each([ALL_TIME_PERIOD, '2026-11'])("a suspended user's score in period %s", (period) => {
+  let user;
 
-  await writeProfile(user, { status: 'suspended' });
+  beforeEach(async () => {
+    user = await createTestUser();
+    setServerTime('2026-11-10T00:00:00Z');
+    await grantPoints(user, 50);
+    setServerTime('2027-01-10T00:00:00Z');
+    await writeProfile(user, { status: 'suspended' });
+  });
 
-  expect((await readDocument(defineScores(ALL_TIME_PERIOD), user.id)).isListed).toBe(false);
+  test('is unlisted', async () => {
+    expect((await readDocument(defineScores(period), user.id)).isListed).toBe(false);
+  });
+
+  test('is listed again once they are restored', async () => {
+    await writeProfile(user, { status: 'active' });
+
+    expect((await readDocument(defineScores(period), user.id)).isListed).toBe(true);
+  });
 });

@@ -4,13 +4,13 @@ import { MODERATION_LOG } from '@/domain/moderation/moderationLog';
 import { PAYOUT_ACCOUNTS } from '@/domain/money/payoutAccount';
 import { WALLETS } from '@/domain/money/wallet';
 import { NOTIFICATIONS } from '@/domain/notifications/notification';
-import { defineScores, LEADERBOARDS_PATH } from '@/domain/points/scores';
 import { DAILY_POST_COUNTS } from '@/domain/posts/dailyPostCounts';
 import { DEVICE_TOKENS } from '@/domain/push/deviceToken';
 import { BLOCKS } from '@/domain/safety/block';
 import { REPORTS } from '@/domain/safety/report';
 import { SETTINGS } from '@/domain/users/settings';
 import { STATISTICS } from '@/domain/users/statistics';
+import { listScoreReferences } from '../ranking/listScoreReferences';
 import { processInBatches } from '../runtime/processInBatches';
 import type { ServerServices } from '../runtime/services';
 
@@ -41,11 +41,10 @@ export async function deleteOwnedRecords(services: ServerServices, userId: strin
     });
   }
 
-  const leaderboards = await firestore.collection(LEADERBOARDS_PATH).listDocuments();
-  const scoreCollections = leaderboards.map(({ id }) => defineScores(id));
   const batch = firestore.batch();
-  for (const { path } of [...COLLECTIONS_KEYED_BY_USER, ...scoreCollections]) {
+  for (const { path } of COLLECTIONS_KEYED_BY_USER) {
     batch.delete(firestore.collection(path).doc(userId));
   }
+  for (const reference of await listScoreReferences(services, userId)) batch.delete(reference);
   await batch.commit();
 }

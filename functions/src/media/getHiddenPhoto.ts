@@ -1,5 +1,6 @@
 import { ApiError } from '@/domain/api/errors';
 import { getHiddenPhotoContract } from '@/domain/media/photos';
+import { isActiveModerator } from '@/domain/moderation/visibility';
 import { requireProfile } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { fetchPhotoBytes, fetchUpload, PHOTO_CONTENT_TYPE } from './uploads';
@@ -11,8 +12,7 @@ export const getHiddenPhoto = defineCallable({
   dailyLimit: 2_000,
   handle: async ({ services, caller, input: { url, variant } }) => {
     const upload = await fetchUpload(services, url);
-    const isModerator = caller.role === 'moderator' && caller.status === 'active';
-    if (!isModerator && upload?.ownerId !== caller.id) {
+    if (!isActiveModerator(caller) && upload?.ownerId !== caller.id) {
       throw new ApiError('permission-denied', `uid (${caller.id}) does not own url (${url})`);
     }
 

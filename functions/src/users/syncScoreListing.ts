@@ -1,20 +1,19 @@
-import { ALL_TIME_PERIOD, defineScores, getScoreListing } from '@/domain/points/scores';
-import { getJstMonth } from '@/domain/time/calendar';
+import { getScoreListing } from '@/domain/points/scores';
 import { USERS } from '@/domain/users/user';
+import { listScoreReferences } from '../ranking/listScoreReferences';
 import { getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 
-/** Copies the user's prefecture and visibility to the two scores that Ranking shows. */
+/** Copies the user's prefecture and visibility to their score in each period. */
 export function syncScoreListing(services: ServerServices, userId: string): Promise<void> {
-  const scoreReferences = [ALL_TIME_PERIOD, getJstMonth(services.getNow())].map((period) =>
-    getCollection(services, defineScores(period)).doc(userId),
-  );
   return runTransaction(services, async (transaction) => {
     const userReference = getCollection(services, USERS).doc(userId);
     const user = (await transaction.get(userReference)).data();
     if (!user) return;
     const scoreListing = getScoreListing(user);
-    for (const score of await transaction.getAll(...scoreReferences)) {
+    const references = await listScoreReferences(services, userId);
+    const scores = await Promise.all(references.map((reference) => transaction.get(reference)));
+    for (const score of scores) {
       if (score.exists) transaction.update(score.ref, scoreListing);
     }
     if (user.scoreListing) transaction.update(userReference, { scoreListing });
