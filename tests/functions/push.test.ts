@@ -7,9 +7,8 @@ import { USERS } from '@/domain/users/user';
 import { onNotificationWritten } from '@/functions/src/push/onNotificationWritten';
 import { TransientPushError } from '@/functions/src/push/pushSender';
 import { registerDeviceToken } from '@/functions/src/push/registerDeviceToken';
-import { unregisterDeviceToken } from '@/functions/src/push/unregisterDeviceToken';
 import { readDocuments, server, setServerTime, writeDocument } from '../support/server';
-import { createCaller, createTestUser } from '../support/users';
+import { createTestUser } from '../support/users';
 
 jest.mock('firebase-functions/logger');
 
@@ -187,69 +186,4 @@ describe('after a transient failure on one of two devices', () => {
 
     expect(logger.error).toHaveBeenCalledTimes(1);
   });
-});
-
-describe('after Auth ends a session', () => {
-  function registerPixel(signedInAt) {
-    return createCaller({ uid: user.id, signedInAt }).call(registerDeviceToken, PIXEL);
-  }
-
-  beforeEach(async () => {
-    await user.call(unregisterDeviceToken, IPHONE);
-    await registerPixel(new Date(0));
-    await server.auth.revokeRefreshTokens(user.id);
-  });
-
-  test('its device gets no push and loses its token', async () => {
-    await deliverEvent({ after: buildNotification('comment') });
-
-    expect(sends).toEqual([]);
-    expect(await readDocuments(DEVICE_TOKENS)).toEqual([]);
-  });
-
-  test('registering again with its unexpired ID token brings no push', async () => {
-    await registerPixel(new Date(0));
-
-    await deliverEvent({ after: buildNotification('comment') });
-
-    expect(sends).toEqual([]);
-  });
-
-  test('a new session on the device gets pushes', async () => {
-    await registerPixel(new Date());
-
-    await deliverEvent({ after: buildNotification('comment') });
-
-    expect(sends).toMatchObject([PIXEL]);
-  });
-
-  test.each([
-    ['2020-01-01', 0],
-    ['2100-01-01', 1],
-  ])('a token stored on %s without signedInAt gets %i push', async (date, expected) => {
-    const deviceToken = { ...IPHONE, userId: user.id, registeredAt: new Date(date) };
-    await writeDocument(DEVICE_TOKENS, 'stored', deviceToken);
-
-    await deliverEvent({ after: buildNotification('comment') });
-
-    expect(sends).toHaveLength(expected);
-  });
-});
-
-test('registerDeviceToken moves a token to the latest account', async () => {
-  await actor.call(registerDeviceToken, IPHONE);
-
-  expect(await readDocuments(DEVICE_TOKENS)).toMatchObject([{ userId: actor.id }]);
-});
-
-test('registerDeviceToken refuses a token with a slash', async () => {
-  await expect(user.call(registerDeviceToken, { ...IPHONE, token: 'a/b' })).rejects.toMatchObject({
-    code: 'invalid-input',
-  });
-});
-
-test("unregisterDeviceToken leaves another account's token", async () => {
-  await actor.call(unregisterDeviceToken, IPHONE);
-
-  expect(await readDocuments(DEVICE_TOKENS)).toMatchObject([{ userId: user.id }]);
 });

@@ -1,7 +1,6 @@
 import express from 'express';
 import { once } from 'node:events';
 import { parseUploadId } from '@/domain/media/uploadUrl';
-import { getHiddenPhoto } from '@/functions/src/media/getHiddenPhoto';
 import { servePhoto } from '@/functions/src/media/servePhoto';
 import { uploadTestPhoto } from './photos';
 import { createTestPost } from './posts';
