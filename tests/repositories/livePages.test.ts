@@ -1,19 +1,14 @@
-import { deleteApp, initializeApp } from 'firebase/app';
-import {
-  connectFirestoreEmulator,
-  getDocsFromServer,
-  getFirestore,
-  onSnapshot,
-} from 'firebase/firestore';
+import { deleteApp } from 'firebase/app';
+import { getDocsFromServer, onSnapshot } from 'firebase/firestore';
 import { EventEmitter, on } from 'node:events';
 import { buildNewComment, COMMENTS } from '@/domain/comments/comment';
 import { watchCommentPages } from '@/features/comments/services/commentRepository';
 import { watchNotificationPages } from '@/features/notifications/services/notificationRepository';
 import { addNotification } from '@/functions/src/notifications/addNotification';
-import { createAccount } from '@/shared/account/account';
+import { createClientAccount } from '../support/clientAccount';
 import { createTestComment } from '../support/comments';
 import { createTestPost } from '../support/posts';
-import { endpoints, server } from '../support/server';
+import { server } from '../support/server';
 import { createTestUser } from '../support/users';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
@@ -41,11 +36,7 @@ beforeEach(async () => {
   emitter = new EventEmitter();
   user = await createTestUser();
   post = await createTestPost(user);
-  const firestore = getFirestore(initializeApp({ projectId: endpoints.projectId }));
-  connectFirestoreEmulator(firestore, '127.0.0.1', endpoints.ports.firestore, {
-    mockUserToken: { sub: user.id },
-  });
-  account = createAccount(user.id, { firestore });
+  account = createClientAccount(user);
 });
 
 afterEach(() => {

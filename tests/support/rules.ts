@@ -26,7 +26,7 @@ beforeEach(async () => {
   await environment.clearFirestore();
   const profiles = Object.entries(ROLES).map(([id, role]) => [
     `users/${id}`,
-    { id, authId: id, role, status: 'active' },
+    { id, authId: id, role, status: 'active', isUnderReview: false },
   ]);
   await arrangeDocuments(Object.fromEntries(profiles));
 });

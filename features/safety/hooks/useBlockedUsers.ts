@@ -7,7 +7,7 @@ import { useOutgoingBlockIds } from './useBlockedUserIds';
 
 /** Returns the profiles of the users whom the account blocks, by name, as a single page. */
 export function useBlockedUsers(): PagedItems<User> {
-  const { firebase } = useAccount();
+  const account = useAccount();
   const blockedIds = useOutgoingBlockIds();
   const {
     data: users,
@@ -15,7 +15,7 @@ export function useBlockedUsers(): PagedItems<User> {
     refetch,
   } = useQuery({
     queryKey: ['blockedUsers', blockedIds],
-    queryFn: () => fetchUsers(firebase, blockedIds),
+    queryFn: () => fetchUsers(account, blockedIds),
     placeholderData: keepPreviousData,
   });
 

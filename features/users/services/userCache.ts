@@ -15,7 +15,12 @@ export function cacheUsers({ queryClient }: Account, users: User[]): void {
 export async function preloadUsers(account: Account, userIds: string[]): Promise<void> {
   const staleIds = userIds.filter((userId) => {
     const state = account.queryClient.getQueryState(userKeys.byId(userId));
-    return !state || Date.now() - state.dataUpdatedAt > USER_STALE_TIME_MS;
+    return !state?.data || Date.now() - state.dataUpdatedAt > USER_STALE_TIME_MS;
   });
-  cacheUsers(account, await fetchUsers(account.firebase, staleIds));
+  const users = await fetchUsers(account, staleIds);
+  cacheUsers(account, users);
+  for (const userId of staleIds) {
+    const isUnavailable = userId !== account.uid && !users.some(({ id }) => id === userId);
+    if (isUnavailable) account.queryClient.setQueryData(userKeys.byId(userId), null);
+  }
 }

@@ -1,6 +1,9 @@
-import { documentId, limit, query, where } from 'firebase/firestore';
+import { limit, query, where } from 'firebase/firestore';
+import { isActiveModerator } from '@/domain/moderation/visibility';
 import { STATISTICS, statisticsSchema, type Statistics } from '@/domain/users/statistics';
 import { USERS, type User } from '@/domain/users/user';
+import type { Account } from '@/shared/account/account';
+import { convertToApiError } from '@/shared/firebase/convertToApiError';
 import { fetchInBatches } from '@/shared/firebase/fetchInBatches';
 import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
 import {
@@ -9,22 +12,35 @@ import {
   watchDocument,
   type Observer,
 } from '@/shared/firebase/firestoreReads';
+import { userKeys } from '../queryKeys';
 
-export function fetchUser(firebase: FirebaseClients, userId: string): Promise<User | null> {
-  return fetchDocument(getCollection(firebase, USERS), userId);
+/** Resolves to `null` for a user who is missing, or whom the rules hide from the account. */
+export async function fetchUser(firebase: FirebaseClients, userId: string): Promise<User | null> {
+  try {
+    return await fetchDocument(getCollection(firebase, USERS), userId);
+  } catch (error) {
+    if (convertToApiError(error).code === 'permission-denied') return null;
+    throw error;
+  }
 }
 
-export function fetchUsers(firebase: FirebaseClients, userIds: string[]): Promise<User[]> {
+/** Leaves out hidden users unless the account is a moderator, as the rules require of a query. */
+export function fetchUsers(
+  { firebase, queryClient, uid }: Account,
+  userIds: string[],
+): Promise<User[]> {
+  const viewer = queryClient.getQueryData<User>(userKeys.byId(uid));
+  const users = getCollection(firebase, USERS);
+  const readableUsers =
+    viewer && isActiveModerator(viewer)
+      ? users
+      : query(users, where('status', '==', 'active'), where('isUnderReview', '==', false));
   return fetchInBatches(userIds, (batchIds) =>
-    query(
-      getCollection(firebase, USERS),
-      where(documentId(), 'in', batchIds),
-      limit(batchIds.length),
-    ),
+    query(readableUsers, where('id', 'in', batchIds), limit(batchIds.length)),
   );
 }
 
-/** Reports zeros for a user who has no statistics document, such as a deleted one. */
+/** Reports zeros for a user who has no statistics document. */
 export function watchStatistics(
   firebase: FirebaseClients,
   userId: string,
