@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { REPORTS } from '@/domain/safety/report';
+import { USERS } from '@/domain/users/user';
 import { createComment } from '@/functions/src/comments/createComment';
 import { updateBlockedTerms } from '@/functions/src/operator/updateBlockedTerms';
 import { fillField, findAlert, pressButton, selectOption } from '../support/app/actions';
@@ -8,7 +9,7 @@ import { launchApp } from '../support/app/launchApp';
 import { setAirplaneMode } from '../support/app/network';
 import { arrangeBlock } from '../support/moderation';
 import { createTestPost, createTestPosts } from '../support/posts';
-import { readDocuments, server } from '../support/server';
+import { readDocuments, server, writeDocument } from '../support/server';
 import { createTestUser } from '../support/users';
 
 let author;
@@ -83,6 +84,16 @@ describe('blocking', () => {
     await launchApp({ path: `/post/${post.id}` });
 
     expect(await screen.findByText('This activity is no longer available')).toBeOnTheScreen();
+  });
+
+  test('the list shows a suspended user under a neutral name, with Unblock', async () => {
+    await arrangeBlock(user, author);
+    await writeDocument(USERS, author.id, { status: 'suspended' });
+
+    await launchApp({ user, path: '/blocked-users' });
+
+    expect(await screen.findByText('A neighbour')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Unblock' })).toBeOnTheScreen();
   });
 
   test('unblocking in the list brings the posts back', async () => {

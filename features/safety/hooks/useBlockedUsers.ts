@@ -1,28 +1,27 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { User } from '@/domain/users/user';
-import { fetchUsers } from '@/features/users/services/userRepository';
-import { useAccount } from '@/shared/account/account';
+import { userKeys } from '@/features/users/queryKeys';
+import { preloadUsers } from '@/features/users/services/userCache';
+import { useAccount, type Account } from '@/shared/account/account';
 import type { PagedItems } from '@/shared/firebase/usePagedQuery';
 import { useOutgoingBlockIds } from './useBlockedUserIds';
 
-/** Returns the profiles of the users whom the account blocks, by name, as a single page. */
-export function useBlockedUsers(): PagedItems<User> {
+/** Returns the ids of the users whom the account blocks, by name, as a single page. */
+export function useBlockedUsers(): PagedItems<string> {
   const account = useAccount();
   const blockedIds = useOutgoingBlockIds();
   const {
-    data: users,
+    data: sortedIds,
     error,
     refetch,
   } = useQuery({
     queryKey: ['blockedUsers', blockedIds],
-    queryFn: () => fetchUsers(account, blockedIds),
+    queryFn: () => sortByName(account, blockedIds),
     placeholderData: keepPreviousData,
   });
 
   return {
-    items: users
-      ?.filter((user) => blockedIds.includes(user.id))
-      .sort((first, second) => first.displayName.localeCompare(second.displayName)),
+    items: sortedIds?.filter((userId) => blockedIds.includes(userId)),
     error,
     isRefreshing: false,
     isLoadingNextPage: false,
@@ -30,4 +29,11 @@ export function useBlockedUsers(): PagedItems<User> {
     loadNextPage: () => undefined,
     retryRequest: () => void refetch(),
   };
+}
+
+async function sortByName(account: Account, userIds: string[]): Promise<string[]> {
+  await preloadUsers(account, userIds);
+  const getName = (userId: string): string =>
+    account.queryClient.getQueryData<User | null>(userKeys.byId(userId))?.displayName ?? '';
+  return [...userIds].sort((first, second) => getName(first).localeCompare(getName(second)));
 }

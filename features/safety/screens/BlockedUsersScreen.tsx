@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { User } from '@/domain/users/user';
+import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { Page } from '@/shared/components/ui/Page';
@@ -27,8 +27,8 @@ export function BlockedUsersScreen(): ReactNode {
       <RowList
         source={users}
         header={users.items?.length ? explanation : undefined}
-        getKey={(user) => user.id}
-        renderRow={(user) => <BlockedUserRow key={user.id} user={user} />}
+        getKey={(userId) => userId}
+        renderRow={(userId) => <BlockedUserRow key={userId} userId={userId} />}
         emptyView={
           <EmptyView
             icons={['ban', 'happy', 'shield-checkmark']}
@@ -41,14 +41,15 @@ export function BlockedUsersScreen(): ReactNode {
   );
 }
 
-function BlockedUserRow({ user }: { user: User }): ReactNode {
+function BlockedUserRow({ userId }: { userId: string }): ReactNode {
+  const user = useUserSummary(userId);
   return (
     <View className="flex-row items-center gap-3 px-3.5 py-2.5">
       <Avatar user={user} size={44} />
       <View className="flex-1">
         <UserName user={user} />
       </View>
-      <UnblockButton userId={user.id} isCompact />
+      <UnblockButton userId={userId} isCompact />
     </View>
   );
 }
