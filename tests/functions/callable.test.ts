@@ -1,5 +1,8 @@
 import { USERS } from '@/domain/users/user';
+import { verifyLinkCode } from '@/functions/src/auth/verifyLinkCode';
+import { requestPayout } from '@/functions/src/payouts/requestPayout';
 import { createPost } from '@/functions/src/posts/createPost';
+import { sendTip } from '@/functions/src/tips/sendTip';
 import { createProfile } from '@/functions/src/users/createProfile';
 import { buildPostInput } from '../support/posts';
 import { server, setServerTime, writeDocument } from '../support/server';
@@ -28,6 +31,18 @@ test.each(['suspended', 'deleted'])('a callable refuses a %s user', async (statu
   await expect(user.call(createPost, buildPostInput())).rejects.toMatchObject({
     code: `account-${status}`,
   });
+});
+
+test.each([
+  { callable: requestPayout, email: 'aoi@example.com' },
+  { callable: sendTip, email: 'aoi@example.com' },
+  { callable: verifyLinkCode, email: undefined },
+])('$callable.name refuses the ID token of a revoked session', async ({ callable, email }) => {
+  const { id: uid } = await createTestUser({ email });
+  const caller = createCaller({ uid, signedInAt: new Date(0) });
+  await server.auth.revokeRefreshTokens(uid);
+
+  await expect(caller.call(callable, null)).rejects.toMatchObject({ code: 'unauthenticated' });
 });
 
 describe('a callable whose dailyLimit is used up', () => {

@@ -1,6 +1,6 @@
 import { ApiError } from '@/domain/api/errors';
 import type { User } from '@/domain/users/user';
-import { requireActiveUser, type Identity } from '../runtime/access';
+import { assertValidSession, requireActiveUser, type Identity } from '../runtime/access';
 import type { ServerServices } from '../runtime/services';
 
 export async function requireUnlinkedUser(
@@ -11,5 +11,7 @@ export async function requireUnlinkedUser(
   if (user.emailVerified) {
     throw new ApiError('email-already-linked', `uid (${user.id}) has a verified e-mail address`);
   }
+  // Linking starts a new session, which a revoked one must not obtain.
+  await assertValidSession(identity, services);
   return user;
 }

@@ -1,9 +1,9 @@
-import type { UserRecord } from 'firebase-admin/auth';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { hash } from 'node:crypto';
 import { DEVICE_TOKENS, type DeviceToken } from '@/domain/push/deviceToken';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
+import { fetchAuthUser, isSessionValid } from '../runtime/sessions';
 
 const MAX_DEVICE_COUNT = 10;
 
@@ -27,24 +27,16 @@ export async function fetchDeviceTokens(
     .get();
   if (docs.length === 0) return [];
 
-  const [authUser] = (await services.auth.getUsers([{ uid: userId }])).users;
+  const authUser = await fetchAuthUser(services, userId);
   const deviceTokens: DeviceToken[] = [];
   for (const document of docs) {
-    if (hasValidSession(document.data(), authUser)) {
-      deviceTokens.push(document.data());
+    const deviceToken = document.data();
+    if (isSessionValid(authUser, deviceToken.signedInAt ?? deviceToken.registeredAt)) {
+      deviceTokens.push(deviceToken);
     } else {
       // The precondition spares a token that a new session has just registered again.
       await document.ref.delete({ lastUpdateTime: document.updateTime });
     }
   }
   return deviceTokens;
-}
-
-/** Applies the conditions of Auth's `verifyIdToken` with `checkRevoked`. */
-function hasValidSession(
-  { registeredAt, signedInAt = registeredAt }: DeviceToken,
-  authUser: UserRecord | undefined,
-): boolean {
-  if (!authUser || authUser.disabled) return false;
-  return signedInAt >= new Date(authUser.tokensValidAfterTime ?? 0);
 }

@@ -2,6 +2,7 @@ import { ApiError } from '@/domain/api/errors';
 import { USERS, type User } from '@/domain/users/user';
 import { fetchDocument } from './database';
 import type { ServerServices } from './services';
+import { fetchAuthUser, isSessionValid } from './sessions';
 
 /** The verified claims of a request's ID token. */
 export interface Identity {
@@ -49,6 +50,18 @@ export async function requireActiveUser(
   return user;
 }
 
+/** An ID token outlives its revocation by up to an hour. This check costs one Auth request. */
+export async function assertValidSession(
+  identity: Identity | null,
+  services: ServerServices,
+): Promise<void> {
+  const { uid, signedInAt } = requireSignIn(identity);
+  if (!isSessionValid(await fetchAuthUser(services, uid), signedInAt)) {
+    throw new ApiError('unauthenticated', `the session of uid (${uid}) is revoked or disabled`);
+  }
+}
+
+/** Guards the callables that move money. */
 export async function requireVerifiedUser(
   identity: Identity | null,
   services: ServerServices,
@@ -57,6 +70,7 @@ export async function requireVerifiedUser(
   if (!user.emailVerified) {
     throw new ApiError('email-required', `uid (${user.id}) has no verified e-mail address`);
   }
+  await assertValidSession(identity, services);
   return user;
 }
 
