@@ -49,7 +49,10 @@ export function formatAge(instant: Date, now: Date): string {
   return formatDay(getJstDate(instant), now);
 }
 
-/** Joins details with the language's middle dot, and leaves out those that do not apply. */
-export function joinDetails(...details: (string | false | null)[]): string {
+/** `false` or `null` where it does not apply. */
+export type Detail = string | false | null;
+
+/** Joins the details that apply with the language's middle dot. */
+export function joinDetails(...details: Detail[]): string {
   return details.filter(Boolean).join(i18n.t('ui.separator'));
 }

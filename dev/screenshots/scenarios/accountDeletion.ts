@@ -1,11 +1,7 @@
 import type { ScenarioContext } from '../scenario';
 
-export async function captureAccountDeletion({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureAccountDeletion(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
   const startButton = page.getByRole('button', { name: t('accountDeletion.start') });
   await openApp('/delete-account', 'takeshi');
   await startButton.waitFor();

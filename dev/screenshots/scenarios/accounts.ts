@@ -93,12 +93,8 @@ export async function captureAbout(context: ScenarioContext): Promise<void> {
   await capture('about-credits');
 }
 
-export async function captureRejectedDevice({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureRejectedDevice(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
   await openApp('/?rejectDevice');
   await page.getByText(t('auth.rejectedTitle')).waitFor();
   await capture('device-rejected');

@@ -2,13 +2,8 @@ import { arrangeThread } from '../arrangeThread';
 import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
-export async function captureCommentThread({
-  page,
-  t,
-  server,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureCommentThread(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
   const { uid, postId, addComment, changeStatus } = await arrangeThread(server);
   await openApp(`/post/${postId}`, uid);
   await page.getByText(t('comments.empty')).waitFor();
@@ -36,13 +31,8 @@ export async function captureCommentThread({
   await capture('comments-delete');
 }
 
-export async function captureCommentForm({
-  page,
-  t,
-  server,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureCommentForm(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
   const { uid, postId, addComment } = await arrangeThread(server);
   const field = page.getByRole('textbox', { name: t('comments.field') });
   const sendButton = page.getByRole('button', { name: t('comments.send') });
@@ -71,12 +61,8 @@ export async function captureCommentForm({
   await capture('comments-offline');
 }
 
-export async function captureLinkedComment({
-  page,
-  server,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureLinkedComment(context: ScenarioContext): Promise<void> {
+  const { page, server, openApp, capture } = context;
   const { uid, postId, addComment } = await arrangeThread(server);
   for (let index = 0; index < 22; index += 1) await addComment('emma', 'Wonderful work.');
   const rootId = await addComment(uid, 'Next time is Thursday at nine.');
@@ -88,25 +74,16 @@ export async function captureLinkedComment({
   await capture('comments-linked');
 }
 
-export async function captureUnavailableComment({
-  page,
-  t,
-  server,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureUnavailableComment(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
   const { uid, postId } = await arrangeThread(server);
   await openApp(`/post/${postId}?commentId=missing`, uid);
   await page.getByText(t('errors.comment-unavailable')).waitFor();
   await capture('comments-link-unavailable');
 }
 
-export async function captureCommentsLoading({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureCommentsLoading(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
   await openApp('/', 'haruka');
   const commentButton = page
     .getByRole('button', { name: new RegExp(`^${t('comments.field')}`) })

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { arrangeThread } from '../arrangeThread';
+import { openTimeline } from '../openTimeline';
 import { getPhotoPath, pickPhotos, pressButton } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
 
@@ -104,8 +105,7 @@ export async function captureDraft(context: ScenarioContext): Promise<void> {
 
 export async function captureEditPost(context: ScenarioContext): Promise<void> {
   const { page, t, openApp, capture } = context;
-  await openApp('/', 'haruka');
-  await page.getByTestId('post-card').first().waitFor();
+  await openTimeline(context);
   await openApp('/edit-post/haruka-0');
   await page.getByRole('radio', { name: t('units.minutes', { count: 15 }) }).click();
   await page.getByLabel(t('composer.description')).fill('It was quicker than I thought.');

@@ -3,12 +3,8 @@ import { getPeriodAt } from '@/domain/history/period';
 import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
-export async function captureHistory({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureHistory(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
   const { year, month } = getPeriodAt(subMonths(new Date(), 1));
   const monthPicker = page.getByRole('button', { name: new RegExp(`^${t('history.month')}, `) });
   const allMonthsOption = page.getByRole('radio', { name: t('history.allMonths') });
@@ -37,12 +33,8 @@ export async function captureHistory({
   await capture('share-card-month');
 }
 
-export async function captureEmptyHistory({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureEmptyHistory(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
   const year = t('history.yearLabel', { year: getPeriodAt(new Date()).year });
   await openApp('/history', 'nozomi');
   await page.getByText(t('history.emptyMessage')).waitFor();
@@ -55,13 +47,17 @@ export async function captureEmptyHistory({
   await capture('history-offline');
 }
 
+export async function captureEmptyReport(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
+  await openApp('/activity-report', 'nozomi');
+  await page.getByRole('tab', { name: t('activityReport.kinds.fiscalYear') }).click();
+  await page.getByText(t('history.emptyMessage')).waitFor();
+  await capture('activity-report-empty');
+}
+
 /** Also prints the report to `.output/screenshots/activity-report-<language>.pdf`. */
-export async function captureActivityReport({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureActivityReport(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
   const { year, month } = getPeriodAt(subMonths(new Date(), 1));
   await openApp(`/activity-report?kind=month&year=${year}&month=${month}`, 'haruka');
   await page.getByText(t('activityReport.chartTitle')).waitFor();
@@ -81,12 +77,8 @@ export async function captureActivityReport({
   });
 }
 
-export async function captureRankCard({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureRankCard(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
   await openApp('/profile', 'takeshi');
   await page.getByRole('button', { name: t('shareCards.rankTitle') }).click();
   await capture('share-card-rank');

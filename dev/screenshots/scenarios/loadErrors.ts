@@ -3,8 +3,10 @@ import type { ScenarioContext } from '../scenario';
 
 /** Each screen that loads data, with the collection whose failure it reports. */
 const SCREENS = [
+  { name: 'activity-report', path: '/activity-report', collectionPath: 'posts' },
   { name: 'badges', path: '/badges', collectionPath: 'statistics' },
   { name: 'comments', path: '/post/takeshi-0', collectionPath: 'comments' },
+  { name: 'delete-account', path: '/delete-account', collectionPath: 'wallets' },
   { name: 'earnings', path: '/earnings', collectionPath: 'wallets' },
   { name: 'history', path: '/history', collectionPath: 'posts' },
   { name: 'moderation', path: '/moderation', collectionPath: 'moderationCases' },
@@ -13,6 +15,7 @@ const SCREENS = [
   { name: 'profile', path: '/profile', collectionPath: 'statistics' },
   { name: 'ranking', path: '/ranking', collectionPath: 'scores' },
   { name: 'settings', path: '/settings', collectionPath: 'settings' },
+  { name: 'shop', path: '/shop', collectionPath: 'purchases' },
 ];
 
 export async function captureLoadErrors(context: ScenarioContext): Promise<void> {

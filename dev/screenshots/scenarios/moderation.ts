@@ -5,12 +5,8 @@ import { callAsUser } from '../../server/callAsUser';
 import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
-export async function captureModeration({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureModeration(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
   await openApp('/moderation', 'naomi');
   const card = page.getByTestId('case-card').first();
   await card.locator('img').waitFor();
@@ -31,15 +27,12 @@ export async function captureModeration({
     .first()
     .waitFor();
   await capture('moderation-resolved');
+  await page.context().setOffline(true);
+  await capture('moderation-offline-loaded');
 }
 
-export async function captureModerationEmpty({
-  page,
-  t,
-  server,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureModerationEmpty(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
   const { docs } = await getCollection(server, MODERATION_CASES)
     .where('status', '==', 'open')
     .get();

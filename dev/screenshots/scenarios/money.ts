@@ -113,12 +113,8 @@ export async function capturePointShop(context: ScenarioContext): Promise<void> 
   await capture('shop-tips-sent-offline');
 }
 
-export async function captureEarnings({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureEarnings(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
   await openApp('/earnings', 'takeshi');
   await page.getByTestId('wallet-record').first().waitFor();
   await capture('earnings');

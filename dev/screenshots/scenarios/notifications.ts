@@ -2,18 +2,13 @@ import { subHours } from 'date-fns/subHours';
 import type { NotificationContent } from '@/domain/notifications/notification';
 import { addNotification } from '@/functions/src/notifications/addNotification';
 import { arrangeThread } from '../arrangeThread';
+import { openTimeline } from '../openTimeline';
 import { pressButton } from '../pageActions';
-import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
-export async function captureNotifications({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
-  await openApp('/', 'haruka');
-  await page.getByTestId('post-card').first().waitFor();
+export async function captureNotifications(context: ScenarioContext): Promise<void> {
+  const { page, t, capture } = context;
+  await openTimeline(context);
   await capture('notifications-bell');
 
   await page.getByRole('button', { name: t('notifications.title') }).click();
@@ -24,13 +19,8 @@ export async function captureNotifications({
   await capture('notifications-offline');
 }
 
-export async function captureNotificationTypes({
-  page,
-  t,
-  server,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureNotificationTypes(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
   const { uid: userId, postId } = await arrangeThread(server);
   await openApp('/notifications', userId);
   await page.getByText(t('notifications.emptyTitle')).waitFor();
@@ -60,29 +50,8 @@ export async function captureNotificationTypes({
   await capture('notifications-read');
 }
 
-export async function captureNotificationsLoading({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
-  await openApp('/', 'haruka');
-  await page.getByTestId('post-card').first().waitFor();
-  await stallReads(page);
-  await page.getByRole('button', { name: t('notifications.title') }).click();
-  await capture('notifications-loading');
-
-  await page.context().setOffline(true);
-  await capture('notifications-offline-unloaded');
-}
-
-export async function capturePushPrompt({
-  page,
-  t,
-  server,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function capturePushPrompt(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
   const { uid } = await arrangeThread(server);
   await openApp('/new-post', uid);
   await page.getByRole('radio', { name: t('categories.helping.full') }).click();

@@ -1,15 +1,15 @@
 import { pressButton } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
 
-export async function captureFirstPost({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureFirstPost(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
   await openApp('/');
   await page.getByText(t('auth.tagline')).waitFor();
   await capture('welcome');
+  await page.route('**/accounts:signUp*', (route) => route.abort(), { times: 1 });
+  await pressButton(page, t('auth.continueAnonymously'));
+  await page.getByRole('alert').waitFor();
+  await capture('welcome-error');
 
   await page.getByRole('button', { name: t('auth.continueAnonymously') }).click();
   await page.getByLabel(t('profileForm.displayName')).fill('林');
@@ -44,12 +44,8 @@ export async function captureFirstPost({
 }
 captureFirstPost.changesSharedData = true;
 
-export async function captureNotFound({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureNotFound(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
   await openApp('/missing-page', 'haruka');
   await page.getByText(t('shell.notFoundTitle')).waitFor();
   await capture('not-found');

@@ -6,7 +6,6 @@ import type { ServerServices } from '@/functions/src/runtime/services';
 import { buildIdentity } from '../../server/callAsUser';
 import { arrangeThread } from '../arrangeThread';
 import { pressButton } from '../pageActions';
-import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
 const LONG_TEXT = 'Walked the school route, the "dark" lane and the park.\n'.repeat(9).trim();
@@ -31,12 +30,8 @@ export async function capturePostDetail(context: ScenarioContext): Promise<void>
   await capture('post-detail');
 }
 
-export async function captureOwnPost({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureOwnPost(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
   await openApp('/post/haruka-0', 'haruka');
   await page.getByTestId('post-detail').waitFor();
   await capture('post-detail-own');
@@ -54,13 +49,8 @@ export async function captureOwnPost({
   await capture('share-card-activity');
 }
 
-export async function capturePostStatuses({
-  page,
-  t,
-  server,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function capturePostStatuses(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
   const { uid, postId } = await arrangeThread(server);
   await changePost(server, postId, { category: 'patrol', text: LONG_TEXT, editedAt: new Date() });
   await openApp(`/post/${postId}`, uid);
@@ -82,21 +72,4 @@ export async function capturePostStatuses({
   await changePost(server, postId, { status: 'deleted' });
   await page.getByText(t('posts.unavailableTitle')).waitFor();
   await capture('post-detail-unavailable');
-}
-
-export async function capturePostLoading({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
-  await openApp('/post/takeshi-40', 'haruka');
-  await page.getByTestId('post-detail').waitFor();
-  await stallReads(page);
-  await page.reload();
-  await page.getByRole('heading', { name: t('posts.title'), exact: true }).waitFor();
-  await capture('post-detail-loading');
-
-  await page.context().setOffline(true);
-  await capture('post-detail-offline');
 }

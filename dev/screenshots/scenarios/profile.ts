@@ -29,12 +29,8 @@ export async function captureOwnProfile(context: ScenarioContext): Promise<void>
   await capture('profile-radar-sheet');
 }
 
-export async function captureMemberProfile({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureMemberProfile(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
   const radarLabel = page.getByText(t('radar.axes.contribution.name'), { exact: true });
   await openApp('/', 'haruka');
   await page.getByRole('tab', { name: t('shell.tabs.ranking') }).click();
@@ -75,12 +71,8 @@ export async function captureProfileLoading(context: ScenarioContext): Promise<v
   await capture('profile-offline');
 }
 
-export async function capturePointHistory({
-  page,
-  t,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function capturePointHistory(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
   await openApp('/', 'haruka');
   await page
     .getByRole('button', { name: t('ranks.label', { rank: 'B' }) })
@@ -91,15 +83,12 @@ export async function capturePointHistory({
   await page.getByRole('button', { name: t('pointHistory.title') }).click();
   await page.getByText(t('pointHistory.reasons.like-added')).first().waitFor();
   await capture('point-history');
+  await page.context().setOffline(true);
+  await capture('point-history-offline');
 }
 
-export async function captureCelebrations({
-  page,
-  t,
-  server,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureCelebrations(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
   await getCollection(server, CELEBRATIONS)
     .doc('ren')
     .update({ shownIds: FieldValue.arrayRemove('rank-B', 'hours-10') });

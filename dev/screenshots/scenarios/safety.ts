@@ -4,13 +4,8 @@ import { createMember } from '../createMember';
 import { pressButton } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
 
-export async function captureReporting({
-  page,
-  t,
-  server,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureReporting(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
   await openApp('/post/riku-0', await createMember(server));
   await pressButton(page, t('posts.menu'));
   await capture('report-menu');
@@ -27,13 +22,8 @@ export async function captureReporting({
   await capture('report-sheet-offline');
 }
 
-export async function captureBlocking({
-  page,
-  t,
-  server,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureBlocking(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
   await openApp('/user/shonan', await createMember(server));
   await page.getByRole('button', { name: t('safety.userMenu') }).click();
   await page.getByRole('button', { name: t('safety.blockAction') }).click();
@@ -54,13 +44,8 @@ export async function captureBlocking({
   await capture('blocked-users-empty');
 }
 
-export async function captureAccountStatus({
-  page,
-  t,
-  server,
-  openApp,
-  capture,
-}: ScenarioContext): Promise<void> {
+export async function captureAccountStatus(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
   const uid = await createMember(server);
   const reference = getCollection(server, USERS).doc(uid);
   await reference.update({ isUnderReview: true });

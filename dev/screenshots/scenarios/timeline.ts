@@ -4,6 +4,7 @@ import { getJstDate } from '@/domain/time/calendar';
 import { createPost } from '@/functions/src/posts/createPost';
 import { getCollection } from '@/functions/src/runtime/database';
 import { callAsUser } from '../../server/callAsUser';
+import { openTimeline } from '../openTimeline';
 import { pressButton } from '../pageActions';
 import { abortReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
@@ -49,7 +50,7 @@ export async function captureNewActivities(context: ScenarioContext): Promise<vo
 captureNewActivities.changesSharedData = true;
 
 export async function captureTimelineFailures(context: ScenarioContext): Promise<void> {
-  const { page, t, openApp, capture } = context;
+  const { page, t, capture } = context;
 
   async function expireListenerTimeout(): Promise<void> {
     await page.clock.fastForward('00:20');
@@ -57,8 +58,7 @@ export async function captureTimelineFailures(context: ScenarioContext): Promise
   }
 
   await page.clock.install();
-  await openApp('/', 'haruka');
-  await page.getByTestId('post-card').first().waitFor();
+  await openTimeline(context);
   await abortReads(page);
   await page.reload();
   await page.getByTestId('post-card').first().waitFor();

@@ -7,7 +7,7 @@ import { Typography } from '@/shared/components/ui/Typography';
 export function ConsentNotice(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Typography variant="caption" color="text-muted" className="-mx-3 py-1 text-center">
+    <Typography variant="caption" color="text-muted" className="py-1 text-center">
       <Trans
         t={t}
         i18nKey="about.consent"

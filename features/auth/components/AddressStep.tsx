@@ -8,10 +8,10 @@ import { z } from 'zod';
 import { emailSchema } from '@/domain/auth/emailCode';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
+import { IconHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { TextField } from '@/shared/components/ui/TextField';
 import { translateError, translateIssue } from '@/shared/i18n/errorMessages';
-import { StepHeading } from './StepHeading';
 
 const addressFormSchema = z.object({ email: emailSchema });
 
@@ -35,7 +35,7 @@ export function AddressStep({ message, initialEmail, onSend }: AddressStepProps)
 
   return (
     <View className="gap-4">
-      <StepHeading icon="mail" title={t('auth.addressTitle')} message={message} />
+      <IconHeading icon="mail" title={t('auth.addressTitle')} message={message} />
       <TextField
         label={t('auth.email')}
         placeholder="name@example.com"

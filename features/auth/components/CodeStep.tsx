@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { ApiError } from '@/domain/api/errors';
 import { CODE_LENGTH, codeSchema, normalizeCode } from '@/domain/auth/emailCode';
 import { Button } from '@/shared/components/ui/Button';
+import { IconHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Typography } from '@/shared/components/ui/Typography';
 import { translateError, translateIssue } from '@/shared/i18n/errorMessages';
 import { useResendCountdown } from '../hooks/useResendCountdown';
 import type { PendingCode } from '../services/pendingCode';
 import { CodeField } from './CodeField';
-import { StepHeading } from './StepHeading';
 
 interface CodeStepProps extends PendingCode {
   onVerify: (code: string) => Promise<void>;
@@ -54,11 +54,11 @@ export function CodeStep({
 
   return (
     <View className="gap-4">
-      <StepHeading
+      <IconHeading
         icon="mail-unread"
         title={t('auth.codeTitle')}
         message={t('auth.codeMessage')}
-        email={email}
+        value={email}
       />
       <CodeField
         text={text}

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
+import { IconHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { useServices } from '@/shared/services/appServices';
 import { useSignOutWarning } from '../hooks/useSignOutWarning';
 import { switchAccount } from '../services/switchAccount';
-import { StepHeading } from './StepHeading';
 
 export interface TakenAddress {
   email: string;
@@ -33,12 +33,12 @@ export function TakenAddressStep({
 
   return (
     <View className="gap-3">
-      <StepHeading
+      <IconHeading
         icon="people"
         tone="points"
         title={t('auth.takenTitle')}
         message={t('auth.takenMessage')}
-        email={email}
+        value={email}
       />
       <Banner icon="warning" title={t('auth.switchWarningTitle')} message={warning.message} />
       <InlineError message={switching.error && translateError(switching.error)} />

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/shared/components/ui/Button';
+import { IconHeading } from '@/shared/components/ui/IconHeading';
 import { LinkEmailFlow } from './LinkEmailFlow';
-import { StepHeading } from './StepHeading';
 
 /**
  * Render this inside a Sheet or PageBody, in place of the content, while the current user's
@@ -16,7 +16,7 @@ export function VerifyEmailPrompt({ reason }: { reason: 'tip' | 'shop' | 'earnin
   if (isLinking) return <LinkEmailFlow />;
   return (
     <View className="gap-4">
-      <StepHeading
+      <IconHeading
         icon="shield-checkmark"
         tone="secondary"
         title={t('auth.promptTitle')}

@@ -15,15 +15,14 @@ import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { Typography } from '@/shared/components/ui/Typography';
 import { goBack } from '@/shared/navigation/goBack';
 import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { CelebrationBackdrop } from '../components/CelebrationBackdrop';
 import { FallingPetals } from '../components/FallingPetals';
-
-const MIN_DISPLAY_TITLE_WIDTH = 360;
 
 export function RankUpScreen(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   // A snapshot, so that an unlike at the threshold does not change the rank on screen.
   const [user] = useState(useCurrentUser());
   const [isShareCardOpen, setIsShareCardOpen] = useState(false);
@@ -42,7 +41,7 @@ export function RankUpScreen(): ReactNode {
           </Typography>
           <Typography
             role="heading"
-            variant={width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'}
+            variant={isNarrow ? 'title' : 'display'}
             color="on-media"
             className="text-center"
           >

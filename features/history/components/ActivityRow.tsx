@@ -7,6 +7,7 @@ import { getHiddenNotice } from '@/features/posts/services/hiddenNotice';
 import { openPost } from '@/features/posts/services/openPost';
 import { cachePosts } from '@/features/posts/services/postCache';
 import { useAccount } from '@/shared/account/account';
+import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
@@ -35,13 +36,10 @@ export function ActivityRow({ post }: { post: Post }): ReactNode {
         <Typography variant="strong" numberOfLines={1}>
           {post.text}
         </Typography>
-        <Typography
-          variant="caption"
-          color="text-muted"
-          aria-label={joinDetails(day, t(`categories.${post.category}.full`), duration)}
-        >
-          {joinDetails(day, t(`categories.${post.category}.short`), duration)}
-        </Typography>
+        <DetailLine
+          details={[day, t(`categories.${post.category}.short`), duration]}
+          accessibilityLabel={joinDetails(day, t(`categories.${post.category}.full`), duration)}
+        />
       </View>
       <View className="max-w-[40%]">
         <OutcomeTag post={post} />

@@ -30,7 +30,7 @@ export function MonthCalendar({
 }: MonthCalendarProps): ReactNode {
   const weeks = buildCalendarWeeks(month, posts);
   return (
-    <View className="px-2.5 pb-2.5">
+    <View className="px-1.5 pb-2">
       <View aria-hidden className="flex-row pb-1.5">
         {weeks[0]?.map(({ date }) => (
           <Typography

@@ -6,6 +6,7 @@ import { Card } from '@/shared/components/ui/Card';
 import { FigureRow } from '@/shared/components/ui/FigureRow';
 import { Page } from '@/shared/components/ui/Page';
 import { TabHeader } from '@/shared/components/ui/TabHeader';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useNow } from '@/shared/time/useNow';
 import { ActivityList } from '../components/ActivityList';
 import { EmptyPeriodView } from '../components/EmptyPeriodView';
@@ -18,6 +19,7 @@ import { formatTotals } from '../services/totalsLabels';
 
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const currentMonth = getPeriodAt(useNow());
   const [selectedPeriod, setSelectedPeriod] = useState<Period | null>(null);
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
@@ -33,8 +35,9 @@ export function HistoryScreen(): ReactNode {
     setSelectedDate(null);
   }
 
+  // Seven touch targets of 44 need the whole width of a narrow phone.
   const summary = (
-    <Card>
+    <Card className={isNarrow ? '-mx-4 rounded-none border-x-0' : ''}>
       <FigureRow figures={formatTotals(sumActivities(posts))} />
       {period.kind === 'month' ? (
         <MonthCalendar

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { getCaseHiddenReason } from '@/domain/moderation/visibility';
 import type { Report } from '@/domain/safety/report';
 import { PhotoCarousel } from '@/features/photos/components/PhotoCarousel';
+import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
@@ -77,13 +78,15 @@ function SnapshotDetails({ report }: { report: Report }): ReactNode {
       {snapshot.type === 'post' && <PhotoCarousel photoUrls={snapshot.photoUrls} isHidden />}
       <SnapshotPreview report={report} isExpanded />
       {snapshot.type === 'post' && (
-        <Typography variant="caption" color="text-muted" className="px-3 pb-2.5">
-          {joinDetails(
-            t(`categories.${snapshot.category}.full`),
-            t('units.minutes', { count: snapshot.minutes }),
-            snapshot.placeName,
-          )}
-        </Typography>
+        <View className="px-3 pb-2.5">
+          <DetailLine
+            details={[
+              t(`categories.${snapshot.category}.full`),
+              t('units.minutes', { count: snapshot.minutes }),
+              snapshot.placeName,
+            ]}
+          />
+        </View>
       )}
     </View>
   );

@@ -5,6 +5,7 @@ import type { ModerationCase } from '@/domain/moderation/moderationCase';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { Button } from '@/shared/components/ui/Button';
 import { RemovalDialog } from '@/shared/components/ui/RemovalDialog';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useCaseDecision } from '../hooks/useCaseDecision';
 
 const BUTTONS = [
@@ -15,6 +16,7 @@ const BUTTONS = [
 
 export function DecisionButtons({ item }: { item: ModerationCase }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { displayName: name } = useUserSummary(item.ownerId);
   const { mutate: decideCase, isPending, variables: sentDecision } = useCaseDecision(item);
   const [visibleDialog, setVisibleDialog] = useState<'hide' | 'suspend' | null>(null);
@@ -33,7 +35,7 @@ export function DecisionButtons({ item }: { item: ModerationCase }): ReactNode {
             onPress={() =>
               decision === 'dismiss' ? decideCase(decision) : setVisibleDialog(decision)
             }
-            className="min-w-[29%] grow"
+            className={isNarrow ? 'grow' : 'flex-1'}
           />
         ))}
       </View>

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import type { Decision, ModerationCase } from '@/domain/moderation/moderationCase';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { Button } from '@/shared/components/ui/Button';
+import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { Typography } from '@/shared/components/ui/Typography';
-import { formatAge, joinDetails } from '@/shared/i18n/format';
+import { formatAge } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
 import { useCaseDecision } from '../hooks/useCaseDecision';
 
@@ -34,9 +35,7 @@ export function DecisionRecord({ item, decision, moderatorId }: DecisionRecordPr
       <IconTile {...DECISION_STYLES[decision]} size={36} />
       <View className="min-w-[30%] flex-1">
         <Typography variant="label">{t(`moderation.decisions.${decision}`)}</Typography>
-        <Typography variant="caption" color="text-muted">
-          {joinDetails(moderator.displayName, formatAge(item.updatedAt, now))}
-        </Typography>
+        <DetailLine details={[moderator.displayName, formatAge(item.updatedAt, now)]} />
       </View>
       <Button
         label={t('moderation.undo')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ModerationCase } from '@/domain/moderation/moderationCase';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { RowList } from '@/shared/components/ui/RowList';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
 import { joinDetails } from '@/shared/i18n/format';
@@ -29,6 +30,7 @@ export function ModerationQueue(): ReactNode {
           onSelect={setStatus}
         />
       </View>
+      {queue.items && <OfflineBanner className="mx-4 mb-3" />}
       <RowList
         key={status}
         source={queue}

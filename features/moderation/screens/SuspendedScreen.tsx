@@ -6,7 +6,7 @@ import { DeleteAccountRow } from '@/features/settings/components/DeleteAccountRo
 import { SignOutRow } from '@/features/settings/components/SignOutRow';
 import { Card } from '@/shared/components/ui/Card';
 import { Icon } from '@/shared/components/ui/Icon';
-import { IconTile } from '@/shared/components/ui/IconTile';
+import { IconHeading } from '@/shared/components/ui/IconHeading';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
@@ -24,14 +24,13 @@ export function SuspendedScreen(): ReactNode {
   return (
     <Page>
       <PageBody>
-        <View className="items-center gap-2 px-2 pb-3 pt-10">
-          <IconTile icon="lock-closed" tone="danger" size={72} />
-          <Typography role="heading" variant="title" className="mt-2 text-center">
-            {t('accountStatus.suspendedTitle')}
-          </Typography>
-          <Typography color="text-muted" className="text-center">
-            {t('accountStatus.suspendedMessage')}
-          </Typography>
+        <View className="pb-2 pt-8">
+          <IconHeading
+            icon="lock-closed"
+            tone="danger"
+            title={t('accountStatus.suspendedTitle')}
+            message={t('accountStatus.suspendedMessage')}
+          />
         </View>
 
         <Card className="gap-3 p-4">

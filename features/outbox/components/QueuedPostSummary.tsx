@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatPlaceName } from '@/domain/places/place';
 import { PostThumbnail } from '@/features/posts/components/PostThumbnail';
+import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { Typography } from '@/shared/components/ui/Typography';
-import { joinDetails } from '@/shared/i18n/format';
 import { useServices } from '@/shared/services/appServices';
 import { listFileNames, type LocalContent } from '../services/queuedPost';
 
@@ -21,13 +21,13 @@ export function QueuedPostSummary({ content }: { content: LocalContent }): React
         <Typography variant="strong" numberOfLines={2}>
           {text}
         </Typography>
-        <Typography variant="caption" color="text-muted" numberOfLines={2}>
-          {joinDetails(
+        <DetailLine
+          details={[
             t(`categories.${category}.short`),
             t('units.minutes', { count: minutes }),
             place && formatPlaceName(place, i18n.language),
-          )}
-        </Typography>
+          ]}
+        />
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getJstDate } from '@/domain/time/calendar';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowList } from '@/shared/components/ui/RowList';
@@ -24,6 +25,7 @@ export function PointHistoryScreen(): ReactNode {
       <PageHeader title={t('pointHistory.title')}>
         <Tag icon="sparkles" tone="points" label={t('ranks.points', { count: totalPoints })} />
       </PageHeader>
+      {rows.items && <OfflineBanner className="mx-4 mb-2" />}
       <RowList
         source={rows}
         getKey={(row) => row.id}

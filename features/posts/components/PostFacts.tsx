@@ -7,6 +7,8 @@ import { getJstDate } from '@/domain/time/calendar';
 import { Icon, type IconName } from '@/shared/components/ui/Icon';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDay } from '@/shared/i18n/format';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
+import { CategoryTag } from './CategoryTag';
 
 interface PostFactsProps {
   post: Post;
@@ -16,9 +18,13 @@ interface PostFactsProps {
 
 export function PostFacts({ post, isExpanded }: PostFactsProps): ReactNode {
   const { t, i18n } = useTranslation();
+  const isNarrow = useIsNarrow();
   const isDateShown = isExpanded || post.activityDate !== getJstDate(post.createdAt);
   return (
-    <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+      {isNarrow && (
+        <CategoryTag category={post.category} nameLength={isExpanded ? 'full' : 'short'} />
+      )}
       {post.place && <Fact icon="location" text={formatPlaceName(post.place, i18n.language)} />}
       <Fact icon="time" text={t('units.minutes', { count: post.minutes })} />
       {isDateShown && <Fact icon="calendar" text={formatDay(post.activityDate, post.createdAt)} />}

@@ -5,9 +5,10 @@ import type { Post } from '@/domain/posts/post';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { Avatar } from '@/shared/components/ui/Avatar';
-import { Typography } from '@/shared/components/ui/Typography';
+import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { UserName } from '@/shared/components/ui/UserName';
-import { formatAge, joinDetails } from '@/shared/i18n/format';
+import { formatAge } from '@/shared/i18n/format';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useNow } from '@/shared/time/useNow';
 import { CategoryTag } from './CategoryTag';
 
@@ -17,16 +18,18 @@ interface PostHeaderProps {
   isExpanded?: boolean;
 }
 
+/** The author, age and category. In a narrow layout, PostFacts shows the category instead. */
 export function PostHeader({ post, isExpanded }: PostHeaderProps): ReactNode {
   const { t } = useTranslation();
   const author = useUserSummary(post.authorId);
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const hasPoints = post.pointsAwarded > 0 && post.hiddenReason !== 'moderator';
-  const details = joinDetails(
+  const details = [
     formatAge(post.createdAt, now),
     hasPoints && t('units.pointsEarnedShort', { count: post.pointsAwarded }),
     post.editedAt !== null && t('posts.edited'),
-  );
+  ];
 
   return (
     <View className="flex-row flex-wrap items-center gap-2.5 px-3.5 py-3">
@@ -37,14 +40,12 @@ export function PostHeader({ post, isExpanded }: PostHeaderProps): ReactNode {
         <Avatar user={author} />
         <View className="flex-1">
           <UserName user={author} />
-          <Typography variant="caption" color="text-muted">
-            {details}
-          </Typography>
+          <DetailLine details={details} />
         </View>
       </ProfileLink>
-      <View className={isExpanded ? 'max-w-full' : 'max-w-[45%]'}>
+      {!isNarrow && (
         <CategoryTag category={post.category} nameLength={isExpanded ? 'full' : 'short'} />
-      </View>
+      )}
     </View>
   );
 }

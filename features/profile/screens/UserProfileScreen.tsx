@@ -14,6 +14,7 @@ import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { goBack } from '@/shared/navigation/goBack';
 import type { User } from '@/domain/users/user';
+import { useIsOnline } from '@/shared/network/connectivity';
 import { MemberProfile } from '../components/MemberProfile';
 import { StatisticsSkeleton } from '../components/StatisticsSkeleton';
 import { OwnProfileScreen } from './OwnProfileScreen';
@@ -22,6 +23,7 @@ export function UserProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { userId } = useLocalSearchParams<{ userId: string }>();
   const viewer = useCurrentUser();
+  const isOnline = useIsOnline();
   const isBlocked = useBlockedUserIds().has(userId);
   const { data: user, error, refetch } = useUser(userId, { staleTime: 0 });
 
@@ -30,7 +32,9 @@ export function UserProfileScreen(): ReactNode {
   if (user && canViewProfile(viewer, user)) return <MemberProfile user={user} />;
 
   function renderPlaceholder(): ReactNode {
-    if (error) return <ErrorView error={error} onRetry={() => void refetch()} />;
+    if (error || (user === undefined && !isOnline)) {
+      return <ErrorView error={error} onRetry={() => void refetch()} />;
+    }
     if (user === undefined) return <StatisticsSkeleton />;
     return (
       <EmptyView

@@ -10,18 +10,14 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { UserName } from '@/shared/components/ui/UserName';
 import { formatNumber, joinDetails } from '@/shared/i18n/format';
 import { MEDAL_COLORS, type Medal } from '@/shared/theme/medalColors';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useRankedUser } from '../hooks/useRankedUser';
 import { formatPosition } from '../services/formatPosition';
 import type { RankingEntry } from '../services/rankingEntries';
 
-export function GoldCard({
-  entry,
-  isNarrow,
-}: {
-  entry: RankingEntry;
-  isNarrow: boolean;
-}): ReactNode {
+export function GoldCard({ entry }: { entry: RankingEntry }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { user, prefectureName } = useRankedUser(entry);
   const color = MEDAL_COLORS.gold.text;
 

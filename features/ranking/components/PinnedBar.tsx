@@ -9,6 +9,7 @@ import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
 import { FLOATING_SHADOW, HEADER_GRADIENT, MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 
 const TEXT_PROPS = { color: 'on-media', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
@@ -25,6 +26,7 @@ interface PinnedBarProps {
 export function PinnedBar(props: PinnedBarProps): ReactNode {
   const { title, message, onPress, ownPosition, actionIcon, accessibilityLabel = title } = props;
   const user = useCurrentUser();
+  const isNarrow = useIsNarrow();
 
   return (
     <View className="mx-2.5 -mt-5 mb-2 rounded-card" style={FLOATING_SHADOW}>
@@ -44,9 +46,11 @@ export function PinnedBar(props: PinnedBarProps): ReactNode {
             {formatNumber(ownPosition.position)}
           </Typography>
         )}
-        <View className="rounded-full bg-on-media p-0.5">
-          <Avatar user={user} size={36} />
-        </View>
+        {!isNarrow && (
+          <View className="rounded-full bg-on-media p-0.5">
+            <Avatar user={user} size={36} />
+          </View>
+        )}
         <View className="flex-1">
           <Typography {...TEXT_PROPS} variant="strong">
             {title}

@@ -1,29 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { formatPosition } from '../services/formatPosition';
 import type { RankingEntry } from '../services/rankingEntries';
 import { GoldCard, RunnerUpCard } from './MedalCards';
-
-/** The window width, divided by the font scale, below which silver and bronze are stacked. */
-const MIN_TWO_COLUMN_WIDTH = 340;
 
 export function TopThree({
   entries: [gold, silver, bronze],
 }: {
   entries: RankingEntry[];
 }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const isNarrow = useIsNarrow();
   const cellClass = isNarrow ? 'w-full' : 'flex-1';
   if (!gold) return null;
 
   return (
     <View className="gap-3 px-4 pb-3">
-      <GoldCard entry={gold} isNarrow={isNarrow} />
+      <GoldCard entry={gold} />
       <View className="flex-row flex-wrap gap-3">
         <View className={cellClass}>
           {silver ? <RunnerUpCard entry={silver} medal="silver" /> : <VacantCard position={2} />}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { POINT_PACKS, type PointPack } from '@/domain/money/packs';
 import { getTierIcon } from '@/features/wallet/components/tierIcons';
 import { IconTile } from '@/shared/components/ui/IconTile';
@@ -9,9 +9,8 @@ import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { joinDetails } from '@/shared/i18n/format';
 import { CARD_SHADOW } from '@/shared/theme/tokens';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useColor } from '@/shared/theme/useTheme';
-
-const MIN_WIDTH_FOR_ICON = 360;
 
 interface PackCardProps {
   pack: PointPack;
@@ -23,7 +22,7 @@ interface PackCardProps {
 
 export function PackCard({ pack, price, busyProductId, onPress }: PackCardProps): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { productId, basePoints, bonusPoints } = pack;
   const isBestValue = pack === POINT_PACKS.at(-1);
   const isBusy = busyProductId === productId;
@@ -45,7 +44,7 @@ export function PackCard({ pack, price, busyProductId, onPress }: PackCardProps)
         className={`flex-row items-center gap-3 rounded-card bg-surface ${borderClasses} ${opacityClass}`}
         style={CARD_SHADOW}
       >
-        {width / fontScale >= MIN_WIDTH_FOR_ICON && (
+        {!isNarrow && (
           <IconTile icon={getTierIcon(POINT_PACKS.indexOf(pack))} tone="secondary" size={52} />
         )}
         <View className="flex-1 items-start gap-0.5">

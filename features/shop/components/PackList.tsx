@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { POINT_PACKS } from '@/domain/money/packs';
 import { Card } from '@/shared/components/ui/Card';
-import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
+import { SkeletonRow } from '@/shared/components/ui/RowsSkeleton';
+import { Skeleton } from '@/shared/components/ui/Skeleton';
 import type { Billing } from '@/shared/services/billing/billing';
 import { useBuyPack } from '../hooks/useBuyPack';
 import { shopKeys } from '../queryKeys';
@@ -41,13 +41,8 @@ function PacksSkeleton(): ReactNode {
   return (
     <Skeleton className="gap-3">
       {POINT_PACKS.map(({ productId }) => (
-        <Card key={productId} className="flex-row items-center gap-3 p-3.5">
-          <SkeletonBlock className="h-[52px] w-[52px] rounded-button" />
-          <View className="flex-1 gap-2">
-            <SkeletonBlock className="h-4 w-3/4 rounded-full" />
-            <SkeletonBlock className="h-3.5 w-1/2 rounded-full" />
-          </View>
-          <SkeletonBlock className="h-11 w-[76px] rounded-input" />
+        <Card key={productId} className="py-1.5">
+          <SkeletonRow />
         </Card>
       ))}
     </Skeleton>

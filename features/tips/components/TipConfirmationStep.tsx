@@ -36,7 +36,7 @@ export function TipConfirmationStep(props: TipConfirmationStepProps): ReactNode 
       <View className="rounded-card bg-canvas p-4">
         <Subtraction
           gross={{ label: t('tips.balance'), value: t('wallet.points', { count: balance }) }}
-          deduction={{ label: t('tips.action'), value: t('wallet.points', { count: amount }) }}
+          deduction={{ label: t('tips.amount'), value: t('wallet.points', { count: amount }) }}
           net={{
             label: t('tips.balanceAfter'),
             value: t('wallet.points', { count: balance - amount }),

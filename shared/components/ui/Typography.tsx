@@ -31,6 +31,7 @@ export function Typography({
 }: TypographyProps): ReactNode {
   return (
     <Text
+      lineBreakStrategyIOS="standard"
       {...props}
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: useColor(color) }, style]}

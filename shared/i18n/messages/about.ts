@@ -8,7 +8,7 @@ export const about = defineMessages({
     version: 'Version {{version}}',
     documents: LEGAL_DOCUMENT_TITLES.en,
     consent:
-      'By continuing you accept the <terms>Terms</terms> and <privacy>Privacy Policy</privacy>.',
+      'By continuing you accept\nthe <terms>Terms</terms> and <privacy>Privacy Policy</privacy>.',
     operator: 'Operated by {{name}}',
     contact: 'Contact us',
     linkFailed: 'No app on this phone can open that.',
@@ -23,7 +23,7 @@ export const about = defineMessages({
     version: 'バージョン {{version}}',
     documents: LEGAL_DOCUMENT_TITLES.ja,
     consent:
-      '続けると、<terms>利用規約</terms>と<privacy>プライバシーポリシー</privacy>に\n同意したものとみなします。',
+      '<terms>利用規約</terms>と<privacy>プライバシーポリシー</privacy>に\n同意のうえ、はじめてください。',
     operator: '運営者：{{name}}',
     contact: 'お問い合わせ',
     linkFailed: '対応するアプリが見つかりません。',

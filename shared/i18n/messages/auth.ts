@@ -89,7 +89,7 @@ export const auth = defineMessages({
 
     linkEmail: 'メールアドレスを登録',
     linkedTitle: '登録が完了しました',
-    linkedMessage: 'ほかの端末でのログインや、チップの送信、出金ができるようになりました。',
+    linkedMessage: 'ほかの端末でもログインでき、\n応援や出金も使えます。',
     done: '完了',
     takenTitle: '登録済みのアドレスです',
     takenMessage:
@@ -99,9 +99,9 @@ export const auth = defineMessages({
 
     promptTitle: 'メール認証が必要です',
     promptMessages: {
-      tip: 'チップを送るには、メールアドレスを認証してください。ポイントはそのまま残ります。',
+      tip: '応援するには、メールアドレスを認証してください。ポイントはそのまま残ります。',
       shop: '認証しておくと、購入したポイントを機種変更後もそのまま使えます。',
-      earnings: '届いたチップは保管されています。メールアドレスを認証すると出金できます。',
+      earnings: '届いた応援ポイントは保管されています。メールアドレスを認証すると出金できます。',
     },
     promptAction: 'メールアドレスを認証',
 

@@ -44,7 +44,7 @@ export const comments = defineMessages({
     hidden: 'あなたにだけ表示されています。',
 
     field: 'コメント',
-    placeholder: 'ひとこと応援しよう',
+    placeholder: 'ひとこと伝えよう',
     send: 'コメントを送信',
     reply: '返信',
     replyTo: '{{name}}に返信',

@@ -92,21 +92,21 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'device-rejected': 'この端末は確認の条件を満たしていません。',
 
     'insufficient-balance': 'ポイントが足りません。',
-    'self-tip': '自分にチップは送れません。',
-    'recipient-unavailable': 'このユーザーは現在チップを受け取れません。',
+    'self-tip': '自分に応援ポイントは送れません。',
+    'recipient-unavailable': 'このユーザーは現在、応援を受け取れません。',
     'tip-already-sent':
-      '先ほどの{{amount, number}}ポイントのチップは送信済みです。追加で送る場合のみ、もう一度送信してください。',
+      '先ほどの{{amount, number}}ポイントの応援は送信済みです。追加で送る場合のみ、もう一度送信してください。',
     'receipt-invalid': 'ストアで購入を確認できませんでした。',
     'receipt-account-mismatch': 'この購入は別のアカウントで行われたものです。',
     'test-purchase-refused': 'このアカウントでは、テスト購入でポイントは追加されません。',
     'reviewer-restricted':
-      '審査用アカウントのチップは審査用アカウント同士に限られ、出金はできません。',
+      '審査用アカウントの応援は審査用アカウント同士に限られ、出金はできません。',
     'payout-account-required': '先に受け取り口座の設定を完了してください。',
     'payout-pending': '出金の手続き中です。完了するまでお待ちください。',
 
     'post-unavailable': 'この活動は表示できなくなりました。',
     'post-hidden': 'この活動は非表示のため、編集できません。',
-    'activity-date-out-of-range': '今日から7日前までの日付を選んでください。',
+    'activity-date-out-of-range': '過去7日以内の日付を選んでください。',
     'queued-post-expired': '作成から30日を過ぎています。日付を選び直して送信してください。',
     'self-like': '自分の活動にはいいねできません。',
     'comment-unavailable': 'このコメントは表示できなくなりました。',

@@ -51,13 +51,13 @@ export const notifications = defineMessages({
     today: '今日',
     yesterday: '昨日',
     emptyTitle: 'お知らせはまだありません',
-    emptyMessage: '活動へのいいね、コメント、チップが\nここに届きます。',
+    emptyMessage: '活動へのいいね、コメント、応援が\nここに届きます。',
 
     like: '<actor/>があなたの活動にいいねしました',
     likes_other: '<actor/>と<bold>ほか{{count, number}}人</bold>があなたの活動にいいねしました',
     comment: '<actor/>からのコメント「<excerpt/>」',
     reply: '<actor/>からの返信「<excerpt/>」',
-    tip_other: '<actor/>から<bold>{{count, number}}ポイント</bold>のチップが届きました',
+    tip_other: '<actor/>から<bold>{{count, number}}ポイント</bold>の応援が届きました',
     rankUp: '<bold>ランク{{rank}}</bold>になりました。いつもありがとうございます。',
     'under-review': {
       post: '通報があったため、確認が終わるまであなたの活動を非表示にしています。',
@@ -76,8 +76,8 @@ export const notifications = defineMessages({
     },
     suspended: 'ガイドラインに反したため、アカウントを利用停止にしました。',
 
-    pushTitle: '応援が届いたらお知らせします',
-    pushMessage: 'いいね、コメント、チップをこの端末ですぐに受け取れます。',
+    pushTitle: 'みんなの反応をお知らせ',
+    pushMessage: 'いいね・コメント・応援が届くと、すぐに通知します。',
     pushDeniedMessage: '端末の設定で、Ichizenの通知がオフになっています。',
     pushEnable: '通知をオンにする',
     pushOpenSettings: '端末の設定を開く',

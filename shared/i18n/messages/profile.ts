@@ -22,7 +22,7 @@ export const profile = defineMessages({
     streak: '{{count}}週連続',
     postCount: '投稿',
     likeCount: 'もらったいいね',
-    tipCount: '受け取ったチップ',
+    tipCount: 'もらった応援',
     recentActivities: '最近の活動',
     noActivitiesTitle: 'まだ活動がありません',
     noOwnActivities: '5分の活動でも大丈夫。最初の投稿でポイントとバッジがもらえます。',

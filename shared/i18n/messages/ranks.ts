@@ -68,6 +68,7 @@ export const ranks = defineMessages({
       },
       like: { title: 'いいね1件につき', description: '1日の上限はありません' },
     },
-    footnote: '投稿を削除すると、そのポイントは取り消されます。チップはランクに影響しません。',
+    footnote:
+      '投稿を削除すると、そのポイントは取り消されます。応援ポイントはランクに影響しません。',
   },
 });

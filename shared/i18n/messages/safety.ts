@@ -37,7 +37,7 @@ export const safety = defineMessages({
     blockAction: 'このユーザーをブロック',
     blockTitle: '「{{name}}」を\nブロックしますか？',
     blockMessage:
-      'お互いの投稿とコメントが表示されなくなり、いいね・コメント・チップのやりとりもできなくなります。相手には通知されません。',
+      'お互いの投稿とコメントが表示されなくなり、いいね・コメント・応援のやりとりもできなくなります。相手には通知されません。',
     blocked: 'ブロックしました。\n設定から解除できます。',
     unblock: '解除する',
     unblockAction: 'ブロックを解除',
@@ -50,13 +50,13 @@ export const safety = defineMessages({
     blockedProfileMessage: 'このユーザーの活動は表示されず、\nやりとりもできません。',
 
     report: { post: 'この投稿を通報', comment: 'このコメントを通報', user: 'このユーザーを通報' },
-    reportPrivacy: '通報は運営スタッフだけが確認します。誰が通報したかは相手に伝わりません。',
+    reportPrivacy: '通報は運営スタッフだけが確認します。\n誰が通報したかは相手に伝わりません。',
     reasons: { spam: 'スパム', abuse: '嫌がらせ', fake: '虚偽', other: 'その他' },
     reasonHints: {
       spam: '宣伝、詐欺、同じ内容の繰り返し',
       abuse: '誹謗中傷、差別、脅し',
-      fake: '架空の活動、写真の無断使用、なりすまし',
-      other: '個人情報の掲載など、気になること',
+      fake: '架空の活動、盗用、なりすまし',
+      other: '個人情報の掲載など',
     },
     note: '補足（任意）',
     notePlaceholder: '運営スタッフに伝えたいこと',

@@ -30,14 +30,14 @@ export const shop = defineMessages({
   ja: {
     title: 'ポイントショップ',
     balance: '応援ポイント',
-    balancePurpose: 'ヒーローへのチップに',
+    balancePurpose: 'ヒーローに届けよう',
     choosePack: 'パックを選ぶ',
     noBonus: 'ボーナスなし',
     bestValue: 'お得',
     buy: '{{count, number}}ポイントを{{price}}で購入',
-    notice: '応援ポイントはチップ専用です。有効期限はなく、ランクには加算されません。',
+    notice: '応援にだけ使えるポイントです。\n期限はなく、ランクには影響しません。',
     offline: 'ポイントの購入には接続が必要です。',
-    negativeBalance: '返金により残高がマイナスです。プラスに戻ると、またチップを送れます。',
+    negativeBalance: '返金により残高がマイナスです。プラスに戻ると、また応援できます。',
     outcomes: {
       credited: '{{count, number}}ポイントを購入しました',
       pending: 'お支払いをお待ちしています',

@@ -3,6 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const tips = defineMessages({
   en: {
     action: 'Tip',
+    amount: 'Tip',
     profileAction: 'Send a tip',
     title: 'Support {{name}}',
     notice: "Tips are final and never change anyone's rank.",
@@ -28,10 +29,11 @@ export const tips = defineMessages({
     done: 'Done',
   },
   ja: {
-    action: 'チップ',
-    profileAction: 'チップを送る',
+    action: '応援する',
+    amount: '今回の応援',
+    profileAction: 'ポイントで応援する',
     title: '{{name}}を応援',
-    notice: 'チップは取り消せず、ランクにも影響しません',
+    notice: '応援は取り消せず、ランクにも影響しません',
     customAmount: 'その他（1〜10,000）',
     balance: '残高',
     getPoints: 'ポイントを購入',
@@ -39,7 +41,7 @@ export const tips = defineMessages({
     sendWithoutAmount: 'ポイントを送る',
     shortfall_other: 'あと{{count, number}}ポイント必要です。',
     openShop: 'ポイントショップへ',
-    offline: 'チップを送るには接続が必要です。',
+    offline: '応援するには接続が必要です。',
     confirmTitle_other: '{{name}}に\n{{count, number}}ポイントを送りますか？',
     balanceAfter: '送信後の残高',
     confirm: '確定して送る',

@@ -40,20 +40,20 @@ export const wallet = defineMessages({
     bonus: 'ボーナス +{{count, number}}',
     lists: {
       purchases: '購入履歴',
-      tipsSent: '送ったチップ',
-      tipsReceived: '受け取ったチップ',
+      tipsSent: '送った応援',
+      tipsReceived: 'もらった応援',
       payouts: '出金履歴',
     },
     emptyTitles: {
       purchases: '購入履歴はありません',
-      tipsSent: '送ったチップはありません',
-      tipsReceived: 'チップはまだありません',
+      tipsSent: '送った応援はありません',
+      tipsReceived: '応援はまだありません',
       payouts: '出金履歴はありません',
     },
     emptyMessages: {
       purchases: '上のパックを選んで、まちのヒーローを応援しましょう。',
-      tipsSent: '活動の「チップ」ボタンから、感謝の気持ちを届けられます。',
-      tipsReceived: '活動を投稿すると、まちの人からチップが届くことがあります。',
+      tipsSent: '活動の「応援する」ボタンから、\n感謝の気持ちを届けられます。',
+      tipsReceived: '活動を投稿すると、まちの人から\n応援が届くことがあります。',
       payouts: '受け取ったポイントが1,000に達すると出金できます。',
     },
     statuses: {

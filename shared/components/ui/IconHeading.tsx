@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { IconName } from '@/shared/components/ui/Icon';
-import { IconTile } from '@/shared/components/ui/IconTile';
-import { Typography } from '@/shared/components/ui/Typography';
 import type { Tone } from '@/shared/theme/tokens';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Typography } from './Typography';
 
-interface StepHeadingProps {
+interface IconHeadingProps {
   icon: IconName;
   tone?: Tone;
   title: string;
   message: string;
-  email?: string;
+  /** Follows the message in bold, such as an e-mail address. */
+  value?: string;
 }
 
-export function StepHeading({ icon, tone, title, message, email }: StepHeadingProps): ReactNode {
+/** A centred icon, title and message at the top of a screen, sheet or card. */
+export function IconHeading({ icon, tone, title, message, value }: IconHeadingProps): ReactNode {
   return (
-    <View className="items-center gap-1.5 px-2 pb-1 pt-2">
+    <View className="items-center gap-1.5 pb-1 pt-2">
       <IconTile icon={icon} tone={tone} size={64} />
       <Typography role="heading" variant="subtitle" className="mt-2 text-center">
         {title}
@@ -23,9 +25,9 @@ export function StepHeading({ icon, tone, title, message, email }: StepHeadingPr
       <Typography color="text-muted" className="text-center">
         {message}
       </Typography>
-      {email !== undefined && (
+      {value !== undefined && (
         <Typography variant="strong" className="max-w-full text-center">
-          {email}
+          {value}
         </Typography>
       )}
     </View>
