@@ -1,9 +1,19 @@
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
+import { joinPhrases } from '@/shared/i18n/joinPhrases';
 import { getEndpoints, type Endpoints } from '../endpoints';
 
 /** Presses the button called `name` on the topmost screen, sheet or dialog. */
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+/** Locates `text`, whether or not a PhraseText shows it. */
+export function locateText(page: Page, text: string): Locator {
+  return page.getByText(text).or(page.getByText(joinPhrases(text)));
+}
+
+export function locateField(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name, exact: true });
 }
 
 export async function pickPhotos(page: Page, buttonName: string, paths: string[]): Promise<void> {

@@ -72,7 +72,13 @@ export const RANK_COLORS = {
 export const CARD_SHADOW = { boxShadow: '0 6px 16px rgba(156, 22, 96, 0.06)' };
 export const FLOATING_SHADOW = { boxShadow: '0 6px 16px rgba(90, 10, 50, 0.24)' };
 
+/** The layouts are designed for text of up to 200%. */
+export const MAX_FONT_SCALE = 2;
+
 /** Limits text in a bar that does not scroll, so that large text leaves room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
+
+/** Limits text in a tile of a grid whose column count is fixed. */
+export const MAX_TILE_FONT_SCALE = 1.4;
 
 export const MOTION_DURATION_MS = 250;

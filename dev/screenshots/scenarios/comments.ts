@@ -1,4 +1,5 @@
 import { arrangeThread } from '../arrangeThread';
+import { locateField, locateText } from '../pageActions';
 import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
@@ -6,7 +7,7 @@ export async function captureCommentThread(context: ScenarioContext): Promise<vo
   const { page, t, server, openApp, capture } = context;
   const { uid, postId, addComment, changeStatus } = await arrangeThread(server);
   await openApp(`/post/${postId}`, uid);
-  await page.getByText(t('comments.empty')).waitFor();
+  await locateText(page, t('comments.empty')).waitFor();
   await capture('comments-empty');
 
   const rootId = await addComment('naomi', 'I walked there today. Spotless!');
@@ -22,19 +23,19 @@ export async function captureCommentThread(context: ScenarioContext): Promise<vo
 
   await changeStatus(rootId, { status: 'deleted', hiddenReason: null });
   await changeStatus(replyId, { status: 'hidden', hiddenReason: 'reports' });
-  await page.getByText(t('comments.hidden')).waitFor();
+  await locateText(page, t('comments.hidden')).waitFor();
   await capture('comments-removed');
 
   await page.getByRole('button', { name: t('comments.menu', { name: 'Aoi' }) }).click();
   await page.getByRole('button', { name: t('comments.delete') }).click();
-  await page.getByText(t('comments.deleteTitle')).waitFor();
+  await locateText(page, t('comments.deleteTitle')).waitFor();
   await capture('comments-delete');
 }
 
 export async function captureCommentForm(context: ScenarioContext): Promise<void> {
   const { page, t, server, openApp, capture } = context;
   const { uid, postId, addComment } = await arrangeThread(server);
-  const field = page.getByRole('textbox', { name: t('comments.field') });
+  const field = locateField(page, t('comments.field'));
   const sendButton = page.getByRole('button', { name: t('comments.send') });
   await addComment('naomi', 'I walked there today. Spotless!');
   await openApp(`/post/${postId}`, uid);
@@ -78,7 +79,7 @@ export async function captureUnavailableComment(context: ScenarioContext): Promi
   const { page, t, server, openApp, capture } = context;
   const { uid, postId } = await arrangeThread(server);
   await openApp(`/post/${postId}?commentId=missing`, uid);
-  await page.getByText(t('errors.comment-unavailable')).waitFor();
+  await locateText(page, t('errors.comment-unavailable')).waitFor();
   await capture('comments-link-unavailable');
 }
 
@@ -98,6 +99,6 @@ export async function captureCommentsLoading(context: ScenarioContext): Promise<
   await capture('comments-loading');
 
   await page.context().setOffline(true);
-  await page.getByText(t('comments.offline')).scrollIntoViewIfNeeded();
+  await locateText(page, t('comments.offline')).scrollIntoViewIfNeeded();
   await capture('comments-offline-unloaded');
 }

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { arrangeThread } from '../arrangeThread';
 import { openTimeline } from '../openTimeline';
-import { getPhotoPath, pickPhotos, pressButton } from '../pageActions';
+import { getPhotoPath, locateField, locateText, pickPhotos, pressButton } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
 
 const PHOTO_PATHS = ['beach-white-sand', 'litter-collected-shoes'].map(getPhotoPath);
@@ -11,11 +11,11 @@ async function fillPostForm({ page, t }: ScenarioContext): Promise<void> {
     .getByRole('radio', { name: t('categories.litter.full') })
     .last()
     .click();
-  await page
-    .getByLabel(t('composer.description'))
-    .fill('Cleared the beach path with two neighbours.');
+  await locateField(page, t('composer.description')).fill(
+    'Cleared the beach path with two neighbours.',
+  );
   await pickPhotos(page, t('photos.library'), PHOTO_PATHS);
-  await page.getByText(t('photos.coverHint')).waitFor();
+  await locateText(page, t('photos.coverHint')).waitFor();
   await page.getByRole('radio', { name: t('units.minutes', { count: 60 }) }).click();
 }
 
@@ -25,13 +25,13 @@ export async function captureOutbox(context: ScenarioContext): Promise<void> {
   await page.getByTestId('post-card').first().hover();
   await page.mouse.wheel(0, 900);
   await pressButton(page, t('shell.newPost'));
-  await page.getByText(t('composer.repeat')).waitFor();
+  await locateText(page, t('composer.repeat')).waitFor();
   await fillPostForm(context);
   await capture('composer-filled');
 
   await page.context().setOffline(true);
   await pressButton(page, t('composer.submit'));
-  await page.getByText(t('outbox.phases.waiting')).waitFor();
+  await locateText(page, t('outbox.phases.waiting')).waitFor();
   await capture('outbox-waiting');
   await pressButton(page, t('outbox.discard'));
   await capture('outbox-discard');
@@ -45,7 +45,7 @@ export async function captureOutbox(context: ScenarioContext): Promise<void> {
 
   await page.route('**/uploadPhoto', (route) => route.abort());
   await page.context().setOffline(false);
-  await page.getByText(t('outbox.willRetry')).waitFor();
+  await locateText(page, t('outbox.willRetry')).waitFor();
   await capture('outbox-failed');
 
   await page.unroute('**/uploadPhoto');
@@ -61,7 +61,7 @@ export async function captureOutbox(context: ScenarioContext): Promise<void> {
   await page.route('**/createPost', (route) => route.fulfill({ status: 400, json: { error } }), {
     times: 1,
   });
-  await page.getByText(t('outbox.phases.refused')).waitFor();
+  await locateText(page, t('outbox.phases.refused')).waitFor();
   await capture('outbox-refused');
 
   await pressButton(page, t('outbox.retry'));
@@ -77,14 +77,14 @@ export async function captureDraft(context: ScenarioContext): Promise<void> {
     await page.clock.setSystemTime(addDays(new Date(), dayCount));
     await pressButton(page, t('ui.close'));
     await pressButton(page, t('shell.newPost'));
-    await page.getByText(t('composer.startOver')).waitFor();
-    await page.getByText(t('composer.dailyProgress', { position: 1, limit: 5 })).waitFor();
+    await locateText(page, t('composer.startOver')).waitFor();
+    await locateText(page, t('composer.dailyProgress', { position: 1, limit: 5 })).waitFor();
   }
 
   await page.clock.install();
   await openApp('/', (await arrangeThread(server)).uid);
   await pressButton(page, t('shell.newPost'));
-  await page.getByLabel(t('composer.description')).fill('Walked the children to school.');
+  await locateField(page, t('composer.description')).fill('Walked the children to school.');
   await page
     .getByRole('radio', { name: t('categories.children.full') })
     .last()
@@ -108,7 +108,7 @@ export async function captureEditPost(context: ScenarioContext): Promise<void> {
   await openTimeline(context);
   await openApp('/edit-post/haruka-0');
   await page.getByRole('radio', { name: t('units.minutes', { count: 15 }) }).click();
-  await page.getByLabel(t('composer.description')).fill('It was quicker than I thought.');
+  await locateField(page, t('composer.description')).fill('It was quicker than I thought.');
   await capture('edit-post');
 
   await page.context().setOffline(true);

@@ -1,5 +1,6 @@
 import { subMonths } from 'date-fns/subMonths';
 import { getPeriodAt } from '@/domain/history/period';
+import { locateText } from '../pageActions';
 import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
@@ -37,7 +38,7 @@ export async function captureEmptyHistory(context: ScenarioContext): Promise<voi
   const { page, t, openApp, capture } = context;
   const year = t('history.yearLabel', { year: getPeriodAt(new Date()).year });
   await openApp('/history', 'nozomi');
-  await page.getByText(t('history.emptyMessage')).waitFor();
+  await locateText(page, t('history.emptyMessage')).waitFor();
   await capture('history-empty');
 
   await stallReads(page);
@@ -51,7 +52,7 @@ export async function captureEmptyReport(context: ScenarioContext): Promise<void
   const { page, t, openApp, capture } = context;
   await openApp('/activity-report', 'nozomi');
   await page.getByRole('tab', { name: t('activityReport.kinds.fiscalYear') }).click();
-  await page.getByText(t('history.emptyMessage')).waitFor();
+  await locateText(page, t('history.emptyMessage')).waitFor();
   await capture('activity-report-empty');
 }
 
@@ -60,10 +61,10 @@ export async function captureActivityReport(context: ScenarioContext): Promise<v
   const { page, t, openApp, capture } = context;
   const { year, month } = getPeriodAt(subMonths(new Date(), 1));
   await openApp(`/activity-report?kind=month&year=${year}&month=${month}`, 'haruka');
-  await page.getByText(t('activityReport.chartTitle')).waitFor();
+  await locateText(page, t('activityReport.chartTitle')).waitFor();
   await capture('activity-report-month');
   await page.getByRole('tab', { name: t('activityReport.kinds.fiscalYear') }).click();
-  await page.getByText(t('activityReport.chartTitle')).waitFor();
+  await locateText(page, t('activityReport.chartTitle')).waitFor();
   await capture('activity-report-fiscal-year');
 
   const [reportPage] = await Promise.all([

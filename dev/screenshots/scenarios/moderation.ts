@@ -2,6 +2,7 @@ import { MODERATION_CASES } from '@/domain/moderation/moderationCase';
 import { setCaseDecision } from '@/functions/src/moderation/setCaseDecision';
 import { getCollection } from '@/functions/src/runtime/database';
 import { callAsUser } from '../../server/callAsUser';
+import { locateText } from '../pageActions';
 import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
@@ -43,7 +44,7 @@ export async function captureModerationEmpty(context: ScenarioContext): Promise<
 
   try {
     await openApp('/moderation', 'naomi');
-    await page.getByText(t('moderation.open.emptyTitle')).waitFor();
+    await locateText(page, t('moderation.open.emptyTitle')).waitFor();
     await capture('moderation-empty');
   } finally {
     for (const { id: caseId, revision } of openCases) {

@@ -10,7 +10,7 @@ import {
 } from '../../billing/moneyActions';
 import { configureStripeAccount, type AccountSettings } from '../../stripe/accountSettings';
 import { createMember } from '../createMember';
-import { getPageEndpoints, pressButton } from '../pageActions';
+import { getPageEndpoints, locateField, locateText, pressButton } from '../pageActions';
 import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
@@ -33,7 +33,7 @@ export async function captureTipSheet(context: ScenarioContext): Promise<void> {
   const { page, t, server, openApp, capture } = context;
   await openApp('/post/takeshi-0', await createMember(server, { emailVerified: true }));
   await pressButton(page, t('tips.action'));
-  await page.getByText(t('tips.shortfall', { count: 50 })).waitFor();
+  await locateText(page, t('tips.shortfall', { count: 50 })).waitFor();
   await capture('tip-short-balance');
 
   await pressButton(page, t('tips.openShop'));
@@ -46,10 +46,10 @@ export async function captureTipSheet(context: ScenarioContext): Promise<void> {
     .waitFor();
   await capture('tip-sheet');
 
-  await page.getByLabel(t('tips.customAmount')).fill('20000');
+  await locateField(page, t('tips.customAmount')).fill('20000');
   await pressButton(page, t('tips.sendWithoutAmount'));
   await capture('tip-invalid');
-  await page.getByLabel(t('tips.customAmount')).fill('300');
+  await locateField(page, t('tips.customAmount')).fill('300');
   await page.context().setOffline(true);
   await capture('tip-offline');
 }
@@ -68,7 +68,7 @@ export async function captureTipConfirmation(context: ScenarioContext): Promise<
   await page.getByRole('alert').waitFor();
   await capture('tip-error');
   await pressButton(page, t('tips.confirm'));
-  await page.getByText(t('tips.thanksTitle')).waitFor();
+  await locateText(page, t('tips.thanksTitle')).waitFor();
   await capture('tip-sent');
 }
 
@@ -79,7 +79,7 @@ export async function captureVerificationPrompts(context: ScenarioContext): Prom
   await capture('tip-anonymous');
   for (const screenName of ['shop', 'earnings']) {
     await openApp(`/${screenName}`);
-    await page.getByText(t('auth.promptTitle')).waitFor();
+    await locateText(page, t('auth.promptTitle')).waitFor();
     await capture(`${screenName}-anonymous`);
   }
 }
@@ -94,7 +94,7 @@ export async function capturePointShop(context: ScenarioContext): Promise<void> 
   await openApp('/shop', uid);
   await setBillingMode(page, 'pending');
   await pressButton(page, /¥1,900/);
-  await page.getByText(t('shop.pending')).waitFor();
+  await locateText(page, t('shop.pending')).waitFor();
   await capture('shop-negative-and-pending');
 
   await page.route('**/preparePurchase', () => undefined);
@@ -123,7 +123,7 @@ export async function captureEarnings(context: ScenarioContext): Promise<void> {
 
   await stallReads(page);
   await page.reload();
-  await page.getByText(t('earnings.balance')).waitFor();
+  await locateText(page, t('earnings.balance')).waitFor();
   await capture('earnings-loading');
   await page.context().setOffline(true);
   await capture('earnings-offline');
@@ -133,14 +133,14 @@ export async function capturePayoutOnboarding(context: ScenarioContext): Promise
   const { page, t, server, openApp, capture } = context;
   const stripePage = page.frameLocator('iframe');
   await openApp('/earnings', await createMember(server, { emailVerified: true }));
-  await page.getByText(t('wallet.emptyTitles.tipsReceived')).waitFor();
+  await locateText(page, t('wallet.emptyTitles.tipsReceived')).waitFor();
   await capture('earnings-empty');
 
   await pressButton(page, t('earnings.accountActions.missing'));
   await stripePage.getByRole('heading').waitFor();
   await capture('earnings-onboarding');
   await stripePage.getByText('Leave it in verification').click();
-  await page.getByText(t('earnings.accountMessages.verifying')).waitFor();
+  await locateText(page, t('earnings.accountMessages.verifying')).waitFor();
   await capture('earnings-account-verifying');
 
   await page.route('**/createPayoutAccountLink', (route) => route.abort(), { times: 1 });
@@ -148,7 +148,7 @@ export async function capturePayoutOnboarding(context: ScenarioContext): Promise
   await capture('earnings-onboarding-error');
   await pressButton(page, t('ui.retry'));
   await stripePage.getByText('Reject the account').click();
-  await page.getByText(t('earnings.accountMessages.restricted')).waitFor();
+  await locateText(page, t('earnings.accountMessages.restricted')).waitFor();
   await capture('earnings-account-restricted');
 }
 
@@ -162,12 +162,12 @@ export async function capturePayoutStatuses(context: ScenarioContext): Promise<v
 
   await configureStripe(page, accountId, { status: 'restricted' });
   await cashOutPoints(server, uid, 12_345);
-  await page.getByText(t('earnings.payoutFailed')).waitFor();
+  await locateText(page, t('earnings.payoutFailed')).waitFor();
   await capture('earnings-payout-failed');
 
   await configureStripe(page, accountId, { status: 'active', transferFault: 'outage' });
   await pressButton(page, t('earnings.request'));
   await pressButton(page, t('earnings.confirm'));
-  await page.getByText(t('earnings.payoutDelayed')).waitFor();
+  await locateText(page, t('earnings.payoutDelayed')).waitFor();
   await capture('earnings-payout-delayed');
 }

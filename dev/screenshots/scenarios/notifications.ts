@@ -3,7 +3,7 @@ import type { NotificationContent } from '@/domain/notifications/notification';
 import { addNotification } from '@/functions/src/notifications/addNotification';
 import { arrangeThread } from '../arrangeThread';
 import { openTimeline } from '../openTimeline';
-import { pressButton } from '../pageActions';
+import { locateText, pressButton } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
 
 export async function captureNotifications(context: ScenarioContext): Promise<void> {
@@ -23,7 +23,7 @@ export async function captureNotificationTypes(context: ScenarioContext): Promis
   const { page, t, server, openApp, capture } = context;
   const { uid: userId, postId } = await arrangeThread(server);
   await openApp('/notifications', userId);
-  await page.getByText(t('notifications.emptyTitle')).waitFor();
+  await locateText(page, t('notifications.emptyTitle')).waitFor();
   await capture('notifications-empty');
 
   const target = { userId, targetId: postId, postId };
@@ -58,7 +58,7 @@ export async function capturePushPrompt(context: ScenarioContext): Promise<void>
   await page.getByRole('textbox').first().fill('Showed a visitor the way to the station.');
   await page.getByRole('radio', { name: t('units.minutes', { count: 15 }) }).click();
   await pressButton(page, t('composer.submit'));
-  await page.getByText(t('notifications.pushTitle')).waitFor();
+  await locateText(page, t('notifications.pushTitle')).waitFor();
   await capture('push-prompt');
 }
 capturePushPrompt.changesSharedData = true;
@@ -67,6 +67,6 @@ export async function capturePushDenied(context: ScenarioContext): Promise<void>
   const { page, t, openApp, capture } = context;
   await openApp('/settings?denyPush', 'haruka');
   await pressButton(page, t('notifications.pushEnable'));
-  await page.getByText(t('notifications.pushDeniedMessage')).waitFor();
+  await locateText(page, t('notifications.pushDeniedMessage')).waitFor();
   await capture('settings-push-denied');
 }

@@ -1,10 +1,10 @@
-import { pressButton } from '../pageActions';
+import { locateField, locateText, pressButton } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
 
 export async function captureFirstPost(context: ScenarioContext): Promise<void> {
   const { page, t, openApp, capture } = context;
   await openApp('/');
-  await page.getByText(t('auth.tagline')).waitFor();
+  await locateText(page, t('auth.tagline')).waitFor();
   await capture('welcome');
   await page.route('**/accounts:signUp*', (route) => route.abort(), { times: 1 });
   await pressButton(page, t('auth.continueAnonymously'));
@@ -12,11 +12,11 @@ export async function captureFirstPost(context: ScenarioContext): Promise<void> 
   await capture('welcome-error');
 
   await page.getByRole('button', { name: t('auth.continueAnonymously') }).click();
-  await page.getByLabel(t('profileForm.displayName')).fill('林');
+  await locateField(page, t('profileForm.displayName')).fill('林');
   await pressButton(page, t('profileForm.start'));
   await capture('profile-setup-invalid');
 
-  await page.getByLabel(t('profileForm.displayName')).fill('Aoi');
+  await locateField(page, t('profileForm.displayName')).fill('Aoi');
   await page.getByRole('button', { name: t('profileForm.prefecture') }).click();
   await capture('profile-setup-prefectures');
   await page.getByRole('radio').nth(4).click();
@@ -29,9 +29,9 @@ export async function captureFirstPost(context: ScenarioContext): Promise<void> 
   await capture('new-post-invalid');
 
   await page.getByRole('radio', { name: t('categories.litter.full') }).click();
-  await page
-    .getByLabel(t('composer.description'))
-    .fill('Cleared the beach path with two neighbours.');
+  await locateField(page, t('composer.description')).fill(
+    'Cleared the beach path with two neighbours.',
+  );
   await page.getByRole('radio', { name: t('units.minutes', { count: 60 }) }).click();
   await capture('new-post');
 
@@ -47,6 +47,6 @@ captureFirstPost.changesSharedData = true;
 export async function captureNotFound(context: ScenarioContext): Promise<void> {
   const { page, t, openApp, capture } = context;
   await openApp('/missing-page', 'haruka');
-  await page.getByText(t('shell.notFoundTitle')).waitFor();
+  await locateText(page, t('shell.notFoundTitle')).waitFor();
   await capture('not-found');
 }

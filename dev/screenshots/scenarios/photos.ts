@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from 'playwright-core';
 import { arrangeThread } from '../arrangeThread';
-import { getPhotoPath, pickPhotos, pressButton } from '../pageActions';
+import { getPhotoPath, locateText, pickPhotos, pressButton } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
 
 const PHOTO_REQUESTS = '**/servePhoto/takeshi-0*/*';
@@ -26,16 +26,16 @@ export async function capturePhotoPicker(context: ScenarioContext): Promise<void
   await openApp('/new-post', (await arrangeThread(server)).uid);
   await page.getByRole('radio', { name: t('categories.patrol.full') }).click();
   await pressButton(page, t('photos.camera'));
-  await page.getByText(t('photos.denied.camera.title')).waitFor();
+  await locateText(page, t('photos.denied.camera.title')).waitFor();
   await capture('photos-camera-denied');
   await pressButton(page, t('ui.cancel'));
 
   await pickPhotos(page, t('photos.library'), ['README.md']);
-  await page.getByText(t('errors.photo-invalid')).scrollIntoViewIfNeeded();
+  await locateText(page, t('errors.photo-invalid')).scrollIntoViewIfNeeded();
   await capture('photos-picker-invalid');
 
   await pickPhotos(page, t('photos.library'), ['river-dusk', 'street-old-town'].map(getPhotoPath));
-  await page.getByText(t('photos.coverHint')).scrollIntoViewIfNeeded();
+  await locateText(page, t('photos.coverHint')).scrollIntoViewIfNeeded();
   await capture('photos-picker');
 
   await connectCamera(page, 'street-night-lanterns');
@@ -43,7 +43,7 @@ export async function capturePhotoPicker(context: ScenarioContext): Promise<void
   await page.getByRole('button', { name: t('photos.takePhoto'), disabled: false }).waitFor();
   await capture('photos-camera');
   await pressButton(page, t('photos.takePhoto'));
-  await page.getByText(t('photos.retake')).waitFor();
+  await locateText(page, t('photos.retake')).waitFor();
   await capture('photos-camera-review');
   await pressButton(page, t('photos.usePhoto'));
   await page.getByRole('radio', { name: t('photos.selectCover', { number: 3 }) }).click();
@@ -72,14 +72,14 @@ export async function capturePhotoStates(context: ScenarioContext): Promise<void
   await capture('photos-loading');
 
   await Promise.all(abortFunctions.map((abortRequest) => abortRequest()));
-  await page.getByText(t('photos.loadFailed')).first().waitFor();
+  await locateText(page, t('photos.loadFailed')).first().waitFor();
   await capture('photos-failed');
 }
 
 export async function captureEditProfile(context: ScenarioContext): Promise<void> {
   const { page, t, openApp, capture } = context;
   await openApp('/edit-profile', 'haruka');
-  await page.getByText(t('profileForm.changePhoto')).waitFor();
+  await locateText(page, t('profileForm.changePhoto')).waitFor();
   await capture('edit-profile');
   await pressButton(page, t('profileForm.changePhoto'));
   await capture('edit-profile-photo-menu');

@@ -1,4 +1,5 @@
 import { arrangeThread } from '../arrangeThread';
+import { locateField, locateText } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
 
 export async function capturePlacePicker(context: ScenarioContext): Promise<void> {
@@ -6,14 +7,14 @@ export async function capturePlacePicker(context: ScenarioContext): Promise<void
   const placeRow = page.getByRole('button', { name: `${t('places.title')}, ` });
   const locationButton = page.getByRole('button', { name: t('places.useCurrentLocation') });
   const doneButton = page.getByRole('button', { name: t('places.done') });
-  const searchField = page.getByLabel(t('places.search'));
+  const searchField = locateField(page, t('places.search'));
 
   await page.context().grantPermissions([]);
   await openApp('/new-post', (await arrangeThread(server)).uid);
   await placeRow.click();
   await capture('places-empty');
   await locationButton.click();
-  await page.getByText(t('places.locationFailures.denied')).waitFor();
+  await locateText(page, t('places.locationFailures.denied')).waitFor();
   await capture('places-denied');
 
   await searchField.fill('Kugenuma Beach');
@@ -21,7 +22,7 @@ export async function capturePlacePicker(context: ScenarioContext): Promise<void
   await searchField.fill('fujisawa');
   await capture('places-results');
   await page.getByRole('button', { name: /^藤沢駅/ }).click();
-  await page.getByLabel(t('places.label')).fill('Kugenuma Beach');
+  await locateField(page, t('places.label')).fill('Kugenuma Beach');
   await doneButton.click();
   await capture('places-row');
 

@@ -5,7 +5,7 @@ import { fetchDocument, runTransaction } from '@/functions/src/runtime/database'
 import type { ServerServices } from '@/functions/src/runtime/services';
 import { buildIdentity } from '../../server/callAsUser';
 import { arrangeThread } from '../arrangeThread';
-import { pressButton } from '../pageActions';
+import { locateText, pressButton } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
 
 const LONG_TEXT = 'Walked the school route, the "dark" lane and the park.\n'.repeat(9).trim();
@@ -39,7 +39,7 @@ export async function captureOwnPost(context: ScenarioContext): Promise<void> {
   await pressButton(page, t('posts.menu'));
   await capture('post-detail-menu');
   await page.getByRole('button', { name: t('posts.delete') }).click();
-  await page.getByText(t('posts.deleteTitle')).waitFor();
+  await locateText(page, t('posts.deleteTitle')).waitFor();
   await capture('post-detail-delete');
   await page.getByRole('button', { name: t('ui.cancel') }).click();
 
@@ -64,12 +64,12 @@ export async function capturePostStatuses(context: ScenarioContext): Promise<voi
   await page.mouse.click(20, 40);
 
   await changePost(server, postId, { status: 'hidden', hiddenReason: 'reports' });
-  await page.getByText(t('posts.underReview.message')).waitFor();
+  await locateText(page, t('posts.underReview.message')).waitFor();
   await capture('post-detail-under-review');
   await changePost(server, postId, { hiddenReason: 'moderator' });
-  await page.getByText(t('posts.hidden.message')).waitFor();
+  await locateText(page, t('posts.hidden.message')).waitFor();
   await capture('post-detail-hidden');
   await changePost(server, postId, { status: 'deleted' });
-  await page.getByText(t('posts.unavailableTitle')).waitFor();
+  await locateText(page, t('posts.unavailableTitle')).waitFor();
   await capture('post-detail-unavailable');
 }

@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { CELEBRATIONS } from '@/domain/celebrations/celebrations';
 import { getCollection } from '@/functions/src/runtime/database';
-import { pressButton } from '../pageActions';
+import { locateText, pressButton } from '../pageActions';
 import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
@@ -19,7 +19,7 @@ export async function captureOwnProfile(context: ScenarioContext): Promise<void>
   await capture('profile-scrolled');
 
   await page.getByRole('button', { name: t('badges.title') }).click();
-  await page.getByText(t('badges.names.activities-1')).hover();
+  await locateText(page, t('badges.names.activities-1')).hover();
   await capture('badges');
   await page.mouse.wheel(0, 900);
   await capture('badges-scrolled');
@@ -43,7 +43,7 @@ export async function captureMemberProfile(context: ScenarioContext): Promise<vo
   await capture('profile-long-name');
 
   await openApp('/user/missing');
-  await page.getByText(t('profile.unavailableTitle')).waitFor();
+  await locateText(page, t('profile.unavailableTitle')).waitFor();
   await capture('profile-unavailable');
 }
 
@@ -55,7 +55,7 @@ export async function captureEmptyProfile(context: ScenarioContext): Promise<voi
   await capture('profile-empty-scrolled');
 
   await page.getByRole('button', { name: t('pointHistory.title') }).click();
-  await page.getByText(t('pointHistory.emptyTitle')).waitFor();
+  await locateText(page, t('pointHistory.emptyTitle')).waitFor();
   await capture('point-history-empty');
 }
 
@@ -64,7 +64,7 @@ export async function captureProfileLoading(context: ScenarioContext): Promise<v
   await openOwnProfile(context, 'haruka');
   await stallReads(page);
   await page.reload();
-  await page.getByText(t('ranks.titles.B')).waitFor();
+  await locateText(page, t('ranks.titles.B')).waitFor();
   await capture('profile-loading');
 
   await page.context().setOffline(true);
@@ -81,7 +81,7 @@ export async function capturePointHistory(context: ScenarioContext): Promise<voi
   await capture('ranks-sheet');
 
   await page.getByRole('button', { name: t('pointHistory.title') }).click();
-  await page.getByText(t('pointHistory.reasons.like-added')).first().waitFor();
+  await locateText(page, t('pointHistory.reasons.like-added')).first().waitFor();
   await capture('point-history');
   await page.context().setOffline(true);
   await capture('point-history-offline');
@@ -93,11 +93,11 @@ export async function captureCelebrations(context: ScenarioContext): Promise<voi
     .doc('ren')
     .update({ shownIds: FieldValue.arrayRemove('rank-B', 'hours-10') });
   await openApp('/', 'ren');
-  await page.getByText(t('celebrations.continue')).waitFor();
+  await locateText(page, t('celebrations.continue')).waitFor();
   await capture('rank-up');
 
-  await page.getByText(t('celebrations.continue')).click();
-  await page.getByText(t('celebrations.newBadge')).waitFor();
+  await locateText(page, t('celebrations.continue')).click();
+  await locateText(page, t('celebrations.newBadge')).waitFor();
   await capture('badge-unlock');
 }
 captureCelebrations.changesSharedData = true;

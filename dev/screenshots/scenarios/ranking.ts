@@ -1,3 +1,4 @@
+import { locateText } from '../pageActions';
 import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
@@ -11,7 +12,7 @@ async function captureLoadedRanking(
   stateName: string,
 ): Promise<void> {
   await page.getByRole('link', { name: t('ranking.medals.gold') }).waitFor();
-  await page.getByText(t('ranking.loadingPosition')).waitFor({ state: 'hidden' });
+  await locateText(page, t('ranking.loadingPosition')).waitFor({ state: 'hidden' });
   await capture(stateName);
 }
 
@@ -35,7 +36,7 @@ export async function captureRanking(context: ScenarioContext): Promise<void> {
   await selectPrefecture(context, /Hiroshima|広島/);
   await captureLoadedRanking(context, 'ranking-one-user');
 
-  await page.getByText(t('ranking.otherPrefectureMessage')).click();
+  await locateText(page, t('ranking.otherPrefectureMessage')).click();
   await captureLoadedRanking(context, 'ranking-prefecture');
 
   await page.context().setOffline(true);
@@ -48,8 +49,8 @@ export async function captureUnrankedStates(context: ScenarioContext): Promise<v
   const { page, t, capture } = context;
   await openRanking(context, 'nozomi');
   await selectPrefecture(context, /Nagasaki|長崎/);
-  await page.getByText(t('ranking.emptyTitle')).waitFor();
-  await page.getByText(t('ranking.unrankedTitle')).waitFor();
+  await locateText(page, t('ranking.emptyTitle')).waitFor();
+  await locateText(page, t('ranking.unrankedTitle')).waitFor();
   await capture('ranking-empty');
 
   await page.route('**/getOwnPosition', (route) => route.abort());

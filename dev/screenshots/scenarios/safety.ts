@@ -1,7 +1,7 @@
 import { USERS } from '@/domain/users/user';
 import { getCollection } from '@/functions/src/runtime/database';
 import { createMember } from '../createMember';
-import { pressButton } from '../pageActions';
+import { locateField, locateText, pressButton } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
 
 export async function captureReporting(context: ScenarioContext): Promise<void> {
@@ -14,9 +14,7 @@ export async function captureReporting(context: ScenarioContext): Promise<void> 
   await page.getByRole('radio', { name: t('safety.reasons.fake') }).click();
   await capture('report-sheet');
 
-  await page
-    .getByRole('textbox', { name: t('safety.note') })
-    .fill('This photo is from a travel site.');
+  await locateField(page, t('safety.note')).fill('This photo is from a travel site.');
   await page.context().setOffline(true);
   await page.getByRole('button', { name: t('safety.sendReport') }).click();
   await capture('report-sheet-offline');
@@ -40,7 +38,7 @@ export async function captureBlocking(context: ScenarioContext): Promise<void> {
   await capture('blocked-users');
 
   await unblockButton.click();
-  await page.getByText(t('safety.noBlocksTitle')).waitFor();
+  await locateText(page, t('safety.noBlocksTitle')).waitFor();
   await capture('blocked-users-empty');
 }
 
@@ -54,6 +52,6 @@ export async function captureAccountStatus(context: ScenarioContext): Promise<vo
   await capture('account-under-review');
 
   await reference.update({ status: 'suspended' });
-  await page.getByText(t('accountStatus.suspendedTitle')).waitFor();
+  await locateText(page, t('accountStatus.suspendedTitle')).waitFor();
   await capture('account-suspended');
 }

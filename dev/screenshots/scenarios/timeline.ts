@@ -5,7 +5,7 @@ import { createPost } from '@/functions/src/posts/createPost';
 import { getCollection } from '@/functions/src/runtime/database';
 import { callAsUser } from '../../server/callAsUser';
 import { openTimeline } from '../openTimeline';
-import { pressButton } from '../pageActions';
+import { locateText, pressButton } from '../pageActions';
 import { abortReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
@@ -21,7 +21,7 @@ export async function captureTimeline(context: ScenarioContext): Promise<void> {
 
   await page.mouse.wheel(0, -700);
   await page.context().setOffline(true);
-  await page.getByText(t('timeline.offlineMessage')).waitFor();
+  await locateText(page, t('timeline.offlineMessage')).waitFor();
   await capture('timeline-offline');
 }
 
@@ -54,7 +54,7 @@ export async function captureTimelineFailures(context: ScenarioContext): Promise
 
   async function expireListenerTimeout(): Promise<void> {
     await page.clock.fastForward('00:20');
-    await page.getByText(t('errors.unreachable')).waitFor();
+    await locateText(page, t('errors.unreachable')).waitFor();
   }
 
   await page.clock.install();
@@ -94,7 +94,7 @@ export async function captureTimelineEmpty(context: ScenarioContext): Promise<vo
   try {
     await openApp('/', 'haruka');
     await page.getByRole('radio', { name: t('categories.disaster.full') }).click();
-    await page.getByText(t('timeline.emptyMessage')).waitFor();
+    await locateText(page, t('timeline.emptyMessage')).waitFor();
     await capture('timeline-empty');
   } finally {
     await setStatus('visible');

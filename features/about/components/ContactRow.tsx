@@ -10,7 +10,7 @@ export function ContactRow(): ReactNode {
     <ExternalLinkRow
       icon="mail"
       label={t('about.contact')}
-      detail={email}
+      details={[email]}
       url={`mailto:${email}`}
     />
   );

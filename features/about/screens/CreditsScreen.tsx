@@ -9,7 +9,6 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { Typography } from '@/shared/components/ui/Typography';
 import { PHOTO_CREDITS } from '@/shared/credits/photoCredits';
-import { joinDetails } from '@/shared/i18n/format';
 import { useServices } from '@/shared/services/appServices';
 import { ExternalLinkRow } from '../components/ExternalLinkRow';
 
@@ -39,7 +38,7 @@ function PhotoCredits(): ReactNode {
             key={sourceUrl}
             icon="image"
             label={title}
-            detail={joinDetails(author, collection, licence.name)}
+            details={[author, collection, licence.name]}
             url={sourceUrl}
           />
         ))}
@@ -48,7 +47,7 @@ function PhotoCredits(): ReactNode {
             key={url}
             icon="document-text"
             label={name}
-            detail={t('about.readLicence')}
+            details={[t('about.readLicence')]}
             url={url}
           />
         ))}

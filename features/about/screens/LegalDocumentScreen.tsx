@@ -9,6 +9,7 @@ import { Card } from '@/shared/components/ui/Card';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { DocumentLinks } from '../components/DocumentLinks';
 import { OperatorSection } from '../components/OperatorSection';
@@ -31,9 +32,9 @@ export function LegalDocumentScreen(): ReactNode {
         <Card className="gap-6 p-4">
           {sections.map(({ heading, paragraphs }) => (
             <View key={heading} className="gap-2">
-              <Typography role="heading" variant="heading" color="primary">
+              <PhraseText role="heading" variant="heading" color="primary">
                 {heading}
-              </Typography>
+              </PhraseText>
               {paragraphs.map((paragraph) => (
                 <Typography key={paragraph} selectable>
                   {paragraph}

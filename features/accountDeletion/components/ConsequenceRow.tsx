@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/shared/components/ui/Icon';
 import { IconTile } from '@/shared/components/ui/IconTile';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
 import type { Tone } from '@/shared/theme/tokens';
@@ -17,8 +18,12 @@ export function ConsequenceRow({ icon, tone, text, amount }: ConsequenceRowProps
   return (
     <View accessible className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2">
       <IconTile icon={icon} tone={tone} />
-      <Typography className="flex-1">{text}</Typography>
-      {amount !== undefined && <Typography variant="heading">{formatNumber(amount)}</Typography>}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className="min-w-[60%] flex-1">
+          <PhraseText>{text}</PhraseText>
+        </View>
+        {amount !== undefined && <Typography variant="heading">{formatNumber(amount)}</Typography>}
+      </View>
     </View>
   );
 }

@@ -30,9 +30,7 @@ export function CodeField({ text, onChangeText, errorMessage }: CodeFieldProps):
               key={index}
               className={`min-h-[60px] flex-1 items-center justify-center rounded-input border-2 bg-surface ${isFocused && index === characters.length ? 'border-primary' : restingBorderClass}`}
             >
-              <Typography variant="title" maxFontSizeMultiplier={1.5}>
-                {characters[index]}
-              </Typography>
+              <Typography variant="title">{characters[index]}</Typography>
             </View>
           ))}
         </View>

@@ -7,6 +7,7 @@ import { CODE_LENGTH, codeSchema, normalizeCode } from '@/domain/auth/emailCode'
 import { Button } from '@/shared/components/ui/Button';
 import { IconHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { translateError, translateIssue } from '@/shared/i18n/errorMessages';
 import { useResendCountdown } from '../hooks/useResendCountdown';
@@ -76,9 +77,9 @@ export function CodeStep({
           onPress={onChangeAddress}
         />
       </View>
-      <Typography variant="caption" color="text-muted" className="px-2 text-center">
+      <PhraseText variant="caption" color="text-muted" className="px-2 text-center">
         {t('auth.deliveryHint')}
-      </Typography>
+      </PhraseText>
     </View>
   );
 }

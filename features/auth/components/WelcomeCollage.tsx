@@ -8,6 +8,7 @@ import lanternsPhoto from '@/assets/welcome/street-night-lanterns.webp';
 import { calculateActivityPoints } from '@/domain/points/activityPoints';
 import type { Category } from '@/domain/posts/categories';
 import { CategoryTag } from '@/features/posts/components/CategoryTag';
+import { FontScaleLimit } from '@/shared/components/ui/FontScaleLimit';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Typography } from '@/shared/components/ui/Typography';
 import { FLOATING_SHADOW } from '@/shared/theme/tokens';
@@ -73,7 +74,9 @@ function PhotoCard({ category, photo, className }: PhotoCardProps): ReactNode {
       className={`absolute w-[156px] items-start gap-1.5 rounded-card bg-surface p-1.5 ${className}`}
       style={FLOATING_SHADOW}
     >
-      <CategoryTag category={category} />
+      <FontScaleLimit value={1}>
+        <CategoryTag category={category} />
+      </FontScaleLimit>
       <Image source={photo} style={{ width: 144, height: 138, borderRadius: 14 }} />
     </View>
   );

@@ -9,8 +9,8 @@ import { IconTile } from '@/shared/components/ui/IconTile';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
-import { Typography } from '@/shared/components/ui/Typography';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { useServices } from '@/shared/services/appServices';
 
@@ -50,7 +50,7 @@ export function DeviceRejectedScreen(): ReactNode {
           {REMEDIES.map(({ name, icon }) => (
             <View key={name} className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2">
               <IconTile icon={icon} tone="points" />
-              <Typography className="flex-1">{t(`auth.rejectedRemedies.${name}`)}</Typography>
+              <PhraseText className="flex-1">{t(`auth.rejectedRemedies.${name}`)}</PhraseText>
             </View>
           ))}
         </RowGroup>

@@ -10,6 +10,7 @@ import { Wordmark } from '@/shared/components/brand/Wordmark';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { LightStatusBar } from '@/shared/components/ui/LightStatusBar';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { WelcomeCollage } from '../components/WelcomeCollage';
@@ -50,9 +51,9 @@ export function WelcomeScreen(): ReactNode {
           <Typography variant="subtitle" className="text-center">
             {t('auth.tagline')}
           </Typography>
-          <Typography color="text-muted" className="text-center">
+          <PhraseText color="text-muted" className="text-center">
             {t('auth.introduction')}
-          </Typography>
+          </PhraseText>
         </View>
         <View className="gap-3">
           <InlineError message={signIn.error && translateError(signIn.error)} />

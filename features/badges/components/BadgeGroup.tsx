@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { BadgeMetric, BadgeProgress } from '@/domain/badges/badges';
 import { Card } from '@/shared/components/ui/Card';
+import { FontScaleLimit } from '@/shared/components/ui/FontScaleLimit';
 import { Icon } from '@/shared/components/ui/Icon';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Typography } from '@/shared/components/ui/Typography';
+import { MAX_TILE_FONT_SCALE } from '@/shared/theme/tokens';
 import { Medallion } from './Medallion';
 
 interface BadgeGroupProps {
@@ -22,14 +25,16 @@ export function BadgeGroup({ metric, entries }: BadgeGroupProps): ReactNode {
         <Typography role="heading" variant="heading">
           {t(`badges.metrics.${metric}.title`)}
         </Typography>
-        <Typography variant="caption" color="text-muted">
+        <PhraseText variant="caption" color="text-muted">
           {t(`badges.metrics.${metric}.description`)}
-        </Typography>
+        </PhraseText>
       </View>
       <View className="flex-row gap-2">
-        {entries.map((entry) => (
-          <BadgeTile key={entry.badge.id} {...entry} />
-        ))}
+        <FontScaleLimit value={MAX_TILE_FONT_SCALE}>
+          {entries.map((entry) => (
+            <BadgeTile key={entry.badge.id} {...entry} />
+          ))}
+        </FontScaleLimit>
       </View>
     </Card>
   );

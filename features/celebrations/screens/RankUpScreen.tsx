@@ -11,6 +11,7 @@ import { useStatistics } from '@/features/users/hooks/useStatistics';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Button } from '@/shared/components/ui/Button';
 import { LightStatusBar } from '@/shared/components/ui/LightStatusBar';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { Typography } from '@/shared/components/ui/Typography';
 import { goBack } from '@/shared/navigation/goBack';
@@ -86,16 +87,16 @@ function RankUpSummary({ user }: { user: User }): ReactNode {
 
   return (
     <View>
-      <Typography color="on-media" className="text-center">
+      <PhraseText color="on-media" className="text-center">
         {hourCount > 0
           ? t('celebrations.pointsAndHours', { points: user.totalPoints, count: hourCount })
           : t('celebrations.points', { points: user.totalPoints })}
-      </Typography>
-      <Typography color="on-media" className="text-center">
+      </PhraseText>
+      <PhraseText color="on-media" className="text-center">
         {nextRank
           ? t('celebrations.nextRank', { rank: nextRank, points: RANK_THRESHOLDS[nextRank] })
           : t('celebrations.topRank')}
-      </Typography>
+      </PhraseText>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 
 interface CommentActionsProps {
   authorName: string;
@@ -22,9 +23,9 @@ export function CommentActions({
         <Touchable
           aria-label={t('comments.replyTo', { name: authorName })}
           onPress={onReply}
-          className="min-h-11 min-w-11 items-end justify-center"
+          className="min-h-11 min-w-11 items-end justify-center pl-1.5"
         >
-          <Typography variant="label" color="text-muted">
+          <Typography variant="label" color="text-muted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {t('comments.reply')}
           </Typography>
         </Touchable>

@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 import { MAX_COMMENT_LENGTH } from '@/domain/comments/comment';
 import { measureText } from '@/domain/text/userText';
 import { LengthCounter } from '@/shared/components/ui/TextField';
+import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 
 const MIN_COUNTED_LENGTH = 200;
@@ -31,6 +32,7 @@ export function CommentField({ value, ...inputProps }: CommentFieldProps): React
         placeholderTextColor={colors['text-muted']}
         cursorColor={colors.primary}
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         className="max-h-32 min-h-11 px-4 py-3 text-[16px] text-text"
       />
       {length >= MIN_COUNTED_LENGTH && (

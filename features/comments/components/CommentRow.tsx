@@ -8,6 +8,7 @@ import { Avatar } from '@/shared/components/ui/Avatar';
 import { Typography } from '@/shared/components/ui/Typography';
 import { UserName } from '@/shared/components/ui/UserName';
 import { formatAge } from '@/shared/i18n/format';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useNow } from '@/shared/time/useNow';
 import { usePendingComment } from '../hooks/usePendingComment';
 import { CommentActions } from './CommentActions';
@@ -35,6 +36,7 @@ export function CommentRow({
   const now = useNow();
   const state = pending?.state ?? 'sent';
   const isReply = comment.parentId !== null;
+  const replyIndentClass = useIsNarrow() ? 'pl-9' : 'pl-[58px]';
   const opacityClass = state === 'sending' ? 'opacity-70' : 'opacity-100';
   const colorClasses = isHighlighted
     ? 'border-primary bg-primary-soft'
@@ -43,7 +45,7 @@ export function CommentRow({
   return (
     <View
       testID={isReply ? 'reply' : 'comment'}
-      className={`flex-row items-start gap-2 pb-2 pr-4 ${isReply ? 'pl-[58px]' : 'pl-4'} ${opacityClass}`}
+      className={`flex-row items-start gap-2 pb-2 pr-4 ${isReply ? replyIndentClass : 'pl-4'} ${opacityClass}`}
     >
       <ProfileLink userId={comment.authorId} hitSlop={8} aria-hidden>
         <Avatar user={author} size={isReply ? 28 : 34} />

@@ -6,7 +6,6 @@ import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { Icon } from '@/shared/components/ui/Icon';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { Typography } from '@/shared/components/ui/Typography';
-import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 
 interface ReplyTargetBarProps {
   comment: Comment;
@@ -22,20 +21,10 @@ export function ReplyTargetBar({ comment, onCancel }: ReplyTargetBarProps): Reac
         <Icon name="arrow-undo" size={18} color="primary" />
       </View>
       <View className="flex-1">
-        <Typography
-          variant="label"
-          color="primary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
+        <Typography variant="label" color="primary" numberOfLines={1}>
           {t('comments.replyingTo', { name: displayName })}
         </Typography>
-        <Typography
-          variant="caption"
-          color="text-muted"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
+        <Typography variant="caption" color="text-muted" numberOfLines={1}>
           {comment.text}
         </Typography>
       </View>

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Button } from '@/shared/components/ui/Button';
 import type { IconName } from '@/shared/components/ui/Icon';
 import { IconTile } from '@/shared/components/ui/IconTile';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
-import { Typography } from '@/shared/components/ui/Typography';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { useIsOnline } from '@/shared/network/connectivity';
 import type { Thread } from '../hooks/useThread';
@@ -54,9 +54,9 @@ function ThreadMessage({
   return (
     <View className="items-center gap-2.5 px-10 py-4">
       <IconTile icon={icon} size={52} />
-      <Typography color="text-muted" className="text-center">
+      <PhraseText color="text-muted" className="text-center">
         {message}
-      </Typography>
+      </PhraseText>
       {children}
     </View>
   );

@@ -2,24 +2,18 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Typography } from '@/shared/components/ui/Typography';
-import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 
 export function PointsSummary({ title, caption }: { title: string; caption?: string }): ReactNode {
   return (
     <View className="shrink">
       <View className="flex-row items-center gap-1">
         <Icon name="sparkles" size={17} color="points" />
-        <Typography
-          variant="heading"
-          color="points"
-          className="shrink"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
+        <Typography variant="heading" color="points" className="shrink">
           {title}
         </Typography>
       </View>
       {caption !== undefined && (
-        <Typography variant="caption" color="text-muted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Typography variant="caption" color="text-muted">
           {caption}
         </Typography>
       )}

@@ -36,7 +36,7 @@ export function RepeatButton({ form, activity }: RepeatButtonProps): ReactNode {
       <Touchable
         aria-label={t('composer.repeat')}
         onPress={handlePress}
-        className="mr-1 min-h-11 max-w-[50%] justify-center"
+        className="min-h-11 max-w-[50%] justify-center"
       >
         <Tag icon="repeat" tone="secondary" label={t('composer.repeat')} />
       </Touchable>

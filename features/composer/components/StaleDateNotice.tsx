@@ -14,8 +14,8 @@ interface StaleDateNoticeProps {
 export function StaleDateNotice({ isOutOfRange, onUseToday }: StaleDateNoticeProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-3 px-3.5 pb-3">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-3 px-3.5 pb-3">
+      <View className="min-w-[50%] flex-1">
         {isOutOfRange ? (
           <InlineError message={t('composer.dateOutOfRange')} />
         ) : (
@@ -24,13 +24,7 @@ export function StaleDateNotice({ isOutOfRange, onUseToday }: StaleDateNoticePro
           </Typography>
         )}
       </View>
-      <Button
-        label={t('composer.useToday')}
-        variant="soft"
-        isCompact
-        onPress={onUseToday}
-        className="max-w-[45%]"
-      />
+      <Button label={t('composer.useToday')} variant="soft" isCompact onPress={onUseToday} />
     </View>
   );
 }

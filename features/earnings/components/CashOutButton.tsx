@@ -7,9 +7,9 @@ import { requestPayoutContract } from '@/domain/money/payout';
 import { useAccount } from '@/shared/account/account';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
-import { Typography } from '@/shared/components/ui/Typography';
 import { callFunction } from '@/shared/firebase/callFunction';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { FeeBreakdown } from './FeeBreakdown';
@@ -65,9 +65,9 @@ export function CashOutButton({
         <View className="rounded-card bg-canvas p-4">
           <FeeBreakdown points={request.points} />
         </View>
-        <Typography variant="caption" color="text-muted" className="text-center">
+        <PhraseText variant="caption" color="text-muted" className="text-center">
           {t('earnings.confirmNotice')}
-        </Typography>
+        </PhraseText>
         <InlineError message={error && translateError(error)} />
         <Button label={t('earnings.confirm')} isBusy={isPending} onPress={mutate} />
         <Button

@@ -6,6 +6,7 @@ import type { PayoutAccount } from '@/domain/money/payoutAccount';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
 import { IconTile } from '@/shared/components/ui/IconTile';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
@@ -47,9 +48,9 @@ export function PayoutAccountCard({
       </Touchable>
       {state !== 'enabled' && (
         <View className="gap-3 px-3.5 pb-3.5">
-          <Typography variant="caption" color="text-muted">
+          <PhraseText variant="caption" color="text-muted">
             {t(`earnings.accountMessages.${state}`)}
-          </Typography>
+          </PhraseText>
           <Button
             label={t(`earnings.accountActions.${state}`)}
             variant="soft"

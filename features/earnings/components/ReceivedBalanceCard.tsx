@@ -2,27 +2,35 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MIN_PAYOUT_POINTS, PLATFORM_FEE_PERCENT } from '@/domain/money/payout';
+import type { Wallet } from '@/domain/money/wallet';
 import { BrandBackdrop } from '@/shared/components/brand/BrandBackdrop';
 import { Card } from '@/shared/components/ui/Card';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
+import type { Subscription } from '@/shared/firebase/useSubscription';
 import { formatNumber } from '@/shared/i18n/format';
+import { useIsOnline } from '@/shared/network/connectivity';
 import { FeeBreakdown } from './FeeBreakdown';
 
 /** The received balance, with its fee or its progress toward the minimum. `children` is the action. */
 export function ReceivedBalanceCard({
-  balance,
+  wallet,
   children,
-}: PropsWithChildren<{ balance: number | undefined }>): ReactNode {
+}: PropsWithChildren<{ wallet: Subscription<Wallet> }>): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const balance = wallet.value?.receivedBalance;
   const hasMinimum = balance !== undefined && balance >= MIN_PAYOUT_POINTS;
   const label = hasMinimum ? t('earnings.readyBalance') : t('earnings.balance');
   const balanceText = balance === undefined ? '–' : formatNumber(balance);
   const unit = t('earnings.unit', { count: balance ?? 0 });
 
   function renderDetails(): ReactNode {
-    if (balance === undefined) return <DetailsSkeleton />;
+    if (balance === undefined) {
+      return wallet.error || !isOnline ? <PayoutTerms /> : <DetailsSkeleton />;
+    }
     return hasMinimum ? <FeeBreakdown points={balance} /> : <MinimumProgress balance={balance} />;
   }
 
@@ -53,12 +61,19 @@ function MinimumProgress({ balance }: { balance: number }): ReactNode {
   const remaining = t('earnings.remaining', { count: MIN_PAYOUT_POINTS - balance });
   return (
     <View className="gap-2">
-      <Typography variant="strong">{remaining}</Typography>
+      <PhraseText variant="strong">{remaining}</PhraseText>
       <ProgressBar fraction={balance / MIN_PAYOUT_POINTS} label={remaining} />
-      <Typography variant="caption" color="text-muted">
-        {t('earnings.terms', { minimum: MIN_PAYOUT_POINTS, percent: PLATFORM_FEE_PERCENT })}
-      </Typography>
+      <PayoutTerms />
     </View>
+  );
+}
+
+function PayoutTerms(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PhraseText variant="caption" color="text-muted">
+      {t('earnings.terms', { minimum: MIN_PAYOUT_POINTS, percent: PLATFORM_FEE_PERCENT })}
+    </PhraseText>
   );
 }
 

@@ -40,7 +40,7 @@ function UnverifiedEarnings({ wallet }: { wallet: Subscription<Wallet> }): React
   return (
     <PageBody>
       <ConnectionBanner subscriptions={[wallet]} offlineMessage={t('earnings.offline')} />
-      <ReceivedBalanceCard balance={wallet.value?.receivedBalance} />
+      <ReceivedBalanceCard wallet={wallet} />
       <Card className="p-4">
         <VerifyEmailPrompt reason="earnings" />
       </Card>
@@ -72,7 +72,7 @@ function VerifiedEarnings({ wallet }: { wallet: Subscription<Wallet> }): ReactNo
         offlineMessage={t('earnings.offline')}
       />
       {payout && <PayoutBanner payout={payout} />}
-      <ReceivedBalanceCard balance={balance}>
+      <ReceivedBalanceCard wallet={wallet}>
         <CashOutButton balance={balance ?? 0} isDisabled={!canCashOut} />
       </ReceivedBalanceCard>
       {payoutAccount.value !== undefined && (

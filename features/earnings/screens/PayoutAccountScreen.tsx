@@ -8,8 +8,8 @@ import { Button } from '@/shared/components/ui/Button';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowsSkeleton } from '@/shared/components/ui/RowsSkeleton';
-import { Typography } from '@/shared/components/ui/Typography';
 import { goBack } from '@/shared/navigation/goBack';
 import { useServices } from '@/shared/services/appServices';
 import { usePayoutAccountLink } from '../hooks/usePayoutAccountLink';
@@ -52,9 +52,9 @@ export function PayoutAccountScreen(): ReactNode {
         {renderContent()}
       </KeyboardAvoidingView>
       <BottomBar>
-        <Typography variant="caption" color="text-muted" className="text-center">
+        <PhraseText variant="caption" color="text-muted" className="text-center">
           {t('earnings.browserHint')}
-        </Typography>
+        </PhraseText>
         <Button
           label={t('earnings.openInBrowser')}
           icon="open-outline"

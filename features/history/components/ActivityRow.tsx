@@ -12,12 +12,19 @@ import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 
 export function ActivityRow({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
+  const isNarrow = useIsNarrow();
   const day = formatDate(post.activityDate, { weekday: 'short', day: 'numeric' });
   const duration = t('units.minutes', { count: post.minutes });
+  const outcome = (
+    <View className="max-w-[45%]">
+      <OutcomeTag post={post} />
+    </View>
+  );
 
   function handlePress(): void {
     // The cached post lets Post Detail open at once, also offline.
@@ -33,17 +40,18 @@ export function ActivityRow({ post }: { post: Post }): ReactNode {
     >
       <PostThumbnail post={post} size={54} />
       <View className="flex-1 gap-0.5">
-        <Typography variant="strong" numberOfLines={1}>
-          {post.text}
-        </Typography>
+        <View className="flex-row items-center gap-1.5">
+          <Typography variant="strong" numberOfLines={isNarrow ? 2 : 1} className="flex-1">
+            {post.text}
+          </Typography>
+          {isNarrow && outcome}
+        </View>
         <DetailLine
           details={[day, t(`categories.${post.category}.short`), duration]}
           accessibilityLabel={joinDetails(day, t(`categories.${post.category}.full`), duration)}
         />
       </View>
-      <View className="max-w-[40%]">
-        <OutcomeTag post={post} />
-      </View>
+      {!isNarrow && outcome}
     </Touchable>
   );
 }

@@ -9,10 +9,8 @@ import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDate } from '@/shared/i18n/format';
 import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
+import { MAX_TILE_FONT_SCALE } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
-
-// Seven columns leave no room for larger text.
-const MAX_FONT_SCALE = 1.5;
 
 interface MonthCalendarProps {
   month: Period;
@@ -37,7 +35,7 @@ export function MonthCalendar({
             key={date}
             variant="small"
             color="text-muted"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
             className="flex-1 text-center"
           >
             {formatDate(date, { weekday: 'narrow' })}
@@ -83,7 +81,7 @@ function DayCell({
         aria-hidden
         variant="caption"
         color="text-muted"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
         className="text-center"
       >
         {dayOfMonth}

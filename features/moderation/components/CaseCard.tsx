@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
-import { formatAge, joinDetails } from '@/shared/i18n/format';
+import { formatAge } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
 import type { QueueItem } from '../services/moderationRepository';
 import { CaseHeader } from './CaseHeader';
@@ -28,12 +28,14 @@ export function CaseCard({ item }: { item: QueueItem }): ReactNode {
         className="gap-2.5"
       >
         {latestReport && <SnapshotPreview report={latestReport} />}
-        <Typography variant="caption" color="text-muted" numberOfLines={3}>
-          {joinDetails(
-            note ? t('moderation.quotedNote', { note }) : t('moderation.noNote'),
-            t('moderation.firstReported', { age: formatAge(item.openedAt, now) }),
-          )}
-        </Typography>
+        <View>
+          <Typography variant="caption" color="text-muted" numberOfLines={2}>
+            {note ? t('moderation.quotedNote', { note }) : t('moderation.noNote')}
+          </Typography>
+          <Typography variant="caption" color="text-muted">
+            {t('moderation.firstReported', { age: formatAge(item.openedAt, now) })}
+          </Typography>
+        </View>
       </Touchable>
       {item.decision && item.moderatorId ? (
         <DecisionRecord item={item} decision={item.decision} moderatorId={item.moderatorId} />

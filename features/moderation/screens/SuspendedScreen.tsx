@@ -10,8 +10,8 @@ import { IconHeading } from '@/shared/components/ui/IconHeading';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
-import { Typography } from '@/shared/components/ui/Typography';
 
 const EFFECTS = [
   { name: 'content', icon: 'eye-off' },
@@ -37,7 +37,7 @@ export function SuspendedScreen(): ReactNode {
           {EFFECTS.map(({ name, icon }) => (
             <View key={name} className="flex-row gap-3">
               <Icon name={icon} color="text-muted" />
-              <Typography className="flex-1">{t(`accountStatus.effects.${name}`)}</Typography>
+              <PhraseText className="flex-1">{t(`accountStatus.effects.${name}`)}</PhraseText>
             </View>
           ))}
         </Card>

@@ -20,7 +20,7 @@ export function MarkAllReadButton(): ReactNode {
       isCompact
       isBusy={isPending}
       onPress={markAllRead}
-      className="-mr-2 max-w-[55%]"
+      className="-mr-3"
     />
   );
 }

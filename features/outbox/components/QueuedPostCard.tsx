@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { InlineError } from '@/shared/components/ui/InlineError';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Tag } from '@/shared/components/ui/Tag';
-import { Typography } from '@/shared/components/ui/Typography';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { useUploadStatus } from '../hooks/useUploadStatus';
 import type { QueuedPost } from '../services/queuedPost';
@@ -31,9 +31,9 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
       {phase === 'uploading' && <UploadProgress photos={post.content.photos} />}
       {phase === 'refused' && <InlineError message={translateError(error)} />}
       {phase === 'waiting' && error && (
-        <Typography variant="caption" color="text-muted">
+        <PhraseText variant="caption" color="text-muted">
           {t(error.code === 'rate-limited' ? 'outbox.limitReached' : 'outbox.willRetry')}
-        </Typography>
+        </PhraseText>
       )}
       <View className="min-h-11 flex-row flex-wrap content-center items-center">
         <Tag {...PHASE_STYLES[phase]} label={t(`outbox.phases.${phase}`)} />

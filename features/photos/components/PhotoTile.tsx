@@ -5,6 +5,7 @@ import { StoredImage } from '@/shared/components/StoredImage';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { MAX_TILE_FONT_SCALE } from '@/shared/theme/tokens';
 
 interface PhotoTileProps {
   url: string;
@@ -33,7 +34,11 @@ export function PhotoTile(props: PhotoTileProps): ReactNode {
         <StoredImage url={url} variant="card" />
         {isCoverLabelVisible && (
           <View className="items-center bg-primary py-0.5">
-            <Typography variant="tiny" color="on-primary" maxFontSizeMultiplier={1.4}>
+            <Typography
+              variant="tiny"
+              color="on-primary"
+              maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+            >
               {t('photos.cover')}
             </Typography>
           </View>

@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Icon, type IconName } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { MAX_TILE_FONT_SCALE } from '@/shared/theme/tokens';
 import { useColor } from '@/shared/theme/useTheme';
 import type { PhotoSource } from '../hooks/usePhotoSources';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
@@ -60,7 +61,13 @@ function SourceTile({ label, icon, onPress }: SourceTileProps): ReactNode {
         className="aspect-square items-center justify-center gap-0.5 rounded-input border border-dashed border-petal"
       >
         {icon ? <Icon name={icon} size={22} color={color} /> : <ActivityIndicator color={color} />}
-        <Typography variant="small" color="text-muted" numberOfLines={1} adjustsFontSizeToFit>
+        <Typography
+          variant="small"
+          color="text-muted"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+        >
           {label}
         </Typography>
       </Touchable>

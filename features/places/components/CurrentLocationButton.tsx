@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Landmark } from '@/domain/places/place';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
-import { Typography } from '@/shared/components/ui/Typography';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { useServices } from '@/shared/services/appServices';
 import { locateNearestLandmark } from '../services/locateNearestLandmark';
 
@@ -38,9 +38,9 @@ export function CurrentLocationButton({ onLocate }: CurrentLocationButtonProps):
       {typeof outcome === 'string' ? (
         <Banner icon="information-circle" message={t(`places.locationFailures.${outcome}`)} />
       ) : (
-        <Typography variant="caption" color="text-muted" className="px-2 text-center">
+        <PhraseText variant="caption" color="text-muted" className="px-2 text-center">
           {t('places.locationPrivacy')}
-        </Typography>
+        </PhraseText>
       )}
       {outcome === 'denied' && (
         <Button

@@ -6,6 +6,7 @@ import { MAX_PLACE_LABEL_LENGTH } from '@/domain/places/placeInput';
 import { Card } from '@/shared/components/ui/Card';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { IconTile } from '@/shared/components/ui/IconTile';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { TextField } from '@/shared/components/ui/TextField';
 import { Typography } from '@/shared/components/ui/Typography';
 import { PlaceMap } from './PlaceMap';
@@ -29,9 +30,9 @@ export function PlaceEditor({ place, errorMessage, onChange }: PlaceEditorProps)
             {formatPlaceName({ ...place, label: null }, i18n.language)}
           </Typography>
         ) : (
-          <Typography variant="caption" color="text-muted" className="flex-1">
+          <PhraseText variant="caption" color="text-muted" className="flex-1">
             {t('places.labelOnlyHint')}
-          </Typography>
+          </PhraseText>
         )}
         <IconButton
           icon="close-circle"

@@ -5,6 +5,7 @@ import { listLandmarkNames, type Landmark } from '@/domain/places/place';
 import { searchPlaces } from '@/domain/places/searchPlaces';
 import { ActionRow } from '@/shared/components/ui/ActionRow';
 import { IconTile } from '@/shared/components/ui/IconTile';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
@@ -25,9 +26,9 @@ export function PlaceSearchResults(props: PlaceSearchResultsProps): ReactNode {
   return (
     <>
       {landmarks.length === 0 && (
-        <Typography variant="caption" color="text-muted">
+        <PhraseText variant="caption" color="text-muted">
           {t('places.noResults')}
-        </Typography>
+        </PhraseText>
       )}
       <RowGroup>
         {landmarks.map((landmark, index) => (

@@ -58,6 +58,7 @@ export function PlacePickerScreen(props: PlacePickerScreenProps): ReactNode {
       <View className="px-4 pb-2">
         <TextField
           isLabelHidden
+          icon="search"
           label={t('places.search')}
           placeholder={t('places.searchPlaceholder')}
           autoCorrect={false}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 
 interface ExplanationRowProps {
@@ -26,9 +27,9 @@ export function ExplanationRow({
             {value}
           </Typography>
         </View>
-        <Typography variant="caption" color="text-muted">
+        <PhraseText variant="caption" color="text-muted">
           {description}
-        </Typography>
+        </PhraseText>
       </View>
     </View>
   );

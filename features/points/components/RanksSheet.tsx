@@ -13,11 +13,11 @@ import { RANK_THRESHOLDS, RANKS } from '@/domain/points/ranks';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { Sheet } from '@/shared/components/ui/Sheet';
-import { Typography } from '@/shared/components/ui/Typography';
 import { HEADER_GRADIENT } from '@/shared/theme/tokens';
 import { ExplanationRow } from './ExplanationRow';
 import { RankProgress } from './RankProgress';
@@ -87,9 +87,9 @@ export function RanksSheet({ isVisible, onClose }: RanksSheetProps): ReactNode {
           />
         ))}
       </RowGroup>
-      <Typography variant="caption" color="text-muted" className="text-center">
+      <PhraseText variant="caption" color="text-muted" className="text-center">
         {t('ranks.footnote')}
-      </Typography>
+      </PhraseText>
     </Sheet>
   );
 }

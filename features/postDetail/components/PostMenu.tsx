@@ -65,6 +65,7 @@ export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
         icon="ellipsis-horizontal"
         label={t('posts.menu')}
         onPress={() => setIsOpen(true)}
+        className="-mr-2.5"
       />
       <ActionSheet isVisible={isOpen} actions={actions} onClose={() => setIsOpen(false)} />
       <ActivityShareSheet

@@ -4,9 +4,9 @@ import { CONTINUITY_WEEK_COUNT, RADAR_AXES, type RadarScores } from '@/domain/us
 import { WINDOW_DAY_COUNT } from '@/domain/users/statistics';
 import { ExplanationRow } from '@/features/points/components/ExplanationRow';
 import { IconTile } from '@/shared/components/ui/IconTile';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Sheet } from '@/shared/components/ui/Sheet';
-import { Typography } from '@/shared/components/ui/Typography';
 
 const AXIS_TILES = {
   contribution: { icon: 'time', tone: 'success' },
@@ -37,9 +37,9 @@ export function RadarSheet({ scores, ...sheetProps }: RadarSheetProps): ReactNod
           />
         ))}
       </RowGroup>
-      <Typography variant="caption" color="text-muted" className="text-center">
+      <PhraseText variant="caption" color="text-muted" className="text-center">
         {t('radar.footnote')}
-      </Typography>
+      </PhraseText>
     </Sheet>
   );
 }

@@ -8,8 +8,8 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { showToast } from '@/shared/components/ui/toastStore';
-import { Typography } from '@/shared/components/ui/Typography';
 import { callFunction } from '@/shared/firebase/callFunction';
 import { goBack } from '@/shared/navigation/goBack';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
@@ -48,9 +48,9 @@ export function EditProfileScreen(): ReactNode {
       <PageHeader title={t('profileForm.editTitle')} />
       <PageBody footer={footer}>
         <ProfileFields control={form.control} />
-        <Typography variant="caption" color="text-muted">
+        <PhraseText variant="caption" color="text-muted">
           {t('profileForm.visibility')}
-        </Typography>
+        </PhraseText>
       </PageBody>
       <UnsavedChangesGuard hasChanges={form.isDirty && !form.isSaving} />
     </Page>

@@ -8,6 +8,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { callFunction } from '@/shared/firebase/callFunction';
 import { useServices } from '@/shared/services/appServices';
@@ -43,9 +44,9 @@ export function ProfileSetupScreen(): ReactNode {
           <Typography role="heading" variant="title" className="text-center">
             {t('profileForm.setupTitle')}
           </Typography>
-          <Typography color="text-muted" className="text-center">
+          <PhraseText color="text-muted" className="text-center">
             {t('profileForm.setupMessage')}
-          </Typography>
+          </PhraseText>
         </View>
         <ProfileFields control={control} />
         <LeaveSetupButton />

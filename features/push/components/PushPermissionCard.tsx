@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
 import { IconTile } from '@/shared/components/ui/IconTile';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
-import { Typography } from '@/shared/components/ui/Typography';
 import { useServices } from '@/shared/services/appServices';
 import { usePushPermission } from '../hooks/usePushPermission';
 import { pushKeys } from '../queryKeys';
@@ -42,10 +42,10 @@ export function PushPermissionCard({
       <View className="flex-row items-center gap-3">
         <IconTile icon={isDenied ? 'notifications-off' : 'notifications'} size={44} />
         <View className="flex-1">
-          <Typography variant="strong">{t('notifications.pushTitle')}</Typography>
-          <Typography variant="caption" color="text-muted">
+          <PhraseText variant="strong">{t('notifications.pushTitle')}</PhraseText>
+          <PhraseText variant="caption" color="text-muted">
             {isDenied ? t('notifications.pushDeniedMessage') : t('notifications.pushMessage')}
-          </Typography>
+          </PhraseText>
         </View>
       </View>
       <View className="flex-row flex-wrap gap-2">

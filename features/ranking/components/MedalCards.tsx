@@ -40,7 +40,12 @@ export function GoldCard({ entry }: { entry: RankingEntry }): ReactNode {
   );
 }
 
-export function RunnerUpCard({ entry, medal }: { entry: RankingEntry; medal: Medal }): ReactNode {
+interface RunnerUpProps {
+  entry: RankingEntry;
+  medal: Medal;
+}
+
+export function RunnerUpCard({ entry, medal }: RunnerUpProps): ReactNode {
   const { user } = useRankedUser(entry);
   const color = MEDAL_COLORS[medal].text;
 
@@ -60,6 +65,26 @@ export function RunnerUpCard({ entry, medal }: { entry: RankingEntry; medal: Med
           {formatNumber(entry.points)}
         </Typography>
       </View>
+    </MedalCard>
+  );
+}
+
+/** A RunnerUpCard for a narrow layout, where it takes a whole row. */
+export function RunnerUpRow({ entry, medal }: RunnerUpProps): ReactNode {
+  const { user, prefectureName } = useRankedUser(entry);
+  const color = MEDAL_COLORS[medal].text;
+
+  return (
+    <MedalCard entry={entry} medal={medal} avatarSize={40} className="gap-2.5 px-4 py-2.5">
+      <View className="flex-1">
+        <Typography variant="label" color={color}>
+          {joinDetails(formatPosition(entry.position), prefectureName)}
+        </Typography>
+        <UserName user={user} color={color} />
+      </View>
+      <Typography variant="heading" color={color}>
+        {formatNumber(entry.points)}
+      </Typography>
     </MedalCard>
   );
 }

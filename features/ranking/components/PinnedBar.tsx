@@ -5,6 +5,7 @@ import type { OwnPosition } from '@/domain/points/ranking';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { Icon, type IconName } from '@/shared/components/ui/Icon';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
@@ -52,12 +53,12 @@ export function PinnedBar(props: PinnedBarProps): ReactNode {
           </View>
         )}
         <View className="flex-1">
-          <Typography {...TEXT_PROPS} variant="strong">
+          <PhraseText {...TEXT_PROPS} variant="strong">
             {title}
-          </Typography>
-          <Typography {...TEXT_PROPS} variant="caption">
+          </PhraseText>
+          <PhraseText {...TEXT_PROPS} variant="caption">
             {message}
-          </Typography>
+          </PhraseText>
         </View>
         {ownPosition && (
           <Typography {...TEXT_PROPS} variant="heading">

@@ -24,15 +24,17 @@ export function RankingRow({ entry }: { entry: RankingEntry }): ReactNode {
         {formatNumber(entry.position)}
       </Typography>
       <Avatar user={user} />
-      <View className="flex-1">
-        <UserName user={user} color={isMasked ? 'text-muted' : 'text'} />
-        {prefectureName !== null && (
-          <Typography variant="caption" color="text-muted">
-            {prefectureName}
-          </Typography>
-        )}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
+        <View className="min-w-[55%] flex-1">
+          <UserName user={user} color={isMasked ? 'text-muted' : 'text'} />
+          {prefectureName !== null && (
+            <Typography variant="caption" color="text-muted">
+              {prefectureName}
+            </Typography>
+          )}
+        </View>
+        <Typography variant="strong">{formatNumber(entry.points)}</Typography>
       </View>
-      <Typography variant="strong">{formatNumber(entry.points)}</Typography>
     </ProfileLink>
   );
 }

@@ -7,7 +7,7 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { formatPosition } from '../services/formatPosition';
 import type { RankingEntry } from '../services/rankingEntries';
-import { GoldCard, RunnerUpCard } from './MedalCards';
+import { GoldCard, RunnerUpCard, RunnerUpRow } from './MedalCards';
 
 export function TopThree({
   entries: [gold, silver, bronze],
@@ -15,6 +15,7 @@ export function TopThree({
   entries: RankingEntry[];
 }): ReactNode {
   const isNarrow = useIsNarrow();
+  const RunnerUp = isNarrow ? RunnerUpRow : RunnerUpCard;
   const cellClass = isNarrow ? 'w-full' : 'flex-1';
   if (!gold) return null;
 
@@ -23,10 +24,10 @@ export function TopThree({
       <GoldCard entry={gold} />
       <View className="flex-row flex-wrap gap-3">
         <View className={cellClass}>
-          {silver ? <RunnerUpCard entry={silver} medal="silver" /> : <VacantCard position={2} />}
+          {silver ? <RunnerUp entry={silver} medal="silver" /> : <VacantCard position={2} />}
         </View>
         <View className={cellClass}>
-          {bronze ? <RunnerUpCard entry={bronze} medal="bronze" /> : <VacantCard position={3} />}
+          {bronze ? <RunnerUp entry={bronze} medal="bronze" /> : <VacantCard position={3} />}
         </View>
       </View>
     </View>
@@ -38,7 +39,7 @@ function VacantCard({ position }: { position: number }): ReactNode {
   return (
     <View
       accessible
-      className="min-h-[88px] grow flex-row items-center gap-2 rounded-card border-2 border-dashed border-border px-2.5"
+      className="grow flex-row items-center gap-2 rounded-card border-2 border-dashed border-border p-2.5"
     >
       <View className="h-12 w-12 items-center justify-center rounded-full bg-surface-muted">
         <Icon name="medal-outline" size={24} color="text-muted" />
@@ -54,12 +55,14 @@ function VacantCard({ position }: { position: number }): ReactNode {
 }
 
 export function TopThreeSkeleton(): ReactNode {
+  const sizeClasses = useIsNarrow() ? 'h-[66px] w-full' : 'h-[92px] flex-1';
+
   return (
     <Skeleton className="gap-3 px-4 pb-3">
       <SkeletonBlock className="h-[120px] rounded-card" />
-      <View className="flex-row gap-3">
-        <SkeletonBlock className="h-[92px] flex-1 rounded-card" />
-        <SkeletonBlock className="h-[92px] flex-1 rounded-card" />
+      <View className="flex-row flex-wrap gap-3">
+        <SkeletonBlock className={`rounded-card ${sizeClasses}`} />
+        <SkeletonBlock className={`rounded-card ${sizeClasses}`} />
       </View>
     </Skeleton>
   );

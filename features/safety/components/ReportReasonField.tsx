@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { REPORT_REASONS, type ReportForm } from '@/domain/safety/report';
 import { Icon } from '@/shared/components/ui/Icon';
 import { InlineError } from '@/shared/components/ui/InlineError';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
@@ -31,9 +32,9 @@ export function ReportReasonField({ control }: { control: Control<ReportForm> })
             >
               <View className="flex-1">
                 <Typography variant="strong">{t(`safety.reasons.${reason}`)}</Typography>
-                <Typography variant="caption" color="text-muted">
+                <PhraseText variant="caption" color="text-muted">
                   {t(`safety.reasonHints.${reason}`)}
-                </Typography>
+                </PhraseText>
               </View>
               <Icon
                 name={isSelected ? 'radio-button-on' : 'radio-button-off'}

@@ -9,9 +9,9 @@ import {
 } from '@/domain/safety/report';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { TextField } from '@/shared/components/ui/TextField';
-import { Typography } from '@/shared/components/ui/Typography';
 import { translateError, translateIssue } from '@/shared/i18n/errorMessages';
 import { useCreateReport } from '../hooks/useCreateReport';
 import { ReportReasonField } from './ReportReasonField';
@@ -35,9 +35,9 @@ export function ReportSheet({ target, isVisible, onClose }: ReportSheetProps): R
 
   return (
     <Sheet isVisible={isVisible} title={t(`safety.report.${target.targetType}`)} onClose={onClose}>
-      <Typography variant="caption" color="text-muted" className="text-center">
+      <PhraseText variant="caption" color="text-muted" className="text-center">
         {t('safety.reportPrivacy')}
-      </Typography>
+      </PhraseText>
       <ReportReasonField control={control} />
       <TextField
         label={t('safety.note')}

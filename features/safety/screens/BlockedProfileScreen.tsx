@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { Page } from '@/shared/components/ui/Page';
@@ -18,7 +19,9 @@ export function BlockedProfileScreen({ userId }: { userId: string }): ReactNode 
   return (
     <Page>
       <PageHeader title={t('shell.tabs.profile')}>
-        <UserMenu userId={userId} />
+        <View className="-mr-2.5">
+          <UserMenu userId={userId} />
+        </View>
       </PageHeader>
       <PageBody>
         <EmptyView

@@ -6,9 +6,9 @@ import { Avatar } from '@/shared/components/ui/Avatar';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowList } from '@/shared/components/ui/RowList';
 import { Typography } from '@/shared/components/ui/Typography';
-import { UserName } from '@/shared/components/ui/UserName';
 import { UnblockButton } from '../components/UnblockButton';
 import { useBlockedUsers } from '../hooks/useBlockedUsers';
 
@@ -16,9 +16,9 @@ export function BlockedUsersScreen(): ReactNode {
   const { t } = useTranslation();
   const users = useBlockedUsers();
   const explanation = (
-    <Typography variant="caption" color="text-muted" className="px-4 pb-3">
+    <PhraseText variant="caption" color="text-muted" className="px-4 pb-3">
       {t('safety.blockMessage')}
-    </Typography>
+    </PhraseText>
   );
 
   return (
@@ -44,11 +44,11 @@ export function BlockedUsersScreen(): ReactNode {
 function BlockedUserRow({ userId }: { userId: string }): ReactNode {
   const user = useUserSummary(userId);
   return (
-    <View className="flex-row items-center gap-3 px-3.5 py-2.5">
+    <View className="flex-row flex-wrap items-center justify-end gap-3 px-3.5 py-2.5">
       <Avatar user={user} size={44} />
-      <View className="flex-1">
-        <UserName user={user} />
-      </View>
+      <Typography variant="strong" className="min-w-[35%] flex-1">
+        {user.displayName}
+      </Typography>
       <UnblockButton userId={userId} isCompact />
     </View>
   );

@@ -9,6 +9,7 @@ import { Avatar } from '@/shared/components/ui/Avatar';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
 import { Icon } from '@/shared/components/ui/Icon';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { UserName } from '@/shared/components/ui/UserName';
 
@@ -48,14 +49,14 @@ function LinkInvitationCard({ user: { totalPoints } }: { user: User }): ReactNod
       <View className="flex-row items-center gap-3">
         <Icon name="shield-checkmark" size={34} color="secondary" />
         <View className="flex-1">
-          <Typography variant="strong">
+          <PhraseText variant="strong">
             {totalPoints > 0
               ? t('settings.protectPoints', { count: totalPoints })
               : t('settings.protectAccount')}
-          </Typography>
-          <Typography variant="caption" color="text-muted">
+          </PhraseText>
+          <PhraseText variant="caption" color="text-muted">
             {t('settings.linkBenefit')}
-          </Typography>
+          </PhraseText>
         </View>
       </View>
       <Button

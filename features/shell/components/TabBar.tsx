@@ -19,14 +19,19 @@ export function TabBar(props: BottomTabBarProps): ReactNode {
   return (
     <View
       role="tablist"
-      className="flex-row items-center border-t border-border bg-surface px-1 pt-1.5"
+      className="flex-row items-center border-t border-border bg-surface px-0.5 pt-1.5"
       style={{ paddingBottom: Math.max(props.insets.bottom, 8) }}
     >
-      <TabButton {...props} name="index" />
-      <TabButton {...props} name="ranking" />
+      {/* Equal halves centre the button, whatever the lengths of the labels. */}
+      <View className="flex-1 flex-row">
+        <TabButton {...props} name="index" />
+        <TabButton {...props} name="ranking" />
+      </View>
       <NewPostButton />
-      <TabButton {...props} name="history" />
-      <TabButton {...props} name="profile" />
+      <View className="flex-1 flex-row">
+        <TabButton {...props} name="history" />
+        <TabButton {...props} name="profile" />
+      </View>
     </View>
   );
 }
@@ -65,6 +70,7 @@ function TabButton({
         variant="tiny"
         color={color}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.1}
         className="min-w-11 text-center tracking-[-0.4px]"
       >
@@ -80,7 +86,7 @@ function NewPostButton(): ReactNode {
     <Touchable
       aria-label={t('shell.newPost')}
       onPress={() => router.navigate('/new-post')}
-      className="mx-1.5 h-11 w-14 items-center justify-center rounded-button bg-primary"
+      className="mx-0.5 h-11 w-14 items-center justify-center rounded-button bg-primary"
       style={FLOATING_SHADOW}
     >
       <Icon name="add" size={26} color="on-primary" />

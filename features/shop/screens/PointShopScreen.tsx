@@ -10,6 +10,7 @@ import { Card } from '@/shared/components/ui/Card';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useServices } from '@/shared/services/appServices';
 import { PackList } from '../components/PackList';
@@ -57,9 +58,9 @@ function VerifiedShop(): ReactNode {
         {t('shop.choosePack')}
       </Typography>
       {billing ? <PackList billing={billing} /> : <PacksUnavailableCard />}
-      <Typography variant="caption" color="text-muted" className="mb-2 px-4 text-center">
+      <PhraseText variant="caption" color="text-muted" className="mb-2 px-4 text-center">
         {t('shop.notice')}
-      </Typography>
+      </PhraseText>
     </WalletRecordList>
   );
 }

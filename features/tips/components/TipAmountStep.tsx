@@ -61,8 +61,8 @@ export function TipAmountStep({
 function BalanceRow({ balance }: { balance: number | undefined }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="-my-2 flex-row items-center">
-      <Typography className="flex-1">
+    <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3">
+      <Typography className="max-w-full py-2">
         {t('tips.balance')}{' '}
         <Typography variant="strong">
           {balance === undefined ? '–' : t('wallet.points', { count: balance })}
@@ -73,7 +73,7 @@ function BalanceRow({ balance }: { balance: number | undefined }): ReactNode {
         variant="text"
         isCompact
         onPress={openShop}
-        className="-mr-3"
+        className="-mx-3"
       />
     </View>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { User } from '@/domain/users/user';
 import { Avatar } from '@/shared/components/ui/Avatar';
-import { Typography } from '@/shared/components/ui/Typography';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 
 export type TipRecipient = Pick<User, 'displayName' | 'avatarUrl'>;
 
@@ -18,12 +18,12 @@ export function TipHeading({
   return (
     <View className="items-center gap-1.5">
       <Avatar user={recipient} size={68} />
-      <Typography role="heading" variant="subtitle" className="text-center">
+      <PhraseText role="heading" variant="subtitle" className="text-center">
         {title}
-      </Typography>
-      <Typography variant="caption" color="text-muted" className="text-center">
+      </PhraseText>
+      <PhraseText variant="caption" color="text-muted" className="text-center">
         {t('tips.notice')}
-      </Typography>
+      </PhraseText>
     </View>
   );
 }

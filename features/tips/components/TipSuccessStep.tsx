@@ -6,6 +6,7 @@ import { Avatar } from '@/shared/components/ui/Avatar';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { Icon } from '@/shared/components/ui/Icon';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import type { TipRecipient } from './TipHeading';
@@ -60,9 +61,9 @@ export function TipSuccessStep({
         <Typography role="heading" variant="title" className="text-center">
           {t('tips.thanksTitle')}
         </Typography>
-        <Typography color="text-muted" className="text-center">
+        <PhraseText color="text-muted" className="text-center">
           {message}
-        </Typography>
+        </PhraseText>
       </View>
       {isReplay && (
         <Banner icon="checkmark-circle" tone="success" message={t('tips.replayNotice')} />

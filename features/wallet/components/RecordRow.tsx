@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatAge } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
@@ -9,6 +10,8 @@ interface RecordRowProps extends PropsWithChildren {
   image: ReactNode;
   title: string;
   detail: string | undefined;
+  /** Keeps `title` and `detail` to one line each, for text that users wrote. */
+  isTruncated?: boolean;
   createdAt: Date;
 }
 
@@ -17,6 +20,7 @@ export function RecordRow({
   image,
   title,
   detail,
+  isTruncated,
   createdAt,
   children,
 }: RecordRowProps): ReactNode {
@@ -24,20 +28,27 @@ export function RecordRow({
   const age = formatAge(createdAt, useNow());
 
   return (
-    <View testID="wallet-record" className="flex-row items-center gap-3 px-3.5 py-2.5">
+    <View
+      testID="wallet-record"
+      className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 px-3.5 py-2.5"
+    >
       {image}
-      <View className="flex-1">
-        <Typography variant="strong" numberOfLines={1}>
+      <View className="min-w-[42%] flex-1">
+        <Typography variant="strong" numberOfLines={isTruncated ? 1 : undefined}>
           {title}
         </Typography>
-        <View className="flex-row">
-          <Typography variant="caption" color="text-muted" numberOfLines={1} className="shrink">
-            {detail}
-          </Typography>
-          <Typography variant="caption" color="text-muted" className="max-w-full shrink-0">
-            {detail ? t('ui.separator') + age : age}
-          </Typography>
-        </View>
+        {isTruncated && detail ? (
+          <View className="flex-row">
+            <Typography variant="caption" color="text-muted" numberOfLines={1} className="shrink">
+              {detail}
+            </Typography>
+            <Typography variant="caption" color="text-muted" className="max-w-[70%] shrink-0">
+              {t('ui.separator') + age}
+            </Typography>
+          </View>
+        ) : (
+          <DetailLine details={[detail ?? null, age]} />
+        )}
       </View>
       {children}
     </View>

@@ -53,6 +53,7 @@ function TipSummary({ tip, user, postText }: TipSummaryProps): ReactNode {
       image={<Avatar user={user} />}
       title={user.displayName}
       detail={postText}
+      isTruncated
       createdAt={tip.createdAt}
     >
       <Typography variant="strong" color={isSent ? 'text' : 'success'}>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { PhraseText } from './PhraseText';
 import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 export interface ActionRowProps {
   icon: IconName;
@@ -19,9 +19,9 @@ export function ActionRow({ icon, label, onPress, isDestructive }: ActionRowProp
       className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2"
     >
       <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
-      <Typography color={isDestructive ? 'danger' : 'text'} className="flex-1">
+      <PhraseText color={isDestructive ? 'danger' : 'text'} className="flex-1">
         {label}
-      </Typography>
+      </PhraseText>
     </Touchable>
   );
 }

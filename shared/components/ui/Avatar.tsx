@@ -7,7 +7,8 @@ import type { Tone } from '@/shared/theme/tokens';
 import { useColorPair } from '@/shared/theme/useTheme';
 import { Icon } from './Icon';
 
-const TONES: Tone[] = ['secondary', 'primary', 'success', 'points'];
+// The primary tint is too close to the canvas to show a circle on it.
+const TONES: Tone[] = ['success', 'secondary', 'points'];
 const MAX_THUMBNAIL_SIZE = 80;
 
 interface AvatarProps {
@@ -22,7 +23,7 @@ interface AvatarProps {
 export function Avatar(props: AvatarProps): ReactNode {
   const { user, size = 40, borderRadius = size / 2, isHidden } = props;
   const [initial = ''] = splitGraphemes(user.displayName);
-  const tone = TONES[initial.charCodeAt(0) % TONES.length] ?? 'primary';
+  const tone = TONES[initial.charCodeAt(0) % TONES.length] ?? 'secondary';
   const { foreground, background } = useColorPair(tone);
 
   return (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Tone } from '@/shared/theme/tokens';
 import { useColorPair } from '@/shared/theme/useTheme';
 import { Icon, type IconName } from './Icon';
-import { Typography } from './Typography';
+import { PhraseText } from './PhraseText';
 
 interface BannerProps extends PropsWithChildren {
   icon: IconName;
@@ -31,13 +31,13 @@ export function Banner({
       <Icon name={icon} size={18} color={tone} />
       <View className="flex-1 flex-row flex-wrap gap-x-2 py-2.5">
         {title !== undefined && (
-          <Typography variant="label" color={tone}>
+          <PhraseText variant="label" color={tone}>
             {title}
-          </Typography>
+          </PhraseText>
         )}
-        <Typography variant="caption" color={tone} className="shrink">
+        <PhraseText variant="caption" color={tone} className="shrink">
           {message}
-        </Typography>
+        </PhraseText>
       </View>
       {children}
     </View>

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useColor } from '@/shared/theme/useTheme';
 import { Icon, type IconName } from './Icon';
+import { PhraseText } from './PhraseText';
 import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 const VARIANTS = {
   primary: { background: 'bg-primary', color: 'on-primary' },
@@ -51,16 +51,16 @@ export function Button(props: ButtonProps): ReactNode {
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 py-2 ${sizeClasses} ${opacityClass} ${VARIANTS[variant].background} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 py-2 ${sizeClasses} ${opacityClass} ${VARIANTS[variant].background} ${className}`}
     >
       {isBusy ? <ActivityIndicator color={color} /> : icon && <Icon name={icon} color={color} />}
-      <Typography
+      <PhraseText
         variant={isCompact ? 'strong' : 'button'}
         color={color}
         className="shrink text-center"
       >
         {label}
-      </Typography>
+      </PhraseText>
     </Touchable>
   );
 }

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Button } from './Button';
 import { InlineError } from './InlineError';
 import { Overlay, type OverlayProps } from './Overlay';
-import { Typography } from './Typography';
+import { PhraseText } from './PhraseText';
 
 interface DialogProps extends Omit<OverlayProps, 'children'> {
   title: string;
@@ -34,14 +34,14 @@ export function Dialog(props: DialogProps): ReactNode {
 
   return (
     <Overlay {...overlayProps} placement="center">
-      <View role="alertdialog" className="shrink rounded-sheet bg-surface">
+      <View role="alertdialog" className="shrink overflow-hidden rounded-sheet bg-surface">
         <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 p-5 pt-6">
-          <Typography role="heading" variant="subtitle" className="text-center">
+          <PhraseText role="heading" variant="subtitle" className="text-center">
             {title}
-          </Typography>
-          <Typography color="text-muted" className="mb-2 text-center">
+          </PhraseText>
+          <PhraseText color="text-muted" className="mb-2 text-center">
             {message}
-          </Typography>
+          </PhraseText>
           <InlineError message={errorMessage} />
           <Button
             label={confirmLabel}

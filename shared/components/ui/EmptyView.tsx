@@ -4,7 +4,7 @@ import { Logo } from '@/shared/components/brand/Logo';
 import { CARD_SHADOW } from '@/shared/theme/tokens';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Typography } from './Typography';
+import { PhraseText } from './PhraseText';
 
 const TILE_FRAME_CLASSES = 'absolute rounded-[17px] bg-surface p-[3px]';
 
@@ -18,7 +18,7 @@ interface EmptyViewProps extends PropsWithChildren {
 /** An illustrated message in place of content. `children` is the next action. */
 export function EmptyView({ icons, title, message, children }: EmptyViewProps): ReactNode {
   return (
-    <View className="items-center gap-2 px-8 py-10">
+    <View className="items-center gap-2 px-5 py-10">
       <View className="mb-4 h-[184px] w-[184px] items-center justify-center rounded-full bg-primary-soft">
         <Logo size={100} color="petal" />
         <View className={`${TILE_FRAME_CLASSES} -left-3 top-6 -rotate-12`} style={CARD_SHADOW}>
@@ -31,12 +31,14 @@ export function EmptyView({ icons, title, message, children }: EmptyViewProps): 
           <IconTile icon={icons[2]} tone="secondary" size={46} />
         </View>
       </View>
-      <Typography role="heading" variant="subtitle" className="max-w-[280px] text-center">
-        {title}
-      </Typography>
-      <Typography color="text-muted" className="mb-3 text-center">
+      <View className="w-full max-w-[280px]">
+        <PhraseText role="heading" variant="subtitle" className="text-center">
+          {title}
+        </PhraseText>
+      </View>
+      <PhraseText color="text-muted" className="mb-3 text-center">
         {message}
-      </Typography>
+      </PhraseText>
       {children}
     </View>
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Tone } from '@/shared/theme/tokens';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { PhraseText } from './PhraseText';
 import { Typography } from './Typography';
 
 interface IconHeadingProps {
@@ -19,12 +20,12 @@ export function IconHeading({ icon, tone, title, message, value }: IconHeadingPr
   return (
     <View className="items-center gap-1.5 pb-1 pt-2">
       <IconTile icon={icon} tone={tone} size={64} />
-      <Typography role="heading" variant="subtitle" className="mt-2 text-center">
+      <PhraseText role="heading" variant="subtitle" className="mt-2 text-center">
         {title}
-      </Typography>
-      <Typography color="text-muted" className="text-center">
+      </PhraseText>
+      <PhraseText color="text-muted" className="text-center">
         {message}
-      </Typography>
+      </PhraseText>
       {value !== undefined && (
         <Typography variant="strong" className="max-w-full text-center">
           {value}

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Icon } from './Icon';
-import { Typography } from './Typography';
+import { PhraseText } from './PhraseText';
 
 /** An error beside its field or button. Renders nothing without a `message`. */
 export function InlineError({ message }: { message?: string | null }): ReactNode {
@@ -13,9 +13,9 @@ export function InlineError({ message }: { message?: string | null }): ReactNode
   return (
     <View className="flex-row gap-1.5">
       <Icon name="alert-circle" size={17} color="danger" />
-      <Typography role="alert" variant="caption" color="danger" className="flex-1">
+      <PhraseText role="alert" variant="caption" color="danger" className="flex-1">
         {message}
-      </Typography>
+      </PhraseText>
     </View>
   );
 }

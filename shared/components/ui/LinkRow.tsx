@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Tone } from '@/shared/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { PhraseText } from './PhraseText';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -24,12 +26,14 @@ export function LinkRow({ icon, label, onPress, fieldName, value, tone }: LinkRo
       className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2"
     >
       <IconTile icon={icon} tone={tone} />
-      <Typography className="flex-1">{label}</Typography>
-      {value !== undefined && (
-        <Typography variant="caption" color="text-muted" className="max-w-[45%]">
-          {value}
-        </Typography>
-      )}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <PhraseText>{label}</PhraseText>
+        {value !== undefined && (
+          <Typography variant="caption" color="text-muted">
+            {value}
+          </Typography>
+        )}
+      </View>
       <Icon name="chevron-forward" size={18} color="text-muted" />
     </Touchable>
   );

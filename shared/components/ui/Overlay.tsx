@@ -6,8 +6,9 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeScope } from '@/shared/theme/ThemeScope';
-import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
+import { MAX_FONT_SCALE, MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
+import { FontScaleLimit } from './FontScaleLimit';
 
 const PLACEMENTS = {
   bottom: { animationIn: 'slideInUp', animationOut: 'slideOutDown', className: 'justify-end' },
@@ -58,7 +59,8 @@ export function Overlay(props: OverlayProps & { placement: keyof typeof PLACEMEN
             onPress={onClose}
             className="absolute inset-0"
           />
-          {children}
+          {/* A bar that opens this overlay must not limit its text. */}
+          <FontScaleLimit value={MAX_FONT_SCALE}>{children}</FontScaleLimit>
         </ThemeScope>
       </KeyboardAvoidingView>
     </Modal>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { goBack } from '@/shared/navigation/goBack';
 import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 
@@ -21,21 +22,18 @@ export function PageHeader({
 }: PageHeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="min-h-14 flex-row items-center gap-1 pl-1.5 pr-3">
-      <IconButton
-        icon={exit === 'back' ? 'chevron-back' : 'close'}
-        label={t(`ui.${exit}`)}
-        onPress={onExit}
-      />
-      <Typography
-        role="heading"
-        variant="heading"
-        className="flex-1"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      >
-        {title}
-      </Typography>
-      {children}
-    </View>
+    <FontScaleLimit value={MAX_BAR_FONT_SCALE}>
+      <View className="min-h-14 flex-row items-center gap-1 pl-1.5 pr-4">
+        <IconButton
+          icon={exit === 'back' ? 'chevron-back' : 'close'}
+          label={t(`ui.${exit}`)}
+          onPress={onExit}
+        />
+        <Typography role="heading" variant="heading" className="flex-1">
+          {title}
+        </Typography>
+        {children}
+      </View>
+    </FontScaleLimit>
   );
 }

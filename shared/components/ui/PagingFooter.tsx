@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { useColor } from '@/shared/theme/useTheme';
 import { Button } from './Button';
-import { Typography } from './Typography';
+import { PhraseText } from './PhraseText';
 
 interface PagingFooterProps {
   isLoading: boolean;
@@ -31,9 +31,9 @@ export function PagingFooter({
   return (
     <View className="items-center gap-2 px-6 pb-6 pt-2">
       {message !== undefined && (
-        <Typography variant="caption" color="text-muted" className="text-center">
+        <PhraseText variant="caption" color="text-muted" className="text-center">
           {message}
-        </Typography>
+        </PhraseText>
       )}
       {Boolean(error) && (
         <Button label={t('ui.retry')} variant="soft" isCompact onPress={onRetry} />

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Typography } from './Typography';
+import { PhraseText } from './PhraseText';
 
 export function SectionLabel({ children }: { children: string }): ReactNode {
   return (
-    <Typography role="heading" variant="label" color="text-muted">
+    <PhraseText role="heading" variant="label" color="text-muted">
       {children}
-    </Typography>
+    </PhraseText>
   );
 }

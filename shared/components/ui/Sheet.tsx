@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay, type OverlayProps } from './Overlay';
-import { Typography } from './Typography';
+import { PhraseText } from './PhraseText';
+import { SheetBody } from './SheetBody';
 
 const CLOSE_DRAG_DISTANCE = 70;
 
@@ -28,7 +28,6 @@ function SheetPanel({
   onClose,
   children,
 }: Pick<SheetProps, 'title' | 'onClose' | 'children'>): ReactNode {
-  const insets = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
@@ -47,17 +46,13 @@ function SheetPanel({
             <View collapsable={false} className="items-center gap-3 px-4 pb-3 pt-2.5">
               <View className="h-[5px] w-10 rounded-full bg-border" />
               {title !== undefined && (
-                <Typography role="heading" variant="subtitle" className="text-center">
+                <PhraseText role="heading" variant="subtitle" className="text-center">
                   {title}
-                </Typography>
+                </PhraseText>
               )}
             </View>
           </GestureDetector>
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-            <View className="gap-3 px-4" style={{ paddingBottom: insets.bottom + 16 }}>
-              {children}
-            </View>
-          </ScrollView>
+          <SheetBody>{children}</SheetBody>
         </View>
       </Animated.View>
     </GestureHandlerRootView>

@@ -4,8 +4,8 @@ import type { Tone } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { PhraseText } from './PhraseText';
 import { SkeletonBlock } from './Skeleton';
-import { Typography } from './Typography';
 
 interface SwitchRowProps {
   icon: IconName;
@@ -22,7 +22,7 @@ export function SwitchRow({ icon, tone, label, isOn, onChange }: SwitchRowProps)
   return (
     <View className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2">
       <IconTile icon={icon} tone={tone} />
-      <Typography className="flex-1">{label}</Typography>
+      <PhraseText className="flex-1">{label}</PhraseText>
       <View>
         {isOn === undefined ? (
           <SkeletonBlock className="h-7 w-12 rounded-full" />

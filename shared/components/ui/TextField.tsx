@@ -1,7 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { measureText } from '@/domain/text/userText';
+import { MAX_FONT_SCALE } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
+import { Icon, type IconName } from './Icon';
 import { InlineError } from './InlineError';
 import { SectionLabel } from './SectionLabel';
 import { Typography } from './Typography';
@@ -11,6 +13,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   label: string;
   value: string;
   isLabelHidden?: boolean;
+  /** Leads a single-line field. */
+  icon?: IconName;
   /** Shows a grapheme counter. The form's schema enforces the limit. */
   lengthLimit?: number;
   errorMessage?: string;
@@ -18,7 +22,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
 }
 
 export function TextField(props: TextFieldProps): ReactNode {
-  const { label, isLabelHidden, lengthLimit, errorMessage, onFocus, onBlur, ...inputProps } = props;
+  const { label, isLabelHidden, icon, lengthLimit, errorMessage, onFocus, onBlur, ...inputProps } =
+    props;
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderClass = isFocused ? 'border-primary' : 'border-border';
@@ -29,9 +34,15 @@ export function TextField(props: TextFieldProps): ReactNode {
       <View
         className={`rounded-input border bg-surface ${errorMessage ? 'border-danger' : restingBorderClass} ${props.multiline ? '' : 'flex-row items-center'}`}
       >
+        {icon && (
+          <View className="-mr-1.5 pl-3.5">
+            <Icon name={icon} size={18} color="text-muted" />
+          </View>
+        )}
         <TextInput
           {...inputProps}
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           keyboardAppearance={scheme}
           placeholderTextColor={colors['text-muted']}
           cursorColor={colors.primary}

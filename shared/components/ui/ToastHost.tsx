@@ -5,8 +5,8 @@ import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DARK_COLORS, FLOATING_SHADOW, MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import { Icon } from './Icon';
+import { PhraseText } from './PhraseText';
 import { hideToast, useToastStore } from './toastStore';
-import { Typography } from './Typography';
 
 const TOAST_DURATION_MS = 4_500;
 const BOTTOM_BAR_CLEARANCE = 88;
@@ -43,9 +43,9 @@ export function ToastHost(): ReactNode {
             style={[FLOATING_SHADOW, { backgroundColor: DARK_COLORS.border }]}
           >
             <Icon {...ICONS[toast.kind]} />
-            <Typography role="alert" variant="strong" color="on-media" className="shrink">
+            <PhraseText role="alert" variant="strong" color="on-media" className="shrink">
               {toast.message}
-            </Typography>
+            </PhraseText>
           </View>
         </Animated.View>
       )}

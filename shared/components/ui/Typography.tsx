@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { Color } from '@/shared/theme/tokens';
 import { useColor } from '@/shared/theme/useTheme';
+import { FontScaleLimit } from './FontScaleLimit';
 
 const VARIANT_CLASSES = {
   display: 'text-[36px] leading-[42px] font-extrabold',
@@ -17,8 +18,18 @@ const VARIANT_CLASSES = {
   tiny: 'text-[11px] leading-[14px] font-semibold',
 };
 
+type Variant = keyof typeof VARIANT_CLASSES;
+
+// As in the system's own text styles, large text grows less than body text does.
+const MAX_VARIANT_SCALES: Partial<Record<Variant, number>> = {
+  display: 1.3,
+  title: 1.5,
+  subtitle: 1.7,
+  heading: 1.85,
+};
+
 interface TypographyProps extends TextProps {
-  variant?: keyof typeof VARIANT_CLASSES;
+  variant?: Variant;
   color?: Color;
 }
 
@@ -29,9 +40,12 @@ export function Typography({
   style,
   ...props
 }: TypographyProps): ReactNode {
+  const maxScale = Math.min(use(FontScaleLimit), MAX_VARIANT_SCALES[variant] ?? Infinity);
+
   return (
     <Text
       lineBreakStrategyIOS="standard"
+      maxFontSizeMultiplier={maxScale}
       {...props}
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: useColor(color) }, style]}

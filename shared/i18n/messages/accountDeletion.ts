@@ -22,10 +22,10 @@ export const accountDeletion = defineMessages({
   ja: {
     title: 'アカウントを削除',
     removedTitle: '削除されるもの',
-    removedProfile: 'プロフィールと登録アドレス',
+    removedProfile: '名前・写真・メールアドレス',
     removedContent: '活動・写真・コメント・いいねと、未送信の投稿',
     forfeitedTitle: '失効するもの（払い戻しはできません）',
-    heroPoints: 'ポイントと実績',
+    heroPoints: 'ポイント・ランク・バッジ',
     supportPoints: '応援ポイント',
     receivedPoints: '未出金の収益',
     keptTitle: '残るもの',

@@ -114,7 +114,7 @@ export const auth = defineMessages({
       'メールアドレスが未登録のため、今のアカウントには二度とログインできません。投稿と{{count, number}}ポイントは引き継げなくなります。',
     unsentWarning_other: 'アップロード待ちの投稿{{count}}件は破棄されます。',
     confirmSignOut: 'ログアウトする',
-    confirmDataLoss: 'データを破棄してログアウト',
+    confirmDataLoss: '破棄してログアウト',
     leaveSetup: '別のアカウントを使う',
 
     rejectedTitle: '端末を確認できません',

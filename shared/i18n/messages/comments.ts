@@ -56,7 +56,7 @@ export const comments = defineMessages({
 
     menu: '{{name}}のコメントの操作',
     delete: 'コメントを削除',
-    deleteTitle: 'このコメントを削除しますか？',
+    deleteTitle: 'コメントを削除しますか？',
     deleteMessage: '返信はそのまま残ります。\nこの操作は元に戻せません。',
     deleteConfirm: '削除する',
     deleted: 'コメントを削除しました',

@@ -79,7 +79,7 @@ export const moderation = defineMessages({
     hideTitles: {
       post: 'この投稿を非表示にしますか？',
       comment: 'このコメントを非表示にしますか？',
-      user: '「{{name}}」を\n非表示にしますか？',
+      user: '「{{name}}」を非表示にしますか？',
     },
     hideMessages: {
       post: '投稿者以外には表示されなくなり、この投稿で得たポイントは取り消されます。「対応済み」から元に戻せます。',
@@ -87,7 +87,7 @@ export const moderation = defineMessages({
       user: 'プロフィール・投稿・コメントがほかの人に表示されなくなります。アプリは引き続き利用できます。「対応済み」から元に戻せます。',
     },
     confirmHide: '非表示にする',
-    suspendTitle: '「{{name}}」を\n利用停止にしますか？',
+    suspendTitle: '「{{name}}」を利用停止にしますか？',
     suspendMessage:
       'すべての投稿とコメントが非表示になり、アプリも残高も使えなくなります。「対応済み」から元に戻せます。',
     confirmSuspend: '利用停止にする',

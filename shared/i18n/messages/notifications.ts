@@ -53,11 +53,11 @@ export const notifications = defineMessages({
     emptyTitle: 'お知らせはまだありません',
     emptyMessage: '活動へのいいね、コメント、応援が\nここに届きます。',
 
-    like: '<actor/>があなたの活動にいいねしました',
-    likes_other: '<actor/>と<bold>ほか{{count, number}}人</bold>があなたの活動にいいねしました',
+    like: '<actor/>がいいねしました',
+    likes_other: '<actor/>と<bold>ほか{{count, number}}人</bold>がいいねしました',
     comment: '<actor/>からのコメント「<excerpt/>」',
     reply: '<actor/>からの返信「<excerpt/>」',
-    tip_other: '<actor/>から<bold>{{count, number}}ポイント</bold>の応援が届きました',
+    tip_other: '<actor/>から<bold>{{count, number}} pt</bold>の応援が届きました',
     rankUp: '<bold>ランク{{rank}}</bold>になりました。いつもありがとうございます。',
     'under-review': {
       post: '通報があったため、確認が終わるまであなたの活動を非表示にしています。',

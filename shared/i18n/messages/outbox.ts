@@ -33,7 +33,7 @@ export const outbox = defineMessages({
     retry: '再送',
     edit: '編集',
     discard: '破棄',
-    discardTitle: 'この投稿を破棄しますか？',
+    discardTitle: '投稿を破棄しますか？',
     discardMessage: '投稿は公開されず、元に戻せません。',
     discardConfirm: '投稿を破棄',
   },

@@ -12,7 +12,7 @@ export const places = defineMessages({
     emptyMessage: 'Places that you choose are kept here for next time.',
 
     search: 'Search places',
-    searchPlaceholder: 'Search a station, town or spot',
+    searchPlaceholder: 'Station, town or spot',
     useLabel: 'Use “{{label}}” as the name',
     noResults:
       'No station or town matches. Try kanji, kana or romaji, or use your own name for it.',
@@ -48,8 +48,7 @@ export const places = defineMessages({
     labelOnlyHint: '近くの駅や市区町村を検索すると、地図に表示できます。',
 
     useCurrentLocation: '現在地を使う',
-    locationPrivacy:
-      '表示されるのは最寄りの駅や市区町村だけです。正確な位置が端末の外に送られることはありません。',
+    locationPrivacy: '表示されるのは最寄りの駅や市区町村だけです。正確な位置は送信されません。',
     locationFailures: {
       denied: '位置情報がオフです。検索でも選べます。',
       unavailable: '現在地を取得できませんでした。もう一度試すか、場所を検索してください。',

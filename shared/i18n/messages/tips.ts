@@ -42,7 +42,7 @@ export const tips = defineMessages({
     shortfall_other: 'あと{{count, number}}ポイント必要です。',
     openShop: 'ポイントショップへ',
     offline: '応援するには接続が必要です。',
-    confirmTitle_other: '{{name}}に\n{{count, number}}ポイントを送りますか？',
+    confirmTitle_other: '{{name}}に{{count, number}}ポイントを送りますか？',
     balanceAfter: '送信後の残高',
     confirm: '確定して送る',
     changeAmount: 'ポイント数を変更',
