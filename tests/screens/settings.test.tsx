@@ -1,10 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { grantBalance } from '@/dev/billing/moneyActions';
 import { POSTS } from '@/domain/posts/post';
 import { SETTINGS } from '@/domain/users/settings';
 import { USERS } from '@/domain/users/user';
 import { DARK_COLORS } from '@/shared/theme/tokens';
-import { composeLitterPickup, findAlert, pressButton, selectOption } from '../support/app/actions';
+import {
+  composeLitterPickup,
+  doubleTapButton,
+  fillField,
+  findAlert,
+  pressButton,
+  selectOption,
+} from '../support/app/actions';
 import { verifyAddress } from '../support/app/emailCodes';
 import { launchApp, quitApp } from '../support/app/launchApp';
 import { setAirplaneMode } from '../support/app/network';
@@ -117,6 +125,54 @@ test('signing out of an unlinked account warns, and then clears its data and fil
   expect(await listStoredKeys(user)).toEqual([]);
 });
 
+describe('the sign-out warning', () => {
+  async function openSignOutDialog() {
+    fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+    await pressButton('Settings');
+    await pressButton('Sign out');
+  }
+
+  test('names the tips that an unlinked account loses', async () => {
+    await grantBalance(server, user.id, 'receivedBalance', 1_200);
+    await launchApp({ user });
+
+    await openSignOutDialog();
+
+    expect(await screen.findByText(/lose the ¥1,200 in tips/)).toBeOnTheScreen();
+  });
+
+  test('mentions tips offline, where their amount is unknown', async () => {
+    await launchApp({ user });
+    await screen.findByLabelText('Rank C, 120 points');
+    await setAirplaneMode(true);
+
+    await openSignOutDialog();
+
+    expect(await screen.findByText(/lose any tips/)).toBeOnTheScreen();
+  });
+
+  test("mentions a linked account's draft", async () => {
+    await launchApp({ user: await createTestUser({ email: EMAIL }) });
+    await composeLitterPickup('River clean-up');
+    await pressButton('Close');
+
+    await openSignOutDialog();
+
+    expect(await screen.findByText(/draft and unsent comments/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Sign out and lose data' })).toBeOnTheScreen();
+  });
+
+  test('mentions a typed comment', async () => {
+    await launchApp({ user, path: `/post/${(await createTestPost(user)).id}` });
+    await fillField('Comment', 'See you there');
+    await pressButton('Back');
+
+    await openSignOutDialog();
+
+    expect(await screen.findByText(/draft and unsent comments/)).toBeOnTheScreen();
+  });
+});
+
 test('the next account neither sees nor uploads a post that was unsent at sign-out', async () => {
   const nextUser = await createTestUser({ email: EMAIL });
   await launchApp({ user });
@@ -173,6 +229,17 @@ test('About leads to the child safety standards and the operator’s contact', a
 
   expect(await screen.findByRole('heading', { name: 'Child safety standards' })).toBeOnTheScreen();
   expect(screen.getByRole('link', { name: 'Contact us, help@example.org' })).toBeOnTheScreen();
+});
+
+test('a double tap in About opens a document once', async () => {
+  await launchApp({ user, path: '/about' });
+
+  await doubleTapButton('Community Guidelines');
+
+  await screen.findByText('Child safety standards');
+  expect(
+    screen.getAllByText('Child safety standards', { includeHiddenElements: true }),
+  ).toHaveLength(1);
 });
 
 test('Welcome opens the privacy policy without an account', async () => {
