@@ -4,10 +4,11 @@ import { DEVICE_TOKENS } from '@/domain/push/deviceToken';
 import { BLOCKS, buildBlock, getBlockId } from '@/domain/safety/block';
 import { addNotification } from '@/functions/src/notifications/addNotification';
 import { buildPushMessage } from '@/functions/src/push/buildPushMessage';
-import { composeLitterPickup, pressButton } from '../support/app/actions';
+import { composeLitterPickup, doubleTapButton, pressButton } from '../support/app/actions';
 import { verifyAddress } from '../support/app/emailCodes';
 import { launchApp } from '../support/app/launchApp';
 import { createTestComment } from '../support/comments';
+import { addReports, buildTarget } from '../support/moderation';
 import { createTestPost } from '../support/posts';
 import { readDocuments, server, writeDocument } from '../support/server';
 import { createTestUser } from '../support/users';
@@ -52,6 +53,28 @@ describe('Notifications', () => {
 
     expect(await screen.findByTestId('comment')).toHaveTextContent(/Spotless!/);
     await waitForDocumentCount(NOTIFICATIONS, { read: true }, 1);
+  });
+
+  test('opens a post once for a double tap', async () => {
+    await createTestComment(actor, await createTestPost(user));
+    await launchApp({ user, path: '/notifications' });
+    await doubleTapButton(/Mei commented/);
+    await screen.findByTestId('comment');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Notifications' })).toBeOnTheScreen();
+  });
+
+  test("returns from a notice about the user's profile", async () => {
+    await addReports(buildTarget('user', user), 3);
+    await launchApp({ user, path: '/notifications' });
+    await pressButton(/Your profile was reported/);
+    await screen.findByText('Under review');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Notifications' })).toBeOnTheScreen();
   });
 
   test('quotes a comment as plain text', async () => {

@@ -10,9 +10,17 @@ interface ThreadScroll {
 }
 
 /** Keeps one row, the anchor, in view while rows arrive above it and when the keyboard opens. */
-export function useThreadScroll(rows: ThreadRow[], initialAnchorId: string | null): ThreadScroll {
+export function useThreadScroll(rows: ThreadRow[], linkedRowId: string | null): ThreadScroll {
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
-  const [anchorId, setAnchorId] = useState(initialAnchorId);
+  const [anchorId, setAnchorId] = useState(linkedRowId);
+
+  // A notification about the open post changes `linkedRowId` without remounting the thread.
+  const [previousLinkedRowId, setPreviousLinkedRowId] = useState(linkedRowId);
+  if (linkedRowId !== previousLinkedRowId) {
+    setPreviousLinkedRowId(linkedRowId);
+    setAnchorId(linkedRowId);
+  }
+
   const index = rows.findIndex((row) => row.id === anchorId);
 
   useEffect(() => {

@@ -14,12 +14,13 @@ export function openNotification(
 
   switch (target.screen) {
     case 'profile':
-      return router.navigate('/profile');
+      // From a stacked screen, a tab's path would push a second copy of all the tabs.
+      return router.navigate(router.canDismiss() ? `/user/${account.uid}` : '/profile');
     case 'earnings':
       return router.navigate('/earnings');
     case 'post': {
       const search = target.commentId ? `?commentId=${target.commentId}` : '';
-      return router.push(`/post/${target.postId}${search}`);
+      return router.navigate(`/post/${target.postId}${search}`);
     }
   }
 }
