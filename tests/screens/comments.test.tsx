@@ -1,10 +1,17 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { COMMENTS } from '@/domain/comments/comment';
 import { deleteComment } from '@/functions/src/comments/deleteComment';
-import { fillField, findAlert, pressButton, scrollList } from '../support/app/actions';
+import {
+  doubleTapButton,
+  fillField,
+  findAlert,
+  pressButton,
+  scrollList,
+} from '../support/app/actions';
 import { launchApp } from '../support/app/launchApp';
 import { setAirplaneMode } from '../support/app/network';
 import { changeTestComment, createTestComment, HIDDEN_BY_REPORTS } from '../support/comments';
+import { arrangeBlock } from '../support/moderation';
 import { createTestPost } from '../support/posts';
 import { readDocuments } from '../support/server';
 import { createTestUser } from '../support/users';
@@ -45,6 +52,28 @@ describe('the comment form', () => {
 
     expect(screen.getByTestId('comment')).toHaveTextContent(/Sending….*Spotless!/);
     expect(await screen.findByText('1 comment')).toBeOnTheScreen();
+  });
+
+  test('shows no error for a double tap on Send', async () => {
+    await openThread();
+    await fillField('Comment', 'Spotless!');
+
+    await doubleTapButton('Send comment');
+
+    await screen.findByText('1 comment');
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  test('stops quoting the reply target once its author is blocked', async () => {
+    const commenter = await createTestUser({ displayName: 'Riku' });
+    await createTestComment(commenter, post, { text: 'Buy now' });
+    await openThread();
+    await pressButton('Reply to Riku');
+
+    await arrangeBlock(user, commenter);
+
+    await screen.findByText(/No comments yet/);
+    expect(screen.queryByText('Buy now')).not.toBeOnTheScreen();
   });
 
   test('sends a reply', async () => {

@@ -7,7 +7,7 @@ import { updateBlockedTerms } from '@/functions/src/operator/updateBlockedTerms'
 import { fillField, findAlert, pressButton, selectOption } from '../support/app/actions';
 import { launchApp } from '../support/app/launchApp';
 import { setAirplaneMode } from '../support/app/network';
-import { arrangeBlock } from '../support/moderation';
+import { addReports, arrangeBlock, buildTarget } from '../support/moderation';
 import { createTestPost, createTestPosts } from '../support/posts';
 import { readDocuments, server, writeDocument } from '../support/server';
 import { createTestUser } from '../support/users';
@@ -48,6 +48,14 @@ describe('blocking', () => {
 
     await screen.findByText(/No comments yet/);
     expect(screen.queryByText('Buy now')).not.toBeOnTheScreen();
+  });
+
+  test("a link to the blocker's badges opens as unavailable", async () => {
+    await arrangeBlock(author, user);
+
+    await launchApp({ user, path: `/badges?userId=${author.id}` });
+
+    expect(await screen.findByText('This profile is not available')).toBeOnTheScreen();
   });
 
   test('Timeline pages past a fully blocked page', async () => {
@@ -160,4 +168,24 @@ test('a comment with a blocked term stays on screen with the reason', async () =
 
   expect(await screen.findByText(/“scam” is not allowed/)).toBeOnTheScreen();
   expect(screen.getByText('What a ＳＣＡＭ')).toBeOnTheScreen();
+});
+
+test('an open profile becomes unavailable when the user sends its third report', async () => {
+  await addReports(buildTarget('user', author), 2);
+  await launchApp({ user, path: `/user/${author.id}` });
+  await pressButton('More options');
+  await pressButton('Report this user');
+  await selectOption('Spam');
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('This profile is not available')).toBeOnTheScreen();
+});
+
+test("a link to a suspended user's badges opens as unavailable", async () => {
+  await writeDocument(USERS, author.id, { status: 'suspended' });
+
+  await launchApp({ user, path: `/badges?userId=${author.id}` });
+
+  expect(await screen.findByText('This profile is not available')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { createReportContract, type ReportForm, type ReportTarget } from '@/domain/safety/report';
+import { userKeys } from '@/features/users/queryKeys';
 import { useAccount } from '@/shared/account/account';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { callFunction } from '@/shared/firebase/callFunction';
@@ -10,10 +11,16 @@ export function useCreateReport({
   targetId,
 }: ReportTarget): UseMutationResult<null, Error, ReportForm> {
   const { t } = useTranslation();
-  const { firebase } = useAccount();
+  const { firebase, queryClient } = useAccount();
   return useMutation({
     mutationFn: (form) =>
       callFunction(firebase, createReportContract, { ...form, targetType, targetId }),
-    onSuccess: () => showToast(t('safety.reportSent')),
+    onSuccess: () => {
+      showToast(t('safety.reportSent'));
+      // This report may have hidden the user. Unlike a post or a comment, a user has no listener.
+      if (targetType === 'user') {
+        void queryClient.invalidateQueries({ queryKey: userKeys.byId(targetId) });
+      }
+    },
   });
 }
