@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BLOCKS, getBlockId } from '@/domain/safety/block';
-import { pressButton, scrollList, selectOption } from '../support/app/actions';
+import { pressButton, pullToRefresh, scrollList, selectOption } from '../support/app/actions';
 import { launchApp } from '../support/app/launchApp';
 import { createRankedUser, writeTiedUsers } from '../support/ranking';
 import { setServerTime, writeDocument } from '../support/server';
@@ -104,4 +104,15 @@ test('returning to Ranking shows points earned meanwhile', async () => {
 
   expect(await screen.findByLabelText(/^You, 1st, 26 points/)).toBeOnTheScreen();
   expect(await screen.findByLabelText('Gold, 1st, Aoi, Rank C, 26 points')).toBeOnTheScreen();
+});
+
+test("pull-to-refresh shows a member's new rank beside their new points", async () => {
+  const member = await createRankedUser({ displayName: 'Mei', points: 995 });
+  await openRanking(await createTestUser());
+  await screen.findByLabelText('Gold, 1st, Mei, Rank C, 995 points');
+  await grantPoints(member, 10);
+
+  pullToRefresh('ranking-list');
+
+  expect(await screen.findByLabelText('Gold, 1st, Mei, Rank B, 1,005 points')).toBeOnTheScreen();
 });

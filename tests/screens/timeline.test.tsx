@@ -1,11 +1,17 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { USERS } from '@/domain/users/user';
 import * as userRepository from '@/features/users/services/userRepository';
-import { findAlert, pressButton, scrollList, selectOption } from '../support/app/actions';
+import {
+  findAlert,
+  pressButton,
+  pullToRefresh,
+  scrollList,
+  selectOption,
+} from '../support/app/actions';
 import { launchApp } from '../support/app/launchApp';
 import { setAirplaneMode } from '../support/app/network';
 import { expectHeroPoints } from '../support/points';
-import { changeTestPost, createTestPost, createTestPosts } from '../support/posts';
+import { changeTestPost, createTestPost, createTestPosts, likePost } from '../support/posts';
 import { writeDocument } from '../support/server';
 import { createTestUser } from '../support/users';
 
@@ -72,6 +78,30 @@ describe('Timeline', () => {
     expect(await screen.findByText('No activities yet — post the first one')).toBeOnTheScreen();
   });
 
+  test("shows an author's new name after pull-to-refresh", async () => {
+    await createTestPost(author);
+    await launchApp({ user });
+    await screen.findByText('Takeshi');
+    await writeDocument(USERS, author.id, { displayName: 'Take-san' });
+
+    pullToRefresh('timeline-list');
+
+    expect(await screen.findByText('Take-san')).toBeOnTheScreen();
+  });
+
+  test('shows a like from another device after pull-to-refresh', async () => {
+    const post = await createTestPost(author);
+    await launchApp({ user });
+    await screen.findByText(post.text);
+    await likePost(user, post);
+
+    pullToRefresh('timeline-list');
+
+    expect(
+      await screen.findByRole('button', { name: 'Like, 1 like', selected: true }),
+    ).toBeOnTheScreen();
+  });
+
   test('recovers from an error on pull-to-refresh', async () => {
     const post = await createTestPost(author);
     jest.spyOn(userRepository, 'fetchUsers').mockRejectedValue(new Error('failed'));
@@ -79,7 +109,7 @@ describe('Timeline', () => {
     await screen.findByText('That did not load');
     userRepository.fetchUsers.mockRestore();
 
-    act(() => screen.getByTestId('timeline-list').props.refreshControl.props.onRefresh());
+    pullToRefresh('timeline-list');
 
     expect(await screen.findByText(post.text)).toBeOnTheScreen();
   });

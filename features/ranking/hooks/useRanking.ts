@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { OwnPosition, RankingScope } from '@/domain/points/ranking';
+import { expireUsers } from '@/features/users/services/userCache';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { usePagedQuery, type PagedItems } from '@/shared/firebase/usePagedQuery';
@@ -33,6 +34,7 @@ export function useRanking(scope: RankingScope): Ranking {
       ...scores,
       items,
       refreshItems() {
+        expireUsers(account);
         scores.refreshItems();
         void ownPosition.refetch();
       },

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Category } from '@/domain/posts/categories';
+import { expireLikes } from '@/features/likes/services/likeStore';
+import { expireUsers } from '@/features/users/services/userCache';
 import { useAccount } from '@/shared/account/account';
 import { createTimelineStore, type Timeline } from '../services/timelineStore';
 import { useUnblockedTimeline } from './useUnblockedTimeline';
@@ -16,5 +18,11 @@ export function useTimeline(category: Category | null): Timeline {
     return stopListening;
   }, [store]);
 
-  return useUnblockedTimeline(useStore(store));
+  function refreshPosts(): void {
+    expireUsers(account);
+    expireLikes(account);
+    store.getState().refreshPosts();
+  }
+
+  return { ...useUnblockedTimeline(useStore(store)), refreshPosts };
 }

@@ -11,11 +11,18 @@ export function cacheUsers({ queryClient }: Account, users: User[]): void {
   for (const user of users) queryClient.setQueryData(userKeys.byId(user.id), user);
 }
 
+/** Marks every cached user as stale, so that the next page refetches its own in one batch. */
+export function expireUsers({ queryClient }: Account): void {
+  void queryClient.invalidateQueries({ queryKey: userKeys.all, refetchType: 'none' });
+}
+
 /** Fetches the missing and stale users of a page in one batch, so that its rows need no read. */
 export async function preloadUsers(account: Account, userIds: string[]): Promise<void> {
   const staleIds = userIds.filter((userId) => {
     const state = account.queryClient.getQueryState(userKeys.byId(userId));
-    return !state?.data || Date.now() - state.dataUpdatedAt > USER_STALE_TIME_MS;
+    return (
+      !state?.data || state.isInvalidated || Date.now() - state.dataUpdatedAt > USER_STALE_TIME_MS
+    );
   });
   const users = await fetchUsers(account, staleIds);
   cacheUsers(account, users);
