@@ -3,6 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { ScrollView } from 'react-native';
 import { POSTS } from '@/domain/posts/post';
 import { getJstDate, shiftDate } from '@/domain/time/calendar';
+import { SAVED_DAILY_POST_COUNT } from '@/features/composer/services/dailyPostCount';
 import { saveDraft } from '@/features/composer/services/draft';
 import { buildEmptyPostForm } from '@/features/composer/services/postForm';
 import { createAccount } from '@/shared/account/account';
@@ -55,6 +56,20 @@ test('New Post previews 0 points once the daily cap is reached', async () => {
   expect(screen.getByText('+0 points')).toBeOnTheScreen();
 });
 
+test("New Post counts the day's earlier posts after an offline restart", async () => {
+  await createTestPosts(user, { postCount: 4 });
+  await composeLitterPickup('River clean-up');
+  await pressButton('Post');
+  await findAlert('+16 points');
+  const { storage } = createAccount(user.id);
+  await waitFor(async () => expect((await storage.read(SAVED_DAILY_POST_COUNT)).postCount).toBe(5));
+  await setAirplaneMode(true);
+
+  await launchApp({ path: '/new-post' });
+
+  expect(await screen.findByText('Daily limit of 5 reached')).toBeOnTheScreen();
+});
+
 test('New Post offers dates back to seven days ago', async () => {
   await composeLitterPickup('River clean-up');
 
@@ -80,14 +95,17 @@ test('New Post scrolls to the first invalid field', async () => {
   await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 240 }));
 });
 
-test('New Post shows the reminder about faces and routes for child support', async () => {
-  await composeLitterPickup('Walked with the school group');
-  expect(screen.queryByText(/faces and regular routes/)).not.toBeOnTheScreen();
+test.each(['Child support', 'Elderly support', 'Crime-prevention patrol'])(
+  'New Post shows the reminder about faces and routes for %s',
+  async (category) => {
+    await composeLitterPickup('Walked with the school group');
+    expect(screen.queryByText(/faces and regular routes/)).not.toBeOnTheScreen();
 
-  await selectOption('Child support');
+    await selectOption(category);
 
-  expect(await screen.findByText(/faces and regular routes/)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(/faces and regular routes/)).toBeOnTheScreen();
+  },
+);
 
 test('New Post lands on the unfiltered Timeline from another tab', async () => {
   await selectOption('Crime-prevention patrol');
