@@ -49,6 +49,19 @@ describe('Moderation', () => {
     await expectHeroPoints(author, 16);
   });
 
+  test('lists a report that arrived since it was last open', async () => {
+    await launchApp({ user: moderator, path: '/settings' });
+    await pressButton('Moderation, 1');
+    await screen.findByTestId('case-card');
+    await pressButton('Back');
+    await addReports(buildTarget('post', await createTestPost(author, { text: 'Buy now' })), 1);
+
+    await pressButton(/^Moderation/);
+
+    expect(await screen.findByText('Buy now')).toBeOnTheScreen();
+    expect(await screen.findByRole('tab', { name: 'Open · 2' })).toBeOnTheScreen();
+  });
+
   test('reloads with a message when another moderator was first', async () => {
     await launchApp({ user: moderator, path: '/moderation' });
     await screen.findByTestId('case-card');
@@ -70,5 +83,15 @@ describe('a suspended user', () => {
 
     expect(await screen.findByText('Your account is suspended')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'New activity' })).not.toBeOnTheScreen();
+  });
+
+  test('can sign out', async () => {
+    await decideCase(moderator, target, 'suspend');
+    await launchApp({ user: author });
+
+    await pressButton('Sign out');
+    await pressButton('Sign out and lose data');
+
+    expect(await screen.findByText('Continue anonymously')).toBeOnTheScreen();
   });
 });

@@ -100,6 +100,15 @@ describe('the Tip Sheet', () => {
     await expectBalances(supporter, { supportBalance: 0 });
   });
 
+  test('explains a negative balance in place of the Send button', async () => {
+    await launchApp({ user: await createSupporter(-500), path: `/user/${hero.id}` });
+
+    await pressButton('Send a tip');
+
+    expect(await screen.findByText(/refund/i)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Send 50 points' })).not.toBeOnTheScreen();
+  });
+
   test('refuses a tip offline', async () => {
     await screen.findByRole('button', { name: 'Send 50 points', disabled: false });
 
@@ -220,6 +229,12 @@ describe('Earnings', () => {
 
       expect(await screen.findByLabelText('Received balance, 50 points')).toBeOnTheScreen();
       expect(await screen.findByTestId('wallet-record')).toHaveTextContent(/Haruka.*\+50/);
+    });
+
+    test('shows that a cash-out was sent', async () => {
+      await pressButton('Confirm cash-out');
+
+      expect(await screen.findByText('¥1,350 sent')).toBeOnTheScreen();
     });
 
     test('shows that a failed cash-out returned its points', async () => {
