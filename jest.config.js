@@ -1,5 +1,7 @@
 // Expo's own fetch needs a native module, which Jest lacks.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// In this zone, code that uses the device's date in place of Japan's fails for 19 hours a day.
+process.env.TZ = 'Pacific/Honolulu';
 
 const SHARED_OPTIONS = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },

@@ -1,5 +1,6 @@
 import './preview.css';
 import { browserLocalPersistence } from 'firebase/auth';
+import { BackHandler } from 'react-native';
 import { registerApp } from '@/registerApp';
 import { createDevServices } from './client/createDevServices';
 import { BROWSER_FILE_SHARER } from './standIns/browserFileSharer';
@@ -8,6 +9,9 @@ import { FRAME_BROWSER } from './standIns/frameBrowser';
 import { ListDatePicker } from './standIns/ListDatePicker';
 import { createMemoryFileStore } from './standIns/memoryFileStore';
 import { PLAIN_SECURE_STORE } from './standIns/plainSecureStore';
+
+// A browser has no Android back button, and logs an error for each modal that listens for it.
+BackHandler.addEventListener = () => ({ remove: () => undefined });
 
 registerApp(
   createDevServices({

@@ -17,7 +17,6 @@ const EXPECTED_CONSOLE_ERRORS = [
   'Failed to load resource',
   'Could not reach Cloud Firestore',
   // Logged by react-native-modal in a browser.
-  'BackHandler is not supported on web',
   'Accessing element.ref was removed',
 ];
 

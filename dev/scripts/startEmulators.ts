@@ -2,6 +2,7 @@ import { execSync, spawn, type ChildProcessWithoutNullStreams } from 'node:child
 import { once } from 'node:events';
 import { rmSync, writeFileSync } from 'node:fs';
 import type { Endpoints } from '../endpoints';
+import { forwardEmulatorOutput } from './forwardEmulatorOutput';
 
 export interface EmulatorOptions {
   /** Without the Functions emulator, no trigger runs. */
@@ -56,7 +57,7 @@ export async function startEmulators(
     await stopEmulators();
     throw new Error(`the emulators failed to start:\n${startupOutput}`);
   }
-  cli.stdout.pipe(process.stdout);
+  void forwardEmulatorOutput(cli.stdout);
   return stopEmulators;
 }
 

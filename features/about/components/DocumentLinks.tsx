@@ -21,7 +21,7 @@ export function DocumentLinks({ excludedName }: { excludedName?: DocumentName })
           key={name}
           {...DOCUMENT_STYLES[name]}
           label={t(`about.documents.${name}`)}
-          onPress={() => router.push(`/legal/${name}`)}
+          onPress={() => router.navigate(`/legal/${name}`)}
         />
       ))}
     </RowGroup>

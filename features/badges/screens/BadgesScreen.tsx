@@ -1,9 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BADGES, getBadgeProgress, type BadgeProgress } from '@/domain/badges/badges';
+import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useStatistics } from '@/features/users/hooks/useStatistics';
+import { useUser } from '@/features/users/hooks/useUser';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { useAccount } from '@/shared/account/account';
 import { Card } from '@/shared/components/ui/Card';
@@ -27,6 +29,12 @@ export function BadgesScreen(): ReactNode {
   const { displayName } = useUserSummary(userId);
   const { value: statistics, error, retry } = useStatistics(userId);
   const isOnline = useIsOnline();
+  const isBlocked = useBlockedUserIds().has(userId);
+  const isUnavailable = useUser(userId).data === null;
+
+  if (isBlocked || isUnavailable) {
+    return <Redirect href={{ pathname: '/user/[userId]', params: { userId } }} />;
+  }
 
   function renderContent(): ReactNode {
     if (statistics) return <BadgeCollection entries={getBadgeProgress(statistics)} />;

@@ -1,7 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
-import { useStore } from 'zustand';
 import { commentTextSchema } from '@/domain/comments/comment';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
@@ -11,11 +10,8 @@ import { IconButton } from '@/shared/components/ui/IconButton';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { translateIssue } from '@/shared/i18n/errorMessages';
 import { useIsOnline } from '@/shared/network/connectivity';
-import {
-  EMPTY_COMMENT_DRAFT,
-  getCommentDraftStore,
-  updateCommentDraft,
-} from '../services/commentDrafts';
+import { useCommentDraft } from '../hooks/useCommentDraft';
+import { updateCommentDraft } from '../services/commentDrafts';
 import { submitComment } from '../services/pendingComments';
 import { CommentField } from './CommentField';
 import { ReplyTargetBar } from './ReplyTargetBar';
@@ -31,10 +27,7 @@ export function CommentForm({ postId, fieldRef, onSubmitted }: CommentFormProps)
   const account = useAccount();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
-  const { text, replyTarget } = useStore(
-    getCommentDraftStore(account),
-    (drafts) => drafts[postId] ?? EMPTY_COMMENT_DRAFT,
-  );
+  const { text, replyTarget } = useCommentDraft(postId);
   const [wasRefused, setWasRefused] = useState(false);
   const parsedText = commentTextSchema.safeParse(text);
   const errorMessage = isOnline ? translateIssue(parsedText.error?.issues[0]) : t('errors.offline');
@@ -46,6 +39,8 @@ export function CommentForm({ postId, fieldRef, onSubmitted }: CommentFormProps)
   }
 
   function submitDraft(): void {
+    // The second tap of a double tap finds the field empty, which is no error.
+    if (text === '') return;
     setWasRefused(!canSubmit);
     if (canSubmit)
       onSubmitted(submitComment(account, postId, { text: parsedText.data, replyTarget }));

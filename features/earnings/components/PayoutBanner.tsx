@@ -1,22 +1,31 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Payout } from '@/domain/money/payout';
 import { PAYOUT_STATUS_STYLES } from '@/features/wallet/components/PayoutRow';
 import { Banner } from '@/shared/components/ui/Banner';
+import { useNow } from '@/shared/time/useNow';
 
-/** Explains the newest payout, unless it is paid. */
+const PAID_BANNER_HOURS = 24;
+
+/** Explains the newest payout. A paid one shows for PAID_BANNER_HOURS after its request. */
 export function PayoutBanner({ payout }: { payout: Payout }): ReactNode {
   const { t } = useTranslation();
-  const { status, yenAmount, attemptCount } = payout;
-  if (status === 'paid') return null;
+  const { status, yenAmount, attemptCount, createdAt } = payout;
+  const ageHours = differenceInHours(useNow(), createdAt);
+  if (status === 'paid' && ageHours >= PAID_BANNER_HOURS) return null;
 
-  const isDelayed = status === 'requested' && attemptCount > 0;
-  const pendingMessage = isDelayed ? t('earnings.payoutDelayed') : t('earnings.payoutPending');
+  const messages = {
+    requested: attemptCount > 0 ? t('earnings.payoutDelayed') : t('earnings.payoutPending'),
+    processing: t('earnings.payoutPending'),
+    paid: t('earnings.confirmNotice'),
+    failed: t('earnings.payoutFailed'),
+  };
   return (
     <Banner
       {...PAYOUT_STATUS_STYLES[status]}
       title={t(`earnings.payoutTitles.${status}`, { yen: yenAmount })}
-      message={status === 'failed' ? t('earnings.payoutFailed') : pendingMessage}
+      message={messages[status]}
     />
   );
 }

@@ -10,7 +10,7 @@ export interface LikeState {
 interface LikeEntry {
   /** As the server last confirmed it. */
   isLiked: boolean;
-  /** Restored from the device or left by a failed request, so the next page fetches it again. */
+  /** `isLiked` may be outdated, so the next page fetches it again. */
   isStale?: boolean;
   /** What the button shows while a request is in flight. */
   optimistic?: LikeState;
@@ -20,6 +20,15 @@ interface LikeEntry {
 export const getLikeStore = defineAccountValue(() =>
   createStore<Record<string, LikeEntry>>(() => ({})),
 );
+
+/** Marks every entry as stale, because another device of the account may have changed it. */
+export function expireLikes(account: Account): void {
+  const store = getLikeStore(account);
+  const staleEntries = Object.entries(store.getState()).map(
+    ([postId, entry]) => [postId, { ...entry, isStale: true }] as const,
+  );
+  store.setState(Object.fromEntries(staleEntries));
+}
 
 export async function preloadLikes(account: Account, postIds: string[]): Promise<void> {
   const store = getLikeStore(account);

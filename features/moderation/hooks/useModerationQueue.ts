@@ -1,6 +1,7 @@
 import type { ModerationCase } from '@/domain/moderation/moderationCase';
 import { useAccount } from '@/shared/account/account';
 import { usePagedQuery, type PagedItems } from '@/shared/firebase/usePagedQuery';
+import { useRefetchOnFocus } from '@/shared/network/useRefetchOnFocus';
 import { moderationKeys } from '../queryKeys';
 import { fetchQueuePage, type QueueItem } from '../services/moderationRepository';
 
@@ -9,6 +10,7 @@ export function useModerationQueue(status: ModerationCase['status']): PagedItems
   const queue = usePagedQuery(moderationKeys.queue(status), (cursor) =>
     fetchQueuePage(account, status, cursor),
   );
+  useRefetchOnFocus(moderationKeys.all, status);
 
   function refreshItems(): void {
     queue.refreshItems();

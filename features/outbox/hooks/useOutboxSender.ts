@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { syncDailyPostCount } from '@/features/composer/services/dailyPostCount';
 import { announcePoints } from '@/features/points/services/announcePoints';
 import { useAccount } from '@/shared/account/account';
 import { useServices } from '@/shared/services/appServices';
@@ -16,7 +17,10 @@ export function useOutboxSender(): void {
       startOutboxSender({
         outbox: getOutbox(account),
         transport: createOutboxTransport(services),
-        onPublished: (award) => announcePoints(account, award),
+        onPublished: (award) => {
+          announcePoints(account, award);
+          void syncDailyPostCount(account);
+        },
       }),
     [account, services],
   );

@@ -49,6 +49,9 @@ export const auth = defineMessages({
       'This account has no e-mail address, so you cannot sign in to it again. You will lose it for good, with its posts and {{count, number}} point.',
     unlinkedWarning_other:
       'This account has no e-mail address, so you cannot sign in to it again. You will lose it for good, with its posts and {{count, number}} points.',
+    tipsWarning: 'You will also lose the ¥{{yen, number}} in tips that you have received.',
+    unknownTipsWarning: 'You will also lose any tips that you have received.',
+    draftWarning: 'Your draft and unsent comments will be discarded.',
     unsentWarning_one: '{{count}} post has not been uploaded yet and will be discarded.',
     unsentWarning_other: '{{count}} posts have not been uploaded yet and will be discarded.',
     confirmSignOut: 'Yes, sign out',
@@ -112,6 +115,9 @@ export const auth = defineMessages({
       'メールアドレスが未登録のため、今のアカウントには二度とログインできません。データは引き継げなくなります。',
     unlinkedWarning_other:
       'メールアドレスが未登録のため、今のアカウントには二度とログインできません。投稿と{{count, number}}ポイントは引き継げなくなります。',
+    tipsWarning: '届いた応援ポイント（¥{{yen, number}}分）も出金できなくなります。',
+    unknownTipsWarning: '届いた応援ポイントがある場合は、出金できなくなります。',
+    draftWarning: '下書きや未送信のコメントは破棄されます。',
     unsentWarning_other: 'アップロード待ちの投稿{{count}}件は破棄されます。',
     confirmSignOut: 'ログアウトする',
     confirmDataLoss: '破棄してログアウト',

@@ -21,6 +21,7 @@ export const earnings = defineMessages({
     payoutTitles: {
       requested: 'Cash-out of ¥{{yen, number}} requested',
       processing: 'Sending ¥{{yen, number}}',
+      paid: '¥{{yen, number}} sent',
       failed: 'Cash-out of ¥{{yen, number}} failed',
     },
     payoutPending: 'You can request another once it has finished.',
@@ -69,6 +70,7 @@ export const earnings = defineMessages({
     payoutTitles: {
       requested: '¥{{yen, number}}の出金を申請しました',
       processing: '¥{{yen, number}}を送金しています',
+      paid: '¥{{yen, number}}を送金しました',
       failed: '¥{{yen, number}}を出金できませんでした',
     },
     payoutPending: '完了すると、次の出金を申請できます。',

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 export async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
@@ -25,6 +25,17 @@ export function scrollList(testId, offsetY) {
       layoutMeasurement: { width: 400, height: 900 },
     },
   });
+}
+
+export function pullToRefresh(testId) {
+  act(() => screen.getByTestId(testId).props.refreshControl.props.onRefresh());
+}
+
+/** Presses twice, as a double tap does while the screen has yet to change. */
+export async function doubleTapButton(name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  fireEvent.press(button);
+  fireEvent.press(button);
 }
 
 /** Opens New Post and fills in 60 minutes of litter pickup. */
