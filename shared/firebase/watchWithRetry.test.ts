@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { watchWithRetry } from './watchWithRetry';
 
 const ERROR = new Error('permission-denied');
@@ -19,7 +20,7 @@ beforeEach(() => {
 
 test('watchWithRetry reports an error, and then the values of a new listener', () => {
   listeners[0].onError(ERROR);
-  jest.runAllTimers();
+  jest.runOnlyPendingTimers();
   listeners[1].onValue('value');
 
   expect(observer.onError.mock.calls).toEqual([[ERROR]]);
@@ -49,4 +50,32 @@ test('watchWithRetry ignores an error that arrives after it stopped', () => {
   jest.runAllTimers();
 
   expect(listeners).toHaveLength(1);
+});
+
+describe('watchWithRetry, 20 seconds after subscribing,', () => {
+  afterEach(() => onlineManager.setOnline(true));
+
+  test('reports unreachable for a listener without a value', () => {
+    jest.advanceTimersByTime(20_000);
+
+    expect(observer.onError.mock.calls).toMatchObject([[{ code: 'unreachable' }]]);
+  });
+
+  test('keeps the listener that timed out', () => {
+    jest.runAllTimers();
+
+    expect(listeners[0].unsubscribe).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['a value has arrived', () => listeners[0].onValue('value')],
+    ['the device is offline', () => onlineManager.setOnline(false)],
+    ['it has stopped', () => stopWatching()],
+  ])('reports no error if %s', (_, arrangeState) => {
+    arrangeState();
+
+    jest.advanceTimersByTime(20_000);
+
+    expect(observer.onError).not.toHaveBeenCalled();
+  });
 });

@@ -1,4 +1,5 @@
 import type { Observer } from './firestoreReads';
+import { watchWithTimeout } from './watchWithTimeout';
 
 const RETRY_DELAY_MS = 10_000;
 
@@ -9,14 +10,19 @@ export function watchWithRetry<Value>(
 ): () => void {
   let isActive = true;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let unsubscribe = subscribe({ onValue, onError: scheduleRetry });
+  let unsubscribe = startListener();
+
+  function startListener(): () => void {
+    const observer = { onValue, onError: scheduleRetry };
+    return watchWithTimeout(subscribe, observer, (timeoutError) => onError?.(timeoutError));
+  }
 
   function scheduleRetry(error: Error): void {
     if (!isActive) return;
     clearTimeout(retryTimer);
     retryTimer = setTimeout(() => {
       unsubscribe();
-      unsubscribe = subscribe({ onValue, onError: scheduleRetry });
+      unsubscribe = startListener();
     }, RETRY_DELAY_MS);
     onError?.(error);
   }

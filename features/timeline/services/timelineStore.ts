@@ -1,6 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
-import { ApiError } from '@/domain/api/errors';
 import type { Category } from '@/domain/posts/categories';
 import type { Post } from '@/domain/posts/post';
 import { preloadPostCards } from '@/features/posts/services/preloadPostCards';
@@ -8,9 +6,6 @@ import type { Account } from '@/shared/account/account';
 import { getTimelineCache } from './timelineCache';
 import { hasNewerPosts, isFullPage, mergeNewestPage, removeMissingPosts } from './timelinePages';
 import { fetchPageAfter, watchNewestPage } from './timelineRepository';
-
-// A listener on a dead connection reports neither a value nor an error.
-const LISTENER_TIMEOUT_MS = 20_000;
 
 export interface Timeline {
   /** `null` until the cache or the server has provided a page. */
@@ -39,7 +34,6 @@ export function createTimelineStore(
 ): StoreApi<Timeline> {
   const cache = getTimelineCache(account);
   let unsubscribeFunctions: (() => void)[] = [];
-  let listenerTimer: ReturnType<typeof setTimeout> | undefined;
   let latestPage: Post[] | undefined;
   let isScrolled = false;
   let isFromCache = false;
@@ -55,7 +49,6 @@ export function createTimelineStore(
 
     async function receiveNewestPage(page: Post[]): Promise<void> {
       latestPage = page;
-      clearTimeout(listenerTimer);
       cache.expireAuthors();
       await preloadPostCards(account, page);
       if (page !== latestPage) return;
@@ -78,13 +71,7 @@ export function createTimelineStore(
     }
 
     function reportError(error: unknown): void {
-      clearTimeout(listenerTimer);
       set({ error, isRefreshing: false });
-    }
-
-    function reportTimeout(): void {
-      if (!onlineManager.isOnline()) return;
-      reportError(new ApiError('unreachable', `no snapshot within ${LISTENER_TIMEOUT_MS} ms`));
     }
 
     return {
@@ -98,7 +85,6 @@ export function createTimelineStore(
 
       startListening() {
         showCachedPosts().catch(reportError);
-        listenerTimer = setTimeout(reportTimeout, LISTENER_TIMEOUT_MS);
         unsubscribeFunctions = [
           cache.watchChanges(),
           watchNewestPage(account.firebase, category, {
@@ -110,7 +96,6 @@ export function createTimelineStore(
 
       stopListening() {
         latestPage = undefined;
-        clearTimeout(listenerTimer);
         for (const unsubscribe of unsubscribeFunctions) unsubscribe();
       },
 
