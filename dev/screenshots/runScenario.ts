@@ -5,7 +5,6 @@ import type { ServerServices } from '@/functions/src/runtime/services';
 import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
 import { I18N_OPTIONS } from '@/shared/i18n/options';
 import type { Scenario } from './scenario';
-import { trackChannels } from './trackChannels';
 import type { Variant } from './variants';
 
 const OUTPUT_DIRECTORY = '.output/screenshots';
@@ -44,7 +43,6 @@ export async function runScenario(
   });
   const t = await createInstance().init({ ...I18N_OPTIONS, lng: language });
   const errors: string[] = [];
-  const terminateChannels = trackChannels(page);
 
   page.on('pageerror', (error) => errors.push(error.message));
   page.on('console', (message) => {
@@ -78,6 +76,5 @@ export async function runScenario(
     await capture(`failed-${scenario.name}`);
   }
   await page.close();
-  await terminateChannels();
   return errors;
 }

@@ -3,6 +3,7 @@ import { joinPhrases } from './joinPhrases';
 test.each([
   [['この', '投稿を', '破棄しますか']],
   [['データを', '破棄して', 'ログアウト']],
+  [['権限が', 'ありません']],
   [['接続してから', 'お試しください']],
   [['5ポイントを', 'もらいました']],
 ])('joinPhrases allows a line break only between %j', (phrases) => {

@@ -4,7 +4,7 @@ const WORD_JOINER = '\u2060';
 const CHARACTER_PAIR = /[0-9A-Za-zぁ-ゖァ-ヺー一-鿿」）](?=([ぁ-ゖァ-ヺー一-鿿]))/g;
 
 /** A particle or verb ending, and the first character of the next word. */
-const PHRASE_BOUNDARY = /を.|[はがにでとのへもやらてたるく](?:[^ぁ-ゖー]|[おご])/;
+const PHRASE_BOUNDARY = /を.|[はが]あ|[はがにでとのへもやらてたるく](?:[^ぁ-ゖー]|[おご])/;
 
 /**
  * Japanese has no spaces, so a line can break inside a word and leave one character alone. This

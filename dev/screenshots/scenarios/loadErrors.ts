@@ -1,4 +1,5 @@
-import { rejectReads } from '../readFaults';
+import { openTimeline } from '../openTimeline';
+import { abortReads, rejectReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
 /** Each screen that loads data, with the collection whose failure it reports. */
@@ -29,4 +30,14 @@ export async function captureLoadErrors(context: ScenarioContext): Promise<void>
       .scrollIntoViewIfNeeded();
     await capture(`${name}-error`);
   }
+}
+
+/** A denied read shows a member as unavailable, so only an outage makes this screen fail. */
+export async function captureMemberProfileError(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
+  await openTimeline(context);
+  await abortReads(page);
+  await openApp('/user/nozomi');
+  await page.getByRole('heading', { name: t('ui.errorTitle') }).waitFor();
+  await capture('member-profile-error');
 }

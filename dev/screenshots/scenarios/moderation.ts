@@ -20,7 +20,7 @@ export async function captureModeration(context: ScenarioContext): Promise<void>
   await card.getByRole('button').first().click();
   await page.getByRole('dialog').locator('img').waitFor();
   await capture('moderation-details');
-  await page.getByRole('button', { name: t('ui.close') }).click({ position: { x: 5, y: 2 } });
+  await page.getByRole('button', { name: t('ui.close') }).click({ position: { x: 160, y: 10 } });
 
   await page.getByRole('tab', { name: t('moderation.resolved.tab') }).click();
   await page

@@ -38,7 +38,7 @@ export async function captureFirstPost(context: ScenarioContext): Promise<void> 
   await submitButton.click();
   await page
     .getByRole('alert')
-    .getByText(t('units.pointsEarned', { count: 16 }))
+    .and(locateText(page, t('units.pointsEarned', { count: 16 })))
     .waitFor();
   await capture('timeline-points-toast');
 }

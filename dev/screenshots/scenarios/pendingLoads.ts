@@ -6,6 +6,7 @@ import type { ScenarioContext } from '../scenario';
 const SCREENS = [
   { name: 'activity-report', path: '/activity-report' },
   { name: 'badges', path: '/badges' },
+  { name: 'blocked-users', path: '/blocked-users' },
   { name: 'delete-account', path: '/delete-account' },
   { name: 'edit-post', path: '/edit-post/haruka-40' },
   { name: 'member-profile', path: '/user/nozomi' },

@@ -19,7 +19,7 @@ export function ConsequenceRow({ icon, tone, text, amount }: ConsequenceRowProps
     <View accessible className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2">
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className="min-w-[60%] flex-1">
+        <View className="min-w-32 flex-1">
           <PhraseText>{text}</PhraseText>
         </View>
         {amount !== undefined && <Typography variant="heading">{formatNumber(amount)}</Typography>}

@@ -8,7 +8,6 @@ import { Button } from '@/shared/components/ui/Button';
 import { IconHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
-import { Typography } from '@/shared/components/ui/Typography';
 import { translateError, translateIssue } from '@/shared/i18n/errorMessages';
 import { useResendCountdown } from '../hooks/useResendCountdown';
 import type { PendingCode } from '../services/pendingCode';
@@ -91,9 +90,9 @@ function ResendButton({ sentAt, onResend }: Pick<CodeStepProps, 'sentAt' | 'onRe
 
   if (seconds > 0) {
     return (
-      <Typography color="text-muted" className="py-[11px] text-center">
+      <PhraseText color="text-muted" className="py-[11px] text-center">
         {t('auth.resendCountdown', { seconds })}
-      </Typography>
+      </PhraseText>
     );
   }
   return (

@@ -55,9 +55,9 @@ function BadgeTile({ badge, value, isEarned }: BadgeProgress): ReactNode {
       className="flex-1 items-center gap-1"
     >
       <Medallion badge={badge} size={76} isLocked={!isEarned} />
-      <Typography variant="label" color={isEarned ? 'text' : 'text-muted'} className="text-center">
+      <PhraseText variant="label" color={isEarned ? 'text' : 'text-muted'} className="text-center">
         {name}
-      </Typography>
+      </PhraseText>
       <View className="flex-row items-center gap-0.5">
         {isEarned && <Icon name="checkmark-circle" size={14} color="success" />}
         <Typography

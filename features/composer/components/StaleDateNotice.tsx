@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
-import { Typography } from '@/shared/components/ui/Typography';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 
 interface StaleDateNoticeProps {
   isOutOfRange: boolean;
@@ -15,13 +15,13 @@ export function StaleDateNotice({ isOutOfRange, onUseToday }: StaleDateNoticePro
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap items-center gap-3 px-3.5 pb-3">
-      <View className="min-w-[50%] flex-1">
+      <View className="min-w-36 flex-1">
         {isOutOfRange ? (
           <InlineError message={t('composer.dateOutOfRange')} />
         ) : (
-          <Typography variant="caption" color="points">
+          <PhraseText variant="caption" color="points">
             {t('composer.dateCarriedOver')}
-          </Typography>
+          </PhraseText>
         )}
       </View>
       <Button label={t('composer.useToday')} variant="soft" isCompact onPress={onUseToday} />

@@ -41,7 +41,7 @@ export function ActivityRow({ post }: { post: Post }): ReactNode {
       <PostThumbnail post={post} size={54} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1.5">
-          <Typography variant="strong" numberOfLines={isNarrow ? 2 : 1} className="flex-1">
+          <Typography variant="strong" numberOfLines={isNarrow ? 2 : 1} className="min-w-0 flex-1">
             {post.text}
           </Typography>
           {isNarrow && outcome}

@@ -1,16 +1,21 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
 import { useAccount } from '@/shared/account/account';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { Typography } from '@/shared/components/ui/Typography';
 import { UserName } from '@/shared/components/ui/UserName';
 import { formatNumber } from '@/shared/i18n/format';
+import { MAX_FONT_SCALE } from '@/shared/theme/tokens';
 import { useRankedUser } from '../hooks/useRankedUser';
 import type { RankingEntry } from '../services/rankingEntries';
 
+// At the default text size. With less room, the points wrap below the name.
+const MIN_NAME_WIDTH = 76;
+
 export function RankingRow({ entry }: { entry: RankingEntry }): ReactNode {
   const { user, prefectureName, isMasked, accessibilityLabel } = useRankedUser(entry);
+  const { fontScale } = useWindowDimensions();
   const backgroundClass = useAccount().uid === entry.userId ? 'bg-primary-soft' : 'bg-surface';
 
   return (
@@ -25,7 +30,10 @@ export function RankingRow({ entry }: { entry: RankingEntry }): ReactNode {
       </Typography>
       <Avatar user={user} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
-        <View className="min-w-[55%] flex-1">
+        <View
+          className="flex-1"
+          style={{ minWidth: MIN_NAME_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }}
+        >
           <UserName user={user} color={isMasked ? 'text-muted' : 'text'} />
           {prefectureName !== null && (
             <Typography variant="caption" color="text-muted">

@@ -46,7 +46,7 @@ function BlockedUserRow({ userId }: { userId: string }): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-3 px-3.5 py-2.5">
       <Avatar user={user} size={44} />
-      <Typography variant="strong" className="min-w-[35%] flex-1">
+      <Typography variant="strong" className="min-w-[104px] flex-1">
         {user.displayName}
       </Typography>
       <UnblockButton userId={userId} isCompact />

@@ -7,6 +7,7 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { FLOATING_SHADOW } from '@/shared/theme/tokens';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 
 const TAB_ICONS = {
   index: 'home',
@@ -82,11 +83,12 @@ function TabButton({
 
 function NewPostButton(): ReactNode {
   const { t } = useTranslation();
+  const marginClass = useIsNarrow() ? 'mx-0.5' : 'mx-2.5';
   return (
     <Touchable
       aria-label={t('shell.newPost')}
       onPress={() => router.navigate('/new-post')}
-      className="mx-0.5 h-11 w-14 items-center justify-center rounded-button bg-primary"
+      className={`h-11 w-14 items-center justify-center rounded-button bg-primary ${marginClass}`}
       style={FLOATING_SHADOW}
     >
       <Icon name="add" size={26} color="on-primary" />

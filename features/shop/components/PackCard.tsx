@@ -41,13 +41,13 @@ export function PackCard({ pack, price, busyProductId, onPress }: PackCardProps)
       onPress={() => onPress()}
     >
       <View
-        className={`flex-row items-center gap-3 rounded-card bg-surface ${borderClasses} ${opacityClass}`}
+        className={`flex-row flex-wrap items-center justify-end gap-3 rounded-card bg-surface ${borderClasses} ${opacityClass}`}
         style={CARD_SHADOW}
       >
         {!isNarrow && (
           <IconTile icon={getTierIcon(POINT_PACKS.indexOf(pack))} tone="secondary" size={52} />
         )}
-        <View className="flex-1 items-start gap-0.5">
+        <View className={`items-start gap-0.5 ${isNarrow ? 'max-w-full grow' : 'flex-1'}`}>
           <Typography variant="heading">{t('wallet.points', { count: basePoints })}</Typography>
           {bonusPoints > 0 ? (
             <Tag label={joinDetails(bonus, isBestValue && t('shop.bestValue'))} tone="success" />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/shared/components/ui/Icon';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
 import { SUPPORT_GRADIENT } from '@/shared/theme/tokens';
@@ -29,7 +30,7 @@ export function SupportBalanceCard({ balance }: { balance: number | undefined })
         <Typography variant="display" color="on-media">
           {balanceText}
         </Typography>
-        <Typography color="on-media">{t('shop.balancePurpose')}</Typography>
+        <PhraseText color="on-media">{t('shop.balancePurpose')}</PhraseText>
       </View>
       <Icon name="gift" size={54} color="on-media" />
     </View>

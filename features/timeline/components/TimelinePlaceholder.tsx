@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Category } from '@/domain/posts/categories';
 import { PostActivityButton } from '@/features/points/components/PostActivityButton';
 import { PostCardSkeleton } from '@/features/posts/components/PostCardSkeleton';
@@ -28,13 +29,15 @@ export function TimelinePlaceholder({
   if (timeline.posts) {
     if (hasQueuedPosts) return null;
     return (
-      <EmptyView
-        icons={[category ? CATEGORY_STYLES[category].icon : 'heart', 'sparkles', 'camera']}
-        title={t('timeline.emptyTitle')}
-        message={t('timeline.emptyMessage')}
-      >
-        <PostActivityButton />
-      </EmptyView>
+      <View className="pt-10">
+        <EmptyView
+          icons={[category ? CATEGORY_STYLES[category].icon : 'heart', 'sparkles', 'camera']}
+          title={t('timeline.emptyTitle')}
+          message={t('timeline.emptyMessage')}
+        >
+          <PostActivityButton />
+        </EmptyView>
+      </View>
     );
   }
   if (timeline.error || !isOnline) {

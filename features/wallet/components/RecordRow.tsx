@@ -33,7 +33,7 @@ export function RecordRow({
       className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 px-3.5 py-2.5"
     >
       {image}
-      <View className="min-w-[42%] flex-1">
+      <View className="min-w-28 flex-1">
         <Typography variant="strong" numberOfLines={isTruncated ? 1 : undefined}>
           {title}
         </Typography>

@@ -1,7 +1,8 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { Card } from '@/shared/components/ui/Card';
+import { IconHeading } from '@/shared/components/ui/IconHeading';
 import { RowList } from '@/shared/components/ui/RowList';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
 import { useWalletRecords } from '../hooks/useWalletRecords';
@@ -9,6 +10,13 @@ import type { WalletListName, WalletRecord } from '../services/walletHistory';
 import { PayoutRow } from './PayoutRow';
 import { PurchaseRow } from './PurchaseRow';
 import { TipRow } from './TipRow';
+
+const EMPTY_ICONS = {
+  purchases: 'bag-handle',
+  tipsSent: 'gift',
+  tipsReceived: 'gift',
+  payouts: 'wallet',
+} as const;
 
 interface WalletRecordListProps extends PropsWithChildren {
   listNames: [WalletListName, WalletListName];
@@ -39,11 +47,14 @@ export function WalletRecordList({
         </View>
       }
       emptyView={
-        <EmptyView
-          icons={['heart', 'wallet', 'gift']}
-          title={t(`wallet.emptyTitles.${listName}`)}
-          message={t(`wallet.emptyMessages.${listName}`)}
-        />
+        <Card className="mx-4 p-4">
+          <IconHeading
+            icon={EMPTY_ICONS[listName]}
+            tone="secondary"
+            title={t(`wallet.emptyTitles.${listName}`)}
+            message={t(`wallet.emptyMessages.${listName}`)}
+          />
+        </Card>
       }
     />
   );

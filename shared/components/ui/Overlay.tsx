@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -11,7 +11,7 @@ import { useTheme } from '@/shared/theme/useTheme';
 import { FontScaleLimit } from './FontScaleLimit';
 
 const PLACEMENTS = {
-  bottom: { animationIn: 'slideInUp', animationOut: 'slideOutDown', className: 'justify-end' },
+  bottom: { animationIn: 'slideInUp', animationOut: 'slideOutDown', className: 'justify-end pt-6' },
   center: { animationIn: 'fadeIn', animationOut: 'fadeOut', className: 'justify-center p-6' },
 } as const;
 
@@ -51,7 +51,7 @@ export function Overlay(props: OverlayProps & { placement: keyof typeof PLACEMEN
       useNativeDriverForBackdrop
       style={{ margin: 0 }}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top + 24 }}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <ThemeScope className={`flex-1 ${className}`} onAccessibilityEscape={onClose}>
           <Pressable
             role="button"
@@ -59,8 +59,16 @@ export function Overlay(props: OverlayProps & { placement: keyof typeof PLACEMEN
             onPress={onClose}
             className="absolute inset-0"
           />
-          {/* A bar that opens this overlay must not limit its text. */}
-          <FontScaleLimit value={MAX_FONT_SCALE}>{children}</FontScaleLimit>
+          <View
+            className="shrink"
+            style={{
+              marginTop: insets.top,
+              marginBottom: placement === 'center' ? insets.bottom : 0,
+            }}
+          >
+            {/* A bar that opens this overlay must not limit its text. */}
+            <FontScaleLimit value={MAX_FONT_SCALE}>{children}</FontScaleLimit>
+          </View>
         </ThemeScope>
       </KeyboardAvoidingView>
     </Modal>

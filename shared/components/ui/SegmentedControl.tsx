@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/shared/theme/useTheme';
+import { PhraseText } from './PhraseText';
 import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 // In both schemes, the selected segment is lighter than its track.
 const SCHEME_CLASSES = {
@@ -39,13 +39,13 @@ export function SegmentedControl<Value extends string>({
             <View
               className={`grow items-center justify-center rounded-[11px] border px-1 ${colorClasses}`}
             >
-              <Typography
+              <PhraseText
                 variant="label"
                 color={isSelected ? 'text' : 'text-muted'}
                 className="text-center"
               >
                 {label}
-              </Typography>
+              </PhraseText>
             </View>
           </Touchable>
         );

@@ -53,12 +53,12 @@ export const notifications = defineMessages({
     emptyTitle: 'お知らせはまだありません',
     emptyMessage: '活動へのいいね、コメント、応援が\nここに届きます。',
 
-    like: '<actor/>がいいねしました',
-    likes_other: '<actor/>と<bold>ほか{{count, number}}人</bold>がいいねしました',
+    like: '<actor/>からのいいね',
+    likes_other: '<actor/>と<bold>ほか{{count, number}}人</bold>からのいいね',
     comment: '<actor/>からのコメント「<excerpt/>」',
     reply: '<actor/>からの返信「<excerpt/>」',
-    tip_other: '<actor/>から<bold>{{count, number}} pt</bold>の応援が届きました',
-    rankUp: '<bold>ランク{{rank}}</bold>になりました。いつもありがとうございます。',
+    tip_other: '<actor/>から<bold>{{count, number}} pt</bold>の応援',
+    rankUp: '<bold>ランク{{rank}}</bold>になりました。\nいつもありがとう！',
     'under-review': {
       post: '通報があったため、確認が終わるまであなたの活動を非表示にしています。',
       comment: '通報があったため、確認が終わるまであなたのコメントを非表示にしています。',

@@ -37,7 +37,7 @@ export const safety = defineMessages({
     blockAction: 'このユーザーをブロック',
     blockTitle: '「{{name}}」をブロックしますか？',
     blockMessage:
-      'お互いの投稿とコメントが表示されなくなり、いいね・コメント・応援のやりとりもできなくなります。相手には通知されません。',
+      'お互いの投稿とコメントが表示されなくなり、いいね・コメント・応援も送れなくなります。相手には通知されません。',
     blocked: 'ブロックしました。\n設定から解除できます。',
     unblock: '解除する',
     unblockAction: 'ブロックを解除',

@@ -52,8 +52,8 @@ export const wallet = defineMessages({
     },
     emptyMessages: {
       purchases: '上のパックを選んで、まちのヒーローを応援しましょう。',
-      tipsSent: '活動の「応援する」ボタンから、\n感謝の気持ちを届けられます。',
-      tipsReceived: '活動を投稿すると、まちの人から\n応援が届くことがあります。',
+      tipsSent: '活動の「応援する」ボタンから、感謝の気持ちを届けられます。',
+      tipsReceived: '活動を投稿すると、まちの人から応援が届くことがあります。',
       payouts: '受け取ったポイントが1,000に達すると出金できます。',
     },
     statuses: {
