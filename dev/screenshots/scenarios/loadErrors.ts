@@ -32,12 +32,15 @@ export async function captureLoadErrors(context: ScenarioContext): Promise<void>
   }
 }
 
-/** A denied read shows a member as unavailable, so only an outage makes this screen fail. */
-export async function captureMemberProfileError(context: ScenarioContext): Promise<void> {
+/** These screens show a denied read as unavailable content, so only an outage makes them fail. */
+export async function captureOutageErrors(context: ScenarioContext): Promise<void> {
   const { page, t, openApp, capture } = context;
+  const paths = { 'member-profile': '/user/nozomi', 'post-detail': '/post/takeshi-40' };
   await openTimeline(context);
   await abortReads(page);
-  await openApp('/user/nozomi');
-  await page.getByRole('heading', { name: t('ui.errorTitle') }).waitFor();
-  await capture('member-profile-error');
+  for (const [name, path] of Object.entries(paths)) {
+    await openApp(path);
+    await page.getByRole('heading', { name: t('ui.errorTitle') }).waitFor();
+    await capture(`${name}-error`);
+  }
 }
