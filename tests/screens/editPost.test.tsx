@@ -30,7 +30,7 @@ test('Edit Post saves the text, the minutes and an added photo', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText(/\+22 pts.*edited/i)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/\+22 pts.*edited/i)).toBeOnTheScreen();
   expect(await readDocument(POSTS, post.id)).toMatchObject({
     text: 'Two hours in the end',
     photoUrls: ['media://cover', expect.any(String)],

@@ -18,8 +18,9 @@ export function usePurchaseRecovery(): UseQueryResult<RecoveryResult> {
     const result = await recoverPurchases(account.firebase, storeBilling);
     if (result.creditedPoints > 0)
       showToast(t('shop.outcomes.credited', { count: result.creditedPoints }));
-    // A pending purchase joins the list without a change of balance, which would refetch it.
-    if (result.hasPendingPurchase) void refetchWalletRecords(account);
+    // The list refetches on a change of balance. A pending purchase causes none, and a credit can
+    // precede the first balance that the screen sees.
+    if (result.hasPendingPurchase || result.creditedPoints > 0) void refetchWalletRecords(account);
     return result;
   }
 
