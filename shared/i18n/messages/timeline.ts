@@ -4,7 +4,7 @@ export const timeline = defineMessages({
   en: {
     allCategories: 'All',
     newActivities: 'New activities',
-    emptyTitle: 'No activities yet —\npost the first one',
+    emptyTitle: 'No activities yet — post the first one',
     emptyMessage: 'Even five minutes counts.',
     offlineMessage: 'Showing saved posts',
     endOfList: 'You are all caught up',
