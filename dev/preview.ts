@@ -1,7 +1,7 @@
 import './preview.css';
 import { browserLocalPersistence } from 'firebase/auth';
 import { BackHandler } from 'react-native';
-import { registerApp } from '@/registerApp';
+import { registerApp, registerConfigurationError } from '@/registerApp';
 import { createDevServices } from './client/createDevServices';
 import { BROWSER_FILE_SHARER } from './standIns/browserFileSharer';
 import { DrawnMap } from './standIns/DrawnMap';
@@ -13,19 +13,25 @@ import { PLAIN_SECURE_STORE } from './standIns/plainSecureStore';
 // A browser has no Android back button, and logs an error for each modal that listens for it.
 BackHandler.addEventListener = () => ({ remove: () => undefined });
 
-registerApp(
-  createDevServices({
-    appUrl: new URL(window.location.href),
-    persistence: browserLocalPersistence,
-    deviceServices: {
-      browser: FRAME_BROWSER,
-      DatePicker: ListDatePicker,
-      fileSharer: BROWSER_FILE_SHARER,
-      fileStore: createMemoryFileStore(localStorage),
-      openSystemSettings: () => Promise.resolve(window.alert('A phone opens its settings here.')),
-      secureStore: PLAIN_SECURE_STORE,
-      StaticMap: DrawnMap,
-      setNativeColorScheme: () => undefined,
-    },
-  }),
-);
+const appUrl = new URL(window.location.href);
+
+if (appUrl.searchParams.has('missingConfiguration')) {
+  registerConfigurationError(['EXPO_PUBLIC_FIREBASE_API_KEY', 'EXPO_PUBLIC_FIREBASE_PROJECT_ID']);
+} else {
+  registerApp(
+    createDevServices({
+      appUrl,
+      persistence: browserLocalPersistence,
+      deviceServices: {
+        browser: FRAME_BROWSER,
+        DatePicker: ListDatePicker,
+        fileSharer: BROWSER_FILE_SHARER,
+        fileStore: createMemoryFileStore(localStorage),
+        openSystemSettings: () => Promise.resolve(window.alert('A phone opens its settings here.')),
+        secureStore: PLAIN_SECURE_STORE,
+        StaticMap: DrawnMap,
+        setNativeColorScheme: () => undefined,
+      },
+    }),
+  );
+}

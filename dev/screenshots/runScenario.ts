@@ -15,6 +15,8 @@ const EXPECTED_CONSOLE_ERRORS = [
   // Logged for each failed request, which the offline and error states cause on purpose.
   'Failed to load resource',
   'Could not reach Cloud Firestore',
+  // The render error that captureCrash causes.
+  'code (99) is not a prefecture code',
   // Logged by react-native-modal in a browser.
   'Accessing element.ref was removed',
 ];

@@ -35,7 +35,11 @@ export async function captureLoadErrors(context: ScenarioContext): Promise<void>
 /** These screens show a denied read as unavailable content, so only an outage makes them fail. */
 export async function captureOutageErrors(context: ScenarioContext): Promise<void> {
   const { page, t, openApp, capture } = context;
-  const paths = { 'member-profile': '/user/nozomi', 'post-detail': '/post/takeshi-40' };
+  const paths = {
+    'edit-post': '/edit-post/haruka-20',
+    'member-profile': '/user/nozomi',
+    'post-detail': '/post/takeshi-40',
+  };
   await openTimeline(context);
   await abortReads(page);
   for (const [name, path] of Object.entries(paths)) {

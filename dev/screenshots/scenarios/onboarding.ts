@@ -43,10 +43,3 @@ export async function captureFirstPost(context: ScenarioContext): Promise<void> 
   await capture('timeline-points-toast');
 }
 captureFirstPost.changesSharedData = true;
-
-export async function captureNotFound(context: ScenarioContext): Promise<void> {
-  const { page, t, openApp, capture } = context;
-  await openApp('/missing-page', 'haruka');
-  await locateText(page, t('shell.notFoundTitle')).waitFor();
-  await capture('not-found');
-}
