@@ -7,9 +7,12 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
-/** Locates `text`, whether or not a PhraseText shows it. */
+/** Locates `text` on the top screen, whether or not a PhraseText shows it. */
 export function locateText(page: Page, text: string): Locator {
-  return page.getByText(text).or(page.getByText(joinPhrases(text)));
+  return page
+    .getByText(text)
+    .or(page.getByText(joinPhrases(text)))
+    .filter({ visible: true });
 }
 
 export function locateField(page: Page, name: string): Locator {

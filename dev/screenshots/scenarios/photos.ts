@@ -68,7 +68,7 @@ export async function capturePhotoStates(context: ScenarioContext): Promise<void
   const abortFunctions: (() => Promise<void>)[] = [];
   await page.route(PHOTO_REQUESTS, (route) => abortFunctions.push(() => route.abort()));
   await openApp('/post/takeshi-0', 'haruka');
-  await page.getByTestId('photo-pager').first().waitFor();
+  await page.getByTestId('post-detail').getByTestId('photo-pager').waitFor();
   await capture('photos-loading');
 
   await Promise.all(abortFunctions.map((abortRequest) => abortRequest()));
