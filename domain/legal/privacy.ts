@@ -48,7 +48,7 @@ export const PRIVACY: LegalDocument = {
     {
       heading: 'On your phone',
       paragraphs: [
-        'The app saves your sign-in, profile, recent timeline, draft and unsent posts, so that it works offline. Signing out removes them.',
+        'The app saves your sign-in, profile, recent timeline, drafts, and unsent posts and comments, so that it works offline. Signing out removes them.',
       ],
     },
     {
@@ -105,7 +105,7 @@ export const PRIVACY: LegalDocument = {
     {
       heading: '端末に保存する情報',
       paragraphs: [
-        'オフラインでも使えるよう、ログイン状態、プロフィール、最近のタイムライン、下書き、未送信の投稿を端末に保存します。ログアウトすると削除されます。',
+        'オフラインでも使えるよう、ログイン状態、プロフィール、最近のタイムライン、下書き、未送信の投稿とコメントを端末に保存します。ログアウトすると削除されます。',
       ],
     },
     {
