@@ -46,6 +46,16 @@ test('Edit Post refuses offline and keeps the text', async () => {
   expect(screen.getByDisplayValue('Two hours in the end')).toBeOnTheScreen();
 });
 
+test('Edit Post removes its offline error on reconnection', async () => {
+  await setAirplaneMode(true);
+  await pressButton('Save');
+  await findAlert(/You are offline/);
+
+  await setAirplaneMode(false);
+
+  expect(screen.queryByText(/You are offline/)).not.toBeOnTheScreen();
+});
+
 test('Edit Post asks before leaving with changes', async () => {
   await pressButton('Close');
 
