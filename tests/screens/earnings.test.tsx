@@ -1,0 +1,88 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { tipUser } from '@/dev/billing/moneyActions';
+import { findAlert, pressButton } from '../support/app/actions';
+import { launchApp } from '../support/app/launchApp';
+import { setAirplaneMode } from '../support/app/network';
+import { createTestBrowser } from '../support/app/testBrowser';
+import { configureStripe, createHero, createSupporter, expectBalances } from '../support/money';
+import { server } from '../support/server';
+
+let supporter;
+let hero;
+
+beforeEach(async () => {
+  [supporter, hero] = await Promise.all([createSupporter(100), createHero(1_500)]);
+});
+
+describe('Earnings', () => {
+  test('enables a payout account through the hosted onboarding', async () => {
+    await launchApp({ user: supporter, path: '/earnings' });
+    await pressButton('Connect payout account');
+    const webPage = await screen.findByTestId('web-page');
+
+    await fetch(webPage.props.url, {
+      method: 'POST',
+      headers: { 'content-type': 'application/x-www-form-urlencoded' },
+      body: 'status=active',
+    });
+    fireEvent(webPage, 'return');
+
+    expect(
+      await screen.findByRole('button', { name: 'Payout account, Enabled' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('opens onboarding in the browser with a new link', async () => {
+    const browser = createTestBrowser();
+    await launchApp({ user: supporter, path: '/payout-account', services: { browser } });
+    const { url } = (await screen.findByTestId('web-page')).props;
+
+    await pressButton('Open in browser');
+
+    await waitFor(() =>
+      expect(browser.openUrl).toHaveBeenCalledWith(expect.stringContaining('/onboarding/')),
+    );
+    expect(browser.openUrl).not.toHaveBeenCalledWith(url);
+  });
+
+  describe('with the cash-out confirmation open,', () => {
+    beforeEach(async () => {
+      await launchApp({ user: hero, path: '/earnings' });
+      await pressButton('Request cash-out');
+    });
+
+    test('keeps and lists a tip that arrives meanwhile', async () => {
+      await tipUser(server, supporter.id, { toId: hero.id, amount: 50 });
+      await screen.findByText('1,550', { includeHiddenElements: true });
+
+      await pressButton('Confirm cash-out');
+
+      expect(await screen.findByLabelText('Received balance, 50 points')).toBeOnTheScreen();
+      expect(await screen.findByTestId('wallet-record')).toHaveTextContent(/Haruka.*\+50/);
+    });
+
+    test('shows that a cash-out was sent', async () => {
+      await pressButton('Confirm cash-out');
+
+      expect(await screen.findByText('¥1,350 sent')).toBeOnTheScreen();
+    });
+
+    test('shows that a failed cash-out returned its points', async () => {
+      await configureStripe(hero, { status: 'restricted' });
+
+      await pressButton('Confirm cash-out');
+
+      expect(await screen.findByText('Cash-out of ¥1,350 failed')).toBeOnTheScreen();
+      expect(await screen.findByLabelText('Ready to cash out, 1,500 points')).toBeOnTheScreen();
+    });
+
+    test('refuses the cash-out offline', async () => {
+      await setAirplaneMode(true);
+
+      await pressButton('Confirm cash-out');
+
+      expect(await findAlert(/You are offline/)).toBeOnTheScreen();
+      await expectBalances(hero, { receivedBalance: 1_500 });
+    });
+  });
+});
