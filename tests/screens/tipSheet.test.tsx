@@ -4,7 +4,6 @@ import { launchApp } from '../support/app/launchApp';
 import { setAirplaneMode } from '../support/app/network';
 import { createHero, createSupporter, expectBalances } from '../support/money';
 import { createTestPost } from '../support/posts';
-import { server } from '../support/server';
 
 const originalFetch = globalThis.fetch;
 let lostReplyFunctionName = null;
