@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
@@ -20,8 +21,30 @@ const importZones = Object.entries(FORBIDDEN_IMPORTS).map(([target, directories]
   from: [...directories, 'dev', 'tests', 'benchmarks'],
 }));
 
+/** A feature imports only from the rows above its own. */
+const FEATURE_LAYERS = [
+  ['users', 'photos', 'places', 'about'],
+  ['auth', 'safety'],
+  ['posts'],
+  ['progress'],
+  ['composer', 'comments', 'history', 'ranking', 'notifications', 'payments', 'moderation'],
+  ['ideas', 'areas', 'events'],
+  ['timeline', 'postDetail', 'profile', 'settings'],
+  ['shell'],
+];
+
+const featureZones = readdirSync(`${__dirname}/features`).map((feature) => {
+  const layerIndex = FEATURE_LAYERS.findIndex((layer) => layer.includes(feature));
+  const lowerLayers = FEATURE_LAYERS.filter((_layer, index) => index < layerIndex);
+  return {
+    target: `features/${feature}`,
+    from: 'features',
+    except: [feature, ...lowerLayers.flat()],
+  };
+});
+
 module.exports = defineConfig([
-  globalIgnores(['.output', '**/.expo', '**/lib', '**/*-env.d.ts']),
+  globalIgnores(['**/.output', '**/.expo', '**/lib', '**/*-env.d.ts']),
   expoConfig,
   {
     settings: {
@@ -30,7 +53,14 @@ module.exports = defineConfig([
     },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': ['error', { zones: importZones }],
+      'import/no-restricted-paths': ['error', { zones: [...importZones, ...featureZones] }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

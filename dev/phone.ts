@@ -1,8 +1,8 @@
+import { registerApp } from '@/registerApp';
+import { NATIVE_DEVICE_SERVICES } from '@/shared/services/nativeDeviceServices';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { getReactNativePersistence } from 'firebase/auth';
-import { registerApp } from '@/registerApp';
-import { NATIVE_DEVICE_SERVICES } from '@/shared/services/nativeDeviceServices';
 import { createDevServices } from './client/createDevServices';
 
 registerApp(

@@ -1,7 +1,7 @@
 import './preview.css';
+import { registerApp, registerConfigurationError } from '@/registerApp';
 import { browserLocalPersistence } from 'firebase/auth';
 import { BackHandler } from 'react-native';
-import { registerApp, registerConfigurationError } from '@/registerApp';
 import { createDevServices } from './client/createDevServices';
 import { BROWSER_FILE_SHARER } from './standIns/browserFileSharer';
 import { DrawnMap } from './standIns/DrawnMap';

@@ -1,1 +1,1 @@
-export { ActivityReportScreen as default } from '@/features/activityReport/screens/ActivityReportScreen';
+export { ActivityReportScreen as default } from '@/features/history/report/ActivityReportScreen';

@@ -1,1 +1,1 @@
-export { DeleteAccountScreen as default } from '@/features/accountDeletion/screens/DeleteAccountScreen';
+export { DeleteAccountScreen as default } from '@/features/settings/accountDeletion/DeleteAccountScreen';

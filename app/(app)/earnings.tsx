@@ -1,1 +1,1 @@
-export { EarningsScreen as default } from '@/features/earnings/screens/EarningsScreen';
+export { EarningsScreen as default } from '@/features/payments/earnings/EarningsScreen';

@@ -1,1 +1,1 @@
-export { EditProfileScreen as default } from '@/features/profileForm/screens/EditProfileScreen';
+export { EditProfileScreen as default } from '@/features/profile/form/EditProfileScreen';

@@ -1,1 +1,1 @@
-export { NewPostScreen as default } from '@/features/composer/screens/NewPostScreen';
+export { NewPostScreen as default } from '@/features/composer/newPost/NewPostScreen';

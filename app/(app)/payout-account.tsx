@@ -1,1 +1,1 @@
-export { PayoutAccountScreen as default } from '@/features/earnings/screens/PayoutAccountScreen';
+export { PayoutAccountScreen as default } from '@/features/payments/earnings/PayoutAccountScreen';

@@ -1,1 +1,1 @@
-export { PointHistoryScreen as default } from '@/features/points/screens/PointHistoryScreen';
+export { PointHistoryScreen as default } from '@/features/progress/points/PointHistoryScreen';

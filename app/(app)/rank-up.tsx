@@ -1,1 +1,1 @@
-export { RankUpScreen as default } from '@/features/celebrations/screens/RankUpScreen';
+export { RankUpScreen as default } from '@/features/progress/celebrations/RankUpScreen';

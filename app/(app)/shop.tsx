@@ -1,1 +1,1 @@
-export { PointShopScreen as default } from '@/features/shop/screens/PointShopScreen';
+export { PointShopScreen as default } from '@/features/payments/shop/PointShopScreen';

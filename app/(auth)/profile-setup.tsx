@@ -1,1 +1,1 @@
-export { ProfileSetupScreen as default } from '@/features/profileForm/screens/ProfileSetupScreen';
+export { ProfileSetupScreen as default } from '@/features/profile/form/ProfileSetupScreen';

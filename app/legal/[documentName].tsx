@@ -1,1 +1,1 @@
-export { LegalDocumentScreen as default } from '@/features/about/screens/LegalDocumentScreen';
+export { LegalRoute as default } from '@/features/shell/screens/LegalRoute';

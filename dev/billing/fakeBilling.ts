@@ -1,6 +1,6 @@
+import type { Billing, StorePurchase } from '@/shared/services/billing/billing';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import type { Billing, StorePurchase } from '@/shared/services/billing/billing';
 import { FAKE_BILLING_MODE_KEY, type FakeBillingMode } from './fakeBillingMode';
 import { formatFakeReceipt, parseFakeReceipt } from './fakeReceipt';
 

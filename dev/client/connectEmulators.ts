@@ -1,9 +1,9 @@
+import { createFirebaseClients, type FirebaseClients } from '@/shared/firebase/firebaseClients';
 import { initializeApp } from 'firebase/app';
 import { CustomProvider, initializeAppCheck } from 'firebase/app-check';
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
-import { createFirebaseClients, type FirebaseClients } from '@/shared/firebase/firebaseClients';
 import { getEndpoints } from '../endpoints';
 
 // An unsigned JWT. The Functions emulator requires an App Check token, and accepts any.

@@ -1,13 +1,13 @@
-import type { Persistence } from 'firebase/auth';
 import { FUNCTIONS_REGION } from '@/domain/api/contract';
 import type { AppServices, DeviceServices } from '@/shared/services/appServices';
 import { createFirebaseMediaStore } from '@/shared/services/mediaStore/firebaseMediaStore';
+import type { Persistence } from 'firebase/auth';
 import { FAKE_BILLING } from '../billing/fakeBilling';
 import { getEndpoints } from '../endpoints';
 import { createFakePushService } from '../push/fakePushService';
 import { connectEmulators } from './connectEmulators';
-import { redirectLoopback } from './redirectLoopback';
 import { createDevDeviceCheck } from './createDevDeviceCheck';
+import { redirectLoopback } from './redirectLoopback';
 
 interface DevServiceOptions {
   appUrl: URL;

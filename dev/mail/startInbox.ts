@@ -1,5 +1,5 @@
-import express from 'express';
 import { once } from 'node:events';
+import express from 'express';
 import type { Endpoints } from '../endpoints';
 import { startMailbox, type ReceivedMail } from './mailbox';
 import { renderInboxPage } from './renderInboxPage';

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { z } from 'zod';
 import {
   FIELD_SEPARATOR,
   ROW_SEPARATOR,
@@ -9,6 +8,7 @@ import {
 } from '@/domain/places/landmarks';
 import { PREFECTURES } from '@/domain/places/prefectures';
 import { buildSearchKey } from '@/domain/places/searchKey';
+import { z } from 'zod';
 
 const pointSchema = z.object({ name: z.string(), lat: z.number(), lng: z.number() });
 

@@ -8,7 +8,7 @@ interface FakePushService extends PushService {
   emitTap(payload: PushPayload): void;
 }
 
-/** Answers a permission request with `answer`, and registers a made-up token with the server. */
+/** Responds to a permission request with `answer`, and registers a made-up token with the server. */
 export function createFakePushService(
   firebase: FirebaseClients,
   answer: PushPermission,

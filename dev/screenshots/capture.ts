@@ -1,8 +1,8 @@
-import express, { static as serveStatic } from 'express';
-import { inMemoryPersistence } from 'firebase/auth';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import express, { static as serveStatic } from 'express';
+import { inMemoryPersistence } from 'firebase/auth';
 import { connectEmulators } from '../client/connectEmulators';
 import { createDevServerServices } from '../server/createDevServerServices';
 import { getStackEndpoints } from '../stacks';

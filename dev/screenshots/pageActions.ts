@@ -1,5 +1,5 @@
-import type { Locator, Page } from 'playwright-core';
 import { joinPhrases } from '@/shared/i18n/joinPhrases';
+import type { Locator, Page } from 'playwright-core';
 import { getEndpoints, type Endpoints } from '../endpoints';
 
 /** Presses the button called `name` on the topmost screen, sheet or dialog. */

@@ -1,9 +1,9 @@
-import { signInWithCustomToken } from 'firebase/auth';
-import { createInstance } from 'i18next';
-import type { Browser } from 'playwright-core';
 import type { ServerServices } from '@/functions/src/runtime/services';
 import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
 import { I18N_OPTIONS } from '@/shared/i18n/options';
+import { signInWithCustomToken } from 'firebase/auth';
+import { createInstance } from 'i18next';
+import type { Browser } from 'playwright-core';
 import type { Scenario } from './scenario';
 import type { Variant } from './variants';
 

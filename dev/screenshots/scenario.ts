@@ -1,6 +1,6 @@
+import type { ServerServices } from '@/functions/src/runtime/services';
 import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
-import type { ServerServices } from '@/functions/src/runtime/services';
 
 export interface ScenarioContext {
   page: Page;

@@ -1,11 +1,11 @@
-import { subMinutes } from 'date-fns/subMinutes';
 import type { Like } from '@/domain/likes/like';
 import { buildPlaceFields } from '@/domain/places/place';
 import { calculateActivityPoints } from '@/domain/points/activityPoints';
 import { getRankForPoints } from '@/domain/points/ranks';
 import { buildNewPost, type Post } from '@/domain/posts/post';
-import { settlePost } from '@/domain/posts/settlement';
+import { reconcilePostPoints } from '@/domain/posts/reconciliation';
 import { getJstDate, getJstMonth, shiftDate } from '@/domain/time/calendar';
+import { subMinutes } from 'date-fns/subMinutes';
 import { PEOPLE, type Person } from './people';
 import { listPlaces } from './places';
 import { POST_TEXTS } from './postTexts';
@@ -81,7 +81,7 @@ function buildPost(person: Person, index: number, createdAt: Date): Post {
     createdAt,
     pointsAwarded,
   });
-  return settlePost({
+  return reconcilePostPoints({
     ...post,
     likeCount,
     revision: 1,

@@ -8,8 +8,8 @@ import { seedMoney } from './money';
 import { seedNotifications } from './notifications';
 import { PEOPLE } from './people';
 import { seedProgress } from './progress';
-import { createSeedWriter } from './seedWriter';
 import { seedMember } from './seedMember';
+import { createSeedWriter } from './seedWriter';
 import { seedUploads } from './uploads';
 
 async function seedEmulators(): Promise<void> {

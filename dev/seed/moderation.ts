@@ -1,4 +1,3 @@
-import { subMinutes } from 'date-fns/subMinutes';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { getCaseId } from '@/domain/moderation/moderationCase';
@@ -12,6 +11,7 @@ import { setCaseDecision } from '@/functions/src/moderation/setCaseDecision';
 import { createPost } from '@/functions/src/posts/createPost';
 import { getCollection } from '@/functions/src/runtime/database';
 import type { ServerServices } from '@/functions/src/runtime/services';
+import { subMinutes } from 'date-fns/subMinutes';
 import { callAsUser } from '../server/callAsUser';
 
 /** Adds two open cases and a resolved one about Riku, and two blocks by Haruka. */

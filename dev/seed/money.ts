@@ -1,10 +1,10 @@
-import { addMinutes } from 'date-fns/addMinutes';
-import { min } from 'date-fns/min';
-import { subDays } from 'date-fns/subDays';
 import { POSTS } from '@/domain/posts/post';
 import { processPayout } from '@/functions/src/payouts/processPayout';
 import { fetchDocument } from '@/functions/src/runtime/database';
 import type { ServerServices } from '@/functions/src/runtime/services';
+import { addMinutes } from 'date-fns/addMinutes';
+import { min } from 'date-fns/min';
+import { subDays } from 'date-fns/subDays';
 import { cashOutPoints, enablePayoutAccount, purchasePack, tipUser } from '../billing/moneyActions';
 
 const RECENT_TIPS: [fromId: string, postId: string, amount: number][] = [

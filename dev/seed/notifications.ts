@@ -1,4 +1,3 @@
-import { differenceInHours } from 'date-fns/differenceInHours';
 import { randomUUID } from 'node:crypto';
 import {
   isOwnAction,
@@ -7,6 +6,7 @@ import {
 } from '@/domain/notifications/notification';
 import { getRankForPoints } from '@/domain/points/ranks';
 import { getLikeNotificationId } from '@/functions/src/notifications/notifyLike';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import type { Activity } from './activity';
 import type { SeedWriter } from './seedWriter';
 

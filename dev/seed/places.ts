@@ -1,6 +1,6 @@
+import { findNearestLandmark } from '@/domain/places/findNearestLandmark';
 import type { Place } from '@/domain/places/place';
 import { PREFECTURES } from '@/domain/places/prefectures';
-import { findNearestLandmark } from '@/domain/places/findNearestLandmark';
 import { searchPlaces } from '@/domain/places/searchPlaces';
 import type { Person } from './people';
 

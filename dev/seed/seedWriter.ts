@@ -1,6 +1,6 @@
-import type { DocumentData } from 'firebase-admin/firestore';
 import type { CollectionDefinition } from '@/domain/documents';
 import type { ServerServices } from '@/functions/src/runtime/services';
+import type { DocumentData } from 'firebase-admin/firestore';
 
 const BATCH_SIZE = 500;
 

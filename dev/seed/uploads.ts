@@ -1,4 +1,3 @@
-import { subDays } from 'date-fns/subDays';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buildUploadUrl } from '@/domain/media/uploadUrl';
@@ -6,6 +5,7 @@ import type { Post } from '@/domain/posts/post';
 import { encodePhoto } from '@/functions/src/media/encodePhoto';
 import { createUpload, type UploadTarget } from '@/functions/src/media/uploads';
 import type { ServerServices } from '@/functions/src/runtime/services';
+import { subDays } from 'date-fns/subDays';
 import type { Person } from './people';
 import { AVATAR_PHOTOS, listFittingPhotos } from './photoChoices';
 

@@ -1,14 +1,14 @@
-import { initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 import { createSmtpMailer } from '@/functions/src/mail/smtpMailer';
 import { createStripeProvider } from '@/functions/src/payouts/provider/stripeProvider';
 import type { ServerServices } from '@/functions/src/runtime/services';
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
 import { FAKE_STORES } from '../billing/fakeStores';
 import type { Endpoints } from '../endpoints';
-import { DEV_ATTESTATION_GATEWAY } from './devAttestationGateway';
 import { createRecordingPushSenders, printSend } from '../push/recordingPushSenders';
 import { getStripeStandInConfiguration } from '../stripe/configuration';
+import { DEV_ATTESTATION_GATEWAY } from './devAttestationGateway';
 import { retryClosedTransactions } from './retryClosedTransactions';
 
 /** Builds the server's services on a local stack, for the emulator, the seed and the tests. */

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path, Rect } from 'react-native-svg';
 import { Icon } from '@/shared/components/ui/Icon';
 import type { MapProps } from '@/shared/services/map/mapProps';
 import { useTheme } from '@/shared/theme/useTheme';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Path, Rect } from 'react-native-svg';
 
 const PALETTES = {
   light: { land: '#F1EDE6', park: '#CFE8C4', water: '#B5DAF2', road: '#FFFFFF', rail: '#B9B2AA' },

@@ -1,10 +1,10 @@
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { parseISO } from 'date-fns/parseISO';
-import type { ReactNode } from 'react';
 import { formatLocalDate } from '@/domain/time/calendar';
 import { OptionSheet } from '@/shared/components/ui/OptionSheet';
 import { formatDate } from '@/shared/i18n/format';
 import type { DatePickerProps } from '@/shared/services/datePicker/datePickerProps';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactNode } from 'react';
 
 /** Lists the allowed dates, where the native picker cannot run. */
 export function ListDatePicker({ date, range, ...sheetProps }: DatePickerProps): ReactNode {

@@ -1,5 +1,5 @@
-import { captureRef } from 'react-native-view-shot';
 import type { FileSharer } from '@/shared/services/fileSharer/fileSharer';
+import { captureRef } from 'react-native-view-shot';
 
 /** Downloads each file. A report opens in a new tab, from which the browser prints it. */
 export const BROWSER_FILE_SHARER: FileSharer = {

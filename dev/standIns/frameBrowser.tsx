@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
 import type { Browser, WebPageProps } from '@/shared/services/browser/browser';
+import { useEffect, type ReactNode } from 'react';
 
 /** Shows hosted pages in the browser preview, where the native web view cannot run. */
 export const FRAME_BROWSER: Browser = {

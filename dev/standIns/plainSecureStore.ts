@@ -1,5 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { SecureStore } from '@/shared/services/secureStore/secureStore';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
 /** Stores values unencrypted, where there is no Keychain. */
 export const PLAIN_SECURE_STORE: SecureStore = {

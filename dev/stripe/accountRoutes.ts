@@ -1,5 +1,5 @@
-import { Router } from 'express';
 import { createHash } from 'node:crypto';
+import { Router } from 'express';
 import { accountSettingsSchema, type AccountSettings, type AccountStore } from './accountSettings';
 
 const STATUS_DETAILS: Record<AccountSettings['status'], object[]> = {

@@ -6,7 +6,7 @@ export const accountSettingsSchema = z.object({
   status: z.enum(['active', 'pending', 'restricted', 'rejected']),
   /** How transfers to the account fail. */
   transferFault: z
-    .enum(['outage', 'rate-limit', 'lost-reply', 'server-error', 'underfunded'])
+    .enum(['outage', 'rate-limit', 'lost-response', 'server-error', 'underfunded'])
     .nullable(),
 });
 export type AccountSettings = z.infer<typeof accountSettingsSchema>;

@@ -1,5 +1,5 @@
-import express, { json, urlencoded } from 'express';
 import { once } from 'node:events';
+import express, { json, urlencoded } from 'express';
 import type { Endpoints } from '../endpoints';
 import { createAccountRoutes } from './accountRoutes';
 import { createAccountStore } from './accountSettings';

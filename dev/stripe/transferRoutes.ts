@@ -11,18 +11,18 @@ const transferParametersSchema = z.object({
 });
 type TransferParameters = z.infer<typeof transferParametersSchema>;
 
-interface Reply {
+interface TransferResult {
   status: number;
   body: object;
 }
 
-/** Like Stripe, it replays the reply of an executed request, failed or not, for the same key. */
+/** Like Stripe, it replays the result of an executed request, failed or not, for the same key. */
 export function createTransferRoutes(accounts: AccountStore): Router {
   const router = Router();
   const transfers: TransferParameters[] = [];
-  const repliesByKey = new Map<string, Reply>();
+  const resultsByKey = new Map<string, TransferResult>();
 
-  function executeTransfer(parameters: TransferParameters): Reply {
+  function executeTransfer(parameters: TransferParameters): TransferResult {
     const { status, transferFault } = accounts.getSettings(parameters.destination);
     if (transferFault === 'server-error') return buildErrorReply(500, 'api_error');
     if (transferFault === 'underfunded') return buildErrorReply(400, 'balance_insufficient');
@@ -34,21 +34,21 @@ export function createTransferRoutes(accounts: AccountStore): Router {
   }
 
   /** Returns `null` when the connection is to be dropped. */
-  function handleTransfer(parameters: TransferParameters, key: string): Reply | null {
+  function handleTransfer(parameters: TransferParameters, key: string): TransferResult | null {
     const { transferFault } = accounts.getSettings(parameters.destination);
     if (transferFault === 'outage') return null;
     if (transferFault === 'rate-limit') return buildErrorReply(429, 'rate_limit');
 
-    const reply = repliesByKey.get(key) ?? executeTransfer(parameters);
-    repliesByKey.set(key, reply);
-    return transferFault === 'lost-reply' ? null : reply;
+    const result = resultsByKey.get(key) ?? executeTransfer(parameters);
+    resultsByKey.set(key, result);
+    return transferFault === 'lost-response' ? null : result;
   }
 
   router.post('/v1/transfers', (request, response) => {
     const key = request.get('idempotency-key') ?? randomUUID();
-    const reply = handleTransfer(transferParametersSchema.parse(request.body), key);
-    if (reply) {
-      response.status(reply.status).json(reply.body);
+    const result = handleTransfer(transferParametersSchema.parse(request.body), key);
+    if (result) {
+      response.status(result.status).json(result.body);
     } else {
       request.socket.destroy();
     }
@@ -61,14 +61,14 @@ export function createTransferRoutes(accounts: AccountStore): Router {
 
   // Expires the keys that contain `text`, as Stripe does after 24 hours.
   router.delete('/idempotency-keys/:text', ({ params }, response) => {
-    for (const key of repliesByKey.keys()) if (key.includes(params.text)) repliesByKey.delete(key);
+    for (const key of resultsByKey.keys()) if (key.includes(params.text)) resultsByKey.delete(key);
     response.sendStatus(204);
   });
 
   return router;
 }
 
-function buildErrorReply(status: number, code: string): Reply {
+function buildErrorReply(status: number, code: string): TransferResult {
   const type = status >= 500 ? 'api_error' : 'invalid_request_error';
   return { status, body: { error: { type, code, message: code } } };
 }

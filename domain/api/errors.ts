@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const errorCodeSchema = z.enum([
-  // Raised by the app, without a reply from the server.
+  // Raised by the app, without a response from the server.
   'offline',
   'unreachable',
 
@@ -65,7 +65,7 @@ export const errorDetailsSchema = z.object({
 });
 type ErrorValues = z.infer<typeof errorDetailsSchema>['values'];
 
-/** An expected refusal. `message` is for logs; the app translates `code` with `values`. */
+/** An expected rejection. `message` is for logs; the app translates `code` with `values`. */
 export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly values: ErrorValues;

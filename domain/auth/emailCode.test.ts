@@ -19,7 +19,7 @@ test.each([
   ['taro@example.com\nSubject: Hello', 'emailInvalid'],
   ['taro@example.com, hana@example.com', 'emailMultiple'],
   ['taro@example.com、hana＠example.com', 'emailMultiple'],
-])('emailSchema refuses %j as %s', (text, expected) => {
+])('emailSchema rejects %j as %s', (text, expected) => {
   expect(emailSchema.safeParse(text).error.issues).toMatchObject([{ message: expected }]);
 });
 
@@ -30,6 +30,6 @@ test.each(['012345', '０１２３４５', ' 012 345\n', '012-345'])(
   },
 );
 
-test.each(['', '12345', '1234567', '12345a'])('codeSchema refuses %j', (text) => {
+test.each(['', '12345', '1234567', '12345a'])('codeSchema rejects %j', (text) => {
   expect(codeSchema.safeParse(text).error.issues).toMatchObject([{ message: 'codeInvalid' }]);
 });

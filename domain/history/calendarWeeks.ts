@@ -1,7 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
-import { getWeekStart, shiftDate } from '../time/calendar';
 import { isDateInRange } from '../posts/activityDate';
 import type { Post } from '../posts/post';
+import { getWeekStart, shiftDate } from '../time/calendar';
 import { filterCountedPosts } from './activityTotals';
 import { getPeriodRange, type Period } from './period';
 

@@ -45,7 +45,7 @@ export function isArchivedCase(moderationCase: ModerationCase): boolean {
 
 type AddedReports = ReportTarget & Pick<ModerationCase, 'ownerId' | 'reportIds' | 'openedAt'>;
 
-/** Adds reports to their target's `current` case. A missing or dismissed case starts afresh. */
+/** Adds reports to their target's `current` case. A missing or dismissed case starts again. */
 export function addReportsToCase(
   current: ModerationCase | undefined,
   reports: AddedReports,

@@ -27,7 +27,7 @@ const payoutSchema = z.object({
   attemptCount: z.int(),
   /** The earliest start of the next attempt. `null` once the payout is paid or failed. */
   nextAttemptAt: instantSchema.nullable(),
-  /** Part of Stripe's idempotency key. Stripe replays a refusal for as long as the key is the same. */
+  /** Part of Stripe's idempotency key. Stripe replays a rejection for as long as the key is the same. */
   keyIndex: z.int(),
   /** When an attempt last ended with no way to tell whether Stripe made the transfer. */
   unknownOutcomeAt: instantSchema.nullable(),

@@ -21,6 +21,6 @@ test.each([
   ['neither a landmark nor a label', {}],
   ['an invisible label', { label: '\u200b ' }],
   ['a label of 41 graphemes', { label: '𠮷'.repeat(41) }],
-])('placeInputSchema refuses %s', (_, fields) => {
+])('placeInputSchema rejects %s', (_, fields) => {
   expect(parsePlace(fields).success).toBe(false);
 });

@@ -31,7 +31,7 @@ export type PostContent = z.infer<typeof postContentSchema>;
 export const createPostContract = {
   name: 'createPost',
   input: postContentSchema.extend({
-    // The client creates `id`, so that a retry after a lost reply publishes once.
+    // The client creates `id`, so that a retry after a lost response publishes once.
     id: idSchema,
     composedAt: isoInstantSchema,
     // A retry with a higher value was edited in the outbox, and updates the published post.

@@ -6,7 +6,7 @@ export const DELETED_AUTHOR_ID = 'deleted';
 
 export const deleteAccountContract = { name: 'deleteAccount', input: z.null(), output: z.null() };
 
-/** Returns a profile without personal fields. It stays, so that an unexpired ID token is refused. */
+/** Returns a profile without personal fields. It stays, so that an unexpired ID token is rejected. */
 export function buildUserTombstone(id: string, deletedAt: Date): User {
   const fields = { id, displayName: '', prefecture: null, emailVerified: false };
   return { ...buildNewUser({ ...fields, createdAt: deletedAt }), status: 'deleted' };

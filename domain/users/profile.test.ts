@@ -13,6 +13,6 @@ test.each([
   ['21 graphemes', '𠮷'.repeat(21), 'displayNameTooLong'],
   ['unbounded combining marks', `ab${'\u0301'.repeat(1000)}`, 'displayNameTooLong'],
   ['a line break', 'Taro\nYamada', 'displayNameHasControlCharacter'],
-])('displayNameSchema refuses %s', (_description, name, expected) => {
+])('displayNameSchema rejects %s', (_description, name, expected) => {
   expect(displayNameSchema.safeParse(name).error.issues[0].message).toBe(expected);
 });

@@ -1,5 +1,5 @@
-import { setGlobalOptions } from 'firebase-functions/options';
 import { FUNCTIONS_REGION } from '@/domain/api/contract';
+import { setGlobalOptions } from 'firebase-functions/options';
 import { FUNCTION_DEFINITIONS } from './definitions';
 import type { ServerServices } from './runtime/services';
 
@@ -7,7 +7,7 @@ import type { ServerServices } from './runtime/services';
 export function createFunctions(services: ServerServices): Record<string, unknown> {
   setGlobalOptions({
     region: FUNCTIONS_REGION,
-    // An instance serves 80 requests at once, each of which can hold several copies of a 1 MB photo.
+    // An instance serves 80 requests concurrently, each of which can hold several copies of a 1 MB photo.
     memory: '512MiB',
     // Bounds the cost of the endpoints that need no App Check token.
     maxInstances: 10,

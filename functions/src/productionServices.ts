@@ -4,12 +4,12 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createAttestationGateway } from './attestation/attestationGateway';
 import { readOperatorEmail, readOperatorName } from './legal/operatorConfiguration';
 import { createSmtpMailer, readSmtpConfiguration } from './mail/smtpMailer';
-import { readHashKey } from './runtime/keyedHash';
 import { readStripeConfiguration } from './payouts/provider/stripeConfiguration';
 import { createStripeProvider } from './payouts/provider/stripeProvider';
 import { createProductionStores } from './purchases/stores/productionStores';
 import { createApnsSender, readApnsConfiguration } from './push/apnsSender';
 import { createFcmSender } from './push/fcmSender';
+import { readHashKey } from './runtime/keyedHash';
 import type { ServerServices } from './runtime/services';
 
 export function createProductionServices(app: App): ServerServices {

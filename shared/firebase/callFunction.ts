@@ -7,7 +7,7 @@ import type { FirebaseClients } from './firebaseClients';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 
-/** Calls a Cloud Function. Rejects with an ApiError, and at once when the device is offline. */
+/** Calls a Cloud Function. Rejects with an ApiError, and immediately when the device is offline. */
 export async function callFunction<Input extends z.ZodType, Output extends z.ZodType>(
   { functions }: FirebaseClients,
   contract: Contract<Input, Output>,

@@ -15,7 +15,7 @@ import { assertOnline } from '@/shared/network/connectivity';
 import { convertToApiError } from './convertToApiError';
 import type { FirebaseClients } from './firebaseClients';
 
-// Offline, Firestore answers from its empty memory cache as if no document existed. Every read
+// Offline, Firestore reads from its empty memory cache as if no document existed. Every read
 // goes through this module, which passes on only what the server has confirmed.
 
 export interface Observer<Value> {

@@ -8,10 +8,13 @@ import { createFirebaseClients } from './firebaseClients';
 // These tests render nothing. They need the native preset for the SDK's React Native build.
 
 const server = createServer((_request, response) => {
-  response.writeHead(reply.status, { 'content-type': 'application/json', connection: 'close' });
-  response.end(JSON.stringify(reply.body));
+  response.writeHead(nextResponse.status, {
+    'content-type': 'application/json',
+    connection: 'close',
+  });
+  response.end(JSON.stringify(nextResponse.body));
 });
-let reply;
+let nextResponse;
 
 beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
 afterAll(() => void server.close());
@@ -26,7 +29,7 @@ async function restartAuth() {
 }
 
 function setErrorReply(status, message) {
-  reply = { status, body: { error: { code: status, message } } };
+  nextResponse = { status, body: { error: { code: status, message } } };
 }
 
 describe.each([
@@ -36,7 +39,10 @@ describe.each([
   beforeEach(async () => {
     const tokens = { idToken: 'id', refreshToken: 'refresh', expiresIn };
     const refreshedTokens = { access_token: 'id', refresh_token: 'refresh', expires_in: expiresIn };
-    reply = { status: 200, body: { ...tokens, ...refreshedTokens, users: [{ localId: 'user' }] } };
+    nextResponse = {
+      status: 200,
+      body: { ...tokens, ...refreshedTokens, users: [{ localId: 'user' }] },
+    };
     await signInAnonymously(await restartAuth());
   });
 

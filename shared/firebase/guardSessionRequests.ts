@@ -5,7 +5,7 @@ const ENDED_SESSION_CODE = /"(INVALID_REFRESH_TOKEN|TOKEN_EXPIRED|USER_DISABLED|
 /**
  * At start-up the Auth SDK refreshes and looks up the stored user, and deletes it after any error
  * except a failed connection. That is an anonymous account's only credential. This turns each error
- * response that does not end the session (an outage, a quota, a refused key) into a failed
+ * response that does not end the session (an outage, a quota, a rejected key) into a failed
  * connection. It wraps the global `fetch`, because the SDK takes none as an option.
  */
 export function guardSessionRequests(): void {

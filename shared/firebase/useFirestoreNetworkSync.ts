@@ -5,7 +5,7 @@ import { useServices } from '@/shared/services/appServices';
 
 /**
  * On React Native, Firestore cannot observe the connection. Left alone, it waits out a backoff of up
- * to a minute after a reconnection, and refuses every read meanwhile.
+ * to a minute after a reconnection, and rejects every read meanwhile.
  */
 export function useFirestoreNetworkSync(): void {
   const { firestore } = useServices().firebase;

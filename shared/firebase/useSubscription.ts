@@ -14,7 +14,7 @@ export interface Subscription<Value> extends SubscriptionResult<Value> {
   retry: () => void;
 }
 
-/** Follows a listener while mounted. `subscribe` must be memoised: a new one starts afresh. */
+/** Subscribes to a listener while mounted. `subscribe` must be memoised: a new one starts again. */
 export function useSubscription<Value>(subscribe: Subscribe<Value>): Subscription<Value> {
   const [attempt, setAttempt] = useState(0);
   const [latest, setLatest] = useState<SubscriptionResult<Value> & { source: Subscribe<Value> }>();

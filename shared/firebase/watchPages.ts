@@ -31,7 +31,7 @@ interface LivePage<Item> {
 }
 
 /**
- * Follows a query with one listener per loaded page. Loading a page fixes the end of the one before
+ * Subscribes to a query with one listener per loaded page. Loading a page fixes the end of the one before
  * it, so that a later insertion or removal leaves no gap between the two.
  */
 export function watchPages<Item extends { id: string }>(

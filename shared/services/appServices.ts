@@ -8,8 +8,8 @@ import type { FileSharer } from './fileSharer/fileSharer';
 import type { FileStore } from './fileStore/fileStore';
 import type { MapProps } from './map/mapProps';
 import type { MediaStore } from './mediaStore/mediaStore';
-import type { SecureStore } from './secureStore/secureStore';
 import type { PushService } from './push/pushService';
+import type { SecureStore } from './secureStore/secureStore';
 
 /** What only a phone provides. The browser preview and the tests hand in stand-ins. */
 export interface DeviceServices {

@@ -5,7 +5,7 @@ import { getCardsInOrder } from '../support/app/timeline';
 import { createTestPost } from '../support/posts';
 import { createTestUser } from '../support/users';
 
-test('an anonymous newcomer posts 60 minutes, and sees it first with +16 points and rank C', async () => {
+test('an anonymous newUser posts 60 minutes, and sees it first with +16 points and rank C', async () => {
   await createTestPost(await createTestUser(), { text: 'An earlier activity' });
   await launchApp();
 

@@ -64,17 +64,17 @@ test('a deletion of 1,000 posts that is interrupted halfway leaves nothing of th
 });
 
 test("a deletion leaves another member's points, balances and counts right", async () => {
-  const { user, neighbor, neighborPost } = await createFullAccount();
+  const { user, otherUser, otherPost } = await createFullAccount();
 
   await runDeletion(user);
 
-  await expectHeroPoints(neighbor, 17);
-  await expectBalances(neighbor, { supportBalance: 200, receivedBalance: 50 });
-  expect(await readDocument(POSTS, neighborPost.id)).toMatchObject({
+  await expectHeroPoints(otherUser, 17);
+  await expectBalances(otherUser, { supportBalance: 200, receivedBalance: 50 });
+  expect(await readDocument(POSTS, otherPost.id)).toMatchObject({
     likeCount: 0,
     commentCount: 2,
   });
-  expect(await readDocument(STATISTICS, neighbor.id)).toMatchObject({ likeCount: 0, tipCount: 1 });
+  expect(await readDocument(STATISTICS, otherUser.id)).toMatchObject({ likeCount: 0, tipCount: 1 });
 });
 
 test('a deletion keeps the ledger rows without their user', async () => {
@@ -109,7 +109,7 @@ test('finishAccountDeletions removes what a like wrote after the first run', asy
   expect(await findDocumentsWithUid(user)).toEqual([]);
 });
 
-test('deleteAccount refuses while a payout is pending', async () => {
+test('deleteAccount rejects while a payout is pending', async () => {
   const user = await createHero(1_000);
   await cashOutPoints(server, user.id, 1_000);
 

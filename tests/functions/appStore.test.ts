@@ -77,7 +77,7 @@ test.each([
   ],
   ['a receipt under another root', () => untrustedSigner.signPayload(buildTransaction())],
   ["another app's receipt", () => signTransaction({ bundleId: 'com.example.other' })],
-])('the App Store verifier refuses %s', async (_name, buildReceipt) => {
+])('the App Store verifier rejects %s', async (_name, buildReceipt) => {
   await expect(submitReceipt(buildReceipt())).rejects.toMatchObject({ code: 'receipt-invalid' });
 });
 
@@ -89,7 +89,7 @@ test.each([
   ],
   ['a receipt without a buyer', { appAccountToken: undefined }, 'receipt-account-mismatch'],
   ["a member's sandbox receipt", { environment: 'Sandbox' }, 'test-purchase-refused'],
-])('verifyReceipt refuses %s from the App Store', async (_name, overrides, code) => {
+])('verifyReceipt rejects %s from the App Store', async (_name, overrides, code) => {
   await expect(submitReceipt(signTransaction(overrides))).rejects.toMatchObject({ code });
 });
 
@@ -129,7 +129,7 @@ describe('receiveAppStoreNotification', () => {
     await expectBalances(buyer, { supportBalance: 525 });
   });
 
-  test('refuses a notification under another root', async () => {
+  test('rejects a notification under another root', async () => {
     const status = await sendNotification(
       'REFUND',
       { revocationDate: REFUND_TIME },

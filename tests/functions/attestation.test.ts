@@ -48,14 +48,14 @@ describe('exchangeProof', () => {
     return postJson('exchangeProof', { challenge, proof });
   }
 
-  test('refuses a replayed challenge', async () => {
+  test('rejects a replayed challenge', async () => {
     const { challenge } = await postJson('issueChallenge', {});
     expect(await submitProof(challenge)).toEqual(ISSUED_TOKEN);
 
     expect(await submitProof(challenge)).toMatchObject({ code: 'challenge-invalid' });
   });
 
-  test('refuses a challenge after 5 minutes', async () => {
+  test('rejects a challenge after 5 minutes', async () => {
     setServerTime('2027-03-10T10:00:00Z');
     const { challenge } = await postJson('issueChallenge', {});
 
@@ -64,11 +64,11 @@ describe('exchangeProof', () => {
     expect(await submitProof(challenge)).toMatchObject({ code: 'challenge-invalid' });
   });
 
-  test('refuses a challenge that it did not issue', async () => {
+  test('rejects a challenge that it did not issue', async () => {
     expect(await submitProof('0'.repeat(64))).toMatchObject({ code: 'challenge-invalid' });
   });
 
-  test('refuses a body without a proof', async () => {
+  test('rejects a body without a proof', async () => {
     const { challenge } = await postJson('issueChallenge', {});
 
     expect(await postJson('exchangeProof', { challenge })).toMatchObject({ code: 'invalid-input' });
@@ -115,7 +115,7 @@ describe('attestAndroidDevice', () => {
     await expect(attestWithVerdict({}, prepareProvider)).rejects.toMatchObject(REJECTION);
   });
 
-  test.each([429, 503])('reports an outage when Google answers %i', async (status) => {
+  test.each([429, 503])('reports an outage when Google returns %i', async (status) => {
     await expect(attestWithVerdict({ status })).rejects.toMatchObject({
       code: 'provider-unavailable',
     });

@@ -37,7 +37,7 @@ test.each([
     'a comment',
     () => user.call(createComment, { id: randomUUID(), postId, replyTargetId: null, text }),
   ],
-])('%s with a blocked term is refused, and the term is named', async (_, sendRequest) => {
+])('%s with a blocked term is rejected, and the term is named', async (_, sendRequest) => {
   await expect(sendRequest()).rejects.toMatchObject({
     code: 'blocked-term',
     values: { term: 'scam' },

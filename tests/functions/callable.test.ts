@@ -10,7 +10,7 @@ import { createCaller, createTestUser } from '../support/users';
 
 const profileInput = { displayName: 'Aoi', prefecture: null };
 
-test('a callable refuses a signed-out request', async () => {
+test('a callable rejects a signed-out request', async () => {
   const request = { identity: null, data: buildPostInput(), headers: {} };
 
   await expect(createPost.execute(server, request)).rejects.toMatchObject({
@@ -18,13 +18,13 @@ test('a callable refuses a signed-out request', async () => {
   });
 });
 
-test('a callable refuses a caller without a profile', async () => {
+test('a callable rejects a caller without a profile', async () => {
   await expect(createCaller().call(createPost, buildPostInput())).rejects.toMatchObject({
     code: 'profile-required',
   });
 });
 
-test.each(['suspended', 'deleted'])('a callable refuses a %s user', async (status) => {
+test.each(['suspended', 'deleted'])('a callable rejects a %s user', async (status) => {
   const user = await createTestUser();
   await writeDocument(USERS, user.id, { status });
 
@@ -37,7 +37,7 @@ test.each([
   { callable: requestPayout, email: 'aoi@example.com' },
   { callable: sendTip, email: 'aoi@example.com' },
   { callable: verifyLinkCode, email: undefined },
-])('$callable.name refuses the ID token of a revoked session', async ({ callable, email }) => {
+])('$callable.name rejects the ID token of a revoked session', async ({ callable, email }) => {
   const { id: uid } = await createTestUser({ email });
   const caller = createCaller({ uid, signedInAt: new Date(0) });
   await server.auth.revokeRefreshTokens(uid);
@@ -55,7 +55,7 @@ describe('a callable whose dailyLimit is used up', () => {
       await caller.call(createProfile, profileInput);
   });
 
-  test('refuses the next call', async () => {
+  test('rejects the next call', async () => {
     await expect(caller.call(createProfile, profileInput)).rejects.toMatchObject({
       code: 'rate-limited',
     });

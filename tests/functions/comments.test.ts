@@ -93,13 +93,13 @@ test('createComment accepts 300 graphemes', async () => {
 test.each([
   ['commentRequired', '\u3000\u200B'],
   ['commentTooLong', '𠮷'.repeat(301)],
-])('createComment refuses text with %s', async (expected, text) => {
+])('createComment rejects text with %s', async (expected, text) => {
   await expect(createTestComment(commenter, post, { text })).rejects.toMatchObject({
     values: { text: expected },
   });
 });
 
-test('createComment refuses a hidden post', async () => {
+test('createComment rejects a hidden post', async () => {
   await changeTestPost(author, post, HIDDEN_BY_REPORTS);
 
   await expect(createTestComment(commenter, post)).rejects.toMatchObject({
@@ -107,7 +107,7 @@ test('createComment refuses a hidden post', async () => {
   });
 });
 
-test("createComment refuses another author's id", async () => {
+test("createComment rejects another author's id", async () => {
   const { id } = await createTestComment(commenter, post);
 
   await expect(createTestComment(replier, post, { id })).rejects.toMatchObject({
@@ -115,7 +115,7 @@ test("createComment refuses another author's id", async () => {
   });
 });
 
-test("createComment refuses a user whom the post's author blocks", async () => {
+test("createComment rejects a user whom the post's author blocks", async () => {
   await writeDocument(
     BLOCKS,
     getBlockId(author.id, commenter.id),
@@ -125,7 +125,7 @@ test("createComment refuses a user whom the post's author blocks", async () => {
   await expect(createTestComment(commenter, post)).rejects.toMatchObject({ code: 'blocked' });
 });
 
-describe('createComment refuses a reply', () => {
+describe('createComment rejects a reply', () => {
   let root;
 
   beforeEach(async () => {
@@ -168,7 +168,7 @@ test('deleteComment leaves the text in no document', async () => {
   expect(await readDocuments(NOTIFICATIONS)).toEqual([]);
 });
 
-test("deleteComment refuses another user's comment", async () => {
+test("deleteComment rejects another user's comment", async () => {
   const comment = await createTestComment(commenter, post);
 
   await expect(author.call(deleteComment, { commentId: comment.id })).rejects.toMatchObject({

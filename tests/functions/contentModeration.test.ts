@@ -38,13 +38,13 @@ describe('a decision on an auto-hidden post', () => {
     await addReports(target, 3);
   });
 
-  test('is refused for a member', async () => {
+  test('is rejected for a member', async () => {
     await expect(decideCase(await createTestUser(), target, 'hide')).rejects.toMatchObject({
       code: 'permission-denied',
     });
   });
 
-  test('is refused for a moderator who wrote the post', async () => {
+  test('is rejected for a moderator who wrote the post', async () => {
     await writeDocument(USERS, author.id, { role: 'moderator' });
 
     await expect(decideCase(author, target, 'dismiss')).rejects.toMatchObject({
@@ -89,7 +89,7 @@ describe('a decision on an auto-hidden post', () => {
     },
   );
 
-  test('two moderators acting at once apply one decision', async () => {
+  test('two moderators acting concurrently apply one decision', async () => {
     const otherModerator = await createTestModerator();
     const { id: caseId, revision } = await readCase(target);
 

@@ -43,7 +43,7 @@ test('createPost saves six simultaneous posts and awards five', async () => {
   await expectHeroPoints(author, 80);
 });
 
-test('createPost answers each replay alike and awards once', async () => {
+test('createPost returns the same result for each replay and awards once', async () => {
   const results = await Promise.all(Array.from({ length: 4 }, () => publishPost({ id: 'same' })));
 
   expect(results).toEqual(Array(4).fill({ pointsAwarded: 16 }));
@@ -56,7 +56,7 @@ test('createPost counts replays as one post against the daily cap', async () => 
   expect(await publishPost()).toEqual({ pointsAwarded: 16 });
 });
 
-test("createPost refuses the id of another author's post", async () => {
+test("createPost rejects the id of another author's post", async () => {
   const { id } = await createTestPost(await createTestUser());
 
   await expect(publishPost({ id })).rejects.toMatchObject({ code: 'id-conflict' });
@@ -89,7 +89,7 @@ test.each([
   ['2027-03-02', '2027-03-09T23:50:00Z', 'activity-date-out-of-range'],
   ['2027-03-11', '2027-03-11T00:00:00Z', 'activity-date-out-of-range'],
   ['2027-02-07', '2027-02-07T00:00:00Z', 'queued-post-expired'],
-])('createPost refuses activityDate %s composed at %s', async (activityDate, composedAt, code) => {
+])('createPost rejects activityDate %s composed at %s', async (activityDate, composedAt, code) => {
   await expect(publishPost({ activityDate, composedAt })).rejects.toMatchObject({ code });
 });
 
@@ -135,7 +135,7 @@ test.each([[[0, 1, 2]], [[0, 2, 1]], [[2, 1, 0]]])(
   },
 );
 
-test('createPost answers an edited replay with the new points', async () => {
+test('createPost responds to an edited replay with the new points', async () => {
   await publishPost({ id: 'same' });
 
   expect(await publishPost({ id: 'same', outboxRevision: 1, minutes: 120 })).toEqual({
@@ -143,7 +143,7 @@ test('createPost answers an edited replay with the new points', async () => {
   });
 });
 
-test('createPost refuses a request that arrives after cancelPost', async () => {
+test('createPost rejects a request that arrives after cancelPost', async () => {
   await author.call(cancelPost, { postId: 'late' });
 
   await expect(publishPost({ id: 'late' })).rejects.toMatchObject({ code: 'post-unavailable' });

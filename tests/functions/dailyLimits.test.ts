@@ -13,12 +13,15 @@ test.each([
   { callable: setLike, dailyLimit: 2_000 },
   { callable: createComment, dailyLimit: 500 },
   { callable: createReport, dailyLimit: 50 },
-])('$callable.name admits exactly $dailyLimit calls a day', async ({ callable, dailyLimit }) => {
-  const { caller, input } = await CALL_ARRANGERS[callable.name]();
-  const counterId = `${caller.id}_${callable.name}_${getJstDate(server.getNow())}`;
-  await server.firestore.doc(`rateLimits/${counterId}`).set({ callCount: dailyLimit - 1 });
+])(
+  '$callable.name authorises exactly $dailyLimit calls a day',
+  async ({ callable, dailyLimit }) => {
+    const { caller, input } = await CALL_ARRANGERS[callable.name]();
+    const counterId = `${caller.id}_${callable.name}_${getJstDate(server.getNow())}`;
+    await server.firestore.doc(`rateLimits/${counterId}`).set({ callCount: dailyLimit - 1 });
 
-  await caller.call(callable, input);
+    await caller.call(callable, input);
 
-  await expect(caller.call(callable, input)).rejects.toMatchObject({ code: 'rate-limited' });
-});
+    await expect(caller.call(callable, input)).rejects.toMatchObject({ code: 'rate-limited' });
+  },
+);

@@ -181,10 +181,10 @@ test('a createPost retry does not publish a deleted post again', async () => {
   await expectHeroPoints(author, 0);
 });
 
-test("deletePost refuses another member's post", async () => {
+test("deletePost rejects another member's post", async () => {
   await expect(deleteAs(member)).rejects.toMatchObject({ code: 'permission-denied' });
 });
 
-test('deletePost refuses an unknown id', async () => {
+test('deletePost rejects an unknown id', async () => {
   await expect(deleteAs(author, 'unknown')).rejects.toMatchObject({ code: 'post-unavailable' });
 });

@@ -61,7 +61,7 @@ test('registerDeviceToken moves a token to the latest account', async () => {
   expect(await readDocuments(DEVICE_TOKENS)).toMatchObject([{ userId: otherUser.id }]);
 });
 
-test('registerDeviceToken refuses a token with a slash', async () => {
+test('registerDeviceToken rejects a token with a slash', async () => {
   await expect(user.call(registerDeviceToken, { ...IPHONE, token: 'a/b' })).rejects.toMatchObject({
     code: 'invalid-input',
   });

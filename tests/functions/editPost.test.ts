@@ -69,7 +69,7 @@ test('editPost keeps a capped post at 0 points', async () => {
 });
 
 test.each(['2027-01-12', '2027-02-20'])(
-  'editPost refuses %s, outside the original window',
+  'editPost rejects %s, outside the original window',
   async (activityDate) => {
     setServerTime(FEBRUARY);
 
@@ -101,13 +101,13 @@ test('editPost deletes the upload of a removed photo', async () => {
 test.each([
   ['hidden', 'post-hidden'],
   ['deleted', 'post-unavailable'],
-])('editPost refuses a %s post', async (status, code) => {
+])('editPost rejects a %s post', async (status, code) => {
   await changeTestPost(author, post, { status });
 
   await expect(submitEdit({ text: 'Edited' })).rejects.toMatchObject({ code });
 });
 
-test("editPost refuses another author's post", async () => {
+test("editPost rejects another author's post", async () => {
   await expect(submitEdit({ text: 'Edited' }, await createTestUser())).rejects.toMatchObject({
     code: 'permission-denied',
   });

@@ -49,7 +49,7 @@ test('a sign-in does not reach an account that holds the address unverified', as
   expect(await submitSignInCode(EMAIL, await receiveSignInCode(EMAIL))).not.toBe(holder.uid);
 });
 
-test('a sign-in refuses an account whose deletion has started', async () => {
+test('a sign-in rejects an account whose deletion has started', async () => {
   const user = await createTestUser({ email: EMAIL });
   await writeDocument(USERS, user.id, { status: 'deleted' });
   const code = await receiveSignInCode(EMAIL);
@@ -172,7 +172,7 @@ describe('a code', () => {
   });
 });
 
-test('a request that met an SMTP outage can be repeated at once', async () => {
+test('a request that met an SMTP outage can be repeated immediately', async () => {
   stopSmtpServer();
   await expect(receiveSignInCode(EMAIL)).rejects.toMatchObject({ code: 'mail-not-sent' });
 

@@ -1,5 +1,5 @@
-import express from 'express';
 import { once } from 'node:events';
+import express from 'express';
 import { USERS } from '@/domain/users/user';
 import { FUNCTION_DEFINITIONS } from '@/functions/src/definitions';
 import { server, writeDocument } from '../support/server';
@@ -25,26 +25,26 @@ beforeAll(async () => {
 
 afterAll(() => httpServer.close());
 
-test.each(callables)('$name refuses a request without an App Check token', async ({ name }) => {
+test.each(callables)('$name rejects a request without an App Check token', async ({ name }) => {
   const response = await fetch(`http://127.0.0.1:${httpServer.address().port}/${name}`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify({ data: null }),
   });
 
-  // A refusal by the wrapper or the handler would also carry `details`.
+  // A rejection by the wrapper or the handler would also carry `details`.
   expect(await response.json()).toEqual({
     error: { status: 'UNAUTHENTICATED', message: 'Unauthenticated' },
   });
 });
 
-test.each(accountCallables)('$name refuses a signed-out request', async ({ execute }) => {
+test.each(accountCallables)('$name rejects a signed-out request', async ({ execute }) => {
   await expect(execute(server, { identity: null, data: null, headers: {} })).rejects.toMatchObject({
     code: 'unauthenticated',
   });
 });
 
-test.each(accountCallables)('$name refuses a deleted user', async (callable) => {
+test.each(accountCallables)('$name rejects a deleted user', async (callable) => {
   const user = await createTestUser();
   await writeDocument(USERS, user.id, { status: 'deleted' });
 

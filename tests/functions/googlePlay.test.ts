@@ -1,6 +1,6 @@
+import { once } from 'node:events';
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import express from 'express';
-import { once } from 'node:events';
 import { PURCHASES } from '@/domain/money/purchase';
 import { getAccountToken } from '@/functions/src/purchases/identifiers';
 import { createGooglePlay } from '@/functions/src/purchases/stores/googlePlay';
@@ -91,7 +91,7 @@ test('verifyReceipt credits and consumes a Google Play purchase', async () => {
   expect(play.isConsumed).toBe(true);
 });
 
-test("the Google Play verifier refuses the fake billing's receipt", async () => {
+test("the Google Play verifier rejects the fake billing's receipt", async () => {
   await expect(submitReceipt(buildReceiptInput(buyer).receipt)).rejects.toMatchObject({
     code: 'receipt-invalid',
   });
@@ -109,7 +109,7 @@ test.each([
     'test-purchase-refused',
   ],
   ['a quantity of 2', { quantity: 2 }, 'receipt-invalid'],
-])('verifyReceipt refuses %s, and leaves it unconsumed', async (_name, overrides, code) => {
+])('verifyReceipt rejects %s, and leaves it unconsumed', async (_name, overrides, code) => {
   play.purchase = buildPurchase(overrides);
 
   await expect(submitReceipt()).rejects.toMatchObject({ code });

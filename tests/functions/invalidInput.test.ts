@@ -24,7 +24,7 @@ const VALUES_BY_TYPE = {
   object: { length: 1 },
 };
 
-/** By JSON type: the values that every field of that type refuses. */
+/** By JSON type: the values that every field of that type rejects. */
 const INVALID_VALUES = {
   string: {
     '8 MB of text': 'a'.repeat(8_000_000),
@@ -60,7 +60,7 @@ const EXTREME_VALUES = {
   number: { zero: 0, 'a negative integer': -1, 'the largest integer': Number.MAX_SAFE_INTEGER },
 };
 
-/** The codes that name bad input. Any other refusal could hide a missing check. */
+/** The codes that name bad input. Any other rejection could hide a missing check. */
 const INPUT_ERROR_CODES = ['invalid-input', 'photo-invalid', 'photo-too-large'];
 
 function getJsonType(value) {
@@ -112,10 +112,10 @@ describe.each(CALLABLES)('$name', (callable) => {
     expect(CALL_ARRANGERS).toHaveProperty(callable.name);
   });
 
-  test('refuses a wrong type, an oversized value, a lone surrogate and a malformed id in each field', async () => {
+  test('rejects a wrong type, an oversized value, a lone surrogate and a malformed id in each field', async () => {
     const { validInput, results } = await callWithMutations(callable, getInvalidValues);
 
-    // Otherwise the refusals could have another cause, or leave a field out.
+    // Otherwise the rejections could have another cause, or leave a field out.
     expect(callable.inputSchema.safeParse(validInput).error).toBeUndefined();
     expect(Object.keys(validInput ?? {}).sort()).toEqual(
       Object.keys(callable.inputSchema.shape ?? {}).sort(),
@@ -123,7 +123,7 @@ describe.each(CALLABLES)('$name', (callable) => {
     expect(results.filter(({ outcome }) => !INPUT_ERROR_CODES.includes(outcome))).toEqual([]);
   });
 
-  test('answers an extreme or missing value in each field without an internal error', async () => {
+  test('responds to an extreme or missing value in each field without an internal error', async () => {
     const { results } = await callWithMutations(callable, getExtremeValues);
 
     expect(results.filter(({ outcome }) => outcome.startsWith('internal'))).toEqual([]);

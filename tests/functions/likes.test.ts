@@ -79,11 +79,11 @@ test('setLike loses none of 200 simultaneous likes', async () => {
   await expectHeroPoints(author, 216);
 });
 
-test('setLike refuses a self-like', async () => {
+test('setLike rejects a self-like', async () => {
   await expect(likePost(author, post)).rejects.toMatchObject({ code: 'self-like' });
 });
 
-test.each(['hidden', 'deleted'])('setLike refuses a %s post', async (status) => {
+test.each(['hidden', 'deleted'])('setLike rejects a %s post', async (status) => {
   await changeTestPost(author, post, { status });
 
   await expect(likePost(liker, post)).rejects.toMatchObject({ code: 'post-unavailable' });

@@ -1,5 +1,5 @@
-import * as fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
+import * as fc from 'fast-check';
 import { cashOutPoints, refundPurchase, tipUser } from '@/dev/billing/moneyActions';
 import { ApiError } from '@/domain/api/errors';
 import { POINT_PACKS } from '@/domain/money/packs';
@@ -25,7 +25,7 @@ const userIndex = fc.constantFrom(0, 1);
 const pack = fc.constantFrom(...POINT_PACKS);
 const stripeSettings = fc.record({
   status: fc.constantFrom('active', 'restricted'),
-  transferFault: fc.constantFrom(null, 'outage', 'lost-reply', 'server-error', 'underfunded'),
+  transferFault: fc.constantFrom(null, 'outage', 'lost-response', 'server-error', 'underfunded'),
 });
 
 const operation = fc.oneof(

@@ -16,7 +16,7 @@ test('grant-moderator finds a member by their address as typed', async () => {
   expect(await user.readProfile()).toMatchObject({ role: 'moderator' });
 });
 
-test('grant-moderator refuses an anonymous member', async () => {
+test('grant-moderator rejects an anonymous member', async () => {
   const user = await createTestUser();
 
   await expect(runCommand('grant-moderator', user.id)).rejects.toThrow('needs a verified e-mail');

@@ -1,7 +1,7 @@
-import { focusManager } from '@tanstack/react-query';
-import { array, assert, asyncProperty, constantFrom, nat, record } from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { setImmediate as flushPromises } from 'node:timers/promises';
+import { focusManager } from '@tanstack/react-query';
+import { array, assert, asyncProperty, constantFrom, nat, record } from 'fast-check';
 import { createMemoryFileStore } from '@/dev/standIns/memoryFileStore';
 import { ApiError } from '@/domain/api/errors';
 import { buildUploadUrl } from '@/domain/media/uploadUrl';
@@ -11,10 +11,10 @@ import {
   discardQueuedPost,
   enqueuePost,
   reviseQueuedPost,
-} from '@/features/outbox/services/outboxActions';
-import { startOutboxSender } from '@/features/outbox/services/outboxSender';
-import { getOutbox } from '@/features/outbox/services/outboxStore';
-import { createOutboxTransport } from '@/features/outbox/services/outboxTransport';
+} from '@/features/composer/outbox/outboxActions';
+import { startOutboxSender } from '@/features/composer/outbox/outboxSender';
+import { getOutbox } from '@/features/composer/outbox/outboxStore';
+import { createOutboxTransport } from '@/features/composer/outbox/outboxTransport';
 import { removePhoto } from '@/functions/src/media/removePhoto';
 import { uploadPhoto } from '@/functions/src/media/uploadPhoto';
 import { UPLOADS } from '@/functions/src/media/uploads';
@@ -34,7 +34,7 @@ import { createTestUser } from '../support/users';
 jest.mock('@/shared/firebase/callFunction');
 
 const CALLABLES = { cancelPost, createPost, deletePost, removePhoto, uploadPhoto };
-const NO_REPLY = new ApiError('unreachable', 'no reply');
+const NO_REPLY = new ApiError('unreachable', 'no response');
 
 let author;
 let device;

@@ -75,7 +75,7 @@ describe('receiveStripeEvent, after Stripe restricts an enabled account,', () =>
       'no signature',
       () => ({ ...buildAccountEvent(hero.providerAccountId, webhookSecret), headers: {} }),
     ],
-  ])('refuses an event with %s', async (_name, buildEvent) => {
+  ])('rejects an event with %s', async (_name, buildEvent) => {
     expect(await sendEvent(buildEvent())).toBe(400);
     expect(await readStatus(hero)).toBe('enabled');
   });

@@ -54,7 +54,7 @@ describe('requestPayout', () => {
     await expectBalances(hero, { receivedBalance: 1_500 });
   });
 
-  test('refuses 999 points', async () => {
+  test('rejects 999 points', async () => {
     await expect(cashOutPoints(server, hero.id, 999)).rejects.toMatchObject({
       code: 'invalid-input',
     });
@@ -73,7 +73,7 @@ describe('requestPayout', () => {
     ['a restricted account', PAYOUT_ACCOUNTS, { status: 'restricted' }, 'payout-account-required'],
     ['a wallet with test points', WALLETS, { hasTestPoints: true }, 'reviewer-restricted'],
     ['a suspended user', USERS, { status: 'suspended' }, 'account-suspended'],
-  ])('refuses %s', async (_name, collection, fields, code) => {
+  ])('rejects %s', async (_name, collection, fields, code) => {
     await writeDocument(collection, hero.id, fields);
 
     await expect(cashOutPoints(server, hero.id, 1_500)).rejects.toMatchObject({ code });
@@ -126,7 +126,7 @@ describe('processPayout', () => {
     },
   );
 
-  test.each(['outage', 'rate-limit', 'lost-reply', 'underfunded'])(
+  test.each(['outage', 'rate-limit', 'lost-response', 'underfunded'])(
     'pays once on the retry after the fault %s',
     async (fault) => {
       await processWithFault(fault);
@@ -137,7 +137,7 @@ describe('processPayout', () => {
     },
   );
 
-  test.each(['lost-reply', 'server-error'])(
+  test.each(['lost-response', 'server-error'])(
     'pays once after the fault %s and the expiry of the key',
     async (fault) => {
       await processWithFault(fault);

@@ -23,7 +23,7 @@ describe('servePhoto', () => {
     expect(await response.text()).toContain('WEBP');
   });
 
-  test('answers 404 only while the post is hidden', async () => {
+  test('returns 404 only while the post is hidden', async () => {
     const { author, post, url } = await publishPhoto();
 
     await changeTestPost(author, post, HIDDEN);
@@ -33,13 +33,13 @@ describe('servePhoto', () => {
     expect((await requestPhoto(url)).status).toBe(200);
   });
 
-  test('answers 404 for an upload that nothing uses', async () => {
+  test('returns 404 for an upload that nothing uses', async () => {
     const url = await uploadTestPhoto(await createTestUser());
 
     expect((await requestPhoto(url)).status).toBe(404);
   });
 
-  test('answers 404 for an unknown variant', async () => {
+  test('returns 404 for an unknown variant', async () => {
     const { url } = await publishPhoto();
 
     expect((await requestPhoto(url, 'original')).status).toBe(404);
@@ -49,7 +49,7 @@ describe('servePhoto', () => {
     [200, { status: 'active' }],
     [404, { isUnderReview: true }],
     [404, { status: 'suspended' }],
-  ])('answers %i for the avatar of a user with %j', async (expected, fields) => {
+  ])('returns %i for the avatar of a user with %j', async (expected, fields) => {
     const user = await createTestUser();
     const avatarUrl = await uploadTestPhoto(user);
     await user.call(updateProfile, { displayName: 'Aoi', prefecture: null, avatarUrl });
@@ -82,7 +82,7 @@ describe('getHiddenPhoto', () => {
   });
 
   test.each([{ role: 'member' }, { role: 'moderator', status: 'suspended' }])(
-    'refuses a user with %j',
+    'rejects a user with %j',
     async (fields) => {
       const user = await createTestUser();
       await writeDocument(USERS, user.id, fields);

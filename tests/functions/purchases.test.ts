@@ -29,7 +29,7 @@ test('preparePurchase returns an account token that is a UUID', async () => {
   expect(accountToken).toMatch(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
 });
 
-test('preparePurchase refuses an anonymous member', async () => {
+test('preparePurchase rejects an anonymous member', async () => {
   const member = await createTestUser();
 
   await expect(member.call(preparePurchase, null)).rejects.toMatchObject({
@@ -59,7 +59,7 @@ test('verifyReceipt credits simultaneous copies of a receipt once', async () => 
 test.each([
   ['an unknown product', { productId: 'points_9999' }, 'receipt-invalid'],
   ['a test purchase', { isTest: true }, 'test-purchase-refused'],
-])('verifyReceipt refuses %s', async (_name, overrides, code) => {
+])('verifyReceipt rejects %s', async (_name, overrides, code) => {
   await expect(
     buyer.call(verifyReceipt, buildReceiptInput(buyer, overrides)),
   ).rejects.toMatchObject({ code });

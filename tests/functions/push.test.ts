@@ -147,7 +147,7 @@ describe('onNotificationWritten', () => {
     expect(await readDocuments(DEVICE_TOKENS)).toEqual([]);
   });
 
-  test("logs one gateway's refusal, keeps its token and sends through the other", async () => {
+  test("logs one gateway's rejection, keeps its token and sends through the other", async () => {
     await user.call(registerDeviceToken, PIXEL);
     pushSenders.ios.sendMessage = () => Promise.reject(new Error('BadDeviceToken'));
 

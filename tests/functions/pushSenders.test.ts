@@ -1,7 +1,7 @@
-import { initializeApp } from 'firebase-admin/app';
 import { generateKeyPairSync, randomUUID, verify } from 'node:crypto';
 import { Agent } from 'node:https';
 import { connect } from 'node:tls';
+import { initializeApp } from 'firebase-admin/app';
 import { createApnsSender, readApnsConfiguration } from '@/functions/src/push/apnsSender';
 import { createFcmSender } from '@/functions/src/push/fcmSender';
 import { TransientPushError } from '@/functions/src/push/pushSender';

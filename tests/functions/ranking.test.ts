@@ -105,7 +105,7 @@ test.each([ALL_TIME_PERIOD, '2027-03'])(
 );
 
 test.each([{ period: '2027-13' }, { period: 'all/scores' }, { prefecture: '48' }])(
-  'getOwnPosition refuses %j',
+  'getOwnPosition rejects %j',
   async (scope) => {
     await expect(fetchPosition(await createTestUser(), scope)).rejects.toMatchObject({
       code: 'invalid-input',

@@ -39,7 +39,7 @@ test('sendTip debits, counts and notifies once for a repeated key', async () => 
   ]);
 });
 
-test('sendTip refuses a used key with another amount', async () => {
+test('sendTip rejects a used key with another amount', async () => {
   await sendTestTip({ id: 'key' });
 
   await expect(sendTestTip({ id: 'key', amount: 10 })).rejects.toMatchObject({
@@ -48,7 +48,7 @@ test('sendTip refuses a used key with another amount', async () => {
   });
 });
 
-test("sendTip refuses another sender's key", async () => {
+test("sendTip rejects another sender's key", async () => {
   const otherSender = await createSupporter(100);
   await tipUser(server, otherSender.id, { id: 'key', toId: recipient.id, amount: 60 });
 
@@ -74,11 +74,11 @@ test.each([
   },
 );
 
-test.each([0, -5, 1.5, 10_001])('sendTip refuses the amount %d', async (amount) => {
+test.each([0, -5, 1.5, 10_001])('sendTip rejects the amount %d', async (amount) => {
   await expect(sendTestTip({ amount })).rejects.toMatchObject({ code: 'invalid-input' });
 });
 
-test('sendTip refuses a tip to oneself', async () => {
+test('sendTip rejects a tip to oneself', async () => {
   await expect(sendTestTip({ toId: sender.id })).rejects.toMatchObject({ code: 'self-tip' });
 });
 
@@ -94,20 +94,20 @@ test('sendTip does not spend received points', async () => {
 test.each([
   [{ emailVerified: false }, 'email-required'],
   [{ status: 'suspended' }, 'account-suspended'],
-])('sendTip refuses a sender with %j', async (fields, code) => {
+])('sendTip rejects a sender with %j', async (fields, code) => {
   await writeDocument(USERS, sender.id, fields);
 
   await expect(sendTestTip()).rejects.toMatchObject({ code });
 });
 
-test.each(['suspended', 'deleted'])('sendTip refuses a %s recipient', async (status) => {
+test.each(['suspended', 'deleted'])('sendTip rejects a %s recipient', async (status) => {
   await writeDocument(USERS, recipient.id, { status });
 
   await expect(sendTestTip()).rejects.toMatchObject({ code: 'recipient-unavailable' });
 });
 
 test.each(['sender', 'recipient'])(
-  'sendTip refuses a tip after a block by the %s',
+  'sendTip rejects a tip after a block by the %s',
   async (blocker) => {
     const userIds = blocker === 'sender' ? [sender.id, recipient.id] : [recipient.id, sender.id];
     await writeDocument(BLOCKS, getBlockId(...userIds), { userIds });
@@ -116,7 +116,7 @@ test.each(['sender', 'recipient'])(
   },
 );
 
-test('sendTip refuses a tip on a hidden post', async () => {
+test('sendTip rejects a tip on a hidden post', async () => {
   const post = await createTestPost(recipient);
   await changeTestPost(recipient, post, { status: 'hidden' });
 
@@ -126,7 +126,7 @@ test('sendTip refuses a tip on a hidden post', async () => {
 });
 
 test.each(['sender', 'recipient'])(
-  'sendTip refuses a tip when only the %s is a reviewer',
+  'sendTip rejects a tip when only the %s is a reviewer',
   async (reviewer) => {
     const services = replaceStores({ reviewerIds: [{ sender, recipient }[reviewer].id] });
 

@@ -44,7 +44,7 @@ test('updateProfile deletes a removed avatar', async () => {
   expect(await readDocuments(UPLOADS)).toEqual([]);
 });
 
-test("updateProfile refuses another user's upload", async () => {
+test("updateProfile rejects another user's upload", async () => {
   const [user, other] = await createTestUsers(2);
   const input = { ...PROFILE, avatarUrl: await uploadTestPhoto(other) };
 

@@ -79,7 +79,7 @@ test('hide also hides what they post afterwards', async () => {
   });
 });
 
-test('suspend refuses their writes', async () => {
+test('suspend rejects their writes', async () => {
   await decideUserCase('suspend');
 
   await expect(createTestPost(author)).rejects.toMatchObject({ code: 'account-suspended' });

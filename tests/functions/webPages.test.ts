@@ -1,5 +1,5 @@
-import express from 'express';
 import { once } from 'node:events';
+import express from 'express';
 import { LEGAL_DOCUMENTS } from '@/domain/legal/legalDocuments';
 import { escapeHtml } from '@/domain/text/escapeHtml';
 import { serveDeletionPage } from '@/functions/src/accountDeletion/serveDeletionPage';
@@ -45,7 +45,7 @@ test("serveLegalPage shows the operator's name as text", async () => {
   expect(await fetchHtml('serveLegalPage/terms')).toContain('Sato &#38; &#60;Sons&#62;');
 });
 
-test('serveLegalPage answers 404 for an unknown document', async () => {
+test('serveLegalPage returns 404 for an unknown document', async () => {
   expect((await requestPage('serveLegalPage/unknown')).status).toBe(404);
 });
 

@@ -1,8 +1,8 @@
 import { createMemoryFileStore } from '@/dev/standIns/memoryFileStore';
-import { enqueuePost } from '@/features/outbox/services/outboxActions';
-import { getOutbox } from '@/features/outbox/services/outboxStore';
-import { cleanUpDraftData, SAVED_DRAFT, saveDraft } from '@/features/composer/services/draft';
-import { buildEmptyPostForm, convertToFormValues } from '@/features/composer/services/postForm';
+import { buildEmptyPostForm, convertToFormValues } from '@/features/composer/form/postForm';
+import { cleanUpDraftData, SAVED_DRAFT, saveDraft } from '@/features/composer/newPost/draft';
+import { enqueuePost } from '@/features/composer/outbox/outboxActions';
+import { getOutbox } from '@/features/composer/outbox/outboxStore';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { buildLocalContent } from '../support/outbox';
 

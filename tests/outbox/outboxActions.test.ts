@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { ApiError } from '@/domain/api/errors';
-import { discardQueuedPost, reviseQueuedPost } from '@/features/outbox/services/outboxActions';
+import { discardQueuedPost, reviseQueuedPost } from '@/features/composer/outbox/outboxActions';
 import { buildLocalContent } from '../support/outbox';
 import {
   advanceTime,
@@ -33,11 +33,11 @@ describe('enqueuePost', () => {
 });
 
 describe('reviseQueuedPost', () => {
-  test('sends an edit whose editor was open when the first reply arrived', async () => {
-    const reply = deferNextCall(transport.publishPost);
+  test('sends an edit whose editor was open when the first response arrived', async () => {
+    const response = deferNextCall(transport.publishPost);
     await submitPost();
     outbox.setState({ pausedId: 'post' });
-    reply.resolve(AWARD);
+    response.resolve(AWARD);
     await advanceTime();
 
     await reviseQueuedPost(outbox, 'post', buildLocalContent({ text: 'Edited' }));
@@ -50,12 +50,12 @@ describe('reviseQueuedPost', () => {
     });
   });
 
-  test('is not affected by a late refusal of the previous revision', async () => {
-    const reply = deferNextCall(transport.publishPost);
+  test('is not affected by a late rejection of the previous revision', async () => {
+    const response = deferNextCall(transport.publishPost);
     await submitPost();
     await reviseQueuedPost(outbox, 'post', buildLocalContent({ text: 'Edited' }));
 
-    reply.reject(new ApiError('invalid-input', 'refused'));
+    response.reject(new ApiError('invalid-input', 'refused'));
     await advanceTime(2_000);
 
     expect(onPublished).toHaveBeenCalledTimes(1);
@@ -79,26 +79,26 @@ describe('reviseQueuedPost', () => {
 
 describe('discardQueuedPost', () => {
   test('removes an upload that settles afterwards, and publishes nothing', async () => {
-    const reply = deferNextCall(transport.uploadFile);
+    const response = deferNextCall(transport.uploadFile);
     await submitPost({ fileNames: ['a'] });
 
     await discardQueuedPost(outbox, 'post');
-    reply.resolve({ url: 'url-a' });
+    response.resolve({ url: 'url-a' });
     await advanceTime();
 
     expect(listArguments(transport.removeUpload)).toEqual(['url-a']);
     expect(transport.publishPost).not.toHaveBeenCalled();
   });
 
-  test('retracts a post whose request was in flight, and announces nothing', async () => {
-    const reply = deferNextCall(transport.publishPost);
+  test('cancels a post whose request was in flight, and announces nothing', async () => {
+    const response = deferNextCall(transport.publishPost);
     await submitPost();
 
     await discardQueuedPost(outbox, 'post');
-    reply.resolve(AWARD);
+    response.resolve(AWARD);
     await advanceTime();
 
-    expect(listArguments(transport.retractPost)).toEqual(['post']);
+    expect(listArguments(transport.cancelOrDeletePost)).toEqual(['post']);
     expect(onPublished).not.toHaveBeenCalled();
   });
 });

@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { ApiError } from '@/domain/api/errors';
-import { retryQueuedPost } from '@/features/outbox/services/outboxActions';
+import { retryQueuedPost } from '@/features/composer/outbox/outboxActions';
 import {
   advanceTime,
   AWARD,
@@ -17,12 +17,12 @@ import {
 } from '../support/outboxSender';
 
 describe('startOutboxSender', () => {
-  test('announces the points only after the reply', async () => {
-    const reply = deferNextCall(transport.publishPost);
+  test('announces the points only after the response', async () => {
+    const response = deferNextCall(transport.publishPost);
     await submitPost();
     expect(onPublished).not.toHaveBeenCalled();
 
-    reply.resolve(AWARD);
+    response.resolve(AWARD);
     await advanceTime();
 
     expect(listArguments(onPublished)).toEqual([{ postId: 'post', pointsAwarded: 16 }]);
@@ -89,7 +89,7 @@ describe('startOutboxSender', () => {
     expect(listArguments(onPublished)).toMatchObject([{ postId: 'second' }]);
   });
 
-  test('keeps a refused post with its reason across a restart', async () => {
+  test('keeps a rejected post with its reason across a restart', async () => {
     transport.publishPost.mockRejectedValueOnce(new ApiError('account-suspended', 'refused'));
     await submitPost();
 
@@ -99,13 +99,13 @@ describe('startOutboxSender', () => {
     expect(outbox.getState().posts).toMatchObject([{ refusal: { code: 'account-suspended' } }]);
   });
 
-  test('writes nothing for a reply that arrives after it has stopped', async () => {
-    const reply = deferNextCall(transport.uploadFile);
+  test('writes nothing for a response that arrives after it has stopped', async () => {
+    const response = deferNextCall(transport.uploadFile);
     await submitPost({ fileNames: ['a'] });
     stopSender();
     jest.spyOn(storage, 'write');
 
-    reply.resolve({ url: 'url-a' });
+    response.resolve({ url: 'url-a' });
     await advanceTime();
 
     expect(storage.write).not.toHaveBeenCalled();
@@ -129,7 +129,7 @@ describe('photos of a queued post', () => {
     ]);
   });
 
-  test('prevent publication when one is refused', async () => {
+  test('prevent publication when one is rejected', async () => {
     transport.uploadFile.mockRejectedValueOnce(new ApiError('photo-invalid', 'refused'));
 
     await submitPost({ fileNames: ['a', 'b'] });

@@ -1,6 +1,6 @@
+import { EventEmitter, on } from 'node:events';
 import { deleteApp } from 'firebase/app';
 import { getDocsFromServer, onSnapshot } from 'firebase/firestore';
-import { EventEmitter, on } from 'node:events';
 import { buildNewComment, COMMENTS } from '@/domain/comments/comment';
 import { watchCommentPages } from '@/features/comments/services/commentRepository';
 import { watchNotificationPages } from '@/features/notifications/services/notificationRepository';
@@ -89,12 +89,12 @@ test('watchCommentPages loses no comment when a reply enters an earlier page', a
   (await waitForItemCount(20)).loadNextPage();
   const [firstId, ...otherIds] = (await waitForItemCount(25)).items.map(({ id }) => id);
 
-  const [pages, reply] = await Promise.all([
+  const [pages, response] = await Promise.all([
     waitForItemCount(26),
     createTestComment(user, post, { replyTargetId: firstId }),
   ]);
 
-  expect(pages.items.map(({ id }) => id)).toEqual([firstId, reply.id, ...otherIds]);
+  expect(pages.items.map(({ id }) => id)).toEqual([firstId, response.id, ...otherIds]);
 });
 
 test('watchNotificationPages reports a document that it cannot parse as an error', async () => {

@@ -45,7 +45,7 @@ async function sendFailingComment(text) {
 }
 
 describe('the comment form', () => {
-  test('shows a comment at once, and counts it when it is stored', async () => {
+  test('shows a comment immediately, and counts it when it is stored', async () => {
     await openThread();
 
     await sendComment('Spotless!');
@@ -128,7 +128,7 @@ describe('the comment form', () => {
     expect(await screen.findByText('1 comment')).toBeOnTheScreen();
   });
 
-  test('refuses a comment offline, and keeps its text', async () => {
+  test('rejects a comment offline, and keeps its text', async () => {
     await openThread();
     await screen.findByText(/No comments yet/);
     await setAirplaneMode(true);

@@ -76,7 +76,7 @@ describe('Earnings', () => {
       expect(await screen.findByLabelText('Ready to cash out, 1,500 points')).toBeOnTheScreen();
     });
 
-    test('refuses the cash-out offline', async () => {
+    test('rejects the cash-out offline', async () => {
       await setAirplaneMode(true);
 
       await pressButton('Confirm cash-out');

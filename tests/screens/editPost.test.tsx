@@ -37,7 +37,7 @@ test('Edit Post saves the text, the minutes and an added photo', async () => {
   });
 });
 
-test('Edit Post refuses offline and keeps the text', async () => {
+test('Edit Post rejects offline and keeps the text', async () => {
   await setAirplaneMode(true);
 
   await pressButton('Save');

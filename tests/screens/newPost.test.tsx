@@ -3,9 +3,9 @@ import { subDays } from 'date-fns/subDays';
 import { ScrollView } from 'react-native';
 import { POSTS } from '@/domain/posts/post';
 import { getJstDate, shiftDate } from '@/domain/time/calendar';
-import { SAVED_DAILY_POST_COUNT } from '@/features/composer/services/dailyPostCount';
-import { saveDraft } from '@/features/composer/services/draft';
-import { buildEmptyPostForm } from '@/features/composer/services/postForm';
+import { buildEmptyPostForm } from '@/features/composer/form/postForm';
+import { SAVED_DAILY_POST_COUNT } from '@/features/composer/newPost/dailyPostCount';
+import { saveDraft } from '@/features/composer/newPost/draft';
 import { createAccount } from '@/shared/account/account';
 import {
   composeLitterPickup,

@@ -7,8 +7,8 @@ import {
   discardQueuedPost,
   enqueuePost,
   updateQueuedPost,
-} from '@/features/outbox/services/outboxActions';
-import { getOutbox } from '@/features/outbox/services/outboxStore';
+} from '@/features/composer/outbox/outboxActions';
+import { getOutbox } from '@/features/composer/outbox/outboxStore';
 import { createAccount } from '@/shared/account/account';
 import { composeLitterPickup, findAlert, pressButton } from '../support/app/actions';
 import { launchApp, quitApp } from '../support/app/launchApp';
@@ -87,7 +87,7 @@ test('a queued card leaves the timeline when its post is published as hidden', a
   await waitFor(() => expect(screen.queryByTestId('queued-post-card')).not.toBeOnTheScreen());
 });
 
-test('the sign-out warning counts waiting and refused posts, but no discarded one', async () => {
+test('the sign-out warning counts waiting and rejected posts, but no discarded one', async () => {
   const linkedUser = await createTestUser({ email: 'taro@example.com' });
   await launchApp({ user: linkedUser });
   await screen.findByLabelText('Rank C, 0 points');
@@ -108,7 +108,7 @@ test('the sign-out warning counts waiting and refused posts, but no discarded on
   expect(screen.getByRole('button', { name: 'Sign out and lose data' })).toBeOnTheScreen();
 });
 
-test('sign-out is refused offline while the server may hold a discarded post', async () => {
+test('sign-out is rejected offline while the server may hold a discarded post', async () => {
   await launchApp({ user });
   await screen.findByLabelText('Rank C, 0 points');
   await quitApp();

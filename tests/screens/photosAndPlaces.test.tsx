@@ -80,7 +80,7 @@ describe('the photo picker', () => {
     expect(getTileUris()).toEqual([thirdUri, secondUri]);
   });
 
-  test('refuses a file that is not an image, and keeps the others', async () => {
+  test('rejects a file that is not an image, and keeps the others', async () => {
     await openNewPost();
 
     await pickPhotos(['1.jpg', 'notes.txt', '2.jpg']);

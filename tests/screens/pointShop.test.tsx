@@ -61,7 +61,7 @@ describe('Point Shop', () => {
     await expectBalances(supporter, { supportBalance: 100 });
   });
 
-  test('refuses a purchase offline, before the store charges', async () => {
+  test('rejects a purchase offline, before the store charges', async () => {
     await launchShop();
     await screen.findByLabelText('Support points, 100');
     await setAirplaneMode(true);

@@ -49,7 +49,7 @@ describe('Post Detail', () => {
     expect(await screen.findByText('Crime-prevention patrol')).toBeOnTheScreen();
   });
 
-  test("opens from a newcomer's link after Profile Setup", async () => {
+  test("opens from a newUser's link after Profile Setup", async () => {
     await launchApp({ path: `/post/${post.id}` });
 
     await signUp();
@@ -150,7 +150,7 @@ describe('deleting a post', () => {
     await expectHeroPoints(author, 0);
   });
 
-  test('is refused offline with a message', async () => {
+  test('is rejected offline with a message', async () => {
     await setAirplaneMode(true);
 
     await pressButton('Delete');

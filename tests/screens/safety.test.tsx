@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { screen } from '@testing-library/react-native';
 import { REPORTS } from '@/domain/safety/report';
 import { USERS } from '@/domain/users/user';
 import { createComment } from '@/functions/src/comments/createComment';
@@ -116,7 +116,7 @@ describe('blocking', () => {
     expect(await screen.findByText(post.text)).toBeOnTheScreen();
   });
 
-  test('blocking offline is refused with a message', async () => {
+  test('blocking offline is rejected with a message', async () => {
     await launchApp({ user, path: `/user/${author.id}` });
     await pressButton('More options');
     await pressButton('Block this user');
@@ -141,7 +141,7 @@ describe('the report sheet', () => {
     expect(await findAlert('Choose a reason.')).toBeOnTheScreen();
   });
 
-  test('keeps the reason and note through an offline refusal', async () => {
+  test('keeps the reason and note through an offline rejection', async () => {
     await selectOption('Abuse');
     await fillField('Note (optional)', 'Insults in every thread');
     await setAirplaneMode(true);

@@ -1,9 +1,9 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { ApiError } from '@/domain/api/errors';
 import { fetchLatestCode } from '@/dev/mail/fetchLatestCode';
-import { saveEmailCode } from '@/functions/src/auth/emailCodes';
+import { ApiError } from '@/domain/api/errors';
 import { ConfigurationErrorScreen } from '@/features/shell/screens/ConfigurationErrorScreen';
+import { saveEmailCode } from '@/functions/src/auth/emailCodes';
 import { parseConfiguration } from '@/shared/config/configuration';
 import { createDeviceCheck } from '@/shared/services/deviceCheck/deviceCheck';
 import { createDeviceStorage } from '@/shared/storage/deviceStorage';
@@ -20,7 +20,7 @@ afterEach(() => {
   globalThis.fetch = realFetch;
 });
 
-/** Answers each request whose URL contains `urlPart` with `respond`. */
+/** Responds to each request whose URL contains `urlPart` with `respond`. */
 function interceptRequests(urlPart, respond) {
   globalThis.fetch = (url, options) =>
     String(url).includes(urlPart) ? respond() : realFetch(url, options);
@@ -91,7 +91,7 @@ test('an unreachable service shows an error and keeps the address', async () => 
   expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(EMAIL);
 });
 
-test('a restart opens the account before Auth has answered', async () => {
+test('a restart opens the account before Auth has responded', async () => {
   await launchApp({ user: await createTestUser() });
   await screen.findByLabelText('Rank C, 0 points');
   let failRequest;

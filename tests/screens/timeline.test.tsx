@@ -118,7 +118,7 @@ describe('Timeline', () => {
 describe('the like button', () => {
   beforeEach(() => createTestPost(author));
 
-  test('fills at once and gives the author a point', async () => {
+  test('fills immediately and gives the author a point', async () => {
     await launchApp({ user });
 
     await pressButton('Like, 0 likes');
@@ -139,7 +139,7 @@ describe('the like button', () => {
     ).toBeOnTheScreen();
   });
 
-  test('rolls back with the reason when the server refuses', async () => {
+  test('rolls back with the reason when the server rejects', async () => {
     await writeDocument(USERS, author.id, { status: 'suspended' });
     await launchApp({ user });
 
@@ -149,7 +149,7 @@ describe('the like button', () => {
     expect(screen.getByRole('button', { name: 'Like, 0 likes' })).not.toBeSelected();
   });
 
-  test('refuses a self-like with a message', async () => {
+  test('rejects a self-like with a message', async () => {
     await launchApp({ user: author });
 
     await pressButton('Like, 0 likes');
@@ -157,7 +157,7 @@ describe('the like button', () => {
     expect(await findAlert('You cannot like your own activity.')).toBeOnTheScreen();
   });
 
-  test('refuses offline with a message', async () => {
+  test('rejects offline with a message', async () => {
     await launchApp({ user });
     await screen.findByText('Takeshi');
     await setAirplaneMode(true);

@@ -21,7 +21,7 @@ globalThis.fetch = async (url, request) => {
   throw new TypeError('Network request failed');
 };
 
-/** The next call of the function runs on the server, and its reply never reaches the app. */
+/** The next call of the function runs on the server, and its response never reaches the app. */
 function dropNextReply(functionName) {
   lostReplyFunctionName = functionName;
 }
@@ -60,7 +60,7 @@ describe('the Tip Sheet', () => {
     await expectBalances(supporter, { supportBalance: 625 });
   });
 
-  test('debits once for a tip that is repeated after a lost reply and a restart', async () => {
+  test('debits once for a tip that is repeated after a lost response and a restart', async () => {
     await sendTipWithLostReply();
 
     await launchApp();
@@ -71,7 +71,7 @@ describe('the Tip Sheet', () => {
     await expectBalances(supporter, { supportBalance: 50 });
   });
 
-  test('reports the earlier tip when the amount changes after a lost reply', async () => {
+  test('reports the earlier tip when the amount changes after a lost response', async () => {
     await sendTipWithLostReply();
 
     await pressButton('Change amount');
@@ -102,7 +102,7 @@ describe('the Tip Sheet', () => {
     expect(screen.queryByRole('button', { name: 'Send 50 points' })).not.toBeOnTheScreen();
   });
 
-  test('refuses a tip offline', async () => {
+  test('rejects a tip offline', async () => {
     await screen.findByRole('button', { name: 'Send 50 points', disabled: false });
 
     await setAirplaneMode(true);

@@ -10,7 +10,7 @@ const DELAY_PERCENT = 20;
 
 /**
  * Runs the real handlers in-process, with the delivery guarantees of production: a request or an
- * event can arrive twice, late and out of order. `onChange` receives every trigger's events at once.
+ * event can arrive twice, late and out of order. `onChange` receives every trigger's events immediately.
  */
 export function createBackend(random, onChange) {
   const services = createUnreliableServices(random);

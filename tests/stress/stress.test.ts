@@ -35,7 +35,7 @@ describe(`after ${size.roundCount * size.roundSize} operations with seed ${STRES
     expect(workload.backend.internalErrors).toEqual([]);
   });
 
-  test('the main kinds of request were accepted, not only refused', () => {
+  test('the main kinds of request were accepted, not only rejected', () => {
     const names = [
       'createPost',
       'editPost',

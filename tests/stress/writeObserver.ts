@@ -1,5 +1,5 @@
-import { WriteBatch } from 'firebase-admin/firestore';
 import { AsyncLocalStorage } from 'node:async_hooks';
+import { WriteBatch } from 'firebase-admin/firestore';
 import { server } from '../support/server';
 
 const writtenPathStorage = new AsyncLocalStorage();

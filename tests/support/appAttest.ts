@@ -1,6 +1,6 @@
+import { createHash, KeyObject, sign, webcrypto } from 'node:crypto';
 import { Extension, X509CertificateGenerator } from '@peculiar/x509';
 import { encode } from 'cbor';
-import { createHash, KeyObject, sign, webcrypto } from 'node:crypto';
 
 const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 const NONCE_OID = '1.2.840.113635.100.8.2';

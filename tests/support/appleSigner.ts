@@ -1,5 +1,5 @@
-import { KJUR } from 'jsrsasign';
 import { generateKeyPairSync, sign } from 'node:crypto';
+import { KJUR } from 'jsrsasign';
 
 // Apple's library accepts a chain only if its certificates carry these extensions.
 const INTERMEDIATE_EXTENSION = { extname: '1.2.840.113635.100.6.2.1', extn: '0500' };

@@ -1,6 +1,6 @@
+import { once } from 'node:events';
 import { auth } from '@googleapis/playintegrity';
 import express from 'express';
-import { once } from 'node:events';
 import { createAttestationGateway } from '@/functions/src/attestation/attestationGateway';
 import { exchangeProof } from '@/functions/src/attestation/exchangeProof';
 import { issueChallenge } from '@/functions/src/attestation/issueChallenge';

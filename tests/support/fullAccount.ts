@@ -28,11 +28,11 @@ import { createTestUser } from './users';
 /** Part of the account's name, address, texts and place. */
 export const PERSONAL_MARKER = 'kitsune';
 
-/** Creates a member with every kind of record, and `neighbor`, who has dealt with them. */
+/** Creates a member with every kind of record, and `otherUser`, who has dealt with them. */
 export async function createFullAccount({ postCount = 1 } = {}) {
   const text = `Written by ${PERSONAL_MARKER}`;
   const user = await createTestUser({ email: `${PERSONAL_MARKER}@example.com` });
-  const neighbor = await createTestUser({ email: 'neighbor@example.com' });
+  const otherUser = await createTestUser({ email: 'otherUser@example.com' });
   const photoUrls = [
     await uploadTestPhoto(user),
     await uploadTestPhoto(user),
@@ -49,37 +49,37 @@ export async function createFullAccount({ postCount = 1 } = {}) {
     photoUrls: [photoUrls[1]],
     place: { label: PERSONAL_MARKER, landmark: null, isNearby: false },
   });
-  const neighborPost = await createTestPost(neighbor);
+  const otherPost = await createTestPost(otherUser);
   await copyPost(post, postCount - 1);
 
-  await likePost(neighbor, post);
-  await likePost(user, neighborPost);
-  await notifyLike(server, neighborPost, { userId: user.id, createdAt: server.getNow() });
-  const rootComment = await createTestComment(neighbor, neighborPost);
-  const reply = await createTestComment(user, neighborPost, {
+  await likePost(otherUser, post);
+  await likePost(user, otherPost);
+  await notifyLike(server, otherPost, { userId: user.id, createdAt: server.getNow() });
+  const rootComment = await createTestComment(otherUser, otherPost);
+  const reply = await createTestComment(user, otherPost, {
     text,
     replyTargetId: rootComment.id,
   });
-  await createTestComment(neighbor, neighborPost, { replyTargetId: reply.id });
+  await createTestComment(otherUser, otherPost, { replyTargetId: reply.id });
 
   await purchasePack(server, user.id, 'points_500');
-  await purchasePack(server, neighbor.id, 'points_1200');
-  await tipUser(server, user.id, { toId: neighbor.id, amount: 50 });
-  await tipUser(server, neighbor.id, { toId: user.id, postId: post.id, amount: 1_100 });
+  await purchasePack(server, otherUser.id, 'points_1200');
+  await tipUser(server, user.id, { toId: otherUser.id, amount: 50 });
+  await tipUser(server, otherUser.id, { toId: user.id, postId: post.id, amount: 1_100 });
   await enablePayoutAccount(server, user.id);
   await writeDocument(PAYOUTS, await cashOutPoints(server, user.id, 1_000), { status: 'paid' });
 
-  await reportTarget(neighbor, buildTarget('post', post));
-  await reportTarget(neighbor, buildTarget('comment', reply));
-  await reportTarget(neighbor, buildTarget('user', user));
-  await reportTarget(user, buildTarget('post', neighborPost), { note: text });
+  await reportTarget(otherUser, buildTarget('post', post));
+  await reportTarget(otherUser, buildTarget('comment', reply));
+  await reportTarget(otherUser, buildTarget('user', user));
+  await reportTarget(user, buildTarget('post', otherPost), { note: text });
   await decideCase(await createTestModerator(), buildTarget('post', post), 'dismiss');
 
-  await arrangeBlock(neighbor, user);
+  await arrangeBlock(otherUser, user);
   await writeDocument(SETTINGS, user.id, { language: 'ja' });
   await writeDocument(CELEBRATIONS, user.id, { shownIds: [] });
   await writeDocument(DEVICE_TOKENS, 'token', { userId: user.id, token: PERSONAL_MARKER });
-  return { user, neighbor, neighborPost, photoUrls };
+  return { user, otherUser, otherPost, photoUrls };
 }
 
 function copyPost(post, copyCount) {

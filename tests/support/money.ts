@@ -62,7 +62,7 @@ export function replaceStores(overrides) {
   return { ...server, stores: { ...server.stores, ...overrides } };
 }
 
-/** Calls a webhook in-process, and returns the HTTP status of its answer. */
+/** Calls a webhook in-process, and returns the HTTP status of its response. */
 export async function callWebhook(webhook, request, services = server) {
   const setStatus = jest.fn().mockReturnThis();
   const response = { sendStatus: setStatus, status: setStatus, json: jest.fn() };

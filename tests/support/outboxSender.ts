@@ -1,14 +1,14 @@
 import { onlineManager } from '@tanstack/react-query';
 import { ApiError } from '@/domain/api/errors';
-import { enqueuePost } from '@/features/outbox/services/outboxActions';
-import { startOutboxSender } from '@/features/outbox/services/outboxSender';
-import { getOutbox } from '@/features/outbox/services/outboxStore';
+import { enqueuePost } from '@/features/composer/outbox/outboxActions';
+import { startOutboxSender } from '@/features/composer/outbox/outboxSender';
+import { getOutbox } from '@/features/composer/outbox/outboxStore';
 import { createMemoryStorage } from './memoryStorage';
 import { buildLocalContent } from './outbox';
 
 // Each test gets a running sender with fake timers, a mock transport and empty storage.
 
-export const UNREACHABLE = new ApiError('unreachable', 'no reply');
+export const UNREACHABLE = new ApiError('unreachable', 'no response');
 export const AWARD = { pointsAwarded: 16 };
 
 export let storage;
@@ -27,7 +27,7 @@ beforeEach(() => {
     removeFile: jest.fn(async () => {}),
     removeUpload: jest.fn(async () => {}),
     publishPost: jest.fn(async () => AWARD),
-    retractPost: jest.fn(async () => {}),
+    cancelOrDeletePost: jest.fn(async () => {}),
   };
   restartSender();
 });

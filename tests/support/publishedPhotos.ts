@@ -1,5 +1,5 @@
-import express from 'express';
 import { once } from 'node:events';
+import express from 'express';
 import { parseUploadId } from '@/domain/media/uploadUrl';
 import { servePhoto } from '@/functions/src/media/servePhoto';
 import { uploadTestPhoto } from './photos';

@@ -1,6 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
-import { readFileSync } from 'node:fs';
 import { getStackEndpoints } from '@/dev/stacks';
 
 const ROLES = { owner: 'member', member: 'member', moderator: 'moderator' };

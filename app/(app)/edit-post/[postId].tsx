@@ -1,1 +1,1 @@
-export { EditPostScreen as default } from '@/features/composer/screens/EditPostScreen';
+export { EditPostScreen as default } from '@/features/composer/editPost/EditPostScreen';

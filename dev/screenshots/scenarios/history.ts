@@ -1,5 +1,5 @@
-import { subMonths } from 'date-fns/subMonths';
 import { getPeriodAt } from '@/domain/history/period';
+import { subMonths } from 'date-fns/subMonths';
 import { locateText } from '../pageActions';
 import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';

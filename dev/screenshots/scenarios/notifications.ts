@@ -1,6 +1,6 @@
-import { subHours } from 'date-fns/subHours';
 import type { NotificationContent } from '@/domain/notifications/notification';
 import { addNotification } from '@/functions/src/notifications/addNotification';
+import { subHours } from 'date-fns/subHours';
 import { arrangeThread } from '../arrangeThread';
 import { openTimeline } from '../openTimeline';
 import { locateText, pressButton } from '../pageActions';

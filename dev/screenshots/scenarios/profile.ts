@@ -1,6 +1,6 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { CELEBRATIONS } from '@/domain/celebrations/celebrations';
 import { getCollection } from '@/functions/src/runtime/database';
+import { FieldValue } from 'firebase-admin/firestore';
 import { locateText, pressButton } from '../pageActions';
 import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { documentNameSchema, LEGAL_DOCUMENTS } from '@/domain/legal/legalDocuments';
 import { languageSchema } from '@/domain/users/settings';
-import { useHomePath } from '@/features/auth/hooks/useHomePath';
 import { Card } from '@/shared/components/ui/Card';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
@@ -15,9 +14,8 @@ import { DocumentLinks } from '../components/DocumentLinks';
 import { OperatorSection } from '../components/OperatorSection';
 
 /** Opens with or without an account. */
-export function LegalDocumentScreen(): ReactNode {
+export function LegalDocumentScreen({ homePath }: { homePath: string }): ReactNode {
   const { t, i18n } = useTranslation();
-  const homePath = useHomePath();
   const name = documentNameSchema.safeParse(useLocalSearchParams().documentName).data;
   if (!name) return <Redirect href={homePath} />;
 

@@ -4,7 +4,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { useServices } from '@/shared/services/appServices';
 import { useSession } from '../hooks/useSession';
-import { signOut } from '../services/signOut';
+import { endSession } from '../services/deviceData';
 
 /** Returns from Profile Setup to Welcome. An account without a profile has nothing to lose. */
 export function LeaveSetupButton(): ReactNode {
@@ -18,7 +18,7 @@ export function LeaveSetupButton(): ReactNode {
       label={t('auth.leaveSetup')}
       variant="text"
       isCompact
-      onPress={() => void signOut(services, session.account).catch(showErrorToast)}
+      onPress={() => void endSession(services, session.account).catch(showErrorToast)}
     />
   );
 }

@@ -1,20 +1,35 @@
 import { signInWithCustomToken } from 'firebase/auth';
-import { useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestLinkCodeContract, verifyLinkCodeContract } from '@/domain/auth/emailCode';
 import { useAccount } from '@/shared/account/account';
 import { callFunction } from '@/shared/firebase/callFunction';
 import { EmailCodeFlow } from './EmailCodeFlow';
-import { TakenAddressStep, type TakenAddress } from './TakenAddressStep';
+
+interface TakenAddress {
+  email: string;
+  /** Signs in to the account that has `email`. */
+  customToken: string;
+}
+
+export interface TakenAddressProps extends TakenAddress {
+  onChangeAddress: () => void;
+}
+
+/** Renders the offer to switch accounts, whose warning needs features of higher layers. */
+export const TakenAddressContext = createContext<(props: TakenAddressProps) => ReactNode>(
+  () => null,
+);
 
 /** Links an address to the current account. Success shows as the live profile's `emailVerified`. */
 export function LinkEmailFlow(): ReactNode {
   const { t } = useTranslation();
   const { firebase, storage } = useAccount();
+  const renderTakenAddress = use(TakenAddressContext);
   const [takenAddress, setTakenAddress] = useState<TakenAddress | null>(null);
 
   if (takenAddress) {
-    return <TakenAddressStep {...takenAddress} onChangeAddress={() => setTakenAddress(null)} />;
+    return renderTakenAddress({ ...takenAddress, onChangeAddress: () => setTakenAddress(null) });
   }
   return (
     <EmailCodeFlow
@@ -24,7 +39,7 @@ export function LinkEmailFlow(): ReactNode {
       verifyCode={(attempt) => callFunction(firebase, verifyLinkCodeContract, attempt)}
       onVerified={async ({ status, customToken }, email) => {
         if (status === 'taken') return setTakenAddress({ email, customToken });
-        // A change of address can revoke the refresh token, so the same uid signs in afresh.
+        // A change of address can revoke the refresh token, so the same uid signs in again.
         await signInWithCustomToken(firebase.auth, customToken);
       }}
     />

@@ -7,7 +7,7 @@ import dogsPhoto from '@/assets/welcome/dogs-shiba.webp';
 import lanternsPhoto from '@/assets/welcome/street-night-lanterns.webp';
 import { calculateActivityPoints } from '@/domain/points/activityPoints';
 import type { Category } from '@/domain/posts/categories';
-import { CategoryTag } from '@/features/posts/components/CategoryTag';
+import { CategoryTag } from '@/shared/components/CategoryTag';
 import { FontScaleLimit } from '@/shared/components/ui/FontScaleLimit';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Typography } from '@/shared/components/ui/Typography';

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '@/shared/services/appServices';
 
-/** Starts the genuine-app check ahead of the first request, and returns whether it was refused. */
+/** Starts the genuine-app check ahead of the first request, and returns whether it was rejected. */
 export function useIsDeviceRejected(): boolean {
   const { deviceCheck } = useServices();
   useEffect(() => {

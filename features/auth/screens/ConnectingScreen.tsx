@@ -7,7 +7,7 @@ import { Skeleton } from '@/shared/components/ui/Skeleton';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useSession } from '../hooks/useSession';
 
-/** Shown between a sign-in and the server's answer on whether the account has a profile. */
+/** Shown between a sign-in and the server's response on whether the account has a profile. */
 export function ConnectingScreen(): ReactNode {
   const session = useSession();
   const isOnline = useIsOnline();

@@ -14,7 +14,7 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { useServices } from '@/shared/services/appServices';
 
-const REMEDIES = [
+const RECOVERY_STEPS = [
   { name: 'store', icon: 'storefront' },
   { name: 'system', icon: 'sync' },
   { name: 'device', icon: 'phone-portrait' },
@@ -47,10 +47,10 @@ export function DeviceRejectedScreen(): ReactNode {
           />
         </View>
         <RowGroup>
-          {REMEDIES.map(({ name, icon }) => (
+          {RECOVERY_STEPS.map(({ name, icon }) => (
             <View key={name} className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2">
               <IconTile icon={icon} tone="points" />
-              <PhraseText className="flex-1">{t(`auth.rejectedRemedies.${name}`)}</PhraseText>
+              <PhraseText className="flex-1">{t(`auth.recoverySteps.${name}`)}</PhraseText>
             </View>
           ))}
         </RowGroup>

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Account } from '@/shared/account/account';
 import type { AppServices } from '@/shared/services/appServices';
 import { createDeviceStorage } from '@/shared/storage/deviceStorage';
 
@@ -17,7 +18,13 @@ export function saveSessionUid(uid: string | null): Promise<void> {
   return signInStorage.write(SESSION_UID, uid);
 }
 
-export async function clearDeviceData(services: AppServices, uid: string): Promise<void> {
+/** Ends the session, and removes all that the account keeps on this device. Works offline. */
+export async function endSession(services: AppServices, account: Account): Promise<void> {
+  await services.firebase.auth.signOut();
+  await clearDeviceData(services, account.uid);
+}
+
+async function clearDeviceData(services: AppServices, uid: string): Promise<void> {
   await createDeviceStorage(uid).clear();
   await services.fileStore.clear(uid);
 }

@@ -31,7 +31,7 @@ export async function sendCode(
   try {
     await requestCode({ email, language: getAppLanguage() });
   } catch (error) {
-    // After a lost reply, or a step back, the code from moments ago is still the one to enter.
+    // After a lost response, or a step back, the code from moments ago is still the one to enter.
     if (!(error instanceof ApiError && error.code === 'code-already-sent')) throw error;
     ageSeconds = RESEND_INTERVAL_SECONDS - Number(error.values.seconds);
   }

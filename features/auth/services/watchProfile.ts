@@ -4,8 +4,8 @@ import type { Account } from '@/shared/account/account';
 import { getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
 import { watchWithRetry } from '@/shared/firebase/watchWithRetry';
 import type { AppServices } from '@/shared/services/appServices';
+import { endSession } from './deviceData';
 import type { SessionListener } from './session';
-import { endSession } from './signOut';
 
 const SAVED_PROFILE = { name: 'profile', version: 1, schema: userSchema };
 
@@ -34,7 +34,7 @@ export function watchProfile(
     onSession({ status: 'connecting', account, error, retry: restartListener });
   }
 
-  /** Only the server's own answer ends a session. An unreachable server gives none. */
+  /** Only the server's own response ends a session. An unreachable server gives none. */
   function handleServerProfile(user: User | null): void {
     const isDeleted = user ? user.status === 'deleted' : profileStatus === 'present';
     if (isDeleted) {

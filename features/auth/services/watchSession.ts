@@ -9,7 +9,7 @@ import { watchProfile } from './watchProfile';
 export function watchSession(services: AppServices, onSession: SessionListener): () => void {
   const { firebase } = services;
   let isActive = true;
-  /** `undefined` until Auth or the device's storage has answered. */
+  /** `undefined` until Auth or the device's storage has responded. */
   let currentUid: string | null | undefined;
   let unsubscribeFromProfile: (() => void) | undefined;
 

@@ -28,20 +28,20 @@ export function CommentForm({ postId, fieldRef, onSubmitted }: CommentFormProps)
   const user = useCurrentUser();
   const isOnline = useIsOnline();
   const { text, replyTarget } = useCommentDraft(postId);
-  const [wasRefused, setWasRefused] = useState(false);
+  const [wasRejected, setWasRejected] = useState(false);
   const parsedText = commentTextSchema.safeParse(text);
   const errorMessage = isOnline ? translateIssue(parsedText.error?.issues[0]) : t('errors.offline');
   const canSubmit = isOnline && parsedText.success;
 
   function changeText(newText: string): void {
-    setWasRefused(false);
+    setWasRejected(false);
     updateCommentDraft(account, postId, { text: newText });
   }
 
   function submitDraft(): void {
     // The second tap of a double tap finds the field empty, which is no error.
     if (text === '') return;
-    setWasRefused(!canSubmit);
+    setWasRejected(!canSubmit);
     if (canSubmit)
       onSubmitted(submitComment(account, postId, { text: parsedText.data, replyTarget }));
   }
@@ -54,7 +54,7 @@ export function CommentForm({ postId, fieldRef, onSubmitted }: CommentFormProps)
           onCancel={() => updateCommentDraft(account, postId, { replyTarget: null })}
         />
       )}
-      <InlineError message={wasRefused ? errorMessage : null} />
+      <InlineError message={wasRejected ? errorMessage : null} />
       <View className="flex-row items-end gap-2">
         <View className="h-11 justify-center">
           <Avatar user={user} size={34} />

@@ -1,4 +1,4 @@
-import { useRef, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,6 @@ import { useLinkedComment } from '../hooks/useLinkedComment';
 import { useThread } from '../hooks/useThread';
 import { useThreadScroll } from '../hooks/useThreadScroll';
 import { updateCommentDraft } from '../services/commentDrafts';
-import { FocusCommentFieldContext } from '../services/commentFieldContext';
 import type { ThreadRow } from '../services/threadRows';
 import { CommentForm } from './CommentForm';
 import { CommentMenu } from './CommentMenu';
@@ -21,8 +20,14 @@ import { RemovedParentRow } from './RemovedParentRow';
 import { ThreadHeader } from './ThreadHeader';
 import { ThreadPlaceholder } from './ThreadPlaceholder';
 
-/** A post's live comments above the comment form. `children` is the post, which scrolls with them. */
-export function CommentThread({ post, children }: PropsWithChildren<{ post: Post }>): ReactNode {
+interface CommentThreadProps {
+  post: Post;
+  /** Renders the post, which scrolls with its comments. `onComment` focuses the comment field. */
+  PostView: ComponentType<{ post: Post; onComment: () => void }>;
+}
+
+/** A post's live comments above the comment form. */
+export function CommentThread({ post, PostView }: CommentThreadProps): ReactNode {
   const account = useAccount();
   const insets = useSafeAreaInsets();
   const isAuthorBlocked = useBlockedUserIds().has(post.authorId);
@@ -64,7 +69,7 @@ export function CommentThread({ post, children }: PropsWithChildren<{ post: Post
   }
 
   return (
-    <FocusCommentFieldContext value={focusField}>
+    <>
       {/* The keyboard covers the bottom inset, which the form already pads. */}
       <KeyboardAvoidingView
         behavior="padding"
@@ -85,7 +90,7 @@ export function CommentThread({ post, children }: PropsWithChildren<{ post: Post
           contentContainerStyle={{ paddingBottom: canComment ? 8 : insets.bottom + 8 }}
           ListHeaderComponent={
             <ThreadHeader post={post} isLinkUnavailable={linkedComment.isUnavailable}>
-              {children}
+              <PostView post={post} onComment={focusField} />
             </ThreadHeader>
           }
           ListFooterComponent={<ThreadPlaceholder thread={thread} canComment={canComment} />}
@@ -95,6 +100,6 @@ export function CommentThread({ post, children }: PropsWithChildren<{ post: Post
         )}
       </KeyboardAvoidingView>
       <CommentMenu {...menu} onClose={() => setMenu({ ...menu, isVisible: false })} />
-    </FocusCommentFieldContext>
+    </>
   );
 }

@@ -14,7 +14,7 @@ interface LinkedComment {
   isUnavailable: boolean;
 }
 
-/** Follows the comment that the route's `commentId` names, which may be on any page. */
+/** Subscribes to the comment that the route's `commentId` names, which may be on any page. */
 export function useLinkedComment(postId: string): LinkedComment {
   const { commentId } = useLocalSearchParams();
   const id = idSchema.safeParse(commentId).data ?? null;

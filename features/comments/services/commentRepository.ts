@@ -12,7 +12,7 @@ import { watchPages, type LivePages } from '@/shared/firebase/watchPages';
 
 const MAX_HIDDEN_COMMENT_COUNT = 20;
 
-/** Follows a post's visible comments in thread order. */
+/** Subscribes to a post's visible comments in thread order. */
 export function watchCommentPages(
   account: Account,
   postId: string,

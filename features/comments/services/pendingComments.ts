@@ -22,7 +22,7 @@ export const getPendingCommentStore = defineAccountValue(() =>
   createStore<{ entries: PendingComment[] }>(() => ({ entries: [] })),
 );
 
-/** Moves `draft` into the thread at once, starts sending it, and returns the comment's id. */
+/** Moves `draft` into the thread immediately, starts sending it, and returns the comment's id. */
 export function submitComment(account: Account, postId: string, draft: CommentDraft): string {
   const { text, replyTarget } = draft;
   const fields = { id: randomUUID(), postId, authorId: account.uid, text, createdAt: new Date() };

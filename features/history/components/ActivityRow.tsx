@@ -27,7 +27,7 @@ export function ActivityRow({ post }: { post: Post }): ReactNode {
   );
 
   function handlePress(): void {
-    // The cached post lets Post Detail open at once, also offline.
+    // The cached post lets Post Detail open immediately, also offline.
     cachePosts(account, [post]);
     openPost(post.id);
   }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Period } from '@/domain/history/period';
-import { PostActivityButton } from '@/features/points/components/PostActivityButton';
+import { PostActivityButton } from '@/features/progress/points/PostActivityButton';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { formatPeriod, formatStartYear } from '../services/periodLabels';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { filterCountedPosts } from '@/domain/history/activityTotals';
 import type { Period } from '@/domain/history/period';
 import type { Post } from '@/domain/posts/post';
-import { MonthShareSheet } from '@/features/shareCards/components/MonthShareSheet';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { IconButton } from '@/shared/components/ui/IconButton';
+import { MonthShareSheet } from './MonthShareSheet';
 
 /** The export button of History, with its menu. */
 export function HistoryMenu({ period, posts }: { period: Period; posts: Post[] }): ReactNode {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { sumActivities } from '@/domain/history/activityTotals';
 import { getPeriodRange, splitIntoMonths, type Period } from '@/domain/history/period';
@@ -7,7 +8,6 @@ import type { Post } from '@/domain/posts/post';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatMonthName } from '../services/periodLabels';
-import { useTranslation } from 'react-i18next';
 
 interface YearGridProps {
   year: Period;

@@ -18,7 +18,7 @@ const PAGE_SIZE = 100;
 type Author = Pick<Account, 'firebase' | 'uid'>;
 
 /**
- * Follows all of the author's visible and hidden posts in `period`, newest activity first. Each
+ * Subscribes to all of the author's visible and hidden posts in `period`, newest activity first. Each
  * month has its own listener, so that a year loads in parallel and a change re-reads little.
  */
 export function watchPeriodPosts(
@@ -68,7 +68,7 @@ function buildMonthQuery({ firebase, uid }: Author, month: Period): Query<Post> 
   );
 }
 
-/** Follows `pageQuery` and, while its page is full, the pages after it. */
+/** Subscribes to `pageQuery` and, while its page is full, the pages after it. */
 function watchAllPages(pageQuery: Query<Post>, { onValue, onError }: Observer<Post[]>): () => void {
   let unsubscribeFromRest: (() => void) | undefined;
 

@@ -9,7 +9,7 @@ export function openNotification(
   notificationId: string,
   target: NotificationTarget,
 ): void {
-  // A push can outlive its row. The write is then refused, and nothing is left to mark.
+  // A push can outlive its row. The write is then rejected, and nothing is left to mark.
   markNotificationsRead(account, [notificationId]).catch(() => {});
 
   switch (target.screen) {

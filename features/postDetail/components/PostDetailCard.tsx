@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
+import { TipButton } from '@/features/payments/tips/TipButton';
 import { PostActions } from '@/features/posts/components/PostActions';
 import { PostBody } from '@/features/posts/components/PostBody';
 import { PostHeader } from '@/features/posts/components/PostHeader';
@@ -8,14 +9,24 @@ import { Card } from '@/shared/components/ui/Card';
 import { PostStatusBanner } from './PostStatusBanner';
 
 /** The whole post under its status banner. It has no gutter, so that a list can use it as a header. */
-export function PostDetailCard({ post }: { post: Post }): ReactNode {
+export function PostDetailCard({
+  post,
+  onComment,
+}: {
+  post: Post;
+  onComment: () => void;
+}): ReactNode {
   return (
     <View className="gap-3">
       <PostStatusBanner post={post} />
       <Card testID="post-detail">
         <PostHeader post={post} isExpanded />
         <PostBody post={post} isExpanded />
-        {post.status === 'visible' ? <PostActions post={post} /> : <View className="h-3.5" />}
+        {post.status === 'visible' ? (
+          <PostActions post={post} TipButton={TipButton} onComment={onComment} />
+        ) : (
+          <View className="h-3.5" />
+        )}
       </Card>
     </View>
   );

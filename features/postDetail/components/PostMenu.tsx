@@ -3,13 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@/domain/posts/post';
 import { useSafetyActions } from '@/features/safety/hooks/useSafetyActions';
-import { ActivityShareSheet } from '@/features/shareCards/components/ActivityShareSheet';
 import { useAccount } from '@/shared/account/account';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { sharePostLink } from '../services/sharePostLink';
+import { ActivityShareSheet } from './ActivityShareSheet';
 
 interface PostMenuProps {
   post: Post;

@@ -3,14 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@/domain/posts/post';
 import { CommentThread } from '@/features/comments/components/CommentThread';
+import { PostDetailPlaceholder } from '@/features/posts/components/PostDetailPlaceholder';
+import { useLivePost } from '@/features/posts/hooks/useLivePost';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { DeletePostDialog } from '../components/DeletePostDialog';
 import { PostDetailCard } from '../components/PostDetailCard';
-import { PostDetailPlaceholder } from '../components/PostDetailPlaceholder';
 import { PostMenu } from '../components/PostMenu';
-import { useLivePost } from '../hooks/useLivePost';
 
 export function PostDetailScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,9 +26,7 @@ export function PostDetailScreen(): ReactNode {
         {post && <PostMenu post={post} onDelete={() => setPostToDelete(post)} />}
       </PageHeader>
       {post ? (
-        <CommentThread key={post.id} post={post}>
-          <PostDetailCard post={post} />
-        </CommentThread>
+        <CommentThread key={post.id} post={post} PostView={PostDetailCard} />
       ) : (
         <PageBody>
           <PostDetailPlaceholder isUnavailable={post === null} error={error} onRetry={retry} />

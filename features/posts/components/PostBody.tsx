@@ -5,7 +5,7 @@ import { PhotoCarousel } from '@/features/photos/components/PhotoCarousel';
 import { PlaceMap } from '@/features/places/components/PlaceMap';
 import { Typography } from '@/shared/components/ui/Typography';
 import { openPost } from '../services/openPost';
-import { PostFacts } from './PostFacts';
+import { PostMetadata } from './PostMetadata';
 import { PostTextPanel } from './PostTextPanel';
 
 const MAX_CARD_LINE_COUNT = 4;
@@ -35,7 +35,7 @@ export function PostBody({ post, isExpanded }: PostBodyProps): ReactNode {
         <PostTextPanel post={post} textProps={textProps} />
       )}
       <View className="gap-2 px-3.5 pt-3">
-        <PostFacts post={post} isExpanded={isExpanded} />
+        <PostMetadata post={post} isExpanded={isExpanded} />
         {hasPhotos && <Typography {...textProps}>{post.text}</Typography>}
         {isExpanded && <PlaceMap place={post.place} className="my-1" />}
       </View>

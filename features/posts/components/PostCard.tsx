@@ -3,12 +3,15 @@ import { Pressable } from 'react-native';
 import { Card } from '@/shared/components/ui/Card';
 import { useCachedPost } from '../hooks/useCachedPost';
 import { openPost } from '../services/openPost';
-import { PostActions } from './PostActions';
+import { PostActions, type PostActionsProps } from './PostActions';
 import { PostBody } from './PostBody';
 import { PostHeader } from './PostHeader';
 
 /** Shows a post that preloadPostCards has cached, and re-renders only when that post changes. */
-export const PostCard = memo(function PostCard({ postId }: { postId: string }): ReactNode {
+export const PostCard = memo(function PostCard({
+  postId,
+  TipButton,
+}: { postId: string } & Pick<PostActionsProps, 'TipButton'>): ReactNode {
   const post = useCachedPost(postId);
   if (post?.status !== 'visible') return null;
 
@@ -19,7 +22,7 @@ export const PostCard = memo(function PostCard({ postId }: { postId: string }): 
         <PostHeader post={post} />
         <PostBody post={post} />
       </Pressable>
-      <PostActions post={post} />
+      <PostActions post={post} TipButton={TipButton} onComment={() => openPost(postId)} />
     </Card>
   );
 });

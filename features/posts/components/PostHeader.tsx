@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { CategoryTag } from '@/shared/components/CategoryTag';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { UserName } from '@/shared/components/ui/UserName';
 import { formatAge } from '@/shared/i18n/format';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useNow } from '@/shared/time/useNow';
-import { CategoryTag } from './CategoryTag';
 
 interface PostHeaderProps {
   post: Post;
@@ -18,7 +18,7 @@ interface PostHeaderProps {
   isExpanded?: boolean;
 }
 
-/** The author, age and category. In a narrow layout, PostFacts shows the category instead. */
+/** The author, age and category. In a narrow layout, PostMetadata shows the category instead. */
 export function PostHeader({ post, isExpanded }: PostHeaderProps): ReactNode {
   const { t } = useTranslation();
   const author = useUserSummary(post.authorId);

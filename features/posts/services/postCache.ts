@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 import type { Post } from '@/domain/posts/post';
 import { defineAccountValue, type Account } from '@/shared/account/account';
 
-/** The latest known version of each post by id, so that a change shows on every screen at once. */
+/** The latest known version of each post by id, so that a change shows on every screen immediately. */
 export const getPostCache = defineAccountValue(() => createStore<Record<string, Post>>(() => ({})));
 
 /** An unchanged post keeps its identity, so that its card does not re-render. */

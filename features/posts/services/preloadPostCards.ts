@@ -1,7 +1,7 @@
 import type { Post } from '@/domain/posts/post';
-import { preloadLikes } from '@/features/likes/services/likeStore';
 import { preloadUsers } from '@/features/users/services/userCache';
 import type { Account } from '@/shared/account/account';
+import { preloadLikes } from '../likes/likeStore';
 import { cachePosts } from './postCache';
 
 /** Caches a page of posts with all that their cards show: one batch of authors, one of likes. */

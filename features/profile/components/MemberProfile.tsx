@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { User } from '@/domain/users/user';
+import { ProfileTipButton } from '@/features/payments/tips/ProfileTipButton';
 import { UserMenu } from '@/features/safety/components/UserMenu';
-import { ProfileTipButton } from '@/features/tips/components/ProfileTipButton';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { BadgesRow } from './BadgesRow';
 import { HeaderButton } from './HeaderButton';

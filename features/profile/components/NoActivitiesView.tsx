@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PostActivityButton } from '@/features/points/components/PostActivityButton';
+import { PostActivityButton } from '@/features/progress/points/PostActivityButton';
 import { useAccount } from '@/shared/account/account';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 

@@ -6,7 +6,7 @@ import { countGraphemes } from '@/domain/text/userText';
 import type { Statistics } from '@/domain/users/statistics';
 import { calculateCurrentStreak } from '@/domain/users/streak';
 import type { User } from '@/domain/users/user';
-import { RankProgress } from '@/features/points/components/RankProgress';
+import { RankProgress } from '@/features/progress/points/RankProgress';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Typography } from '@/shared/components/ui/Typography';

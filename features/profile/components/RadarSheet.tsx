@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CONTINUITY_WEEK_COUNT, RADAR_AXES, type RadarScores } from '@/domain/users/radar';
 import { WINDOW_DAY_COUNT } from '@/domain/users/statistics';
-import { ExplanationRow } from '@/features/points/components/ExplanationRow';
+import { ExplanationRow } from '@/features/progress/points/ExplanationRow';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';

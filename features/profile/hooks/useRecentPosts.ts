@@ -9,7 +9,7 @@ import { useRefetchOnFocus } from '@/shared/network/useRefetchOnFocus';
 import { profileKeys } from '../queryKeys';
 import { fetchRecentPosts } from '../services/profileRepository';
 
-/** `postCount` is the user's live total. A change refetches at once, so the two never disagree. */
+/** `postCount` is the user's live total. A change refetches immediately, so the two never disagree. */
 export function useRecentPosts(userId: string, postCount: number | undefined): PagedItems<Post> {
   const account = useAccount();
   const previousCountRef = useRef(postCount);

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HiddenProfileBanner } from '@/features/moderation/components/HiddenProfileBanner';
-import { ShareRankButton } from '@/features/shareCards/components/ShareRankButton';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { BadgesRow } from '../components/BadgesRow';
 import { HeaderButton } from '../components/HeaderButton';
 import { ProfileView } from '../components/ProfileView';
+import { ShareRankButton } from '../components/ShareRankButton';
 
 /** The Profile tab. `isStacked` is set when the user opens their own name from another screen. */
 export function OwnProfileScreen({ isStacked = false }: { isStacked?: boolean }): ReactNode {

@@ -24,17 +24,17 @@ export function TopThree({
       <GoldCard entry={gold} />
       <View className="flex-row flex-wrap gap-3">
         <View className={cellClass}>
-          {silver ? <RunnerUp entry={silver} medal="silver" /> : <VacantCard position={2} />}
+          {silver ? <RunnerUp entry={silver} medal="silver" /> : <PlaceholderCard position={2} />}
         </View>
         <View className={cellClass}>
-          {bronze ? <RunnerUp entry={bronze} medal="bronze" /> : <VacantCard position={3} />}
+          {bronze ? <RunnerUp entry={bronze} medal="bronze" /> : <PlaceholderCard position={3} />}
         </View>
       </View>
     </View>
   );
 }
 
-function VacantCard({ position }: { position: number }): ReactNode {
+function PlaceholderCard({ position }: { position: number }): ReactNode {
   const { t } = useTranslation();
   return (
     <View

@@ -22,7 +22,7 @@ interface ReportSheetProps {
   onClose: () => void;
 }
 
-/** Keeps its reason and note when it is closed or the report is refused. */
+/** Keeps its reason and note when it is closed or the report is rejected. */
 export function ReportSheet({ target, isVisible, onClose }: ReportSheetProps): ReactNode {
   const { t } = useTranslation();
   const { mutate: createReport, error, isPending } = useCreateReport(target);

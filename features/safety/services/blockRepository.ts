@@ -4,7 +4,7 @@ import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
 import { getCollection, watchDocuments, type Observer } from '@/shared/firebase/firestoreReads';
 import { assertOnline } from '@/shared/network/connectivity';
 
-/** Follows the blocks that `userId` has made or received. */
+/** Subscribes to the blocks that `userId` has made or received. */
 export function watchBlocks(
   firebase: FirebaseClients,
   userId: string,

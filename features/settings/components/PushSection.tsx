@@ -1,7 +1,7 @@
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PushToggle, Settings } from '@/domain/users/settings';
-import { PushPermissionCard } from '@/features/push/components/PushPermissionCard';
+import { PushPermissionCard } from '@/features/notifications/push/PushPermissionCard';
 import { useAccount } from '@/shared/account/account';
 import type { IconName } from '@/shared/components/ui/Icon';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';

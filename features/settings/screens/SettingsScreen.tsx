@@ -10,11 +10,11 @@ import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
+import { DeleteAccountRow } from '../accountDeletion/DeleteAccountRow';
 import { AccountCard } from '../components/AccountCard';
-import { DeleteAccountRow } from '../components/DeleteAccountRow';
 import { AppearanceRow, LanguageRow } from '../components/PreferenceRows';
 import { PushSection } from '../components/PushSection';
-import { SignOutRow } from '../components/SignOutRow';
+import { SignOutRow } from '../signOut/SignOutRow';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();

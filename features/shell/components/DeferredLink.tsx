@@ -8,7 +8,7 @@ const LINK_PREFIX = /^[^:]+:\/*([^/]+\/--\/)?/;
 
 /**
  * The route guards drop a link unless the session is ready. This opens the latest such link once it
- * is, such as after a newcomer's Profile Setup. Render it before the navigator, whose first render
+ * is, such as after a new user's Profile Setup. Render it before the navigator, whose first render
  * replaces the route that launched the app.
  */
 export function DeferredLink(): ReactNode {

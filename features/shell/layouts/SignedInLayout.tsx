@@ -1,17 +1,22 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import {
+  TakenAddressContext,
+  type TakenAddressProps,
+} from '@/features/auth/components/LinkEmailFlow';
 import { useSession } from '@/features/auth/hooks/useSession';
 import { useCommentPersistence } from '@/features/comments/hooks/useCommentPersistence';
-import { useDraftCleanup } from '@/features/composer/hooks/useDraftCleanup';
-import { SuspensionGuard } from '@/features/moderation/components/SuspensionGuard';
-import { useOutboxSender } from '@/features/outbox/hooks/useOutboxSender';
-import { usePush } from '@/features/push/hooks/usePush';
+import { useDraftCleanup } from '@/features/composer/newPost/useDraftCleanup';
+import { useOutboxSender } from '@/features/composer/outbox/useOutboxSender';
+import { usePush } from '@/features/notifications/push/usePush';
+import { usePurchaseRecovery } from '@/features/payments/shop/usePurchaseRecovery';
+import { TipSheetHost } from '@/features/payments/tips/TipSheetHost';
 import { BlockListLoader } from '@/features/safety/components/BlockListLoader';
-import { PurchaseRecovery } from '@/features/shop/components/PurchaseRecovery';
-import { TipSheetHost } from '@/features/tips/components/TipSheetHost';
+import { TakenAddressStep } from '@/features/settings/signOut/TakenAddressStep';
 import { AccountContext } from '@/shared/account/account';
 import { CurrentUserContext } from '@/shared/account/currentUser';
+import { SuspensionGuard } from '../components/SuspensionGuard';
 
 export function SignedInLayout(): ReactNode {
   const session = useSession();
@@ -22,9 +27,10 @@ export function SignedInLayout(): ReactNode {
       <CurrentUserContext value={session.user}>
         <QueryClientProvider client={session.account.queryClient}>
           <BlockListLoader>
-            <SignedInNavigator />
-            <PurchaseRecovery />
-            <TipSheetHost />
+            <TakenAddressContext value={renderTakenAddress}>
+              <SignedInNavigator />
+              <TipSheetHost />
+            </TakenAddressContext>
           </BlockListLoader>
         </QueryClientProvider>
       </CurrentUserContext>
@@ -32,10 +38,15 @@ export function SignedInLayout(): ReactNode {
   );
 }
 
+function renderTakenAddress(props: TakenAddressProps): ReactNode {
+  return <TakenAddressStep {...props} />;
+}
+
 function SignedInNavigator(): ReactNode {
   useCommentPersistence();
   useDraftCleanup();
   useOutboxSender();
+  usePurchaseRecovery();
   usePush();
   return (
     <Stack

@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { CelebrationHost } from '@/features/celebrations/components/CelebrationHost';
+import { CelebrationHost } from '@/features/progress/celebrations/CelebrationHost';
 import { TabBar } from '../components/TabBar';
 
 export function TabsLayout(): ReactNode {

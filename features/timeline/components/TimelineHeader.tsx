@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { NotificationBell } from '@/features/notifications/components/NotificationBell';
-import { PointsPill } from '@/features/points/components/PointsPill';
+import { PointsPill } from '@/features/progress/points/PointsPill';
 import { Wordmark } from '@/shared/components/brand/Wordmark';
 
 export function TimelineHeader(): ReactNode {

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Category } from '@/domain/posts/categories';
 import type { Post } from '@/domain/posts/post';
+import { QueuedPostCard } from '@/features/composer/outbox/QueuedPostCard';
 import { HiddenProfileBanner } from '@/features/moderation/components/HiddenProfileBanner';
-import { QueuedPostCard } from '@/features/outbox/components/QueuedPostCard';
+import { PushPrompt } from '@/features/notifications/push/PushPrompt';
+import { TipButton } from '@/features/payments/tips/TipButton';
 import { PostCard } from '@/features/posts/components/PostCard';
-import { PushPrompt } from '@/features/push/components/PushPrompt';
+import { NewActivitiesPill } from '@/features/posts/feed/NewActivitiesPill';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { PagingFooter } from '@/shared/components/ui/PagingFooter';
 import { useRefreshControl } from '@/shared/components/ui/useRefreshControl';
@@ -16,7 +18,6 @@ import { useIsOnline } from '@/shared/network/connectivity';
 import { useScrollReset } from '../hooks/useScrollReset';
 import { useTimeline } from '../hooks/useTimeline';
 import { useTimelineCards } from '../hooks/useTimelineCards';
-import { NewActivitiesPill } from './NewActivitiesPill';
 import { TimelinePlaceholder } from './TimelinePlaceholder';
 
 const SCROLLED_OFFSET = 40;
@@ -104,7 +105,7 @@ export function TimelineList({ category, resetCount }: TimelineListProps): React
 function renderPost({ item: post }: { item: Post }): ReactElement {
   return (
     <View className="px-4 pb-3">
-      <PostCard postId={post.id} />
+      <PostCard postId={post.id} TipButton={TipButton} />
     </View>
   );
 }

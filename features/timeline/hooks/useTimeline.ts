@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Category } from '@/domain/posts/categories';
-import { expireLikes } from '@/features/likes/services/likeStore';
+import { expireLikes } from '@/features/posts/likes/likeStore';
 import { expireUsers } from '@/features/users/services/userCache';
 import { useAccount } from '@/shared/account/account';
 import { createTimelineStore, type Timeline } from '../services/timelineStore';

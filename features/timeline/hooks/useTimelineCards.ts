@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Category } from '@/domain/posts/categories';
 import type { Post } from '@/domain/posts/post';
-import { usePublicationCleanup } from '@/features/outbox/hooks/usePublicationCleanup';
-import { getOutbox } from '@/features/outbox/services/outboxStore';
+import { getOutbox } from '@/features/composer/outbox/outboxStore';
+import { usePublicationCleanup } from '@/features/composer/outbox/usePublicationCleanup';
 import { useAccount } from '@/shared/account/account';
 import {
   isAwaitingDelivery,

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { CategoryFilter } from '@/features/posts/feed/CategoryFilter';
+import { getTimelineView } from '@/features/posts/feed/timelineView';
 import { useAccount } from '@/shared/account/account';
 import { Page } from '@/shared/components/ui/Page';
-import { CategoryFilter } from '../components/CategoryFilter';
 import { TimelineHeader } from '../components/TimelineHeader';
 import { TimelineList } from '../components/TimelineList';
-import { getTimelineView } from '../services/timelineView';
 
 export function TimelineScreen(): ReactNode {
   const view = getTimelineView(useAccount());

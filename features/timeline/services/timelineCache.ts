@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { postSchema, type Post } from '@/domain/posts/post';
 import { userSchema, type User } from '@/domain/users/user';
-import { getLikeStore } from '@/features/likes/services/likeStore';
+import { getLikeStore } from '@/features/posts/likes/likeStore';
 import { cachePosts, getPostCache } from '@/features/posts/services/postCache';
 import { userKeys } from '@/features/users/queryKeys';
 import { cacheUsers } from '@/features/users/services/userCache';

@@ -7,20 +7,20 @@ const olderPost = { id: 'older', createdAt: new Date(5) };
 const newerPost = { id: 'newer', createdAt: new Date(30) };
 
 test.each([
-  ['before any reply', [olderPost], { posts: [queuedPost] }, ['own'], ['older']],
-  ['after the reply alone', [olderPost], { publications: [publication] }, ['own'], ['older']],
+  ['before any response', [olderPost], { posts: [queuedPost] }, ['own'], ['older']],
+  ['after the response alone', [olderPost], { publications: [publication] }, ['own'], ['older']],
   ['after the listener alone', [ownPost], { posts: [queuedPost] }, [], ['own']],
   ['after both', [ownPost], { publications: [publication] }, [], ['own']],
   ['after newer posts displaced it', [newerPost], { publications: [publication] }, [], ['newer']],
   [
-    'edited after a lost reply',
+    'edited after a lost response',
     [ownPost],
     { posts: [{ ...queuedPost, revision: 1 }] },
     ['own'],
     [],
   ],
   [
-    'discarded after a lost reply',
+    'discarded after a lost response',
     [ownPost],
     { posts: [{ ...queuedPost, isDiscarded: true }] },
     [],

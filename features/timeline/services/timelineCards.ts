@@ -1,6 +1,6 @@
 import type { Post } from '@/domain/posts/post';
-import type { OutboxState, Publication } from '@/features/outbox/services/outboxStore';
-import type { QueuedPost } from '@/features/outbox/services/queuedPost';
+import type { OutboxState, Publication } from '@/features/composer/outbox/outboxStore';
+import type { QueuedPost } from '@/features/composer/outbox/queuedPost';
 
 /** Both lists are newest first. */
 export interface TimelineCards {
@@ -13,7 +13,7 @@ export function isAwaitingDelivery({ post, confirmedAt }: Publication, posts: Po
   return posts.every(({ id, createdAt }) => id !== post.id && createdAt <= confirmedAt);
 }
 
-/** Gives each post one card, whether the listener or createPost's reply is first to report it. */
+/** Gives each post one card, whether the listener or createPost's response is first to report it. */
 export function selectTimelineCards(
   posts: Post[],
   outbox: Pick<OutboxState, 'posts' | 'publications' | 'pausedId'>,

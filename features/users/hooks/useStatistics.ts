@@ -10,7 +10,7 @@ import {
 import { userKeys } from '../queryKeys';
 import { watchStatistics } from '../services/userRepository';
 
-/** Follows a user's statistics. Firestore shares one listener between the callers for a user. */
+/** Subscribes to a user's statistics. Firestore shares one listener between the callers for a user. */
 export function useStatistics(userId: string): Subscription<Statistics> {
   const { firebase, queryClient } = useAccount();
   const statistics = useSubscription(

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { instantSchema } from '@/domain/documents';
 import { buildUserTombstone } from '@/domain/users/deletion';
 import { USERS } from '@/domain/users/user';
+import { z } from 'zod';
 import { assertNoPendingPayout } from '../payouts/assertNoPendingPayout';
 import { getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
@@ -11,7 +11,7 @@ export type DeletionJob = z.infer<typeof deletionJobSchema>;
 
 export const DELETION_JOBS = { path: 'deletionJobs', schema: deletionJobSchema };
 
-/** Closes the account at once, and queues the removal of its data. */
+/** Closes the account immediately, and queues the removal of its data. */
 export function startAccountDeletion(services: ServerServices, userId: string): Promise<void> {
   return runTransaction(services, async (transaction) => {
     await assertNoPendingPayout(services, transaction, userId);

@@ -1,9 +1,9 @@
-import { addDays } from 'date-fns/addDays';
-import type { DocumentReference } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
-import { z } from 'zod';
 import { ApiError } from '@/domain/api/errors';
 import { instantSchema } from '@/domain/documents';
+import { addDays } from 'date-fns/addDays';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { z } from 'zod';
 import { getCollection, runTransaction } from '../runtime/database';
 import { readProviderConfiguration } from '../runtime/providerConfiguration';
 import type { ServerServices } from '../runtime/services';

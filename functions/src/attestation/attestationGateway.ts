@@ -1,8 +1,8 @@
+import { ApiError } from '@/domain/api/errors';
+import type { IssuedToken } from '@/domain/auth/attestation';
 import type { playintegrity_v1 } from '@googleapis/playintegrity';
 import type { App } from 'firebase-admin/app';
 import { z } from 'zod';
-import { ApiError } from '@/domain/api/errors';
-import type { IssuedToken } from '@/domain/auth/attestation';
 import { readProviderConfiguration } from '../runtime/providerConfiguration';
 
 const PLAY_INTEGRITY_SCOPE = 'https://www.googleapis.com/auth/playintegrity';

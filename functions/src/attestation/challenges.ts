@@ -1,8 +1,8 @@
-import { addMinutes } from 'date-fns/addMinutes';
 import { randomBytes } from 'node:crypto';
-import { z } from 'zod';
 import { ApiError } from '@/domain/api/errors';
 import { instantSchema } from '@/domain/documents';
+import { addMinutes } from 'date-fns/addMinutes';
+import { z } from 'zod';
 import { getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 

@@ -1,5 +1,5 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { exchangeProofContract, type Proof } from '@/domain/auth/attestation';
+import { millisecondsInDay } from 'date-fns/constants';
 import { defineJsonEndpoint } from '../runtime/jsonEndpoint';
 import type { ServerServices } from '../runtime/services';
 import { registerAttestedKey, verifyKeyAssertion } from './appAttest';

@@ -1,5 +1,5 @@
-import { secondsInHour } from 'date-fns/constants';
 import { issueChallengeContract } from '@/domain/auth/attestation';
+import { secondsInHour } from 'date-fns/constants';
 import { getClientIp } from '../runtime/clientIp';
 import { defineJsonEndpoint } from '../runtime/jsonEndpoint';
 import { HASH_KEY_SECRET } from '../runtime/keyedHash';

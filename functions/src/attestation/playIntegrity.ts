@@ -1,6 +1,6 @@
+import { ApiError } from '@/domain/api/errors';
 import { subMinutes } from 'date-fns/subMinutes';
 import { z } from 'zod';
-import { ApiError } from '@/domain/api/errors';
 import { readProviderConfiguration } from '../runtime/providerConfiguration';
 import type { ServerServices } from '../runtime/services';
 import { CHALLENGE_LIFETIME_MINUTES } from './challenges';

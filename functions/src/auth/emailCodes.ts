@@ -1,7 +1,4 @@
-import { addMinutes } from 'date-fns/addMinutes';
-import type { DocumentReference } from 'firebase-admin/firestore';
 import { timingSafeEqual } from 'node:crypto';
-import { z } from 'zod';
 import { ApiError } from '@/domain/api/errors';
 import {
   CODE_LIFETIME_MINUTES,
@@ -9,6 +6,9 @@ import {
   type CodeAttempt,
 } from '@/domain/auth/emailCode';
 import { instantSchema } from '@/domain/documents';
+import { addMinutes } from 'date-fns/addMinutes';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { z } from 'zod';
 import { getCollection, runTransaction } from '../runtime/database';
 import { computeKeyedHash } from '../runtime/keyedHash';
 import type { ServerServices } from '../runtime/services';
@@ -44,8 +44,8 @@ export async function consumeEmailCode(
   const reference = getRecordReference(services, attempt);
   const attemptHash = Buffer.from(hashCode(services, attempt));
 
-  // The refusal is returned, because throwing it would roll back the failure count.
-  const refusal = await runTransaction(services, async (transaction) => {
+  // The rejection is returned, because throwing it would roll back the failure count.
+  const rejection = await runTransaction(services, async (transaction) => {
     const record = (await transaction.get(reference)).data();
     if (!record || record.expiresAt <= services.getNow()) {
       return new ApiError('code-expired', 'email has no unused, unexpired code');
@@ -58,7 +58,7 @@ export async function consumeEmailCode(
     transaction.update(reference, { failureCount: record.failureCount + 1 });
     return buildFailureError(record.failureCount + 1);
   });
-  if (refusal) throw refusal;
+  if (rejection) throw rejection;
 }
 
 function getRecordReference(

@@ -1,7 +1,7 @@
-import { FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@/domain/api/errors';
 import { USERS } from '@/domain/users/user';
+import { FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
 import { getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 
@@ -20,7 +20,7 @@ export async function resolveEmailOwner(
   return null;
 }
 
-/** Copies the verification to the profile, if there is one. Refuses a deleted account. */
+/** Copies the verification to the profile, if there is one. Rejects a deleted account. */
 export function markProfileVerified(services: ServerServices, uid: string): Promise<void> {
   return runTransaction(services, async (transaction) => {
     const reference = getCollection(services, USERS).doc(uid);

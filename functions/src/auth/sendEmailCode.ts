@@ -1,6 +1,6 @@
-import { secondsInHour } from 'date-fns/constants';
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, RESEND_INTERVAL_SECONDS, type CodeRequest } from '@/domain/auth/emailCode';
+import { secondsInHour } from 'date-fns/constants';
 import { consumeQuotas, refundQuotas, type Quota } from '../runtime/quotas';
 import type { ServerServices } from '../runtime/services';
 import { buildCodeMail } from './buildCodeMail';

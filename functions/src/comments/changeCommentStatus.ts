@@ -1,6 +1,6 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import { COMMENTS, type Comment } from '@/domain/comments/comment';
 import type { Visibility } from '@/domain/moderation/visibilitySchema';
+import type { Transaction } from 'firebase-admin/firestore';
 import { deleteCommentNotifications } from '../notifications/commentNotifications';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';

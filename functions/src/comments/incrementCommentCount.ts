@@ -1,5 +1,5 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { POSTS } from '@/domain/posts/post';
+import { FieldValue } from 'firebase-admin/firestore';
 import { getCollection, type Writer } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 

@@ -1,8 +1,8 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { WALLETS } from '@/domain/money/wallet';
 import { HERO_ROW_KINDS, LEDGER, type HeroRow, type SupportRow } from '@/domain/points/ledger';
 import { ALL_TIME_PERIOD, defineScores, getScoreListing } from '@/domain/points/scores';
 import { USERS, type User } from '@/domain/users/user';
+import { FieldValue } from 'firebase-admin/firestore';
 import { getCollection, type Writer } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 

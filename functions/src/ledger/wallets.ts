@@ -1,7 +1,7 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import { ApiError } from '@/domain/api/errors';
 import { buildEmptyWallet, WALLETS, type Wallet } from '@/domain/money/wallet';
 import { USERS } from '@/domain/users/user';
+import type { Transaction } from 'firebase-admin/firestore';
 import { readDocument } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 

@@ -1,15 +1,15 @@
-import retry from 'async-retry';
-import { FieldValue, GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { getLikeId, LIKES } from '@/domain/likes/like';
 import { POINTS_PER_LIKE } from '@/domain/points/activityPoints';
 import { POSTS, type Post } from '@/domain/posts/post';
 import { getJstMonth } from '@/domain/time/calendar';
 import type { User } from '@/domain/users/user';
+import retry from 'async-retry';
+import { FieldValue, GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
 import { addHeroRow } from '../ledger/ledger';
 import { getCollection, hasGrpcStatus } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
-import { countLikes } from '../users/statistics';
+import { incrementLikeStatistics } from '../users/statistics';
 
 // A like is a batch of increments, because transactions on one popular post abort each other.
 // A precondition on the like document makes the batch apply at most once.
@@ -58,7 +58,7 @@ function addLikeEffects(
   });
   const id = `like_${randomUUID()}`;
   addHeroRow(services, batch, { id, user: author, reason, amount, month, refId: postId });
-  countLikes(services, batch, { authorId: author.id, activityDate, difference: sign });
+  incrementLikeStatistics(services, batch, { authorId: author.id, activityDate, difference: sign });
 }
 
 /** Retries on contention. `duplicateStatus` means that an identical request has committed. */

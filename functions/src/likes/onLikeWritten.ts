@@ -1,6 +1,6 @@
 import { LIKES } from '@/domain/likes/like';
 import { POSTS } from '@/domain/posts/post';
-import { isPostSettled } from '@/domain/posts/settlement';
+import { isPostReconciled } from '@/domain/posts/reconciliation';
 import { USERS } from '@/domain/users/user';
 import { notifyLike } from '../notifications/notifyLike';
 import { savePost } from '../posts/savePost';
@@ -17,12 +17,12 @@ export const onLikeWritten = defineTrigger({
     if (!post) return;
 
     // A like takes no lock, so it can commit just after its post was deleted, hidden or re-dated.
-    if (!isPostSettled(post)) await resettlePost(services, post.id);
+    if (!isPostReconciled(post)) await reconcileStoredPost(services, post.id);
     if (after && post.status === 'visible') await notifyLike(services, post, after);
   },
 });
 
-function resettlePost(services: ServerServices, postId: string): Promise<void> {
+function reconcileStoredPost(services: ServerServices, postId: string): Promise<void> {
   return runTransaction(services, async (transaction) => {
     const post = await readDocument(services, transaction, POSTS, postId);
     const author = post && (await fetchDocument(services, USERS, post.authorId));

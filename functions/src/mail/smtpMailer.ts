@@ -1,6 +1,6 @@
+import { ApiError } from '@/domain/api/errors';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
-import { ApiError } from '@/domain/api/errors';
 import { readProviderConfiguration } from '../runtime/providerConfiguration';
 import type { Mailer } from './mailer';
 

@@ -1,7 +1,7 @@
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { ApiError } from '@/domain/api/errors';
 import { parseUploadId } from '@/domain/media/uploadUrl';
 import type { User } from '@/domain/users/user';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 import { releaseUploads } from './releaseUploads';

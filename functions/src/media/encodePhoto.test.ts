@@ -54,7 +54,7 @@ test('encodePhoto fits 1,600 px of noise into a Firestore field', async () => {
   expect(full.length).toBeLessThanOrEqual(MAX_FIELD_BYTES);
 });
 
-test('encodePhoto refuses more than 25 megapixels', async () => {
+test('encodePhoto rejects more than 25 megapixels', async () => {
   const source = await createImage(5_001, 5_000).toBuffer();
 
   await expect(encodePhoto(source)).rejects.toMatchObject({ code: 'photo-too-large' });
@@ -68,6 +68,6 @@ test.each([
     async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
   ],
   ['a truncated JPEG', async () => (await createImage(800, 600).toBuffer()).subarray(0, 900)],
-])('encodePhoto refuses %s', async (_, createSource) => {
+])('encodePhoto rejects %s', async (_, createSource) => {
   await expect(encodePhoto(await createSource())).rejects.toMatchObject({ code: 'photo-invalid' });
 });

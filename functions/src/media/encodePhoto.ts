@@ -1,6 +1,6 @@
-import type { default as createSharp, Sharp } from 'sharp';
 import { ApiError } from '@/domain/api/errors';
 import { MAX_PHOTO_EDGES, MAX_UPLOAD_PIXELS, type PhotoVariant } from '@/domain/media/photos';
+import type { default as createSharp, Sharp } from 'sharp';
 
 // Leaves room for the document's name under Firestore's limit of 1 MiB.
 const MAX_FILE_BYTES = 1_000_000;
@@ -48,7 +48,7 @@ async function loadSharp(): Promise<typeof createSharp> {
   return sharp;
 }
 
-/** Reads the header only, so an oversized image is refused before it is decoded. */
+/** Reads the header only, so an oversized image is rejected before it is decoded. */
 async function assertPixelCount(image: Sharp): Promise<void> {
   const { width, height } = await image.metadata();
   if (width * height > MAX_UPLOAD_PIXELS) {

@@ -5,7 +5,7 @@ import { requireProfile } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { fetchPhotoBytes, fetchUpload, PHOTO_CONTENT_TYPE } from './uploads';
 
-/** Returns a photo to a moderator or to its owner, also while servePhoto answers 404 for it. */
+/** Returns a photo to a moderator or to its owner, also while servePhoto returns 404 for it. */
 export const getHiddenPhoto = defineCallable({
   contract: getHiddenPhotoContract,
   checkAccess: requireProfile,

@@ -1,7 +1,7 @@
-import { addDays } from 'date-fns/addDays';
-import type { Transaction } from 'firebase-admin/firestore';
 import { parseUploadId } from '@/domain/media/uploadUrl';
 import { listSnapshotPhotoUrls, REPORTS } from '@/domain/safety/report';
+import { addDays } from 'date-fns/addDays';
+import type { Transaction } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 import { deleteUpload, UPLOADS, type UploadTarget } from './uploads';

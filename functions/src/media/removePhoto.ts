@@ -5,7 +5,7 @@ import { defineCallable } from '../runtime/callable';
 import { readDocument, runTransaction } from '../runtime/database';
 import { deleteUpload, UPLOADS } from './uploads';
 
-/** Deletes the caller's upload unless it is in use: after a lost reply, its post may be published. */
+/** Deletes the caller's upload unless it is in use: after a lost response, its post may be published. */
 export const removePhoto = defineCallable({
   contract: removePhotoContract,
   checkAccess: requireNewOrActiveUser,

@@ -1,8 +1,8 @@
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
 import { instantSchema, type CollectionDefinition } from '@/domain/documents';
 import { photoVariantSchema, type PhotoVariant } from '@/domain/media/photos';
 import { parseUploadId } from '@/domain/media/uploadUrl';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
 import { fetchDocument, getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 import type { PhotoFiles } from './encodePhoto';

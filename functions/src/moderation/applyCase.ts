@@ -1,7 +1,7 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import { MODERATION_CASES } from '@/domain/moderation/moderationCase';
 import { getCaseHiddenReason, resolveVisibility } from '@/domain/moderation/visibility';
 import { USERS, type User } from '@/domain/users/user';
+import type { Transaction } from 'firebase-admin/firestore';
 import { changeCommentStatus } from '../comments/changeCommentStatus';
 import { savePost } from '../posts/savePost';
 import { getCollection } from '../runtime/database';

@@ -1,7 +1,7 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import { resolveVisibility } from '@/domain/moderation/visibility';
 import type { Visibility } from '@/domain/moderation/visibilitySchema';
 import { USERS, type User } from '@/domain/users/user';
+import type { Transaction } from 'firebase-admin/firestore';
 import { readDocument } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 

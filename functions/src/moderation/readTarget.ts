@@ -1,8 +1,8 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import { COMMENTS, type Comment } from '@/domain/comments/comment';
 import { POSTS, type Post } from '@/domain/posts/post';
 import type { ReportTarget } from '@/domain/safety/report';
 import { USERS, type User } from '@/domain/users/user';
+import type { Transaction } from 'firebase-admin/firestore';
 import { readDocument } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 

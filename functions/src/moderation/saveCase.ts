@@ -1,5 +1,5 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import { buildArchivedCase, MODERATION_CASES } from '@/domain/moderation/moderationCase';
+import type { Transaction } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 import type { CaseChange } from './notifyOwner';

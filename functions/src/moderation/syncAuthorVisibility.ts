@@ -1,8 +1,8 @@
-import type { Query } from 'firebase-admin/firestore';
 import { COMMENTS } from '@/domain/comments/comment';
 import { isUserHidden, resolveVisibility } from '@/domain/moderation/visibility';
 import { POSTS } from '@/domain/posts/post';
 import { USERS, type User } from '@/domain/users/user';
+import type { Query } from 'firebase-admin/firestore';
 import { changeCommentStatus } from '../comments/changeCommentStatus';
 import { savePost } from '../posts/savePost';
 import { getCollection, readDocument, runTransaction } from '../runtime/database';

@@ -1,7 +1,7 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import type { Comment } from '@/domain/comments/comment';
 import { NOTIFICATIONS, type NotificationContent } from '@/domain/notifications/notification';
 import type { Post } from '@/domain/posts/post';
+import type { Transaction } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 

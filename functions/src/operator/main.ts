@@ -1,5 +1,5 @@
-import { initializeApp } from 'firebase-admin/app';
 import { parseArgs } from 'node:util';
+import { initializeApp } from 'firebase-admin/app';
 import { createProductionServices } from '../productionServices';
 import { runOperatorCommand, USAGE } from './runOperatorCommand';
 

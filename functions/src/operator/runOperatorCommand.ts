@@ -1,7 +1,7 @@
 import type { User } from '@/domain/users/user';
+import { startAccountDeletion } from '../accountDeletion/deletionJobs';
 import type { ServerServices } from '../runtime/services';
 import { fetchBlockedTerms } from '../safety/assertNoBlockedTerm';
-import { startAccountDeletion } from '../accountDeletion/deletionJobs';
 import { findUser } from './findUser';
 import { setRole } from './setRole';
 import { updateBlockedTerms } from './updateBlockedTerms';

@@ -1,5 +1,5 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { BLOCKED_TERM_LIST_ID, normalizeTerm, TERM_LISTS } from '@/domain/safety/blockedTerms';
+import { FieldValue } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 

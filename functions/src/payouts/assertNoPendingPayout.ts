@@ -1,6 +1,6 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import { ApiError } from '@/domain/api/errors';
 import { PAYOUTS, PENDING_PAYOUT_STATUSES } from '@/domain/money/payout';
+import type { Transaction } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 

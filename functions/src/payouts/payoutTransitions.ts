@@ -1,11 +1,11 @@
+import type { Payout } from '@/domain/money/payout';
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
-import type { Payout } from '@/domain/money/payout';
 import type { TransferResult } from './provider/payoutProvider';
 
 // Longer than any function's timeout, so that two attempts at one payout never overlap.
 const RETRY_DELAY_MINUTES = 10;
-// Stripe may still execute a request after answering it with an error 500.
+// Stripe may still execute a request after returning an error 500.
 const UNKNOWN_OUTCOME_TIMEOUT_HOURS = 24;
 
 export function isAttemptDue({ attemptCount, nextAttemptAt }: Payout, now: Date): boolean {

@@ -1,8 +1,8 @@
-import * as logger from 'firebase-functions/logger';
 import { ApiError } from '@/domain/api/errors';
 import { PAYOUTS, type Payout } from '@/domain/money/payout';
 import { PAYOUT_ACCOUNTS } from '@/domain/money/payoutAccount';
 import { USERS } from '@/domain/users/user';
+import * as logger from 'firebase-functions/logger';
 import { addPayoutRow } from '../ledger/supportRows';
 import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';

@@ -1,9 +1,9 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import { ApiError } from '@/domain/api/errors';
 import { buildEditedPost, hasSameContent } from '@/domain/posts/editing';
 import type { Post } from '@/domain/posts/post';
 import type { PostContent } from '@/domain/posts/postInput';
 import type { User } from '@/domain/users/user';
+import type { Transaction } from 'firebase-admin/firestore';
 import { attachUploads } from '../media/attachUploads';
 import type { ServerServices } from '../runtime/services';
 import { assertNoBlockedTerm } from '../safety/assertNoBlockedTerm';

@@ -1,6 +1,6 @@
-import { addDays } from 'date-fns/addDays';
 import { POSTS } from '@/domain/posts/post';
 import { cancelPostContract } from '@/domain/posts/postInput';
+import { addDays } from 'date-fns/addDays';
 import { requireProfile } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { readDocument, runTransaction } from '../runtime/database';

@@ -1,6 +1,6 @@
+import { instantSchema } from '@/domain/documents';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { instantSchema } from '@/domain/documents';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 
@@ -8,7 +8,7 @@ const cancellationSchema = z.object({ userId: z.string(), expiresAt: instantSche
 
 const POST_CANCELLATIONS = { path: 'postCancellations', schema: cancellationSchema };
 
-/** While this document exists, createPost refuses to publish `postId` for `userId`. */
+/** While this document exists, createPost rejects to publish `postId` for `userId`. */
 export function getCancellationReference(
   services: ServerServices,
   userId: string,

@@ -1,6 +1,3 @@
-import { min } from 'date-fns/min';
-import type { Transaction } from 'firebase-admin/firestore';
-import type { z } from 'zod';
 import { ApiError } from '@/domain/api/errors';
 import { calculatePostAward } from '@/domain/points/activityPoints';
 import { isQueuedTooLong } from '@/domain/posts/activityDate';
@@ -9,6 +6,9 @@ import { buildNewPost, POSTS, type Post } from '@/domain/posts/post';
 import { createPostContract } from '@/domain/posts/postInput';
 import { getJstDate } from '@/domain/time/calendar';
 import type { User } from '@/domain/users/user';
+import { min } from 'date-fns/min';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { z } from 'zod';
 import { attachUploads } from '../media/attachUploads';
 import { readAuthorVisibility } from '../moderation/readAuthorVisibility';
 import { requireActiveUser } from '../runtime/access';

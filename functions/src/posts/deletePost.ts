@@ -18,7 +18,7 @@ export const deletePost = defineCallable({
       if (post.authorId !== author.id) {
         throw new ApiError('permission-denied', `postId (${postId}) has another author`);
       }
-      // A retry after a lost reply succeeds without a second write.
+      // A retry after a lost response succeeds without a second write.
       if (post.status === 'deleted') return null;
 
       await releaseUploads(services, transaction, { type: 'post', id: postId }, post.photoUrls);

@@ -1,13 +1,13 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import { diffCounts } from '@/domain/counts';
 import type { HeroRow } from '@/domain/points/ledger';
 import { POSTS, type Post } from '@/domain/posts/post';
-import { settlePost } from '@/domain/posts/settlement';
+import { reconcilePostPoints } from '@/domain/posts/reconciliation';
 import type { User } from '@/domain/users/user';
+import type { Transaction } from 'firebase-admin/firestore';
 import { addHeroRow } from '../ledger/ledger';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
-import { countLikes, countPost } from '../users/statistics';
+import { incrementLikeStatistics, incrementPostStatistics } from '../users/statistics';
 
 interface PostChange {
   author: User;
@@ -26,7 +26,7 @@ export function savePost(
   change: PostChange,
 ): void {
   const { author, before, after } = change;
-  const post = { ...settlePost(after), revision: after.revision + 1 };
+  const post = { ...reconcilePostPoints(after), revision: after.revision + 1 };
   transaction.set(getCollection(services, POSTS).doc(post.id), post);
 
   const reason = getLedgerReason(change);
@@ -35,10 +35,14 @@ export function savePost(
     addHeroRow(services, transaction, { id, user: author, reason, amount, month, refId: post.id });
   }
 
-  if (before?.status === 'visible') countPost(services, transaction, before, -1);
-  if (post.status === 'visible') countPost(services, transaction, post, 1);
+  if (before?.status === 'visible') incrementPostStatistics(services, transaction, before, -1);
+  if (post.status === 'visible') incrementPostStatistics(services, transaction, post, 1);
   for (const [activityDate, difference] of diffCounts(after.countedLikes, post.countedLikes)) {
-    countLikes(services, transaction, { authorId: author.id, activityDate, difference });
+    incrementLikeStatistics(services, transaction, {
+      authorId: author.id,
+      activityDate,
+      difference,
+    });
   }
 }
 

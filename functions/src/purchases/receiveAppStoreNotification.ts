@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { ApiError } from '@/domain/api/errors';
+import { z } from 'zod';
 import { defineWebhook } from '../runtime/webhook';
 import { recordRefund } from './refunds';
 

@@ -1,4 +1,3 @@
-import * as logger from 'firebase-functions/logger';
 import { ApiError } from '@/domain/api/errors';
 import { POINT_PACKS } from '@/domain/money/packs';
 import {
@@ -9,6 +8,7 @@ import {
   type ReceiptInput,
   type Store,
 } from '@/domain/money/purchase';
+import * as logger from 'firebase-functions/logger';
 import { addPurchaseRows } from '../ledger/supportRows';
 import { requireActiveWallet } from '../ledger/wallets';
 import { getCollection, runTransaction } from '../runtime/database';

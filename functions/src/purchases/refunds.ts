@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { instantSchema } from '@/domain/documents';
 import { PURCHASES, type Purchase, type Store } from '@/domain/money/purchase';
+import { z } from 'zod';
 import { addRefundRow } from '../ledger/supportRows';
 import { getCollection, runTransaction, type Writer } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';

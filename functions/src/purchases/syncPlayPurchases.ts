@@ -1,5 +1,5 @@
-import * as logger from 'firebase-functions/logger';
 import { PURCHASES } from '@/domain/money/purchase';
+import * as logger from 'firebase-functions/logger';
 import { getCollection } from '../runtime/database';
 import { defineSchedule } from '../runtime/schedule';
 import type { ServerServices } from '../runtime/services';

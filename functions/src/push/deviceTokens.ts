@@ -1,6 +1,6 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
 import { hash } from 'node:crypto';
 import { DEVICE_TOKENS, type DeviceToken } from '@/domain/push/deviceToken';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 import { fetchAuthUser, isSessionValid } from '../runtime/sessions';

@@ -1,6 +1,6 @@
+import { ANDROID_CHANNEL_ID } from '@/domain/push/pushPayload';
 import type { App } from 'firebase-admin/app';
 import { z } from 'zod';
-import { ANDROID_CHANNEL_ID } from '@/domain/push/pushPayload';
 import { PUSH_TTL_MS, TransientPushError, type PushSender } from './pushSender';
 
 const UNREGISTERED_CODE = 'messaging/registration-token-not-registered';

@@ -1,6 +1,6 @@
+import { getEventId, NOTIFICATIONS } from '@/domain/notifications/notification';
 import { addMinutes } from 'date-fns/addMinutes';
 import * as logger from 'firebase-functions/logger';
-import { getEventId, NOTIFICATIONS } from '@/domain/notifications/notification';
 import { defineTrigger } from '../runtime/trigger';
 import { APNS_KEY_SECRET } from './apnsSender';
 import { sendPush } from './sendPush';

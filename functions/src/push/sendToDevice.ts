@@ -1,10 +1,10 @@
+import { hash } from 'node:crypto';
+import { instantSchema } from '@/domain/documents';
+import type { PushToken } from '@/domain/push/deviceToken';
 import { addDays } from 'date-fns/addDays';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import { hash } from 'node:crypto';
 import { z } from 'zod';
-import { instantSchema } from '@/domain/documents';
-import type { PushToken } from '@/domain/push/deviceToken';
 import { getCollection, hasGrpcStatus } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 import { getDeviceTokenReference } from './deviceTokens';

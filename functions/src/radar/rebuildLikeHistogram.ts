@@ -1,8 +1,8 @@
-import { GrpcStatus, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { Counts } from '@/domain/counts';
 import { HISTOGRAMS, LIKE_HISTOGRAM_ID, type LikeHistogram } from '@/domain/users/likeHistogram';
 import { STATISTICS, sumRecentDays, type Statistics } from '@/domain/users/statistics';
 import { USERS } from '@/domain/users/user';
+import { GrpcStatus, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { getCollection, hasGrpcStatus } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 

@@ -1,4 +1,3 @@
-import type { Query } from 'firebase-admin/firestore';
 import {
   getOwnPositionContract,
   getRankingFilters,
@@ -6,6 +5,7 @@ import {
   type RankingScope,
 } from '@/domain/points/ranking';
 import { defineScores, type Score } from '@/domain/points/scores';
+import type { Query } from 'firebase-admin/firestore';
 import { requireProfile } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getCollection } from '../runtime/database';

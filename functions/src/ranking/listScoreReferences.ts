@@ -1,5 +1,5 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
 import { defineScores, LEADERBOARDS_PATH, type Score } from '@/domain/points/scores';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 

@@ -12,7 +12,7 @@ export interface Identity {
   signedInAt: Date;
 }
 
-/** Refuses a request, or returns what its handler receives as `caller`. */
+/** Rejects a request, or returns what its handler receives as `caller`. */
 export type AccessCheck<Caller> = (
   identity: Identity | null,
   services: ServerServices,
@@ -27,7 +27,7 @@ export function requireSignIn(identity: Identity | null): Identity {
   return identity;
 }
 
-/** Admits active and suspended users. An ID token outlives a deletion, so `status` decides. */
+/** Authorises active and suspended users. An ID token outlives a deletion, so `status` decides. */
 export async function requireProfile(
   identity: Identity | null,
   services: ServerServices,
@@ -85,7 +85,7 @@ export async function requireModerator(
   return user;
 }
 
-/** Admits an active user, and one who is still in Profile Setup. */
+/** Authorises an active user, and one who is still in Profile Setup. */
 export async function requireNewOrActiveUser(
   identity: Identity | null,
   services: ServerServices,

@@ -1,6 +1,6 @@
+import { ApiError } from '@/domain/api/errors';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
-import { ApiError } from '@/domain/api/errors';
 import { allowSignedOut } from './access';
 import { defineCallable } from './callable';
 
@@ -18,7 +18,7 @@ function callWithProviderFailure() {
     .catch((error) => error);
 }
 
-test("defineCallable sends the client a refusal's code without its message", async () => {
+test("defineCallable sends the client a rejection's code without its message", async () => {
   expect((await callWithProviderFailure()).toJSON()).toEqual({
     status: 'UNAVAILABLE',
     message: 'provider-unavailable',

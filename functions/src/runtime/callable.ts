@@ -1,13 +1,13 @@
-import { fromUnixTime } from 'date-fns/fromUnixTime';
-import { onCall, type CallableOptions } from 'firebase-functions/https';
 import type { IncomingHttpHeaders } from 'node:http';
-import type { z } from 'zod';
 import type { Contract } from '@/domain/api/contract';
 import { ApiError } from '@/domain/api/errors';
+import { fromUnixTime } from 'date-fns/fromUnixTime';
+import { onCall, type CallableOptions } from 'firebase-functions/https';
+import type { z } from 'zod';
 import type { AccessCheck, Identity } from './access';
 import type { FunctionDefinition } from './definition';
 import { enforceDailyLimit } from './enforceDailyLimit';
-import { convertToHttpsError, logRefusal } from './httpsErrors';
+import { convertToHttpsError, logRejection } from './httpsErrors';
 import { parseInput } from './parseInput';
 import type { ServerServices } from './services';
 
@@ -70,9 +70,9 @@ export function defineCallable<Input extends z.ZodType, Output extends z.ZodType
       try {
         return await execute(services, { identity, data, headers: rawRequest.headers });
       } catch (error) {
-        // onCall logs any other error, and answers `internal` without its message.
+        // onCall logs any other error, and returns `internal` without its message.
         if (!(error instanceof ApiError)) throw error;
-        logRefusal(contract.name, error);
+        logRejection(contract.name, error);
         throw convertToHttpsError(error);
       }
     });

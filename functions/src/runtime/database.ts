@@ -1,3 +1,4 @@
+import type { CollectionDefinition } from '@/domain/documents';
 import type {
   CollectionReference,
   DocumentData,
@@ -7,7 +8,6 @@ import type {
   SetOptions,
   Transaction,
 } from 'firebase-admin/firestore';
-import type { CollectionDefinition } from '@/domain/documents';
 import type { ServerServices } from './services';
 
 // The SDK's default of 5 attempts fails when a user's queued requests arrive together.

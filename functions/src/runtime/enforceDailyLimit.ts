@@ -1,9 +1,9 @@
-import { addDays } from 'date-fns/addDays';
-import { FieldValue } from 'firebase-admin/firestore';
-import { z } from 'zod';
 import { ApiError } from '@/domain/api/errors';
 import { instantSchema } from '@/domain/documents';
 import { getJstDate } from '@/domain/time/calendar';
+import { addDays } from 'date-fns/addDays';
+import { FieldValue } from 'firebase-admin/firestore';
+import { z } from 'zod';
 import { getCollection } from './database';
 import type { ServerServices } from './services';
 
@@ -18,7 +18,7 @@ interface DailyLimit {
   dailyLimit: number;
 }
 
-/** Counts one call, and refuses it if the user has exceeded `dailyLimit` on this JST day. */
+/** Counts one call, and rejects it if the user has exceeded `dailyLimit` on this JST day. */
 export async function enforceDailyLimit(
   services: ServerServices,
   { userId, callableName, dailyLimit }: DailyLimit,
@@ -27,7 +27,7 @@ export async function enforceDailyLimit(
   const counterId = `${userId}_${callableName}_${getJstDate(now)}`;
   const counter = getCollection(services, RATE_LIMITS).doc(counterId);
 
-  // Incrementing before reading needs no lock, and admits no excess call under concurrency.
+  // Incrementing before reading needs no lock, and authorises no excess call under concurrency.
   await counter.set(
     { userId, callCount: FieldValue.increment(1), expiresAt: addDays(now, 2) },
     { merge: true },

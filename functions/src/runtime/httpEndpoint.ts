@@ -1,7 +1,7 @@
-import { onRequest, type HttpsFunction, type HttpsOptions } from 'firebase-functions/https';
 import { ApiError } from '@/domain/api/errors';
+import { onRequest, type HttpsFunction, type HttpsOptions } from 'firebase-functions/https';
 import type { FunctionDefinition } from './definition';
-import { convertToHttpsError, logRefusal } from './httpsErrors';
+import { convertToHttpsError, logRejection } from './httpsErrors';
 import type { ServerServices } from './services';
 
 interface HttpEndpointSpecification {
@@ -27,7 +27,7 @@ export function defineHttpEndpoint(
       await specification.handle(services, request, response);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      logRefusal(name, error);
+      logRejection(name, error);
       const { httpErrorCode, details } = convertToHttpsError(error);
       response.status(httpErrorCode.status).json(details);
     }

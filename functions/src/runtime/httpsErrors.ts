@@ -1,6 +1,6 @@
+import type { ApiError, ErrorCode } from '@/domain/api/errors';
 import { HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
-import type { ApiError, ErrorCode } from '@/domain/api/errors';
 
 const HTTPS_STATUSES: Partial<Record<ErrorCode, HttpsError['code']>> = {
   'invalid-input': 'invalid-argument',
@@ -10,13 +10,13 @@ const HTTPS_STATUSES: Partial<Record<ErrorCode, HttpsError['code']>> = {
   unauthenticated: 'unauthenticated',
 };
 
-/** Leaves out `message`, which can name the server's configuration or quote a provider's reply. */
+/** Leaves out `message`, which can name the server's configuration or quote a provider's response. */
 export function convertToHttpsError({ code, values }: ApiError): HttpsError {
   return new HttpsError(HTTPS_STATUSES[code] ?? 'failed-precondition', code, { code, values });
 }
 
 /** A provider's failure needs the operator's attention, so it alone is logged as an error. */
-export function logRefusal(functionName: string, { code, message }: ApiError): void {
+export function logRejection(functionName: string, { code, message }: ApiError): void {
   const writeLog = code === 'provider-unavailable' ? logger.error : logger.info;
   writeLog(`${functionName} refused a request with code (${code}): ${message}`);
 }

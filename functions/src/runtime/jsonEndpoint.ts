@@ -1,6 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import type { z } from 'zod';
 import type { Contract } from '@/domain/api/contract';
+import type { z } from 'zod';
 import type { FunctionDefinition } from './definition';
 import { defineHttpEndpoint } from './httpEndpoint';
 import { parseInput } from './parseInput';

@@ -1,5 +1,5 @@
-import type { z } from 'zod';
 import { ApiError } from '@/domain/api/errors';
+import type { z } from 'zod';
 
 /** Throws `invalid-input`, whose `values` map each invalid field to its issue message. */
 export function parseInput<Input extends z.ZodType>(schema: Input, data: unknown): z.output<Input> {

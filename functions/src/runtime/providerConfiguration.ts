@@ -1,5 +1,5 @@
-import type { z } from 'zod';
 import { ApiError } from '@/domain/api/errors';
+import type { z } from 'zod';
 
 /**
  * Parses a provider's environment variables. An adapter calls this on use, not at start-up, so that

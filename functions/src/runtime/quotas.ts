@@ -1,9 +1,9 @@
+import { ApiError, type ErrorCode } from '@/domain/api/errors';
+import { instantSchema } from '@/domain/documents';
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { ApiError, type ErrorCode } from '@/domain/api/errors';
-import { instantSchema } from '@/domain/documents';
 import { getCollection, runTransaction } from './database';
 import { computeKeyedHash } from './keyedHash';
 import type { ServerServices } from './services';
@@ -15,7 +15,7 @@ const QUOTAS = { path: 'quotas', schema: usageSchema };
 
 /**
  * A limit for requests that have no uid to count by. Unlike enforceDailyLimit, it takes a lock, so
- * that its window can start with the first use and a refused request uses nothing.
+ * that its window can start with the first use and a rejected request uses nothing.
  */
 export interface Quota {
   name: string;

@@ -1,6 +1,6 @@
+import type { CollectionDefinition } from '@/domain/documents';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import type { EventHandlerOptions } from 'firebase-functions/options';
-import type { CollectionDefinition } from '@/domain/documents';
 import type { FunctionDefinition } from './definition';
 import type { ServerServices } from './services';
 

@@ -9,7 +9,7 @@ interface WebhookSpecification {
   handle: (services: ServerServices, request: Request) => Promise<void>;
 }
 
-/** Defines a provider's endpoint. It answers 400 to a refused event, and 5xx to ask for a retry. */
+/** Defines a provider's endpoint. It returns 400 to a rejected event, and 5xx to ask for a retry. */
 export function defineWebhook({
   handle,
   ...specification

@@ -7,7 +7,7 @@ export async function fetchBlockedTerms(services: ServerServices): Promise<strin
   return (await fetchDocument(services, TERM_LISTS, BLOCKED_TERM_LIST_ID))?.terms ?? [];
 }
 
-/** Refuses public text that contains a blocked term. Absent `texts` are optional fields. */
+/** Rejects public text that contains a blocked term. Absent `texts` are optional fields. */
 export async function assertNoBlockedTerm(
   services: ServerServices,
   ...texts: (string | null | undefined)[]

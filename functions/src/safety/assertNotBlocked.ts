@@ -1,6 +1,6 @@
-import { FieldPath } from 'firebase-admin/firestore';
 import { ApiError } from '@/domain/api/errors';
 import { BLOCKS, getBlockId } from '@/domain/safety/block';
+import { FieldPath } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 

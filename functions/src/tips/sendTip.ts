@@ -1,9 +1,9 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { ApiError } from '@/domain/api/errors';
 import { sendTipContract, TIPS, type Tip, type TipInput } from '@/domain/money/tip';
 import type { Wallet } from '@/domain/money/wallet';
 import { POSTS } from '@/domain/posts/post';
 import { STATISTICS } from '@/domain/users/statistics';
+import { FieldValue } from 'firebase-admin/firestore';
 import { addTipRows } from '../ledger/supportRows';
 import { isReviewerWallet, readActiveWallet, requireActiveWallet } from '../ledger/wallets';
 import { addNotification } from '../notifications/addNotification';
@@ -48,7 +48,7 @@ export const sendTip = defineCallable({
 
       transaction.create(reference, tip);
       addTipRows(services, transaction, tip, { isTest });
-      countTip(services, transaction, tip);
+      incrementTipStatistics(services, transaction, tip);
       notifyRecipient(services, transaction, tip);
       return { isReplay: false };
     }),
@@ -89,7 +89,11 @@ function assertAffordable({ supportBalance }: Wallet, amount: number): void {
   );
 }
 
-function countTip(services: ServerServices, writer: Writer, { toId }: TipRequest): void {
+function incrementTipStatistics(
+  services: ServerServices,
+  writer: Writer,
+  { toId }: TipRequest,
+): void {
   const tipCount = FieldValue.increment(1);
   writer.set(getCollection(services, STATISTICS).doc(toId), { tipCount }, { merge: true });
 }

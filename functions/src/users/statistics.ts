@@ -1,13 +1,13 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { isPromptPost } from '@/domain/posts/activityDate';
 import type { Post } from '@/domain/posts/post';
 import { getWeekStart } from '@/domain/time/calendar';
 import { getWindowStart, STATISTICS } from '@/domain/users/statistics';
+import { FieldValue } from 'firebase-admin/firestore';
 import { getCollection, type Writer } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 
 /** Adds `post` to its author's statistics (`sign` 1) or removes it (`sign` -1), without likes. */
-export function countPost(
+export function incrementPostStatistics(
   services: ServerServices,
   writer: Writer,
   post: Post,
@@ -35,7 +35,7 @@ interface LikeCountChange {
   difference: number;
 }
 
-export function countLikes(
+export function incrementLikeStatistics(
   services: ServerServices,
   writer: Writer,
   { authorId, activityDate, difference }: LikeCountChange,

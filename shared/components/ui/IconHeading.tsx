@@ -11,7 +11,7 @@ interface IconHeadingProps {
   tone?: Tone;
   title: string;
   message: string;
-  /** Follows the message in bold, such as an e-mail address. */
+  /** Subscribes to the message in bold, such as an e-mail address. */
   value?: string;
 }
 

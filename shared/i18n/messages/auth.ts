@@ -61,7 +61,7 @@ export const auth = defineMessages({
     rejectedTitle: 'We could not verify this device',
     rejectedMessage:
       'To keep points and tips fair, Ichizen runs only as the official app. Your account and unsent posts are kept.',
-    rejectedRemedies: {
+    recoverySteps: {
       store: 'Update Ichizen in your phone’s app store.',
       system: 'Install your phone’s system updates.',
       device: 'Use a phone that is not rooted or jailbroken.',
@@ -126,7 +126,7 @@ export const auth = defineMessages({
     rejectedTitle: '端末を確認できません',
     rejectedMessage:
       '不正を防ぐため、Ichizenは正規のアプリでのみ動作します。アカウントと未送信の投稿は残っています。',
-    rejectedRemedies: {
+    recoverySteps: {
       store: '公式ストアでIchizenを更新する',
       system: '端末のシステムを更新する',
       device: 'root化や脱獄をしていない端末を使う',

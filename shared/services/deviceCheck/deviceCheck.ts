@@ -18,7 +18,7 @@ const SAVED_TOKEN = {
 
 /** The app's side of the genuine-app check. */
 export interface DeviceCheck {
-  /** `isRejected` follows a definite refusal only, never a failed connection or an outage. */
+  /** `isRejected` follows a definite rejection only, never a failed connection or an outage. */
   store: StoreApi<{ isRejected: boolean }>;
   /** Resolves to the saved token while it is valid, and otherwise attests the device. */
   getToken: () => Promise<AppCheckToken>;

@@ -1,5 +1,5 @@
-import { subSeconds } from 'date-fns';
 import { randomUUID } from 'node:crypto';
+import { subSeconds } from 'date-fns';
 import { accountSettingsSchema } from '@/dev/stripe/accountSettings';
 import { POINT_PACKS } from '@/domain/money/packs';
 import { requestPayout } from '@/functions/src/payouts/requestPayout';

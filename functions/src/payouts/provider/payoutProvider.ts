@@ -17,7 +17,7 @@ export type TransferFailure =
   | 'unavailable'
   /** The platform's balance is too low. A retry needs a new idempotency key. */
   | 'underfunded'
-  /** The transfer was refused, and a retry would be refused too. */
+  /** The transfer was rejected, and a retry would be rejected too. */
   | 'rejected';
 
 export type TransferResult =

@@ -1,6 +1,6 @@
+import { ApiError } from '@/domain/api/errors';
 import type Stripe from 'stripe';
 import { z } from 'zod';
-import { ApiError } from '@/domain/api/errors';
 import type { PayoutProvider, TransferFailure } from './payoutProvider';
 import { buildAccountParameters, getAccountState } from './stripeAccounts';
 import type { StripeConfiguration } from './stripeConfiguration';

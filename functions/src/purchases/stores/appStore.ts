@@ -1,9 +1,9 @@
+import { ApiError } from '@/domain/api/errors';
 import type {
   JWSTransactionDecodedPayload,
   SignedDataVerifier,
 } from '@apple/app-store-server-library';
 import { z } from 'zod';
-import { ApiError } from '@/domain/api/errors';
 import type { AppStore, StoreTransaction } from './stores';
 
 // `revocationPercentage` is in thousandths of a percent.

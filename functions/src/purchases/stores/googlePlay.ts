@@ -1,6 +1,6 @@
+import { ApiError } from '@/domain/api/errors';
 import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
 import { z } from 'zod';
-import { ApiError } from '@/domain/api/errors';
 import type { GooglePlay, StoreRefund, StoreTransaction } from './stores';
 
 const STATES = { PURCHASED: 'paid', PENDING: 'pending', CANCELLED: 'cancelled' } as const;
@@ -8,7 +8,7 @@ const STATES = { PURCHASED: 'paid', PENDING: 'pending', CANCELLED: 'cancelled' }
 const lineItemSchema = z.object({
   productId: z.string(),
   productOfferDetails: z.object({
-    // listRefunds misses a partial refund of a larger quantity. Google refunds what is refused here.
+    // listRefunds misses a partial refund of a larger quantity. Google refunds what is rejected here.
     quantity: z.literal(1).default(1),
     refundableQuantity: z.int().optional(),
   }),

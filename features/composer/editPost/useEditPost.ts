@@ -1,0 +1,42 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { buildEditedPost, hasSameContent } from '@/domain/posts/editing';
+import type { Post } from '@/domain/posts/post';
+import { editPostContract } from '@/domain/posts/postInput';
+import { cachePosts, getPostCache } from '@/features/posts/services/postCache';
+import { useAccount } from '@/shared/account/account';
+import { callFunction } from '@/shared/firebase/callFunction';
+import { useServices } from '@/shared/services/appServices';
+import {
+  convertToPostContent,
+  listUnsentFileNames,
+  setPhotoUrl,
+  type LocalContent,
+  type LocalPhoto,
+} from '../outbox/queuedPost';
+
+/** `onPhotoUploaded` receives the photos after each upload, so that a retry can skip those. */
+export function useEditPost(
+  post: Post,
+  onPhotoUploaded: (photos: LocalPhoto[]) => void,
+): UseMutationResult<void, Error, LocalContent> {
+  const account = useAccount();
+  const { fileStore, mediaStore } = useServices();
+
+  return useMutation({
+    mutationFn: async ({ photos, ...fields }) => {
+      for (const fileName of listUnsentFileNames(photos)) {
+        const { url } = await mediaStore.upload(fileStore.resolveUri(fileName));
+        photos = setPhotoUrl(photos, fileName, url);
+        onPhotoUploaded(photos);
+      }
+      const content = convertToPostContent({ ...fields, photos });
+      await callFunction(account.firebase, editPostContract, { ...content, postId: post.id });
+
+      // A listener may have delivered the edited post before the response.
+      const cachedPost = getPostCache(account).getState()[post.id];
+      if (cachedPost?.revision === post.revision && !hasSameContent(cachedPost, content)) {
+        cachePosts(account, [buildEditedPost(cachedPost, content, new Date())]);
+      }
+    },
+  });
+}

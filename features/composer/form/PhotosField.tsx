@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { PhotoPicker } from '@/features/photos/components/PhotoPicker';
+import { useAccount } from '@/shared/account/account';
+import { useServices } from '@/shared/services/appServices';
+import type { LocalPhoto } from '../outbox/queuedPost';
+import type { PostFieldProps } from './postForm';
+
+export function PhotosField({ control }: PostFieldProps): ReactNode {
+  const { uid } = useAccount();
+  const { fileStore } = useServices();
+  const { field } = useController({ control, name: 'photos' });
+
+  return (
+    <PhotoPicker<LocalPhoto>
+      photos={field.value}
+      onChange={field.onChange}
+      getUrl={(photo) =>
+        photo.fileName === null ? photo.url : fileStore.resolveUri(photo.fileName)
+      }
+      createPhoto={async (localUri) => ({
+        fileName: await fileStore.save(uid, localUri),
+        url: null,
+      })}
+    />
+  );
+}

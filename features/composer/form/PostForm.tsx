@@ -1,0 +1,98 @@
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
+import { Button } from '@/shared/components/ui/Button';
+import { PageBody } from '@/shared/components/ui/PageBody';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import type { LocalContent } from '../outbox/queuedPost';
+import { CategoryField } from './CategoryField';
+import { DateField } from './DateField';
+import { DescriptionField } from './DescriptionField';
+import { MinutesField } from './MinutesField';
+import { PhotosField } from './PhotosField';
+import { PlaceField } from './PlaceField';
+import type { PostFormApi, PostFormValues } from './postForm';
+
+/** The fields that can be invalid, from top to bottom. */
+const VALIDATED_FIELDS = ['category', 'text', 'minutes', 'activityDate'] as const;
+type ValidatedField = (typeof VALIDATED_FIELDS)[number];
+
+interface PostFormProps extends PropsWithChildren {
+  form: PostFormApi;
+  /** As passed to usePostForm. */
+  composedAt: Date | null;
+  /** Shown above the submit button, such as an error or upload progress. */
+  status: ReactNode;
+  /** Shown beside the submit button. */
+  summary?: ReactNode;
+  submitLabel: string;
+  isSubmitting: boolean;
+  onSubmit: (content: LocalContent) => void;
+}
+
+/** The fields and footer of a new or edited post. `children` go above the fields. */
+export function PostForm(props: PostFormProps): ReactNode {
+  const { form, composedAt, status, summary, submitLabel, isSubmitting, onSubmit, children } =
+    props;
+  const { control } = form;
+  const isImportingPhotos = useIsImportingPhotos();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const fieldOffsets = useRef<Partial<Record<ValidatedField, number>>>({});
+
+  function recordOffset(name: ValidatedField, event: LayoutChangeEvent): void {
+    fieldOffsets.current[name] = event.nativeEvent.layout.y;
+  }
+
+  function scrollToFirstError(errors: FieldErrors<PostFormValues>): void {
+    const name = VALIDATED_FIELDS.find((candidate) => errors[candidate]);
+    if (name) scrollRef.current?.scrollTo({ y: fieldOffsets.current[name] });
+  }
+
+  function submitForm(): void {
+    Keyboard.dismiss();
+    void form.handleSubmit((content) => onSubmit(content), scrollToFirstError)();
+  }
+
+  const footer = (
+    <>
+      {status}
+      <View className="flex-row items-center gap-4">
+        {summary}
+        <Button
+          label={submitLabel}
+          isBusy={isSubmitting}
+          isDisabled={isImportingPhotos}
+          onPress={submitForm}
+          className="grow"
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <PageBody footer={footer} scrollRef={scrollRef}>
+      {/* A change made during a submission would be lost. */}
+      <View className="gap-3" style={{ pointerEvents: isSubmitting ? 'none' : 'auto' }}>
+        {children}
+        <View onLayout={(event) => recordOffset('category', event)}>
+          <CategoryField control={control} />
+        </View>
+        <View onLayout={(event) => recordOffset('text', event)}>
+          <DescriptionField control={control} />
+        </View>
+        <PhotosField control={control} />
+        <View onLayout={(event) => recordOffset('minutes', event)}>
+          <MinutesField control={control} />
+        </View>
+        <View onLayout={(event) => recordOffset('activityDate', event)}>
+          <RowGroup>
+            <PlaceField control={control} />
+            <DateField control={control} composedAt={composedAt} />
+          </RowGroup>
+        </View>
+      </View>
+    </PageBody>
+  );
+}

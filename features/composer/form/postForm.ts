@@ -1,0 +1,65 @@
+import type { Control, UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import { placeSchema } from '@/domain/places/place';
+import { getActivityDateRange, isDateInRange } from '@/domain/posts/activityDate';
+import { categorySchema } from '@/domain/posts/categories';
+import { minutesSchema, postContentSchema } from '@/domain/posts/postInput';
+import { parseIntegerInput } from '@/domain/text/typedInput';
+import { getJstDate } from '@/domain/time/calendar';
+import { localPhotoSchema, type LocalContent } from '../outbox/queuedPost';
+
+const MINUTES_UNIT = /(分間?|min(ute)?s?)$/i;
+
+export const typedMinutesSchema = z
+  .string()
+  .trim()
+  .min(1, 'minutesRequired')
+  .transform((text) => parseIntegerInput(text.replace(MINUTES_UNIT, '')))
+  .pipe(minutesSchema);
+
+/** The fields as typed, valid or not. */
+export const postFormValuesSchema = z.object({
+  category: categorySchema.nullable(),
+  text: z.string(),
+  photos: z.array(localPhotoSchema),
+  minutes: z.string(),
+  place: placeSchema.nullable(),
+  activityDate: z.string(),
+});
+export type PostFormValues = z.infer<typeof postFormValuesSchema>;
+
+export type PostFormApi = UseFormReturn<PostFormValues, unknown, LocalContent>;
+
+export interface PostFieldProps {
+  control: Control<PostFormValues, unknown, LocalContent>;
+}
+
+/** The date window ends at `composedAt`, or at the time of validation if that is `null`. */
+export function buildPostFormSchema(
+  composedAt: Date | null,
+): z.ZodType<LocalContent, PostFormValues> {
+  return postFormValuesSchema.extend({
+    category: categorySchema.nullable().pipe(categorySchema),
+    text: postContentSchema.shape.text,
+    minutes: typedMinutesSchema,
+    activityDate: z
+      .string()
+      .refine((date) => isDateInRange(date, getActivityDateRange(composedAt ?? new Date()))),
+  });
+}
+
+export function buildEmptyPostForm(now: Date): PostFormValues {
+  return {
+    category: null,
+    text: '',
+    photos: [],
+    minutes: '',
+    place: null,
+    activityDate: getJstDate(now),
+  };
+}
+
+export function convertToFormValues(content: LocalContent): PostFormValues {
+  const { category, text, photos, minutes, place, activityDate } = content;
+  return { category, text, photos, minutes: String(minutes), place, activityDate };
+}

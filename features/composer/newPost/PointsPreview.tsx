@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  calculatePostAward,
+  EARNING_POSTS_PER_DAY,
+  isDailyCapReached,
+} from '@/domain/points/activityPoints';
+import { PointsSummary } from '../form/PointsSummary';
+import { typedMinutesSchema, type PostFieldProps } from '../form/postForm';
+import { useUnsentPosts } from '../outbox/useUnsentPosts';
+import { usePublishedTodayCount } from './usePublishedTodayCount';
+
+/** What the post `postId` will earn, and where it stands against today's cap. */
+export function PointsPreview({ control, postId }: PostFieldProps & { postId: string }): ReactNode {
+  const { t } = useTranslation();
+  const publishedCount = usePublishedTodayCount();
+  const queuedPosts = useUnsentPosts().filter((post) => post.id !== postId && !post.refusal);
+  const precedingCount = (publishedCount ?? 0) + queuedPosts.length;
+  const minutes = typedMinutesSchema.safeParse(useWatch({ control, name: 'minutes' })).data ?? 0;
+  const limit = EARNING_POSTS_PER_DAY;
+  const caption = isDailyCapReached(precedingCount)
+    ? t('composer.dailyCapReached', { limit })
+    : t('composer.dailyProgress', { position: precedingCount + 1, limit });
+
+  return (
+    <PointsSummary
+      title={t('units.pointsEarned', { count: calculatePostAward(minutes, precedingCount) })}
+      caption={publishedCount !== null || isDailyCapReached(precedingCount) ? caption : undefined}
+    />
+  );
+}

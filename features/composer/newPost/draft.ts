@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import type { Account } from '@/shared/account/account';
+import type { FileStore } from '@/shared/services/fileStore/fileStore';
+import { postFormValuesSchema, type PostFormValues } from '../form/postForm';
+import { getOutbox } from '../outbox/outboxStore';
+import { listFileNames } from '../outbox/queuedPost';
+
+const draftSchema = z.object({
+  /** The id that the post gets if this version of the draft is submitted. */
+  postId: z.string(),
+  values: postFormValuesSchema,
+});
+type Draft = z.infer<typeof draftSchema>;
+
+export const SAVED_DRAFT = { name: 'draft', version: 1, schema: draftSchema };
+
+function isBlank({ category, text, photos, minutes, place }: PostFormValues): boolean {
+  return !category && !text && photos.length === 0 && !minutes && !place;
+}
+
+/** A blank form removes the draft, so that its date does not carry over to another day. */
+export function saveDraft({ storage }: Account, draft: Draft): Promise<void> {
+  return isBlank(draft.values) ? storage.remove(SAVED_DRAFT) : storage.write(SAVED_DRAFT, draft);
+}
+
+/**
+ * Removes what an earlier run left behind: a draft that was queued just before the app was killed,
+ * and the files of photos that were taken out of a form. Call it before any form opens.
+ */
+export async function cleanUpDraftData(account: Account, fileStore: FileStore): Promise<void> {
+  const [fileNames, queuedPosts, draft] = await Promise.all([
+    fileStore.list(account.uid),
+    getOutbox(account).initialPosts,
+    account.storage.read(SAVED_DRAFT),
+  ]);
+  if (queuedPosts.some((post) => post.id === draft?.postId))
+    await account.storage.remove(SAVED_DRAFT);
+
+  const usedNames = listFileNames([
+    ...queuedPosts.flatMap((post) => post.content.photos),
+    ...(draft?.values.photos ?? []),
+  ]);
+  const unusedNames = fileNames.filter((name) => !usedNames.includes(name));
+  await Promise.all(unusedNames.map((name) => fileStore.remove(name)));
+}

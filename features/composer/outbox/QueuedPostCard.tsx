@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { Tag } from '@/shared/components/ui/Tag';
+import { translateError } from '@/shared/i18n/errorMessages';
+import type { QueuedPost } from './queuedPost';
+import { QueuedPostActions } from './QueuedPostActions';
+import { QueuedPostSummary } from './QueuedPostSummary';
+import { UploadProgress } from './UploadProgress';
+import { useUploadStatus } from './useUploadStatus';
+
+const PHASE_STYLES = {
+  waiting: { icon: 'cloud-upload', tone: 'secondary' },
+  uploading: { icon: 'arrow-up-circle', tone: 'secondary' },
+  refused: { icon: 'close-circle', tone: 'danger' },
+  published: { icon: 'checkmark-circle', tone: 'success' },
+} as const;
+
+export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
+  const { t } = useTranslation();
+  const { phase, error } = useUploadStatus(post);
+
+  return (
+    <View
+      testID="queued-post-card"
+      className="gap-2 rounded-card border border-dashed border-text-muted bg-surface px-3.5 pb-1.5 pt-3.5"
+    >
+      <QueuedPostSummary content={post.content} />
+      {phase === 'uploading' && <UploadProgress photos={post.content.photos} />}
+      {phase === 'refused' && <InlineError message={translateError(error)} />}
+      {phase === 'waiting' && error && (
+        <PhraseText variant="caption" color="text-muted">
+          {t(error.code === 'rate-limited' ? 'outbox.limitReached' : 'outbox.willRetry')}
+        </PhraseText>
+      )}
+      <View className="min-h-11 flex-row flex-wrap content-center items-center">
+        <Tag {...PHASE_STYLES[phase]} label={t(`outbox.phases.${phase}`)} />
+        {phase !== 'published' && <QueuedPostActions postId={post.id} canRetry={Boolean(error)} />}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatPlaceName } from '@/domain/places/place';
+import { PostThumbnail } from '@/features/posts/components/PostThumbnail';
+import { DetailLine } from '@/shared/components/ui/DetailLine';
+import { Typography } from '@/shared/components/ui/Typography';
+import { useServices } from '@/shared/services/appServices';
+import { listFileNames, type LocalContent } from './queuedPost';
+
+export function QueuedPostSummary({ content }: { content: LocalContent }): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { fileStore } = useServices();
+  const { category, text, photos, minutes, place } = content;
+  const photoUrls = listFileNames(photos).map((fileName) => fileStore.resolveUri(fileName));
+
+  return (
+    <View className="flex-row items-center gap-3">
+      <PostThumbnail post={{ category, photoUrls }} size={56} />
+      <View className="flex-1">
+        <Typography variant="strong" numberOfLines={2}>
+          {text}
+        </Typography>
+        <DetailLine
+          details={[
+            t(`categories.${category}.short`),
+            t('units.minutes', { count: minutes }),
+            place && formatPlaceName(place, i18n.language),
+          ]}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { convertToApiError } from '@/shared/firebase/convertToApiError';
+import { applyTimeout } from '@/shared/time/applyTimeout';
+import { recordFailure, runNextStep, type StepContext } from './outboxSteps';
+import type { QueuedPost } from './queuedPost';
+
+// Above the callables' own timeouts, which do not cover fetching the ID and App Check tokens.
+const RESPONSE_TIMEOUT_MS = 150_000;
+
+/** Sends the outbox, oldest post first and one request at a time. Returns a stop function. */
+export function startOutboxSender(options: Omit<StepContext, 'awaitResponse'>): () => void {
+  const { outbox } = options;
+  let isStopped = false;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function getRetryAt(post: QueuedPost): number {
+    return outbox.getState().backoffs[post.id]?.retryAt ?? 0;
+  }
+
+  function scheduleNextStep(): void {
+    clearTimeout(retryTimer);
+    const { posts, sendingId, pausedId } = outbox.getState();
+    if (sendingId !== null || !onlineManager.isOnline()) return;
+
+    const activePosts = posts.filter(
+      (post) => post.id !== pausedId && (post.isDiscarded || !post.refusal),
+    );
+    const duePost = activePosts.find((post) => getRetryAt(post) <= Date.now());
+    if (duePost) {
+      void runStep(duePost);
+    } else if (activePosts.length > 0) {
+      const nextRetryAt = Math.min(...activePosts.map(getRetryAt));
+      retryTimer = setTimeout(scheduleNextStep, nextRetryAt - Date.now());
+    }
+  }
+
+  async function runStep(post: QueuedPost): Promise<void> {
+    outbox.setState({ sendingId: post.id });
+    try {
+      await runNextStep({ ...options, awaitResponse }, post);
+    } catch (error) {
+      if (!isStopped) await recordFailure(outbox, post, convertToApiError(error));
+    } finally {
+      outbox.setState({ sendingId: null });
+    }
+  }
+
+  async function awaitResponse<Result>(request: Promise<Result>): Promise<Result> {
+    const response = await applyTimeout(request, RESPONSE_TIMEOUT_MS);
+    // After a sign-out, storing the response would bring back the account's cleared data.
+    if (isStopped) throw new Error('the outbox sender stopped during a request');
+    return response;
+  }
+
+  function clearBackoffs(isAvailable: boolean): void {
+    if (isAvailable) outbox.setState({ backoffs: {} });
+  }
+
+  const unsubscribeFunctions = [
+    outbox.subscribe(scheduleNextStep),
+    onlineManager.subscribe(clearBackoffs),
+    focusManager.subscribe(clearBackoffs),
+  ];
+  scheduleNextStep();
+
+  return () => {
+    isStopped = true;
+    clearTimeout(retryTimer);
+    for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+  };
+}

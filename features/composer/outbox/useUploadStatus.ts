@@ -1,0 +1,29 @@
+import { useStore } from 'zustand';
+import { ApiError } from '@/domain/api/errors';
+import { useAccount } from '@/shared/account/account';
+import { useIsOnline } from '@/shared/network/connectivity';
+import { getOutbox } from './outboxStore';
+import type { QueuedPost } from './queuedPost';
+
+interface UploadStatus {
+  phase: 'waiting' | 'uploading' | 'refused' | 'published';
+  /** Why the last request failed, while the user can retry it. */
+  error?: ApiError;
+}
+
+export function useUploadStatus({ id, refusal }: QueuedPost): UploadStatus {
+  const { sendingId, backoffs, publications } = useStore(getOutbox(useAccount()));
+  const isOnline = useIsOnline();
+
+  if (publications.some(({ post }) => post.id === id)) return { phase: 'published' };
+  if (refusal) {
+    const error = new ApiError(refusal.code, `postId (${id}) was refused`, refusal.values);
+    return { phase: 'refused', error };
+  }
+  if (!isOnline) return { phase: 'waiting' };
+
+  // A missing upload is sent again without the user's help.
+  const error = backoffs[id]?.error;
+  const isUploading = sendingId === id || error?.code === 'photo-missing';
+  return isUploading ? { phase: 'uploading' } : { phase: 'waiting', error };
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isPayoutPending, MIN_PAYOUT_POINTS } from '@/domain/money/payout';
+import type { Wallet } from '@/domain/money/wallet';
+import { VerifyEmailPrompt } from '@/features/auth/components/VerifyEmailPrompt';
+import { useCurrentUser } from '@/shared/account/currentUser';
+import { Card } from '@/shared/components/ui/Card';
+import { Page } from '@/shared/components/ui/Page';
+import { PageBody } from '@/shared/components/ui/PageBody';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import type { Subscription } from '@/shared/firebase/useSubscription';
+import { ConnectionBanner } from '../wallet/ConnectionBanner';
+import { useWallet } from '../wallet/useWallet';
+import { WalletRecordList } from '../wallet/WalletRecordList';
+import { CashOutButton } from './CashOutButton';
+import { PayoutAccountCard } from './PayoutAccountCard';
+import { PayoutBanner } from './PayoutBanner';
+import { ReceivedBalanceCard } from './ReceivedBalanceCard';
+import { useLatestPayout } from './useLatestPayout';
+import { usePayoutAccount } from './usePayoutAccount';
+
+export function EarningsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { emailVerified } = useCurrentUser();
+  const wallet = useWallet();
+  return (
+    <Page>
+      <PageHeader title={t('earnings.title')} />
+      {emailVerified ? (
+        <VerifiedEarnings wallet={wallet} />
+      ) : (
+        <UnverifiedEarnings wallet={wallet} />
+      )}
+    </Page>
+  );
+}
+
+function UnverifiedEarnings({ wallet }: { wallet: Subscription<Wallet> }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PageBody>
+      <ConnectionBanner subscriptions={[wallet]} offlineMessage={t('earnings.offline')} />
+      <ReceivedBalanceCard wallet={wallet} />
+      <Card className="p-4">
+        <VerifyEmailPrompt reason="earnings" />
+      </Card>
+    </PageBody>
+  );
+}
+
+function VerifiedEarnings({ wallet }: { wallet: Subscription<Wallet> }): ReactNode {
+  const { t } = useTranslation();
+  const payoutAccount = usePayoutAccount();
+  const latestPayout = useLatestPayout();
+  const balance = wallet.value?.receivedBalance;
+  const payout = latestPayout.value;
+
+  const isLoaded = balance !== undefined && payout !== undefined;
+  const canCashOut =
+    isLoaded &&
+    balance >= MIN_PAYOUT_POINTS &&
+    payoutAccount.value?.status === 'enabled' &&
+    !(payout && isPayoutPending(payout));
+
+  return (
+    <WalletRecordList
+      listNames={['tipsReceived', 'payouts']}
+      revision={isLoaded ? `${balance}/${payout?.status}` : undefined}
+    >
+      <ConnectionBanner
+        subscriptions={[wallet, payoutAccount, latestPayout]}
+        offlineMessage={t('earnings.offline')}
+      />
+      {payout && <PayoutBanner payout={payout} />}
+      <ReceivedBalanceCard wallet={wallet}>
+        <CashOutButton balance={balance ?? 0} isDisabled={!canCashOut} />
+      </ReceivedBalanceCard>
+      {payoutAccount.value !== undefined && (
+        <PayoutAccountCard payoutAccount={payoutAccount.value} />
+      )}
+    </WalletRecordList>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { calculateFeeYen, calculatePayoutYen, PLATFORM_FEE_PERCENT } from '@/domain/money/payout';
+import { AmountBreakdown } from '../wallet/AmountBreakdown';
+
+export function FeeBreakdown({ points }: { points: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <AmountBreakdown
+      gross={{
+        label: t('wallet.points', { count: points }),
+        value: t('wallet.yen', { yen: points }),
+      }}
+      deduction={{
+        label: t('earnings.fee', { percent: PLATFORM_FEE_PERCENT }),
+        value: t('wallet.yen', { yen: calculateFeeYen(points) }),
+      }}
+      net={{
+        label: t('earnings.total'),
+        value: t('wallet.yen', { yen: calculatePayoutYen(points) }),
+      }}
+    />
+  );
+}

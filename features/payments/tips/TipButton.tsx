@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Post } from '@/domain/posts/post';
+import { Icon } from '@/shared/components/ui/Icon';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { Typography } from '@/shared/components/ui/Typography';
+import { useTipAction } from './useTipAction';
+
+export function TipButton({ post }: { post: Post }): ReactNode {
+  const { t } = useTranslation();
+  const openSheet = useTipAction({ toId: post.authorId, postId: post.id });
+  if (!openSheet) return null;
+
+  return (
+    <Touchable
+      aria-label={t('tips.action')}
+      onPress={openSheet}
+      className="min-h-11 justify-center"
+    >
+      <View className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-secondary-soft px-3.5">
+        <Icon name="gift" size={16} color="secondary" />
+        <Typography variant="strong" color="secondary">
+          {t('tips.action')}
+        </Typography>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/shared/components/ui/Card';
+import { IconHeading } from '@/shared/components/ui/IconHeading';
+import { RowList } from '@/shared/components/ui/RowList';
+import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
+import { PayoutRow } from './PayoutRow';
+import { PurchaseRow } from './PurchaseRow';
+import { TipRow } from './TipRow';
+import { useWalletRecords } from './useWalletRecords';
+import type { WalletListName, WalletRecord } from './walletHistory';
+
+const EMPTY_ICONS = {
+  purchases: 'bag-handle',
+  tipsSent: 'gift',
+  tipsReceived: 'gift',
+  payouts: 'wallet',
+} as const;
+
+interface WalletRecordListProps extends PropsWithChildren {
+  listNames: [WalletListName, WalletListName];
+  /** The lists refetch when this changes. */
+  revision: string | number | undefined;
+}
+
+/** The body of Point Shop and Earnings: `children`, then two lists under a segmented control. */
+export function WalletRecordList({
+  listNames,
+  revision,
+  children,
+}: WalletRecordListProps): ReactNode {
+  const { t } = useTranslation();
+  const [listName, setListName] = useState(listNames[0]);
+  const records = useWalletRecords(listName, revision);
+  const options = listNames.map((value) => ({ value, label: t(`wallet.lists.${value}`) }));
+
+  return (
+    <RowList
+      source={records}
+      getKey={(record) => record.id}
+      renderRow={renderRecord}
+      header={
+        <View className="gap-3 px-4 pb-3 pt-1">
+          {children}
+          <SegmentedControl options={options} selectedValue={listName} onSelect={setListName} />
+        </View>
+      }
+      emptyView={
+        <Card className="mx-4 p-4">
+          <IconHeading
+            icon={EMPTY_ICONS[listName]}
+            tone="secondary"
+            title={t(`wallet.emptyTitles.${listName}`)}
+            message={t(`wallet.emptyMessages.${listName}`)}
+          />
+        </Card>
+      }
+    />
+  );
+}
+
+function renderRecord(record: WalletRecord): ReactNode {
+  if ('productId' in record) return <PurchaseRow purchase={record} />;
+  return 'yenAmount' in record ? <PayoutRow payout={record} /> : <TipRow tip={record} />;
+}

@@ -1,0 +1,61 @@
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Post } from '@/domain/posts/post';
+import { formatFullDate } from '@/features/history/services/periodLabels';
+import { formatDuration } from '@/features/history/services/totalsLabels';
+import { CardText } from '@/shared/components/shareCard/CardText';
+import { ShareCardSheet, type ShareSheetProps } from '@/shared/components/shareCard/ShareCardSheet';
+import { Icon } from '@/shared/components/ui/Icon';
+import { joinDetails } from '@/shared/i18n/format';
+import { useServices } from '@/shared/services/appServices';
+import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
+
+/** The card of one's own post. It omits the place, because the image leaves the app. */
+export function ActivityShareSheet({
+  post,
+  ...sheetProps
+}: ShareSheetProps & { post: Post }): ReactNode {
+  const { t } = useTranslation();
+  const { mediaStore } = useServices();
+  const [coverUrl] = post.photoUrls;
+  const [settledUrl, setSettledUrl] = useState<string>();
+  const { icon, light: colors } = CATEGORY_STYLES[post.category];
+
+  return (
+    <ShareCardSheet
+      {...sheetProps}
+      title={t('shareCards.activityTitle')}
+      isLoading={coverUrl !== undefined && coverUrl !== settledUrl}
+    >
+      <View className="flex-1 overflow-hidden rounded-button bg-white">
+        <View
+          className="flex-1 items-center justify-center"
+          style={{ backgroundColor: colors.background }}
+        >
+          {/* The icon shows without a photo, and when the photo fails to load. */}
+          <Icon name={icon} size={76} color={colors.foreground} />
+          {coverUrl !== undefined && (
+            <Image
+              source={mediaStore.resolveUri(coverUrl, 'card')}
+              onLoadEnd={() => setSettledUrl(coverUrl)}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </View>
+        <View className="gap-1 px-3 py-2.5">
+          <CardText variant="strong" color="text">
+            {t(`categories.${post.category}.full`)}
+          </CardText>
+          <CardText variant="caption" color="text" numberOfLines={3}>
+            {post.text}
+          </CardText>
+          <CardText variant="tiny" color="primary">
+            {joinDetails(formatFullDate(post.activityDate), formatDuration(post.minutes))}
+          </CardText>
+        </View>
+      </View>
+    </ShareCardSheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import type { Post } from '@/domain/posts/post';
+import { useAccount } from '@/shared/account/account';
+import { Icon } from '@/shared/components/ui/Icon';
+import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { Typography } from '@/shared/components/ui/Typography';
+import { formatNumber } from '@/shared/i18n/format';
+import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
+import { toggleLike } from './toggleLike';
+import { useLikeState } from './useLikeState';
+
+export function LikeButton({ post }: { post: Post }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { isLiked, likeCount } = useLikeState(post);
+  const scale = useSharedValue(1);
+  const heartStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  function handlePress(): void {
+    if (post.authorId === account.uid) return showToast(t('errors.self-like'), 'info');
+
+    void impactAsync(ImpactFeedbackStyle.Light);
+    scale.set(
+      withSequence(
+        withTiming(1.35, { duration: 90 }),
+        withSpring(1, { duration: MOTION_DURATION_MS, dampingRatio: 0.4 }),
+      ),
+    );
+    toggleLike(account, post).catch(showErrorToast);
+  }
+
+  return (
+    <Touchable
+      aria-label={t('posts.like', { count: likeCount })}
+      aria-selected={isLiked}
+      onPress={handlePress}
+      className="min-h-11 min-w-14 flex-row items-center gap-1.5"
+    >
+      <Animated.View style={heartStyle}>
+        <Icon
+          name={isLiked ? 'heart' : 'heart-outline'}
+          size={25}
+          color={isLiked ? 'primary' : 'text'}
+        />
+      </Animated.View>
+      <Typography variant="strong">{formatNumber(likeCount)}</Typography>
+    </Touchable>
+  );
+}

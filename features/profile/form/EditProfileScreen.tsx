@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { updateProfileContract } from '@/domain/users/profile';
+import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
+import { useCurrentUser } from '@/shared/account/currentUser';
+import { Button } from '@/shared/components/ui/Button';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { Page } from '@/shared/components/ui/Page';
+import { PageBody } from '@/shared/components/ui/PageBody';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { showToast } from '@/shared/components/ui/toastStore';
+import { callFunction } from '@/shared/firebase/callFunction';
+import { goBack } from '@/shared/navigation/goBack';
+import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
+import { useServices } from '@/shared/services/appServices';
+import { ProfileFields } from './ProfileFields';
+import { useProfileForm } from './useProfileForm';
+
+export function EditProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const isImportingPhotos = useIsImportingPhotos();
+  const { displayName, prefecture, avatarUrl } = useCurrentUser();
+  const form = useProfileForm({
+    storedProfile: { displayName, prefecture, avatarUrl },
+    saveProfile: (input) => callFunction(firebase, updateProfileContract, input),
+    onSaved: () => {
+      showToast(t('profileForm.saved'));
+      goBack();
+    },
+  });
+
+  const footer = (
+    <>
+      <InlineError message={form.errorMessage} />
+      <Button
+        label={t('profileForm.save')}
+        isBusy={form.isSaving}
+        isDisabled={!form.isDirty || isImportingPhotos}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Page>
+      <PageHeader title={t('profileForm.editTitle')} />
+      <PageBody footer={footer}>
+        <ProfileFields control={form.control} />
+        <PhraseText variant="caption" color="text-muted">
+          {t('profileForm.visibility')}
+        </PhraseText>
+      </PageBody>
+      <UnsavedChangesGuard hasChanges={form.isDirty && !form.isSaving} />
+    </Page>
+  );
+}

@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { profileInputSchema, type ProfileInput } from '@/domain/users/profile';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { useServices } from '@/shared/services/appServices';
+
+interface ProfileFormOptions {
+  storedProfile: ProfileInput;
+  saveProfile: (input: ProfileInput) => Promise<unknown>;
+  onSaved?: () => void;
+}
+
+interface ProfileForm {
+  control: Control<ProfileInput>;
+  isDirty: boolean;
+  /** Stays true after a success, until the screen closes. */
+  isSaving: boolean;
+  errorMessage: string | null;
+  submitForm: () => void;
+}
+
+/** In the form, `avatarUrl` is a local URI from when a photo is picked until it is saved. */
+export function useProfileForm(options: ProfileFormOptions): ProfileForm {
+  const { storedProfile, saveProfile, onSaved } = options;
+  const { mediaStore } = useServices();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(profileInputSchema),
+    defaultValues: storedProfile,
+  });
+  // Lets a second attempt, such as after a rejected name, skip the upload.
+  const uploadRef = useRef({ formValue: storedProfile.avatarUrl, url: storedProfile.avatarUrl });
+
+  async function uploadAvatar(formValue: string | null): Promise<string | null> {
+    if (formValue === null) return null;
+    if (formValue !== uploadRef.current.formValue) {
+      uploadRef.current = { formValue, url: (await mediaStore.upload(formValue)).url };
+    }
+    return uploadRef.current.url;
+  }
+
+  const { mutate, error, isPending, isSuccess } = useMutation({
+    mutationFn: async (input: ProfileInput) =>
+      saveProfile({ ...input, avatarUrl: await uploadAvatar(input.avatarUrl) }),
+  });
+  const submitForm = handleSubmit((input) => mutate(input, { onSuccess: onSaved }));
+
+  return {
+    control,
+    isDirty: formState.isDirty,
+    isSaving: isPending || isSuccess,
+    errorMessage: error && translateError(error),
+    submitForm: () => void submitForm(),
+  };
+}

@@ -1,0 +1,95 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BADGES, getBadgeProgress, type BadgeProgress } from '@/domain/badges/badges';
+import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
+import { useStatistics } from '@/features/users/hooks/useStatistics';
+import { useUser } from '@/features/users/hooks/useUser';
+import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { useAccount } from '@/shared/account/account';
+import { Card } from '@/shared/components/ui/Card';
+import { ErrorView } from '@/shared/components/ui/ErrorView';
+import { Page } from '@/shared/components/ui/Page';
+import { PageBody } from '@/shared/components/ui/PageBody';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { ProgressBar } from '@/shared/components/ui/ProgressBar';
+import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
+import { Typography } from '@/shared/components/ui/Typography';
+import { useIsOnline } from '@/shared/network/connectivity';
+import { BadgeGroup } from './BadgeGroup';
+
+const METRICS = [...new Set(BADGES.map(({ metric }) => metric))];
+
+/** Shows the collection of the `userId` parameter, which defaults to the signed-in user. */
+export function BadgesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { uid } = useAccount();
+  const { userId = uid } = useLocalSearchParams<{ userId?: string }>();
+  const { displayName } = useUserSummary(userId);
+  const { value: statistics, error, retry } = useStatistics(userId);
+  const isOnline = useIsOnline();
+  const isBlocked = useBlockedUserIds().has(userId);
+  const isUnavailable = useUser(userId).data === null;
+
+  if (isBlocked || isUnavailable) {
+    return <Redirect href={{ pathname: '/user/[userId]', params: { userId } }} />;
+  }
+
+  function renderContent(): ReactNode {
+    if (statistics) return <BadgeCollection entries={getBadgeProgress(statistics)} />;
+    return error || !isOnline ? (
+      <ErrorView error={error} onRetry={retry} />
+    ) : (
+      <CollectionSkeleton />
+    );
+  }
+
+  return (
+    <Page>
+      <PageHeader
+        title={userId === uid ? t('badges.title') : t('badges.memberTitle', { name: displayName })}
+      />
+      <PageBody>{renderContent()}</PageBody>
+    </Page>
+  );
+}
+
+function BadgeCollection({ entries }: { entries: BadgeProgress[] }): ReactNode {
+  const { t } = useTranslation();
+  const earnedCount = entries.filter(({ isEarned }) => isEarned).length;
+  const summary = t('badges.summary', { earnedCount, totalCount: entries.length });
+
+  return (
+    <>
+      <Card className="gap-2 p-3.5">
+        <Typography variant="subtitle">{summary}</Typography>
+        <ProgressBar fraction={earnedCount / entries.length} label={summary} color="highlight" />
+      </Card>
+      {METRICS.map((metric) => (
+        <BadgeGroup
+          key={metric}
+          metric={metric}
+          entries={entries.filter(({ badge }) => badge.metric === metric)}
+        />
+      ))}
+    </>
+  );
+}
+
+function CollectionSkeleton(): ReactNode {
+  return (
+    <Skeleton className="gap-3">
+      {METRICS.map((metric) => (
+        <Card key={metric} className="gap-6 p-3.5 pb-8">
+          <SkeletonBlock className="h-4 w-2/5 rounded-full" />
+          <View className="flex-row justify-around">
+            <SkeletonBlock className="h-[72px] w-[72px] rounded-full" />
+            <SkeletonBlock className="h-[72px] w-[72px] rounded-full" />
+            <SkeletonBlock className="h-[72px] w-[72px] rounded-full" />
+          </View>
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useAccount } from '@/shared/account/account';
+import { useCurrentUser } from '@/shared/account/currentUser';
+import { RankBadge } from '@/shared/components/ui/RankBadge';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { Typography } from '@/shared/components/ui/Typography';
+import { formatNumber } from '@/shared/i18n/format';
+import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
+import { AWARD_ANIMATION_DURATION_MS, AwardAnimation } from './AwardAnimation';
+import { RanksSheet } from './RanksSheet';
+import { getAwardStore } from './showPointsToast';
+import { useAnimatedCount } from './useAnimatedCount';
+
+/** The signed-in user's rank and total, in the timeline's header. It opens RanksSheet. */
+export function PointsPill(): ReactNode {
+  const { t } = useTranslation();
+  const { rank, totalPoints } = useCurrentUser();
+  const { award } = useStore(getAwardStore(useAccount()));
+  const displayedPoints = useAnimatedCount(totalPoints, AWARD_ANIMATION_DURATION_MS);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  return (
+    <View>
+      <Touchable
+        aria-label={t('ranks.summary', { rank, count: totalPoints })}
+        onPress={() => setIsSheetVisible(true)}
+        className="min-h-11 justify-center"
+      >
+        <View className="min-h-9 flex-row items-center gap-1.5 rounded-full border border-border bg-surface pl-2 pr-3">
+          <RankBadge rank={rank} size={24} />
+          <Typography variant="strong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {formatNumber(displayedPoints)}
+          </Typography>
+        </View>
+      </Touchable>
+      {award && <AwardAnimation key={award.postId} points={award.pointsAwarded} />}
+      <RanksSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+    </View>
+  );
+}

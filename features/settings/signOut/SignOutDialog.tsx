@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '@/shared/account/account';
+import { Dialog } from '@/shared/components/ui/Dialog';
+import type { OverlayProps } from '@/shared/components/ui/Overlay';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { useServices } from '@/shared/services/appServices';
+import { signOut } from './signOut';
+import { useSignOutWarning } from './useSignOutWarning';
+
+export function SignOutDialog(props: Pick<OverlayProps, 'isVisible' | 'onClose'>): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const account = useAccount();
+  const { message, isDataLost } = useSignOutWarning();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => signOut(services, account),
+  });
+
+  return (
+    <Dialog
+      {...props}
+      title={t('auth.signOutTitle')}
+      message={message}
+      confirmLabel={isDataLost ? t('auth.confirmDataLoss') : t('auth.confirmSignOut')}
+      isDestructive={isDataLost}
+      isBusy={isPending}
+      errorMessage={error && translateError(error)}
+      onConfirm={mutate}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { TakenAddressProps } from '@/features/auth/components/LinkEmailFlow';
+import { useAccount } from '@/shared/account/account';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Button } from '@/shared/components/ui/Button';
+import { IconHeading } from '@/shared/components/ui/IconHeading';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { useServices } from '@/shared/services/appServices';
+import { switchAccount } from './switchAccount';
+import { useSignOutWarning } from './useSignOutWarning';
+
+export function TakenAddressStep({
+  email,
+  customToken,
+  onChangeAddress,
+}: TakenAddressProps): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const account = useAccount();
+  const warning = useSignOutWarning();
+  const switching = useMutation({
+    mutationFn: () => switchAccount(services, account, customToken),
+  });
+
+  return (
+    <View className="gap-3">
+      <IconHeading
+        icon="people"
+        tone="points"
+        title={t('auth.takenTitle')}
+        message={t('auth.takenMessage')}
+        value={email}
+      />
+      <Banner icon="warning" title={t('auth.switchWarningTitle')} message={warning.message} />
+      <InlineError message={switching.error && translateError(switching.error)} />
+      <Button
+        label={t('auth.changeAddress')}
+        isDisabled={switching.isPending}
+        onPress={onChangeAddress}
+      />
+      <Button
+        label={t('auth.switchAccount')}
+        variant="dangerSoft"
+        isBusy={switching.isPending}
+        onPress={switching.mutate}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { useHasUnsentComments } from '@/features/comments/hooks/useHasUnsentComments';
+import { SAVED_DRAFT } from '@/features/composer/newPost/draft';
+import { useUnsentPosts } from '@/features/composer/outbox/useUnsentPosts';
+import { useWallet } from '@/features/payments/wallet/useWallet';
+import { useCurrentUser } from '@/shared/account/currentUser';
+import { useStoredValue } from '@/shared/storage/useStoredValue';
+
+interface SignOutWarning {
+  message: string;
+  isDataLost: boolean;
+}
+
+/** Describes what leaving the current account costs. */
+export function useSignOutWarning(): SignOutWarning {
+  const { emailVerified } = useCurrentUser();
+  const accountWarnings = useAccountWarnings();
+  const deviceWarnings = useDeviceWarnings();
+  return {
+    message: [...accountWarnings, ...deviceWarnings].join('\n\n'),
+    isDataLost: !emailVerified || deviceWarnings.length > 0,
+  };
+}
+
+function useAccountWarnings(): string[] {
+  const { t } = useTranslation();
+  const { emailVerified, totalPoints } = useCurrentUser();
+  const receivedBalance = useWallet().value?.receivedBalance;
+  if (emailVerified) return [t('auth.linkedWarning')];
+
+  const unlinkedWarning = t('auth.unlinkedWarning', { count: totalPoints });
+  if (receivedBalance === 0) return [unlinkedWarning];
+  if (receivedBalance === undefined) return [unlinkedWarning, t('auth.unknownTipsWarning')];
+  return [unlinkedWarning, t('auth.tipsWarning', { yen: receivedBalance })];
+}
+
+/** Returns a warning for each kind of content that only this device holds. */
+function useDeviceWarnings(): string[] {
+  const { t } = useTranslation();
+  const unsentCount = useUnsentPosts().length;
+  const draft = useStoredValue(SAVED_DRAFT);
+  const hasUnsentComments = useHasUnsentComments();
+
+  const warnings: string[] = [];
+  if (unsentCount > 0) warnings.push(t('auth.unsentWarning', { count: unsentCount }));
+  if (draft || hasUnsentComments) warnings.push(t('auth.draftWarning'));
+  return warnings;
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { LegalDocumentScreen } from '@/features/about/screens/LegalDocumentScreen';
+import { useHomePath } from '@/features/auth/hooks/useHomePath';
+
+export function LegalRoute(): ReactNode {
+  return <LegalDocumentScreen homePath={useHomePath()} />;
+}
