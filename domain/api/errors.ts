@@ -4,6 +4,8 @@ const errorCodeSchema = z.enum([
   // Raised by the app, without a response from the server.
   'offline',
   'unreachable',
+  'storage-failed',
+  'queued-post-damaged',
 
   'internal',
   'invalid-input',

@@ -5,6 +5,9 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
   en: {
     offline: 'You are offline. Reconnect and try again.',
     unreachable: 'We could not reach Ichizen. Check your connection and try again.',
+    'storage-failed': 'This could not be saved on your phone. Free up some storage and try again.',
+    'queued-post-damaged':
+      'Part of this saved post could not be read. Tap Edit to check it and send it.',
 
     internal: 'Something went wrong on our side. Please try again.',
     'invalid-input': 'Some of the details are not valid. Check them and try again.',
@@ -61,6 +64,9 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
   ja: {
     offline: 'オフラインです。接続してからお試しください。',
     unreachable: 'サーバーに接続できませんでした。通信状況を確認して、もう一度お試しください。',
+    'storage-failed': '端末に保存できませんでした。空き容量を確保して、もう一度お試しください。',
+    'queued-post-damaged':
+      '保存した投稿の一部を読み込めませんでした。「編集」で内容を確認して送信してください。',
 
     internal: '問題が発生しました。もう一度お試しください。',
     'invalid-input': '入力内容に誤りがあります。確認してもう一度お試しください。',
