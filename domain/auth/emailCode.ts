@@ -41,24 +41,28 @@ export type CodeAttempt = z.infer<typeof codeAttemptSchema>;
 
 export const requestSignInCodeContract = {
   name: 'requestSignInCode',
+  group: 'emailApi' as const,
   input: codeRequestSchema,
   output: z.null(),
 };
 
 export const verifySignInCodeContract = {
   name: 'verifySignInCode',
+  group: 'emailApi' as const,
   input: codeAttemptSchema,
   output: z.object({ customToken: z.string() }),
 };
 
 export const requestLinkCodeContract = {
   name: 'requestLinkCode',
+  group: 'emailApi' as const,
   input: codeRequestSchema,
   output: z.null(),
 };
 
 export const verifyLinkCodeContract = {
   name: 'verifyLinkCode',
+  group: 'emailApi' as const,
   input: codeAttemptSchema,
   /** `customToken` signs in to the account that has the address: another one if it is `taken`. */
   output: z.object({ status: z.enum(['linked', 'taken']), customToken: z.string() }),

@@ -37,6 +37,7 @@ export const PHOTO_ENDPOINT_NAME = 'servePhoto';
 
 export const uploadPhotoContract = {
   name: 'uploadPhoto',
+  group: 'photoApi' as const,
   input: z.object({ base64: z.string() }),
   output: z.object({ url: z.string() }),
 };

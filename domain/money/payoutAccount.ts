@@ -21,6 +21,7 @@ export const PAYOUT_ACCOUNTS: CollectionDefinition<PayoutAccount> = {
 
 export const createPayoutAccountLinkContract = {
   name: 'createPayoutAccountLink',
+  group: 'payoutApi' as const,
   input: z.null(),
   // `url` works once, for a few minutes. Stripe's page ends by opening `returnUrl`.
   output: z.object({ url: z.string(), returnUrl: z.string() }),
@@ -29,6 +30,7 @@ export type PayoutAccountLink = z.infer<typeof createPayoutAccountLinkContract.o
 
 export const refreshPayoutAccountContract = {
   name: 'refreshPayoutAccount',
+  group: 'payoutApi' as const,
   input: z.null(),
   output: z.null(),
 };

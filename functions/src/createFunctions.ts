@@ -1,6 +1,7 @@
 import { FUNCTIONS_REGION } from '@/domain/api/contract';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { FUNCTION_DEFINITIONS } from './definitions';
+import { defineCallableGroups } from './runtime/callableGroups';
 import type { ServerServices } from './runtime/services';
 
 /** Binds every function to `services`, and returns the Cloud Functions by name. */
@@ -12,7 +13,11 @@ export function createFunctions(services: ServerServices): Record<string, unknow
     // Bounds the cost of the endpoints that need no App Check token.
     maxInstances: 10,
   });
+  const definitions = [
+    ...defineCallableGroups(FUNCTION_DEFINITIONS.filter((definition) => 'execute' in definition)),
+    ...FUNCTION_DEFINITIONS.filter((definition) => 'createFunction' in definition),
+  ];
   return Object.fromEntries(
-    FUNCTION_DEFINITIONS.map(({ name, createFunction }) => [name, createFunction(services)]),
+    definitions.map(({ name, createFunction }) => [name, createFunction(services)]),
   );
 }

@@ -42,14 +42,15 @@ import { unregisterDeviceToken } from './push/unregisterDeviceToken';
 import { ensureLikeHistogram } from './radar/ensureLikeHistogram';
 import { refreshLikeHistogram } from './radar/refreshLikeHistogram';
 import { getOwnPosition } from './ranking/getOwnPosition';
+import type { CallableDefinition } from './runtime/callable';
 import type { FunctionDefinition } from './runtime/definition';
 import { sendTip } from './tips/sendTip';
 import { createProfile } from './users/createProfile';
 import { onUserWritten } from './users/onUserWritten';
 import { updateProfile } from './users/updateProfile';
 
-/** Every deployed function, in alphabetical order. */
-export const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
+/** Every callable, trigger, schedule and HTTP endpoint, in alphabetical order. */
+export const FUNCTION_DEFINITIONS: (CallableDefinition<unknown> | FunctionDefinition)[] = [
   cancelPost,
   createComment,
   createPayoutAccountLink,

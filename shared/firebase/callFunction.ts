@@ -1,6 +1,6 @@
 import { httpsCallable } from 'firebase/functions';
 import type { z } from 'zod';
-import type { Contract } from '@/domain/api/contract';
+import { getCallableGroup, type Contract } from '@/domain/api/contract';
 import { assertOnline } from '@/shared/network/connectivity';
 import { convertToApiError } from './convertToApiError';
 import type { FirebaseClients } from './firebaseClients';
@@ -15,8 +15,9 @@ export async function callFunction<Input extends z.ZodType, Output extends z.Zod
   timeoutMs: number = DEFAULT_TIMEOUT_MS,
 ): Promise<z.output<Output>> {
   assertOnline();
+  const path = `${getCallableGroup(contract)}/${contract.name}`;
   try {
-    const { data } = await httpsCallable(functions, contract.name, { timeout: timeoutMs })(input);
+    const { data } = await httpsCallable(functions, path, { timeout: timeoutMs })(input);
     return contract.output.parse(data);
   } catch (error) {
     throw convertToApiError(error);

@@ -1,6 +1,5 @@
 import { verifyLinkCodeContract } from '@/domain/auth/emailCode';
 import { defineCallable } from '../runtime/callable';
-import { HASH_KEY_SECRET } from '../runtime/keyedHash';
 import { consumeEmailCode } from './emailCodes';
 import { markProfileVerified, resolveEmailOwner } from './emailOwnership';
 import { requireUnlinkedUser } from './requireUnlinkedUser';
@@ -9,7 +8,6 @@ export const verifyLinkCode = defineCallable({
   contract: verifyLinkCodeContract,
   checkAccess: requireUnlinkedUser,
   dailyLimit: 100,
-  options: { secrets: [HASH_KEY_SECRET] },
   async handle({ services, caller, input: { email, code } }) {
     await consumeEmailCode(services, { email, code, userId: caller.id });
 

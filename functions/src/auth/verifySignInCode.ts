@@ -1,7 +1,6 @@
 import { verifySignInCodeContract } from '@/domain/auth/emailCode';
 import { allowSignedOut } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
-import { HASH_KEY_SECRET } from '../runtime/keyedHash';
 import { consumeEmailCode } from './emailCodes';
 import { markProfileVerified, resolveEmailOwner } from './emailOwnership';
 
@@ -9,7 +8,6 @@ export const verifySignInCode = defineCallable({
   contract: verifySignInCodeContract,
   checkAccess: allowSignedOut,
   dailyLimit: 100,
-  options: { secrets: [HASH_KEY_SECRET] },
   async handle({ services, input: { email, code } }) {
     await consumeEmailCode(services, { email, code, userId: null });
 

@@ -10,7 +10,6 @@ export const uploadPhoto = defineCallable({
   contract: uploadPhotoContract,
   checkAccess: requireNewOrActiveUser,
   dailyLimit: 300,
-  options: { memory: '1GiB', concurrency: 4, timeoutSeconds: 120 },
   handle: async ({ services, caller, input }) => {
     assertUploadSize(input.base64);
     const files = await encodePhoto(Buffer.from(input.base64, 'base64'));

@@ -8,14 +8,12 @@ import { requireVerifiedUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
-import { STRIPE_SECRETS } from './provider/stripeConfiguration';
 
 /** Links to Stripe's onboarding, or to its dashboard once the account is enabled. */
 export const createPayoutAccountLink = defineCallable({
   contract: createPayoutAccountLinkContract,
   checkAccess: requireVerifiedUser,
   dailyLimit: 50,
-  options: { secrets: STRIPE_SECRETS },
   handle: async ({ services, caller }) => {
     const { providerAccountId, status } =
       (await fetchDocument(services, PAYOUT_ACCOUNTS, caller.id)) ??

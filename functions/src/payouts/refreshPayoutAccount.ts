@@ -2,7 +2,6 @@ import { PAYOUT_ACCOUNTS, refreshPayoutAccountContract } from '@/domain/money/pa
 import { requireVerifiedUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { fetchDocument } from '../runtime/database';
-import { STRIPE_SECRETS } from './provider/stripeConfiguration';
 import { syncPayoutAccount } from './syncPayoutAccount';
 
 /** Returning from onboarding does not prove its completion, and Stripe's webhook can be late. */
@@ -10,7 +9,6 @@ export const refreshPayoutAccount = defineCallable({
   contract: refreshPayoutAccountContract,
   checkAccess: requireVerifiedUser,
   dailyLimit: 200,
-  options: { secrets: STRIPE_SECRETS },
   handle: async ({ services, caller }) => {
     const account = await fetchDocument(services, PAYOUT_ACCOUNTS, caller.id);
     if (account) await syncPayoutAccount(services, account);
