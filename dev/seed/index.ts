@@ -1,3 +1,4 @@
+import { runMigrations } from '@/functions/src/migrations/runMigrations';
 import { getParentEndpoints } from '../endpoints';
 import { createDevServerServices } from '../server/createDevServerServices';
 import { buildActivity } from './activity';
@@ -17,6 +18,8 @@ async function seedEmulators(): Promise<void> {
   const writer = createSeedWriter(services);
   const now = services.getNow();
   console.log('Seeding the emulators…');
+  // The seed has the current format. On the empty database, this only marks each migration complete.
+  await runMigrations(services);
 
   const activities = PEOPLE.map((person) => seedComments(writer, buildActivity(person, now), now));
   for (const activity of activities) await seedMember(services, writer, activity);

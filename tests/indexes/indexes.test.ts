@@ -23,6 +23,8 @@ const COMPUTED_QUERIES = {
     buildOwnRecordsQuery('tips', 'fromId'),
     buildOwnRecordsQuery('tips', 'toId'),
   ],
+  // This orders by document id only.
+  'runMigrations.ts#migrateNextBatch': [],
   // These have equality filters only.
   'anonymizeRecords.ts#anonymizeRecords': [],
   'syncAuthorVisibility.ts#buildBatchQuery': [],

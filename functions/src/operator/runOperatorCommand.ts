@@ -1,5 +1,6 @@
 import type { User } from '@/domain/users/user';
 import { startAccountDeletion } from '../accountDeletion/deletionJobs';
+import { runMigrations } from '../migrations/runMigrations';
 import type { ServerServices } from '../runtime/services';
 import { fetchBlockedTerms } from '../safety/assertNoBlockedTerm';
 import { findUser } from './findUser';
@@ -12,6 +13,7 @@ Commands:
   grant-moderator <uid or e-mail address>
   revoke-moderator <uid or e-mail address>
   delete-account <uid or e-mail address>
+  migrate
   list-terms
   add-terms <term>...
   remove-terms <term>...`;
@@ -28,6 +30,8 @@ export async function runOperatorCommand(
       return changeRole(services, operands, 'member');
     case 'delete-account':
       return requestDeletion(services, operands);
+    case 'migrate':
+      return runMigrations(services);
     case 'list-terms':
       return listTerms(services);
     case 'add-terms':
