@@ -9,19 +9,20 @@ export const deletePostContract = {
   output: z.null(),
 };
 
+export const POST_TOMBSTONE_FIELDS = {
+  status: 'deleted',
+  hiddenReason: null,
+  text: '',
+  photoUrls: [],
+  ...buildPlaceFields(null),
+} satisfies Partial<Post>;
+
 /**
  * Returns the tombstone of `post`: no text, place or photos. It keeps the id, so that a retried
  * createPost cannot publish it again, and the point counts, so that a late like can be reversed.
  */
 export function buildPostTombstone(post: Post): Post {
-  return {
-    ...post,
-    status: 'deleted',
-    hiddenReason: null,
-    text: '',
-    photoUrls: [],
-    ...buildPlaceFields(null),
-  };
+  return { ...post, ...POST_TOMBSTONE_FIELDS };
 }
 
 /** Returns the activity and like points that deleting `post` reverses. */

@@ -1,11 +1,12 @@
 import { COMMENTS } from '@/domain/comments/comment';
-import { buildPostTombstone } from '@/domain/posts/deletion';
-import { POSTS } from '@/domain/posts/post';
+import { POST_TOMBSTONE_FIELDS } from '@/domain/posts/deletion';
+import { POSTS, postSchema } from '@/domain/posts/post';
 import { DELETED_AUTHOR_ID } from '@/domain/users/deletion';
 import { changeCommentStatus } from '../comments/changeCommentStatus';
 import { deleteMatchingUploads } from '../media/deleteMatchingUploads';
 import { UPLOADS } from '../media/uploads';
 import { getCollection } from '../runtime/database';
+import { parseOrReport } from '../runtime/parseOrReport';
 import { processInBatches } from '../runtime/processInBatches';
 import type { ServerServices } from '../runtime/services';
 
@@ -13,11 +14,16 @@ import type { ServerServices } from '../runtime/services';
 
 /** Bypasses savePost: the author's points and statistics are removed whole, not reversed. */
 export function removePosts(services: ServerServices, userId: string): Promise<void> {
-  const query = getCollection(services, POSTS).where('authorId', '==', userId);
+  // Unparsed, so that an unreadable post goes too. Unknown fields may be personal, and are dropped.
+  const query = services.firestore
+    .collection(POSTS.path)
+    .where('authorId', '==', userId)
+    .select(...Object.keys(postSchema.shape));
   return processInBatches(services, query, (transaction, posts) => {
     for (const post of posts) {
       transaction.set(post.ref, {
-        ...buildPostTombstone(post.data()),
+        ...post.data(),
+        ...POST_TOMBSTONE_FIELDS,
         authorId: DELETED_AUTHOR_ID,
       });
     }
@@ -27,12 +33,11 @@ export function removePosts(services: ServerServices, userId: string): Promise<v
 export function removeComments(services: ServerServices, userId: string): Promise<void> {
   const query = getCollection(services, COMMENTS).where('authorId', '==', userId);
   return processInBatches(services, query, (transaction, comments) => {
-    for (const comment of comments) {
-      changeCommentStatus(services, transaction, comment.data(), {
-        status: 'deleted',
-        hiddenReason: null,
-      });
-      transaction.update(comment.ref, { authorId: DELETED_AUTHOR_ID });
+    const visibility = { status: 'deleted', hiddenReason: null } as const;
+    for (const document of comments) {
+      const comment = parseOrReport(document);
+      if (comment) changeCommentStatus(services, transaction, comment, visibility);
+      transaction.update(document.ref, { ...visibility, text: '', authorId: DELETED_AUTHOR_ID });
     }
   });
 }

@@ -1,9 +1,11 @@
-import { LIKES } from '@/domain/likes/like';
+import { LIKES, type Like } from '@/domain/likes/like';
 import { getActorIds, NOTIFICATIONS } from '@/domain/notifications/notification';
 import { POSTS } from '@/domain/posts/post';
 import { USERS } from '@/domain/users/user';
-import { savePost } from '../posts/savePost';
-import { fetchDocument, getCollection, readDocument } from '../runtime/database';
+import { FieldValue, type QueryDocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
+import { savePost, type PostChange } from '../posts/savePost';
+import { getCollection } from '../runtime/database';
+import { parseOrReport } from '../runtime/parseOrReport';
 import { processInBatches } from '../runtime/processInBatches';
 import type { ServerServices } from '../runtime/services';
 
@@ -19,10 +21,8 @@ export function removeLikes(services: ServerServices, userId: string): Promise<v
     async (transaction, likes) => {
       const changes = [];
       for (const like of likes) {
-        const post = await readDocument(services, transaction, POSTS, like.data().postId);
-        const author = post && (await fetchDocument(services, USERS, post.authorId));
-        if (author)
-          changes.push({ author, before: post, after: { ...post, likeCount: post.likeCount - 1 } });
+        const change = await readPostChange(services, transaction, like);
+        if (change) changes.push(change);
       }
       for (const change of changes) savePost(services, transaction, change);
       for (const like of likes) transaction.delete(like.ref);
@@ -31,18 +31,34 @@ export function removeLikes(services: ServerServices, userId: string): Promise<v
   );
 }
 
+/** Resolves to `undefined` if the like, its post or the post's author is missing or unreadable. */
+async function readPostChange(
+  services: ServerServices,
+  transaction: Transaction,
+  likeDocument: QueryDocumentSnapshot<Like>,
+): Promise<PostChange | undefined> {
+  const like = parseOrReport(likeDocument);
+  if (!like) return undefined;
+  const post = parseOrReport(
+    await transaction.get(getCollection(services, POSTS).doc(like.postId)),
+  );
+  if (!post) return undefined;
+  const author = parseOrReport(await getCollection(services, USERS).doc(post.authorId).get());
+  return author && { author, before: post, after: { ...post, likeCount: post.likeCount - 1 } };
+}
+
 export function removeFromLikeNotifications(
   services: ServerServices,
   userId: string,
 ): Promise<void> {
   const query = getCollection(services, NOTIFICATIONS).where('actorIds', 'array-contains', userId);
   return processInBatches(services, query, (transaction, notifications) => {
-    for (const notification of notifications) {
-      const actorIds = getActorIds(notification.data()).filter((actorId) => actorId !== userId);
-      if (actorIds.length > 0) {
-        transaction.update(notification.ref, { actorIds });
+    for (const document of notifications) {
+      const notification = parseOrReport(document);
+      if (notification && getActorIds(notification).length === 1) {
+        transaction.delete(document.ref);
       } else {
-        transaction.delete(notification.ref);
+        transaction.update(document.ref, { actorIds: FieldValue.arrayRemove(userId) });
       }
     }
   });

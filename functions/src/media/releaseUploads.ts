@@ -3,6 +3,7 @@ import { listSnapshotPhotoUrls, REPORTS } from '@/domain/safety/report';
 import { addDays } from 'date-fns/addDays';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/database';
+import { parseOrReport } from '../runtime/parseOrReport';
 import type { ServerServices } from '../runtime/services';
 import { deleteUpload, UPLOADS, type UploadTarget } from './uploads';
 
@@ -20,18 +21,21 @@ export async function releaseUploads(
 ): Promise<void> {
   if (urls.length === 0) return;
 
-  const reports = await transaction.get(
+  const { docs } = await transaction.get(
     getCollection(services, REPORTS)
       .where('targetType', '==', target.type)
       .where('targetId', '==', target.id),
   );
-  const reportedIds = reports.docs
-    .flatMap((report) => listSnapshotPhotoUrls(report.data().snapshot))
+  const reports = docs.flatMap((document) => parseOrReport(document) ?? []);
+  // An unreadable report may show any of the photos.
+  const hasUnreadableReport = reports.length < docs.length;
+  const reportedIds = reports
+    .flatMap((report) => listSnapshotPhotoUrls(report.snapshot))
     .map(parseUploadId);
   const retainedUntil = addDays(services.getNow(), REPORTED_PHOTO_RETENTION_DAYS);
 
   for (const uploadId of urls.map(parseUploadId).filter((id) => id !== null)) {
-    if (reportedIds.includes(uploadId)) {
+    if (hasUnreadableReport || reportedIds.includes(uploadId)) {
       transaction.update(getCollection(services, UPLOADS).doc(uploadId), { retainedUntil });
     } else {
       deleteUpload(services, transaction, uploadId);

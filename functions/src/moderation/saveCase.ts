@@ -1,6 +1,7 @@
 import { buildArchivedCase, MODERATION_CASES } from '@/domain/moderation/moderationCase';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/database';
+import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
 import type { CaseChange } from './notifyOwner';
 
@@ -11,7 +12,7 @@ export function saveCase(
   { before, after }: Omit<CaseChange, 'target'>,
 ): void {
   const cases = getCollection(services, MODERATION_CASES);
-  transaction.set(cases.doc(after.id), after);
+  saveChanges(transaction, cases.doc(after.id), { before, after });
   if (before?.reportIds.some((id) => !after.reportIds.includes(id))) {
     const archivedCase = buildArchivedCase(before);
     transaction.create(cases.doc(archivedCase.id), archivedCase);

@@ -6,6 +6,7 @@ import type { Query } from 'firebase-admin/firestore';
 import { changeCommentStatus } from '../comments/changeCommentStatus';
 import { savePost } from '../posts/savePost';
 import { getCollection, readDocument, runTransaction } from '../runtime/database';
+import { parseOrReport } from '../runtime/parseOrReport';
 import type { ServerServices } from '../runtime/services';
 
 // A commit allows 500 increments on one document, and each post makes 9 on the statistics.
@@ -14,7 +15,7 @@ const BATCH_SIZE = 40;
 /**
  * Hides or restores all of a user's posts and comments to match their profile. Each batch reads the
  * profile and queries for what still differs, so an interrupted run resumes and concurrent runs
- * converge.
+ * converge. An unreadable document changes its visibility only, without the counts that follow it.
  */
 export async function syncAuthorVisibility(
   services: ServerServices,
@@ -37,11 +38,20 @@ function syncBatch(services: ServerServices, authorId: string): Promise<number> 
     );
     const visibility = resolveVisibility(author);
     for (const document of posts.docs) {
-      const post = document.data();
-      savePost(services, transaction, { author, before: post, after: { ...post, ...visibility } });
+      const before = parseOrReport(document);
+      if (before) {
+        savePost(services, transaction, { author, before, after: { ...before, ...visibility } });
+      } else {
+        transaction.update(document.ref, visibility);
+      }
     }
     for (const document of comments.docs) {
-      changeCommentStatus(services, transaction, document.data(), visibility);
+      const comment = parseOrReport(document);
+      if (comment) {
+        changeCommentStatus(services, transaction, comment, visibility);
+      } else {
+        transaction.update(document.ref, visibility);
+      }
     }
     return posts.size + comments.size;
   });

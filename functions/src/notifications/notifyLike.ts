@@ -1,5 +1,5 @@
 import type { Like } from '@/domain/likes/like';
-import { NOTIFICATIONS } from '@/domain/notifications/notification';
+import { NOTIFICATIONS, type Notification } from '@/domain/notifications/notification';
 import type { Post } from '@/domain/posts/post';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
@@ -16,7 +16,7 @@ export async function notifyLike(services: ServerServices, post: Post, like: Lik
   const actorIds = existing?.type === 'like' ? existing.actorIds : [];
   if (actorIds.includes(like.userId)) return;
 
-  await reference.set({
+  const notification: Notification = {
     id: reference.id,
     type: 'like',
     userId: post.authorId,
@@ -24,7 +24,8 @@ export async function notifyLike(services: ServerServices, post: Post, like: Lik
     actorIds: [like.userId, ...actorIds].slice(0, MAX_ACTOR_COUNT),
     read: false,
     createdAt: like.createdAt,
-  });
+  };
+  await reference.set(notification, { merge: true });
 }
 
 export function getLikeNotificationId(postId: string): string {

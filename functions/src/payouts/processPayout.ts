@@ -5,6 +5,7 @@ import { USERS } from '@/domain/users/user';
 import * as logger from 'firebase-functions/logger';
 import { addPayoutRow } from '../ledger/supportRows';
 import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
+import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
 import { finishAttempt, isAttemptDue, startAttempt } from './payoutTransitions';
 import type { TransferResult } from './provider/payoutProvider';
@@ -18,7 +19,7 @@ export async function processPayout(services: ServerServices, payoutId: string):
     const storedPayout = (await transaction.get(reference)).data();
     if (!storedPayout || !isAttemptDue(storedPayout, startedAt)) return null;
     const startedPayout = startAttempt(storedPayout, startedAt);
-    transaction.set(reference, startedPayout);
+    saveChanges(transaction, reference, { before: storedPayout, after: startedPayout });
     return startedPayout;
   });
   if (!payout) return;
@@ -37,7 +38,7 @@ export async function processPayout(services: ServerServices, payoutId: string):
       storedPayout?.status === 'processing' && storedPayout.attemptCount === payout.attemptCount;
     if (!isCurrentAttempt) return;
     const finishedPayout = finishAttempt(payout, result, startedAt);
-    transaction.set(reference, finishedPayout);
+    saveChanges(transaction, reference, { before: storedPayout, after: finishedPayout });
     if (finishedPayout.status === 'failed') addPayoutRow(services, transaction, payout, 'reversal');
   });
 }

@@ -1,4 +1,5 @@
 import { PAYOUTS } from '@/domain/money/payout';
+import * as logger from 'firebase-functions/logger';
 import { getCollection } from '../runtime/database';
 import { defineSchedule } from '../runtime/schedule';
 import { processPayout } from './processPayout';
@@ -18,6 +19,11 @@ export const retryPayouts = defineSchedule({
       .orderBy('nextAttemptAt')
       .limit(MAX_PAYOUTS_PER_RUN)
       .get();
-    for (const { id } of duePayouts.docs) await processPayout(services, id);
+    for (const { id } of duePayouts.docs) {
+      // The payout stays for the next run, and must not block the payouts after it.
+      await processPayout(services, id).catch((error: unknown) =>
+        logger.error(`payout (${id}) was not processed`, error),
+      );
+    }
   },
 });

@@ -1,5 +1,6 @@
 import { PAYOUT_ACCOUNTS, type PayoutAccount } from '@/domain/money/payoutAccount';
 import { getCollection, runTransaction } from '../runtime/database';
+import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
 import type { AccountState } from './provider/payoutProvider';
 
@@ -15,13 +16,14 @@ export async function syncPayoutAccount(
     const reference = getCollection(services, PAYOUT_ACCOUNTS).doc(userId);
     const account = (await transaction.get(reference)).data();
     if (!account || account.checkedAt > checkedAt) return;
-    transaction.set(reference, {
+    const after = {
       ...account,
       status: getAccountStatus(state, account.wasEnabled),
       isVerifying: state === 'verifying',
       wasEnabled: account.wasEnabled || state === 'active',
       checkedAt,
-    });
+    };
+    saveChanges(transaction, reference, { before: account, after });
   });
 }
 

@@ -16,10 +16,11 @@ export const cancelPost = defineCallable({
       const post = await readDocument(services, transaction, POSTS, postId);
       if (post?.authorId === caller.id) return { isPublished: true };
 
-      transaction.set(getCancellationReference(services, caller.id, postId), {
-        userId: caller.id,
-        expiresAt: addDays(services.getNow(), 1),
-      });
+      transaction.set(
+        getCancellationReference(services, caller.id, postId),
+        { userId: caller.id, expiresAt: addDays(services.getNow(), 1) },
+        { merge: true },
+      );
       return { isPublished: false };
     }),
 });

@@ -14,6 +14,7 @@ import { readAuthorVisibility } from '../moderation/readAuthorVisibility';
 import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getCollection, readDocument, runTransaction } from '../runtime/database';
+import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
 import { assertNoBlockedTerm } from '../safety/assertNoBlockedTerm';
 import { pruneStatistics } from '../users/statistics';
@@ -75,9 +76,9 @@ async function publishPost({ services, transaction, author, input }: PostRequest
     pointsAwarded: calculatePostAward(input.minutes, publishedTodayCount),
   });
   savePost(services, transaction, { author, after: { ...post, ...visibility } });
-  transaction.set(dailyCountReference, {
-    date: getJstDate(now),
-    postCount: publishedTodayCount + 1,
+  saveChanges(transaction, dailyCountReference, {
+    before: dailyCount,
+    after: { date: getJstDate(now), postCount: publishedTodayCount + 1 },
   });
   return post;
 }

@@ -6,10 +6,11 @@ import type { User } from '@/domain/users/user';
 import type { Transaction } from 'firebase-admin/firestore';
 import { addHeroRow } from '../ledger/ledger';
 import { getCollection } from '../runtime/database';
+import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
 import { incrementLikeStatistics, incrementPostStatistics } from '../users/statistics';
 
-interface PostChange {
+export interface PostChange {
   author: User;
   /** The post as read in this transaction; absent for a new post. */
   before?: Post;
@@ -27,7 +28,7 @@ export function savePost(
 ): void {
   const { author, before, after } = change;
   const post = { ...reconcilePostPoints(after), revision: after.revision + 1 };
-  transaction.set(getCollection(services, POSTS).doc(post.id), post);
+  saveChanges(transaction, getCollection(services, POSTS).doc(post.id), { before, after: post });
 
   const reason = getLedgerReason(change);
   for (const [month, amount] of diffCounts(after.creditedPoints, post.creditedPoints)) {

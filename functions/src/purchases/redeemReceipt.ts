@@ -12,6 +12,7 @@ import * as logger from 'firebase-functions/logger';
 import { addPurchaseRows } from '../ledger/supportRows';
 import { requireActiveWallet } from '../ledger/wallets';
 import { getCollection, runTransaction } from '../runtime/database';
+import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
 import { getAccountToken, getPurchaseId } from './identifiers';
 import { applyRefund, recordRefund, REFUNDS } from './refunds';
@@ -74,7 +75,7 @@ function savePurchase(
     const refund = (await transaction.get(refundReference)).data();
     if (payment.state === 'paid') addPurchaseRows(services, transaction, newPurchase, payment);
     const purchase = refund ? applyRefund(services, transaction, newPurchase, refund) : newPurchase;
-    transaction.set(reference, purchase);
+    saveChanges(transaction, reference, { before: existingPurchase, after: purchase });
     return purchase;
   });
 }

@@ -3,6 +3,7 @@ import { PURCHASES, type Purchase, type Store } from '@/domain/money/purchase';
 import { z } from 'zod';
 import { addRefundRow } from '../ledger/supportRows';
 import { getCollection, runTransaction, type Writer } from '../runtime/database';
+import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
 import { getPurchaseId } from './identifiers';
 import type { StoreRefund } from './stores/stores';
@@ -32,9 +33,10 @@ export function recordRefund(
     if (latestRefund && latestRefund.decidedAt >= refund.decidedAt) return;
 
     const purchase = (await transaction.get(purchaseReference)).data();
-    transaction.set(refundReference, refund);
+    saveChanges(transaction, refundReference, { before: latestRefund, after: refund });
     if (purchase) {
-      transaction.set(purchaseReference, applyRefund(services, transaction, purchase, refund));
+      const after = applyRefund(services, transaction, purchase, refund);
+      saveChanges(transaction, purchaseReference, { before: purchase, after });
     }
   });
 }

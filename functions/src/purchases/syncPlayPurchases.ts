@@ -1,8 +1,10 @@
 import { PURCHASES } from '@/domain/money/purchase';
 import * as logger from 'firebase-functions/logger';
 import { getCollection } from '../runtime/database';
+import { parseOrReport } from '../runtime/parseOrReport';
 import { defineSchedule } from '../runtime/schedule';
 import type { ServerServices } from '../runtime/services';
+import { getPurchaseId } from './identifiers';
 import { redeemReceipt } from './redeemReceipt';
 import { recordRefund } from './refunds';
 
@@ -15,7 +17,11 @@ export const syncPlayPurchases = defineSchedule({
     // This comes first, because a failure of listRefunds ends the run.
     await redeemPendingPurchases(services);
     for (const refund of await services.stores.googlePlay.listRefunds()) {
-      await recordRefund(services, 'googlePlay', refund);
+      const purchaseId = getPurchaseId('googlePlay', refund.storeTxId);
+      // The next run lists the refund again, and it must not block the refunds after it.
+      await recordRefund(services, 'googlePlay', refund).catch((error: unknown) =>
+        logger.error(`the refund of purchase (${purchaseId}) was not recorded`, error),
+      );
     }
   },
 });
@@ -26,8 +32,9 @@ async function redeemPendingPurchases(services: ServerServices): Promise<void> {
     .where('status', '==', 'pending')
     .get();
   for (const snapshot of pendingPurchases.docs) {
-    const { id, userId, store, storeTxId } = snapshot.data();
-    if (userId === null) continue;
+    const purchase = parseOrReport(snapshot);
+    if (!purchase?.userId) continue;
+    const { id, userId, store, storeTxId } = purchase;
     await redeemReceipt(services, userId, { store, receipt: storeTxId }).catch((error: unknown) =>
       logger.warn(`pending purchase (${id}) was not redeemed: ${String(error)}`),
     );

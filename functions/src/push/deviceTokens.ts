@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { DEVICE_TOKENS, type DeviceToken } from '@/domain/push/deviceToken';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/database';
+import { parseOrReport } from '../runtime/parseOrReport';
 import type { ServerServices } from '../runtime/services';
 import { fetchAuthUser, isSessionValid } from '../runtime/sessions';
 
@@ -30,7 +31,8 @@ export async function fetchDeviceTokens(
   const authUser = await fetchAuthUser(services, userId);
   const deviceTokens: DeviceToken[] = [];
   for (const document of docs) {
-    const deviceToken = document.data();
+    const deviceToken = parseOrReport(document);
+    if (!deviceToken) continue;
     if (isSessionValid(authUser, deviceToken.signedInAt ?? deviceToken.registeredAt)) {
       deviceTokens.push(deviceToken);
     } else {

@@ -4,6 +4,7 @@ import { STATISTICS, sumRecentDays, type Statistics } from '@/domain/users/stati
 import { USERS } from '@/domain/users/user';
 import { GrpcStatus, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { getCollection, hasGrpcStatus } from '../runtime/database';
+import { parseOrReport } from '../runtime/parseOrReport';
 import type { ServerServices } from '../runtime/services';
 
 const PAGE_SIZE = 500;
@@ -18,7 +19,8 @@ export async function rebuildLikeHistogram(services: ServerServices): Promise<Li
     const writer = services.firestore.bulkWriter();
     const updates: Promise<unknown>[] = [];
     for (const snapshot of snapshots) {
-      const statistics = snapshot.data();
+      const statistics = parseOrReport(snapshot);
+      if (!statistics) continue;
       const { postCount, likeCount } = sumRecentDays(statistics, now);
       const isActive = postCount > 0 && !suspendedIds.has(snapshot.id);
       if (isActive) userCountByLikeCount[likeCount] = (userCountByLikeCount[likeCount] ?? 0) + 1;
@@ -32,7 +34,9 @@ export async function rebuildLikeHistogram(services: ServerServices): Promise<Li
   }
 
   const histogram = { userCountByLikeCount };
-  await getCollection(services, HISTOGRAMS).doc(LIKE_HISTOGRAM_ID).set(histogram);
+  await getCollection(services, HISTOGRAMS)
+    .doc(LIKE_HISTOGRAM_ID)
+    .set(histogram, { mergeFields: Object.keys(histogram) });
   return histogram;
 }
 

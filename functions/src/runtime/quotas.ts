@@ -6,6 +6,7 @@ import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { getCollection, runTransaction } from './database';
 import { computeKeyedHash } from './keyedHash';
+import { saveChanges } from './saveChanges';
 import type { ServerServices } from './services';
 
 const usageSchema = z.object({ usedCount: z.int(), expiresAt: instantSchema });
@@ -30,12 +31,14 @@ export interface Quota {
 /** Uses one unit of every quota, or of none if one of them is exhausted. */
 export function consumeQuotas(services: ServerServices, quotas: Quota[]): Promise<void> {
   return runTransaction(services, async (transaction) => {
-    const updates: [DocumentReference<Usage>, Usage][] = [];
+    const edits = [];
     for (const quota of quotas) {
       const snapshot = await transaction.get(getUsageReference(services, quota));
-      updates.push([snapshot.ref, incrementUsage(quota, snapshot.data(), services.getNow())]);
+      const before = snapshot.data();
+      const after = incrementUsage(quota, before, services.getNow());
+      edits.push({ reference: snapshot.ref, before, after });
     }
-    for (const [reference, usage] of updates) transaction.set(reference, usage);
+    for (const { reference, ...edit } of edits) saveChanges(transaction, reference, edit);
   });
 }
 
