@@ -2,10 +2,13 @@ import './global.css';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { ConfigurationErrorScreen } from '@/features/shell/screens/ConfigurationErrorScreen';
+import { guardSessionRequests } from '@/shared/firebase/guardSessionRequests';
 import { ServicesContext, type AppServices } from '@/shared/services/appServices';
 
 /** Starts the app on `services`. Both the production and the dev entry call this. */
 export function registerApp(services: AppServices): void {
+  // Auth reads its storage before its first request, so that request is guarded too.
+  globalThis.fetch = guardSessionRequests(globalThis.fetch);
   const routes = require.context('./app');
   registerRootComponent(() => (
     <ServicesContext value={services}>

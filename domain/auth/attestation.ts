@@ -1,5 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
+export const APP_CHECK_TOKEN_TTL_MS = millisecondsInDay;
 const MAX_PROOF_LENGTH = 20_000;
 
 /** The Base64 of a SHA-256 digest. */

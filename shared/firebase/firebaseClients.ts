@@ -3,7 +3,6 @@ import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '@/domain/api/contract';
-import { guardSessionRequests } from './guardSessionRequests';
 
 export interface FirebaseClients {
   auth: Auth;
@@ -12,7 +11,6 @@ export interface FirebaseClients {
 }
 
 export function createFirebaseClients(app: FirebaseApp, persistence: Persistence): FirebaseClients {
-  guardSessionRequests();
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),

@@ -4,8 +4,8 @@ import { languageSchema } from '@/domain/users/settings';
 import { createDeviceStorage } from '@/shared/storage/deviceStorage';
 
 const preferencesSchema = z.object({
-  language: z.enum(['system', ...languageSchema.options]),
-  appearance: z.enum(['system', 'light', 'dark']),
+  language: z.enum(['system', ...languageSchema.options]).catch('system'),
+  appearance: z.enum(['system', 'light', 'dark']).catch('system'),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

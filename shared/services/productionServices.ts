@@ -1,11 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp } from 'firebase/app';
-import { CustomProvider, initializeAppCheck } from 'firebase/app-check';
-import { getReactNativePersistence } from 'firebase/auth';
 import { FUNCTIONS_REGION } from '@/domain/api/contract';
 import { getProjectNumber, type Configuration } from '@/shared/config/configuration';
+import { createAuthPersistence } from '@/shared/firebase/createAuthPersistence';
 import { createFirebaseClients } from '@/shared/firebase/firebaseClients';
 import type { AppServices } from './appServices';
+import { connectAppCheck } from './deviceCheck/connectAppCheck';
 import { createNativeDeviceCheck } from './deviceCheck/nativeDeviceCheck';
 import { createFirebaseMediaStore } from './mediaStore/firebaseMediaStore';
 import { NATIVE_DEVICE_SERVICES } from './nativeDeviceServices';
@@ -19,8 +18,8 @@ export function createProductionServices(configuration: Configuration): AppServi
   });
   const functionsUrl = `https://${FUNCTIONS_REGION}-${app.options.projectId}.cloudfunctions.net`;
   const deviceCheck = createNativeDeviceCheck(functionsUrl, getProjectNumber(configuration));
-  initializeAppCheck(app, { provider: new CustomProvider(deviceCheck) });
-  const firebase = createFirebaseClients(app, getReactNativePersistence(AsyncStorage));
+  connectAppCheck(app, deviceCheck);
+  const firebase = createFirebaseClients(app, createAuthPersistence());
   return {
     ...NATIVE_DEVICE_SERVICES,
     billing: null,

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { jsonrepair } from 'jsonrepair';
 import type { z } from 'zod';
+import { ApiError } from '@/domain/api/errors';
 import { reportError } from '@/shared/errors/reportError';
 
 /** One JSON value on the device. A released format changes only with a new `version`. */
@@ -7,6 +9,11 @@ export interface StorageEntry<Value> {
   name: string;
   version: number;
   schema: z.ZodType<Value>;
+  /**
+   * For data that exists only on this device. It parses what remains of a damaged value, and makes
+   * the storage back up an unreadable value before replacing it.
+   */
+  recoverySchema?: z.ZodType<Value>;
   /** Runs when `read` finds no value. */
   migration?: {
     /** The entries of earlier releases. They are removed after the new value is saved. */
@@ -17,31 +24,53 @@ export interface StorageEntry<Value> {
 }
 
 export interface DeviceStorage {
-  /** Resolves to `null` if the value is missing, is not JSON or does not match the entry's schema. */
+  /**
+   * Resolves to `null` if the value is missing or unreadable. Rejects only on an I/O error for an
+   * entry with a `recoverySchema`.
+   */
   read<Value>(entry: StorageEntry<Value>): Promise<Value | null>;
+  /** Rejects with `storage-failed`. */
   write<Value>(entry: StorageEntry<Value>, value: Value): Promise<void>;
+  /** For a value that the app works without. A failure is reported to the operator only. */
+  writeInBackground<Value>(entry: StorageEntry<Value>, value: Value): void;
+  /** Rejects with `storage-failed`. */
   remove(entry: StorageEntry<unknown>): Promise<void>;
-  /** Removes every value of the namespace. */
+  /** Whether `read` has found a value of `entry` unreadable, in this run or an earlier one. */
+  hasUnreadableValue(entry: StorageEntry<unknown>): Promise<boolean>;
+  /** Removes every value of the namespace, backups included. */
   clear(): Promise<void>;
 }
 
 /** An account's namespace is its uid. */
-export function createDeviceStorage(namespace: string): DeviceStorage {
+export function createDeviceStorage(namespace: string, backend = AsyncStorage): DeviceStorage {
   const prefix = `ichizen/${namespace}/`;
+  const keysToBackUp = new Set<string>();
 
   function getKey({ name, version }: StorageEntry<unknown>): string {
     return `${prefix}${name}/v${version}`;
   }
 
   async function read<Value>(entry: StorageEntry<Value>): Promise<Value | null> {
-    const json = await AsyncStorage.getItem(getKey(entry));
-    if (json === null) return migrate(entry);
+    const { name, schema, recoverySchema } = entry;
+    let json: string | null;
     try {
-      return entry.schema.parse(JSON.parse(json));
+      json = await backend.getItem(getKey(entry));
+    } catch (error) {
+      reportError(error, 'storage.read');
+      if (!recoverySchema) return null;
+      keysToBackUp.add(getKey(entry));
+      throw new ApiError('storage-failed', `reading failed: ${String(error)}`);
+    }
+    if (json === null) return migrate(entry);
+
+    try {
+      return schema.parse(JSON.parse(json));
     } catch {
       // The parser's own error can quote the user's text.
-      reportError(new Error(`stored value (${entry.name}) is unreadable`), 'storage.read');
-      return null;
+      reportError(new Error(`the value of entry (${name}) is damaged`), 'storage.read');
+      if (!recoverySchema) return null;
+      keysToBackUp.add(getKey(entry));
+      return recoverValue(json, recoverySchema);
     }
   }
 
@@ -59,19 +88,55 @@ export function createDeviceStorage(namespace: string): DeviceStorage {
   }
 
   function write<Value>(entry: StorageEntry<Value>, value: Value): Promise<void> {
-    return AsyncStorage.setItem(getKey(entry), JSON.stringify(value));
+    return replaceItem(getKey(entry), JSON.stringify(value));
+  }
+
+  function writeInBackground<Value>(entry: StorageEntry<Value>, value: Value): void {
+    write(entry, value).catch((error: unknown) => reportError(error, 'storage.write'));
   }
 
   async function remove(entry: StorageEntry<unknown>): Promise<void> {
     // A remaining source would restore the value on the next `read`.
-    const entries = [...(entry.migration?.sources ?? []), entry];
-    await AsyncStorage.multiRemove(entries.map(getKey));
+    const keys = [...(entry.migration?.sources ?? []), entry].map(getKey);
+    await Promise.all(keys.map((key) => replaceItem(key, null)));
+  }
+
+  async function replaceItem(key: string, json: string | null): Promise<void> {
+    try {
+      if (keysToBackUp.has(key)) await backUpItem(key);
+      await (json === null ? backend.removeItem(key) : backend.setItem(key, json));
+    } catch (error) {
+      throw new ApiError('storage-failed', `writing failed: ${String(error)}`);
+    }
+  }
+
+  async function backUpItem(key: string): Promise<void> {
+    const json = await backend.getItem(key);
+    if (json !== null) await backend.setItem(`${key}/backup/${Date.now()}`, json);
+    keysToBackUp.delete(key);
+  }
+
+  async function hasUnreadableValue(entry: StorageEntry<unknown>): Promise<boolean> {
+    const key = getKey(entry);
+    return keysToBackUp.has(key) || (await listKeys(`${key}/backup/`)).length > 0;
   }
 
   async function clear(): Promise<void> {
-    const keys = await AsyncStorage.getAllKeys();
-    await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
+    await backend.multiRemove(await listKeys(prefix));
   }
 
-  return { read, write, remove, clear };
+  async function listKeys(keyPrefix: string): Promise<string[]> {
+    return (await backend.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  }
+
+  return { read, write, writeInBackground, remove, hasUnreadableValue, clear };
+}
+
+function recoverValue<Value>(json: string, recoverySchema: z.ZodType<Value>): Value | null {
+  try {
+    return recoverySchema.parse(JSON.parse(jsonrepair(json)));
+  } catch {
+    // Nothing is recoverable, and `read` has reported the damage.
+    return null;
+  }
 }

@@ -1,10 +1,30 @@
-/** A DeviceStorage that serialises and parses like the real one. */
-export function createMemoryStorage() {
-  const jsonByName = new Map();
+import { createDeviceStorage } from '@/shared/storage/deviceStorage';
+
+/** The part of AsyncStorage that DeviceStorage uses. While `isFull` is set, `setItem` rejects. */
+function createMemoryBackend() {
+  const items = new Map();
   return {
-    read: async ({ name, schema }) =>
-      jsonByName.has(name) ? schema.parse(JSON.parse(jsonByName.get(name))) : null,
-    write: async ({ name }, value) => void jsonByName.set(name, JSON.stringify(value)),
-    remove: async ({ name }) => void jsonByName.delete(name),
+    items,
+    isFull: false,
+    getItem: async (key) => items.get(key) ?? null,
+    async setItem(key, value) {
+      if (this.isFull) throw new Error('database or disk is full');
+      items.set(key, value);
+    },
+    removeItem: async (key) => void items.delete(key),
+    multiRemove: async (keys) => keys.forEach((key) => items.delete(key)),
+    getAllKeys: async () => [...items.keys()],
   };
+}
+
+/** A real DeviceStorage in memory. `editJson` changes the stored text of a version 1 entry. */
+export function createMemoryStorage() {
+  const backend = createMemoryBackend();
+
+  function editJson(name, transformJson) {
+    const key = `ichizen/user/${name}/v1`;
+    backend.items.set(key, transformJson(backend.items.get(key)));
+  }
+
+  return { ...createDeviceStorage('user', backend), backend, editJson };
 }

@@ -8,6 +8,7 @@ import {
   type CodeRequest,
 } from '@/domain/auth/emailCode';
 import { instantSchema } from '@/domain/documents';
+import { reportError } from '@/shared/errors/reportError';
 import { getAppLanguage } from '@/shared/i18n/i18n';
 import type { DeviceStorage } from '@/shared/storage/deviceStorage';
 
@@ -36,7 +37,7 @@ export async function sendCode(
     ageSeconds = RESEND_INTERVAL_SECONDS - Number(error.values.seconds);
   }
   const pendingCode = { email, sentAt: subSeconds(new Date(), ageSeconds) };
-  await storage.write(PENDING_CODE, pendingCode);
+  storage.writeInBackground(PENDING_CODE, pendingCode);
   return pendingCode;
 }
 
@@ -50,5 +51,7 @@ export async function loadPendingCode(storage: DeviceStorage): Promise<PendingCo
 }
 
 export function clearPendingCode(storage: DeviceStorage): Promise<void> {
-  return storage.remove(PENDING_CODE);
+  return storage
+    .remove(PENDING_CODE)
+    .catch((error: unknown) => reportError(error, 'clearPendingCode'));
 }

@@ -1,5 +1,6 @@
 import { onAuthStateChanged } from 'firebase/auth';
 import { createAccount } from '@/shared/account/account';
+import { reportError } from '@/shared/errors/reportError';
 import type { AppServices } from '@/shared/services/appServices';
 import { clearPreviousAccount, readSessionUid, saveSessionUid } from './deviceData';
 import type { SessionListener } from './session';
@@ -30,8 +31,8 @@ export function watchSession(services: AppServices, onSession: SessionListener):
   const unsubscribeFromAuth = onAuthStateChanged(firebase.auth, (authUser) => {
     const uid = authUser?.uid ?? null;
     setUid(uid);
-    void saveSessionUid(uid);
-    if (uid) void clearPreviousAccount(services, uid);
+    saveSessionUid(uid).catch(reportStorageError);
+    if (uid) clearPreviousAccount(services, uid).catch(reportStorageError);
   });
 
   return () => {
@@ -39,4 +40,8 @@ export function watchSession(services: AppServices, onSession: SessionListener):
     unsubscribeFromAuth();
     unsubscribeFromProfile?.();
   };
+}
+
+function reportStorageError(error: unknown): void {
+  reportError(error, 'watchSession');
 }

@@ -1,19 +1,9 @@
-import { z } from 'zod';
 import { ApiError } from '@/domain/api/errors';
-import { commentSchema } from '@/domain/comments/comment';
 import type { Account } from '@/shared/account/account';
+import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { getCommentDraftStore } from './commentDrafts';
 import { getPendingCommentStore } from './pendingComments';
-
-const replyTargetSchema = commentSchema.nullable();
-
-const unsentCommentsSchema = z.object({
-  drafts: z.record(z.string(), z.object({ text: z.string(), replyTarget: replyTargetSchema })),
-  submissions: z.array(z.object({ comment: commentSchema, replyTarget: replyTargetSchema })),
-});
-type UnsentComments = z.infer<typeof unsentCommentsSchema>;
-
-const SAVED_COMMENTS = { name: 'unsentComments', version: 1, schema: unsentCommentsSchema };
+import { SAVED_COMMENTS, type UnsentComments } from './savedComments';
 
 /** Restores the typed and the unconfirmed comments, then saves each change. Returns a stop function. */
 export function persistUnsentComments(account: Account): () => void {
@@ -21,17 +11,21 @@ export function persistUnsentComments(account: Account): () => void {
   let unsubscribeFunctions: (() => void)[] = [];
 
   function saveComments(): void {
-    void account.storage.write(SAVED_COMMENTS, getUnsentComments(account));
+    account.storage.write(SAVED_COMMENTS, getUnsentComments(account)).catch(showErrorToast);
   }
 
-  void account.storage.read(SAVED_COMMENTS).then((savedComments) => {
-    if (isStopped) return;
-    if (savedComments) restoreComments(account, savedComments);
-    unsubscribeFunctions = [
-      getCommentDraftStore(account).subscribe(saveComments),
-      getPendingCommentStore(account).subscribe(saveComments),
-    ];
-  });
+  // The storage reports a failed read, and backs up the value before the next write.
+  void account.storage
+    .read(SAVED_COMMENTS)
+    .catch(() => null)
+    .then((savedComments) => {
+      if (isStopped) return;
+      if (savedComments) restoreComments(account, savedComments);
+      unsubscribeFunctions = [
+        getCommentDraftStore(account).subscribe(saveComments),
+        getPendingCommentStore(account).subscribe(saveComments),
+      ];
+    });
 
   return () => {
     isStopped = true;

@@ -20,7 +20,7 @@ export function PushPrompt(): ReactNode {
 
   function saveAnswer(): void {
     account.queryClient.setQueryData(pushKeys.promptAnswer, true);
-    void account.storage.write(PROMPT_ANSWERED, true);
+    account.storage.writeInBackground(PROMPT_ANSWERED, true);
   }
 
   if (!hasPublished || !isSuccess || isAnswered) return null;

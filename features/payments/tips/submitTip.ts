@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { ApiError } from '@/domain/api/errors';
 import { sendTipContract, type TipInput } from '@/domain/money/tip';
 import type { Account } from '@/shared/account/account';
+import { reportError } from '@/shared/errors/reportError';
 import { callFunction } from '@/shared/firebase/callFunction';
 import type { SecureStore } from '@/shared/services/secureStore/secureStore';
 
@@ -17,19 +18,28 @@ export async function submitTip(
   secureStore: SecureStore,
   tip: Omit<TipInput, 'id'>,
 ): Promise<{ isReplay: boolean }> {
-  const nonceEntry = { name: `tipNonce/${tip.toId}/${tip.postId}`, version: 1, schema: z.string() };
+  const nonceEntry = {
+    name: `tipNonce/${tip.toId}/${tip.postId}`,
+    version: 1,
+    schema: z.string(),
+    recoverySchema: z.string(),
+  };
   const nonce = (await storage.read(nonceEntry)) ?? randomUUID();
   await storage.write(nonceEntry, nonce);
   const secret = await loadDeviceSecret(secureStore);
   const id = await digestStringAsync(CryptoDigestAlgorithm.SHA256, `${secret}:${nonce}`);
 
+  /** A failure here must not hide the server's response. */
+  function removeNonce(): Promise<void> {
+    return storage.remove(nonceEntry).catch((error: unknown) => reportError(error, 'submitTip'));
+  }
+
   try {
     const result = await callFunction(firebase, sendTipContract, { ...tip, id });
-    await storage.remove(nonceEntry);
+    await removeNonce();
     return result;
   } catch (error) {
-    if (error instanceof ApiError && error.code === 'tip-already-sent')
-      await storage.remove(nonceEntry);
+    if (error instanceof ApiError && error.code === 'tip-already-sent') await removeNonce();
     throw error;
   }
 }

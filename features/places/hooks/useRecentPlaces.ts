@@ -27,7 +27,7 @@ export function useRecentPlaces(): RecentPlaces {
     const otherPlaces = recentPlaces.filter((other) => formatPlaceName(other, 'en') !== name);
     const places = [place, ...otherPlaces].slice(0, MAX_RECENT_COUNT);
     queryClient.setQueryData(QUERY_KEY, places);
-    void storage.write(RECENT_PLACES, places);
+    storage.writeInBackground(RECENT_PLACES, places);
   }
 
   return { recentPlaces, addRecentPlace };

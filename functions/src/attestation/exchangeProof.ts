@@ -1,5 +1,8 @@
-import { exchangeProofContract, type Proof } from '@/domain/auth/attestation';
-import { millisecondsInDay } from 'date-fns/constants';
+import {
+  APP_CHECK_TOKEN_TTL_MS,
+  exchangeProofContract,
+  type Proof,
+} from '@/domain/auth/attestation';
 import { defineJsonEndpoint } from '../runtime/jsonEndpoint';
 import type { ServerServices } from '../runtime/services';
 import { registerAttestedKey, verifyKeyAssertion } from './appAttest';
@@ -11,7 +14,7 @@ export const exchangeProof = defineJsonEndpoint({
   async handle({ services, input: { challenge, proof } }) {
     await consumeChallenge(services, challenge);
     await verifyProof(services, challenge, proof);
-    return services.attestationGateway.createAppCheckToken(millisecondsInDay);
+    return services.attestationGateway.createAppCheckToken(APP_CHECK_TOKEN_TTL_MS);
   },
 });
 

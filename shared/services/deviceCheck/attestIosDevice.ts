@@ -41,7 +41,7 @@ export async function attestIosDevice({
     keyId,
     attestation: await integrity.attestKeyAsync(keyId, challenge),
   }));
-  await storage.write(SAVED_KEY_ID, keyId);
+  storage.writeInBackground(SAVED_KEY_ID, keyId);
   return issuedToken;
 }
 

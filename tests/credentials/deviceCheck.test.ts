@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { ApiError } from '@/domain/api/errors';
-import { createDeviceCheck } from './deviceCheck';
+import { createDeviceCheck } from '@/shared/services/deviceCheck/deviceCheck';
+import { createMemoryStorage } from '../support/memoryStorage';
 
 const DAY_MS = 86_400_000;
 const REJECTION = new ApiError('device-rejected', 'the verdict failed');
@@ -12,8 +13,7 @@ let deviceCheck;
 beforeEach(() => {
   jest.useFakeTimers();
   onlineManager.setOnline(true);
-  let savedValue = null;
-  storage = { read: async () => savedValue, write: async (_entry, value) => (savedValue = value) };
+  storage = createMemoryStorage();
   attestDevice = jest.fn().mockResolvedValue({ token: 'first', ttlMillis: DAY_MS });
   deviceCheck = createDeviceCheck(storage, attestDevice);
 });
@@ -39,6 +39,35 @@ test('getToken replaces a token shortly before it expires', async () => {
   jest.advanceTimersByTime(DAY_MS - 60_000);
 
   expect(await deviceCheck.getToken()).toMatchObject({ token: 'second' });
+});
+
+test('getToken replaces a token that was saved with the clock a year ahead', async () => {
+  const now = Date.now();
+  jest.setSystemTime(now + 365 * DAY_MS);
+  await deviceCheck.getToken();
+  attestDevice.mockResolvedValue({ token: 'second', ttlMillis: DAY_MS });
+
+  jest.setSystemTime(now + 2 * DAY_MS);
+
+  expect(await createDeviceCheck(storage, attestDevice).getToken()).toMatchObject({
+    token: 'second',
+  });
+});
+
+test('getToken replaces a truncated token', async () => {
+  storage.editJson('app-check-token', () => '{"token":"ol');
+
+  expect(await deviceCheck.getToken()).toMatchObject({ token: 'first' });
+});
+
+test('getToken attests once when the token cannot be saved', async () => {
+  storage.backend.isFull = true;
+  await deviceCheck.getToken();
+
+  jest.advanceTimersByTime(600_000);
+  await deviceCheck.getToken();
+
+  expect(attestDevice).toHaveBeenCalledTimes(1);
 });
 
 test('simultaneous getToken calls share one attestation', async () => {
@@ -73,6 +102,16 @@ test('getToken waits 15 seconds before it repeats a failed attestation', async (
   jest.advanceTimersByTime(15_000);
 
   expect(await deviceCheck.getToken()).toMatchObject({ token: 'first' });
+});
+
+test('getToken doubles its cooldown after a second failure', async () => {
+  await failAttestation(new ApiError('unreachable', 'the first request failed'));
+  jest.advanceTimersByTime(15_000);
+  await failAttestation(new ApiError('unreachable', 'the second request failed'));
+
+  jest.advanceTimersByTime(29_000);
+
+  await expect(deviceCheck.getToken()).rejects.toMatchObject({ code: 'unreachable' });
 });
 
 test('getToken does not attest a rejected device again', async () => {
