@@ -27,7 +27,7 @@ const attestedKeySchema = z.object({
 type AttestedKey = z.infer<typeof attestedKeySchema>;
 
 /** One per installation. It names no account. */
-const ATTESTED_KEYS = { path: 'attestedKeys', schema: attestedKeySchema };
+export const ATTESTED_KEYS = { path: 'attestedKeys', schema: attestedKeySchema };
 
 /** Verifies Apple's certificate for a new key, and stores the key for later assertions. */
 export async function registerAttestedKey(

@@ -8,7 +8,7 @@ import type { ServerServices } from '../runtime/services';
 
 export const CHALLENGE_LIFETIME_MINUTES = 5;
 
-const CHALLENGES = {
+export const CHALLENGES = {
   path: 'attestationChallenges',
   schema: z.object({ expiresAt: instantSchema }),
 };

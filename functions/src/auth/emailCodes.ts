@@ -20,7 +20,7 @@ const codeRecordSchema = z.object({
 });
 type CodeRecord = z.infer<typeof codeRecordSchema>;
 
-const EMAIL_CODES = { path: 'emailCodes', schema: codeRecordSchema };
+export const EMAIL_CODES = { path: 'emailCodes', schema: codeRecordSchema };
 
 interface BoundCode extends CodeAttempt {
   /** The one account that the code can link to; `null` for a code that signs in. */

@@ -6,7 +6,7 @@ import type { ServerServices } from '../runtime/services';
 
 const cancellationSchema = z.object({ userId: z.string(), expiresAt: instantSchema });
 
-const POST_CANCELLATIONS = { path: 'postCancellations', schema: cancellationSchema };
+export const POST_CANCELLATIONS = { path: 'postCancellations', schema: cancellationSchema };
 
 /** While this document exists, createPost rejects to publish `postId` for `userId`. */
 export function getCancellationReference(

@@ -13,7 +13,10 @@ import { TransientPushError, type PushMessage } from './pushSender';
 // Longer than the period in which Cloud Functions redelivers an event.
 const RETENTION_DAY_COUNT = 8;
 
-const PUSH_ATTEMPTS = { path: 'pushAttempts', schema: z.object({ expiresAt: instantSchema }) };
+export const PUSH_ATTEMPTS = {
+  path: 'pushAttempts',
+  schema: z.object({ expiresAt: instantSchema }),
+};
 
 /** Sends once per `eventId` and device. It rejects only if a repeated call may succeed. */
 export async function sendToDevice(

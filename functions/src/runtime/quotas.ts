@@ -12,7 +12,7 @@ import type { ServerServices } from './services';
 const usageSchema = z.object({ usedCount: z.int(), expiresAt: instantSchema });
 type Usage = z.infer<typeof usageSchema>;
 
-const QUOTAS = { path: 'quotas', schema: usageSchema };
+export const QUOTAS = { path: 'quotas', schema: usageSchema };
 
 /**
  * A limit for requests that have no uid to count by. Unlike enforceDailyLimit, it takes a lock, so
