@@ -44,6 +44,8 @@ module.exports = {
   },
   extra: { hasAndroidMapKey: Boolean(ANDROID_MAP_KEY) },
   plugins: [
+    // An app built with Xcode 27 crashes at launch without the UIScene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     [
       'expo-camera',
@@ -52,11 +54,8 @@ module.exports = {
     ['expo-image-picker', { microphonePermission: false }],
     [
       'expo-location',
-      {
-        locationAlwaysPermission: false,
-        locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
-      },
+      // It links Core Motion, so App Store Connect rejects a build without NSMotionUsageDescription.
+      { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAP_KEY }],

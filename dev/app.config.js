@@ -1,10 +1,21 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
 const productionConfig = require('../app.config');
+
+// Apple registers a bundle identifier to one team, so each personal team needs its own.
+const APPLICATION_ID = process.env.ICHIZEN_DEV_APPLICATION_ID ?? 'jp.ichizen.dev';
+
+/** A free Apple team cannot sign push or App Attest, and development uses stand-ins for both. */
+function removeEntitlements(config) {
+  return withEntitlementsPlist(config, (modConfig) => ({ ...modConfig, modResults: {} }));
+}
 
 module.exports = {
   ...productionConfig,
   name: 'Ichizen Dev',
   platforms: ['ios', 'android', 'web'],
-  ios: { ...productionConfig.ios, bundleIdentifier: 'jp.ichizen.dev', entitlements: {} },
-  android: { ...productionConfig.android, package: 'jp.ichizen.dev' },
+  ios: { ...productionConfig.ios, bundleIdentifier: APPLICATION_ID },
+  android: { ...productionConfig.android, package: APPLICATION_ID },
   web: { output: 'single', favicon: productionConfig.icon },
+  // Mods run in reverse order, so the first plugin writes last.
+  plugins: [removeEntitlements, ...productionConfig.plugins],
 };
