@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { rmSync, writeFileSync } from 'node:fs';
 import type { Endpoints } from '../endpoints';
 import { forwardEmulatorOutput } from './forwardEmulatorOutput';
+import { restoreSessions } from './restoreSessions';
 
 export interface EmulatorOptions {
   /** Without the Functions emulator, no trigger runs. */
@@ -52,10 +53,15 @@ export async function startEmulators(
     rmSync(configPath);
   }
 
-  const startupOutput = await readStartupOutput(cli);
-  if (cli.exitCode !== null || startupOutput.includes('Failed to load function')) {
+  try {
+    const startupOutput = await readStartupOutput(cli);
+    if (cli.exitCode !== null || startupOutput.includes('Failed to load function')) {
+      throw new Error(`the emulators failed to start:\n${startupOutput}`);
+    }
+    if (importDirectory) await restoreSessions(endpoints, importDirectory);
+  } catch (error) {
     await stopEmulators();
-    throw new Error(`the emulators failed to start:\n${startupOutput}`);
+    throw error;
   }
   void forwardEmulatorOutput(cli.stdout);
   return stopEmulators;

@@ -1,0 +1,31 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { endpoints, server } from '@/tests/support/server';
+import { restoreSessions } from './restoreSessions';
+
+const importDirectory = mkdtempSync(path.join(tmpdir(), 'ichizen-export-'));
+
+async function importAccount(account) {
+  const authDirectory = path.join(importDirectory, 'auth_export');
+  mkdirSync(authDirectory, { recursive: true });
+  writeFileSync(path.join(authDirectory, 'accounts.json'), JSON.stringify({ users: [account] }));
+  await server.auth.importUsers([{ uid: account.localId }]);
+}
+
+afterAll(() => rmSync(importDirectory, { recursive: true }));
+
+test.each([
+  { history: 'no revocation', validSince: undefined, expectedTimeMs: 0 },
+  { history: 'a revocation', validSince: '1700000000', expectedTimeMs: 1_700_000_000_000 },
+])(
+  'restoreSessions restores validSince of an account with $history',
+  async ({ validSince, expectedTimeMs }) => {
+    await importAccount({ localId: 'aoi', validSince });
+
+    await restoreSessions(endpoints, importDirectory);
+
+    const { tokensValidAfterTime } = await server.auth.getUser('aoi');
+    expect(Date.parse(tokensValidAfterTime)).toBe(expectedTimeMs);
+  },
+);
