@@ -15,5 +15,5 @@ export const setLikeContract = {
   name: 'setLike',
   // The target state, not a toggle, so that a repeated request changes nothing.
   input: z.object({ postId: idSchema, isLiked: z.boolean() }),
-  output: z.null(),
+  output: z.object({ likeCount: z.int() }),
 };

@@ -5,18 +5,20 @@ import {
   startAfter,
   type Query,
   type QueryDocumentSnapshot,
+  type QuerySnapshot,
 } from 'firebase/firestore';
 import { assertOnline } from '@/shared/network/connectivity';
+import { parseRows } from './firestoreReads';
 
-const DEFAULT_PAGE_SIZE = 20;
+export const DEFAULT_PAGE_SIZE = 20;
 
 /** The last document of the previous page; `null` for the first page. */
 export type PageCursor = QueryDocumentSnapshot<unknown> | null;
 
-export interface ResultPage<Item> {
+export interface ResultPage<Item, Cursor = PageCursor> {
   items: Item[];
   /** `null` on the last page. */
-  nextCursor: PageCursor;
+  nextCursor: Cursor | null;
 }
 
 export async function fetchPage<Document>(
@@ -26,6 +28,13 @@ export async function fetchPage<Document>(
 ): Promise<ResultPage<Document>> {
   assertOnline();
   const remainder = cursor ? query(source, startAfter(cursor)) : source;
-  const { docs } = await getDocsFromServer(query(remainder, limit(pageSize)));
-  return { items: docs.map((document) => document.data()), nextCursor: docs[pageSize - 1] ?? null };
+  return parsePage(await getDocsFromServer(query(remainder, limit(pageSize))), pageSize);
+}
+
+/** An unreadable document counts toward `pageSize`, so that paging continues after it. */
+export function parsePage<Document>(
+  snapshot: QuerySnapshot<Document>,
+  pageSize: number,
+): ResultPage<Document> {
+  return { items: parseRows(snapshot), nextCursor: snapshot.docs[pageSize - 1] ?? null };
 }

@@ -7,10 +7,12 @@ import {
   type CollectionReference,
   type DocumentData,
   type Query,
+  type QuerySnapshot,
   type SnapshotMetadata,
   type Unsubscribe,
 } from 'firebase/firestore';
 import { idSchema, type CollectionDefinition } from '@/domain/documents';
+import { reportError } from '@/shared/errors/reportError';
 import { assertOnline } from '@/shared/network/connectivity';
 import { convertToApiError } from './convertToApiError';
 import type { FirebaseClients } from './firebaseClients';
@@ -46,8 +48,7 @@ export async function fetchDocument<Document>(
 
 export async function fetchDocuments<Document>(source: Query<Document>): Promise<Document[]> {
   assertOnline();
-  const snapshot = await getDocsFromServer(source);
-  return snapshot.docs.map((document) => document.data());
+  return parseRows(await getDocsFromServer(source));
 }
 
 export function watchDocument<Document>(
@@ -71,13 +72,41 @@ export function watchDocuments<Document>(
   source: Query<Document>,
   observer: Observer<Document[]>,
 ): Unsubscribe {
+  return watchQuery(source, parseRows, observer);
+}
+
+export function watchQuery<Document, Value>(
+  source: Query<Document>,
+  parseSnapshot: (snapshot: QuerySnapshot<Document>) => Value,
+  observer: Observer<Value>,
+): Unsubscribe {
   return onSnapshot(
     source,
     { includeMetadataChanges: true },
-    ({ metadata, docs }) =>
-      reportSnapshot(observer, metadata, () => docs.map((document) => document.data())),
+    (snapshot) => reportSnapshot(observer, snapshot.metadata, () => parseSnapshot(snapshot)),
     observer.onError,
   );
+}
+
+/** Skips and reports a document that fails its schema, such as one of a later release. */
+export function parseRows<Document>({ docs }: QuerySnapshot<Document>): Document[] {
+  return docs.flatMap((document) => {
+    try {
+      return [document.data()];
+    } catch {
+      // The schema's own error can quote a user's text.
+      reportError(new Error(`a row of (${document.ref.parent.id}) is unreadable`), 'parseRows');
+      return [];
+    }
+  });
+}
+
+/** Returns an observer that passes `defaultValue` to `observer` for a missing document. */
+export function applyDefault<Value>(
+  { onValue, onError }: Observer<Value>,
+  defaultValue: Value,
+): Observer<Value | null> {
+  return { onValue: (value) => onValue(value ?? defaultValue), onError };
 }
 
 /** A deep link can carry any text as `id`. An invalid one reads as a missing document. */

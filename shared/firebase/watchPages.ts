@@ -1,16 +1,13 @@
 import { endAt, limit, query, startAfter, type Query, type Unsubscribe } from 'firebase/firestore';
-import { watchDocuments, type Observer } from './firestoreReads';
-
-const PAGE_SIZE = 20;
-// A page with a fixed end grows when documents are inserted into its range.
-const MAX_PAGE_SIZE = 100;
+import { DEFAULT_PAGE_SIZE, parsePage, type PageCursor, type ResultPage } from './fetchPage';
+import { watchQuery, type Observer } from './firestoreReads';
 
 interface PagedSource<Item> {
   orderedQuery: Query<Item>;
-  /** Returns the values of the query's `orderBy` fields, which must be unique together. */
-  getCursor: (item: Item) => unknown[];
+  /** The rules must allow a list of twice this size, because a loaded page can grow. */
+  pageSize?: number;
   /** Fetches what the rows of `items` show, before they appear. */
-  preloadItems: (items: Item[]) => Promise<unknown>;
+  preloadItems?: (items: Item[]) => Promise<unknown>;
 }
 
 export interface LivePages<Item> {
@@ -24,70 +21,95 @@ export interface LivePages<Item> {
 interface LivePage<Item> {
   /** Everything after the previous page. */
   remainder: Query<Item>;
-  items?: Item[];
-  /** The latest snapshot, which becomes `items` once it is preloaded. */
-  incomingItems?: Item[];
+  /** Where the next page starts, once that is loaded. */
+  endCursor?: PageCursor;
+  content?: ResultPage<Item>;
+  /** The latest snapshot, which becomes `content` once it is preloaded. */
+  incomingContent?: ResultPage<Item>;
   unsubscribe?: Unsubscribe;
 }
 
 /**
- * Subscribes to a query with one listener per loaded page. Loading a page fixes the end of the one before
- * it, so that a later insertion or removal leaves no gap between the two.
+ * Subscribes to a query with one listener per loaded page. When an insertion or removal shifts the
+ * end of a page, the page changes from a fixed size to a fixed range, so that no gap follows it.
  */
 export function watchPages<Item extends { id: string }>(
-  { orderedQuery, getCursor, preloadItems }: PagedSource<Item>,
+  { orderedQuery, pageSize = DEFAULT_PAGE_SIZE, preloadItems }: PagedSource<Item>,
   { onValue, onError }: Observer<LivePages<Item>>,
 ): Unsubscribe {
-  let lastPage: LivePage<Item> = { remainder: orderedQuery };
-  const pages = [lastPage];
+  const pages: LivePage<Item>[] = [];
 
-  function watchPage(page: LivePage<Item>, pageQuery: Query<Item>): void {
-    page.unsubscribe = watchDocuments(pageQuery, {
-      onValue: (items) => void updatePage(page, items),
-      onError,
+  function addPage(remainder: Query<Item>): void {
+    const page: LivePage<Item> = { remainder };
+    pages.push(page);
+    watchPage(page, remainder, pageSize, (content) => {
+      if (page.endCursor && page.endCursor.id !== content.nextCursor?.id) watchRange(page);
+      else void updatePage(page, content);
     });
+  }
+
+  function watchRange(page: LivePage<Item>): void {
+    watchPage(page, query(page.remainder, endAt(page.endCursor)), 2 * pageSize, (content) => {
+      // A full range may be truncated, so the pages after it have to load again.
+      if (content.nextCursor) pages.splice(pages.indexOf(page) + 1).forEach(stopPage);
+      void updatePage(page, {
+        ...content,
+        nextCursor: content.nextCursor ?? page.endCursor ?? null,
+      });
+    });
+  }
+
+  function watchPage(
+    page: LivePage<Item>,
+    source: Query<Item>,
+    maxSize: number,
+    onContent: (content: ResultPage<Item>) => void,
+  ): void {
+    stopPage(page);
+    page.unsubscribe = watchQuery(
+      query(source, limit(maxSize)),
+      (snapshot) => parsePage(snapshot, maxSize),
+      { onValue: onContent, onError },
+    );
   }
 
   function stopPage(page: LivePage<Item>): void {
     page.unsubscribe?.();
-    page.incomingItems = undefined;
+    page.incomingContent = undefined;
   }
 
-  async function updatePage(page: LivePage<Item>, items: Item[]): Promise<void> {
-    page.incomingItems = items;
+  async function updatePage(page: LivePage<Item>, content: ResultPage<Item>): Promise<void> {
+    page.incomingContent = content;
     // Rows have fallbacks for what failed to preload, so a rejection does not fail the list.
-    await Promise.allSettled([preloadItems(items)]);
-    if (page.incomingItems !== items) return;
-    page.items = items;
+    await Promise.allSettled([preloadItems?.(content.items)]);
+    if (page.incomingContent !== content) return;
+    page.content = content;
     publishPages();
   }
 
   function loadNextPage(): void {
-    const lastItem = lastPage.items?.[PAGE_SIZE - 1];
-    if (!lastItem) return;
-
-    const cursor = getCursor(lastItem);
-    stopPage(lastPage);
-    watchPage(lastPage, query(lastPage.remainder, endAt(...cursor), limit(MAX_PAGE_SIZE)));
-    lastPage = { remainder: query(orderedQuery, startAfter(...cursor)) };
-    pages.push(lastPage);
-    watchPage(lastPage, query(lastPage.remainder, limit(PAGE_SIZE)));
+    const lastPage = pages.at(-1);
+    const cursor = lastPage?.content?.nextCursor;
+    if (!cursor) return;
+    lastPage.endCursor ??= cursor;
+    addPage(query(orderedQuery, startAfter(cursor)));
     publishPages();
   }
 
   function publishPages(): void {
+    const lastContent = pages.at(-1)?.content;
     // A document that moves between pages is briefly in both.
     const entries = pages
-      .flatMap((page) => page.items ?? [])
+      .flatMap((page) => page.content?.items ?? [])
       .map((item) => [item.id, item] as const);
     onValue({
       items: [...new Map(entries).values()],
-      hasNextPage: !lastPage.items || lastPage.items.length === PAGE_SIZE,
-      isLoadingNextPage: !lastPage.items,
+      hasNextPage: lastContent?.nextCursor !== null,
+      isLoadingNextPage: !lastContent,
       loadNextPage,
     });
   }
 
-  watchPage(lastPage, query(orderedQuery, limit(PAGE_SIZE)));
-  return () => pages.forEach(stopPage);
+  addPage(orderedQuery);
+  return () => pages.splice(0).forEach(stopPage);
 }

@@ -1,8 +1,6 @@
 import { deleteApp } from 'firebase/app';
 import { USERS } from '@/domain/users/user';
-import { userKeys } from '@/features/users/queryKeys';
-import { cacheUsers, preloadUsers } from '@/features/users/services/userCache';
-import { fetchUser } from '@/features/users/services/userRepository';
+import { userCache } from '@/features/users/services/userRepository';
 import { createClientAccount } from '../support/clientAccount';
 import { writeDocument } from '../support/server';
 import { createTestUser } from '../support/users';
@@ -22,36 +20,36 @@ beforeEach(async () => {
 afterEach(() => deleteApp(account.firebase.firestore.app));
 
 function getCachedUser({ id }) {
-  return account.queryClient.getQueryData(userKeys.byId(id));
+  return userCache.getValue(account, id);
 }
 
-test('fetchUser resolves to null for a suspended user', async () => {
-  expect(await fetchUser(account.firebase, suspendedUser.id)).toBeNull();
+test('userCache resolves to null for a suspended user', async () => {
+  expect(await userCache.refetchValues(account, [suspendedUser.id])).toEqual([null]);
 });
 
-describe('preloadUsers', () => {
+describe('userCache.preloadValues', () => {
   test('caches null for the suspended user of a full batch', async () => {
     const missingIds = Array.from({ length: 28 }, (_, index) => `missing-${index}`);
 
-    await preloadUsers(account, [viewer.id, suspendedUser.id, ...missingIds]);
+    await userCache.preloadValues(account, [viewer.id, suspendedUser.id, ...missingIds]);
 
     expect([viewer, suspendedUser].map(getCachedUser)).toMatchObject([{ id: viewer.id }, null]);
   });
 
   test('fetches a user again once they are restored', async () => {
-    await preloadUsers(account, [suspendedUser.id]);
+    await userCache.preloadValues(account, [suspendedUser.id]);
     await writeDocument(USERS, suspendedUser.id, { status: 'active' });
 
-    await preloadUsers(account, [suspendedUser.id]);
+    await userCache.preloadValues(account, [suspendedUser.id]);
 
     expect(getCachedUser(suspendedUser)).toMatchObject({ displayName: 'Riku' });
   });
 
   test('fetches a suspended user for a moderator', async () => {
     await writeDocument(USERS, viewer.id, { role: 'moderator' });
-    cacheUsers(account, [await viewer.readProfile()]);
+    userCache.setValue(account, viewer.id, await viewer.readProfile());
 
-    await preloadUsers(account, [suspendedUser.id]);
+    await userCache.preloadValues(account, [suspendedUser.id]);
 
     expect(getCachedUser(suspendedUser)).toMatchObject({ displayName: 'Riku' });
   });
@@ -59,9 +57,9 @@ describe('preloadUsers', () => {
   test("keeps the account's own profile while it is under review", async () => {
     await writeDocument(USERS, viewer.id, { isUnderReview: true });
     const profile = await viewer.readProfile();
-    account.queryClient.setQueryData(userKeys.byId(viewer.id), profile, { updatedAt: 0 });
+    account.queryClient.setQueryData(userCache.getKey(viewer.id), profile, { updatedAt: 0 });
 
-    await preloadUsers(account, [viewer.id]);
+    await userCache.preloadValues(account, [viewer.id]);
 
     expect(getCachedUser(viewer)).toEqual(profile);
   });

@@ -4,7 +4,6 @@ import { ScrollView } from 'react-native';
 import { POSTS } from '@/domain/posts/post';
 import { getJstDate, shiftDate } from '@/domain/time/calendar';
 import { buildEmptyPostForm } from '@/features/composer/form/postForm';
-import { SAVED_DAILY_POST_COUNT } from '@/features/composer/newPost/dailyPostCount';
 import { saveDraft } from '@/features/composer/newPost/draft';
 import { createAccount } from '@/shared/account/account';
 import {
@@ -17,6 +16,7 @@ import {
 import { launchApp } from '../support/app/launchApp';
 import { setLibrarySelection } from '../support/app/mediaDevice';
 import { setAirplaneMode } from '../support/app/network';
+import { waitUntilSaved } from '../support/app/savedQueries';
 import { createTestPost, createTestPosts } from '../support/posts';
 import { readDocuments } from '../support/server';
 import { createTestUser } from '../support/users';
@@ -61,8 +61,7 @@ test("New Post counts the day's earlier posts after an offline restart", async (
   await composeLitterPickup('River clean-up');
   await pressButton('Post');
   await findAlert('+16 points');
-  const { storage } = createAccount(user.id);
-  await waitFor(async () => expect((await storage.read(SAVED_DAILY_POST_COUNT)).postCount).toBe(5));
+  await waitUntilSaved(user, '"postCount":5');
   await setAirplaneMode(true);
 
   await launchApp({ path: '/new-post' });

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { USERS } from '@/domain/users/user';
-import * as userRepository from '@/features/users/services/userRepository';
+import { userCache } from '@/features/users/services/userRepository';
 import {
   findAlert,
   pressButton,
@@ -104,10 +104,10 @@ describe('Timeline', () => {
 
   test('recovers from an error on pull-to-refresh', async () => {
     const post = await createTestPost(author);
-    jest.spyOn(userRepository, 'fetchUsers').mockRejectedValue(new Error('failed'));
+    jest.spyOn(userCache, 'preloadValues').mockRejectedValue(new Error('failed'));
     await launchApp({ user });
     await screen.findByText('That did not load');
-    userRepository.fetchUsers.mockRestore();
+    userCache.preloadValues.mockRestore();
 
     pullToRefresh('timeline-list');
 

@@ -1,5 +1,5 @@
 import { USERS, userSchema, type User } from '@/domain/users/user';
-import { cacheUsers } from '@/features/users/services/userCache';
+import { userCache } from '@/features/users/services/userRepository';
 import type { Account } from '@/shared/account/account';
 import { getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
 import { watchWithRetry } from '@/shared/firebase/watchWithRetry';
@@ -40,7 +40,7 @@ export function watchProfile(
     if (isDeleted) {
       void endSession(services, account);
     } else if (user) {
-      void account.storage.write(SAVED_PROFILE, user);
+      account.storage.writeInBackground(SAVED_PROFILE, user);
       reportProfile(user);
     } else {
       profileStatus = 'missing';
@@ -50,7 +50,7 @@ export function watchProfile(
 
   function reportProfile(user: User): void {
     profileStatus = 'present';
-    cacheUsers(account, [user]);
+    userCache.setValue(account, user.id, user);
     onSession({ status: 'ready', account, user });
   }
 

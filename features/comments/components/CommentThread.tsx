@@ -50,13 +50,13 @@ export function CommentThread({ post, PostView }: CommentThreadProps): ReactNode
 
   function loadNextPage(): void {
     setAnchorId(null);
-    thread.pages?.loadNextPage();
+    thread.pages.loadNextPage();
   }
 
   function renderRow({ item: row }: { item: ThreadRow }): ReactElement {
     if (row.type === 'removed-parent') return <RemovedParentRow />;
     if (row.type === 'next-page') {
-      return <NextPageRow isLoading={thread.pages?.isLoadingNextPage} onPress={loadNextPage} />;
+      return <NextPageRow isLoading={thread.pages.isLoadingNextPage} onPress={loadNextPage} />;
     }
     return (
       <CommentRow

@@ -22,15 +22,20 @@ export function ThreadPlaceholder({ thread, canComment }: ThreadPlaceholderProps
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
-  if (thread.pages) {
+  if (thread.pages.items) {
     const message = canComment ? t('comments.empty') : t('comments.closed');
     return thread.rows.length === 0 && <ThreadMessage icon="chatbubbles" message={message} />;
   }
   if (!isOnline) return <ThreadMessage icon="cloud-offline" message={t('comments.offline')} />;
-  if (thread.error) {
+  if (thread.pages.error) {
     return (
-      <ThreadMessage icon="alert-circle" message={translateError(thread.error)}>
-        <Button label={t('ui.retry')} variant="soft" isCompact onPress={thread.retry} />
+      <ThreadMessage icon="alert-circle" message={translateError(thread.pages.error)}>
+        <Button
+          label={t('ui.retry')}
+          variant="soft"
+          isCompact
+          onPress={thread.pages.retryRequest}
+        />
       </ThreadMessage>
     );
   }

@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback } from 'react';
 import type { Comment } from '@/domain/comments/comment';
 import { idSchema } from '@/domain/documents';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useAccount } from '@/shared/account/account';
-import { useSubscription, type Subscribe } from '@/shared/firebase/useSubscription';
-import { watchComment } from '../services/commentRepository';
+import { useLiveQuery } from '@/shared/query/useLiveQuery';
+import { buildCommentQuery } from '../services/commentRepository';
 
 interface LinkedComment {
   id: string | null;
@@ -33,11 +32,8 @@ export function useLinkedComment(postId: string): LinkedComment {
 
 /** Returns `undefined` while loading, and `null` without a readable comment. */
 function useLiveComment(commentId: string | null): Comment | null | undefined {
-  const account = useAccount();
-  const subscribe = useCallback<Subscribe<Comment | null>>(
-    (observer) => (commentId === null ? () => {} : watchComment(account, commentId, observer)),
-    [account, commentId],
-  );
-  const { value } = useSubscription(subscribe);
-  return commentId === null ? null : value;
+  const { data: comment } = useLiveQuery(buildCommentQuery(useAccount(), commentId ?? ''), {
+    isEnabled: commentId !== null,
+  });
+  return commentId === null || comment?.status === 'deleted' ? null : comment;
 }

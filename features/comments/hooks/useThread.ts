@@ -1,12 +1,12 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Comment } from '@/domain/comments/comment';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useAccount } from '@/shared/account/account';
-import { useSubscription, type Subscribe } from '@/shared/firebase/useSubscription';
-import type { LivePages } from '@/shared/firebase/watchPages';
-import { watchCommentPages, watchOwnHiddenComments } from '../services/commentRepository';
+import { useLivePages, type PagedItems } from '@/shared/query/pagedItems';
+import { useLiveQuery } from '@/shared/query/useLiveQuery';
+import { buildCommentPagesQuery, buildOwnHiddenCommentsQuery } from '../services/commentRepository';
 import {
   getPendingCommentStore,
   removePendingComment,
@@ -16,26 +16,15 @@ import { buildThreadRows, type ThreadRow } from '../services/threadRows';
 
 export interface Thread {
   rows: ThreadRow[];
-  /** `undefined` until the first page arrives. */
-  pages?: LivePages<Comment>;
-  error?: Error;
-  retry: () => void;
+  pages: PagedItems<Comment>;
 }
 
 /** Merges a post's loaded pages with `linkedComments` and the user's hidden and pending comments. */
 export function useThread(postId: string, linkedComments: Comment[]): Thread {
   const account = useAccount();
   const blockedUserIds = useBlockedUserIds();
-  const subscribeToPages = useCallback<Subscribe<LivePages<Comment>>>(
-    (observer) => watchCommentPages(account, postId, observer),
-    [account, postId],
-  );
-  const subscribeToHiddenComments = useCallback<Subscribe<Comment[]>>(
-    (observer) => watchOwnHiddenComments(account, postId, observer),
-    [account, postId],
-  );
-  const { value: pages, error, retry } = useSubscription(subscribeToPages);
-  const { value: hiddenComments = [] } = useSubscription(subscribeToHiddenComments);
+  const pages = useLivePages(buildCommentPagesQuery(account, postId));
+  const { data: hiddenComments = [] } = useLiveQuery(buildOwnHiddenCommentsQuery(account, postId));
   const pendingComments = useStore(
     getPendingCommentStore(account),
     useShallow(({ entries }) =>
@@ -43,11 +32,11 @@ export function useThread(postId: string, linkedComments: Comment[]): Thread {
     ),
   );
 
-  const pageEndKey = (pages?.hasNextPage && pages.items.at(-1)?.sortKey) || null;
+  const pageEndKey = (pages.hasNextPage && pages.items?.at(-1)?.sortKey) || null;
   const storedComments = [
     ...linkedComments,
     ...hiddenComments.filter(({ sortKey }) => pageEndKey === null || sortKey <= pageEndKey),
-    ...(pages?.items ?? []),
+    ...(pages.items ?? []),
   ];
 
   const deliveredId = pendingComments.find(({ id }) =>
@@ -59,5 +48,5 @@ export function useThread(postId: string, linkedComments: Comment[]): Thread {
   useEffect(() => () => removeSentComments(account, postId), [account, postId]);
 
   const comments = [...pendingComments, ...storedComments];
-  return { rows: buildThreadRows({ comments, pageEndKey, blockedUserIds }), pages, error, retry };
+  return { rows: buildThreadRows({ comments, pageEndKey, blockedUserIds }), pages };
 }

@@ -1,68 +1,61 @@
-import { limit, orderBy, query, where, type Unsubscribe } from 'firebase/firestore';
+import { limit, orderBy, query, where } from 'firebase/firestore';
 import { COMMENTS, type Comment } from '@/domain/comments/comment';
-import { preloadUsers } from '@/features/users/services/userCache';
+import { userCache } from '@/features/users/services/userRepository';
 import type { Account } from '@/shared/account/account';
-import {
-  getCollection,
-  watchDocument,
-  watchDocuments,
-  type Observer,
-} from '@/shared/firebase/firestoreReads';
+import { getCollection, watchDocument, watchDocuments } from '@/shared/firebase/firestoreReads';
 import { watchPages, type LivePages } from '@/shared/firebase/watchPages';
+import type { LiveQuery } from '@/shared/query/liveQuery';
 
 const MAX_HIDDEN_COMMENT_COUNT = 20;
 
-/** Subscribes to a post's visible comments in thread order. */
-export function watchCommentPages(
+/** A post's visible comments in thread order. */
+export function buildCommentPagesQuery(
   account: Account,
   postId: string,
-  observer: Observer<LivePages<Comment>>,
-): Unsubscribe {
-  return watchPages(
-    {
-      orderedQuery: query(
-        getCollection(account.firebase, COMMENTS),
-        where('postId', '==', postId),
-        where('status', '==', 'visible'),
-        orderBy('sortKey'),
-      ),
-      getCursor: (comment) => [comment.sortKey],
-      preloadItems: (comments) => preloadUsers(account, comments.flatMap(getNamedUserIds)),
-    },
-    observer,
+): LiveQuery<LivePages<Comment>> {
+  const orderedQuery = query(
+    getCollection(account.firebase, COMMENTS),
+    where('postId', '==', postId),
+    where('status', '==', 'visible'),
+    orderBy('sortKey'),
   );
+  const preloadItems = (comments: Comment[]): Promise<unknown> =>
+    userCache.preloadValues(account, comments.flatMap(getNamedUserIds));
+  return {
+    queryKey: ['comments', postId],
+    subscribe: (observer) => watchPages({ orderedQuery, preloadItems }, observer),
+  };
 }
 
 function getNamedUserIds({ authorId, addresseeId }: Comment): string[] {
   return addresseeId ? [authorId, addresseeId] : [authorId];
 }
 
-export function watchOwnHiddenComments(
+export function buildOwnHiddenCommentsQuery(
   { firebase, uid }: Account,
   postId: string,
-  observer: Observer<Comment[]>,
-): Unsubscribe {
-  return watchDocuments(
-    query(
-      getCollection(firebase, COMMENTS),
-      where('postId', '==', postId),
-      where('authorId', '==', uid),
-      where('status', '==', 'hidden'),
-      limit(MAX_HIDDEN_COMMENT_COUNT),
-    ),
-    observer,
+): LiveQuery<Comment[]> {
+  const hiddenComments = query(
+    getCollection(firebase, COMMENTS),
+    where('postId', '==', postId),
+    where('authorId', '==', uid),
+    where('status', '==', 'hidden'),
+    limit(MAX_HIDDEN_COMMENT_COUNT),
   );
+  return {
+    queryKey: ['ownHiddenComments', postId],
+    subscribe: (observer) => watchDocuments(hiddenComments, observer),
+  };
 }
 
-/** Reports `null` for a comment that is missing, deleted, or hidden from the account. */
-export function watchComment(
+export function buildCommentQuery(
   { firebase }: Account,
   commentId: string,
-  { onValue }: Observer<Comment | null>,
-): Unsubscribe {
-  return watchDocument(getCollection(firebase, COMMENTS), commentId, {
-    onValue: (comment) => onValue(comment?.status === 'deleted' ? null : comment),
-    // The rules answer `permission-denied` for a missing or hidden comment.
-    onError: () => onValue(null),
-  });
+): LiveQuery<Comment | null> {
+  return {
+    queryKey: ['comment', commentId],
+    subscribe: (observer) => watchDocument(getCollection(firebase, COMMENTS), commentId, observer),
+    // The rules deny a missing or hidden comment.
+    deniedData: null,
+  };
 }

@@ -7,7 +7,7 @@ import { PublishedPostForm } from './PublishedPostForm';
 
 export function PublishedPostEditor({ postId }: { postId: string }): ReactNode {
   const { uid } = useAccount();
-  const { value: post, error, retry } = useLivePost(postId);
+  const { data: post, error, retry } = useLivePost(postId);
 
   if (post?.authorId === uid) return <PublishedPostForm post={post} />;
   return (

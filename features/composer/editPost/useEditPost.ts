@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { buildEditedPost, hasSameContent } from '@/domain/posts/editing';
 import type { Post } from '@/domain/posts/post';
 import { editPostContract } from '@/domain/posts/postInput';
-import { cachePosts, getPostCache } from '@/features/posts/services/postCache';
+import { postCache } from '@/features/posts/services/postRepository';
 import { useAccount } from '@/shared/account/account';
 import { callFunction } from '@/shared/firebase/callFunction';
 import { useServices } from '@/shared/services/appServices';
@@ -33,9 +33,9 @@ export function useEditPost(
       await callFunction(account.firebase, editPostContract, { ...content, postId: post.id });
 
       // A listener may have delivered the edited post before the response.
-      const cachedPost = getPostCache(account).getState()[post.id];
+      const cachedPost = postCache.getValue(account, post.id);
       if (cachedPost?.revision === post.revision && !hasSameContent(cachedPost, content)) {
-        cachePosts(account, [buildEditedPost(cachedPost, content, new Date())]);
+        postCache.setValue(account, post.id, buildEditedPost(cachedPost, content, new Date()));
       }
     },
   });

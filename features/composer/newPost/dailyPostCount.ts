@@ -1,21 +1,32 @@
+import { noop } from '@tanstack/react-query';
 import { DAILY_POST_COUNTS, type DailyPostCount } from '@/domain/posts/dailyPostCounts';
 import type { Account } from '@/shared/account/account';
-import { fetchDocument, getCollection } from '@/shared/firebase/firestoreReads';
+import { fetchDocument, getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
+import type { LiveQuery } from '@/shared/query/liveQuery';
+import type { PersistedQuery } from '@/shared/query/queryPersistence';
 
-/** The device's copy, from which the points preview applies the daily cap offline. */
-export const SAVED_DAILY_POST_COUNT = {
-  name: 'dailyPostCount',
-  version: 1,
-  schema: DAILY_POST_COUNTS.schema,
+const QUERY_KEY = ['dailyPostCount'];
+
+/** The points preview applies the daily cap offline too. */
+export const PERSISTED_DAILY_POST_COUNT: PersistedQuery = {
+  rootKey: QUERY_KEY,
+  schema: DAILY_POST_COUNTS.schema.nullable(),
+  listKeys: () => [QUERY_KEY],
 };
 
-export function saveDailyPostCount({ storage }: Account, count: DailyPostCount): Promise<void> {
-  return storage.write(SAVED_DAILY_POST_COUNT, count);
+export function buildDailyPostCountQuery({
+  firebase,
+  uid,
+}: Account): LiveQuery<DailyPostCount | null> {
+  const counts = getCollection(firebase, DAILY_POST_COUNTS);
+  return {
+    queryKey: QUERY_KEY,
+    queryFn: () => fetchDocument(counts, uid),
+    subscribe: (observer) => watchDocument(counts, uid, observer),
+  };
 }
 
-/** Updates the device's copy. After a failed read it stays outdated until New Post opens online. */
-export async function syncDailyPostCount(account: Account): Promise<void> {
-  const counts = getCollection(account.firebase, DAILY_POST_COUNTS);
-  const count = await fetchDocument(counts, account.uid).catch(() => null);
-  if (count) await saveDailyPostCount(account, count);
+/** After a failed read, the count stays outdated until New Post opens online. */
+export function refetchDailyPostCount(account: Account): void {
+  account.queryClient.query({ ...buildDailyPostCountQuery(account), staleTime: 0 }).catch(noop);
 }

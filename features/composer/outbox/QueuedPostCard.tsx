@@ -15,7 +15,6 @@ const PHASE_STYLES = {
   waiting: { icon: 'cloud-upload', tone: 'secondary' },
   uploading: { icon: 'arrow-up-circle', tone: 'secondary' },
   refused: { icon: 'close-circle', tone: 'danger' },
-  published: { icon: 'checkmark-circle', tone: 'success' },
 } as const;
 
 export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
@@ -37,7 +36,7 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
       )}
       <View className="min-h-11 flex-row flex-wrap content-center items-center">
         <Tag {...PHASE_STYLES[phase]} label={t(`outbox.phases.${phase}`)} />
-        {phase !== 'published' && <QueuedPostActions postId={post.id} canRetry={Boolean(error)} />}
+        <QueuedPostActions postId={post.id} canRetry={Boolean(error)} />
       </View>
     </View>
   );

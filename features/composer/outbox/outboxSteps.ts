@@ -83,13 +83,10 @@ async function publishPost(context: StepContext, post: QueuedPost): Promise<void
 
 /** Resolves to `false` if the post stays, because it was discarded, edited or paused meanwhile. */
 async function dequeueIfUnchanged(outbox: Outbox, { id, revision }: QueuedPost): Promise<boolean> {
-  await outbox.commitChange(({ posts, pausedId, publications }) => {
+  await outbox.commitChange(({ posts, pausedId }) => {
     const post = posts.find((candidate) => candidate.id === id);
     if (post?.revision !== revision || post.isDiscarded || pausedId === id) return { posts };
-    return {
-      posts: posts.filter((candidate) => candidate !== post),
-      publications: [...publications, { post, confirmedAt: new Date() }],
-    };
+    return { posts: posts.filter((candidate) => candidate !== post) };
   });
   return outbox.getState().posts.every((post) => post.id !== id);
 }

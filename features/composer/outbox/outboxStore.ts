@@ -14,11 +14,6 @@ export interface Backoff {
   retryAt: number;
 }
 
-export interface Publication {
-  post: QueuedPost;
-  confirmedAt: Date;
-}
-
 /** Only `posts` is stored on the device. */
 export interface OutboxState {
   /** Oldest first. */
@@ -27,8 +22,6 @@ export interface OutboxState {
   sendingId: string | null;
   /** The post that the user is editing or discarding. It neither starts a request nor leaves the outbox. */
   pausedId: string | null;
-  /** Published posts whose card stays until the timeline has received them. Oldest first. */
-  publications: Publication[];
 }
 
 type StateChange = Partial<OutboxState> & Pick<OutboxState, 'posts'>;
@@ -48,7 +41,6 @@ function createOutbox(storage: DeviceStorage): Outbox {
     backoffs: {},
     sendingId: null,
     pausedId: null,
-    publications: [],
   }));
   const initialPosts = storage.read(SAVED_OUTBOX).then((posts) => posts ?? []);
   let lastCommit: Promise<unknown> = initialPosts.then((posts) => store.setState({ posts }));

@@ -1,8 +1,11 @@
 import { useEffect } from 'react';
+import type { CreatePostInput } from '@/domain/posts/postInput';
+import { prependOwnPost } from '@/features/posts/feed/feedRepository';
+import { postCache } from '@/features/posts/services/postRepository';
 import { showPointsToast } from '@/features/progress/points/showPointsToast';
 import { useAccount } from '@/shared/account/account';
 import { useServices } from '@/shared/services/appServices';
-import { syncDailyPostCount } from '../newPost/dailyPostCount';
+import { refetchDailyPostCount } from '../newPost/dailyPostCount';
 import { startOutboxSender } from './outboxSender';
 import { getOutbox } from './outboxStore';
 import { createOutboxTransport } from './outboxTransport';
@@ -12,16 +15,25 @@ export function useOutboxSender(): void {
   const account = useAccount();
   const services = useServices();
 
-  useEffect(
-    () =>
-      startOutboxSender({
-        outbox: getOutbox(account),
-        transport: createOutboxTransport(services),
-        onPublished: (award) => {
-          showPointsToast(account, award);
-          void syncDailyPostCount(account);
-        },
-      }),
-    [account, services],
-  );
+  useEffect(() => {
+    const transport = createOutboxTransport(services);
+
+    /** The feeds receive the post before it leaves the outbox, so that its card never disappears. */
+    async function publishPost(input: CreatePostInput): ReturnType<typeof transport.publishPost> {
+      const award = await transport.publishPost(input);
+      // After a failed read, the feed's listener for newer posts delivers it.
+      const [post] = await postCache.refetchValues(account, [input.id]).catch(() => []);
+      if (post) prependOwnPost(account, post);
+      return award;
+    }
+
+    return startOutboxSender({
+      outbox: getOutbox(account),
+      transport: { ...transport, publishPost },
+      onPublished: (award) => {
+        showPointsToast(account, award);
+        refetchDailyPostCount(account);
+      },
+    });
+  }, [account, services]);
 }

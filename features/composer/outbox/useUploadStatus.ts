@@ -6,16 +6,15 @@ import { getOutbox } from './outboxStore';
 import type { QueuedPost } from './queuedPost';
 
 interface UploadStatus {
-  phase: 'waiting' | 'uploading' | 'refused' | 'published';
+  phase: 'waiting' | 'uploading' | 'refused';
   /** Why the last request failed, while the user can retry it. */
   error?: ApiError;
 }
 
 export function useUploadStatus({ id, refusal }: QueuedPost): UploadStatus {
-  const { sendingId, backoffs, publications } = useStore(getOutbox(useAccount()));
+  const { sendingId, backoffs } = useStore(getOutbox(useAccount()));
   const isOnline = useIsOnline();
 
-  if (publications.some(({ post }) => post.id === id)) return { phase: 'published' };
   if (refusal) {
     const error = new ApiError(refusal.code, `postId (${id}) was refused`, refusal.values);
     return { phase: 'refused', error };

@@ -5,7 +5,7 @@ import type { Post } from '@/domain/posts/post';
 import { PostThumbnail } from '@/features/posts/components/PostThumbnail';
 import { getHiddenNotice } from '@/features/posts/services/hiddenNotice';
 import { openPost } from '@/features/posts/services/openPost';
-import { cachePosts } from '@/features/posts/services/postCache';
+import { postCache } from '@/features/posts/services/postRepository';
 import { useAccount } from '@/shared/account/account';
 import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { Tag } from '@/shared/components/ui/Tag';
@@ -28,7 +28,7 @@ export function ActivityRow({ post }: { post: Post }): ReactNode {
 
   function handlePress(): void {
     // The cached post lets Post Detail open immediately, also offline.
-    cachePosts(account, [post]);
+    postCache.setValue(account, post.id, post);
     openPost(post.id);
   }
 

@@ -1,27 +1,26 @@
-import {
-  documentId,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  where,
-  type Query,
-} from 'firebase/firestore';
+import { documentId, orderBy, query, where, type Query } from 'firebase/firestore';
 import { getPeriodRange, splitIntoMonths, type Period } from '@/domain/history/period';
 import { POSTS, type Post } from '@/domain/posts/post';
 import type { Account } from '@/shared/account/account';
-import { getCollection, watchDocuments, type Observer } from '@/shared/firebase/firestoreReads';
+import { getCollection, type Observer } from '@/shared/firebase/firestoreReads';
+import { watchPages } from '@/shared/firebase/watchPages';
+import type { LiveQuery } from '@/shared/query/liveQuery';
 
-// The largest list of posts that the security rules allow.
-const PAGE_SIZE = 100;
+// Half of the largest list of posts that the security rules allow.
+const PAGE_SIZE = 50;
 
 type Author = Pick<Account, 'firebase' | 'uid'>;
 
-/**
- * Subscribes to all of the author's visible and hidden posts in `period`, newest activity first. Each
- * month has its own listener, so that a year loads in parallel and a change re-reads little.
- */
-export function watchPeriodPosts(
+/** All of the author's visible and hidden posts in `period`, newest activity first. */
+export function buildPeriodPostsQuery(author: Author, period: Period): LiveQuery<Post[]> {
+  return {
+    queryKey: ['periodPosts', period],
+    subscribe: (observer) => watchPeriodPosts(author, period, observer),
+  };
+}
+
+/** Each month has its own listener, so that a year loads in parallel and a change re-reads little. */
+function watchPeriodPosts(
   author: Author,
   period: Period,
   { onValue, onError }: Observer<Post[]>,
@@ -42,13 +41,17 @@ export function watchPeriodPosts(
   }
 
   const unsubscribers = months.map((month, index) =>
-    watchAllPages(buildMonthQuery(author, month), {
-      onValue: (posts) => receiveMonth(index, posts),
-      onError: (error) => {
-        unsubscribeAll();
-        onError(error);
+    watchPages(
+      { orderedQuery: buildMonthQuery(author, month), pageSize: PAGE_SIZE },
+      {
+        onValue: (pages) =>
+          pages.hasNextPage ? pages.loadNextPage() : receiveMonth(index, pages.items),
+        onError: (error) => {
+          unsubscribeAll();
+          onError(error);
+        },
       },
-    }),
+    ),
   );
   return unsubscribeAll;
 }
@@ -64,33 +67,5 @@ function buildMonthQuery({ firebase, uid }: Author, month: Period): Query<Post> 
     orderBy('activityDate', 'desc'),
     orderBy('createdAt', 'desc'),
     orderBy(documentId(), 'desc'),
-    limit(PAGE_SIZE),
   );
-}
-
-/** Subscribes to `pageQuery` and, while its page is full, the pages after it. */
-function watchAllPages(pageQuery: Query<Post>, { onValue, onError }: Observer<Post[]>): () => void {
-  let unsubscribeFromRest: (() => void) | undefined;
-
-  function receivePage(page: Post[]): void {
-    const lastPost = page[PAGE_SIZE - 1];
-    const unsubscribeFromPreviousRest = unsubscribeFromRest;
-    if (lastPost) {
-      const cursor = startAfter(lastPost.activityDate, lastPost.createdAt, lastPost.id);
-      unsubscribeFromRest = watchAllPages(query(pageQuery, cursor), {
-        onValue: (rest) => onValue([...page, ...rest]),
-        onError,
-      });
-    } else {
-      onValue(page);
-    }
-    // Unsubscribing last lets the SDK keep an unchanged query open, without reading it again.
-    unsubscribeFromPreviousRest?.();
-  }
-
-  const unsubscribeFromPage = watchDocuments(pageQuery, { onValue: receivePage, onError });
-  return () => {
-    unsubscribeFromPage();
-    unsubscribeFromRest?.();
-  };
 }

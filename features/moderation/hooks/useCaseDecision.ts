@@ -5,7 +5,7 @@ import {
   type Decision,
   type ModerationCase,
 } from '@/domain/moderation/moderationCase';
-import { userKeys } from '@/features/users/queryKeys';
+import { userCache } from '@/features/users/services/userRepository';
 import { useAccount } from '@/shared/account/account';
 import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
 import { callFunction } from '@/shared/firebase/callFunction';
@@ -31,7 +31,7 @@ export function useCaseDecision({
     onSettled: () =>
       Promise.all([
         queryClient.invalidateQueries({ queryKey: moderationKeys.all }),
-        queryClient.invalidateQueries({ queryKey: userKeys.byId(ownerId) }),
+        queryClient.invalidateQueries({ queryKey: userCache.getKey(ownerId) }),
       ]),
   });
 }

@@ -1,15 +1,18 @@
 import type { ModerationCase } from '@/domain/moderation/moderationCase';
 import { useAccount } from '@/shared/account/account';
-import { usePagedQuery, type PagedItems } from '@/shared/firebase/usePagedQuery';
-import { useRefetchOnFocus } from '@/shared/network/useRefetchOnFocus';
+import type { PageCursor } from '@/shared/firebase/fetchPage';
+import type { PagedItems } from '@/shared/query/pagedItems';
+import { usePagedQuery } from '@/shared/query/usePagedQuery';
+import { useRefetchOnFocus } from '@/shared/query/useRefetchOnFocus';
 import { moderationKeys } from '../queryKeys';
 import { fetchQueuePage, type QueueItem } from '../services/moderationRepository';
 
 export function useModerationQueue(status: ModerationCase['status']): PagedItems<QueueItem> {
   const account = useAccount();
-  const queue = usePagedQuery(moderationKeys.queue(status), (cursor) =>
-    fetchQueuePage(account, status, cursor),
-  );
+  const queue = usePagedQuery<QueueItem, PageCursor>({
+    queryKey: moderationKeys.queue(status),
+    fetchItems: (cursor) => fetchQueuePage(account, status, cursor),
+  });
   useRefetchOnFocus(moderationKeys.all, status);
 
   function refreshItems(): void {

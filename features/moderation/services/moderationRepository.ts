@@ -1,7 +1,7 @@
 import { getCountFromServer, limit, orderBy, query, where, type Query } from 'firebase/firestore';
 import { MODERATION_CASES, type ModerationCase } from '@/domain/moderation/moderationCase';
 import { REPORTS, type Report } from '@/domain/safety/report';
-import { preloadUsers } from '@/features/users/services/userCache';
+import { userCache } from '@/features/users/services/userRepository';
 import type { Account } from '@/shared/account/account';
 import { fetchInBatches } from '@/shared/firebase/fetchInBatches';
 import { fetchPage, type PageCursor, type ResultPage } from '@/shared/firebase/fetchPage';
@@ -42,7 +42,7 @@ export async function fetchQueuePage(
     .filter((id) => id !== null);
   const [reports] = await Promise.all([
     fetchReports(account, reportIds),
-    preloadUsers(account, userIds),
+    userCache.preloadValues(account, userIds),
   ]);
 
   const items = cases.map((item) => ({

@@ -1,9 +1,7 @@
-import { useCallback } from 'react';
-import type { Notification } from '@/domain/notifications/notification';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useAccount } from '@/shared/account/account';
-import { useSubscription, type Subscribe } from '@/shared/firebase/useSubscription';
-import { watchUnreadNotifications } from '../services/notificationRepository';
+import { useLiveQuery } from '@/shared/query/useLiveQuery';
+import { buildUnreadNotificationsQuery } from '../services/notificationRepository';
 import { omitBlockedActors } from '../services/omitBlockedActors';
 
 // Each counted notification costs one read at every launch.
@@ -11,11 +9,8 @@ export const MAX_EXACT_UNREAD_COUNT = 5;
 
 /** Counts unread notifications, up to one more than MAX_EXACT_UNREAD_COUNT. */
 export function useUnreadCount(): number {
-  const account = useAccount();
-  const subscribe = useCallback<Subscribe<Notification[]>>(
-    (observer) => watchUnreadNotifications(account, MAX_EXACT_UNREAD_COUNT + 1, observer),
-    [account],
+  const { data: unread = [] } = useLiveQuery(
+    buildUnreadNotificationsQuery(useAccount(), MAX_EXACT_UNREAD_COUNT + 1),
   );
-  const { value: unread = [] } = useSubscription(subscribe);
   return omitBlockedActors(unread, useBlockedUserIds()).length;
 }

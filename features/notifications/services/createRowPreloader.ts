@@ -1,7 +1,7 @@
 import { getActorIds, getEventId, type Notification } from '@/domain/notifications/notification';
 import { getRelatedPostId } from '@/domain/notifications/target';
-import { refreshPosts } from '@/features/posts/services/preloadPosts';
-import { preloadUsers } from '@/features/users/services/userCache';
+import { postCache } from '@/features/posts/services/postRepository';
+import { userCache } from '@/features/users/services/userRepository';
 import type { Account } from '@/shared/account/account';
 
 /**
@@ -15,7 +15,10 @@ export function createRowPreloader(account: Account): (rows: Notification[]) => 
     const newRows = rows.filter((row) => !preloadedEventIds.has(getEventId(row)));
     const actorIds = newRows.flatMap((row) => getActorIds(row).slice(0, 1));
     const postIds = newRows.flatMap((row) => getRelatedPostId(row) ?? []);
-    await Promise.all([preloadUsers(account, actorIds), refreshPosts(account, postIds)]);
+    await Promise.all([
+      userCache.preloadValues(account, actorIds),
+      postCache.refetchValues(account, postIds),
+    ]);
     for (const row of newRows) preloadedEventIds.add(getEventId(row));
   };
 }

@@ -7,17 +7,12 @@ import {
   where,
   writeBatch,
   type Query,
-  type Unsubscribe,
 } from 'firebase/firestore';
 import { NOTIFICATIONS, type Notification } from '@/domain/notifications/notification';
 import type { Account } from '@/shared/account/account';
-import {
-  fetchDocuments,
-  getCollection,
-  watchDocuments,
-  type Observer,
-} from '@/shared/firebase/firestoreReads';
+import { fetchDocuments, getCollection, watchDocuments } from '@/shared/firebase/firestoreReads';
 import { watchPages, type LivePages } from '@/shared/firebase/watchPages';
+import type { LiveQuery } from '@/shared/query/liveQuery';
 import { createRowPreloader } from './createRowPreloader';
 
 const WRITE_BATCH_SIZE = 100;
@@ -35,26 +30,25 @@ function buildUnreadQuery(account: Account, maxCount: number): Query<Notificatio
   return query(buildOwnQuery(account), where('read', '==', false), limit(maxCount));
 }
 
-export function watchNotificationPages(
-  account: Account,
-  observer: Observer<LivePages<Notification>>,
-): Unsubscribe {
-  return watchPages(
-    {
-      orderedQuery: buildOwnQuery(account),
-      getCursor: ({ createdAt, id }) => [createdAt, id],
-      preloadItems: createRowPreloader(account),
-    },
-    observer,
-  );
+export function buildNotificationPagesQuery(account: Account): LiveQuery<LivePages<Notification>> {
+  return {
+    queryKey: ['notifications'],
+    subscribe: (observer) =>
+      watchPages(
+        { orderedQuery: buildOwnQuery(account), preloadItems: createRowPreloader(account) },
+        observer,
+      ),
+  };
 }
 
-export function watchUnreadNotifications(
+export function buildUnreadNotificationsQuery(
   account: Account,
   maxCount: number,
-  observer: Observer<Notification[]>,
-): Unsubscribe {
-  return watchDocuments(buildUnreadQuery(account, maxCount), observer);
+): LiveQuery<Notification[]> {
+  return {
+    queryKey: ['unreadNotifications', maxCount],
+    subscribe: (observer) => watchDocuments(buildUnreadQuery(account, maxCount), observer),
+  };
 }
 
 /** Offline, the SDK holds the write until the connection returns. */

@@ -3,20 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { isPayoutPending, MIN_PAYOUT_POINTS } from '@/domain/money/payout';
 import type { Wallet } from '@/domain/money/wallet';
 import { VerifyEmailPrompt } from '@/features/auth/components/VerifyEmailPrompt';
+import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Card } from '@/shared/components/ui/Card';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
-import type { Subscription } from '@/shared/firebase/useSubscription';
+import { useLiveQuery, type LiveResult } from '@/shared/query/useLiveQuery';
 import { ConnectionBanner } from '../wallet/ConnectionBanner';
 import { useWallet } from '../wallet/useWallet';
 import { WalletRecordList } from '../wallet/WalletRecordList';
+import { buildLatestPayoutQuery } from '../wallet/walletRepository';
 import { CashOutButton } from './CashOutButton';
 import { PayoutAccountCard } from './PayoutAccountCard';
 import { PayoutBanner } from './PayoutBanner';
 import { ReceivedBalanceCard } from './ReceivedBalanceCard';
-import { useLatestPayout } from './useLatestPayout';
 import { usePayoutAccount } from './usePayoutAccount';
 
 export function EarningsScreen(): ReactNode {
@@ -35,7 +36,7 @@ export function EarningsScreen(): ReactNode {
   );
 }
 
-function UnverifiedEarnings({ wallet }: { wallet: Subscription<Wallet> }): ReactNode {
+function UnverifiedEarnings({ wallet }: { wallet: LiveResult<Wallet> }): ReactNode {
   const { t } = useTranslation();
   return (
     <PageBody>
@@ -48,25 +49,22 @@ function UnverifiedEarnings({ wallet }: { wallet: Subscription<Wallet> }): React
   );
 }
 
-function VerifiedEarnings({ wallet }: { wallet: Subscription<Wallet> }): ReactNode {
+function VerifiedEarnings({ wallet }: { wallet: LiveResult<Wallet> }): ReactNode {
   const { t } = useTranslation();
   const payoutAccount = usePayoutAccount();
-  const latestPayout = useLatestPayout();
-  const balance = wallet.value?.receivedBalance;
-  const payout = latestPayout.value;
+  const latestPayout = useLiveQuery(buildLatestPayoutQuery(useAccount()));
+  const balance = wallet.data?.receivedBalance;
+  const payout = latestPayout.data;
 
   const isLoaded = balance !== undefined && payout !== undefined;
   const canCashOut =
     isLoaded &&
     balance >= MIN_PAYOUT_POINTS &&
-    payoutAccount.value?.status === 'enabled' &&
+    payoutAccount.data?.status === 'enabled' &&
     !(payout && isPayoutPending(payout));
 
   return (
-    <WalletRecordList
-      listNames={['tipsReceived', 'payouts']}
-      revision={isLoaded ? `${balance}/${payout?.status}` : undefined}
-    >
+    <WalletRecordList listNames={['tipsReceived', 'payouts']}>
       <ConnectionBanner
         subscriptions={[wallet, payoutAccount, latestPayout]}
         offlineMessage={t('earnings.offline')}
@@ -75,9 +73,7 @@ function VerifiedEarnings({ wallet }: { wallet: Subscription<Wallet> }): ReactNo
       <ReceivedBalanceCard wallet={wallet}>
         <CashOutButton balance={balance ?? 0} isDisabled={!canCashOut} />
       </ReceivedBalanceCard>
-      {payoutAccount.value !== undefined && (
-        <PayoutAccountCard payoutAccount={payoutAccount.value} />
-      )}
+      {payoutAccount.data !== undefined && <PayoutAccountCard payoutAccount={payoutAccount.data} />}
     </WalletRecordList>
   );
 }

@@ -9,19 +9,19 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
-import type { Subscription } from '@/shared/firebase/useSubscription';
 import { formatNumber } from '@/shared/i18n/format';
 import { useIsOnline } from '@/shared/network/connectivity';
+import type { LiveResult } from '@/shared/query/useLiveQuery';
 import { FeeBreakdown } from './FeeBreakdown';
 
 /** The received balance, with its fee or its progress toward the minimum. `children` is the action. */
 export function ReceivedBalanceCard({
   wallet,
   children,
-}: PropsWithChildren<{ wallet: Subscription<Wallet> }>): ReactNode {
+}: PropsWithChildren<{ wallet: LiveResult<Wallet> }>): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const balance = wallet.value?.receivedBalance;
+  const balance = wallet.data?.receivedBalance;
   const hasMinimum = balance !== undefined && balance >= MIN_PAYOUT_POINTS;
   const label = hasMinimum ? t('earnings.readyBalance') : t('earnings.balance');
   const balanceText = balance === undefined ? '–' : formatNumber(balance);

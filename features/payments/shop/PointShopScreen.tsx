@@ -44,10 +44,10 @@ function VerifiedShop(): ReactNode {
   const { t } = useTranslation();
   const { billing } = useServices();
   const wallet = useWallet();
-  const balance = wallet.value?.supportBalance;
+  const balance = wallet.data?.supportBalance;
 
   return (
-    <WalletRecordList listNames={['purchases', 'tipsSent']} revision={balance}>
+    <WalletRecordList listNames={['purchases', 'tipsSent']}>
       <ConnectionBanner subscriptions={[wallet]} offlineMessage={t('shop.offline')} />
       <SupportBalanceCard balance={balance} />
       {balance !== undefined && balance < 0 && (

@@ -4,7 +4,6 @@ import { useAccount } from '@/shared/account/account';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { useServices } from '@/shared/services/appServices';
 import type { Billing } from '@/shared/services/billing/billing';
-import { refetchWalletRecords } from '../wallet/useWalletRecords';
 import { recoverPurchases, type RecoveryResult } from './purchaseFlow';
 import { shopKeys } from './queryKeys';
 
@@ -18,9 +17,6 @@ export function usePurchaseRecovery(): UseQueryResult<RecoveryResult> {
     const result = await recoverPurchases(account.firebase, storeBilling);
     if (result.creditedPoints > 0)
       showToast(t('shop.outcomes.credited', { count: result.creditedPoints }));
-    // The list refetches on a change of balance. A pending purchase causes none, and a credit can
-    // precede the first balance that the screen sees.
-    if (result.hasPendingPurchase || result.creditedPoints > 0) void refetchWalletRecords(account);
     return result;
   }
 

@@ -7,8 +7,8 @@ import type { Wallet } from '@/domain/money/wallet';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { Typography } from '@/shared/components/ui/Typography';
-import type { Subscription } from '@/shared/firebase/useSubscription';
 import { useIsOnline } from '@/shared/network/connectivity';
+import type { LiveResult } from '@/shared/query/useLiveQuery';
 import { ConnectionBanner } from '../wallet/ConnectionBanner';
 import { TipAmountField } from './TipAmountField';
 import type { TipQuote } from './TipConfirmationStep';
@@ -18,7 +18,7 @@ import { TipHeading, type TipRecipient } from './TipHeading';
 interface TipAmountStepProps {
   recipient: TipRecipient;
   form: TipForm;
-  wallet: Subscription<Wallet>;
+  wallet: LiveResult<Wallet>;
   onSubmit: (quote: TipQuote) => void;
 }
 
@@ -30,7 +30,7 @@ export function TipAmountStep({
 }: TipAmountStepProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const balance = wallet.value?.supportBalance;
+  const balance = wallet.data?.supportBalance;
   const amount = tipFormSchema.safeParse(useWatch({ control: form.control })).data?.amount;
   const hasLiveBalance = balance !== undefined && isOnline;
   const submitForm = form.handleSubmit((values) => {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
-import type { Subscription } from '@/shared/firebase/useSubscription';
+import type { LiveResult } from '@/shared/query/useLiveQuery';
 
 interface ConnectionBannerProps {
-  subscriptions: Subscription<unknown>[];
+  subscriptions: LiveResult<unknown>[];
   offlineMessage: string;
 }
 

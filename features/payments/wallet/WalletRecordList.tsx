@@ -1,15 +1,20 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAccount } from '@/shared/account/account';
 import { Card } from '@/shared/components/ui/Card';
 import { IconHeading } from '@/shared/components/ui/IconHeading';
 import { RowList } from '@/shared/components/ui/RowList';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
+import { useLivePages } from '@/shared/query/pagedItems';
 import { PayoutRow } from './PayoutRow';
 import { PurchaseRow } from './PurchaseRow';
 import { TipRow } from './TipRow';
-import { useWalletRecords } from './useWalletRecords';
-import type { WalletListName, WalletRecord } from './walletHistory';
+import {
+  buildWalletRecordsQuery,
+  type WalletListName,
+  type WalletRecord,
+} from './walletRepository';
 
 const EMPTY_ICONS = {
   purchases: 'bag-handle',
@@ -20,19 +25,13 @@ const EMPTY_ICONS = {
 
 interface WalletRecordListProps extends PropsWithChildren {
   listNames: [WalletListName, WalletListName];
-  /** The lists refetch when this changes. */
-  revision: string | number | undefined;
 }
 
 /** The body of Point Shop and Earnings: `children`, then two lists under a segmented control. */
-export function WalletRecordList({
-  listNames,
-  revision,
-  children,
-}: WalletRecordListProps): ReactNode {
+export function WalletRecordList({ listNames, children }: WalletRecordListProps): ReactNode {
   const { t } = useTranslation();
   const [listName, setListName] = useState(listNames[0]);
-  const records = useWalletRecords(listName, revision);
+  const records = useLivePages(buildWalletRecordsQuery(useAccount(), listName));
   const options = listNames.map((value) => ({ value, label: t(`wallet.lists.${value}`) }));
 
   return (

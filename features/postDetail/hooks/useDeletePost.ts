@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { deletePostContract } from '@/domain/posts/deletion';
-import { evictPost } from '@/features/posts/services/postCache';
+import { postCache } from '@/features/posts/services/postRepository';
 import { useAccount } from '@/shared/account/account';
 import { callFunction } from '@/shared/firebase/callFunction';
 
@@ -8,6 +8,6 @@ export function useDeletePost(postId: string): UseMutationResult<null, Error, vo
   const account = useAccount();
   return useMutation({
     mutationFn: () => callFunction(account.firebase, deletePostContract, { postId }),
-    onSuccess: () => evictPost(account, postId),
+    onSuccess: () => postCache.setValue(account, postId, null),
   });
 }

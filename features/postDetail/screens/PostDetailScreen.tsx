@@ -15,7 +15,7 @@ import { PostMenu } from '../components/PostMenu';
 export function PostDetailScreen(): ReactNode {
   const { t } = useTranslation();
   const { postId } = useLocalSearchParams<{ postId: string }>();
-  const { value: livePost, error, retry } = useLivePost(postId);
+  const { data: livePost, error, retry } = useLivePost(postId);
   // The listener can report a deletion before its request returns. This copy stays on screen.
   const [postToDelete, setPostToDelete] = useState<Post | null>(null);
   const post = postToDelete ?? livePost;

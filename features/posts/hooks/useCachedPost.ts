@@ -1,11 +1,11 @@
-import { useStore } from 'zustand';
+import { useQuery } from '@tanstack/react-query';
 import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/shared/account/account';
-import { getPostCache } from '../services/postCache';
+import { postCache } from '../services/postRepository';
 
+/** Returns a post that the caller's list has preloaded, if the account can read it. */
 export function useCachedPost(postId: string): Post | undefined {
-  // A deep link's `postId` can name an inherited property, such as `constructor`.
-  return useStore(getPostCache(useAccount()), (posts) =>
-    Object.hasOwn(posts, postId) ? posts[postId] : undefined,
+  return (
+    useQuery({ ...postCache.buildQuery(useAccount(), postId), enabled: false }).data ?? undefined
   );
 }

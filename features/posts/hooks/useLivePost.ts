@@ -1,25 +1,24 @@
-import { useCallback } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import type { Post } from '@/domain/posts/post';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useAccount } from '@/shared/account/account';
-import {
-  useSubscription,
-  type Subscribe,
-  type Subscription,
-} from '@/shared/firebase/useSubscription';
-import { watchPost } from '../services/watchPost';
-import { useCachedPost } from './useCachedPost';
+import { useLiveQuery, type LiveResult } from '@/shared/query/useLiveQuery';
+import { buildLivePostQuery, postCache } from '../services/postRepository';
 
-/** Returns the cached post immediately, then each change. `value` is `null` for an unavailable post. */
-export function useLivePost(postId: string): Subscription<Post | null> {
+/** Returns the cached post immediately, then each change. `data` is `null` for an unavailable post. */
+export function useLivePost(postId: string): LiveResult<Post | null> {
   const account = useAccount();
-  const post = useCachedPost(postId);
-  const subscribe = useCallback<Subscribe<{ isAvailable: boolean }>>(
-    (observer) => watchPost(account, postId, observer),
-    [account, postId],
-  );
-  const { value, error, retry } = useSubscription(subscribe);
   const blockedIds = useBlockedUserIds();
-  const isBlocked = post !== undefined && blockedIds.has(post.authorId);
-  return { value: isBlocked || value?.isAvailable === false ? null : post, error, retry };
+  const result = useLiveQuery(buildLivePostQuery(account, postId), { isEnabled: useIsFocused() });
+  const { isFetchedAfterMount } = useQuery({
+    ...postCache.buildQuery(account, postId),
+    enabled: false,
+  });
+  const post = result.data;
+
+  // A batch caches `null` for the account's own hidden post too, so the listener must confirm it.
+  if (post === null && !isFetchedAfterMount) return { ...result, data: undefined };
+  const isUnavailable = post && (post.status === 'deleted' || blockedIds.has(post.authorId));
+  return isUnavailable ? { ...result, data: null } : result;
 }

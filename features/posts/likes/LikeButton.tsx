@@ -36,7 +36,7 @@ export function LikeButton({ post }: { post: Post }): ReactNode {
         withSpring(1, { duration: MOTION_DURATION_MS, dampingRatio: 0.4 }),
       ),
     );
-    toggleLike(account, post).catch(showErrorToast);
+    toggleLike(account, post.id, { isLiked, likeCount }).catch(showErrorToast);
   }
 
   return (

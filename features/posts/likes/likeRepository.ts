@@ -3,12 +3,12 @@ import { LIKES } from '@/domain/likes/like';
 import type { Account } from '@/shared/account/account';
 import { fetchInBatches } from '@/shared/firebase/fetchInBatches';
 import { getCollection } from '@/shared/firebase/firestoreReads';
+import { defineEntityCache } from '@/shared/query/entityCache';
 
-/** Returns those of `postIds` that the account likes. */
-export async function fetchLikedPostIds(
-  { firebase, uid }: Account,
-  postIds: string[],
-): Promise<Set<string>> {
+/** Whether the account likes a post, by the post's id, as the server last confirmed it. */
+export const likeCache = defineEntityCache('like', fetchLikeStates);
+
+async function fetchLikeStates({ firebase, uid }: Account, postIds: string[]): Promise<boolean[]> {
   const likes = await fetchInBatches(postIds, (batchIds) =>
     query(
       getCollection(firebase, LIKES),
@@ -17,5 +17,5 @@ export async function fetchLikedPostIds(
       limit(batchIds.length),
     ),
   );
-  return new Set(likes.map((like) => like.postId));
+  return postIds.map((postId) => likes.some((like) => like.postId === postId));
 }

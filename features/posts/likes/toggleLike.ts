@@ -1,50 +1,60 @@
+import { createStore } from 'zustand';
 import { setLikeContract } from '@/domain/likes/like';
-import type { Post } from '@/domain/posts/post';
-import type { Account } from '@/shared/account/account';
+import { defineAccountValue, type Account } from '@/shared/account/account';
 import { callFunction } from '@/shared/firebase/callFunction';
 import { assertOnline } from '@/shared/network/connectivity';
-import { cachePosts, getPostCache } from '../services/postCache';
-import { getLikeStore } from './likeStore';
+import { postCache } from '../services/postRepository';
+import { likeCache } from './likeRepository';
+
+export interface LikeState {
+  isLiked: boolean;
+  likeCount: number;
+}
+
+/** What a post's button shows while its request is in flight, by post id. */
+export const getPendingLikes = defineAccountValue(() =>
+  createStore<Partial<Record<string, LikeState>>>(() => ({})),
+);
 
 /**
- * Flips the like on screen immediately, then sends it. One request per post is in flight, and the taps
- * made meanwhile collapse into at most one more. A rejection rolls back and rejects.
+ * Inverts `shownState` on screen immediately, then sends it. One request per post is in flight, and
+ * the taps made meanwhile collapse into at most one more. Rejects unless the server has the new state.
  */
-export async function toggleLike(account: Account, post: Post): Promise<void> {
+export async function toggleLike(
+  account: Account,
+  postId: string,
+  shownState: LikeState,
+): Promise<void> {
   assertOnline();
-  const store = getLikeStore(account);
-  const entry = store.getState()[post.id] ?? { isLiked: false };
-  const shown = entry.optimistic ?? { isLiked: entry.isLiked, likeCount: post.likeCount };
-  const optimistic = {
-    isLiked: !shown.isLiked,
-    likeCount: shown.likeCount + (shown.isLiked ? -1 : 1),
-  };
-  store.setState({ [post.id]: { ...entry, optimistic } });
+  const store = getPendingLikes(account);
+  const pendingState = store.getState()[postId];
+  const { isLiked, likeCount } = pendingState ?? shownState;
+  store.setState({ [postId]: { isLiked: !isLiked, likeCount: likeCount + (isLiked ? -1 : 1) } });
+  if (pendingState) return;
 
-  const isRequestInFlight = entry.optimistic !== undefined;
-  if (!isRequestInFlight) await sendUntilConfirmed(account, post, entry.isLiked);
-}
-
-async function sendUntilConfirmed(account: Account, post: Post, wasLiked: boolean): Promise<void> {
-  const store = getLikeStore(account);
-  let isLiked = wasLiked;
-  let isStale = true;
   try {
-    while (store.getState()[post.id]?.optimistic?.isLiked === !isLiked) {
-      await callFunction(account.firebase, setLikeContract, { postId: post.id, isLiked: !isLiked });
-      isLiked = !isLiked;
+    for (let target = !isLiked; store.getState()[postId]?.isLiked === target; target = !target) {
+      await sendLike(account, postId, target);
     }
-    isStale = false;
+  } catch (error) {
+    // Only the response may have been lost, or the post may be gone.
+    await Promise.allSettled([
+      likeCache.refetchValues(account, [postId]),
+      postCache.refetchValues(account, [postId]),
+    ]);
+    if (likeCache.getValue(account, postId) !== store.getState()[postId]?.isLiked) throw error;
   } finally {
-    updateCachedLikeCount(account, post, Number(isLiked) - Number(wasLiked));
-    store.setState({ [post.id]: { isLiked, isStale } });
+    store.setState({ [postId]: undefined });
   }
 }
 
-/** A count that changed since the tap comes from a listener, which delivers this like too. */
-function updateCachedLikeCount(account: Account, tappedPost: Post, difference: number): void {
-  const post = getPostCache(account).getState()[tappedPost.id];
-  if (post?.likeCount === tappedPost.likeCount) {
-    cachePosts(account, [{ ...post, likeCount: post.likeCount + difference }]);
-  }
+async function sendLike(account: Account, postId: string, isLiked: boolean): Promise<void> {
+  const previousCount = postCache.getValue(account, postId)?.likeCount;
+  const { likeCount } = await callFunction(account.firebase, setLikeContract, { postId, isLiked });
+  likeCache.setValue(account, postId, isLiked);
+
+  // A count that changed meanwhile comes from a listener, which delivers this like too.
+  const post = postCache.getValue(account, postId);
+  if (post && post.likeCount === previousCount)
+    postCache.setValue(account, postId, { ...post, likeCount });
 }

@@ -7,7 +7,7 @@ import { LinkRow } from '@/shared/components/ui/LinkRow';
 
 export function BadgesRow({ userId }: { userId: string }): ReactNode {
   const { t } = useTranslation();
-  const { value: statistics } = useStatistics(userId);
+  const { data: statistics } = useStatistics(userId);
   return (
     <LinkRow
       icon="ribbon"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { User } from '@/domain/users/user';
 import { ActivityRow } from '@/features/history/components/ActivityRow';
+import { usePostListeners } from '@/features/posts/feed/usePostListeners';
 import { useStatistics } from '@/features/users/hooks/useStatistics';
 import { BrandBackdrop } from '@/shared/components/brand/BrandBackdrop';
 import { LightStatusBar } from '@/shared/components/ui/LightStatusBar';
@@ -37,7 +38,8 @@ export function ProfileView({
 }: ProfileViewProps): ReactNode {
   const { t } = useTranslation();
   const statistics = useStatistics(user.id);
-  const posts = useRecentPosts(user.id, statistics.value?.postCount);
+  const posts = useRecentPosts(user.id, statistics.data?.postCount);
+  const viewabilityProps = usePostListeners(posts.items?.map(({ id }) => id) ?? []);
   const barHeight = useSafeAreaInsets().top + (isStacked ? NAVIGATION_BAR_HEIGHT : 0);
   const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
 
@@ -57,7 +59,7 @@ export function ProfileView({
         onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
       >
         {renderBackdrop(-barHeight)}
-        <ProfileHeader user={user} statistics={statistics.value}>
+        <ProfileHeader user={user} statistics={statistics.data}>
           {!isStacked && headerActions}
         </ProfileHeader>
       </View>
@@ -86,6 +88,7 @@ export function ProfileView({
       <RowList
         testID="profile-list"
         source={posts}
+        listProps={{ ...viewabilityProps, onScroll: posts.onScroll }}
         header={header}
         getKey={(post) => post.id}
         getSectionTitle={(post) =>

@@ -4,22 +4,18 @@ import type { Statistics } from '@/domain/users/statistics';
 import { Card } from '@/shared/components/ui/Card';
 import { FigureRow } from '@/shared/components/ui/FigureRow';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
-import type { Subscription } from '@/shared/firebase/useSubscription';
 import { formatNumber } from '@/shared/i18n/format';
 import { useIsOnline } from '@/shared/network/connectivity';
+import type { LiveResult } from '@/shared/query/useLiveQuery';
 import { RadarCard } from './RadarCard';
 import { StatisticsSkeleton } from './StatisticsSkeleton';
 
-export function StatisticsCards({
-  statistics,
-}: {
-  statistics: Subscription<Statistics>;
-}): ReactNode {
+export function StatisticsCards({ statistics }: { statistics: LiveResult<Statistics> }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { value, error, retry } = statistics;
+  const { data, error, retry } = statistics;
 
-  if (!value) {
+  if (!data) {
     return error || !isOnline ? (
       <LoadErrorBanner error={error} onRetry={retry} />
     ) : (
@@ -28,14 +24,14 @@ export function StatisticsCards({
   }
   const figures = (['postCount', 'likeCount', 'tipCount'] as const).map((field) => ({
     label: t(`profile.${field}`),
-    value: formatNumber(value[field]),
+    value: formatNumber(data[field]),
   }));
   return (
     <>
       <Card>
         <FigureRow figures={figures} />
       </Card>
-      <RadarCard statistics={value} />
+      <RadarCard statistics={data} />
     </>
   );
 }

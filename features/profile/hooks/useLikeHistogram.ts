@@ -1,7 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { LikeHistogram } from '@/domain/users/likeHistogram';
 import { useAccount } from '@/shared/account/account';
-import { profileKeys } from '../queryKeys';
 import { fetchLikeHistogram } from '../services/profileRepository';
 
 const STALE_TIME_MS = 60 * 60_000;
@@ -9,7 +8,7 @@ const STALE_TIME_MS = 60 * 60_000;
 export function useLikeHistogram(): UseQueryResult<LikeHistogram> {
   const { firebase } = useAccount();
   return useQuery({
-    queryKey: profileKeys.likeHistogram,
+    queryKey: ['likeHistogram'],
     queryFn: () => fetchLikeHistogram(firebase),
     staleTime: STALE_TIME_MS,
   });

@@ -5,7 +5,7 @@ import { isUserHidden } from '@/domain/moderation/visibility';
 import type { User } from '@/domain/users/user';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { BlockedProfileScreen } from '@/features/safety/screens/BlockedProfileScreen';
-import { useUser } from '@/features/users/hooks/useUser';
+import { useLiveUser } from '@/features/users/hooks/useUser';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
@@ -25,7 +25,7 @@ export function UserProfileScreen(): ReactNode {
   const viewer = useCurrentUser();
   const isOnline = useIsOnline();
   const isBlocked = useBlockedUserIds().has(userId);
-  const { data: user, error, refetch } = useUser(userId, { staleTime: 0 });
+  const { data: user, error, retry } = useLiveUser(userId);
 
   if (userId === viewer.id) return <OwnProfileScreen isStacked />;
   if (isBlocked) return <BlockedProfileScreen userId={userId} />;
@@ -33,7 +33,7 @@ export function UserProfileScreen(): ReactNode {
 
   function renderPlaceholder(): ReactNode {
     if (error || (user === undefined && !isOnline)) {
-      return <ErrorView error={error} onRetry={() => void refetch()} />;
+      return <ErrorView error={error} onRetry={retry} />;
     }
     if (user === undefined) return <StatisticsSkeleton />;
     return (

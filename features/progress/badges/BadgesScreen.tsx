@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { BADGES, getBadgeProgress, type BadgeProgress } from '@/domain/badges/badges';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useStatistics } from '@/features/users/hooks/useStatistics';
-import { useUser } from '@/features/users/hooks/useUser';
+import { useLiveUser } from '@/features/users/hooks/useUser';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { useAccount } from '@/shared/account/account';
 import { Card } from '@/shared/components/ui/Card';
@@ -27,10 +27,10 @@ export function BadgesScreen(): ReactNode {
   const { uid } = useAccount();
   const { userId = uid } = useLocalSearchParams<{ userId?: string }>();
   const { displayName } = useUserSummary(userId);
-  const { value: statistics, error, retry } = useStatistics(userId);
+  const { data: statistics, error, retry } = useStatistics(userId);
   const isOnline = useIsOnline();
   const isBlocked = useBlockedUserIds().has(userId);
-  const isUnavailable = useUser(userId).data === null;
+  const isUnavailable = useLiveUser(userId).data === null;
 
   if (isBlocked || isUnavailable) {
     return <Redirect href={{ pathname: '/user/[userId]', params: { userId } }} />;

@@ -81,7 +81,7 @@ function RankEmblem({ rank }: { rank: Rank }): ReactNode {
 
 function RankUpSummary({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
-  const { value: statistics } = useStatistics(user.id);
+  const { data: statistics } = useStatistics(user.id);
   const hourCount = Math.floor((statistics?.minutes ?? 0) / 60);
   const nextRank = getNextRank(user.rank);
 

@@ -1,16 +1,20 @@
 import { arrayUnion, doc, setDoc } from 'firebase/firestore';
 import { CELEBRATIONS } from '@/domain/celebrations/celebrations';
 import type { Account } from '@/shared/account/account';
-import { getCollection, watchDocument, type Observer } from '@/shared/firebase/firestoreReads';
+import { applyDefault, getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
+import type { LiveQuery } from '@/shared/query/liveQuery';
 
-export function watchShownIds(
-  { firebase, uid }: Account,
-  { onValue, onError }: Observer<string[]>,
-): () => void {
-  return watchDocument(getCollection(firebase, CELEBRATIONS), uid, {
-    onValue: (record) => onValue(record?.shownIds ?? []),
-    onError,
-  });
+const NONE_SHOWN: { shownIds: string[] } = { shownIds: [] };
+
+export function buildCelebrationsQuery({
+  firebase,
+  uid,
+}: Account): LiveQuery<{ shownIds: string[] }> {
+  return {
+    queryKey: ['celebrations'],
+    subscribe: (observer) =>
+      watchDocument(getCollection(firebase, CELEBRATIONS), uid, applyDefault(observer, NONE_SHOWN)),
+  };
 }
 
 export function saveShownId({ firebase, uid }: Account, celebrationId: string): Promise<void> {

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { getPendingCelebrations, type Celebration } from '@/domain/celebrations/celebrations';
 import { useStatistics } from '@/features/users/hooks/useStatistics';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
-import { useSubscription, type Subscribe } from '@/shared/firebase/useSubscription';
-import { saveShownId, watchShownIds } from './celebrationRepository';
+import { useLiveQuery } from '@/shared/query/useLiveQuery';
+import { buildCelebrationsQuery, saveShownId } from './celebrationRepository';
 
 interface CelebrationQueue {
   nextCelebration: Celebration | undefined;
@@ -16,10 +16,8 @@ interface CelebrationQueue {
 export function useCelebrationQueue(): CelebrationQueue {
   const account = useAccount();
   const { rank, status } = useCurrentUser();
-  const { value: statistics } = useStatistics(account.uid);
-  const { value: storedIds } = useSubscription(
-    useCallback<Subscribe<string[]>>((observer) => watchShownIds(account, observer), [account]),
-  );
+  const { data: statistics } = useStatistics(account.uid);
+  const storedIds = useLiveQuery(buildCelebrationsQuery(account)).data?.shownIds;
   // Advances the queue while the write is pending, and after it has failed.
   const [localIds, setLocalIds] = useState<string[]>([]);
   const { mutate: markShown } = useMutation({

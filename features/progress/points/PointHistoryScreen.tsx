@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getJstDate } from '@/domain/time/calendar';
+import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
@@ -9,15 +10,16 @@ import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowList } from '@/shared/components/ui/RowList';
 import { Tag } from '@/shared/components/ui/Tag';
 import { formatDay } from '@/shared/i18n/format';
+import { useLivePages } from '@/shared/query/pagedItems';
 import { useNow } from '@/shared/time/useNow';
+import { buildPointHistoryQuery } from './pointHistoryRepository';
 import { PointHistoryRow } from './PointHistoryRow';
 import { PostActivityButton } from './PostActivityButton';
-import { usePointHistory } from './usePointHistory';
 
 export function PointHistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const { totalPoints } = useCurrentUser();
-  const rows = usePointHistory();
+  const rows = useLivePages(buildPointHistoryQuery(useAccount()));
   const now = useNow();
 
   return (

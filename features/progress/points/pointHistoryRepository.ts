@@ -1,23 +1,33 @@
 import { orderBy, query, where } from 'firebase/firestore';
 import { heroRowSchema, LEDGER, type HeroRow } from '@/domain/points/ledger';
-import { preloadPosts } from '@/features/posts/services/preloadPosts';
+import { postCache } from '@/features/posts/services/postRepository';
 import type { Account } from '@/shared/account/account';
-import { fetchPage, type PageCursor, type ResultPage } from '@/shared/firebase/fetchPage';
 import { getCollection } from '@/shared/firebase/firestoreReads';
+import { watchPages, type LivePages } from '@/shared/firebase/watchPages';
+import type { LiveQuery } from '@/shared/query/liveQuery';
 
-/** Fetches a page of the account's hero rows, newest first, and caches their posts. */
-export async function fetchHeroRows(
-  account: Account,
-  cursor: PageCursor,
-): Promise<ResultPage<HeroRow>> {
-  const rowsQuery = query(
+/** The account's hero rows, newest first. */
+export function buildPointHistoryQuery(account: Account): LiveQuery<LivePages<HeroRow>> {
+  const orderedQuery = query(
     getCollection(account.firebase, { path: LEDGER.path, schema: heroRowSchema }),
     where('userId', '==', account.uid),
     where('wallet', '==', 'hero'),
     orderBy('createdAt', 'desc'),
   );
-  const page = await fetchPage(rowsQuery, cursor);
-  const postIds = page.items.map((row) => row.refId);
-  await preloadPosts(account, postIds);
-  return page;
+
+  return {
+    queryKey: ['pointHistory'],
+    subscribe(observer) {
+      const preloadedIds = new Set<string>();
+
+      // A new row means that its post has changed, so a cached post is fetched again.
+      async function preloadItems(rows: HeroRow[]): Promise<void> {
+        const postIds = rows.filter(({ id }) => !preloadedIds.has(id)).map((row) => row.refId);
+        await postCache.refetchValues(account, postIds);
+        for (const { id } of rows) preloadedIds.add(id);
+      }
+
+      return watchPages({ orderedQuery, preloadItems }, observer);
+    },
+  };
 }

@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,8 @@ import type { OwnPosition } from '@/domain/points/ranking';
 import { getScoreListing } from '@/domain/points/scores';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { translateError } from '@/shared/i18n/errorMessages';
+import { useIsOnline } from '@/shared/network/connectivity';
+import type { LiveResult } from '@/shared/query/useLiveQuery';
 import { formatPosition } from '../services/formatPosition';
 import { PinnedBar } from './PinnedBar';
 
@@ -17,13 +18,15 @@ interface AreaProps {
 }
 
 interface OwnPositionBarProps extends AreaProps {
-  result: UseQueryResult<OwnPosition | null>;
+  result: LiveResult<OwnPosition | null>;
 }
 
 export function OwnPositionBar({ result, ...areaProps }: OwnPositionBarProps): ReactNode {
   const { t } = useTranslation();
-  if (result.data) return <RankedBar ownPosition={result.data} />;
-  if (result.data === null) return <UnrankedBar {...areaProps} />;
+  // Offline, the list's banner says that the loaded position may be outdated.
+  const isOutdated = useIsOnline() && result.error !== null;
+  if (result.data && !isOutdated) return <RankedBar ownPosition={result.data} />;
+  if (result.data === null && !isOutdated) return <UnrankedBar {...areaProps} />;
   if (!result.error) {
     return (
       <PinnedBar
@@ -38,7 +41,7 @@ export function OwnPositionBar({ result, ...areaProps }: OwnPositionBarProps): R
       title={t('ranking.positionError')}
       message={translateError(result.error)}
       actionIcon="refresh"
-      onPress={() => void result.refetch()}
+      onPress={result.retry}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getPrefectureName } from '@/domain/places/prefectures';
+import { getRankForPoints, isHigherRank, type Rank } from '@/domain/points/ranks';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { formatPosition } from '../services/formatPosition';
@@ -14,12 +15,15 @@ interface RankedUser {
 }
 
 /** Returns what a medal card or a row shows about the entry's user. */
-export function useRankedUser({ userId, prefecture, position, points }: RankingEntry): RankedUser {
+export function useRankedUser(entry: RankingEntry): RankedUser {
+  const { userId, prefecture, position, points } = entry;
   const { t, i18n } = useTranslation();
   const summary = useUserSummary(userId);
   const isMasked = useBlockedUserIds().has(userId);
 
-  const user = isMasked ? { displayName: t('ranking.maskedUser'), avatarUrl: null } : summary;
+  const user: RankedUser['user'] = isMasked
+    ? { displayName: t('ranking.maskedUser'), avatarUrl: null }
+    : { ...summary, rank: getShownRank(entry, summary.rank) };
   const prefectureName =
     isMasked || prefecture === null ? null : getPrefectureName(prefecture, i18n.language);
   const labelParts = [
@@ -35,4 +39,10 @@ export function useRankedUser({ userId, prefecture, position, points }: RankingE
     isMasked,
     accessibilityLabel: labelParts.filter(Boolean).join(', '),
   };
+}
+
+/** The cached profile can be older than the score beside it. */
+function getShownRank({ points, isAllTime }: RankingEntry, cachedRank: Rank = 'C'): Rank {
+  const scoreRank = getRankForPoints(points);
+  return isAllTime || isHigherRank(scoreRank, cachedRank) ? scoreRank : cachedRank;
 }

@@ -1,20 +1,21 @@
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { useMemo } from 'react';
 import { useAccount } from '@/shared/account/account';
-import { getBlockStore } from '../services/blockStore';
+import { useLiveQuery } from '@/shared/query/useLiveQuery';
+import { buildBlocksQuery } from '../services/blockRepository';
 
-/** Returns the users whom the account blocks or who block it. The set changes only with them. */
+/** Returns the users whom the account blocks or who block it. After an error, the last known apply. */
 export function useBlockedUserIds(): ReadonlySet<string> {
-  return useStore(
-    getBlockStore(useAccount()),
-    useShallow((state) => state.counterpartIds),
+  const account = useAccount();
+  const { data: blocks } = useLiveQuery(buildBlocksQuery(account));
+  return useMemo(
+    () => new Set(blocks?.flatMap((block) => block.userIds).filter((id) => id !== account.uid)),
+    [account, blocks],
   );
 }
 
 /** Returns the users whom the account blocks, and so can unblock. */
 export function useOutgoingBlockIds(): string[] {
-  return useStore(
-    getBlockStore(useAccount()),
-    useShallow((state) => state.outgoingIds),
-  );
+  const account = useAccount();
+  const { data: blocks = [] } = useLiveQuery(buildBlocksQuery(account));
+  return blocks.filter((block) => block.blockerId === account.uid).map((block) => block.blockedId);
 }

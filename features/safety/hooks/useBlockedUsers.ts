@@ -1,9 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import type { User } from '@/domain/users/user';
-import { userKeys } from '@/features/users/queryKeys';
-import { preloadUsers } from '@/features/users/services/userCache';
+import { userCache } from '@/features/users/services/userRepository';
 import { useAccount, type Account } from '@/shared/account/account';
-import type { PagedItems } from '@/shared/firebase/usePagedQuery';
+import { buildSinglePage, type PagedItems } from '@/shared/query/pagedItems';
 import { useOutgoingBlockIds } from './useBlockedUserIds';
 
 /** Returns the ids of the users whom the account blocks, by name, as a single page. */
@@ -20,20 +18,13 @@ export function useBlockedUsers(): PagedItems<string> {
     placeholderData: keepPreviousData,
   });
 
-  return {
-    items: sortedIds?.filter((userId) => blockedIds.includes(userId)),
-    error,
-    isRefreshing: false,
-    isLoadingNextPage: false,
-    refreshItems: () => void refetch(),
-    loadNextPage: () => undefined,
-    retryRequest: () => void refetch(),
-  };
+  const data = sortedIds?.filter((userId) => blockedIds.includes(userId));
+  return buildSinglePage({ data, error, retry: () => void refetch() });
 }
 
 async function sortByName(account: Account, userIds: string[]): Promise<string[]> {
-  await preloadUsers(account, userIds);
+  await userCache.preloadValues(account, userIds);
   const getName = (userId: string): string =>
-    account.queryClient.getQueryData<User | null>(userKeys.byId(userId))?.displayName ?? '';
+    userCache.getValue(account, userId)?.displayName ?? '';
   return [...userIds].sort((first, second) => getName(first).localeCompare(getName(second)));
 }

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { createReportContract, type ReportForm, type ReportTarget } from '@/domain/safety/report';
-import { userKeys } from '@/features/users/queryKeys';
+import { userCache } from '@/features/users/services/userRepository';
 import { useAccount } from '@/shared/account/account';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { callFunction } from '@/shared/firebase/callFunction';
@@ -19,7 +19,7 @@ export function useCreateReport({
       showToast(t('safety.reportSent'));
       // This report may have hidden the user. Unlike a post or a comment, a user has no listener.
       if (targetType === 'user') {
-        void queryClient.invalidateQueries({ queryKey: userKeys.byId(targetId) });
+        void queryClient.invalidateQueries({ queryKey: userCache.getKey(targetId) });
       }
     },
   });

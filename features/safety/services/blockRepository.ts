@@ -1,19 +1,32 @@
 import { doc, query, runTransaction, where } from 'firebase/firestore';
+import { z } from 'zod';
 import { BLOCKS, getBlockId, type Block } from '@/domain/safety/block';
+import type { Account } from '@/shared/account/account';
 import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
-import { getCollection, watchDocuments, type Observer } from '@/shared/firebase/firestoreReads';
+import { getCollection, watchDocuments } from '@/shared/firebase/firestoreReads';
 import { assertOnline } from '@/shared/network/connectivity';
+import type { LiveQuery } from '@/shared/query/liveQuery';
+import type { PersistedQuery } from '@/shared/query/queryPersistence';
 
-/** Subscribes to the blocks that `userId` has made or received. */
-export function watchBlocks(
-  firebase: FirebaseClients,
-  userId: string,
-  observer: Observer<Block[]>,
-): () => void {
-  return watchDocuments(
-    query(getCollection(firebase, BLOCKS), where('userIds', 'array-contains', userId)),
-    observer,
-  );
+const BLOCKS_KEY = ['blocks'];
+
+/** Restored together with the cached content, so that none of it escapes a block. */
+export const PERSISTED_BLOCKS: PersistedQuery = {
+  rootKey: BLOCKS_KEY,
+  schema: z.array(BLOCKS.schema),
+  listKeys: () => [BLOCKS_KEY],
+};
+
+/** The blocks that the account has made or received. */
+export function buildBlocksQuery({ firebase, uid }: Account): LiveQuery<Block[]> {
+  return {
+    queryKey: BLOCKS_KEY,
+    subscribe: (observer) =>
+      watchDocuments(
+        query(getCollection(firebase, BLOCKS), where('userIds', 'array-contains', uid)),
+        observer,
+      ),
+  };
 }
 
 /** Uses a transaction, which rejects when the server is unreachable; a plain write would hang. */

@@ -22,7 +22,7 @@ export function DeleteAccountScreen(): ReactNode {
 
 /** Offers the deletion only once it can show the balances that it forfeits. */
 function DeleteAccountBody(): ReactNode {
-  const { value: wallet, error, retry } = useWallet();
+  const { data: wallet, error, retry } = useWallet();
   const isOnline = useIsOnline();
 
   if (wallet) {

@@ -1,17 +1,14 @@
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PushToggle, Settings } from '@/domain/users/settings';
+import type { PushToggle } from '@/domain/users/settings';
 import { PushPermissionCard } from '@/features/notifications/push/PushPermissionCard';
-import { useAccount } from '@/shared/account/account';
+import { useSettings } from '@/features/users/hooks/useSettings';
 import type { IconName } from '@/shared/components/ui/Icon';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
-import { showErrorToast } from '@/shared/components/ui/toastStore';
-import { useSubscription, type Subscribe } from '@/shared/firebase/useSubscription';
 import type { Tone } from '@/shared/theme/tokens';
-import { saveSettings, watchSettings } from '../services/settingsRepository';
 
 const TOGGLES: { name: PushToggle; icon: IconName; tone: Tone }[] = [
   { name: 'pushLikes', icon: 'heart', tone: 'primary' },
@@ -22,12 +19,7 @@ const TOGGLES: { name: PushToggle; icon: IconName; tone: Tone }[] = [
 
 export function PushSection(): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
-  const subscribe = useCallback<Subscribe<Settings>>(
-    (observer) => watchSettings(account, observer),
-    [account],
-  );
-  const { value: settings, error, retry } = useSubscription(subscribe);
+  const { data: settings, error, retry, changeSettings } = useSettings();
 
   return (
     <>
@@ -42,7 +34,7 @@ export function PushSection(): ReactNode {
             tone={tone}
             label={t(`settings.${name}`)}
             isOn={settings?.[name]}
-            onChange={(isOn) => void saveSettings(account, { [name]: isOn }).catch(showErrorToast)}
+            onChange={(isOn) => changeSettings({ [name]: isOn })}
           />
         ))}
       </RowGroup>

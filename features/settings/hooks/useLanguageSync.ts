@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { languageSchema } from '@/domain/users/settings';
 import { useSession } from '@/features/auth/hooks/useSession';
+import { saveSettings } from '@/features/users/services/settingsRepository';
 import type { Account } from '@/shared/account/account';
 import { getAppLanguage } from '@/shared/i18n/i18n';
 import { useIsOnline } from '@/shared/network/connectivity';
-import { saveSettings } from '../services/settingsRepository';
 
 const SYNCED_LANGUAGE = { name: 'synced-language', version: 1, schema: languageSchema };
 

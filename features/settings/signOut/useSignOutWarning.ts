@@ -25,7 +25,7 @@ export function useSignOutWarning(): SignOutWarning {
 function useAccountWarnings(): string[] {
   const { t } = useTranslation();
   const { emailVerified, totalPoints } = useCurrentUser();
-  const receivedBalance = useWallet().value?.receivedBalance;
+  const receivedBalance = useWallet().data?.receivedBalance;
   if (emailVerified) return [t('auth.linkedWarning')];
 
   const unlinkedWarning = t('auth.unlinkedWarning', { count: totalPoints });

@@ -1,4 +1,3 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
@@ -12,10 +11,10 @@ import { useOutboxSender } from '@/features/composer/outbox/useOutboxSender';
 import { usePush } from '@/features/notifications/push/usePush';
 import { usePurchaseRecovery } from '@/features/payments/shop/usePurchaseRecovery';
 import { TipSheetHost } from '@/features/payments/tips/TipSheetHost';
-import { BlockListLoader } from '@/features/safety/components/BlockListLoader';
 import { TakenAddressStep } from '@/features/settings/signOut/TakenAddressStep';
 import { AccountContext } from '@/shared/account/account';
 import { CurrentUserContext } from '@/shared/account/currentUser';
+import { AccountQueryProvider } from '../components/AccountQueryProvider';
 import { SuspensionGuard } from '../components/SuspensionGuard';
 
 export function SignedInLayout(): ReactNode {
@@ -25,14 +24,12 @@ export function SignedInLayout(): ReactNode {
   return (
     <AccountContext key={session.account.uid} value={session.account}>
       <CurrentUserContext value={session.user}>
-        <QueryClientProvider client={session.account.queryClient}>
-          <BlockListLoader>
-            <TakenAddressContext value={renderTakenAddress}>
-              <SignedInNavigator />
-              <TipSheetHost />
-            </TakenAddressContext>
-          </BlockListLoader>
-        </QueryClientProvider>
+        <AccountQueryProvider>
+          <TakenAddressContext value={renderTakenAddress}>
+            <SignedInNavigator />
+            <TipSheetHost />
+          </TakenAddressContext>
+        </AccountQueryProvider>
       </CurrentUserContext>
     </AccountContext>
   );

@@ -18,7 +18,7 @@ export function TimelineScreen(): ReactNode {
         selectedCategory={category}
         onSelect={(selection) => view.setState({ category: selection })}
       />
-      <TimelineList key={category} category={category} resetCount={resetCount} />
+      <TimelineList key={category} category={category} />
     </Page>
   );
 }

@@ -1,19 +1,16 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import type { User } from '@/domain/users/user';
 import { useAccount } from '@/shared/account/account';
-import { userKeys } from '../queryKeys';
-import { USER_STALE_TIME_MS } from '../services/userCache';
-import { fetchUser } from '../services/userRepository';
+import { useLiveQuery, type LiveResult } from '@/shared/query/useLiveQuery';
+import { buildLiveUserQuery, userCache } from '../services/userRepository';
 
-/** Returns a user's current profile. A list calls preloadUsers first. */
-export function useUser(
-  userId: string,
-  { staleTime = USER_STALE_TIME_MS }: { staleTime?: number } = {},
-): UseQueryResult<User | null> {
-  const { firebase } = useAccount();
-  return useQuery({
-    queryKey: userKeys.byId(userId),
-    queryFn: () => fetchUser(firebase, userId),
-    staleTime,
-  });
+/** Returns a user's cached profile. A list preloads its page's users first. */
+export function useUser(userId: string): UseQueryResult<User | null> {
+  return useQuery(userCache.buildQuery(useAccount(), userId));
+}
+
+/** Like useUser, and keeps the profile current while the screen is focused. */
+export function useLiveUser(userId: string): LiveResult<User | null> {
+  return useLiveQuery(buildLiveUserQuery(useAccount(), userId), { isEnabled: useIsFocused() });
 }

@@ -3,51 +3,50 @@ import { isActiveModerator } from '@/domain/moderation/visibility';
 import { STATISTICS, statisticsSchema, type Statistics } from '@/domain/users/statistics';
 import { USERS, type User } from '@/domain/users/user';
 import type { Account } from '@/shared/account/account';
-import { convertToApiError } from '@/shared/firebase/convertToApiError';
 import { fetchInBatches } from '@/shared/firebase/fetchInBatches';
-import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
-import {
-  fetchDocument,
-  getCollection,
-  watchDocument,
-  type Observer,
-} from '@/shared/firebase/firestoreReads';
-import { userKeys } from '../queryKeys';
+import { applyDefault, getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
+import { defineEntityCache, type EntityCache } from '@/shared/query/entityCache';
+import type { LiveQuery } from '@/shared/query/liveQuery';
 
-/** Resolves to `null` for a user who is missing, or whom the rules hide from the account. */
-export async function fetchUser(firebase: FirebaseClients, userId: string): Promise<User | null> {
-  try {
-    return await fetchDocument(getCollection(firebase, USERS), userId);
-  } catch (error) {
-    if (convertToApiError(error).code === 'permission-denied') return null;
-    throw error;
-  }
-}
+/** Holds `null` for a user who is missing, or whom the rules hide from the account. */
+export const userCache: EntityCache<User | null> = defineEntityCache('user', fetchUsers);
 
-/** Leaves out hidden users unless the account is a moderator, as the rules require of a query. */
-export function fetchUsers(
-  { firebase, queryClient, uid }: Account,
-  userIds: string[],
-): Promise<User[]> {
-  const viewer = queryClient.getQueryData<User>(userKeys.byId(uid));
-  const users = getCollection(firebase, USERS);
+async function fetchUsers(account: Account, userIds: string[]): Promise<(User | null)[]> {
+  // The session's listener keeps the account's own profile current.
+  const viewer = userCache.getValue(account, account.uid);
+  const users = getCollection(account.firebase, USERS);
+  // The rules require a member's query to leave out hidden users.
   const readableUsers =
     viewer && isActiveModerator(viewer)
       ? users
       : query(users, where('status', '==', 'active'), where('isUnderReview', '==', false));
-  return fetchInBatches(userIds, (batchIds) =>
-    query(readableUsers, where('id', 'in', batchIds), limit(batchIds.length)),
+  const otherUsers = await fetchInBatches(
+    userIds.filter((userId) => userId !== viewer?.id),
+    (batchIds) => query(readableUsers, where('id', 'in', batchIds), limit(batchIds.length)),
+  );
+  return userIds.map(
+    (userId) => [viewer, ...otherUsers].find((user) => user?.id === userId) ?? null,
   );
 }
 
-/** Reports zeros for a user who has no statistics document. */
-export function watchStatistics(
-  firebase: FirebaseClients,
-  userId: string,
-  { onValue, onError }: Observer<Statistics>,
-): () => void {
-  return watchDocument(getCollection(firebase, STATISTICS), userId, {
-    onValue: (statistics) => onValue(statistics ?? statisticsSchema.parse({})),
-    onError,
-  });
+export function buildLiveUserQuery(account: Account, userId: string): LiveQuery<User | null> {
+  return {
+    ...userCache.buildQuery(account, userId),
+    subscribe: (observer) =>
+      watchDocument(getCollection(account.firebase, USERS), userId, observer),
+    deniedData: null,
+  };
+}
+
+/** Has zeros for a user without a statistics document. */
+export function buildStatisticsQuery({ firebase }: Account, userId: string): LiveQuery<Statistics> {
+  return {
+    queryKey: ['statistics', userId],
+    subscribe: (observer) =>
+      watchDocument(
+        getCollection(firebase, STATISTICS),
+        userId,
+        applyDefault(observer, statisticsSchema.parse({})),
+      ),
+  };
 }

@@ -12,7 +12,8 @@ import type { ServerServices } from '../runtime/services';
 import { incrementLikeStatistics } from '../users/statistics';
 
 // A like is a batch of increments, because transactions on one popular post abort each other.
-// A precondition on the like document makes the batch apply at most once.
+// A precondition on the like document makes the batch apply at most once. Each function
+// resolves to whether its batch was applied.
 
 interface LikeTarget {
   post: Post;
@@ -20,24 +21,24 @@ interface LikeTarget {
   userId: string;
 }
 
-export async function addLike(services: ServerServices, target: LikeTarget): Promise<void> {
+export async function addLike(services: ServerServices, target: LikeTarget): Promise<boolean> {
   const like = { postId: target.post.id, userId: target.userId, createdAt: services.getNow() };
   const batch = services.firestore.batch();
   batch.create(getCollection(services, LIKES).doc(getLikeId(like.postId, like.userId)), like);
   addLikeEffects(services, batch, target, { sign: 1, month: getJstMonth(like.createdAt) });
-  await commitOnce(batch, GrpcStatus.ALREADY_EXISTS);
+  return commitOnce(batch, GrpcStatus.ALREADY_EXISTS);
 }
 
-export async function removeLike(services: ServerServices, target: LikeTarget): Promise<void> {
+export async function removeLike(services: ServerServices, target: LikeTarget): Promise<boolean> {
   const likeId = getLikeId(target.post.id, target.userId);
   const snapshot = await getCollection(services, LIKES).doc(likeId).get();
   const like = snapshot.data();
-  if (!like) return;
+  if (!like) return false;
 
   const batch = services.firestore.batch();
   batch.delete(snapshot.ref, { lastUpdateTime: snapshot.updateTime });
   addLikeEffects(services, batch, target, { sign: -1, month: getJstMonth(like.createdAt) });
-  await commitOnce(batch, GrpcStatus.FAILED_PRECONDITION);
+  return commitOnce(batch, GrpcStatus.FAILED_PRECONDITION);
 }
 
 function addLikeEffects(
@@ -62,14 +63,16 @@ function addLikeEffects(
 }
 
 /** Retries on contention. `duplicateStatus` means that an identical request has committed. */
-function commitOnce(batch: WriteBatch, duplicateStatus: GrpcStatus): Promise<void> {
+function commitOnce(batch: WriteBatch, duplicateStatus: GrpcStatus): Promise<boolean> {
   return retry(
     async (stopRetrying) => {
       try {
         await batch.commit();
+        return true;
       } catch (error) {
         if (hasGrpcStatus(error, GrpcStatus.ABORTED)) throw error;
         if (!hasGrpcStatus(error, duplicateStatus)) stopRetrying(error);
+        return false;
       }
     },
     { retries: 6, minTimeout: 50 },

@@ -29,7 +29,8 @@ export const setLike = defineCallable({
     }
 
     const target = { post, author, userId: caller.id };
-    await (isLiked ? addLike(services, target) : removeLike(services, target));
-    return null;
+    const isChanged = await (isLiked ? addLike(services, target) : removeLike(services, target));
+    const difference = isLiked ? 1 : -1;
+    return { likeCount: post.likeCount + (isChanged ? difference : 0) };
   },
 });

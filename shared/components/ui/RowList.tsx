@@ -1,8 +1,9 @@
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { PagedItems } from '@/shared/firebase/usePagedQuery';
 import { useIsOnline } from '@/shared/network/connectivity';
+import type { PagedItems } from '@/shared/query/pagedItems';
 import { Card } from './Card';
 import { ErrorView } from './ErrorView';
 import { GroupedRow } from './GroupedRow';
@@ -24,6 +25,10 @@ interface RowListProps<Item> {
   hasSeparateCards?: boolean;
   /** Replaces RowsSkeleton. */
   skeleton?: ReactElement;
+  listProps?: Pick<
+    FlashListProps<Item>,
+    'onScroll' | 'onViewableItemsChanged' | 'viewabilityConfig'
+  >;
   testID?: string;
 }
 
@@ -67,6 +72,7 @@ export function RowList<Item>(props: RowListProps<Item>): ReactNode {
 
   return (
     <VirtualList
+      {...props.listProps}
       testID={testID}
       data={items}
       keyExtractor={getKey}

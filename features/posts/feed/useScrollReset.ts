@@ -1,12 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect, useScrollToTop } from 'expo-router';
 import { useCallback, useRef, type RefObject } from 'react';
+import { useStore } from 'zustand';
+import { useAccount } from '@/shared/account/account';
+import { getTimelineView } from './timelineView';
 
-/** Scrolls to the top on a press of the active tab, and on focus after `resetCount` changes. */
-export function useScrollReset<Item>(
-  listRef: RefObject<FlashListRef<Item> | null>,
-  resetCount: number,
-): void {
+/** Scrolls to the top on a press of the active tab, and on focus after openTimelineTop. */
+export function useScrollReset<Item>(listRef: RefObject<FlashListRef<Item> | null>): void {
+  const resetCount = useStore(getTimelineView(useAccount()), (view) => view.resetCount);
   const handledCount = useRef(resetCount);
   useScrollToTop(listRef);
 

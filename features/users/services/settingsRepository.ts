@@ -1,17 +1,20 @@
 import { doc, setDoc } from 'firebase/firestore';
 import { DEFAULT_SETTINGS, SETTINGS, type Settings } from '@/domain/users/settings';
 import type { Account } from '@/shared/account/account';
-import { getCollection, watchDocument, type Observer } from '@/shared/firebase/firestoreReads';
+import { applyDefault, getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
 import { assertOnline } from '@/shared/network/connectivity';
+import type { LiveQuery } from '@/shared/query/liveQuery';
 
-export function watchSettings(
-  { firebase, uid }: Account,
-  { onValue, onError }: Observer<Settings>,
-): () => void {
-  return watchDocument(getCollection(firebase, SETTINGS), uid, {
-    onValue: (settings) => onValue(settings ?? DEFAULT_SETTINGS),
-    onError,
-  });
+export function buildSettingsQuery({ firebase, uid }: Account): LiveQuery<Settings> {
+  return {
+    queryKey: ['settings'],
+    subscribe: (observer) =>
+      watchDocument(
+        getCollection(firebase, SETTINGS),
+        uid,
+        applyDefault(observer, DEFAULT_SETTINGS),
+      ),
+  };
 }
 
 export async function saveSettings(

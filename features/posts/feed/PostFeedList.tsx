@@ -1,0 +1,113 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Post } from '@/domain/posts/post';
+import { ErrorView } from '@/shared/components/ui/ErrorView';
+import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
+import { PagingFooter } from '@/shared/components/ui/PagingFooter';
+import { Skeleton } from '@/shared/components/ui/Skeleton';
+import { useRefreshControl } from '@/shared/components/ui/useRefreshControl';
+import { VirtualList } from '@/shared/components/ui/VirtualList';
+import { useIsOnline } from '@/shared/network/connectivity';
+import type { PostActionsProps } from '../components/PostActions';
+import { PostCard } from '../components/PostCard';
+import { PostCardSkeleton } from '../components/PostCardSkeleton';
+import { NewActivitiesPill } from './NewActivitiesPill';
+import type { PostFeed } from './usePostFeed';
+import { usePostListeners } from './usePostListeners';
+import { useScrollReset } from './useScrollReset';
+
+/** `null` is the header. FlashList compensates for a row that resizes above the viewport, but not for its own header. */
+type FeedRow = Post | null;
+
+interface PostFeedListProps extends Pick<PostActionsProps, 'TipButton'> {
+  feed: PostFeed;
+  /** Scrolls with the cards. */
+  header: ReactNode;
+  emptyView: ReactNode;
+  testID: string;
+}
+
+/** A feed's cards, with its pill and its loading, empty, error and offline states. */
+export function PostFeedList({
+  feed,
+  header,
+  emptyView,
+  TipButton,
+  testID,
+}: PostFeedListProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const refreshControl = useRefreshControl(feed.isRefreshing, feed.refreshItems);
+  const listRef = useRef<FlashListRef<FeedRow>>(null);
+  const rows: FeedRow[] = [null, ...(feed.items ?? [])];
+  const viewabilityProps = usePostListeners(rows.map((post) => post?.id ?? null));
+  useScrollReset(listRef);
+
+  function renderRow({ item: post }: { item: FeedRow }): ReactElement {
+    // The header has a height even when empty, so that it anchors the list at the top.
+    if (!post) return <View className="min-h-px">{header}</View>;
+    return (
+      <View className="px-4 pb-3">
+        <PostCard post={post} TipButton={TipButton} />
+      </View>
+    );
+  }
+
+  function renderFooter(): ReactNode {
+    if (feed.items?.length === 0) return emptyView;
+    if (feed.items) {
+      return (
+        <PagingFooter
+          isLoading={feed.isLoadingNextPage}
+          error={feed.isNextPageError && feed.error}
+          onRetry={feed.retryRequest}
+          endMessage={feed.hasNextPage ? undefined : t('timeline.endOfList')}
+        />
+      );
+    }
+    if (feed.error || !isOnline)
+      return <ErrorView error={feed.error} onRetry={feed.retryRequest} />;
+    return (
+      <Skeleton className="gap-3 px-4">
+        <PostCardSkeleton />
+        <PostCardSkeleton />
+      </Skeleton>
+    );
+  }
+
+  function showNewerPosts(): void {
+    listRef.current?.scrollToTop({ animated: true });
+    feed.showNewerPosts();
+  }
+
+  return (
+    <View className="flex-1">
+      {feed.items && (
+        <LoadErrorBanner
+          error={!feed.isNextPageError && feed.error}
+          onRetry={feed.retryRequest}
+          offlineMessage={t('timeline.offlineMessage')}
+          className="mx-4 mb-3"
+        />
+      )}
+      <VirtualList
+        {...viewabilityProps}
+        ref={listRef}
+        testID={testID}
+        data={rows}
+        // No post id contains a colon.
+        keyExtractor={(post) => post?.id ?? ':header'}
+        getItemType={(post) => (post ? 'post' : 'header')}
+        renderItem={renderRow}
+        onScroll={feed.onScroll}
+        onEndReached={feed.loadNextPage}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        ListFooterComponent={<View>{renderFooter()}</View>}
+      />
+      {feed.hasNewerPost && <NewActivitiesPill onPress={showNewerPosts} />}
+    </View>
+  );
+}

@@ -1,3 +1,0 @@
-export const pointKeys = {
-  history: ['pointHistory'] as const,
-};

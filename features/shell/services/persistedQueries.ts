@@ -1,0 +1,16 @@
+import { PERSISTED_DAILY_POST_COUNT } from '@/features/composer/newPost/dailyPostCount';
+import { PERSISTED_FEED_QUERIES } from '@/features/posts/feed/persistedFeeds';
+import { PERSISTED_BLOCKS } from '@/features/safety/services/blockRepository';
+import { persistedClientSchema, type PersistenceOptions } from '@/shared/query/queryPersistence';
+import { FORMAT_1_CACHE_MIGRATION } from './format1CacheMigration';
+
+/** The server data that the device keeps for an offline or warm start. */
+export const QUERY_PERSISTENCE: PersistenceOptions = {
+  entry: {
+    name: 'queries',
+    version: 1,
+    schema: persistedClientSchema,
+    migration: FORMAT_1_CACHE_MIGRATION,
+  },
+  persistedQueries: [PERSISTED_BLOCKS, PERSISTED_DAILY_POST_COUNT, ...PERSISTED_FEED_QUERIES],
+};
