@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ApiError } from '../api/errors';
+import { idSchema } from '../documents';
 import { WELL_FORMED_TEXT } from '../text/userText';
 
 export const MAX_PHOTO_COUNT = 4;
@@ -38,7 +39,11 @@ export const PHOTO_ENDPOINT_NAME = 'servePhoto';
 export const uploadPhotoContract = {
   name: 'uploadPhoto',
   group: 'photoApi' as const,
-  input: z.object({ base64: z.string() }),
+  input: z.object({
+    base64: z.string(),
+    /** An idempotency key, so that a retry after a lost response stores the photo once. */
+    requestId: idSchema.optional(),
+  }),
   output: z.object({ url: z.string() }),
 };
 

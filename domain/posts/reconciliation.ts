@@ -15,9 +15,9 @@ export function reconcilePostPoints(post: Post): Post {
 }
 
 export function isPostReconciled(post: Post): boolean {
-  const settled = reconcilePostPoints(post);
+  const reconciledPost = reconcilePostPoints(post);
   return (
-    diffCounts(post.creditedPoints, settled.creditedPoints).length === 0 &&
-    diffCounts(post.countedLikes, settled.countedLikes).length === 0
+    diffCounts(post.creditedPoints, reconciledPost.creditedPoints).length === 0 &&
+    diffCounts(post.countedLikes, reconciledPost.countedLikes).length === 0
   );
 }

@@ -32,6 +32,7 @@ import { createTestUser } from '../support/users';
 
 // The real outbox and the real handlers, joined by a network that the generated events control.
 jest.mock('@/shared/firebase/callFunction');
+jest.mock('expo-crypto', () => jest.requireActual('../support/app/expoCryptoMock'));
 
 const CALLABLES = { cancelPost, createPost, deletePost, removePhoto, uploadPhoto };
 const NO_REPLY = new ApiError('unreachable', 'no response');

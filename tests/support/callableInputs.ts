@@ -69,7 +69,7 @@ export const CALL_ARRANGERS = {
   setLike: arrangeMemberCall(async () => ({ postId: (await createOtherPost()).id, isLiked: true })),
   unregisterDeviceToken: arrangeMemberCall(() => ({ token: 'token' })),
   updateProfile: arrangeMemberCall(arrangeProfileInput),
-  uploadPhoto: arrangeMemberCall(() => ({ base64: PHOTO_BASE64 })),
+  uploadPhoto: arrangeMemberCall(() => ({ base64: PHOTO_BASE64, requestId: randomUUID() })),
   verifyLinkCode: arrangeMemberCall(() => ({ email: EMAIL, code: '123456' })),
   verifyReceipt: arrangeHeroCall((hero) => buildReceiptInput(hero)),
   verifySignInCode: arrangeCall(createCaller, () => ({ email: EMAIL, code: '123456' })),

@@ -21,11 +21,14 @@ export const createComment = defineCallable({
   contract: createCommentContract,
   checkAccess: requireActiveUser,
   dailyLimit: 500,
-  handle: ({ services, caller, input: { id, postId, replyTargetId, text } }) =>
+  handle: ({ services, caller, input: { id, postId, replyTargetId, text }, markAsRetry }) =>
     runTransaction(services, async (transaction) => {
       const reference = getCollection(services, COMMENTS).doc(id);
       const existingComment = (await transaction.get(reference)).data();
-      if (existingComment?.authorId === caller.id) return { sortKey: existingComment.sortKey };
+      if (existingComment?.authorId === caller.id) {
+        markAsRetry();
+        return { sortKey: existingComment.sortKey };
+      }
       if (existingComment) throw new ApiError('id-conflict', `id (${id}) has another author`);
 
       const post = await fetchDocument(services, POSTS, postId);

@@ -9,7 +9,7 @@ export const deleteComment = defineCallable({
   contract: deleteCommentContract,
   checkAccess: requireActiveUser,
   dailyLimit: 500,
-  handle: ({ services, caller, input: { commentId } }) =>
+  handle: ({ services, caller, input: { commentId }, markAsRetry }) =>
     runTransaction(services, async (transaction) => {
       const comment = await readDocument(services, transaction, COMMENTS, commentId);
       if (!comment) {
@@ -18,6 +18,7 @@ export const deleteComment = defineCallable({
       if (comment.authorId !== caller.id) {
         throw new ApiError('permission-denied', `commentId (${commentId}) has another author`);
       }
+      if (comment.status === 'deleted') markAsRetry();
       changeCommentStatus(services, transaction, comment, {
         status: 'deleted',
         hiddenReason: null,

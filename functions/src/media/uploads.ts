@@ -15,6 +15,8 @@ export type UploadTarget = z.infer<typeof uploadTargetSchema>;
 const uploadSchema = z.object({
   id: z.string(),
   ownerId: z.string(),
+  /** The idempotency key of the uploadPhoto request. Absent in format 1. */
+  requestId: z.string().optional(),
   /** The one post or profile that shows the photo; `null` until it is attached. */
   target: uploadTargetSchema.nullable(),
   createdAt: instantSchema,
@@ -61,6 +63,20 @@ export async function fetchUpload(
 ): Promise<Upload | undefined> {
   const uploadId = parseUploadId(url);
   return uploadId === null ? undefined : fetchDocument(services, UPLOADS, uploadId);
+}
+
+export async function fetchUnattachedUpload(
+  services: ServerServices,
+  ownerId: string,
+  requestId: string,
+): Promise<Upload | undefined> {
+  const { docs } = await getCollection(services, UPLOADS)
+    .where('ownerId', '==', ownerId)
+    .where('requestId', '==', requestId)
+    .where('target', '==', null)
+    .limit(1)
+    .get();
+  return docs[0]?.data();
 }
 
 export async function fetchPhotoBytes(

@@ -15,8 +15,8 @@ export const requestPayout = defineCallable({
   contract: requestPayoutContract,
   checkAccess: requireVerifiedUser,
   dailyLimit: 20,
-  handle: async ({ services, caller, input }) => {
-    const { status, yenAmount } = await createPayout(services, caller.id, input);
+  handle: async ({ services, caller, input, markAsRetry }) => {
+    const { status, yenAmount } = await createPayout(services, caller.id, input, markAsRetry);
     return { status, yenAmount };
   },
 });
@@ -25,12 +25,15 @@ function createPayout(
   services: ServerServices,
   userId: string,
   { id, points }: Pick<Payout, 'id' | 'points'>,
+  markAsRetry: () => void,
 ): Promise<Payout> {
   const reference = getCollection(services, PAYOUTS).doc(id);
   return runTransaction(services, async (transaction) => {
     const existingPayout = (await transaction.get(reference)).data();
-    if (existingPayout?.userId === userId && existingPayout.points === points)
+    if (existingPayout?.userId === userId && existingPayout.points === points) {
+      markAsRetry();
       return existingPayout;
+    }
     if (existingPayout) throw new ApiError('id-conflict', `id (${id}) belongs to another payout`);
 
     const wallet = await requireActiveWallet(services, transaction, userId);

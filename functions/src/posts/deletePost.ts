@@ -11,15 +11,17 @@ export const deletePost = defineCallable({
   contract: deletePostContract,
   checkAccess: requireActiveUser,
   dailyLimit: 500,
-  handle: ({ services, caller: author, input: { postId } }) =>
+  handle: ({ services, caller: author, input: { postId }, markAsRetry }) =>
     runTransaction(services, async (transaction) => {
       const post = await readDocument(services, transaction, POSTS, postId);
       if (!post) throw new ApiError('post-unavailable', `postId (${postId}) does not exist`);
       if (post.authorId !== author.id) {
         throw new ApiError('permission-denied', `postId (${postId}) has another author`);
       }
-      // A retry after a lost response succeeds without a second write.
-      if (post.status === 'deleted') return null;
+      if (post.status === 'deleted') {
+        markAsRetry();
+        return null;
+      }
 
       await releaseUploads(services, transaction, { type: 'post', id: postId }, post.photoUrls);
       savePost(services, transaction, { author, before: post, after: buildPostTombstone(post) });

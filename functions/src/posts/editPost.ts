@@ -1,4 +1,5 @@
 import { ApiError } from '@/domain/api/errors';
+import { hasSameContent } from '@/domain/posts/editing';
 import { POSTS } from '@/domain/posts/post';
 import { editPostContract } from '@/domain/posts/postInput';
 import { requireActiveUser } from '../runtime/access';
@@ -10,12 +11,13 @@ export const editPost = defineCallable({
   contract: editPostContract,
   checkAccess: requireActiveUser,
   dailyLimit: 200,
-  handle: ({ services, caller: author, input: { postId, ...content } }) =>
+  handle: ({ services, caller: author, input: { postId, ...content }, markAsRetry }) =>
     runTransaction(services, async (transaction) => {
       const post = await readDocument(services, transaction, POSTS, postId);
       if (post?.authorId !== author.id) {
         throw new ApiError('permission-denied', `postId (${postId}) is not a post of the caller`);
       }
+      if (hasSameContent(post, content)) markAsRetry();
       await applyPostEdit(services, transaction, { author, post, content });
       return null;
     }),

@@ -17,12 +17,14 @@ interface CallContext<Caller, Input> {
   caller: Caller;
   input: Input;
   headers: IncomingHttpHeaders;
+  /** Exempts the call from `dailyLimit`, because an earlier request has already had its effect. */
+  markAsRetry: () => void;
 }
 
 interface CallableSpecification<Input extends z.ZodType, Output extends z.ZodType, Caller> {
   contract: Contract<Input, Output>;
   checkAccess: AccessCheck<Caller>;
-  /** Calls per signed-in user and JST day. */
+  /** Calls per signed-in user and JST day. Retries and server failures are not counted. */
   dailyLimit: number;
   handle: (context: CallContext<Caller, z.output<Input>>) => Promise<z.input<Output>>;
 }
@@ -47,11 +49,11 @@ export function defineCallable<Input extends z.ZodType, Output extends z.ZodType
   ): Promise<z.input<Output>> {
     const caller = await checkAccess(identity, services);
     const input = parseInput(contract.input, data);
-    if (identity) {
-      const limit = { userId: identity.uid, callableName: contract.name, dailyLimit };
-      await enforceDailyLimit(services, limit);
-    }
-    return handle({ services, caller, input, headers });
+    const context = { services, caller, input, headers };
+    if (!identity) return handle({ ...context, markAsRetry: () => undefined });
+
+    const limit = { userId: identity.uid, callableName: contract.name, dailyLimit };
+    return enforceDailyLimit(services, limit, (markAsRetry) => handle({ ...context, markAsRetry }));
   }
 
   return {

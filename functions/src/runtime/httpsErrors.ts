@@ -18,5 +18,5 @@ export function convertToHttpsError({ code, values }: ApiError): HttpsError {
 /** A provider's failure needs the operator's attention, so it alone is logged as an error. */
 export function logRejection(functionName: string, { code, message }: ApiError): void {
   const writeLog = code === 'provider-unavailable' ? logger.error : logger.info;
-  writeLog(`${functionName} refused a request with code (${code}): ${message}`);
+  writeLog(`${functionName} rejected a request with code (${code}): ${message}`);
 }

@@ -21,13 +21,14 @@ export const sendTip = defineCallable({
   contract: sendTipContract,
   checkAccess: requireVerifiedUser,
   dailyLimit: 500,
-  handle: ({ services, caller, input }) =>
+  handle: ({ services, caller, input, markAsRetry }) =>
     runTransaction(services, async (transaction) => {
       const tip = { ...input, fromId: caller.id, createdAt: services.getNow() };
       const reference = getCollection(services, TIPS).doc(tip.id);
       const existingTip = (await transaction.get(reference)).data();
       if (existingTip) {
         assertSameTip(existingTip, tip);
+        markAsRetry();
         return { isReplay: true };
       }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { ApiError } from '@/domain/api/errors';
 import {
   assertUploadSize,
@@ -21,13 +22,20 @@ export function createFirebaseMediaStore(
   fileStore: FileStore,
   functionsUrl: string,
 ): MediaStore {
+  // By `localUri`, until its upload succeeds.
+  const pendingRequestIds = new Map<string, string>();
+
   return {
     async upload(localUri) {
       const base64 = await fileStore.readBase64(localUri).catch((error: unknown) => {
         throw new ApiError('photo-invalid', `localUri cannot be read: ${String(error)}`);
       });
       assertUploadSize(base64);
-      return callFunction(firebase, uploadPhotoContract, { base64 }, UPLOAD_TIMEOUT_MS);
+      const input = { base64, requestId: pendingRequestIds.get(localUri) ?? randomUUID() };
+      pendingRequestIds.set(localUri, input.requestId);
+      const upload = await callFunction(firebase, uploadPhotoContract, input, UPLOAD_TIMEOUT_MS);
+      pendingRequestIds.delete(localUri);
+      return upload;
     },
     async remove(url) {
       await callFunction(firebase, removePhotoContract, { url });

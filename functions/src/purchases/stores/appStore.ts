@@ -75,7 +75,7 @@ async function decodeSignedData<Result>(
     } catch (error) {
       if (!(error instanceof VerificationException)) throw error;
       if (error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE) {
-        throw new ApiError('provider-unavailable', "Apple's OCSP responder did not answer");
+        throw new ApiError('provider-unavailable', "Apple's OCSP responder is unreachable");
       }
     }
   }
