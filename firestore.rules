@@ -60,6 +60,11 @@ service cloud.firestore {
       allow get: if isOwner(userId) || (isSignedIn() && canViewUser(getProfile(userId)));
     }
 
+    // An outdated app reads this before sign-in too.
+    match /minimumVersions/{platform} {
+      allow get: if true;
+    }
+
     match /histograms/{histogramId} {
       allow get: if isSignedIn();
     }

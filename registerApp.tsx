@@ -2,6 +2,7 @@ import './global.css';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { ConfigurationErrorScreen } from '@/features/shell/screens/ConfigurationErrorScreen';
+import { startErrorReporting } from '@/shared/errors/startErrorReporting';
 import { guardSessionRequests } from '@/shared/firebase/guardSessionRequests';
 import { ServicesContext, type AppServices } from '@/shared/services/appServices';
 
@@ -9,6 +10,7 @@ import { ServicesContext, type AppServices } from '@/shared/services/appServices
 export function registerApp(services: AppServices): void {
   // Auth reads its storage before its first request, so that request is guarded too.
   globalThis.fetch = guardSessionRequests(globalThis.fetch);
+  startErrorReporting(services.firebase);
   const routes = require.context('./app');
   registerRootComponent(() => (
     <ServicesContext value={services}>

@@ -12,6 +12,7 @@ const errorCodeSchema = z.enum([
   'rate-limited',
   'id-conflict',
   'provider-unavailable',
+  'update-required',
 
   'unauthenticated',
   'permission-denied',
@@ -62,7 +63,8 @@ export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
 /** The part of an ApiError that travels in a callable error's `details`. */
 export const errorDetailsSchema = z.object({
-  code: errorCodeSchema,
+  /** A later server can send a code that this build does not know. */
+  code: z.string().pipe(errorCodeSchema.catch('update-required')),
   values: z.record(z.string(), z.union([z.string(), z.number()])),
 });
 type ErrorValues = z.infer<typeof errorDetailsSchema>['values'];

@@ -39,6 +39,12 @@ export const PRIVACY: LegalDocument = {
       ],
     },
     {
+      heading: 'Error reports',
+      paragraphs: [
+        'When the app crashes or meets an unexpected error, it sends our server the kind of error, where in the program it happened, and the versions of the app and your phone’s system. A report contains nothing that you wrote, no photo and no account id. It stays in our server logs for 30 days.',
+      ],
+    },
+    {
       heading: 'Who handles data for us',
       paragraphs: [
         'Google (Firebase) hosts sign-in, the database and our servers. Our mail provider delivers sign-in codes. Apple and Google deliver push notifications (which can include a name and part of a comment), draw maps and process purchases.',
@@ -93,6 +99,12 @@ export const PRIVACY: LegalDocument = {
       paragraphs: [
         'アカウント、メールアドレス、IPアドレスごとにリクエストの回数を数えます。このためのアドレスと認証コードは、元に戻せない形式（鍵付きハッシュ）でのみ保存し、数日以内に削除します。ホスティング事業者のサーバーログにはIPアドレスが記録されます。',
         '正規のアプリであることを、AppleのApp AttestまたはGoogleのPlay Integrityで確認します。iPhoneでは、アカウントと結び付かないインストールごとの鍵を、最後の利用から180日間保存します。',
+      ],
+    },
+    {
+      heading: 'エラーレポート',
+      paragraphs: [
+        'アプリが異常終了したときや予期しないエラーが起きたときは、エラーの種類、プログラム内の発生箇所、アプリとOSのバージョンをサーバーに送信します。入力した文章、写真、アカウントIDは含まれません。レポートはサーバーログに30日間保存されます。',
       ],
     },
     {

@@ -10,6 +10,7 @@ import { verifyLinkCode } from './auth/verifyLinkCode';
 import { verifySignInCode } from './auth/verifySignInCode';
 import { createComment } from './comments/createComment';
 import { deleteComment } from './comments/deleteComment';
+import { logErrorReport } from './errorReports/logErrorReport';
 import { serveLegalPage } from './legal/serveLegalPage';
 import { onLikeWritten } from './likes/onLikeWritten';
 import { setLike } from './likes/setLike';
@@ -67,6 +68,7 @@ export const FUNCTION_DEFINITIONS: (CallableDefinition<unknown> | FunctionDefini
   getHiddenPhoto,
   getOwnPosition,
   issueChallenge,
+  logErrorReport,
   onDeletionJobWritten,
   onLikeWritten,
   onModerationCaseWritten,

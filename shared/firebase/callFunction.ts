@@ -1,6 +1,7 @@
 import { httpsCallable } from 'firebase/functions';
 import type { z } from 'zod';
 import { getCallableGroup, type Contract } from '@/domain/api/contract';
+import { ApiError } from '@/domain/api/errors';
 import { assertOnline } from '@/shared/network/connectivity';
 import { convertToApiError } from './convertToApiError';
 import type { FirebaseClients } from './firebaseClients';
@@ -18,7 +19,9 @@ export async function callFunction<Input extends z.ZodType, Output extends z.Zod
   const path = `${getCallableGroup(contract)}/${contract.name}`;
   try {
     const { data } = await httpsCallable(functions, path, { timeout: timeoutMs })(input);
-    return contract.output.parse(data);
+    const result = contract.output.safeParse(data);
+    if (result.success) return result.data;
+    throw new ApiError('update-required', `the result of ${contract.name} fails its schema`);
   } catch (error) {
     throw convertToApiError(error);
   }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ApiError, errorDetailsSchema, type ErrorCode } from '@/domain/api/errors';
+import { reportError } from '@/shared/errors/reportError';
 
 const firebaseErrorSchema = z.object({
   code: z.string(),
@@ -19,14 +20,18 @@ const CODES_BY_FIREBASE_CODE: Record<string, ErrorCode> = {
   unavailable: 'unreachable',
 };
 
+/** Reports an error that has no expected cause, and converts it to `internal`. */
 export function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
 
-  const firebaseError = firebaseErrorSchema.safeParse(error).data;
-  if (!firebaseError) return new ApiError('internal', String(error));
+  const {
+    code = '',
+    message = String(error),
+    details,
+  } = firebaseErrorSchema.safeParse(error).data ?? {};
+  if (details) return new ApiError(details.code, message, details.values);
 
-  const { code, message, details } = firebaseError;
-  return details
-    ? new ApiError(details.code, message, details.values)
-    : new ApiError(CODES_BY_FIREBASE_CODE[code] ?? 'internal', message);
+  const expectedCode = CODES_BY_FIREBASE_CODE[code];
+  if (!expectedCode) reportError(error, 'unexpected-error');
+  return new ApiError(expectedCode ?? 'internal', message);
 }

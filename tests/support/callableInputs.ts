@@ -48,6 +48,13 @@ export const CALL_ARRANGERS = {
     variant: 'card',
   })),
   getOwnPosition: arrangeMemberCall(() => ({ period: '2027-01', prefecture: '13' })),
+  logErrorReport: arrangeCall(createCaller, () => ({
+    source: 'render',
+    name: 'TypeError',
+    code: '',
+    frames: ['at PostCard (main.jsbundle:1:2)'],
+    build: '2.0.0 ios 26',
+  })),
   preparePurchase: arrangeHeroCall(() => null),
   refreshPayoutAccount: arrangeHeroCall(() => null),
   registerDeviceToken: arrangeMemberCall(() => ({ platform: 'ios', token: 'token' })),

@@ -13,6 +13,7 @@ import { useAppliedPreferences } from '@/shared/preferences/useAppliedPreference
 import { useTheme } from '@/shared/theme/useTheme';
 import { DeferredLink } from '../components/DeferredLink';
 import { UiProviders } from '../components/UiProviders';
+import { useRequiredUpdate } from '../hooks/useRequiredUpdate';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -31,7 +32,8 @@ export function RootLayout(): ReactNode {
 }
 
 function RootNavigator(): ReactNode {
-  const { status } = useSession();
+  const session = useSession();
+  const status = useRequiredUpdate() ? 'update-required' : session.status;
   const { colors } = useTheme();
 
   useLanguageSync();
@@ -58,6 +60,9 @@ function RootNavigator(): ReactNode {
         </Stack.Protected>
         <Stack.Protected guard={status === 'device-rejected'}>
           <Stack.Screen name="(auth)/device-rejected" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={status === 'update-required'}>
+          <Stack.Screen name="update-required" options={{ animation: 'fade' }} />
         </Stack.Protected>
       </Stack>
     </ThemeProvider>

@@ -1,17 +1,23 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { ApiError } from '@/domain/api/errors';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
+import { reportError } from '@/shared/errors/reportError';
 import { UiProviders } from '../components/UiProviders';
+
+const RENDER_ERROR = new ApiError('internal', 'a component failed to render');
 
 /** Replaces the root layout after a render error, so it brings its own providers. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  useEffect(() => reportError(error, 'render'), [error]);
+
   return (
     <UiProviders>
       <Page>
         <PageBody>
-          <ErrorView error={error} onRetry={() => void retry()} />
+          <ErrorView error={RENDER_ERROR} onRetry={() => void retry()} />
         </PageBody>
       </Page>
     </UiProviders>

@@ -4,6 +4,7 @@ import { runMigrations } from '../migrations/runMigrations';
 import type { ServerServices } from '../runtime/services';
 import { fetchBlockedTerms } from '../safety/assertNoBlockedTerm';
 import { findUser } from './findUser';
+import { setMinimumVersion } from './setMinimumVersion';
 import { setRole } from './setRole';
 import { updateBlockedTerms } from './updateBlockedTerms';
 
@@ -14,6 +15,7 @@ Commands:
   revoke-moderator <uid or e-mail address>
   delete-account <uid or e-mail address>
   migrate
+  set-minimum-version <ios or android> <version> <store URL>
   list-terms
   add-terms <term>...
   remove-terms <term>...`;
@@ -32,6 +34,8 @@ export async function runOperatorCommand(
       return requestDeletion(services, operands);
     case 'migrate':
       return runMigrations(services);
+    case 'set-minimum-version':
+      return setMinimumVersion(services, operands);
     case 'list-terms':
       return listTerms(services);
     case 'add-terms':

@@ -28,18 +28,19 @@ interface PostRequest {
   transaction: Transaction;
   author: User;
   input: z.output<typeof createPostContract.input>;
+  markAsRetry: () => void;
 }
 
 export const createPost = defineCallable({
   contract: createPostContract,
   checkAccess: requireActiveUser,
   dailyLimit: 50,
-  handle: async ({ services, caller: author, input }) => {
+  handle: async ({ services, caller: author, input, markAsRetry }) => {
     await pruneStatistics(services, author.id);
 
     return runTransaction(services, async (transaction) => {
       const existingPost = await readDocument(services, transaction, POSTS, input.id);
-      const request = { services, transaction, author, input };
+      const request = { services, transaction, author, input, markAsRetry };
       const post = await (existingPost
         ? replayRequest(request, existingPost)
         : publishPost(request));
@@ -89,7 +90,10 @@ async function replayRequest(request: PostRequest, post: Post): Promise<Post> {
   const { outboxRevision } = input;
   if (post.authorId !== author.id)
     throw new ApiError('id-conflict', `id (${input.id}) has another author`);
-  if (outboxRevision <= post.outboxRevision) return post;
+  if (outboxRevision <= post.outboxRevision) {
+    request.markAsRetry();
+    return post;
+  }
 
   const editedPost = await applyPostEdit(services, transaction, { author, post, content: input });
   transaction.update(getCollection(services, POSTS).doc(post.id), { outboxRevision });

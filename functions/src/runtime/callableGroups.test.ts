@@ -39,7 +39,7 @@ test.each(['/second', '/api/second'])('a callable group dispatches the path %s',
 });
 
 test.each(['/', '/unknown', '/third'])('a callable group rejects the path %s', async (path) => {
-  await expect(callApiGroup(path)).rejects.toMatchObject({ details: { code: 'invalid-input' } });
+  await expect(callApiGroup(path)).rejects.toMatchObject({ details: { code: 'update-required' } });
 });
 
 test("a callable group sends the client a rejection's code without its message", async () => {

@@ -43,7 +43,7 @@ async function dispatchRequest(
   const name = basename(path);
   try {
     const callable = callables.find((candidate) => candidate.name === name);
-    if (!callable) throw new ApiError('invalid-input', `callable (${name}) is not in this group`);
+    if (!callable) throw new ApiError('update-required', `callable (${name}) is not in this group`);
     return await callable.execute(services, { identity: getIdentity(auth), data, headers });
   } catch (error) {
     // onCall logs any other error, and returns `internal` without its message.

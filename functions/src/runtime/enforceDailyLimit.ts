@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { getCollection } from './database';
 import type { ServerServices } from './services';
 
-const RATE_LIMITS = {
+export const RATE_LIMITS = {
   path: 'rateLimits',
   schema: z.object({ userId: z.string(), callCount: z.int(), expiresAt: instantSchema }),
 };

@@ -10,6 +10,8 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
       'Part of this saved post could not be read. Tap Edit to check it and send it.',
 
     internal: 'Something went wrong on our side. Please try again.',
+    'update-required':
+      'This version of Ichizen could not finish this. Update the app and try again.',
     'invalid-input': 'Some of the details are not valid. Check them and try again.',
     'rate-limited': 'You have reached the limit for now. Please try again later.',
     'id-conflict': 'This could not be saved. Please start again.',
@@ -69,6 +71,7 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
       '保存した投稿の一部を読み込めませんでした。「編集」で内容を確認して送信してください。',
 
     internal: '問題が発生しました。もう一度お試しください。',
+    'update-required': 'このバージョンでは完了できませんでした。アプリを更新してお試しください。',
     'invalid-input': '入力内容に誤りがあります。確認してもう一度お試しください。',
     'rate-limited': '操作回数の上限に達しました。時間をおいてお試しください。',
     'id-conflict': '保存できませんでした。最初からやり直してください。',

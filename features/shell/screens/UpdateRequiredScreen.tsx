@@ -1,0 +1,61 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { ContactRow } from '@/features/about/components/ContactRow';
+import { Button } from '@/shared/components/ui/Button';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { IconTile } from '@/shared/components/ui/IconTile';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { Page } from '@/shared/components/ui/Page';
+import { PageBody } from '@/shared/components/ui/PageBody';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { useServices } from '@/shared/services/appServices';
+import { useRequiredUpdate } from '../hooks/useRequiredUpdate';
+
+const STORE_NAME = Platform.OS === 'android' ? 'Google Play' : 'App Store';
+
+export function UpdateRequiredScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { browser } = useServices();
+  const update = useRequiredUpdate();
+  const { mutate: openStore, isError } = useMutation({
+    mutationFn: (storeUrl: string) => browser.openUrl(storeUrl),
+  });
+  if (!update) return null;
+
+  const footer = (
+    <>
+      <InlineError message={isError ? t('shell.update.openFailed', { store: STORE_NAME }) : null} />
+      <Button
+        label={t('shell.update.openStore', { store: STORE_NAME })}
+        icon="download"
+        onPress={() => openStore(update.storeUrl)}
+      />
+    </>
+  );
+
+  return (
+    <Page>
+      <PageBody footer={footer}>
+        <View className="-mb-10">
+          <EmptyView
+            icons={['heart', 'sparkles', 'download']}
+            title={t('shell.update.title')}
+            message={t('shell.update.message', { version: update.version })}
+          />
+        </View>
+        <RowGroup>
+          <View className="flex-row items-center gap-3 p-3.5">
+            <IconTile icon="cloud-upload" tone="secondary" />
+            <PhraseText className="flex-1">{t('shell.update.dataKept')}</PhraseText>
+          </View>
+        </RowGroup>
+        <RowGroup>
+          <ContactRow />
+        </RowGroup>
+      </PageBody>
+    </Page>
+  );
+}
