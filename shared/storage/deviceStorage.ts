@@ -51,12 +51,12 @@ export function createDeviceStorage(namespace: string, backend = AsyncStorage): 
   }
 
   async function read<Value>(entry: StorageEntry<Value>): Promise<Value | null> {
-    const { name, schema, recoverySchema } = entry;
+    const { schema, recoverySchema } = entry;
     let json: string | null;
     try {
       json = await backend.getItem(getKey(entry));
     } catch (error) {
-      reportError(error, 'storage.read');
+      reportEntryError(error, 'read', entry);
       if (!recoverySchema) return null;
       keysToBackUp.add(getKey(entry));
       throw new ApiError('storage-failed', `reading failed: ${String(error)}`);
@@ -67,7 +67,7 @@ export function createDeviceStorage(namespace: string, backend = AsyncStorage): 
       return schema.parse(JSON.parse(json));
     } catch {
       // The parser's own error can quote the user's text.
-      reportError(new Error(`the value of entry (${name}) is damaged`), 'storage.read');
+      reportEntryError(new Error('the stored value is damaged'), 'parse', entry);
       if (!recoverySchema) return null;
       keysToBackUp.add(getKey(entry));
       return recoverValue(json, recoverySchema);
@@ -82,7 +82,7 @@ export function createDeviceStorage(namespace: string, backend = AsyncStorage): 
       await Promise.all(entry.migration.sources.map(remove));
     } catch (error) {
       // The sources remain, so the next `read` migrates again.
-      reportError(error, 'storage.migrate');
+      reportEntryError(error, 'migrate', entry);
     }
     return value;
   }
@@ -92,7 +92,7 @@ export function createDeviceStorage(namespace: string, backend = AsyncStorage): 
   }
 
   function writeInBackground<Value>(entry: StorageEntry<Value>, value: Value): void {
-    write(entry, value).catch((error: unknown) => reportError(error, 'storage.write'));
+    write(entry, value).catch((error: unknown) => reportEntryError(error, 'write', entry));
   }
 
   async function remove(entry: StorageEntry<unknown>): Promise<void> {
@@ -139,4 +139,13 @@ function recoverValue<Value>(json: string, recoverySchema: z.ZodType<Value>): Va
     // Nothing is recoverable, and `read` has reported the damage.
     return null;
   }
+}
+
+function reportEntryError(
+  error: unknown,
+  operation: string,
+  { name }: StorageEntry<unknown>,
+): void {
+  // Ids follow the first slash.
+  reportError(error, `storage.${operation}.${name.split('/')[0]}`);
 }

@@ -38,7 +38,7 @@ describe('cancelDiscardedPosts', () => {
 
   test('resolves when the account is suspended', async () => {
     await discardOffline();
-    transport.cancelOrDeletePost.mockRejectedValue(new ApiError('account-suspended', 'refused'));
+    transport.cancelOrDeletePost.mockRejectedValue(new ApiError('account-suspended', 'rejected'));
 
     await expect(cancelDiscardedPosts(outbox, transport)).resolves.toBeUndefined();
   });

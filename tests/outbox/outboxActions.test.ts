@@ -55,7 +55,7 @@ describe('reviseQueuedPost', () => {
     await submitPost();
     await reviseQueuedPost(outbox, 'post', buildLocalContent({ text: 'Edited' }));
 
-    response.reject(new ApiError('invalid-input', 'refused'));
+    response.reject(new ApiError('invalid-input', 'rejected'));
     await advanceTime(2_000);
 
     expect(onPublished).toHaveBeenCalledTimes(1);
@@ -66,7 +66,7 @@ describe('reviseQueuedPost', () => {
     ['queued-post-expired', '2027-03-01T00:00:00.000Z'],
   ])('after %s sends composedAt %s', async (code, composedAt) => {
     jest.setSystemTime(new Date('2027-01-01T00:00:00Z'));
-    transport.publishPost.mockRejectedValueOnce(new ApiError(code, 'refused'));
+    transport.publishPost.mockRejectedValueOnce(new ApiError(code, 'rejected'));
     await submitPost();
     jest.setSystemTime(new Date('2027-03-01T00:00:00Z'));
 

@@ -45,7 +45,7 @@ describe('a truncated value with a recoverySchema', () => {
     await storage.read(NOTE);
 
     expect(onError.mock.calls).toEqual([
-      [new Error('the value of entry (note) is damaged'), 'storage.read'],
+      [new Error('the stored value is damaged'), 'storage.parse.note'],
     ]);
   });
 

@@ -61,14 +61,32 @@ export async function captureOutbox(context: ScenarioContext): Promise<void> {
   await page.route('**/createPost', (route) => route.fulfill({ status: 400, json: { error } }), {
     times: 1,
   });
-  await locateText(page, t('outbox.phases.refused')).waitFor();
-  await capture('outbox-refused');
+  await locateText(page, t('outbox.phases.rejected')).waitFor();
+  await capture('outbox-rejected');
 
   await pressButton(page, t('outbox.retry'));
   await page.getByTestId('queued-post-card').waitFor({ state: 'detached' });
   await capture('outbox-published');
 }
 captureOutbox.changesSharedData = true;
+
+export async function captureDamagedOutbox(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
+  const { uid } = await arrangeThread(server);
+  await page.route('**/uploadPhoto', (route) => route.abort());
+  await openApp('/', uid);
+  await pressButton(page, t('shell.newPost'));
+  await fillPostForm(context);
+  await pressButton(page, t('composer.submit'));
+  await locateText(page, t('outbox.willRetry')).waitFor();
+
+  await page.evaluate((key) => {
+    localStorage.setItem(key, (localStorage.getItem(key) ?? '').slice(0, -60));
+  }, `ichizen/${uid}/outbox/v1`);
+  await page.reload();
+  await locateText(page, t('outbox.phases.rejected')).waitFor();
+  await capture('outbox-damaged');
+}
 
 export async function captureDraft(context: ScenarioContext): Promise<void> {
   const { page, t, server, openApp, capture } = context;

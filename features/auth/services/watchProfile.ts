@@ -1,6 +1,7 @@
 import { USERS, userSchema, type User } from '@/domain/users/user';
 import { userCache } from '@/features/users/services/userRepository';
 import type { Account } from '@/shared/account/account';
+import { reportError } from '@/shared/errors/reportError';
 import { getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
 import { watchWithRetry } from '@/shared/firebase/watchWithRetry';
 import type { AppServices } from '@/shared/services/appServices';
@@ -38,7 +39,7 @@ export function watchProfile(
   function handleServerProfile(user: User | null): void {
     const isDeleted = user ? user.status === 'deleted' : profileStatus === 'present';
     if (isDeleted) {
-      void endSession(services, account);
+      endSession(services, account).catch((error: unknown) => reportError(error, 'endSession'));
     } else if (user) {
       account.storage.writeInBackground(SAVED_PROFILE, user);
       reportProfile(user);

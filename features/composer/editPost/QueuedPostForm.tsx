@@ -27,7 +27,7 @@ export function QueuedPostForm({ post }: { post: QueuedPost }): ReactNode {
       <PostForm
         form={form}
         composedAt={composedAt}
-        status={submission.isError && <InlineError message={t('composer.storageFailed')} />}
+        status={submission.isError && <InlineError message={t('errors.storage-failed')} />}
         submitLabel={t('composer.save')}
         isSubmitting={submission.isPending || submission.isSuccess}
         onSubmit={submission.mutate}

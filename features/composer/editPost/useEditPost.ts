@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { buildEditedPost, hasSameContent } from '@/domain/posts/editing';
 import type { Post } from '@/domain/posts/post';
 import { editPostContract } from '@/domain/posts/postInput';
@@ -6,13 +7,8 @@ import { postCache } from '@/features/posts/services/postRepository';
 import { useAccount } from '@/shared/account/account';
 import { callFunction } from '@/shared/firebase/callFunction';
 import { useServices } from '@/shared/services/appServices';
-import {
-  convertToPostContent,
-  listUnsentFileNames,
-  setPhotoUrl,
-  type LocalContent,
-  type LocalPhoto,
-} from '../outbox/queuedPost';
+import { createPhotoUploader, type LocalPhoto } from '@/shared/services/mediaStore/photoUploader';
+import { convertToPostContent, type LocalContent } from '../outbox/queuedPost';
 
 /** `onPhotoUploaded` receives the photos after each upload, so that a retry can skip those. */
 export function useEditPost(
@@ -21,12 +17,15 @@ export function useEditPost(
 ): UseMutationResult<void, Error, LocalContent> {
   const account = useAccount();
   const { fileStore, mediaStore } = useServices();
+  const [uploader] = useState(() =>
+    createPhotoUploader((fileName) => mediaStore.upload(fileStore.resolveUri(fileName))),
+  );
 
   return useMutation({
     mutationFn: async ({ photos, ...fields }) => {
-      for (const fileName of listUnsentFileNames(photos)) {
-        const { url } = await mediaStore.upload(fileStore.resolveUri(fileName));
-        photos = setPhotoUrl(photos, fileName, url);
+      for (const photo of photos) {
+        const url = await uploader.ensureUploaded(photo);
+        photos = photos.map((other) => (other === photo ? { ...photo, url } : other));
         onPhotoUploaded(photos);
       }
       const content = convertToPostContent({ ...fields, photos });

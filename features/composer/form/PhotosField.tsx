@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { PhotoPicker } from '@/features/photos/components/PhotoPicker';
 import { useAccount } from '@/shared/account/account';
 import { useServices } from '@/shared/services/appServices';
-import type { LocalPhoto } from '../outbox/queuedPost';
+import type { LocalPhoto } from '@/shared/services/mediaStore/photoUploader';
 import type { PostFieldProps } from './postForm';
 
 export function PhotosField({ control }: PostFieldProps): ReactNode {

@@ -6,7 +6,8 @@ import { categorySchema } from '@/domain/posts/categories';
 import { minutesSchema, postContentSchema } from '@/domain/posts/postInput';
 import { parseIntegerInput } from '@/domain/text/typedInput';
 import { getJstDate } from '@/domain/time/calendar';
-import { localPhotoSchema, type LocalContent } from '../outbox/queuedPost';
+import { localPhotoSchema } from '@/shared/services/mediaStore/photoUploader';
+import type { LocalContent } from '../outbox/queuedPost';
 
 const MINUTES_UNIT = /(分間?|min(ute)?s?)$/i;
 

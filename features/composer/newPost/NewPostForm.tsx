@@ -30,7 +30,7 @@ export function NewPostForm({ draftValues }: { draftValues?: PostFormValues }): 
       <PostForm
         form={form}
         composedAt={null}
-        status={submission.isError && <InlineError message={t('composer.storageFailed')} />}
+        status={submission.isError && <InlineError message={t('errors.storage-failed')} />}
         summary={<PointsPreview control={form.control} postId={postId} />}
         submitLabel={t('composer.submit')}
         isSubmitting={submission.isPending || submission.isSuccess}

@@ -15,7 +15,7 @@ import { usePublishedTodayCount } from './usePublishedTodayCount';
 export function PointsPreview({ control, postId }: PostFieldProps & { postId: string }): ReactNode {
   const { t } = useTranslation();
   const publishedCount = usePublishedTodayCount();
-  const queuedPosts = useUnsentPosts().filter((post) => post.id !== postId && !post.refusal);
+  const queuedPosts = useUnsentPosts().filter((post) => post.id !== postId && !post.permanentError);
   const precedingCount = (publishedCount ?? 0) + queuedPosts.length;
   const minutes = typedMinutesSchema.safeParse(useWatch({ control, name: 'minutes' })).data ?? 0;
   const limit = EARNING_POSTS_PER_DAY;

@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { categorySchema } from '@/domain/posts/categories';
 import type { Account } from '@/shared/account/account';
 import type { FileStore } from '@/shared/services/fileStore/fileStore';
 import { postFormValuesSchema, type PostFormValues } from '../form/postForm';
 import { getOutbox } from '../outbox/outboxStore';
 import { listFileNames } from '../outbox/queuedPost';
+import { damagedContentSchema, SAVED_OUTBOX } from '../outbox/savedOutbox';
 
 const draftSchema = z.object({
   /** The id that the post gets if this version of the draft is submitted. */
@@ -12,7 +14,15 @@ const draftSchema = z.object({
 });
 type Draft = z.infer<typeof draftSchema>;
 
-export const SAVED_DRAFT = { name: 'draft', version: 1, schema: draftSchema };
+const recoverySchema: z.ZodType<Draft> = z.object({
+  postId: z.string().catch(''),
+  values: damagedContentSchema.extend({
+    category: categorySchema.nullable().catch(null),
+    minutes: z.string().catch(''),
+  }),
+});
+
+export const SAVED_DRAFT = { name: 'draft', version: 1, schema: draftSchema, recoverySchema };
 
 function isBlank({ category, text, photos, minutes, place }: PostFormValues): boolean {
   return !category && !text && photos.length === 0 && !minutes && !place;
@@ -35,6 +45,11 @@ export async function cleanUpDraftData(account: Account, fileStore: FileStore): 
   ]);
   if (queuedPosts.some((post) => post.id === draft?.postId))
     await account.storage.remove(SAVED_DRAFT);
+
+  // Any file can belong to the unreadable part of a value.
+  for (const entry of [SAVED_OUTBOX, SAVED_DRAFT]) {
+    if (await account.storage.hasUnreadableValue(entry)) return;
+  }
 
   const usedNames = listFileNames([
     ...queuedPosts.flatMap((post) => post.content.photos),

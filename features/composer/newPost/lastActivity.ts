@@ -16,8 +16,8 @@ export type LastActivity = z.infer<typeof lastActivitySchema>;
 
 export const SAVED_LAST_ACTIVITY = { name: 'lastActivity', version: 1, schema: lastActivitySchema };
 
-export function saveLastActivity({ storage }: Account, activity: LastActivity): Promise<void> {
-  return storage.write(SAVED_LAST_ACTIVITY, lastActivitySchema.parse(activity));
+export function saveLastActivity({ storage }: Account, activity: LastActivity): void {
+  storage.writeInBackground(SAVED_LAST_ACTIVITY, lastActivitySchema.parse(activity));
 }
 
 /** Fetches the account's latest post, and updates the copy that serves offline. */
@@ -31,6 +31,7 @@ export async function syncLastActivity(account: Account): Promise<LastActivity |
       limit(1),
     ),
   );
-  await (post ? saveLastActivity(account, post) : account.storage.remove(SAVED_LAST_ACTIVITY));
+  if (post) saveLastActivity(account, post);
+  else await account.storage.remove(SAVED_LAST_ACTIVITY);
   return post ?? null;
 }

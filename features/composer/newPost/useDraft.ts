@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccount } from '@/shared/account/account';
-import { showToast } from '@/shared/components/ui/toastStore';
-import { i18n } from '@/shared/i18n/i18n';
+import { showErrorToast } from '@/shared/components/ui/toastStore';
+import { reportError } from '@/shared/errors/reportError';
 import type { PostFormApi } from '../form/postForm';
 import { enqueuePost } from '../outbox/outboxActions';
 import { getOutbox } from '../outbox/outboxStore';
@@ -18,18 +18,19 @@ export function useDraft(
   const account = useAccount();
   const submission = useMutation({
     mutationFn: async (content: LocalContent) => {
-      await saveLastActivity(account, content);
       await enqueuePost(getOutbox(account), postId, content);
-      await account.storage.remove(SAVED_DRAFT);
+      saveLastActivity(account, content);
+      // The post is queued either way, and cleanUpDraftData removes the draft at the next start.
+      await account.storage
+        .remove(SAVED_DRAFT)
+        .catch((error: unknown) => reportError(error, 'useDraft'));
     },
   });
   const isSubmitted = submission.isPending || submission.isSuccess;
 
   useEffect(() => {
     function saveValues(): void {
-      saveDraft(account, { postId, values: getValues() }).catch(() =>
-        showToast(i18n.t('composer.storageFailed'), 'error'),
-      );
+      saveDraft(account, { postId, values: getValues() }).catch(showErrorToast);
     }
 
     if (isSubmitted) return undefined;

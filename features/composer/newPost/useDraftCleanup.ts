@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useAccount } from '@/shared/account/account';
+import { reportError } from '@/shared/errors/reportError';
 import { useServices } from '@/shared/services/appServices';
 import { cleanUpDraftData } from './draft';
 
@@ -13,6 +14,8 @@ export function useDraftCleanup(): void {
   useEffect(() => {
     if (cleanedAccounts.has(account)) return;
     cleanedAccounts.add(account);
-    void cleanUpDraftData(account, fileStore);
+    cleanUpDraftData(account, fileStore).catch((error: unknown) =>
+      reportError(error, 'cleanUpDraftData'),
+    );
   }, [account, fileStore]);
 }

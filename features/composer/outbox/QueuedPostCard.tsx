@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { ErrorCode } from '@/domain/api/errors';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Tag } from '@/shared/components/ui/Tag';
 import { translateError } from '@/shared/i18n/errorMessages';
-import type { QueuedPost } from './queuedPost';
+import { isDamaged, type QueuedPost } from './queuedPost';
 import { QueuedPostActions } from './QueuedPostActions';
 import { QueuedPostSummary } from './QueuedPostSummary';
 import { UploadProgress } from './UploadProgress';
@@ -14,8 +15,13 @@ import { useUploadStatus } from './useUploadStatus';
 const PHASE_STYLES = {
   waiting: { icon: 'cloud-upload', tone: 'secondary' },
   uploading: { icon: 'arrow-up-circle', tone: 'secondary' },
-  refused: { icon: 'close-circle', tone: 'danger' },
+  rejected: { icon: 'close-circle', tone: 'danger' },
 } as const;
+
+const RETRY_MESSAGE_KEYS: Partial<Record<ErrorCode, 'limitReached' | 'storageFull'>> = {
+  'rate-limited': 'limitReached',
+  'storage-failed': 'storageFull',
+};
 
 export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
   const { t } = useTranslation();
@@ -26,17 +32,17 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
       testID="queued-post-card"
       className="gap-2 rounded-card border border-dashed border-text-muted bg-surface px-3.5 pb-1.5 pt-3.5"
     >
-      <QueuedPostSummary content={post.content} />
+      <QueuedPostSummary post={post} />
       {phase === 'uploading' && <UploadProgress photos={post.content.photos} />}
-      {phase === 'refused' && <InlineError message={translateError(error)} />}
+      {phase === 'rejected' && <InlineError message={translateError(error)} />}
       {phase === 'waiting' && error && (
         <PhraseText variant="caption" color="text-muted">
-          {t(error.code === 'rate-limited' ? 'outbox.limitReached' : 'outbox.willRetry')}
+          {t(`outbox.${RETRY_MESSAGE_KEYS[error.code] ?? 'willRetry'}`)}
         </PhraseText>
       )}
       <View className="min-h-11 flex-row flex-wrap content-center items-center">
         <Tag {...PHASE_STYLES[phase]} label={t(`outbox.phases.${phase}`)} />
-        <QueuedPostActions postId={post.id} canRetry={Boolean(error)} />
+        <QueuedPostActions postId={post.id} canRetry={Boolean(error) && !isDamaged(post)} />
       </View>
     </View>
   );

@@ -6,12 +6,12 @@ import { PostThumbnail } from '@/features/posts/components/PostThumbnail';
 import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useServices } from '@/shared/services/appServices';
-import { listFileNames, type LocalContent } from './queuedPost';
+import { isDamaged, listFileNames, type QueuedPost } from './queuedPost';
 
-export function QueuedPostSummary({ content }: { content: LocalContent }): ReactNode {
+export function QueuedPostSummary({ post }: { post: QueuedPost }): ReactNode {
   const { t, i18n } = useTranslation();
   const { fileStore } = useServices();
-  const { category, text, photos, minutes, place } = content;
+  const { category, text, photos, minutes, place } = post.content;
   const photoUrls = listFileNames(photos).map((fileName) => fileStore.resolveUri(fileName));
 
   return (
@@ -19,15 +19,17 @@ export function QueuedPostSummary({ content }: { content: LocalContent }): React
       <PostThumbnail post={{ category, photoUrls }} size={56} />
       <View className="flex-1">
         <Typography variant="strong" numberOfLines={2}>
-          {text}
+          {text || t('outbox.textUnreadable')}
         </Typography>
-        <DetailLine
-          details={[
-            t(`categories.${category}.short`),
-            t('units.minutes', { count: minutes }),
-            place && formatPlaceName(place, i18n.language),
-          ]}
-        />
+        {!isDamaged(post) && (
+          <DetailLine
+            details={[
+              t(`categories.${category}.short`),
+              t('units.minutes', { count: minutes }),
+              place && formatPlaceName(place, i18n.language),
+            ]}
+          />
+        )}
       </View>
     </View>
   );

@@ -10,7 +10,7 @@ export function enqueuePost(outbox: Outbox, id: string, content: LocalContent): 
     revision: 0,
     wasSubmitted: false,
     isDiscarded: false,
-    refusal: null,
+    permanentError: null,
   };
   return outbox.commitChange(({ posts }) => ({
     posts: posts.some((post) => post.id === id) ? posts : [...posts, newPost],
@@ -26,13 +26,13 @@ export async function reviseQueuedPost(
     content,
     composedAt: needsNewDate(post) ? new Date().toISOString() : post.composedAt,
     revision: post.revision + 1,
-    refusal: null,
+    permanentError: null,
   }));
   setBackoff(outbox, id, undefined);
 }
 
 export async function retryQueuedPost(outbox: Outbox, id: string): Promise<void> {
-  await updateQueuedPost(outbox, id, () => ({ refusal: null }));
+  await updateQueuedPost(outbox, id, () => ({ permanentError: null }));
   setBackoff(outbox, id, undefined);
 }
 

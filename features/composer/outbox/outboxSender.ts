@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { convertToApiError } from '@/shared/firebase/convertToApiError';
+import { createPhotoUploader } from '@/shared/services/mediaStore/photoUploader';
 import { applyTimeout } from '@/shared/time/applyTimeout';
 import { recordFailure, runNextStep, type StepContext } from './outboxSteps';
 import type { QueuedPost } from './queuedPost';
@@ -8,8 +9,15 @@ import type { QueuedPost } from './queuedPost';
 const RESPONSE_TIMEOUT_MS = 150_000;
 
 /** Sends the outbox, oldest post first and one request at a time. Returns a stop function. */
-export function startOutboxSender(options: Omit<StepContext, 'awaitResponse'>): () => void {
-  const { outbox } = options;
+export function startOutboxSender(
+  options: Omit<StepContext, 'uploader' | 'awaitResponse'>,
+): () => void {
+  const { outbox, transport } = options;
+  const context = {
+    ...options,
+    uploader: createPhotoUploader(transport.uploadFile),
+    awaitResponse,
+  };
   let isStopped = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -23,7 +31,7 @@ export function startOutboxSender(options: Omit<StepContext, 'awaitResponse'>): 
     if (sendingId !== null || !onlineManager.isOnline()) return;
 
     const activePosts = posts.filter(
-      (post) => post.id !== pausedId && (post.isDiscarded || !post.refusal),
+      (post) => post.id !== pausedId && (post.isDiscarded || !post.permanentError),
     );
     const duePost = activePosts.find((post) => getRetryAt(post) <= Date.now());
     if (duePost) {
@@ -35,14 +43,14 @@ export function startOutboxSender(options: Omit<StepContext, 'awaitResponse'>): 
   }
 
   async function runStep(post: QueuedPost): Promise<void> {
-    outbox.setState({ sendingId: post.id });
-    try {
-      await runNextStep({ ...options, awaitResponse }, post);
-    } catch (error) {
-      if (!isStopped) await recordFailure(outbox, post, convertToApiError(error));
-    } finally {
-      outbox.setState({ sendingId: null });
+    async function handleError(error: unknown): Promise<void> {
+      if (!isStopped) await recordFailure(context, post, convertToApiError(error));
     }
+
+    outbox.setState({ sendingId: post.id });
+    // The second `catch` receives `storage-failed` if the first error could not be stored.
+    await runNextStep(context, post).catch(handleError).catch(handleError);
+    outbox.setState({ sendingId: null });
   }
 
   async function awaitResponse<Result>(request: Promise<Result>): Promise<Result> {

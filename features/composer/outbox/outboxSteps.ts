@@ -1,4 +1,5 @@
 import type { ApiError } from '@/domain/api/errors';
+import type { PhotoUploader } from '@/shared/services/mediaStore/photoUploader';
 import { setBackoff, updateQueuedPost } from './outboxActions';
 import type { Outbox } from './outboxStore';
 import type { OutboxTransport } from './outboxTransport';
@@ -6,7 +7,6 @@ import {
   convertToPostContent,
   listFileNames,
   listPhotoUrls,
-  listUnsentFileNames,
   setPhotoUrl,
   type QueuedPost,
 } from './queuedPost';
@@ -18,6 +18,7 @@ import { extendBackoff, isTransientError } from './retryPolicy';
 export interface StepContext {
   outbox: Outbox;
   transport: OutboxTransport;
+  uploader: PhotoUploader;
   /** Rejects if `request` hangs, or if the sender stops before it settles. */
   awaitResponse: <Result>(request: Promise<Result>) => Promise<Result>;
   onPublished: (award: { postId: string; pointsAwarded: number }) => void;
@@ -26,12 +27,12 @@ export interface StepContext {
 /** Makes the next request that `post` needs, and stores its result. */
 export function runNextStep(context: StepContext, post: QueuedPost): Promise<void> {
   if (post.isDiscarded) return removeDiscardedPost(context, post);
-  const [fileName] = listUnsentFileNames(post.content.photos);
+  const fileName = post.content.photos.find(({ url }) => url === null)?.fileName;
   return fileName ? uploadPhoto(context, post, fileName) : publishPost(context, post);
 }
 
 export async function recordFailure(
-  outbox: Outbox,
+  { outbox, uploader }: StepContext,
   post: QueuedPost,
   error: ApiError,
 ): Promise<void> {
@@ -40,10 +41,12 @@ export async function recordFailure(
 
   if (code === 'photo-missing') {
     const fileName = post.content.photos.find((photo) => photo.url === values.url)?.fileName;
-    if (fileName) await storePhotoUrl(outbox, post.id, fileName, null);
+    if (!fileName) return;
+    uploader.invalidateUpload(fileName);
+    await storePhotoUrl(outbox, post.id, fileName, null);
   } else if (!isTransientError(error)) {
     await updateQueuedPost(outbox, post.id, ({ revision }) =>
-      revision === post.revision ? { refusal: { code, values } } : {},
+      revision === post.revision ? { permanentError: { code, values } } : {},
     );
   }
 }
@@ -53,7 +56,7 @@ async function uploadPhoto(
   post: QueuedPost,
   fileName: string,
 ): Promise<void> {
-  const { url } = await context.awaitResponse(context.transport.uploadFile(fileName));
+  const url = await context.awaitResponse(context.uploader.ensureUploaded({ fileName, url: null }));
   await storePhotoUrl(context.outbox, post.id, fileName, url);
 }
 

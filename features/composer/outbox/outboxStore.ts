@@ -1,11 +1,9 @@
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { ApiError } from '@/domain/api/errors';
 import { defineAccountValue } from '@/shared/account/account';
 import type { DeviceStorage } from '@/shared/storage/deviceStorage';
-import { queuedPostSchema, type QueuedPost } from './queuedPost';
-
-const SAVED_OUTBOX = { name: 'outbox', version: 1, schema: z.array(queuedPostSchema) };
+import type { QueuedPost } from './queuedPost';
+import { readQueuedPosts, writeQueuedPosts } from './savedOutbox';
 
 export interface Backoff {
   error: ApiError;
@@ -42,15 +40,23 @@ function createOutbox(storage: DeviceStorage): Outbox {
     sendingId: null,
     pausedId: null,
   }));
-  const initialPosts = storage.read(SAVED_OUTBOX).then((posts) => posts ?? []);
-  let lastCommit: Promise<unknown> = initialPosts.then((posts) => store.setState({ posts }));
+  let isLoaded = false;
+  const initialPosts = loadPosts();
+  let lastCommit: Promise<unknown> = Promise.allSettled([initialPosts]);
+
+  async function loadPosts(): Promise<QueuedPost[]> {
+    const posts = await readQueuedPosts(storage);
+    isLoaded = true;
+    store.setState({ posts });
+    return posts;
+  }
 
   function commitChange(buildChange: (state: OutboxState) => StateChange): Promise<void> {
     const commit = lastCommit.then(async () => {
-      // Rejects if the read failed, so that unread posts are never overwritten.
-      await initialPosts;
+      // Repeats a failed read, so that unread posts are never overwritten.
+      if (!isLoaded) await loadPosts();
       const change = buildChange(store.getState());
-      await storage.write(SAVED_OUTBOX, change.posts);
+      await writeQueuedPosts(storage, change.posts);
       store.setState(change);
     });
     lastCommit = Promise.allSettled([commit]);

@@ -2,13 +2,7 @@ import { z } from 'zod';
 import { errorDetailsSchema } from '@/domain/api/errors';
 import { postSchema } from '@/domain/posts/post';
 import type { PostContent } from '@/domain/posts/postInput';
-
-/** A file in the file store, with its `url` once uploaded, or a photo of a published post. */
-export const localPhotoSchema = z.union([
-  z.object({ fileName: z.string(), url: z.string().nullable() }),
-  z.object({ fileName: z.null(), url: z.string() }),
-]);
-export type LocalPhoto = z.infer<typeof localPhotoSchema>;
+import { localPhotoSchema, type LocalPhoto } from '@/shared/services/mediaStore/photoUploader';
 
 // The stored schemas check shapes and no limits, so that a stricter limit never drops a post.
 
@@ -29,17 +23,13 @@ export const queuedPostSchema = z.object({
   wasSubmitted: z.boolean(),
   /** Hidden from the user, and kept until the server holds nothing of it. */
   isDiscarded: z.boolean(),
-  /** Why the server rejected it. It then waits for an edit, a retry or a discard. */
-  refusal: errorDetailsSchema.nullable().catch(null),
+  /** Why it cannot be sent as it is. It then waits for an edit, a retry or a discard. */
+  permanentError: errorDetailsSchema.nullable().catch(null),
 });
 export type QueuedPost = z.infer<typeof queuedPostSchema>;
 
 export function listFileNames(photos: LocalPhoto[]): string[] {
   return photos.flatMap((photo) => photo.fileName ?? []);
-}
-
-export function listUnsentFileNames(photos: LocalPhoto[]): string[] {
-  return listFileNames(photos.filter((photo) => photo.url === null));
 }
 
 export function listPhotoUrls(photos: LocalPhoto[]): string[] {
@@ -60,6 +50,14 @@ export function convertToPostContent({ photos, ...fields }: LocalContent): PostC
 }
 
 /** Such a rejection proves that the post is unpublished, so an edit may start a new date window. */
-export function needsNewDate({ refusal }: QueuedPost): boolean {
-  return refusal?.code === 'queued-post-expired' || refusal?.code === 'activity-date-out-of-range';
+export function needsNewDate({ permanentError }: QueuedPost): boolean {
+  return (
+    permanentError?.code === 'queued-post-expired' ||
+    permanentError?.code === 'activity-date-out-of-range'
+  );
+}
+
+/** Its unreadable fields hold defaults, which the user has not checked yet. */
+export function isDamaged({ permanentError }: QueuedPost): boolean {
+  return permanentError?.code === 'queued-post-damaged';
 }

@@ -12,6 +12,7 @@ const TRANSIENT_ERROR_CODES: ErrorCode[] = [
   'provider-unavailable',
   'unauthenticated',
   'photo-missing',
+  'storage-failed',
 ];
 
 /** Any other error is a rejection, which the same request would meet again. */

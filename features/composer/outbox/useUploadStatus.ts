@@ -6,18 +6,22 @@ import { getOutbox } from './outboxStore';
 import type { QueuedPost } from './queuedPost';
 
 interface UploadStatus {
-  phase: 'waiting' | 'uploading' | 'refused';
+  phase: 'waiting' | 'uploading' | 'rejected';
   /** Why the last request failed, while the user can retry it. */
   error?: ApiError;
 }
 
-export function useUploadStatus({ id, refusal }: QueuedPost): UploadStatus {
+export function useUploadStatus({ id, permanentError }: QueuedPost): UploadStatus {
   const { sendingId, backoffs } = useStore(getOutbox(useAccount()));
   const isOnline = useIsOnline();
 
-  if (refusal) {
-    const error = new ApiError(refusal.code, `postId (${id}) was refused`, refusal.values);
-    return { phase: 'refused', error };
+  if (permanentError) {
+    const error = new ApiError(
+      permanentError.code,
+      `postId (${id}) was rejected`,
+      permanentError.values,
+    );
+    return { phase: 'rejected', error };
   }
   if (!isOnline) return { phase: 'waiting' };
 

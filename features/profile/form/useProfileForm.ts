@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { profileInputSchema, type ProfileInput } from '@/domain/users/profile';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { useServices } from '@/shared/services/appServices';
+import { createPhotoUploader } from '@/shared/services/mediaStore/photoUploader';
 
 interface ProfileFormOptions {
   storedProfile: ProfileInput;
@@ -29,15 +30,11 @@ export function useProfileForm(options: ProfileFormOptions): ProfileForm {
     resolver: zodResolver(profileInputSchema),
     defaultValues: storedProfile,
   });
-  // Lets a second attempt, such as after a rejected name, skip the upload.
-  const uploadRef = useRef({ formValue: storedProfile.avatarUrl, url: storedProfile.avatarUrl });
+  const [uploader] = useState(() => createPhotoUploader((uri) => mediaStore.upload(uri)));
 
   async function uploadAvatar(formValue: string | null): Promise<string | null> {
-    if (formValue === null) return null;
-    if (formValue !== uploadRef.current.formValue) {
-      uploadRef.current = { formValue, url: (await mediaStore.upload(formValue)).url };
-    }
-    return uploadRef.current.url;
+    if (formValue === null || formValue === formState.defaultValues?.avatarUrl) return formValue;
+    return uploader.ensureUploaded({ fileName: formValue, url: null });
   }
 
   const { mutate, error, isPending, isSuccess } = useMutation({

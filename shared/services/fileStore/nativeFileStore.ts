@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { ApiError } from '@/domain/api/errors';
 import type { FileStore } from './fileStore';
 
 const ROOT_DIRECTORY = 'photos';
@@ -7,8 +8,12 @@ const ROOT_DIRECTORY = 'photos';
 export const NATIVE_FILE_STORE: FileStore = {
   async save(uid, sourceUri) {
     const name = `${uid}/${randomUUID()}.jpg`;
-    getAccountDirectory(uid).create({ idempotent: true, intermediates: true });
-    await new File(sourceUri).copy(getFile(name));
+    try {
+      getAccountDirectory(uid).create({ idempotent: true, intermediates: true });
+      await new File(sourceUri).copy(getFile(name));
+    } catch (error) {
+      throw new ApiError('storage-failed', `copying the photo failed: ${String(error)}`);
+    }
     return name;
   },
   list(uid) {

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { idSchema } from '@/domain/documents';
+import { placeSchema } from '@/domain/places/place';
+import { categorySchema } from '@/domain/posts/categories';
+import { getJstDate } from '@/domain/time/calendar';
+import { buildFilteredArraySchema } from '@/shared/storage/buildFilteredArraySchema';
+import type { DeviceStorage, StorageEntry } from '@/shared/storage/deviceStorage';
+import { queuedPostSchema, type QueuedPost } from './queuedPost';
+
+/** `permanentError` is stored as `refusal`. */
+const savedPostSchema = queuedPostSchema
+  .omit({ permanentError: true })
+  .extend({ refusal: queuedPostSchema.shape.permanentError });
+type SavedPost = z.infer<typeof savedPostSchema>;
+
+/** Any `url` proves that the `fileName` before it is complete. The URL itself may be truncated. */
+const damagedPhotoSchema = z
+  .object({ fileName: z.string(), url: z.json() })
+  .transform(({ fileName }) => ({ fileName, url: null }));
+
+/** Keeps each readable field, and gives the others a default. */
+export const damagedContentSchema = z.object({
+  category: categorySchema.catch('community'),
+  text: z.string().catch(''),
+  photos: buildFilteredArraySchema(damagedPhotoSchema),
+  minutes: z.int().catch(0),
+  place: placeSchema.nullable().catch(null),
+  activityDate: z.iso.date().catch(() => getJstDate(new Date())),
+});
+
+/** A damaged post is not sent until the user has checked it in the editor. */
+const damagedPostSchema = z
+  .object({
+    id: idSchema.catch(() => `recovered-${Date.now()}-${Math.random().toString(36).slice(2)}`),
+    content: damagedContentSchema.catch(() => damagedContentSchema.parse({})),
+    composedAt: z.iso.datetime().catch(() => new Date().toISOString()),
+    revision: z.int().catch(0),
+    wasSubmitted: z.boolean().catch(true),
+    isDiscarded: z.boolean().catch(false),
+  })
+  .transform((post): SavedPost => ({
+    ...post,
+    refusal: { code: 'queued-post-damaged', values: {} },
+  }));
+
+export const SAVED_OUTBOX: StorageEntry<SavedPost[]> = {
+  name: 'outbox',
+  version: 1,
+  schema: z.array(savedPostSchema),
+  recoverySchema: buildFilteredArraySchema(savedPostSchema.or(damagedPostSchema)),
+};
+
+export async function readQueuedPosts(storage: DeviceStorage): Promise<QueuedPost[]> {
+  const posts = (await storage.read(SAVED_OUTBOX)) ?? [];
+  return posts.map(({ refusal, ...post }) => ({ ...post, permanentError: refusal }));
+}
+
+export function writeQueuedPosts(storage: DeviceStorage, posts: QueuedPost[]): Promise<void> {
+  return storage.write(
+    SAVED_OUTBOX,
+    posts.map(({ permanentError, ...post }) => ({ ...post, refusal: permanentError })),
+  );
+}
