@@ -93,10 +93,10 @@ test('the sign-out warning counts waiting and rejected posts, but no discarded o
   await screen.findByLabelText('Rank C, 0 points');
   await quitApp();
   const outbox = getOutbox(createAccount(linkedUser.id));
-  for (const id of ['waiting', 'refused', 'discarded'])
+  for (const id of ['waiting', 'rejected', 'discarded'])
     await enqueuePost(outbox, id, buildLocalContent());
-  await updateQueuedPost(outbox, 'refused', () => ({
-    refusal: { code: 'photo-invalid', values: {} },
+  await updateQueuedPost(outbox, 'rejected', () => ({
+    permanentError: { code: 'photo-invalid', values: {} },
   }));
   await discardQueuedPost(outbox, 'discarded');
   await setAirplaneMode(true);
