@@ -13,11 +13,15 @@ const REVERSED_RANKING_ORDER = RANKING_ORDER.map(([field, direction]) => [
 
 /** The queries that readQueries cannot read, because a collection or a clause is computed. */
 const COMPUTED_QUERIES = {
-  'rankingRepository.ts#fetchScorePage': buildRankingQueries(RANKING_ORDER),
+  'rankingRepository.ts#buildScoresQuery': buildRankingQueries(RANKING_ORDER),
+  'rankingRepository.ts#fetchChangedScores': buildRankingQueries([
+    ['reachedAt', '>'],
+    ...RANKING_ORDER,
+  ]),
   'getOwnPosition.ts#buildRankingQuery': buildRankingQueries(RANKING_ORDER),
   // limitToLast runs the query in reverse.
   'getOwnPosition.ts#getOwnPosition': buildRankingQueries(REVERSED_RANKING_ORDER),
-  'walletHistory.ts#buildOwnRecordsQuery': [
+  'walletRepository.ts#buildOwnRecordsQuery': [
     buildOwnRecordsQuery('payouts', 'userId'),
     buildOwnRecordsQuery('purchases', 'userId'),
     buildOwnRecordsQuery('tips', 'fromId'),

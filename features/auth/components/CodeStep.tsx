@@ -1,15 +1,21 @@
 import { useMutation } from '@tanstack/react-query';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ApiError } from '@/domain/api/errors';
-import { CODE_LENGTH, codeSchema, normalizeCode } from '@/domain/auth/emailCode';
+import {
+  CODE_LENGTH,
+  codeSchema,
+  normalizeCode,
+  RESEND_INTERVAL_SECONDS,
+} from '@/domain/auth/emailCode';
 import { Button } from '@/shared/components/ui/Button';
 import { IconHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { translateError, translateIssue } from '@/shared/i18n/errorMessages';
-import { useResendCountdown } from '../hooks/useResendCountdown';
+import { useNow } from '@/shared/time/useNow';
 import type { PendingCode } from '../services/pendingCode';
 import { CodeField } from './CodeField';
 
@@ -107,4 +113,10 @@ function ResendButton({ sentAt, onResend }: Pick<CodeStepProps, 'sentAt' | 'onRe
       />
     </>
   );
+}
+
+/** Returns the seconds until a code that was sent at `sentAt` can be replaced. */
+function useResendCountdown(sentAt: Date): number {
+  const elapsedSeconds = Math.max(0, differenceInSeconds(useNow(1_000), sentAt));
+  return Math.max(0, RESEND_INTERVAL_SECONDS - elapsedSeconds);
 }

@@ -1,9 +1,7 @@
-import { signInWithCustomToken } from 'firebase/auth';
 import { createContext, use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requestLinkCodeContract, verifyLinkCodeContract } from '@/domain/auth/emailCode';
 import { useAccount } from '@/shared/account/account';
-import { callFunction } from '@/shared/firebase/callFunction';
+import { useEmailCodeRequests } from '../hooks/useEmailCodeRequests';
 import { EmailCodeFlow } from './EmailCodeFlow';
 
 interface TakenAddress {
@@ -24,7 +22,8 @@ export const TakenAddressContext = createContext<(props: TakenAddressProps) => R
 /** Links an address to the current account. Success shows as the live profile's `emailVerified`. */
 export function LinkEmailFlow(): ReactNode {
   const { t } = useTranslation();
-  const { firebase, storage } = useAccount();
+  const { storage } = useAccount();
+  const requests = useEmailCodeRequests();
   const renderTakenAddress = use(TakenAddressContext);
   const [takenAddress, setTakenAddress] = useState<TakenAddress | null>(null);
 
@@ -35,12 +34,12 @@ export function LinkEmailFlow(): ReactNode {
     <EmailCodeFlow
       storage={storage}
       addressMessage={t('auth.linkMessage')}
-      requestCode={(request) => callFunction(firebase, requestLinkCodeContract, request)}
-      verifyCode={(attempt) => callFunction(firebase, verifyLinkCodeContract, attempt)}
+      requestCode={requests.requestLinkCode}
+      verifyCode={requests.verifyLinkCode}
       onVerified={async ({ status, customToken }, email) => {
         if (status === 'taken') return setTakenAddress({ email, customToken });
         // A change of address can revoke the refresh token, so the same uid signs in again.
-        await signInWithCustomToken(firebase.auth, customToken);
+        await requests.signIn(customToken);
       }}
     />
   );

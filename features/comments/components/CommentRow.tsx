@@ -1,20 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import type { Comment } from '@/domain/comments/comment';
+import { getHiddenNotice } from '@/features/posts/services/hiddenNotice';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { useAccount } from '@/shared/account/account';
 import { Avatar } from '@/shared/components/ui/Avatar';
+import { Banner } from '@/shared/components/ui/Banner';
 import { Typography } from '@/shared/components/ui/Typography';
 import { UserName } from '@/shared/components/ui/UserName';
 import { formatAge } from '@/shared/i18n/format';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useNow } from '@/shared/time/useNow';
-import { usePendingComment } from '../hooks/usePendingComment';
+import { getPendingCommentStore, type PendingComment } from '../services/pendingComments';
 import { CommentActions } from './CommentActions';
 import { CommentText } from './CommentText';
 import { FailedCommentNotice } from './FailedCommentNotice';
-import { HiddenCommentNotice } from './HiddenCommentNotice';
 
 interface CommentRowProps {
   comment: Comment;
@@ -80,5 +83,24 @@ export function CommentRow({
         </View>
       </View>
     </View>
+  );
+}
+
+function HiddenCommentNotice({ comment }: { comment: Comment }): ReactNode {
+  const { t } = useTranslation();
+  const { name, icon, tone } = getHiddenNotice(comment);
+  return (
+    <Banner
+      icon={icon}
+      tone={tone}
+      title={t(`posts.${name}.title`)}
+      message={t('comments.hidden')}
+    />
+  );
+}
+
+function usePendingComment(commentId: string): PendingComment | undefined {
+  return useStore(getPendingCommentStore(useAccount()), ({ entries }) =>
+    entries.find(({ comment }) => comment.id === commentId),
   );
 }

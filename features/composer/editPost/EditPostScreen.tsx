@@ -1,10 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PostDetailPlaceholder } from '@/features/posts/components/PostDetailPlaceholder';
+import { useLivePost } from '@/features/posts/hooks/useLivePost';
+import { useAccount } from '@/shared/account/account';
 import { Page } from '@/shared/components/ui/Page';
+import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { useUnsentPosts } from '../outbox/useUnsentPosts';
-import { PublishedPostEditor } from './PublishedPostEditor';
+import { PublishedPostForm } from './PublishedPostForm';
 import { QueuedPostForm } from './QueuedPostForm';
 
 /** Edits the user's own post, whether it is published or waits in the outbox. */
@@ -18,5 +22,17 @@ export function EditPostScreen(): ReactNode {
       <PageHeader title={t('composer.editTitle')} exit="close" />
       {queuedPost ? <QueuedPostForm post={queuedPost} /> : <PublishedPostEditor postId={postId} />}
     </Page>
+  );
+}
+
+function PublishedPostEditor({ postId }: { postId: string }): ReactNode {
+  const { uid } = useAccount();
+  const { data: post, error, retry } = useLivePost(postId);
+
+  if (post?.authorId === uid) return <PublishedPostForm post={post} />;
+  return (
+    <PageBody>
+      <PostDetailPlaceholder isUnavailable={post !== undefined} error={error} onRetry={retry} />
+    </PageBody>
   );
 }

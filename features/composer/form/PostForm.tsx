@@ -1,8 +1,9 @@
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
-import type { FieldErrors } from 'react-hook-form';
+import { useController, type FieldErrors } from 'react-hook-form';
 import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
+import { PlaceRow } from '@/features/places/components/PlaceRow';
 import { Button } from '@/shared/components/ui/Button';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
@@ -12,8 +13,7 @@ import { DateField } from './DateField';
 import { DescriptionField } from './DescriptionField';
 import { MinutesField } from './MinutesField';
 import { PhotosField } from './PhotosField';
-import { PlaceField } from './PlaceField';
-import type { PostFormApi, PostFormValues } from './postForm';
+import type { PostFieldProps, PostFormApi, PostFormValues } from './postForm';
 
 /** The fields that can be invalid, from top to bottom. */
 const VALIDATED_FIELDS = ['category', 'text', 'minutes', 'activityDate'] as const;
@@ -95,4 +95,9 @@ export function PostForm(props: PostFormProps): ReactNode {
       </View>
     </PageBody>
   );
+}
+
+function PlaceField({ control }: PostFieldProps): ReactNode {
+  const { field } = useController({ control, name: 'place' });
+  return <PlaceRow place={field.value} onChange={field.onChange} />;
 }

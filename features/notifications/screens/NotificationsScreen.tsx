@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Notification } from '@/domain/notifications/notification';
 import { getJstDate, shiftDate } from '@/domain/time/calendar';
+import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
+import { useAccount } from '@/shared/account/account';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
@@ -10,11 +12,13 @@ import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowList } from '@/shared/components/ui/RowList';
 import { formatDay } from '@/shared/i18n/format';
+import { useLivePages, useVisibleItems, type PagedItems } from '@/shared/query/pagedItems';
 import { useNow } from '@/shared/time/useNow';
 import { MarkAllReadButton } from '../components/MarkAllReadButton';
 import { NotificationRow } from '../components/NotificationRow';
-import { useNotifications } from '../hooks/useNotifications';
 import { useUnreadCount } from '../hooks/useUnreadCount';
+import { buildNotificationPagesQuery } from '../services/notificationRepository';
+import { omitBlockedActors } from '../services/omitBlockedActors';
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -56,4 +60,9 @@ export function NotificationsScreen(): ReactNode {
       />
     </Page>
   );
+}
+
+function useNotifications(): PagedItems<Notification> {
+  const pages = useLivePages(buildNotificationPagesQuery(useAccount()));
+  return useVisibleItems(pages, omitBlockedActors(pages.items ?? [], useBlockedUserIds()));
 }

@@ -1,18 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { requestPayoutContract } from '@/domain/money/payout';
-import { useAccount } from '@/shared/account/account';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
-import { callFunction } from '@/shared/firebase/callFunction';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { FeeBreakdown } from './FeeBreakdown';
+import { useRequestPayout } from './useRequestPayout';
 
 /** "Request cash-out", with the sheet that shows the fee and asks for confirmation. */
 export function CashOutButton({
@@ -23,13 +20,11 @@ export function CashOutButton({
   isDisabled: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const { firebase } = useAccount();
   const [isConfirming, setIsConfirming] = useState(false);
   // Fixed when the sheet opens: a retry reuses the id, and a new tip does not change the points.
   const [request, setRequest] = useState({ id: '', points: 0 });
 
-  const { mutate, reset, error, isPending } = useMutation({
-    mutationFn: () => callFunction(firebase, requestPayoutContract, request),
+  const { mutate, reset, error, isPending } = useRequestPayout(request, {
     onSuccess: ({ yenAmount }) => {
       closeSheet();
       showToast(t('earnings.payoutTitles.requested', { yen: yenAmount }));

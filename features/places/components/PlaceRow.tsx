@@ -1,12 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 import { formatPlaceName, type Place } from '@/domain/places/place';
+import { placeInputSchema } from '@/domain/places/placeInput';
+import { measureText } from '@/domain/text/userText';
 import { FullScreenModal } from '@/shared/components/ui/FullScreenModal';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { translateIssue } from '@/shared/i18n/errorMessages';
 import { useRecentPlaces } from '../hooks/useRecentPlaces';
 import { PlacePickerScreen } from '../screens/PlacePickerScreen';
-import { parseEditedPlace } from '../services/parseEditedPlace';
 
 interface PlaceRowProps {
   place: Place | null;
@@ -57,4 +59,11 @@ export function PlaceRow({ place, onChange }: PlaceRowProps): ReactNode {
       </FullScreenModal>
     </>
   );
+}
+
+/** Parses the picker's state. A blank label is no label, and with no landmark it is no place. */
+function parseEditedPlace(place: Place | null): z.ZodSafeParseResult<Place | null> {
+  const hasLabel = measureText(place?.label ?? '') > 0;
+  const placeWithoutLabel = place?.landmark ? { ...place, label: null } : null;
+  return placeInputSchema.nullable().safeParse(hasLabel ? place : placeWithoutLabel);
 }

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { TipButton } from '@/features/payments/tips/TipButton';
 import { PostActions } from '@/features/posts/components/PostActions';
 import { PostBody } from '@/features/posts/components/PostBody';
 import { PostHeader } from '@/features/posts/components/PostHeader';
+import { getHiddenNotice } from '@/features/posts/services/hiddenNotice';
+import { Banner } from '@/shared/components/ui/Banner';
 import { Card } from '@/shared/components/ui/Card';
-import { PostStatusBanner } from './PostStatusBanner';
+import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 
 /** The whole post under its status banner. It has no gutter, so that a list can use it as a header. */
 export function PostDetailCard({
@@ -30,4 +33,17 @@ export function PostDetailCard({
       </Card>
     </View>
   );
+}
+
+/** Tells the author why others cannot see the post, or anyone that it may be out of date. */
+function PostStatusBanner({ post }: { post: Post }): ReactNode {
+  const { t } = useTranslation();
+
+  if (post.status === 'hidden') {
+    const { name, ...style } = getHiddenNotice(post);
+    return (
+      <Banner {...style} title={t(`posts.${name}.title`)} message={t(`posts.${name}.message`)} />
+    );
+  }
+  return <OfflineBanner />;
 }

@@ -1,6 +1,8 @@
+import { createURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Share } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { useSafetyActions } from '@/features/safety/hooks/useSafetyActions';
 import { useAccount } from '@/shared/account/account';
@@ -8,7 +10,7 @@ import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
-import { sharePostLink } from '../services/sharePostLink';
+import { i18n } from '@/shared/i18n/i18n';
 import { ActivityShareSheet } from './ActivityShareSheet';
 
 interface PostMenuProps {
@@ -76,4 +78,10 @@ export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
       {safety.overlays}
     </>
   );
+}
+
+async function sharePostLink(post: Post): Promise<void> {
+  const category = i18n.t(`categories.${post.category}.full`);
+  const url = createURL(`post/${post.id}`);
+  await Share.share({ message: i18n.t('posts.linkMessage', { category, url }) });
 }

@@ -1,8 +1,12 @@
 import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
+import { Icon } from '@/shared/components/ui/Icon';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { Typography } from '@/shared/components/ui/Typography';
+import { formatNumber } from '@/shared/i18n/format';
 import { LikeButton } from '../likes/LikeButton';
-import { CommentButton } from './CommentButton';
 
 export interface PostActionsProps {
   post: Post;
@@ -21,5 +25,19 @@ export function PostActions({ post, TipButton, onComment }: PostActionsProps): R
       </View>
       <TipButton post={post} />
     </View>
+  );
+}
+
+function CommentButton({ post, onPress }: { post: Post; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t('comments.button', { count: post.commentCount })}
+      onPress={onPress}
+      className="min-h-11 min-w-14 flex-row items-center gap-1.5"
+    >
+      <Icon name="chatbubble-outline" size={23} />
+      <Typography variant="strong">{formatNumber(post.commentCount)}</Typography>
+    </Touchable>
   );
 }

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/shared/account/account';
 import { Icon } from '@/shared/components/ui/Icon';
@@ -16,8 +18,9 @@ import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
 import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
-import { toggleLike } from './toggleLike';
-import { useLikeState } from './useLikeState';
+import { useCachedPost } from '../hooks/useCachedPost';
+import { likeCache } from './likeRepository';
+import { getPendingLikes, toggleLike, type LikeState } from './toggleLike';
 
 export function LikeButton({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
@@ -56,4 +59,13 @@ export function LikeButton({ post }: { post: Post }): ReactNode {
       <Typography variant="strong">{formatNumber(likeCount)}</Typography>
     </Touchable>
   );
+}
+
+function useLikeState(post: Post): LikeState {
+  const account = useAccount();
+  const pendingState = useStore(getPendingLikes(account), (states) => states[post.id]);
+  const { data: isLiked = false } = useQuery(likeCache.buildQuery(account, post.id));
+  // The list passes a new `post` one tick after the pending state ends.
+  const { likeCount } = useCachedPost(post.id) ?? post;
+  return pendingState ?? { isLiked, likeCount };
 }

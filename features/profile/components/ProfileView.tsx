@@ -5,8 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { User } from '@/domain/users/user';
 import { ActivityRow } from '@/features/history/components/ActivityRow';
 import { usePostListeners } from '@/features/posts/feed/usePostListeners';
+import { PostActivityButton } from '@/features/progress/points/PostActivityButton';
 import { useStatistics } from '@/features/users/hooks/useStatistics';
+import { useAccount } from '@/shared/account/account';
 import { BrandBackdrop } from '@/shared/components/brand/BrandBackdrop';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { LightStatusBar } from '@/shared/components/ui/LightStatusBar';
 import { RowList } from '@/shared/components/ui/RowList';
 import { Typography } from '@/shared/components/ui/Typography';
@@ -14,7 +17,6 @@ import { formatDate } from '@/shared/i18n/format';
 import { goBack } from '@/shared/navigation/goBack';
 import { useRecentPosts } from '../hooks/useRecentPosts';
 import { HeaderButton } from './HeaderButton';
-import { NoActivitiesView } from './NoActivitiesView';
 import { ProfileHeader } from './ProfileHeader';
 import { StatisticsCards } from './StatisticsCards';
 
@@ -98,5 +100,19 @@ export function ProfileView({
         emptyView={<NoActivitiesView userId={user.id} />}
       />
     </View>
+  );
+}
+
+function NoActivitiesView({ userId }: { userId: string }): ReactNode {
+  const { t } = useTranslation();
+  const isOwnProfile = useAccount().uid === userId;
+  return (
+    <EmptyView
+      icons={['heart', 'sparkles', 'leaf']}
+      title={t('profile.noActivitiesTitle')}
+      message={t(isOwnProfile ? 'profile.noOwnActivities' : 'profile.noMemberActivities')}
+    >
+      {isOwnProfile && <PostActivityButton />}
+    </EmptyView>
   );
 }

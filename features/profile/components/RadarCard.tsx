@@ -1,15 +1,18 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { LikeHistogram } from '@/domain/users/likeHistogram';
 import { calculateRadarScores } from '@/domain/users/radar';
 import type { Statistics } from '@/domain/users/statistics';
+import { useAccount } from '@/shared/account/account';
 import { Card } from '@/shared/components/ui/Card';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useNow } from '@/shared/time/useNow';
-import { useLikeHistogram } from '../hooks/useLikeHistogram';
+import { fetchLikeHistogram } from '../services/profileRepository';
 import { RadarChart } from './RadarChart';
 import { RadarSheet } from './RadarSheet';
 import { RadarSkeletonBlock } from './StatisticsSkeleton';
@@ -54,4 +57,15 @@ export function RadarCard({ statistics }: { statistics: Statistics }): ReactNode
       />
     </Card>
   );
+}
+
+const STALE_TIME_MS = 60 * 60_000;
+
+function useLikeHistogram(): UseQueryResult<LikeHistogram> {
+  const { firebase } = useAccount();
+  return useQuery({
+    queryKey: ['likeHistogram'],
+    queryFn: () => fetchLikeHistogram(firebase),
+    staleTime: STALE_TIME_MS,
+  });
 }

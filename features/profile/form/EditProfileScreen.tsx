@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { updateProfileContract } from '@/domain/users/profile';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Button } from '@/shared/components/ui/Button';
@@ -10,10 +9,10 @@ import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { showToast } from '@/shared/components/ui/toastStore';
-import { callFunction } from '@/shared/firebase/callFunction';
 import { goBack } from '@/shared/navigation/goBack';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
 import { useServices } from '@/shared/services/appServices';
+import { updateProfile } from '../services/profileRepository';
 import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';
 
@@ -24,7 +23,7 @@ export function EditProfileScreen(): ReactNode {
   const { displayName, prefecture, avatarUrl } = useCurrentUser();
   const form = useProfileForm({
     storedProfile: { displayName, prefecture, avatarUrl },
-    saveProfile: (input) => callFunction(firebase, updateProfileContract, input),
+    saveProfile: (input) => updateProfile(firebase, input),
     onSaved: () => {
       showToast(t('profileForm.saved'));
       goBack();

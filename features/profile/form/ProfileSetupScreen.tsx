@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createProfileContract } from '@/domain/users/profile';
 import { LeaveSetupButton } from '@/features/auth/components/LeaveSetupButton';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { Button } from '@/shared/components/ui/Button';
@@ -10,8 +9,8 @@ import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
-import { callFunction } from '@/shared/firebase/callFunction';
 import { useServices } from '@/shared/services/appServices';
+import { createProfile } from '../services/profileRepository';
 import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';
 
@@ -22,7 +21,7 @@ export function ProfileSetupScreen(): ReactNode {
   // After a success, the profile listener replaces this screen.
   const { control, isSaving, errorMessage, submitForm } = useProfileForm({
     storedProfile: { displayName: '', prefecture: null, avatarUrl: null },
-    saveProfile: (input) => callFunction(firebase, createProfileContract, input),
+    saveProfile: (input) => createProfile(firebase, input),
   });
 
   const footer = (
