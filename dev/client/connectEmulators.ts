@@ -11,9 +11,13 @@ const APP_CHECK_TOKEN = 'eyJhbGciOiJub25lIn0.eyJzdWIiOiJpY2hpemVuLWRldiJ9.';
 const TOKEN_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
 /** Connects to the emulators of the stack that serves the app at `appUrl`. */
-export function connectEmulators(appUrl: URL, persistence: Persistence): FirebaseClients {
+export function connectEmulators(
+  appUrl: URL,
+  persistence: Persistence,
+  projectId = getEndpoints(Number(appUrl.port)).projectId,
+): FirebaseClients {
   const { hostname } = appUrl;
-  const { projectId, ports } = getEndpoints(Number(appUrl.port));
+  const { ports } = getEndpoints(Number(appUrl.port));
   const app = initializeApp({ projectId, apiKey: 'dev', appId: 'dev' });
   const provider = new CustomProvider({
     getToken: () =>

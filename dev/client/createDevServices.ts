@@ -13,6 +13,8 @@ interface DevServiceOptions {
   appUrl: URL;
   persistence: Persistence;
   deviceServices: DeviceServices;
+  /** Defaults to the project of the stack that serves `appUrl`. */
+  projectId?: string;
 }
 
 /** Builds the app's services for a phone, the browser preview or a screen test. */
@@ -20,9 +22,10 @@ export function createDevServices({
   appUrl,
   persistence,
   deviceServices,
+  projectId = getEndpoints(Number(appUrl.port)).projectId,
 }: DevServiceOptions): AppServices {
-  const firebase = connectEmulators(appUrl, persistence);
-  const { projectId, ports } = getEndpoints(Number(appUrl.port));
+  const firebase = connectEmulators(appUrl, persistence, projectId);
+  const { ports } = getEndpoints(Number(appUrl.port));
   const functionsUrl = `http://${appUrl.hostname}:${ports.functions}/${projectId}/${FUNCTIONS_REGION}`;
   return {
     ...deviceServices,

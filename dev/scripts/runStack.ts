@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import type { Endpoints } from '../endpoints';
 import { startLocalServers } from '../server/startLocalServers';
 import { getStackEndpoints, type StackName } from '../stacks';
 import { checkPrerequisites } from './prerequisites';
@@ -8,6 +9,8 @@ import { startEmulators, type EmulatorOptions } from './startEmulators';
 interface StackOptions extends EmulatorOptions {
   stackName: StackName;
   host?: string;
+  /** Starts a further server in this process, on one of the stack's ports. */
+  startServer?: (endpoints: Endpoints) => Promise<void>;
   /** A program and its arguments. The stack stops when it exits. */
   command: [string, ...string[]];
 }
@@ -22,12 +25,14 @@ export async function runStack({
   stackName,
   command,
   host = '127.0.0.1',
+  startServer,
   ...options
 }: StackOptions): Promise<void> {
   const endpoints = getStackEndpoints(stackName);
   await checkPrerequisites(endpoints);
 
   const stopLocalServers = await startLocalServers(endpoints, host);
+  await startServer?.(endpoints);
   console.log('Starting the Firebase emulators…');
   const stopEmulators = await startEmulators(endpoints, host, options);
   const exitCode = await runCommand(command, endpoints.projectId).finally(stopEmulators);

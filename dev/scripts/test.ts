@@ -1,23 +1,18 @@
+import { startFunctionsHost } from '../functionsHost/startFunctionsHost';
 import { runStack } from './runStack';
 
-// Screen tests share the Functions emulator's one database, so they run one file at a time.
-// concurrently replaces {@} with the arguments after `--`.
-const JEST_COMMANDS = [
-  'jest {@} --maxWorkers=50% --selectProjects node',
-  'jest {@} --maxWorkers=1 --workerIdleMemoryLimit=1500MB --selectProjects ios android',
-];
+// Tests often wait for the emulators, so no core is reserved for those. Each file leaks its modules.
+const JEST_OPTIONS = ['--maxWorkers=100%', '--workerIdleMemoryLimit=1500MB'];
 
-const filters = process.argv.slice(2);
-const jestArguments = filters.length > 0 ? [...filters, '--passWithNoTests'] : [];
+async function runTests(): Promise<void> {
+  await runStack({
+    stackName: 'test',
+    hasFunctions: false,
+    startServer: startFunctionsHost,
+    command: ['jest', ...JEST_OPTIONS, ...process.argv.slice(2)],
+  });
+  // The host's servers and Admin SDK clients would keep this process alive.
+  process.exit(0);
+}
 
-void runStack({
-  stackName: 'test',
-  command: [
-    'concurrently',
-    '--raw',
-    '--passthrough-arguments',
-    ...JEST_COMMANDS,
-    '--',
-    ...jestArguments,
-  ],
-});
+void runTests();

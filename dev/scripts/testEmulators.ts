@@ -1,7 +1,8 @@
 import { runStack } from './runStack';
 
-// Keeps the test stack up until Ctrl-C, for repeated `npx jest --runInBand <pattern>` runs.
+// Keeps the test stack up until Ctrl-C, for repeated `npx jest <pattern>` runs.
 void runStack({
   stackName: 'test',
-  command: ['sh', '-c', 'echo Test emulators are ready. && exec tail -f /dev/null'],
+  hasFunctions: false,
+  command: ['tsx', 'watch', '--clear-screen=false', 'dev/scripts/serveTestFunctions.ts'],
 });

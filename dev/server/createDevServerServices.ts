@@ -18,7 +18,7 @@ export function createDevServerServices({ projectId, ports }: Endpoints): Server
   process.env.FIRESTORE_EMULATOR_HOST = `127.0.0.1:${ports.firestore}`;
   process.env.METADATA_SERVER_DETECTION = 'none';
 
-  const app = initializeApp({ projectId, serviceAccountId: `dev@${projectId}.invalid` });
+  const app = initializeApp({ projectId, serviceAccountId: `dev@${projectId}.invalid` }, projectId);
   return {
     attestationGateway: DEV_ATTESTATION_GATEWAY,
     auth: getAuth(app),

@@ -1,6 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { fetchLatestCode } from '@/dev/mail/fetchLatestCode';
 import { ApiError } from '@/domain/api/errors';
 import { ConfigurationErrorScreen } from '@/features/shell/screens/ConfigurationErrorScreen';
 import { saveEmailCode } from '@/functions/src/auth/emailCodes';
@@ -9,8 +8,9 @@ import { createDeviceCheck } from '@/shared/services/deviceCheck/deviceCheck';
 import { createDeviceStorage } from '@/shared/storage/deviceStorage';
 import { fillField, findAlert, pressButton } from '../support/app/actions';
 import { requestCode, verifyAddress } from '../support/app/emailCodes';
+import { fetchLatestCode } from '../support/app/functionsHost';
 import { launchApp } from '../support/app/launchApp';
-import { endpoints, server } from '../support/server';
+import { server } from '../support/server';
 import { createTestUser, grantPoints } from '../support/users';
 
 const EMAIL = 'taro@example.com';
@@ -73,7 +73,7 @@ test('an expired code can be replaced once the countdown has ended', async () =>
 
   await pressButton('Send a new code');
   await screen.findByText(/Send a new code in \d+ s/);
-  await fillField('6-digit code', await fetchLatestCode(endpoints, EMAIL));
+  await fillField('6-digit code', await fetchLatestCode(EMAIL));
 
   expect(await screen.findByLabelText('Display name')).toBeOnTheScreen();
 });

@@ -1,21 +1,17 @@
-import { createDevServerServices } from '@/dev/server/createDevServerServices';
+import { createTestProjectServices } from '@/dev/functionsHost/createTestProjectServices';
 import { getStackEndpoints } from '@/dev/stacks';
 import { fetchDocument, getCollection } from '@/functions/src/runtime/database';
 
 const stack = getStackEndpoints('test');
 
-// A screen test shares the Functions emulator's project, so its triggers run. A Node test gets its
-// worker's own project, where it runs in parallel and calls triggers itself.
-const isScreenTest = globalThis.navigator?.product === 'ReactNative';
-export const endpoints = isScreenTest
-  ? stack
-  : { ...stack, projectId: `demo-ichizen-worker-${process.pid}` };
+// Each Jest worker has its own project, so test files run in parallel.
+export const endpoints = { ...stack, projectId: `demo-ichizen-worker-${process.pid}` };
 
 let fixedNow = null;
 
 /** The services of in-process handlers. */
 export const server = {
-  ...createDevServerServices(endpoints),
+  ...createTestProjectServices(stack, endpoints.projectId),
   getNow: () => fixedNow ?? new Date(),
 };
 
@@ -44,13 +40,14 @@ export function writeDocument(definition, id, fields) {
 export async function clearEmulators() {
   const { projectId, ports } = endpoints;
   const projectPath = `emulator/v1/projects/${projectId}`;
+  const tenantPath = `emulator/v1/projects/${stack.projectId}/tenants/${projectId}`;
   const request = { method: 'DELETE' };
   fixedNow = null;
   await fetch(
     `http://127.0.0.1:${ports.firestore}/${projectPath}/databases/(default)/documents`,
     request,
   );
-  await fetch(`http://127.0.0.1:${ports.auth}/${projectPath}/accounts`, request);
+  await fetch(`http://127.0.0.1:${ports.auth}/${tenantPath}/accounts`, request);
 }
 
 beforeEach(clearEmulators);

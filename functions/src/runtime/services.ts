@@ -1,4 +1,4 @@
-import type { Auth } from 'firebase-admin/auth';
+import type { BaseAuth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { AttestationGateway } from '../attestation/attestationGateway';
 import type { Mailer } from '../mail/mailer';
@@ -9,7 +9,7 @@ import type { PushSenders } from '../push/pushSender';
 /** Everything outside the process that a handler uses. An entry point hands these in. */
 export interface ServerServices {
   attestationGateway: AttestationGateway;
-  auth: Auth;
+  auth: BaseAuth;
   firestore: Firestore;
   getHashKey: () => string;
   getNow: () => Date;

@@ -1,14 +1,15 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { deleteApp } from 'firebase/app';
-import { getReactNativePersistence, signInWithCustomToken } from 'firebase/auth';
+import { signInWithCustomToken } from 'firebase/auth';
 import { createDevServices } from '@/dev/client/createDevServices';
 import { hideToast } from '@/shared/components/ui/toastStore';
+import { createAuthPersistence } from '@/shared/firebase/createAuthPersistence';
 import { ServicesContext } from '@/shared/services/appServices';
 import { endpoints, server } from '../server';
 import { createTestDeviceServices } from './deviceServices';
+import './functionsHost';
 import './network';
 
 let deviceServices;
@@ -28,12 +29,14 @@ export async function launchApp({ user, path = '/', services: overrides } = {}) 
   const services = {
     ...createDevServices({
       appUrl: new URL(`http://127.0.0.1:${endpoints.ports.app}`),
-      persistence: getReactNativePersistence(AsyncStorage),
+      persistence: createAuthPersistence(),
       deviceServices,
+      projectId: endpoints.projectId,
     }),
     ...overrides,
   };
   const { auth } = services.firebase;
+  auth.tenantId = server.auth.tenantId ?? null;
   if (user) await signInWithCustomToken(auth, await server.auth.createCustomToken(user.id));
 
   runningApp = auth.app;
