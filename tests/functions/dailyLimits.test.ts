@@ -53,6 +53,7 @@ test.each([
   editPost,
   requestPayout,
   sendTip,
+  setLike,
   uploadPhoto,
 ])('a retry of $name uses none of the daily limit', async (callable) => {
   const { caller, input } = await CALL_ARRANGERS[callable.name]();

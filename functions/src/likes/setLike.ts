@@ -12,7 +12,7 @@ export const setLike = defineCallable({
   contract: setLikeContract,
   checkAccess: requireActiveUser,
   dailyLimit: 2_000,
-  handle: async ({ services, caller, input: { postId, isLiked } }) => {
+  handle: async ({ services, caller, input: { postId, isLiked }, markAsRetry }) => {
     const post = await fetchDocument(services, POSTS, postId);
     if (post?.status !== 'visible') {
       throw new ApiError('post-unavailable', `postId (${postId}) is not a visible post`);
@@ -30,6 +30,7 @@ export const setLike = defineCallable({
 
     const target = { post, author, userId: caller.id };
     const isChanged = await (isLiked ? addLike(services, target) : removeLike(services, target));
+    if (!isChanged) markAsRetry();
     const difference = isLiked ? 1 : -1;
     return { likeCount: post.likeCount + (isChanged ? difference : 0) };
   },
