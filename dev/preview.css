@@ -16,6 +16,25 @@ textarea {
   overflow-anchor: none;
 }
 
+/*
+ * A phone keeps the layout of a covered screen. The web navigator sets `display: none`, under which
+ * a virtual list measures as empty and loses its offset.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/*
+ * html2canvas finds a font's baseline with an inline image, which Tailwind's reset makes a block.
+ * Its result is also 1 pixel too low, which clips the descenders on a share card.
+ */
+body > div > span + img {
+  display: inline;
+  position: relative;
+  top: -1px;
+}
+
 /* A phone's multiline input starts at one line and grows with its text. */
 textarea {
   field-sizing: content;
