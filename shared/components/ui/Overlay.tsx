@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -46,7 +46,8 @@ export function Overlay(props: OverlayProps & { placement: keyof typeof PLACEMEN
       animationOutTiming={duration}
       {...BACKDROPS[scheme]}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      // onModalHide precedes the native dismissal on iOS, the only platform where that is asynchronous.
+      {...(Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: () => onHidden?.() })}
       statusBarTranslucent
       useNativeDriverForBackdrop
       style={{ margin: 0 }}

@@ -30,6 +30,7 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./modalMock'));
 jest.mock('expo-crypto', () => require('./expoCryptoMock'));
 
 // Jest computes no layout. These sizes let FlashList show about ten rows at a time.
