@@ -80,4 +80,19 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  {
+    files: ['functions/src/**/*.ts'],
+    // Account deletion replaces documents whole, because unknown fields may be personal.
+    ignores: ['functions/src/accountDeletion/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.object.name="transaction"][callee.property.name="set"][arguments.length=2]',
+          message: 'transaction.set erases unknown fields. Use saveChanges or transaction.create.',
+        },
+      ],
+    },
+  },
 ]);
