@@ -1,4 +1,6 @@
 import { existsSync } from 'node:fs';
+import { runMigrations } from '@/functions/src/migrations/runMigrations';
+import { createDevServerServices } from '../server/createDevServerServices';
 import { startSchedules } from '../server/startSchedules';
 import { getStackEndpoints } from '../stacks';
 import { runStack } from './runStack';
@@ -9,9 +11,11 @@ const DATA_DIRECTORY = 'dev/.data';
 async function runDevStack(expoArguments: string[]): Promise<void> {
   if (!existsSync(DATA_DIRECTORY)) await writeSeedData('dev', DATA_DIRECTORY);
   const endpoints = getStackEndpoints('dev');
-  startSchedules(endpoints);
+  const services = createDevServerServices(endpoints);
+  startSchedules(services);
   await runStack({
     stackName: 'dev',
+    prepareData: async () => console.log(await runMigrations(services)),
     command: ['expo', 'start', 'dev', `--port=${endpoints.ports.app}`, ...expoArguments],
     // A phone reaches the emulators over the local network.
     host: '0.0.0.0',

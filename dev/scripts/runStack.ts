@@ -11,6 +11,8 @@ interface StackOptions extends EmulatorOptions {
   host?: string;
   /** Starts a further server in this process, on one of the stack's ports. */
   startServer?: (endpoints: Endpoints) => Promise<void>;
+  /** Runs once the emulators are ready, before `command`. */
+  prepareData?: () => Promise<void>;
   /** A program and its arguments. The stack stops when it exits. */
   command: [string, ...string[]];
 }
@@ -26,6 +28,7 @@ export async function runStack({
   command,
   host = '127.0.0.1',
   startServer,
+  prepareData,
   ...options
 }: StackOptions): Promise<void> {
   const endpoints = getStackEndpoints(stackName);
@@ -35,7 +38,9 @@ export async function runStack({
   await startServer?.(endpoints);
   console.log('Starting the Firebase emulators…');
   const stopEmulators = await startEmulators(endpoints, host, options);
-  const exitCode = await runCommand(command, endpoints.projectId).finally(stopEmulators);
+  const exitCode = await Promise.resolve(prepareData?.())
+    .then(() => runCommand(command, endpoints.projectId))
+    .finally(stopEmulators);
   stopLocalServers();
   if (exitCode !== 0) process.exit(exitCode ?? 1);
 }
