@@ -19,8 +19,9 @@ const timestampSchema = z.custom<{ toDate: () => Date }>(
 
 export const isoInstantSchema = z.iso.datetime().transform((text) => new Date(text));
 
-/** Reads a Firestore Timestamp of either SDK, or the ISO string of a JSON copy, as a Date. */
+/** Reads a Firestore Timestamp of either SDK, the ISO string of a JSON copy, or a Date. */
 export const instantSchema = z.union([
   timestampSchema.transform((timestamp) => timestamp.toDate()),
   isoInstantSchema,
+  z.date(),
 ]);
