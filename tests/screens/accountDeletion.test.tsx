@@ -29,12 +29,18 @@ test('Delete account shows the balances that will be forfeited', async () => {
   expect(screen.getByText('1,500')).toBeOnTheScreen();
 });
 
-test("Delete account returns to Welcome, and removes the account's data from device and server", async () => {
+test('Delete account returns to Welcome', async () => {
+  await confirmDeletion(await createTestUser());
+
+  expect(await screen.findByRole('button', { name: 'Continue anonymously' })).toBeOnTheScreen();
+});
+
+test("Delete account removes the account's data from device and server", async () => {
   const user = await createTestUser();
 
   await confirmDeletion(user);
 
-  expect(await screen.findByRole('button', { name: 'Continue anonymously' })).toBeOnTheScreen();
+  await screen.findByText('Continue anonymously');
   await waitFor(async () => expect(await readDocuments(STATISTICS)).toEqual([]));
   expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringContaining(user.id));
 });

@@ -45,12 +45,19 @@ async function sendFailingComment(text) {
 }
 
 describe('the comment form', () => {
-  test('shows a comment immediately, and counts it when it is stored', async () => {
+  test('shows a comment immediately', async () => {
     await openThread();
 
     await sendComment('Spotless!');
 
     expect(screen.getByTestId('comment')).toHaveTextContent(/Sending….*Spotless!/);
+  });
+
+  test('counts a comment when it is stored', async () => {
+    await openThread();
+
+    await sendComment('Spotless!');
+
     expect(await screen.findByText('1 comment')).toBeOnTheScreen();
   });
 
@@ -155,18 +162,26 @@ describe('the thread', () => {
     expect(screen.queryByText('Spotless!')).not.toBeOnTheScreen();
   });
 
-  test("marks the user's hidden comment, and removes anyone else's", async () => {
-    const ownComment = await createTestComment(user, post, { text: 'Mine' });
-    const otherComment = await createTestComment(author, post, { text: 'Theirs' });
+  test("marks the user's hidden comment", async () => {
+    const comment = await createTestComment(user, post, { text: 'Mine' });
     await openThread();
-    await screen.findByText('Theirs');
+    await screen.findByText('Mine');
 
-    await changeTestComment(ownComment, HIDDEN_BY_REPORTS);
-    await changeTestComment(otherComment, HIDDEN_BY_REPORTS);
+    await changeTestComment(comment, HIDDEN_BY_REPORTS);
 
     await waitFor(() =>
       expect(screen.getByTestId('comment')).toHaveTextContent(/Mine.*Under review/),
     );
+  });
+
+  test("removes another user's hidden comment", async () => {
+    const comment = await createTestComment(author, post, { text: 'Theirs' });
+    await openThread();
+    await screen.findByText('Theirs');
+
+    await changeTestComment(comment, HIDDEN_BY_REPORTS);
+
+    await waitFor(() => expect(screen.queryByTestId('comment')).not.toBeOnTheScreen());
   });
 
   test('loads the next page on request', async () => {

@@ -51,13 +51,20 @@ describe('Earnings', () => {
       await pressButton('Request cash-out');
     });
 
-    test('keeps and lists a tip that arrives meanwhile', async () => {
+    test('keeps a tip that arrives meanwhile', async () => {
       await tipUser(server, supporter.id, { toId: hero.id, amount: 50 });
       await screen.findByText('1,550', { includeHiddenElements: true });
 
       await pressButton('Confirm cash-out');
 
       expect(await screen.findByLabelText('Received balance, 50 points')).toBeOnTheScreen();
+    });
+
+    test('lists a tip that arrives meanwhile', async () => {
+      await tipUser(server, supporter.id, { toId: hero.id, amount: 50 });
+
+      await pressButton('Confirm cash-out');
+
       expect(await screen.findByTestId('wallet-record')).toHaveTextContent(/Haruka.*\+50/);
     });
 

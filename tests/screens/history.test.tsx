@@ -50,17 +50,23 @@ describe('History', () => {
     expect(screen.queryByText('Beach clean')).not.toBeOnTheScreen();
   });
 
-  test('marks a hidden post and omits it from the totals', async () => {
-    await createTestPost(user, { minutes: 90 });
-    await changeTestPost(user, await createTestPost(user), {
-      status: 'hidden',
-      hiddenReason: 'moderator',
+  describe('with a hidden post,', () => {
+    beforeEach(async () => {
+      await createTestPost(user, { minutes: 90 });
+      await changeTestPost(user, await createTestPost(user), {
+        status: 'hidden',
+        hiddenReason: 'moderator',
+      });
+      await launchApp({ user, path: '/history' });
     });
 
-    await launchApp({ user, path: '/history' });
+    test('marks it', async () => {
+      expect(await screen.findByText('Hidden')).toBeOnTheScreen();
+    });
 
-    await expectTotals({ postCount: 1, duration: '1 h 30 min', points: '+19' });
-    expect(await screen.findByText('Hidden')).toBeOnTheScreen();
+    test('omits it from the totals', async () => {
+      await expectTotals({ postCount: 1, duration: '1 h 30 min', points: '+19' });
+    });
   });
 
   test('adds a new post to a month of more than one page', async () => {

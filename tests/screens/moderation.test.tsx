@@ -28,25 +28,37 @@ describe('Moderation', () => {
     expect(await screen.findByTestId('post-card')).toBeOnTheScreen();
   });
 
-  test("suspending empties the queue and hides the user's post", async () => {
-    await launchApp({ user: moderator, path: '/moderation' });
+  describe('suspending a user', () => {
+    beforeEach(async () => {
+      await launchApp({ user: moderator, path: '/moderation' });
+      await pressButton('Suspend');
+      await pressButton('Suspend user');
+    });
 
-    await pressButton('Suspend');
-    await pressButton('Suspend user');
+    test('empties the queue', async () => {
+      expect(await screen.findByText('No open reports')).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText('No open reports')).toBeOnTheScreen();
-    await waitFor(async () => expect((await readDocument(POSTS, post.id)).status).toBe('hidden'));
+    test("hides the user's post", async () => {
+      await waitFor(async () => expect((await readDocument(POSTS, post.id)).status).toBe('hidden'));
+    });
   });
 
-  test('undoing a hide reopens the item and returns the points', async () => {
-    await decideCase(moderator, target, 'hide');
-    await launchApp({ user: moderator, path: '/moderation' });
-    fireEvent.press(await screen.findByRole('tab', { name: 'Resolved' }));
+  describe('undoing a hide', () => {
+    beforeEach(async () => {
+      await decideCase(moderator, target, 'hide');
+      await launchApp({ user: moderator, path: '/moderation' });
+      fireEvent.press(await screen.findByRole('tab', { name: 'Resolved' }));
+      await pressButton('Undo');
+    });
 
-    await pressButton('Undo');
+    test('reopens the item', async () => {
+      expect(await screen.findByRole('tab', { name: 'Open · 1' })).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByRole('tab', { name: 'Open · 1' })).toBeOnTheScreen();
-    await expectHeroPoints(author, 16);
+    test('returns the points', async () => {
+      await waitFor(() => expectHeroPoints(author, 16));
+    });
   });
 
   test('lists a report that arrived since it was last open', async () => {

@@ -42,7 +42,7 @@ function waitForDocumentCount(definition, filters, expected) {
 }
 
 describe('Notifications', () => {
-  test('leads from the bell to a new comment, and marks it as read', async () => {
+  test('leads from the bell to a new comment', async () => {
     const post = await createTestPost(user);
     await launchApp({ user });
     await screen.findByRole('button', { name: 'Notifications' });
@@ -52,6 +52,14 @@ describe('Notifications', () => {
     await pressButton(/Mei commented: “Spotless!”/);
 
     expect(await screen.findByTestId('comment')).toHaveTextContent(/Spotless!/);
+  });
+
+  test('marks an opened notification as read', async () => {
+    await createTestComment(actor, await createTestPost(user));
+    await launchApp({ user, path: '/notifications' });
+
+    await pressButton(/Mei commented/);
+
     await waitForDocumentCount(NOTIFICATIONS, { read: true }, 1);
   });
 
@@ -117,10 +125,15 @@ describe('Notifications', () => {
 });
 
 describe('push', () => {
-  test('is offered after the first post, and registers the device', async () => {
+  test('is not offered before the first post', async () => {
     await launchApp({ user });
+
     await screen.findByText('No activities yet — post the first one');
     expect(screen.queryByText('Turn on')).not.toBeOnTheScreen();
+  });
+
+  test('registers the device from the offer after the first post', async () => {
+    await launchApp({ user });
     await composeLitterPickup('Beach clean');
     await pressButton('Post');
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FAKE_BILLING } from '@/dev/billing/fakeBilling';
 import { FAKE_BILLING_MODE_KEY } from '@/dev/billing/fakeBillingMode';
 import { getAccountToken } from '@/functions/src/purchases/identifiers';
@@ -19,18 +19,25 @@ describe('Point Shop', () => {
     return launchApp({ user: supporter, path: '/shop', services });
   }
 
-  test('credits a purchase that a killed app left unverified, once over two launches', async () => {
-    await FAKE_BILLING.buy('points_500', getAccountToken(supporter.id));
+  describe('with a purchase that a killed app left unverified,', () => {
+    beforeEach(async () => {
+      await FAKE_BILLING.buy('points_500', getAccountToken(supporter.id));
+      await launchApp({ user: supporter });
+      await findAlert('Purchase complete: 525 points');
+    });
 
-    await launchApp({ user: supporter });
-    await findAlert('Purchase complete: 525 points');
-    await launchApp();
-    fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
-    await pressButton('Point Shop');
+    test('credits it once over two launches', async () => {
+      await launchApp();
+      fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+      await pressButton('Point Shop');
 
-    expect(await screen.findByLabelText('Support points, 625')).toBeOnTheScreen();
-    await expectBalances(supporter, { supportBalance: 625 });
-    expect(await FAKE_BILLING.listUnfinishedPurchases()).toEqual([]);
+      expect(await screen.findByLabelText('Support points, 625')).toBeOnTheScreen();
+      await expectBalances(supporter, { supportBalance: 625 });
+    });
+
+    test('finishes it in the store', async () => {
+      await waitFor(async () => expect(await FAKE_BILLING.listUnfinishedPurchases()).toEqual([]));
+    });
   });
 
   test('does not finish a purchase that the server has not confirmed', async () => {

@@ -98,15 +98,22 @@ describe('Post Detail', () => {
     },
   );
 
-  test('shows the author a reported post as under review, without the edit action', async () => {
-    await changeTestPost(author, post, { status: 'hidden', hiddenReason: 'reports' });
-    await openDeepLink(author);
-    expect(await screen.findByText('Under review')).toBeOnTheScreen();
+  describe('for the author of a reported post,', () => {
+    beforeEach(async () => {
+      await changeTestPost(author, post, { status: 'hidden', hiddenReason: 'reports' });
+      await openDeepLink(author);
+    });
 
-    await pressButton('More options');
+    test('shows it as under review', async () => {
+      expect(await screen.findByText('Under review')).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByRole('button', { name: 'Delete activity' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Edit activity' })).not.toBeOnTheScreen();
+    test('omits the edit action', async () => {
+      await pressButton('More options');
+
+      expect(await screen.findByRole('button', { name: 'Delete activity' })).toBeOnTheScreen();
+      expect(screen.queryByRole('button', { name: 'Edit activity' })).not.toBeOnTheScreen();
+    });
   });
 
   test('shares a deep link', async () => {
@@ -122,12 +129,19 @@ describe('Post Detail', () => {
     );
   });
 
-  test("previews the author's share card, then shares it", async () => {
-    const { fileSharer } = await openDeepLink(author);
+  test("previews the author's share card", async () => {
+    await openDeepLink(author);
+
     await selectMenuAction('Share as an image');
+
     expect(
       within(await screen.findByTestId('share-card')).getByText('Night round'),
     ).toBeOnTheScreen();
+  });
+
+  test("shares the author's share card", async () => {
+    const { fileSharer } = await openDeepLink(author);
+    await selectMenuAction('Share as an image');
 
     await pressButton('Share image');
 
@@ -145,8 +159,13 @@ describe('deleting a post', () => {
   test('returns to a timeline without it', async () => {
     await pressButton('Delete');
 
-    expect(await findAlert('Activity deleted')).toBeOnTheScreen();
     expect(await screen.findByText('No activities yet — post the first one')).toBeOnTheScreen();
+  });
+
+  test('deducts its points', async () => {
+    await pressButton('Delete');
+
+    await findAlert('Activity deleted');
     await expectHeroPoints(author, 0);
   });
 

@@ -16,21 +16,28 @@ async function openOwnProfile(user) {
   fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
 }
 
-test("an author's name opens their profile with progress, counts and radar", async () => {
-  const user = await createTestUser();
-  await likePost(
-    user,
-    await createTestPost(await createTestUser({ displayName: 'Mei' }), { minutes: 120 }),
-  );
-  await launchApp({ user });
+describe("the profile that an author's name opens", () => {
+  beforeEach(async () => {
+    const user = await createTestUser();
+    const author = await createTestUser({ displayName: 'Mei' });
+    await likePost(user, await createTestPost(author, { minutes: 120 }));
+    await launchApp({ user });
+    fireEvent.press(await screen.findByText('Mei'));
+  });
 
-  fireEvent.press(await screen.findByText('Mei'));
+  test('shows the radar', async () => {
+    expect(await screen.findByLabelText('Popularity, 100 out of 100')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Contribution, 2 out of 100')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByLabelText('Popularity, 100 out of 100')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Contribution, 2 out of 100')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Likes received, 1')).toBeOnTheScreen();
-  expect(screen.getByText('977 points to rank B')).toBeOnTheScreen();
-  expect(screen.getByText('1-week streak')).toBeOnTheScreen();
+  test('shows the like count', async () => {
+    expect(await screen.findByLabelText('Likes received, 1')).toBeOnTheScreen();
+  });
+
+  test('shows the progress', async () => {
+    expect(await screen.findByText('977 points to rank B')).toBeOnTheScreen();
+    expect(await screen.findByText('1-week streak')).toBeOnTheScreen();
+  });
 });
 
 test("a suspended user's profile is not available to a member", async () => {
@@ -83,17 +90,23 @@ test('the points pill leads to Point History, which explains each ledger row', a
   expect(publication).toHaveTextContent(/You posted an activity.*\+16/);
 });
 
-test('Badges shows earned badges and the progress toward locked ones', async () => {
-  const user = await createTestUser();
-  await createTestPost(user, { minutes: 180 });
-  await openOwnProfile(user);
+describe('Badges', () => {
+  beforeEach(async () => {
+    const user = await createTestUser();
+    await createTestPost(user, { minutes: 180 });
+    await openOwnProfile(user);
+    await pressButton('Badges, 1 earned');
+  });
 
-  await pressButton('Badges, 1 earned');
+  test('shows an earned badge', async () => {
+    expect(
+      await screen.findByLabelText('First step, First activity posted, Earned'),
+    ).toBeOnTheScreen();
+  });
 
-  expect(
-    await screen.findByLabelText('First step, First activity posted, Earned'),
-  ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Helper, 10 hours given, 3 / 10')).toBeOnTheScreen();
+  test('shows the progress toward a locked badge', async () => {
+    expect(await screen.findByLabelText('Helper, 10 hours given, 3 / 10')).toBeOnTheScreen();
+  });
 });
 
 test('a badge unlock waits until the points toast has ended', async () => {

@@ -38,19 +38,30 @@ test.each([
   },
 );
 
-test('a tie continues across the page boundary, and the pinned position matches the list', async () => {
-  const tiedIds = Array.from({ length: 21 }, (_, index) => `member-${101 + index}`);
-  await writeTiedUsers(tiedIds, { points: 50 });
-  await openRanking(await createRankedUser({ displayName: 'Aoi', points: 50 }));
-  await screen.findByLabelText('You, 22nd, 50 points, Level on points with 21st');
-
-  await waitFor(() => {
-    scrollList('ranking-list', 1_100);
-    expect(screen.getByLabelText(/^22nd, Aoi/)).toBeOnTheScreen();
+describe('a tie of 22 users', () => {
+  beforeEach(async () => {
+    const tiedIds = Array.from({ length: 21 }, (_, index) => `member-${101 + index}`);
+    await writeTiedUsers(tiedIds, { points: 50 });
+    await openRanking(await createRankedUser({ displayName: 'Aoi', points: 50 }));
   });
 
-  expect(screen.getByLabelText(/^20th, member-120/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^21st, member-121/)).toBeOnTheScreen();
+  test('shows the newest of them as 22nd in the pinned bar', async () => {
+    expect(
+      await screen.findByLabelText('You, 22nd, 50 points, Level on points with 21st'),
+    ).toBeOnTheScreen();
+  });
+
+  test('continues across the page boundary', async () => {
+    await screen.findByLabelText(/^Gold, 1st/);
+
+    await waitFor(() => {
+      scrollList('ranking-list', 1_100);
+      expect(screen.queryByLabelText(/^22nd, Aoi/)).not.toBeNull();
+    });
+
+    expect(screen.getByLabelText(/^20th, member-120/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^21st, member-121/)).toBeOnTheScreen();
+  });
 });
 
 test('This month leaves out points of earlier months', async () => {

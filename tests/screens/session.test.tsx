@@ -30,15 +30,26 @@ async function listStoredKeys({ id }) {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.includes(id));
 }
 
-test('linking an address keeps the account, and Settings then shows the address', async () => {
-  const { firebase } = await openSettings();
-
+async function linkAddress() {
   await pressButton('Link an e-mail address');
   await verifyAddress(EMAIL);
   await pressButton('Done');
+}
+
+test('linking an address keeps the account', async () => {
+  const { firebase } = await openSettings();
+
+  await linkAddress();
+
+  expect(firebase.auth.currentUser).toMatchObject({ uid: user.id, email: EMAIL });
+});
+
+test('Settings shows an address once it is linked', async () => {
+  await openSettings();
+
+  await linkAddress();
 
   expect(await screen.findByText(EMAIL)).toBeOnTheScreen();
-  expect(firebase.auth.currentUser.uid).toBe(user.id);
 });
 
 test('verifying an address in the Tip Sheet returns to the tip', async () => {
@@ -52,23 +63,41 @@ test('verifying an address in the Tip Sheet returns to the tip', async () => {
   expect(await screen.findByRole('radio', { name: '50 points' })).toBeOnTheScreen();
 });
 
-test('a taken address offers a switch that names the points left behind', async () => {
-  await grantPoints(await createTestUser({ email: EMAIL }), 300);
-  await launchApp({ user, path: '/link-email' });
-  await verifyAddress(EMAIL);
-  await screen.findByText(/lose it for good, with its posts and 120 points/);
+describe('linking a taken address', () => {
+  beforeEach(async () => {
+    await grantPoints(await createTestUser({ email: EMAIL }), 300);
+    await launchApp({ user, path: '/link-email' });
+    await verifyAddress(EMAIL);
+  });
 
-  await pressButton('Switch and lose this account');
+  test('names the points that a switch loses', async () => {
+    expect(
+      await screen.findByText(/lose it for good, with its posts and 120 points/),
+    ).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByLabelText('Rank C, 300 points')).toBeOnTheScreen();
-  expect(await listStoredKeys(user)).toEqual([]);
+  test('replaces the account on the device after a switch', async () => {
+    await pressButton('Switch and lose this account');
+
+    expect(await screen.findByLabelText('Rank C, 300 points')).toBeOnTheScreen();
+    expect(await listStoredKeys(user)).toEqual([]);
+  });
 });
 
-test('signing out of an unlinked account warns, and then clears its data and files', async () => {
+test('signing out of an unlinked account names the points that it loses', async () => {
+  await openSettings();
+
+  await pressButton('Sign out');
+
+  expect(
+    await screen.findByText(/lose it for good, with its posts and 120 points/),
+  ).toBeOnTheScreen();
+});
+
+test('signing out of an unlinked account clears its data and files', async () => {
   const { fileStore } = await openSettings();
   const clearFiles = jest.spyOn(fileStore, 'clear');
   await pressButton('Sign out');
-  await screen.findByText(/lose it for good, with its posts and 120 points/);
 
   await pressButton('Sign out and lose data');
 
@@ -125,30 +154,38 @@ describe('the sign-out warning', () => {
   });
 });
 
-test('the next account neither sees nor uploads a post that was unsent at sign-out', async () => {
-  const nextUser = await createTestUser({ email: EMAIL });
-  await launchApp({ user });
-  await screen.findByLabelText('Rank C, 120 points');
-  await setAirplaneMode(true);
-  await composeLitterPickup('First account');
-  await pressButton('Post');
-  await screen.findByText('Waiting to upload');
-  await launchApp({ path: '/settings' });
-  await pressButton('Sign out');
-  await screen.findByText(/1 post has not been uploaded yet/);
-  await pressButton('Sign out and lose data');
+describe('with an unsent post,', () => {
+  beforeEach(async () => {
+    await launchApp({ user });
+    await screen.findByLabelText('Rank C, 120 points');
+    await setAirplaneMode(true);
+    await composeLitterPickup('First account');
+    await pressButton('Post');
+    await screen.findByText('Waiting to upload');
+    await launchApp({ path: '/settings' });
+    await pressButton('Sign out');
+  });
 
-  await pressButton('Sign in with e-mail');
-  await setAirplaneMode(false);
-  await verifyAddress(EMAIL);
-  await composeLitterPickup('Second account');
-  await pressButton('Post');
-  await findAlert('+16 points');
+  test('the sign-out warning counts it', async () => {
+    expect(await screen.findByText(/1 post has not been uploaded yet/)).toBeOnTheScreen();
+  });
 
-  expect(await readDocuments(POSTS)).toMatchObject([
-    { authorId: nextUser.id, text: 'Second account' },
-  ]);
-  expect(screen.queryByText('First account')).toBeNull();
+  test('the next account neither sees nor uploads it', async () => {
+    const nextUser = await createTestUser({ email: EMAIL });
+    await pressButton('Sign out and lose data');
+
+    await pressButton('Sign in with e-mail');
+    await setAirplaneMode(false);
+    await verifyAddress(EMAIL);
+    await composeLitterPickup('Second account');
+    await pressButton('Post');
+    await findAlert('+16 points');
+
+    expect(await readDocuments(POSTS)).toMatchObject([
+      { authorId: nextUser.id, text: 'Second account' },
+    ]);
+    expect(screen.queryByText('First account')).toBeNull();
+  });
 });
 
 test('an account that is deleted while the app runs returns to Welcome', async () => {

@@ -32,16 +32,22 @@ test('a notification toggle is saved for the server', async () => {
   );
 });
 
-test('a chosen language applies to the app and to the server’s messages', async () => {
-  await openSettings();
+describe('a chosen language', () => {
+  beforeEach(async () => {
+    await openSettings();
+    await pressButton('Language, System');
+    await selectOption('日本語');
+  });
 
-  await pressButton('Language, System');
-  await selectOption('日本語');
+  test('applies to the app', async () => {
+    expect(await screen.findByRole('heading', { name: '設定' })).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByRole('heading', { name: '設定' })).toBeOnTheScreen();
-  await waitFor(async () =>
-    expect(await readDocument(SETTINGS, user.id)).toMatchObject({ language: 'ja' }),
-  );
+  test('is saved for the server’s messages', async () => {
+    await waitFor(async () =>
+      expect(await readDocument(SETTINGS, user.id)).toMatchObject({ language: 'ja' }),
+    );
+  });
 });
 
 test('a chosen appearance survives a restart', async () => {
@@ -57,18 +63,28 @@ test('a chosen appearance survives a restart', async () => {
   expect(setNativeColorScheme).toHaveBeenLastCalledWith('dark');
 });
 
-test('About leads to the child safety standards and the operator’s contact', async () => {
-  await launchApp({
-    user,
-    path: '/settings',
-    services: { operator: { name: 'Zenko KK', email: 'help@example.org' } },
+describe('the Community Guidelines in About', () => {
+  beforeEach(async () => {
+    await launchApp({
+      user,
+      path: '/settings',
+      services: { operator: { name: 'Zenko KK', email: 'help@example.org' } },
+    });
+    await pressButton('About Ichizen');
+    await pressButton('Community Guidelines');
   });
 
-  await pressButton('About Ichizen');
-  await pressButton('Community Guidelines');
+  test('contain the child safety standards', async () => {
+    expect(
+      await screen.findByRole('heading', { name: 'Child safety standards' }),
+    ).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByRole('heading', { name: 'Child safety standards' })).toBeOnTheScreen();
-  expect(screen.getByRole('link', { name: 'Contact us, help@example.org' })).toBeOnTheScreen();
+  test('link to the operator’s contact', async () => {
+    await screen.findByText('Child safety standards');
+
+    expect(screen.getByRole('link', { name: 'Contact us, help@example.org' })).toBeOnTheScreen();
+  });
 });
 
 test('a double tap in About opens a document once', async () => {

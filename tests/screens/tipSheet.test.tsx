@@ -44,20 +44,28 @@ describe('the Tip Sheet', () => {
     await findAlert(/could not reach/);
   }
 
-  test('returns from Point Shop with its recipient and amount, and sends nothing', async () => {
-    await fillField('Other amount (1–10,000)', '３００');
-    await screen.findByText('You need 200 more points.');
+  describe('after a purchase of the missing points', () => {
+    beforeEach(async () => {
+      await fillField('Other amount (1–10,000)', '３００');
+      await screen.findByText('You need 200 more points.');
+      await pressButton('Go to Point Shop');
+      await pressButton(/^Buy 500 points/);
+      await findAlert('Purchase complete: 525 points');
+      await pressButton('Back');
+    });
 
-    await pressButton('Go to Point Shop');
-    await pressButton(/^Buy 500 points/);
-    await findAlert('Purchase complete: 525 points');
-    await pressButton('Back');
+    test('keeps its recipient and amount', async () => {
+      expect(
+        await screen.findByRole('button', { name: 'Send 300 points', disabled: false }),
+      ).toBeOnTheScreen();
+      expect(screen.getByText('Support Takeshi')).toBeOnTheScreen();
+    });
 
-    expect(
-      await screen.findByRole('button', { name: 'Send 300 points', disabled: false }),
-    ).toBeOnTheScreen();
-    expect(screen.getByText('Support Takeshi')).toBeOnTheScreen();
-    await expectBalances(supporter, { supportBalance: 625 });
+    test('sends nothing', async () => {
+      await screen.findByRole('button', { name: 'Send 300 points', disabled: false });
+
+      await expectBalances(supporter, { supportBalance: 625 });
+    });
   });
 
   test('debits once for a tip that is repeated after a lost response and a restart', async () => {
