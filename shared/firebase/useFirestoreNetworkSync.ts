@@ -1,6 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { useEffect } from 'react';
-import { useIsOnline } from '@/shared/network/connectivity';
 import { useServices } from '@/shared/services/appServices';
 
 /**
@@ -9,11 +9,16 @@ import { useServices } from '@/shared/services/appServices';
  */
 export function useFirestoreNetworkSync(): void {
   const { firestore } = useServices().firebase;
-  const isOnline = useIsOnline();
 
   useEffect(() => {
-    if (isOnline) return undefined;
-    void disableNetwork(firestore);
-    return () => void enableNetwork(firestore);
-  }, [firestore, isOnline]);
+    if (!onlineManager.isOnline()) void disableNetwork(firestore);
+    // A listener runs before the queries that refetch on reconnect; an effect could run after them.
+    const unsubscribe = onlineManager.subscribe((isOnline) => {
+      void (isOnline ? enableNetwork(firestore) : disableNetwork(firestore));
+    });
+    return () => {
+      unsubscribe();
+      if (!onlineManager.isOnline()) void enableNetwork(firestore);
+    };
+  }, [firestore]);
 }
