@@ -5,7 +5,9 @@ import { loadFormat1Device } from '../support/app/format1Device';
 import { launchApp } from '../support/app/launchApp';
 import { setAirplaneMode } from '../support/app/network';
 
+const AUTH_API_PATH = /\/(identitytoolkit|securetoken)\./;
 const PHOTO_URI = expect.stringMatching(/^data:image/);
+const { fetch: realFetch } = globalThis;
 
 let fetchSpy;
 let services;
@@ -14,9 +16,10 @@ beforeEach(async () => {
   services = await loadFormat1Device();
   await setAirplaneMode(true);
   // Auth ignores airplane mode, and the emulator would reject the saved session.
-  fetchSpy = jest
-    .spyOn(globalThis, 'fetch')
-    .mockRejectedValue(new TypeError('Network request failed'));
+  fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, request) => {
+    if (AUTH_API_PATH.test(url)) throw new TypeError('Network request failed');
+    return realFetch(url, request);
+  });
   await launchApp({ services });
 });
 afterEach(() => fetchSpy.mockRestore());
