@@ -41,7 +41,8 @@ test('linking an address keeps the account', async () => {
 
   await linkAddress();
 
-  expect(firebase.auth.currentUser).toMatchObject({ uid: user.id, email: EMAIL });
+  await screen.findByText(EMAIL);
+  expect(firebase.auth.currentUser.uid).toBe(user.id);
 });
 
 test('Settings shows an address once it is linked', async () => {
