@@ -17,7 +17,7 @@ import { launchApp } from '../support/app/launchApp';
 import { setLibrarySelection } from '../support/app/mediaDevice';
 import { setAirplaneMode } from '../support/app/network';
 import { waitUntilSaved } from '../support/app/savedQueries';
-import { createTestPost, createTestPosts } from '../support/posts';
+import { createTestPosts } from '../support/posts';
 import { readDocuments } from '../support/server';
 import { createTestUser } from '../support/users';
 
@@ -116,19 +116,6 @@ test('New Post lands on the unfiltered Timeline from another tab', async () => {
   await findAlert('+16 points');
   expect(screen.getByRole('tab', { name: 'Timeline' })).toBeSelected();
   expect(await screen.findByTestId('post-card')).toHaveTextContent(/River clean-up/);
-});
-
-test('"Same as last time" repeats the latest post in three taps', async () => {
-  const place = { label: 'Shrine steps', landmark: null, isNearby: false };
-  const activity = { category: 'patrol', text: 'Night round', minutes: 45, place };
-  await createTestPost(user, activity);
-
-  await pressButton('New activity');
-  await pressButton('Same as last time');
-  await pressButton('Post');
-
-  await findAlert('+14 points');
-  expect(await readDocuments(POSTS)).toMatchObject([activity, activity]);
 });
 
 describe('the draft', () => {

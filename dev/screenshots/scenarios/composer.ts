@@ -25,7 +25,6 @@ export async function captureOutbox(context: ScenarioContext): Promise<void> {
   await page.getByTestId('post-card').first().hover();
   await page.mouse.wheel(0, 900);
   await pressButton(page, t('shell.newPost'));
-  await locateText(page, t('composer.repeat')).waitFor();
   await fillPostForm(context);
   await capture('composer-filled');
 
@@ -109,10 +108,7 @@ export async function captureDraft(context: ScenarioContext): Promise<void> {
     .click();
   await pressButton(page, t('composer.submit'));
   await capture('composer-first-error');
-  await pressButton(page, t('composer.repeat'));
-  await capture('composer-repeat');
-  await pressButton(page, t('composer.repeatConfirm'));
-  await page.getByRole('alertdialog').waitFor({ state: 'detached' });
+  await fillPostForm(context);
 
   await reopenAfter(2);
   await capture('composer-draft');

@@ -1,31 +1,49 @@
 import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openTimelineTop } from '@/features/posts/feed/timelineView';
 import { useAccount } from '@/shared/account/account';
+import { Banner } from '@/shared/components/ui/Banner';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
-import { buildEmptyPostForm, type PostFormValues } from '../form/postForm';
+import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
+import { buildEmptyPostForm, type PostFormApi, type PostFormValues } from '../form/postForm';
 import { PostForm } from '../form/PostForm';
 import { usePostForm } from '../form/usePostForm';
 import { DraftBanner } from './DraftBanner';
 import { PointsPreview } from './PointsPreview';
-import { RepeatButton } from './RepeatButton';
+import type { PostPrefill } from './prefill';
 import { useDraft } from './useDraft';
-import { useLastActivity } from './useLastActivity';
 
-export function NewPostForm({ draftValues }: { draftValues?: PostFormValues }): ReactNode {
+export interface NewPostFormProps {
+  draftValues?: PostFormValues;
+  /** Takes precedence over `draftValues`, which then stay saved for the next empty form. */
+  prefill?: PostPrefill;
+  HeaderAction?: ComponentType<{ form: PostFormApi }>;
+}
+
+export function NewPostForm({ draftValues, prefill, HeaderAction }: NewPostFormProps): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const lastActivity = useLastActivity();
-  const form = usePostForm(draftValues ?? buildEmptyPostForm(new Date()), null);
+  const restoredValues = prefill ? undefined : draftValues;
+  const hasOtherDraft = draftValues !== restoredValues;
+  const form = usePostForm(
+    restoredValues ?? { ...buildEmptyPostForm(new Date()), ...prefill },
+    null,
+  );
   const [postId] = useState(randomUUID);
-  const submission = useDraft(form, postId);
+  const submission = useDraft(form, postId, !hasOtherDraft);
+  const { isDirty } = form.formState;
+
+  // An effect, because the guard must have rendered as inactive before the screen closes.
+  useEffect(() => {
+    if (submission.isSuccess) openTimelineTop(account);
+  }, [account, submission.isSuccess]);
 
   return (
     <>
       <PageHeader title={t('composer.title')} exit="close">
-        {lastActivity && <RepeatButton form={form} activity={lastActivity} />}
+        {HeaderAction && <HeaderAction form={form} />}
       </PageHeader>
       <PostForm
         form={form}
@@ -34,17 +52,19 @@ export function NewPostForm({ draftValues }: { draftValues?: PostFormValues }): 
         summary={<PointsPreview control={form.control} postId={postId} />}
         submitLabel={t('composer.submit')}
         isSubmitting={submission.isPending || submission.isSuccess}
-        onSubmit={(content) =>
-          submission.mutate(content, { onSuccess: () => openTimelineTop(account) })
-        }
+        onSubmit={submission.mutate}
       >
-        {draftValues && (
+        {hasOtherDraft && (
+          <Banner icon="document-text" tone="secondary" message={t('composer.draftKept')} />
+        )}
+        {restoredValues && (
           <DraftBanner
             control={form.control}
             onClear={() => form.reset(buildEmptyPostForm(new Date()))}
           />
         )}
       </PostForm>
+      <UnsavedChangesGuard hasChanges={hasOtherDraft && isDirty && !submission.isSuccess} />
     </>
   );
 }

@@ -8,18 +8,23 @@ import { enqueuePost } from '../outbox/outboxActions';
 import { getOutbox } from '../outbox/outboxStore';
 import type { LocalContent } from '../outbox/queuedPost';
 import { SAVED_DRAFT, saveDraft } from './draft';
-import { saveLastActivity } from './lastActivity';
 
-/** Saves the form on each change. Returns the mutation that moves the draft into the outbox. */
+/**
+ * Saves the form as the draft on each change, if `isDraftOwner`. Returns the mutation that moves
+ * the form's content into the outbox.
+ */
 export function useDraft(
   { getValues, subscribe }: PostFormApi,
   postId: string,
+  isDraftOwner: boolean,
 ): UseMutationResult<void, Error, LocalContent> {
   const account = useAccount();
   const submission = useMutation({
     mutationFn: async (content: LocalContent) => {
+      // A restored draft has an earlier `postId`, and cleanUpDraftData matches drafts by it.
+      if (isDraftOwner) await saveDraft(account, { postId, values: getValues() });
       await enqueuePost(getOutbox(account), postId, content);
-      saveLastActivity(account, content);
+      if (!isDraftOwner) return;
       // The post is queued either way, and cleanUpDraftData removes the draft at the next start.
       await account.storage
         .remove(SAVED_DRAFT)
@@ -33,8 +38,7 @@ export function useDraft(
       saveDraft(account, { postId, values: getValues() }).catch(showErrorToast);
     }
 
-    if (isSubmitted) return undefined;
-    saveValues();
+    if (isSubmitted || !isDraftOwner) return undefined;
     return subscribe({ formState: { values: true }, callback: saveValues });
   }, [account, postId, getValues, subscribe, isSubmitted]);
 
