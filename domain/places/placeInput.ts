@@ -1,10 +1,10 @@
-import { buildTextSchema } from '../text/userText';
+import { buildSingleLineTextSchema } from '../text/userText';
 import { isBundledLandmark } from './landmarks';
 import { placeSchema } from './place';
 
 export const MAX_PLACE_LABEL_LENGTH = 40;
 
-const placeLabelSchema = buildTextSchema({
+const placeLabelSchema = buildSingleLineTextSchema({
   minLength: 1,
   maxLength: MAX_PLACE_LABEL_LENGTH,
   tooShort: 'placeRequired',

@@ -1,10 +1,15 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
 export { countGraphemes };
 
-// The longest emoji takes 15 UTF-16 code units. The limit stops unbounded combining marks.
+// The longest emoji takes 15 UTF-16 code units.
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
+// Enough for Indic and Tibetan clusters. A taller stack of marks covers the adjacent lines.
+const MAX_MARKS_PER_GRAPHEME = 6;
+const COMBINING_MARK = /\p{M}/gu;
+// Excludes control characters, line separators, and direction overrides and isolates.
+const SINGLE_LINE_TEXT = /^[^\p{Cc}\u2028-\u202e\u2066-\u2069]*$/u;
 // UTF-8 cannot encode a lone surrogate, which truncating an emoji leaves behind.
 export const WELL_FORMED_TEXT = /^[^\ud800-\udfff]*$/u;
 const BLANK_TEXT = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
@@ -22,7 +27,7 @@ interface TextRules {
   tooLong: string;
 }
 
-/** Builds the schema of a free-text field. It trims the text and changes nothing else. */
+/** Builds the schema of a multi-line field. It trims the text and changes nothing else. */
 export function buildTextSchema({
   minLength,
   maxLength,
@@ -34,6 +39,18 @@ export function buildTextSchema({
     .trim()
     .max(maxLength * MAX_CODE_UNITS_PER_GRAPHEME, { error: tooLong, abort: true })
     .regex(WELL_FORMED_TEXT, 'textMalformed')
+    .refine(hasBoundedMarks, 'textHasTooManyMarks')
     .refine((text) => measureText(text) >= minLength, tooShort)
     .refine((text) => measureText(text) <= maxLength, tooLong);
+}
+
+/** Builds the schema of a name, title or label. */
+export function buildSingleLineTextSchema(rules: TextRules): z.ZodString {
+  return buildTextSchema(rules).regex(SINGLE_LINE_TEXT, 'textHasControlCharacter');
+}
+
+function hasBoundedMarks(text: string): boolean {
+  return [...splitGraphemes(text)].every(
+    (grapheme) => (grapheme.match(COMBINING_MARK)?.length ?? 0) <= MAX_MARKS_PER_GRAPHEME,
+  );
 }

@@ -12,7 +12,7 @@ test.each([
   ['invisible characters', '\u200b\u200b\u200b', 'displayNameTooShort'],
   ['21 graphemes', '𠮷'.repeat(21), 'displayNameTooLong'],
   ['unbounded combining marks', `ab${'\u0301'.repeat(1000)}`, 'displayNameTooLong'],
-  ['a line break', 'Taro\nYamada', 'displayNameHasControlCharacter'],
+  ['a line break', 'Taro\nYamada', 'textHasControlCharacter'],
 ])('displayNameSchema rejects %s', (_description, name, expected) => {
   expect(displayNameSchema.safeParse(name).error.issues[0].message).toBe(expected);
 });

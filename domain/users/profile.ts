@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { photoUrlSchema } from '../media/photos';
 import { prefectureCodeSchema } from '../places/prefectures';
-import { buildTextSchema } from '../text/userText';
+import { buildSingleLineTextSchema } from '../text/userText';
 
 export const MAX_DISPLAY_NAME_LENGTH = 20;
 
-export const displayNameSchema = buildTextSchema({
+export const displayNameSchema = buildSingleLineTextSchema({
   minLength: 2,
   maxLength: MAX_DISPLAY_NAME_LENGTH,
   tooShort: 'displayNameTooShort',
   tooLong: 'displayNameTooLong',
-}).regex(/^[^\p{Cc}\u2028-\u202e]*$/u, 'displayNameHasControlCharacter');
+});
 
 export const profileInputSchema = z.object({
   displayName: displayNameSchema,

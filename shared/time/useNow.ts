@@ -1,12 +1,14 @@
 import { useEffect, useState } from 'react';
+import { clockStore, getNow } from './clock';
 
 const DEFAULT_INTERVAL_MS = 60_000;
 
-/** Returns the current time, and re-renders every `intervalMs`. */
+/** Returns the server's time, and re-renders every `intervalMs` and when the clock is corrected. */
 export function useNow(intervalMs: number = DEFAULT_INTERVAL_MS): Date {
-  const [now, setNow] = useState(() => new Date());
+  const [now, setNow] = useState(getNow);
+  useEffect(() => clockStore.subscribe(() => setNow(getNow())), []);
   useEffect(() => {
-    const interval = setInterval(() => setNow(new Date()), intervalMs);
+    const interval = setInterval(() => setNow(getNow()), intervalMs);
     return () => clearInterval(interval);
   }, [intervalMs]);
   return now;

@@ -9,10 +9,11 @@ export const validation = defineMessages({
     codeInvalid: 'Enter the 6 digits from the e-mail.',
 
     textMalformed: 'Remove the broken character, which may look like \ufffd.',
+    textHasControlCharacter: 'Remove line breaks and hidden characters.',
+    textHasTooManyMarks: 'Remove the character with many marks stacked on it.',
 
     displayNameTooShort: 'Use at least 2 characters. For a name like 林, try 林さん.',
     displayNameTooLong: 'Use 20 characters or fewer.',
-    displayNameHasControlCharacter: 'Remove line breaks and hidden characters from the name.',
 
     reportReasonRequired: 'Choose a reason.',
     reportNoteTooLong: 'Use 300 characters or fewer.',
@@ -40,10 +41,11 @@ export const validation = defineMessages({
     codeInvalid: 'メールに記載された6桁の数字を入力してください。',
 
     textMalformed: '文字化けした文字（\ufffd など）を削除してください。',
+    textHasControlCharacter: '改行や制御文字は使えません。',
+    textHasTooManyMarks: '記号がたくさん重なった文字を削除してください。',
 
     displayNameTooShort: '2文字以上で入力してください。1文字のお名前は「林さん」のようにどうぞ。',
     displayNameTooLong: '20文字以内で入力してください。',
-    displayNameHasControlCharacter: '改行や制御文字は使えません。',
 
     reportReasonRequired: '理由を選んでください。',
     reportNoteTooLong: '300文字以内で入力してください。',
