@@ -1,9 +1,10 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 export const FUNCTIONS_REGION = 'asia-northeast1';
 
 /** The deployed functions that serve the callables. They differ in secrets and memory. */
-export type CallableGroup = 'api' | 'emailApi' | 'payoutApi' | 'photoApi';
+export const callableGroupSchema = z.enum(['api', 'emailApi', 'payoutApi', 'photoApi']);
+export type CallableGroup = z.infer<typeof callableGroupSchema>;
 
 /** The name and JSON schemas of one callable, shared by the app and the server. */
 export interface Contract<Input extends z.ZodType, Output extends z.ZodType> {

@@ -14,6 +14,7 @@ import { TipSheetHost } from '@/features/payments/tips/TipSheetHost';
 import { TakenAddressStep } from '@/features/settings/signOut/TakenAddressStep';
 import { AccountContext } from '@/shared/account/account';
 import { CurrentUserContext } from '@/shared/account/currentUser';
+import { useChangeRecovery } from '@/shared/outcomes/useChangeRecovery';
 import { AccountQueryProvider } from '../components/AccountQueryProvider';
 import { SuspensionGuard } from '../components/SuspensionGuard';
 
@@ -40,6 +41,7 @@ function renderTakenAddress(props: TakenAddressProps): ReactNode {
 }
 
 function SignedInNavigator(): ReactNode {
+  useChangeRecovery();
   useCommentPersistence();
   useDraftCleanup();
   useOutboxSender();

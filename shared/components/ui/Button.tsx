@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { i18n } from '@/shared/i18n/i18n';
+import { useCheckPhase } from '@/shared/outcomes/confirmOutcome';
 import { useColor } from '@/shared/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { PhraseText } from './PhraseText';
@@ -22,7 +24,7 @@ interface ButtonProps {
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
   isCompact?: boolean;
-  /** Shows a spinner and ignores presses. */
+  /** Shows a spinner and ignores presses. After a lost response, it says that the app is checking. */
   isBusy?: boolean;
   isDisabled?: boolean;
   className?: string;
@@ -30,7 +32,6 @@ interface ButtonProps {
 
 export function Button(props: ButtonProps): ReactNode {
   const {
-    label,
     onPress,
     variant = 'primary',
     icon,
@@ -39,6 +40,8 @@ export function Button(props: ButtonProps): ReactNode {
     isDisabled,
     className = '',
   } = props;
+  const checkPhase = useCheckPhase();
+  const label = isBusy && checkPhase ? i18n.t(`outcomes.${checkPhase}`) : props.label;
   const color = useColor(VARIANTS[variant].color);
   const sizeClasses = isCompact
     ? 'min-h-11 rounded-input px-3'

@@ -5,6 +5,8 @@ import { Button } from './Button';
 import { InlineError } from './InlineError';
 import { Overlay, type OverlayProps } from './Overlay';
 import { PhraseText } from './PhraseText';
+import { UnknownOutcomeNotice } from './UnknownOutcomeNotice';
+import { useCloseGuard } from './useCloseGuard';
 
 interface DialogProps extends Omit<OverlayProps, 'children'> {
   title: string;
@@ -17,7 +19,7 @@ interface DialogProps extends Omit<OverlayProps, 'children'> {
   errorMessage?: string | null;
 }
 
-/** Asks for a confirmation. */
+/** Asks for a confirmation. It cannot be cancelled while `isBusy`. */
 export function Dialog(props: DialogProps): ReactNode {
   const {
     title,
@@ -31,9 +33,11 @@ export function Dialog(props: DialogProps): ReactNode {
     ...overlayProps
   } = props;
   const { t } = useTranslation();
+  const { isLocked, onClose } = useCloseGuard(props);
+  const isWaiting = isBusy && !isLocked;
 
   return (
-    <Overlay {...overlayProps} placement="center">
+    <Overlay {...overlayProps} onClose={onClose} placement="center">
       <View role="alertdialog" className="shrink overflow-hidden rounded-sheet bg-surface">
         <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 p-5 pt-6">
           <PhraseText role="heading" variant="subtitle" className="text-center">
@@ -42,6 +46,7 @@ export function Dialog(props: DialogProps): ReactNode {
           <PhraseText color="text-muted" className="mb-2 text-center">
             {message}
           </PhraseText>
+          {isBusy && <UnknownOutcomeNotice />}
           <InlineError message={errorMessage} />
           <Button
             label={confirmLabel}
@@ -49,7 +54,12 @@ export function Dialog(props: DialogProps): ReactNode {
             isBusy={isBusy}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel ?? t('ui.cancel')} variant="neutral" onPress={props.onClose} />
+          <Button
+            label={isWaiting ? t('ui.close') : (cancelLabel ?? t('ui.cancel'))}
+            variant="neutral"
+            isDisabled={isLocked}
+            onPress={onClose}
+          />
         </ScrollView>
       </View>
     </Overlay>

@@ -5,19 +5,26 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { Overlay, type OverlayProps } from './Overlay';
 import { PhraseText } from './PhraseText';
 import { SheetBody } from './SheetBody';
+import { UnknownOutcomeNotice } from './UnknownOutcomeNotice';
+import { useCloseGuard } from './useCloseGuard';
 
 const CLOSE_DRAG_DISTANCE = 70;
 
 interface SheetProps extends OverlayProps {
   title?: string;
+  /** Keeps the sheet open while its action runs. */
+  isBusy?: boolean;
 }
 
 /** A bottom sheet that scrolls when it is too tall, and closes when its handle is dragged down. */
-export function Sheet({ title, children, ...overlayProps }: SheetProps): ReactNode {
+export function Sheet({ title, isBusy, children, ...overlayProps }: SheetProps): ReactNode {
+  const { onClose } = useCloseGuard({ isBusy, onClose: overlayProps.onClose });
+
   return (
-    <Overlay {...overlayProps} placement="bottom">
-      <SheetPanel title={title} onClose={overlayProps.onClose}>
+    <Overlay {...overlayProps} onClose={onClose} placement="bottom">
+      <SheetPanel title={title} onClose={onClose}>
         {children}
+        {isBusy && <UnknownOutcomeNotice />}
       </SheetPanel>
     </Overlay>
   );

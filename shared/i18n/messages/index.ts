@@ -17,6 +17,7 @@ export { places } from './places';
 export { moderation } from './moderation';
 export { notifications } from './notifications';
 export { outbox } from './outbox';
+export { outcomes } from './outcomes';
 export { pointHistory } from './pointHistory';
 export { posts } from './posts';
 export { profile } from './profile';
