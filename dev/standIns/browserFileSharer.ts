@@ -3,6 +3,13 @@ import { captureRef } from 'react-native-view-shot';
 
 /** Downloads each file. A report opens in a new tab, from which the browser prints it. */
 export const BROWSER_FILE_SHARER: FileSharer = {
+  async shareFile({ fileName, mimeType, content }) {
+    const parts: BlobPart[] = [];
+    if (typeof content === 'string') parts.push(content);
+    else for await (const chunk of content) parts.push(chunk.slice());
+    downloadFile(fileName, URL.createObjectURL(new Blob(parts, { type: mimeType })));
+  },
+
   shareCsv(fileName, text) {
     downloadFile(fileName, URL.createObjectURL(new Blob([text], { type: 'text/csv' })));
     return Promise.resolve();

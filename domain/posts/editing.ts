@@ -13,8 +13,8 @@ export function calculateEditDifference(
 }
 
 function pickContent(source: PostContent): PostContent {
-  const { category, text, photoUrls, minutes, place, activityDate } = source;
-  return { category, text, photoUrls, minutes, place, activityDate };
+  const { category, text, photoUrls, minutes, place, activityDate, audience } = source;
+  return { category, text, photoUrls, minutes, place, activityDate, audience };
 }
 
 export function hasSameContent(post: Post, content: PostContent): boolean {

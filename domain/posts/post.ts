@@ -4,6 +4,7 @@ import { instantSchema, type CollectionDefinition } from '../documents';
 import { visibilitySchema } from '../moderation/visibilitySchema';
 import { buildPlaceFields, placeSchema } from '../places/place';
 import { getJstMonth } from '../time/calendar';
+import { audienceSchema } from './audience';
 import { categorySchema } from './categories';
 
 export const postSchema = z.object({
@@ -23,7 +24,15 @@ export const postSchema = z.object({
   composedAt: instantSchema,
   createdAt: instantSchema,
   editedAt: instantSchema.nullable(),
-  ...visibilitySchema.shape,
+  /** Rules and queries treat `visible` as public, so a private post has `private` in its place. */
+  status: z.enum([...visibilitySchema.shape.status.options, 'private']),
+  hiddenReason: visibilitySchema.shape.hiddenReason,
+  /** The author's choice, which a hidden post keeps. */
+  audience: audienceSchema.default('public'),
+  /** `false` until `audience` is `public` for the first time. */
+  wasPublic: z.boolean().default(true),
+  /** Whether the author shares its web page. `null` leaves it to their `allowsWebSharing`. */
+  isSharedOnWeb: z.boolean().nullable().default(null),
   likeCount: z.int(),
   commentCount: z.int(),
   /** Activity points, without likes. 0 for a post over the daily cap. */
@@ -56,16 +65,20 @@ type NewPostFields = Pick<
   | 'createdAt'
   | 'pointsAwarded'
 > &
-  Partial<Pick<Post, 'photoUrls' | 'place' | 'outboxRevision'>>;
+  Partial<Pick<Post, 'photoUrls' | 'place' | 'audience' | 'outboxRevision'>>;
 
 /** Builds a post that has earned `pointsAwarded` and has not been credited yet. */
 export function buildNewPost(fields: NewPostFields): Post {
+  const { audience = 'public' } = fields;
   return {
     photoUrls: [],
     ...buildPlaceFields(fields.place ?? null),
     editedAt: null,
-    status: 'visible',
+    status: audience === 'public' ? 'visible' : 'private',
     hiddenReason: null,
+    audience,
+    wasPublic: audience === 'public',
+    isSharedOnWeb: null,
     likeCount: 0,
     commentCount: 0,
     outboxRevision: 0,

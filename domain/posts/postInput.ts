@@ -3,6 +3,7 @@ import { idSchema, isoInstantSchema } from '../documents';
 import { photoUrlsSchema } from '../media/photos';
 import { placeInputSchema } from '../places/placeInput';
 import { buildTextSchema } from '../text/userText';
+import { audienceSchema } from './audience';
 import { categorySchema } from './categories';
 
 export const MAX_POST_TEXT_LENGTH = 500;
@@ -25,6 +26,7 @@ export const postContentSchema = z.object({
   minutes: minutesSchema,
   place: placeInputSchema.nullable(),
   activityDate: z.iso.date(),
+  audience: audienceSchema,
 });
 export type PostContent = z.infer<typeof postContentSchema>;
 
@@ -38,6 +40,7 @@ export const createPostContract = {
     outboxRevision: z.int().nonnegative().default(0),
     photoUrls: postContentSchema.shape.photoUrls.default([]),
     place: postContentSchema.shape.place.default(null),
+    audience: audienceSchema.default('public'),
   }),
   output: z.object({ pointsAwarded: z.int() }),
 };
@@ -45,7 +48,8 @@ export type CreatePostInput = z.input<typeof createPostContract.input>;
 
 export const editPostContract = {
   name: 'editPost',
-  input: postContentSchema.extend({ postId: idSchema }),
+  // Without `audience`, the post keeps its own.
+  input: postContentSchema.extend({ postId: idSchema, audience: audienceSchema.optional() }),
   output: z.null(),
 };
 

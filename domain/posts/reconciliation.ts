@@ -2,16 +2,25 @@ import { diffCounts } from '../counts';
 import type { Post } from './post';
 
 /**
- * Returns `post` with the credit that its status entitles it to. Deletion and a moderator's hide
- * forfeit its points; only a visible post counts in the author's statistics.
+ * Returns `post` with the status of its audience, and the credit that it is entitled to. Deletion,
+ * a moderator's hide and a private audience forfeit its points; only a visible post counts in the
+ * author's public statistics.
  */
 export function reconcilePostPoints(post: Post): Post {
-  const isForfeited = post.status === 'deleted' || post.hiddenReason === 'moderator';
+  const status = resolveStatus(post);
+  const isForfeited =
+    status === 'deleted' || post.hiddenReason === 'moderator' || post.audience === 'private';
   return {
     ...post,
+    status,
     creditedPoints: isForfeited ? {} : post.earnedPoints,
-    countedLikes: post.status === 'visible' ? { [post.activityDate]: post.likeCount } : {},
+    countedLikes: status === 'visible' ? { [post.activityDate]: post.likeCount } : {},
   };
+}
+
+function resolveStatus({ status, audience }: Post): Post['status'] {
+  if (status === 'hidden' || status === 'deleted') return status;
+  return audience === 'public' ? 'visible' : 'private';
 }
 
 export function isPostReconciled(post: Post): boolean {

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import type { CollectionDefinition } from '../documents';
+import { audienceSchema } from '../posts/audience';
 
 export const languageSchema = z.enum(['en', 'ja']);
 export type Language = z.infer<typeof languageSchema>;
 
 /** Private, and written by its owner one field at a time, so every field has a default. */
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   /** The language of the text that the server sends. */
   language: languageSchema.default('ja'),
   pushLikes: z.boolean().default(true),
@@ -13,9 +14,10 @@ const settingsSchema = z.object({
   pushComments: z.boolean().default(true),
   pushTips: z.boolean().default(true),
   pushRankUps: z.boolean().default(true),
+  defaultAudience: audienceSchema.default('public'),
 });
 export type Settings = z.infer<typeof settingsSchema>;
-export type PushToggle = Exclude<keyof Settings, 'language'>;
+export type PushToggle = Extract<keyof Settings, `push${string}`>;
 
 /** Applies to a user without a document. */
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});

@@ -2,13 +2,15 @@ import { daysInWeek } from 'date-fns/constants';
 import { getJstDate, getWeekStart, shiftDate } from '../time/calendar';
 import type { Statistics } from './statistics';
 
+type WeeklyCounts = Pick<Statistics, 'postCountByWeek'>;
+
 /** Returns the Monday of the JST week that is `weekOffset` weeks before the week of `now`. */
 export function getPastWeekStart(now: Date, weekOffset: number): string {
   return getWeekStart(shiftDate(getJstDate(now), -weekOffset * daysInWeek));
 }
 
 /** Returns the Mondays of the weeks that have a visible post, in ascending order. */
-export function getActiveWeeks({ postCountByWeek }: Statistics): string[] {
+export function getActiveWeeks({ postCountByWeek }: WeeklyCounts): string[] {
   return Object.entries(postCountByWeek)
     .filter(([, postCount]) => postCount > 0)
     .map(([weekStart]) => weekStart)
@@ -16,7 +18,7 @@ export function getActiveWeeks({ postCountByWeek }: Statistics): string[] {
 }
 
 /** Maps each active week to the length of the streak that ends with it. */
-function getStreakLengths(statistics: Statistics): Map<string, number> {
+function getStreakLengths(statistics: WeeklyCounts): Map<string, number> {
   const lengths = new Map<string, number>();
   for (const weekStart of getActiveWeeks(statistics)) {
     lengths.set(weekStart, (lengths.get(shiftDate(weekStart, -daysInWeek)) ?? 0) + 1);
@@ -25,11 +27,11 @@ function getStreakLengths(statistics: Statistics): Map<string, number> {
 }
 
 /** Counts consecutive active weeks. The week of `now` cannot break the streak before it ends. */
-export function calculateCurrentStreak(statistics: Statistics, now: Date): number {
+export function calculateCurrentStreak(statistics: WeeklyCounts, now: Date): number {
   const lengths = getStreakLengths(statistics);
   return lengths.get(getPastWeekStart(now, 0)) ?? lengths.get(getPastWeekStart(now, 1)) ?? 0;
 }
 
-export function calculateLongestStreak(statistics: Statistics): number {
+export function calculateLongestStreak(statistics: WeeklyCounts): number {
   return Math.max(0, ...getStreakLengths(statistics).values());
 }

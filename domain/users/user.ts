@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { instantSchema, type CollectionDefinition } from '../documents';
 import { rankSchema } from '../points/ranks';
+import { privacyOptionsSchema } from './privacy';
 
 /** A public profile. Every member can read it, so it holds no contact information. */
 export const userSchema = z.object({
@@ -15,6 +16,7 @@ export const userSchema = z.object({
   status: z.enum(['active', 'suspended', 'deleted']),
   /** Hidden from others, by reports or by a moderator, without being suspended. */
   isUnderReview: z.boolean(),
+  ...privacyOptionsSchema.shape,
   totalPoints: z.int(),
   rank: rankSchema,
   /** The highest rank ever announced, so that each rank is announced once. */
@@ -40,6 +42,7 @@ export function buildNewUser(fields: NewUserFields): User {
     role: 'member',
     status: 'active',
     isUnderReview: false,
+    ...privacyOptionsSchema.parse({}),
     totalPoints: 0,
     rank: 'C',
     highestRank: 'C',

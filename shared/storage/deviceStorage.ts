@@ -117,8 +117,10 @@ export function createDeviceStorage(namespace: string, backend = AsyncStorage): 
   }
 
   async function hasUnreadableValue(entry: StorageEntry<unknown>): Promise<boolean> {
-    const key = getKey(entry);
-    return keysToBackUp.has(key) || (await listKeys(`${key}/backup/`)).length > 0;
+    for (const key of [entry, ...(entry.migration?.sources ?? [])].map(getKey)) {
+      if (keysToBackUp.has(key) || (await listKeys(`${key}/backup/`)).length > 0) return true;
+    }
+    return false;
   }
 
   async function clear(): Promise<void> {

@@ -2,6 +2,7 @@ import type { Control, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { placeSchema } from '@/domain/places/place';
 import { getActivityDateRange, isDateInRange } from '@/domain/posts/activityDate';
+import { audienceSchema, type Audience } from '@/domain/posts/audience';
 import { categorySchema } from '@/domain/posts/categories';
 import { minutesSchema, postContentSchema } from '@/domain/posts/postInput';
 import { parseIntegerInput } from '@/domain/text/typedInput';
@@ -26,6 +27,7 @@ export const postFormValuesSchema = z.object({
   minutes: z.string(),
   place: placeSchema.nullable(),
   activityDate: z.string(),
+  audience: audienceSchema,
 });
 export type PostFormValues = z.infer<typeof postFormValuesSchema>;
 
@@ -49,7 +51,7 @@ export function buildPostFormSchema(
   });
 }
 
-export function buildEmptyPostForm(now: Date): PostFormValues {
+export function buildEmptyPostForm(now: Date, audience: Audience): PostFormValues {
   return {
     category: null,
     text: '',
@@ -57,10 +59,11 @@ export function buildEmptyPostForm(now: Date): PostFormValues {
     minutes: '',
     place: null,
     activityDate: getJstDate(now),
+    audience,
   };
 }
 
 export function convertToFormValues(content: LocalContent): PostFormValues {
-  const { category, text, photos, minutes, place, activityDate } = content;
-  return { category, text, photos, minutes: String(minutes), place, activityDate };
+  const { category, text, photos, minutes, place, activityDate, audience } = content;
+  return { category, text, photos, minutes: String(minutes), place, activityDate, audience };
 }

@@ -28,7 +28,7 @@ export function NewPostForm({ draftValues, prefill, HeaderAction }: NewPostFormP
   const restoredValues = prefill ? undefined : draftValues;
   const hasOtherDraft = draftValues !== restoredValues;
   const form = usePostForm(
-    restoredValues ?? { ...buildEmptyPostForm(new Date()), ...prefill },
+    restoredValues ?? { ...buildEmptyPostForm(new Date(), 'public'), ...prefill },
     null,
   );
   const [postId] = useState(randomUUID);
@@ -60,7 +60,7 @@ export function NewPostForm({ draftValues, prefill, HeaderAction }: NewPostFormP
         {restoredValues && (
           <DraftBanner
             control={form.control}
-            onClear={() => form.reset(buildEmptyPostForm(new Date()))}
+            onClear={() => form.reset(buildEmptyPostForm(new Date(), 'public'))}
           />
         )}
       </PostForm>

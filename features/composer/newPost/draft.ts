@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { categorySchema } from '@/domain/posts/categories';
 import type { Account } from '@/shared/account/account';
 import type { FileStore } from '@/shared/services/fileStore/fileStore';
+import type { StorageEntry } from '@/shared/storage/deviceStorage';
 import { postFormValuesSchema, type PostFormValues } from '../form/postForm';
 import { getOutbox } from '../outbox/outboxStore';
 import { listFileNames } from '../outbox/queuedPost';
-import { damagedContentSchema, SAVED_OUTBOX } from '../outbox/savedOutbox';
+import { damagedContentSchema, SAVED_OUTBOX, version1AudienceSchema } from '../outbox/savedOutbox';
 
 const draftSchema = z.object({
   /** The id that the post gets if this version of the draft is submitted. */
@@ -22,7 +23,22 @@ const recoverySchema: z.ZodType<Draft> = z.object({
   }),
 });
 
-export const SAVED_DRAFT = { name: 'draft', version: 1, schema: draftSchema, recoverySchema };
+const VERSION_1_DRAFT: StorageEntry<Draft> = {
+  name: 'draft',
+  version: 1,
+  schema: draftSchema.extend({
+    values: postFormValuesSchema.extend({ audience: version1AudienceSchema }),
+  }),
+  recoverySchema,
+};
+
+export const SAVED_DRAFT: StorageEntry<Draft> = {
+  name: 'draft',
+  version: 2,
+  schema: draftSchema,
+  recoverySchema,
+  migration: { sources: [VERSION_1_DRAFT], buildValue: (storage) => storage.read(VERSION_1_DRAFT) },
+};
 
 function isBlank({ category, text, photos, minutes, place }: PostFormValues): boolean {
   return !category && !text && photos.length === 0 && !minutes && !place;

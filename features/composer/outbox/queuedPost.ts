@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { errorDetailsSchema } from '@/domain/api/errors';
+import { audienceSchema } from '@/domain/posts/audience';
 import { postSchema } from '@/domain/posts/post';
 import type { PostContent } from '@/domain/posts/postInput';
 import { localPhotoSchema, type LocalPhoto } from '@/shared/services/mediaStore/photoUploader';
@@ -8,7 +9,7 @@ import { localPhotoSchema, type LocalPhoto } from '@/shared/services/mediaStore/
 
 const localContentSchema = postSchema
   .pick({ category: true, text: true, minutes: true, place: true, activityDate: true })
-  .extend({ photos: z.array(localPhotoSchema) });
+  .extend({ photos: z.array(localPhotoSchema), audience: audienceSchema });
 
 /** PostContent whose photos may not be uploaded yet. */
 export type LocalContent = z.infer<typeof localContentSchema>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '@/domain/documents';
 import { placeSchema } from '@/domain/places/place';
+import { audienceSchema } from '@/domain/posts/audience';
 import { categorySchema } from '@/domain/posts/categories';
 import { getJstDate } from '@/domain/time/calendar';
 import { buildFilteredArraySchema } from '@/shared/storage/buildFilteredArraySchema';
@@ -26,6 +27,7 @@ export const damagedContentSchema = z.object({
   minutes: z.int().catch(0),
   place: placeSchema.nullable().catch(null),
   activityDate: z.iso.date().catch(() => getJstDate(new Date())),
+  audience: audienceSchema.catch('private'),
 });
 
 /** A damaged post is not sent until the user has checked it in the editor. */
@@ -43,11 +45,30 @@ const damagedPostSchema = z
     refusal: { code: 'queued-post-damaged', values: {} },
   }));
 
-export const SAVED_OUTBOX: StorageEntry<SavedPost[]> = {
+/** Version 1 stores no audience. */
+export const version1AudienceSchema = audienceSchema.default('public');
+
+const version1PostSchema = savedPostSchema.extend({
+  content: savedPostSchema.shape.content.extend({ audience: version1AudienceSchema }),
+});
+
+const VERSION_1_OUTBOX: StorageEntry<SavedPost[]> = {
   name: 'outbox',
   version: 1,
+  schema: z.array(version1PostSchema),
+  recoverySchema: buildFilteredArraySchema(version1PostSchema.or(damagedPostSchema)),
+};
+
+/** It requires `audience`, so that a post which has lost it is damaged instead of public. */
+export const SAVED_OUTBOX: StorageEntry<SavedPost[]> = {
+  name: 'outbox',
+  version: 2,
   schema: z.array(savedPostSchema),
   recoverySchema: buildFilteredArraySchema(savedPostSchema.or(damagedPostSchema)),
+  migration: {
+    sources: [VERSION_1_OUTBOX],
+    buildValue: (storage) => storage.read(VERSION_1_OUTBOX),
+  },
 };
 
 export async function readQueuedPosts(storage: DeviceStorage): Promise<QueuedPost[]> {

@@ -1,6 +1,8 @@
 import { PERSISTED_DAILY_POST_COUNT } from '@/features/composer/newPost/dailyPostCount';
 import { PERSISTED_FEED_QUERIES } from '@/features/posts/feed/persistedFeeds';
 import { PERSISTED_BLOCKS } from '@/features/safety/services/blockRepository';
+import { PERSISTED_OWN_STATISTICS } from '@/features/users/services/ownStatisticsRepository';
+import { PERSISTED_SETTINGS } from '@/features/users/services/settingsRepository';
 import { persistedClientSchema, type PersistenceOptions } from '@/shared/query/queryPersistence';
 import { FORMAT_1_CACHE_MIGRATION } from './format1CacheMigration';
 
@@ -12,5 +14,11 @@ export const QUERY_PERSISTENCE: PersistenceOptions = {
     schema: persistedClientSchema,
     migration: FORMAT_1_CACHE_MIGRATION,
   },
-  persistedQueries: [PERSISTED_BLOCKS, PERSISTED_DAILY_POST_COUNT, ...PERSISTED_FEED_QUERIES],
+  persistedQueries: [
+    PERSISTED_BLOCKS,
+    PERSISTED_DAILY_POST_COUNT,
+    PERSISTED_OWN_STATISTICS,
+    PERSISTED_SETTINGS,
+    ...PERSISTED_FEED_QUERIES,
+  ],
 };

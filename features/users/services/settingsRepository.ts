@@ -1,13 +1,22 @@
 import { doc, setDoc } from 'firebase/firestore';
-import { DEFAULT_SETTINGS, SETTINGS, type Settings } from '@/domain/users/settings';
+import { DEFAULT_SETTINGS, SETTINGS, settingsSchema, type Settings } from '@/domain/users/settings';
 import type { Account } from '@/shared/account/account';
 import { applyDefault, getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
 import { assertOnline } from '@/shared/network/connectivity';
 import type { LiveQuery } from '@/shared/query/liveQuery';
+import type { PersistedQuery } from '@/shared/query/queryPersistence';
+
+const SETTINGS_KEY = ['settings'];
+
+export const PERSISTED_SETTINGS: PersistedQuery = {
+  rootKey: SETTINGS_KEY,
+  schema: settingsSchema,
+  listKeys: () => [SETTINGS_KEY],
+};
 
 export function buildSettingsQuery({ firebase, uid }: Account): LiveQuery<Settings> {
   return {
-    queryKey: ['settings'],
+    queryKey: SETTINGS_KEY,
     subscribe: (observer) =>
       watchDocument(
         getCollection(firebase, SETTINGS),

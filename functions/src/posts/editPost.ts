@@ -11,12 +11,13 @@ export const editPost = defineCallable({
   contract: editPostContract,
   checkAccess: requireActiveUser,
   dailyLimit: 200,
-  handle: ({ services, caller: author, input: { postId, ...content }, markAsRetry }) =>
+  handle: ({ services, caller: author, input: { postId, ...fields }, markAsRetry }) =>
     runTransaction(services, async (transaction) => {
       const post = await readDocument(services, transaction, POSTS, postId);
       if (post?.authorId !== author.id) {
         throw new ApiError('permission-denied', `postId (${postId}) is not a post of the caller`);
       }
+      const content = { ...fields, audience: fields.audience ?? post.audience };
       if (hasSameContent(post, content)) markAsRetry();
       await applyPostEdit(services, transaction, { author, post, content });
       return null;

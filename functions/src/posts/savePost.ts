@@ -8,6 +8,7 @@ import { addHeroRow } from '../ledger/ledger';
 import { getCollection } from '../runtime/database';
 import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
+import { incrementOwnStatistics } from '../users/ownStatistics';
 import { incrementLikeStatistics, incrementPostStatistics } from '../users/statistics';
 
 export interface PostChange {
@@ -36,6 +37,8 @@ export function savePost(
     addHeroRow(services, transaction, { id, user: author, reason, amount, month, refId: post.id });
   }
 
+  if (before) incrementOwnStatistics(services, transaction, before, -1);
+  incrementOwnStatistics(services, transaction, post, 1);
   if (before?.status === 'visible') incrementPostStatistics(services, transaction, before, -1);
   if (post.status === 'visible') incrementPostStatistics(services, transaction, post, 1);
   for (const [activityDate, difference] of diffCounts(after.countedLikes, post.countedLikes)) {

@@ -6,6 +6,14 @@ import { A4_PAGE, type FileSharer } from './fileSharer';
 
 // Files stay in the cache directory: on Android the receiving app reads them after shareAsync ends.
 export const NATIVE_FILE_SHARER: FileSharer = {
+  async shareFile({ fileName, mimeType, content }) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    const chunks = typeof content === 'string' ? [new TextEncoder().encode(content)] : content;
+    for await (const chunk of chunks) file.write(chunk, { append: true });
+    await shareAsync(file.uri, { mimeType });
+  },
+
   async shareCsv(fileName, text) {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
