@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { prefectureCodeSchema } from '../places/prefectures';
 import { ALL_TIME_PERIOD } from './scores';
 
-const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
+export const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 
 /** Selects one ranking. A `null` prefecture means nationwide. */
 const rankingScopeSchema = z.object({

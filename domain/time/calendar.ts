@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
@@ -28,6 +29,16 @@ export function formatLocalDate(localDate: Date): string {
 
 export function shiftDate(date: string, dayCount: number): string {
   return formatLocalDate(addDays(parseISO(date), dayCount));
+}
+
+/** Returns the `YYYY-MM` month of a `YYYY-MM-DD` date. */
+export function getMonthOfDate(date: string): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+/** Moves a `YYYY-MM` month by `monthCount`. */
+export function shiftMonth(month: string, monthCount: number): string {
+  return getMonthOfDate(formatLocalDate(addMonths(parseISO(month), monthCount)));
 }
 
 /** Returns the Monday of the week that contains `date`. */
