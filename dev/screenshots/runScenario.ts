@@ -1,8 +1,7 @@
 import type { ServerServices } from '@/functions/src/runtime/services';
 import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
-import { I18N_OPTIONS } from '@/shared/i18n/options';
+import { createI18n } from '@/shared/i18n/createI18n';
 import { signInWithCustomToken } from 'firebase/auth';
-import { createInstance } from 'i18next';
 import type { Browser } from 'playwright-core';
 import type { Scenario } from './scenario';
 import type { Variant } from './variants';
@@ -43,7 +42,7 @@ export async function runScenario(
     deviceScaleFactor: 2,
     baseURL: appUrl.href,
   });
-  const t = await createInstance().init({ ...I18N_OPTIONS, lng: language });
+  const { t } = createI18n(language);
   const errors: string[] = [];
 
   page.on('pageerror', (error) => errors.push(error.message));

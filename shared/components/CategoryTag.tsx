@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Category } from '@/domain/posts/categories';
 import { Tag } from '@/shared/components/ui/Tag';
-import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
-import { useTheme } from '@/shared/theme/useTheme';
+import { useCategoryColors } from '@/shared/theme/useCategoryColors';
+import { CategorySymbol } from './CategorySymbol';
 
 interface CategoryTagProps {
   category: Category;
@@ -12,12 +12,11 @@ interface CategoryTagProps {
 
 export function CategoryTag({ category, nameLength = 'short' }: CategoryTagProps): ReactNode {
   const { t } = useTranslation();
-  const { scheme } = useTheme();
-  const style = CATEGORY_STYLES[category];
+  const colors = useCategoryColors(category);
   return (
     <Tag
-      icon={style.icon}
-      tone={style[scheme]}
+      symbol={<CategorySymbol category={category} size={18} />}
+      tone={colors}
       label={t(`categories.${category}.${nameLength}`)}
       accessibilityLabel={t(`categories.${category}.full`)}
     />

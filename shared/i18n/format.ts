@@ -12,6 +12,14 @@ export function formatNumber(value: number): string {
   return value.toLocaleString(getLocale());
 }
 
+/** Formats `totalMinutes` as "45 min", "2 h" or "10 h 30 min". */
+export function formatDuration(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return i18n.t('units.minutes', { count: minutes });
+  return i18n.t(minutes === 0 ? 'units.hours' : 'units.hoursAndMinutes', { hours, minutes });
+}
+
 /** Formats a `YYYY-MM-DD` date. */
 export function formatDate(date: string, options: Intl.DateTimeFormatOptions): string {
   return getJstDayStart(date).toLocaleDateString(getLocale(), {

@@ -1,13 +1,10 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 import { getLocales, type Locale } from 'expo-localization';
-import { createInstance } from 'i18next';
 import type { Language } from '@/domain/users/settings';
-import { I18N_OPTIONS } from './options';
+import { createI18n } from './createI18n';
 
-export const i18n = createInstance();
-
-void i18n.init({ ...I18N_OPTIONS, lng: selectLanguage(getLocales()) });
+export const i18n = createI18n(selectLanguage(getLocales()));
 
 export function selectLanguage([preferredLocale]: Locale[]): Language {
   return preferredLocale?.languageCode === 'ja' ? 'ja' : 'en';

@@ -41,7 +41,7 @@ export function DeviceRejectedScreen(): ReactNode {
       <PageBody footer={footer}>
         <View className="-mb-10">
           <EmptyView
-            icons={['alert-circle', 'phone-portrait', 'shield']}
+            scene="roadworks"
             title={t('auth.rejectedTitle')}
             message={t('auth.rejectedMessage')}
           />

@@ -19,7 +19,7 @@ export function LinkEmailScreen(): ReactNode {
       <PageBody>
         {emailVerified ? (
           <EmptyView
-            icons={['heart', 'sparkles', 'shield-checkmark']}
+            scene="postbox"
             title={t('auth.linkedTitle')}
             message={t('auth.linkedMessage')}
           >

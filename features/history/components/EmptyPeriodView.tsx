@@ -15,7 +15,7 @@ export function EmptyPeriodView({ period, onChangePeriod }: EmptyPeriodViewProps
   const { t } = useTranslation();
   return (
     <EmptyView
-      icons={['calendar', 'sparkles', 'time']}
+      scene="calendar"
       title={t('history.emptyTitle', { period: formatPeriod(period) })}
       message={t('history.emptyMessage')}
     >

@@ -9,7 +9,7 @@ import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Typography } from '@/shared/components/ui/Typography';
 import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
 import { useTheme } from '@/shared/theme/useTheme';
-import { formatDuration } from '../services/totalsLabels';
+import { formatDuration } from '@/shared/i18n/format';
 
 export function CategoryChart({ posts }: { posts: Post[] }): ReactNode {
   const { t } = useTranslation();

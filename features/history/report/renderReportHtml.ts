@@ -1,10 +1,10 @@
 import type { CategoryTotals } from '@/domain/history/activityTotals';
 import { escapeHtml } from '@/domain/text/escapeHtml';
-import { formatNumber } from '@/shared/i18n/format';
+import { formatDuration, formatNumber } from '@/shared/i18n/format';
 import { i18n } from '@/shared/i18n/i18n';
 import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
 import { formatFullDate, formatPeriodRange } from '../services/periodLabels';
-import { formatDuration, formatTotals } from '../services/totalsLabels';
+import { formatTotals } from '../services/totalsLabels';
 import { REPORT_COLUMNS, type ActivityReport, type ReportRow } from './activityReport';
 import { REPORT_STYLESHEET } from './reportStylesheet';
 

@@ -41,7 +41,7 @@ export function ModerationQueue(): ReactNode {
         skeleton={<QueueSkeleton />}
         emptyView={
           <EmptyView
-            icons={['flag', 'checkmark-done', 'shield-checkmark']}
+            scene="patrol"
             title={t(`moderation.${status}.emptyTitle`)}
             message={t(`moderation.${status}.emptyMessage`)}
           />

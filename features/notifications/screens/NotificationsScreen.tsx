@@ -46,7 +46,7 @@ export function NotificationsScreen(): ReactNode {
         renderRow={(notification) => <NotificationRow notification={notification} now={now} />}
         emptyView={
           <EmptyView
-            icons={['heart', 'notifications', 'chatbubble']}
+            scene="postbox"
             title={t('notifications.emptyTitle')}
             message={t('notifications.emptyMessage')}
           >

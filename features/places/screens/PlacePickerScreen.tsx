@@ -85,7 +85,7 @@ export function PlacePickerScreen(props: PlacePickerScreenProps): ReactNode {
           />
           {!place && recentPlaces.length === 0 && (
             <EmptyView
-              icons={['location', 'map', 'train']}
+              scene="signpost"
               title={t('places.emptyTitle')}
               message={t('places.emptyMessage')}
             />

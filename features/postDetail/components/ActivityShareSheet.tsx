@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { formatFullDate } from '@/features/history/services/periodLabels';
-import { formatDuration } from '@/features/history/services/totalsLabels';
 import { CardText } from '@/shared/components/shareCard/CardText';
 import { ShareCardSheet, type ShareSheetProps } from '@/shared/components/shareCard/ShareCardSheet';
 import { Icon } from '@/shared/components/ui/Icon';
-import { joinDetails } from '@/shared/i18n/format';
+import { formatDuration, joinDetails } from '@/shared/i18n/format';
 import { useServices } from '@/shared/services/appServices';
 import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
 

@@ -26,7 +26,7 @@ export function PostDetailPlaceholder({
   if (isUnavailable) {
     return (
       <EmptyView
-        icons={['eye-off', 'leaf', 'time']}
+        scene="box"
         title={t('posts.unavailableTitle')}
         message={t('posts.unavailableMessage')}
       >

@@ -1,44 +1,73 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { CATEGORIES, type Category } from '@/domain/posts/categories';
-import { Chip } from '@/shared/components/ui/Chip';
-import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
-import { useTheme } from '@/shared/theme/useTheme';
+import { View } from 'react-native';
+import type { Category } from '@/domain/posts/categories';
+import { CategoryGrid } from '@/shared/components/CategoryGrid';
+import { CategorySymbol } from '@/shared/components/CategorySymbol';
+import { Icon } from '@/shared/components/ui/Icon';
+import { Sheet } from '@/shared/components/ui/Sheet';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { Typography } from '@/shared/components/ui/Typography';
+import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 
 interface CategoryFilterProps {
   selectedCategory: Category | null;
   onSelect: (category: Category | null) => void;
 }
 
+/** A chip that shows the active filter and opens a sheet of all categories. It shrinks in a row. */
 export function CategoryFilter({ selectedCategory, onSelect }: CategoryFilterProps): ReactNode {
   const { t } = useTranslation();
-  const { scheme } = useTheme();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function getName(length: 'short' | 'full'): string {
+    return t(
+      selectedCategory ? `categories.${selectedCategory}.${length}` : 'categories.filter.all',
+    );
+  }
+
+  function selectCategory(category: Category | null): void {
+    setIsSheetOpen(false);
+    onSelect(category);
+  }
 
   return (
-    <View role="radiogroup" className="pb-2">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2 px-4"
+    <>
+      <Touchable
+        aria-label={t('categories.filter.button', { category: getName('full') })}
+        onPress={() => setIsSheetOpen(true)}
+        className="min-h-11 shrink justify-center"
       >
-        <Chip
-          label={t('timeline.allCategories')}
-          isSelected={selectedCategory === null}
-          onPress={() => onSelect(null)}
+        <View
+          className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3 ${selectedCategory ? 'border-primary bg-primary-soft' : 'border-border bg-surface'}`}
+        >
+          {selectedCategory ? (
+            <CategorySymbol category={selectedCategory} size={20} />
+          ) : (
+            <Icon name="options-outline" size={16} />
+          )}
+          <Typography
+            variant="label"
+            color={selectedCategory ? 'primary' : 'text'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            className="shrink"
+          >
+            {getName('short')}
+          </Typography>
+        </View>
+      </Touchable>
+      <Sheet
+        isVisible={isSheetOpen}
+        title={t('categories.filter.title')}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <CategoryGrid
+          selectedCategory={selectedCategory}
+          onSelect={selectCategory}
+          onSelectAll={() => selectCategory(null)}
         />
-        {CATEGORIES.map((category) => (
-          <Chip
-            key={category}
-            label={t(`categories.${category}.short`)}
-            accessibilityLabel={t(`categories.${category}.full`)}
-            icon={CATEGORY_STYLES[category].icon}
-            iconColor={CATEGORY_STYLES[category][scheme].foreground}
-            isSelected={selectedCategory === category}
-            onPress={() => onSelect(category)}
-          />
-        ))}
-      </ScrollView>
-    </View>
+      </Sheet>
+    </>
   );
 }

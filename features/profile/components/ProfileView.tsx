@@ -108,7 +108,7 @@ function NoActivitiesView({ userId }: { userId: string }): ReactNode {
   const isOwnProfile = useAccount().uid === userId;
   return (
     <EmptyView
-      icons={['heart', 'sparkles', 'leaf']}
+      scene="environment"
       title={t('profile.noActivitiesTitle')}
       message={t(isOwnProfile ? 'profile.noOwnActivities' : 'profile.noMemberActivities')}
     >

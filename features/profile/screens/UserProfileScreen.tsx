@@ -38,7 +38,7 @@ export function UserProfileScreen(): ReactNode {
     if (user === undefined) return <StatisticsSkeleton />;
     return (
       <EmptyView
-        icons={['eye-off', 'person', 'search']}
+        scene="signpost"
         title={t('profile.unavailableTitle')}
         message={t('profile.unavailableMessage')}
       >

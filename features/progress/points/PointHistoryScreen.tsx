@@ -35,7 +35,7 @@ export function PointHistoryScreen(): ReactNode {
         renderRow={(row) => <PointHistoryRow row={row} />}
         emptyView={
           <EmptyView
-            icons={['heart', 'sparkles', 'receipt']}
+            scene="litter"
             title={t('pointHistory.emptyTitle')}
             message={t('pointHistory.emptyMessage')}
           >

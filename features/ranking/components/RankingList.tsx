@@ -24,11 +24,7 @@ export function RankingList({ entries }: { entries: PagedItems<RankingEntry> }):
     </>
   );
   const emptyView = (
-    <EmptyView
-      icons={['heart', 'trophy', 'podium']}
-      title={t('ranking.emptyTitle')}
-      message={t('ranking.emptyMessage')}
-    />
+    <EmptyView scene="podium" title={t('ranking.emptyTitle')} message={t('ranking.emptyMessage')} />
   );
 
   return (

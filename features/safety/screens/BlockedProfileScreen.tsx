@@ -25,7 +25,7 @@ export function BlockedProfileScreen({ userId }: { userId: string }): ReactNode 
       </PageHeader>
       <PageBody>
         <EmptyView
-          icons={[isOwnBlock ? 'ban' : 'eye-off', 'person', 'shield']}
+          scene="box"
           title={
             isOwnBlock
               ? t('safety.blockedProfileTitle', { name: displayName })

@@ -31,7 +31,7 @@ export function BlockedUsersScreen(): ReactNode {
         renderRow={(userId) => <BlockedUserRow key={userId} userId={userId} />}
         emptyView={
           <EmptyView
-            icons={['ban', 'happy', 'shield-checkmark']}
+            scene="tea"
             title={t('safety.noBlocksTitle')}
             message={t('safety.noBlocksMessage')}
           />

@@ -19,7 +19,7 @@ export function ConfigurationErrorScreen({
         <Page>
           <PageBody>
             <EmptyView
-              icons={['alert-circle', 'key', 'construct']}
+              scene="roadworks"
               title={i18n.t('shell.configurationTitle')}
               message={i18n.t('shell.configurationMessage')}
             >

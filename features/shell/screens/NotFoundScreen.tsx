@@ -14,7 +14,7 @@ export function NotFoundScreen(): ReactNode {
     <Page>
       <PageBody>
         <EmptyView
-          icons={['help', 'compass', 'map']}
+          scene="signpost"
           title={t('shell.notFoundTitle')}
           message={t('shell.notFoundMessage')}
         >

@@ -41,7 +41,7 @@ export function UpdateRequiredScreen(): ReactNode {
       <PageBody footer={footer}>
         <View className="-mb-10">
           <EmptyView
-            icons={['heart', 'sparkles', 'download']}
+            scene="environment"
             title={t('shell.update.title')}
             message={t('shell.update.message', { version: update.version })}
           />

@@ -14,7 +14,6 @@ import { usePostFeed } from '@/features/posts/feed/usePostFeed';
 import { PostActivityButton } from '@/features/progress/points/PostActivityButton';
 import { useAccount } from '@/shared/account/account';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
-import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
 import { selectTimelineCards } from '../services/timelineCards';
 
 /** The nationwide feed, below the account's queued posts. */
@@ -45,7 +44,7 @@ export function TimelineList({ category }: { category: Category | null }): React
   const emptyView = queuedPosts.length === 0 && (
     <View className="pt-10">
       <EmptyView
-        icons={[category ? CATEGORY_STYLES[category].icon : 'heart', 'sparkles', 'camera']}
+        scene={category ?? 'helping'}
         title={t('timeline.emptyTitle')}
         message={t('timeline.emptyMessage')}
       >

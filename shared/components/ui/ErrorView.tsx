@@ -16,7 +16,7 @@ export function ErrorView({ error, onRetry }: ErrorViewProps): ReactNode {
   const isOnline = useIsOnline();
   return (
     <EmptyView
-      icons={[isOnline ? 'alert-circle' : 'cloud-offline', 'wifi', 'refresh']}
+      scene={isOnline ? 'roadworks' : 'offline'}
       title={isOnline ? t('ui.errorTitle') : t('ui.offline')}
       message={isOnline ? translateError(error) : t('ui.offlineMessage')}
     >

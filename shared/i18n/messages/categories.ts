@@ -2,6 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const categories = defineMessages({
   en: {
+    filter: { all: 'All', title: 'Filter by category', button: 'Category, {{category}}' },
     litter: { short: 'Litter pickup', full: 'Litter pickup' },
     patrol: { short: 'Patrol', full: 'Crime-prevention patrol' },
     helping: { short: 'Helping', full: 'Helping people' },
@@ -15,6 +16,7 @@ export const categories = defineMessages({
     community: { short: 'Community', full: 'Community activity' },
   },
   ja: {
+    filter: { all: 'すべて', title: 'カテゴリーで絞り込む', button: 'カテゴリー、{{category}}' },
     litter: { short: 'ごみ拾い', full: 'ごみ拾い' },
     patrol: { short: '防犯パトロール', full: '防犯パトロール' },
     helping: { short: '人助け', full: '人助け' },

@@ -1,0 +1,16 @@
+import type { Language } from './settings';
+
+const HONORIFIC_SUFFIX = /(?:さん|ちゃん|くん|さま|サン|チャン|クン|様|君|氏|殿|先生|先輩)$/;
+
+/** The right-to-left scripts and the bidirectional control characters. */
+const BIDIRECTIONAL_CHARACTER =
+  /[\u0590-\u08FF\u200F\u202A-\u202E\u2066-\u2069\uFB1D-\uFDFF\uFE70-\uFEFC\u{10800}-\u{10FFF}\u{1E800}-\u{1EFFF}]/u;
+
+/**
+ * Formats a member's `name` for use inside a sentence. Japanese adds さん unless `name` ends in an
+ * honorific. A name that could reorder the text around it is wrapped in U+2068 and U+2069.
+ */
+export function formatPersonName(name: string, language: Language): string {
+  const isolatedName = BIDIRECTIONAL_CHARACTER.test(name) ? `\u2068${name}\u2069` : name;
+  return language === 'ja' && !HONORIFIC_SUFFIX.test(name) ? `${isolatedName}さん` : isolatedName;
+}

@@ -1,0 +1,111 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { CATEGORIES, type Category } from '@/domain/posts/categories';
+import { Logo } from '@/shared/components/brand/Logo';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { Typography } from '@/shared/components/ui/Typography';
+import type { ColorPair } from '@/shared/theme/tokens';
+import { useCategoryColors } from '@/shared/theme/useCategoryColors';
+import { useColorPair, useTheme } from '@/shared/theme/useTheme';
+import { CategorySymbol } from './CategorySymbol';
+
+// The window width that one column needs for the longest label at the default text size.
+const MIN_COLUMN_WIDTH = 96;
+const SYMBOL_SIZE = 36;
+
+interface CategoryGridProps {
+  selectedCategory: Category | null;
+  onSelect: (category: Category) => void;
+  /** Adds a first tile, "All", which is selected while `selectedCategory` is `null`. */
+  onSelectAll?: () => void;
+}
+
+/** A single choice among all categories. */
+export function CategoryGrid(props: CategoryGridProps): ReactNode {
+  const { selectedCategory, onSelect, onSelectAll } = props;
+  return (
+    <View role="radiogroup" className="-m-[3px] flex-row flex-wrap">
+      {onSelectAll && <AllOption isSelected={selectedCategory === null} onPress={onSelectAll} />}
+      {CATEGORIES.map((category) => (
+        <CategoryOption
+          key={category}
+          category={category}
+          isSelected={selectedCategory === category}
+          onPress={() => onSelect(category)}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface OptionProps {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function AllOption(props: OptionProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <OptionTile
+      {...props}
+      label={t('categories.filter.all')}
+      selectedColors={useColorPair('primary')}
+    >
+      <Logo size={SYMBOL_SIZE} color="petal" />
+    </OptionTile>
+  );
+}
+
+function CategoryOption({ category, ...props }: OptionProps & { category: Category }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <OptionTile
+      {...props}
+      label={t(`categories.${category}.short`)}
+      accessibilityLabel={t(`categories.${category}.full`)}
+      selectedColors={useCategoryColors(category)}
+    >
+      <CategorySymbol category={category} size={SYMBOL_SIZE} />
+    </OptionTile>
+  );
+}
+
+interface OptionTileProps extends OptionProps, PropsWithChildren {
+  label: string;
+  accessibilityLabel?: string;
+  selectedColors: ColorPair;
+}
+
+function OptionTile(props: OptionTileProps): ReactNode {
+  const { label, accessibilityLabel = label, selectedColors, isSelected, onPress } = props;
+  const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = Math.max(2, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
+
+  return (
+    <View className="p-[3px]" style={{ width: `${100 / columnCount}%` }}>
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={accessibilityLabel}
+        onPress={() => onPress()}
+        className="min-h-16 grow items-center justify-center rounded-input py-1.5"
+        style={{ backgroundColor: isSelected ? selectedColors.background : colors.surface }}
+      >
+        {/* The border is an overlay, so that its width takes no room from the label. */}
+        <View
+          className={`absolute inset-0 rounded-input ${isSelected ? 'border-[2.5px] border-primary' : 'border border-border'}`}
+        />
+        {props.children}
+        <Typography
+          variant="small"
+          color={isSelected ? selectedColors.foreground : 'text'}
+          className="text-center tracking-[-0.6px]"
+        >
+          {label}
+        </Typography>
+      </Touchable>
+    </View>
+  );
+}
