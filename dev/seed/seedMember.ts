@@ -44,7 +44,7 @@ export async function seedMember(
   await services.auth.createUser({ uid: id });
   writer.addDocument(USERS, id, user);
   writer.addDocument(STATISTICS, id, buildStatistics(posts, now));
-  writer.addDocument(DAILY_POST_COUNTS, id, { date: today, postCount });
+  writer.addDocument(DAILY_POST_COUNTS, id, { date: today, postCount, earlierCounts: {} });
   for (const post of posts) writer.addDocument(POSTS, post.id, post);
   for (const like of likes) writer.addDocument(LIKES, getLikeId(like.postId, like.userId), like);
   for (const row of rows) writer.addDocument(LEDGER, row.id, row);

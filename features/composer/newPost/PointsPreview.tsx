@@ -6,6 +6,8 @@ import {
   EARNING_POSTS_PER_DAY,
   isDailyCapReached,
 } from '@/domain/points/activityPoints';
+import { getJstDate } from '@/domain/time/calendar';
+import { useNow } from '@/shared/time/useNow';
 import { PointsSummary } from '../form/PointsSummary';
 import { typedMinutesSchema, type PostFieldProps } from '../form/postForm';
 import { useUnsentPosts } from '../outbox/useUnsentPosts';
@@ -15,7 +17,11 @@ import { usePublishedTodayCount } from './usePublishedTodayCount';
 export function PointsPreview({ control, postId }: PostFieldProps & { postId: string }): ReactNode {
   const { t } = useTranslation();
   const publishedCount = usePublishedTodayCount();
-  const queuedPosts = useUnsentPosts().filter((post) => post.id !== postId && !post.permanentError);
+  const today = getJstDate(useNow());
+  const queuedPosts = useUnsentPosts().filter(
+    ({ id, permanentError, composedAt }) =>
+      id !== postId && !permanentError && getJstDate(new Date(composedAt)) === today,
+  );
   const precedingCount = (publishedCount ?? 0) + queuedPosts.length;
   const minutes = typedMinutesSchema.safeParse(useWatch({ control, name: 'minutes' })).data ?? 0;
   const limit = EARNING_POSTS_PER_DAY;

@@ -1,4 +1,5 @@
-import { getPublishedTodayCount } from '@/domain/posts/dailyPostCounts';
+import { getPostCount } from '@/domain/posts/dailyPostCounts';
+import { getJstDate } from '@/domain/time/calendar';
 import { useAccount } from '@/shared/account/account';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { useNow } from '@/shared/time/useNow';
@@ -8,5 +9,5 @@ import { buildDailyPostCountQuery } from './dailyPostCount';
 export function usePublishedTodayCount(): number | null {
   const now = useNow();
   const { data: count } = useLiveQuery(buildDailyPostCountQuery(useAccount()));
-  return count === undefined ? null : getPublishedTodayCount(count ?? undefined, now);
+  return count === undefined ? null : getPostCount(count ?? undefined, getJstDate(now));
 }

@@ -1,10 +1,8 @@
 import { ApiError } from '@/domain/api/errors';
 import { calculatePostAward } from '@/domain/points/activityPoints';
 import { isQueuedTooLong } from '@/domain/posts/activityDate';
-import { DAILY_POST_COUNTS, getPublishedTodayCount } from '@/domain/posts/dailyPostCounts';
 import { buildNewPost, POSTS, type Post } from '@/domain/posts/post';
 import { createPostContract } from '@/domain/posts/postInput';
-import { getJstDate } from '@/domain/time/calendar';
 import type { User } from '@/domain/users/user';
 import { min } from 'date-fns/min';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -14,13 +12,13 @@ import { readAuthorVisibility } from '../moderation/readAuthorVisibility';
 import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getCollection, readDocument, runTransaction } from '../runtime/database';
-import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
 import { assertNoBlockedTerm } from '../safety/assertNoBlockedTerm';
 import { pruneStatistics } from '../users/statistics';
 import { applyPostEdit } from './applyPostEdit';
 import { assertActivityDate } from './assertActivityDate';
 import { getCancellationReference } from './cancellations';
+import { readDailySlot } from './readDailySlot';
 import { savePost } from './savePost';
 
 interface PostRequest {
@@ -55,32 +53,27 @@ async function publishPost({ services, transaction, author, input }: PostRequest
   );
   if (cancellation.exists) throw new ApiError('post-unavailable', `id (${input.id}) is cancelled`);
 
-  const dailyCountReference = getCollection(services, DAILY_POST_COUNTS).doc(author.id);
-  const dailyCount = (await transaction.get(dailyCountReference)).data();
   const visibility = await readAuthorVisibility(services, transaction, author);
   const now = services.getNow();
   const composedAt = resolveComposedAt(input.composedAt, now);
   assertActivityDate(input.activityDate, composedAt);
   await assertNoBlockedTerm(services, input.text, input.place?.label);
+  const dailySlot = await readDailySlot(services, transaction, { author, composedAt });
   await attachUploads(services, transaction, {
     ownerId: author.id,
     target: { type: 'post', id: input.id },
     urls: input.photoUrls,
   });
 
-  const publishedTodayCount = getPublishedTodayCount(dailyCount, now);
   const post = buildNewPost({
     ...input,
     authorId: author.id,
     composedAt,
     createdAt: now,
-    pointsAwarded: calculatePostAward(input.minutes, publishedTodayCount),
+    pointsAwarded: calculatePostAward(input.minutes, dailySlot.usedCount),
   });
   savePost(services, transaction, { author, after: { ...post, ...visibility } });
-  saveChanges(transaction, dailyCountReference, {
-    before: dailyCount,
-    after: { date: getJstDate(now), postCount: publishedTodayCount + 1 },
-  });
+  dailySlot.consume();
   return post;
 }
 
