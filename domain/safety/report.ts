@@ -21,7 +21,9 @@ export const contentSnapshotSchema = z.discriminatedUnion('type', [
     .pick({ category: true, text: true, photoUrls: true, placeName: true, minutes: true })
     .extend({ type: z.literal('post') }),
   z.object({ type: z.literal('comment'), postId: z.string(), text: z.string() }),
-  userSchema.pick({ displayName: true, avatarUrl: true }).extend({ type: z.literal('user') }),
+  userSchema
+    .pick({ displayName: true, bio: true, avatarUrl: true })
+    .extend({ type: z.literal('user') }),
 ]);
 
 export function listSnapshotPhotoUrls(snapshot: Report['snapshot']): string[] {

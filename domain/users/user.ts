@@ -10,6 +10,7 @@ export const userSchema = z.object({
   isAnonymous: z.boolean(),
   emailVerified: z.boolean(),
   displayName: z.string(),
+  bio: z.string().default(''),
   avatarUrl: z.string().nullable(),
   prefecture: z.string().nullable(),
   role: z.enum(['member', 'moderator']),
@@ -38,6 +39,7 @@ export function buildNewUser(fields: NewUserFields): User {
   return {
     authId: fields.id,
     isAnonymous: !fields.emailVerified,
+    bio: '',
     avatarUrl: null,
     role: 'member',
     status: 'active',

@@ -30,6 +30,9 @@ export function SnapshotPreview({
       )}
       <View className="flex-1 justify-center">
         <UserName user={owner} />
+        {snapshot.type === 'user' && snapshot.bio !== '' && (
+          <Typography numberOfLines={isExpanded ? undefined : 3}>{snapshot.bio}</Typography>
+        )}
         {snapshot.type !== 'user' && (
           <Typography numberOfLines={isExpanded ? undefined : 3}>{snapshot.text}</Typography>
         )}

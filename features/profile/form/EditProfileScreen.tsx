@@ -13,6 +13,7 @@ import { goBack } from '@/shared/navigation/goBack';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
 import { useServices } from '@/shared/services/appServices';
 import { updateProfile } from '../services/profileRepository';
+import { BioField } from './BioField';
 import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';
 
@@ -20,9 +21,9 @@ export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { firebase } = useServices();
   const isImportingPhotos = useIsImportingPhotos();
-  const { displayName, prefecture, avatarUrl } = useCurrentUser();
+  const { displayName, bio, prefecture, avatarUrl } = useCurrentUser();
   const form = useProfileForm({
-    storedProfile: { displayName, prefecture, avatarUrl },
+    storedProfile: { displayName, bio, prefecture, avatarUrl },
     saveProfile: (input) => updateProfile(firebase, input),
     onSaved: () => {
       showToast(t('profileForm.saved'));
@@ -47,6 +48,7 @@ export function EditProfileScreen(): ReactNode {
       <PageHeader title={t('profileForm.editTitle')} />
       <PageBody footer={footer}>
         <ProfileFields control={form.control} />
+        <BioField control={form.control} />
         <PhraseText variant="caption" color="text-muted">
           {t('profileForm.visibility')}
         </PhraseText>

@@ -20,7 +20,7 @@ export function ProfileSetupScreen(): ReactNode {
   const isImportingPhotos = useIsImportingPhotos();
   // After a success, the profile listener replaces this screen.
   const { control, isSaving, errorMessage, submitForm } = useProfileForm({
-    storedProfile: { displayName: '', prefecture: null, avatarUrl: null },
+    storedProfile: { displayName: '', bio: '', prefecture: null, avatarUrl: null },
     saveProfile: (input) => createProfile(firebase, input),
   });
 

@@ -15,7 +15,7 @@ export const createProfile = defineCallable({
     runTransaction(services, async (transaction) => {
       const userReference = getCollection(services, USERS).doc(uid);
       if ((await transaction.get(userReference)).exists) return null;
-      await assertNoBlockedTerm(services, input.displayName);
+      await assertNoBlockedTerm(services, input.displayName, input.bio);
       await attachAvatar(services, transaction, { id: uid, avatarUrl: null }, input.avatarUrl);
 
       const user = buildNewUser({ ...input, id: uid, emailVerified, createdAt: services.getNow() });

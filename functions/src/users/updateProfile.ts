@@ -12,7 +12,7 @@ export const updateProfile = defineCallable({
   checkAccess: requireActiveUser,
   dailyLimit: 50,
   handle: async ({ services, caller, input }) => {
-    await assertNoBlockedTerm(services, input.displayName);
+    await assertNoBlockedTerm(services, input.displayName, input.bio);
 
     return runTransaction(services, async (transaction) => {
       const userReference = getCollection(services, USERS).doc(caller.id);

@@ -12,6 +12,7 @@ export const validation = defineMessages({
     textHasControlCharacter: 'Remove line breaks and hidden characters.',
     textHasTooManyMarks: 'Remove the character with many marks stacked on it.',
 
+    bioTooLong: 'Use 160 characters or fewer.',
     displayNameTooShort: 'Use at least 2 characters. For a name like 林, try 林さん.',
     displayNameTooLong: 'Use 20 characters or fewer.',
 
@@ -44,6 +45,7 @@ export const validation = defineMessages({
     textHasControlCharacter: '改行や制御文字は使えません。',
     textHasTooManyMarks: '記号がたくさん重なった文字を削除してください。',
 
+    bioTooLong: '160文字以内で入力してください。',
     displayNameTooShort: '2文字以上で入力してください。1文字のお名前は「林さん」のようにどうぞ。',
     displayNameTooLong: '20文字以内で入力してください。',
 
