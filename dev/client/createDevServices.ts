@@ -1,4 +1,5 @@
 import { FUNCTIONS_REGION } from '@/domain/api/contract';
+import { WEB_FUNCTION_NAME } from '@/domain/web/webOrigin';
 import type { AppServices, DeviceServices } from '@/shared/services/appServices';
 import { createFirebaseMediaStore } from '@/shared/services/mediaStore/firebaseMediaStore';
 import type { Persistence } from 'firebase/auth';
@@ -39,5 +40,6 @@ export function createDevServices({
       firebase,
       appUrl.searchParams.has('denyPush') ? 'denied' : 'granted',
     ),
+    webOrigin: `${functionsUrl}/${WEB_FUNCTION_NAME}`,
   };
 }

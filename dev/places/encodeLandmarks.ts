@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import {
+  CODE_SEPARATOR,
   FIELD_SEPARATOR,
   ROW_SEPARATOR,
   ROW_TYPES,
@@ -30,7 +31,8 @@ const stationSchema = pointSchema.extend({
 interface Row extends z.infer<typeof pointSchema> {
   rowType: string;
   readings: string[];
-  municipalityNameEn?: string;
+  /** A municipality's codes and English name. Empty for a prefecture, and absent for a station. */
+  areaFields?: [codes: string, nameEn: string];
 }
 
 interface EncodedRows {
@@ -45,13 +47,14 @@ export function encodeLandmarks(): (EncodedRows & { prefectureCode: string })[] 
   const designatedCityCodes = new Set(municipalities.map(({ parentCode }) => parentCode));
 
   function listMunicipalityRows(municipality: z.infer<typeof municipalitySchema>): Row[] {
-    const { code, kana, romaji } = municipality;
+    const { code, parentCode, kana, romaji } = municipality;
+    const codes = parentCode ? [parentCode, code] : [code];
     return [
       {
         ...municipality,
         rowType: designatedCityCodes.has(code) ? ROW_TYPES.designatedCity : ROW_TYPES.municipality,
         readings: [kana],
-        municipalityNameEn: formatEnglishName(romaji),
+        areaFields: [codes.join(CODE_SEPARATOR), formatEnglishName(romaji)],
       },
       ...stations
         .filter(({ municipalityCode }) => municipalityCode === code)
@@ -62,7 +65,12 @@ export function encodeLandmarks(): (EncodedRows & { prefectureCode: string })[] 
   return PREFECTURES.map((prefecture) => ({
     prefectureCode: prefecture.code,
     ...encodeRows([
-      { ...prefecture, rowType: ROW_TYPES.prefecture, readings: [prefecture.kana] },
+      {
+        ...prefecture,
+        rowType: ROW_TYPES.prefecture,
+        readings: [prefecture.kana],
+        areaFields: ['', ''],
+      },
       ...municipalities
         .filter(({ prefectureCode }) => prefectureCode === prefecture.code)
         .flatMap(listMunicipalityRows),
@@ -86,7 +94,7 @@ function encodeRows(rows: Row[]): EncodedRows {
     row.rowType,
     Math.round((row.lat - (rows[index - 1]?.lat ?? 0)) * UNITS_PER_DEGREE),
     Math.round((row.lng - (rows[index - 1]?.lng ?? 0)) * UNITS_PER_DEGREE),
-    row.municipalityNameEn ?? '',
+    ...(row.areaFields ?? []),
     ...new Set(row.readings.map(buildSearchKey)),
   ]);
   return { names: joinRows(nameRows), details: joinRows(detailRows) };

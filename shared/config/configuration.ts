@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { webOriginSchema } from '@/domain/web/webOrigin';
 
 const requiredSchema = z.string().trim().min(1);
 
@@ -8,6 +9,7 @@ const configurationSchema = z.object({
   EXPO_PUBLIC_FIREBASE_APP_ID: requiredSchema.regex(/^1:\d+:\w+:\w+$/),
   EXPO_PUBLIC_OPERATOR_NAME: requiredSchema,
   EXPO_PUBLIC_OPERATOR_EMAIL: requiredSchema.pipe(z.email()),
+  EXPO_PUBLIC_WEB_ORIGIN: webOriginSchema,
 });
 export type Configuration = z.infer<typeof configurationSchema>;
 
@@ -30,6 +32,7 @@ export function readConfiguration(): ConfigurationResult {
     EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
     EXPO_PUBLIC_OPERATOR_NAME: process.env.EXPO_PUBLIC_OPERATOR_NAME,
     EXPO_PUBLIC_OPERATOR_EMAIL: process.env.EXPO_PUBLIC_OPERATOR_EMAIL,
+    EXPO_PUBLIC_WEB_ORIGIN: process.env.EXPO_PUBLIC_WEB_ORIGIN,
   });
 }
 

@@ -34,6 +34,8 @@ export interface AppServices extends DeviceServices {
   mediaStore: MediaStore;
   operator: { name: string; email: string };
   push: PushService;
+  /** The start of every shared link, without a trailing slash. */
+  webOrigin: string;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

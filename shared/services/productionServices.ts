@@ -31,5 +31,6 @@ export function createProductionServices(configuration: Configuration): AppServi
       email: configuration.EXPO_PUBLIC_OPERATOR_EMAIL,
     },
     push: createExpoPushService(firebase),
+    webOrigin: configuration.EXPO_PUBLIC_WEB_ORIGIN,
   };
 }

@@ -1,0 +1,13 @@
+// Each path equals the app's route, so that a universal link opens the same screen.
+
+export function buildPostLink(webOrigin: string, postId: string): string {
+  return `${webOrigin}/post/${postId}`;
+}
+
+export function buildEventLink(webOrigin: string, eventId: string): string {
+  return `${webOrigin}/event/${eventId}`;
+}
+
+export function buildUserLink(webOrigin: string, userId: string): string {
+  return `${webOrigin}/user/${userId}`;
+}
