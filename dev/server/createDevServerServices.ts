@@ -1,3 +1,4 @@
+import { WEB_FUNCTION_NAME } from '@/domain/web/webOrigin';
 import { createSmtpMailer } from '@/functions/src/mail/smtpMailer';
 import { createStripeProvider } from '@/functions/src/payouts/provider/stripeProvider';
 import type { ServerServices } from '@/functions/src/runtime/services';
@@ -7,7 +8,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { FAKE_STORES } from '../billing/fakeStores';
 import type { Endpoints } from '../endpoints';
 import { createRecordingPushSenders, printSend } from '../push/recordingPushSenders';
-import { getStripeStandInConfiguration } from '../stripe/configuration';
+import { getFunctionUrl, getStripeStandInConfiguration } from '../stripe/configuration';
 import { DEV_ATTESTATION_GATEWAY } from './devAttestationGateway';
 import { retryClosedTransactions } from './retryClosedTransactions';
 
@@ -27,6 +28,7 @@ export function createDevServerServices({ projectId, ports }: Endpoints): Server
     getNow: () => new Date(),
     getOperatorEmail: () => 'support@example.com',
     getOperatorName: () => 'Ichizen',
+    getWebOrigin: () => getFunctionUrl({ projectId, ports }, WEB_FUNCTION_NAME),
     mailer: createSmtpMailer(() => ({
       fromAddress: 'no-reply@example.com',
       host: '127.0.0.1',

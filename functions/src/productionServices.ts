@@ -10,6 +10,7 @@ import { createProductionStores } from './purchases/stores/productionStores';
 import { createApnsSender, readApnsConfiguration } from './push/apnsSender';
 import { createFcmSender } from './push/fcmSender';
 import { readHashKey } from './runtime/keyedHash';
+import { readWebOrigin } from './runtime/readWebOrigin';
 import type { ServerServices } from './runtime/services';
 
 export function createProductionServices(app: App): ServerServices {
@@ -21,6 +22,7 @@ export function createProductionServices(app: App): ServerServices {
     getNow: () => new Date(),
     getOperatorEmail: readOperatorEmail,
     getOperatorName: readOperatorName,
+    getWebOrigin: readWebOrigin,
     mailer: createSmtpMailer(readSmtpConfiguration),
     payoutProvider: createStripeProvider(readStripeConfiguration),
     pushSenders: { ios: createApnsSender(readApnsConfiguration), android: createFcmSender(app) },

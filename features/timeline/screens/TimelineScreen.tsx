@@ -8,20 +8,28 @@ import { PointsPill } from '@/features/progress/points/PointsPill';
 import { useAccount } from '@/shared/account/account';
 import { Wordmark } from '@/shared/components/brand/Wordmark';
 import { Page } from '@/shared/components/ui/Page';
+import { TabPanel } from '@/shared/navigation/TabPanel';
 import { TimelineList } from '../components/TimelineList';
+import { TimelineTabBar } from '../components/TimelineTabBar';
 
 export function TimelineScreen(): ReactNode {
   const view = getTimelineView(useAccount());
-  const { category, resetCount } = useStore(view);
+  const { tab, category, resetCount } = useStore(view);
   return (
     <Page>
       <TimelineHeader />
-      <CategoryFilter
-        key={resetCount}
-        selectedCategory={category}
-        onSelect={(selection) => view.setState({ category: selection })}
-      />
-      <TimelineList key={category} category={category} />
+      <TimelineTabBar selectedTab={tab} onSelect={(selection) => view.setState({ tab: selection })}>
+        <CategoryFilter
+          key={resetCount}
+          selectedCategory={category}
+          onSelect={(selection) => view.setState({ category: selection })}
+        />
+      </TimelineTabBar>
+      <View className="flex-1">
+        <TabPanel isSelected={tab === 'japan'}>
+          <TimelineList key={category} category={category} />
+        </TabPanel>
+      </View>
     </Page>
   );
 }

@@ -15,6 +15,8 @@ export interface ServerServices {
   getNow: () => Date;
   getOperatorEmail: () => string;
   getOperatorName: () => string;
+  /** The start of every shared link, without a trailing slash. */
+  getWebOrigin: () => string;
   mailer: Mailer;
   payoutProvider: PayoutProvider;
   pushSenders: PushSenders;
