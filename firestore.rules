@@ -44,8 +44,9 @@ service cloud.firestore {
 
     match /settings/{userId} {
       function isValidSettings(settings) {
-        return settings.keys().hasOnly(['language', 'pushLikes', 'pushComments', 'pushTips', 'pushRankUps'])
+        return settings.keys().hasOnly(['language', 'pushLikes', 'pushComments', 'pushTips', 'pushRankUps', 'townCode'])
           && settings.get('language', 'ja') in ['en', 'ja']
+          && (settings.get('townCode', null) == null || settings.townCode.matches('(0[1-9]|[1-3][0-9]|4[0-7])([0-9]{3})?'))
           && settings.get('pushLikes', true) is bool
           && settings.get('pushComments', true) is bool
           && settings.get('pushTips', true) is bool

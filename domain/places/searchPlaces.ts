@@ -66,7 +66,7 @@ function buildSearchIndex(): IndexEntry[] {
   let prefectureKeys: string[] = [];
   let municipalityKeys: string[] = [];
 
-  const entries = loadLandmarkRecords().map(({ landmark, rowType, searchKeys }) => {
+  const entries = loadLandmarkRecords().map(({ landmark, rowType, areaCodes, searchKeys }) => {
     let addressKeys = searchKeys;
     if (rowType === ROW_TYPES.prefecture) {
       prefectureKeys = searchKeys;
@@ -76,7 +76,7 @@ function buildSearchIndex(): IndexEntry[] {
       addressKeys = prefixKeys(prefectureKeys, searchKeys);
       municipalityKeys = addressKeys;
     }
-    return { landmark, rowType, searchKeys, addressKeys: addressKeys.join(' ') };
+    return { landmark, rowType, areaCodes, searchKeys, addressKeys: addressKeys.join(' ') };
   });
 
   return Object.values(ROW_TYPES).flatMap((rowType) =>

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { areaCodeSchema } from '../areas/areaCode';
 import type { CollectionDefinition } from '../documents';
 import { audienceSchema } from '../posts/audience';
 
@@ -15,6 +16,8 @@ export const settingsSchema = z.object({
   pushTips: z.boolean().default(true),
   pushRankUps: z.boolean().default(true),
   defaultAudience: audienceSchema.default('public'),
+  /** The area that Local opens on. */
+  townCode: areaCodeSchema.nullable().default(null),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 export type PushToggle = Extract<keyof Settings, `push${string}`>;
