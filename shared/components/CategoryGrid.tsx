@@ -15,6 +15,8 @@ const MIN_COLUMN_WIDTH = 96;
 const SYMBOL_SIZE = 36;
 
 interface CategoryGridProps {
+  /** Names the group for screen readers, where no heading does. */
+  label?: string;
   selectedCategory: Category | null;
   onSelect: (category: Category) => void;
   /** Adds a first tile, "All", which is selected while `selectedCategory` is `null`. */
@@ -23,9 +25,9 @@ interface CategoryGridProps {
 
 /** A single choice among all categories. */
 export function CategoryGrid(props: CategoryGridProps): ReactNode {
-  const { selectedCategory, onSelect, onSelectAll } = props;
+  const { label, selectedCategory, onSelect, onSelectAll } = props;
   return (
-    <View role="radiogroup" className="-m-[3px] flex-row flex-wrap">
+    <View role="radiogroup" aria-label={label} className="-m-[3px] flex-row flex-wrap">
       {onSelectAll && <AllOption isSelected={selectedCategory === null} onPress={onSelectAll} />}
       {CATEGORIES.map((category) => (
         <CategoryOption

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { PrivacyReminder } from '@/features/photos/components/PrivacyReminder';
 import { CategoryGrid } from '@/shared/components/CategoryGrid';
 import { InlineError } from '@/shared/components/ui/InlineError';
-import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { translateIssue } from '@/shared/i18n/errorMessages';
 import type { PostFieldProps } from './postForm';
 
@@ -15,8 +14,11 @@ export function CategoryField({ control }: PostFieldProps): ReactNode {
 
   return (
     <View className="gap-2">
-      <SectionLabel>{t('composer.category')}</SectionLabel>
-      <CategoryGrid selectedCategory={field.value} onSelect={field.onChange} />
+      <CategoryGrid
+        label={t('composer.category')}
+        selectedCategory={field.value}
+        onSelect={field.onChange}
+      />
       <InlineError message={translateIssue(fieldState.error)} />
       <PrivacyReminder category={field.value} />
     </View>

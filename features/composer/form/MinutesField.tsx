@@ -9,7 +9,7 @@ import { TextField } from '@/shared/components/ui/TextField';
 import { translateIssue } from '@/shared/i18n/errorMessages';
 import type { PostFieldProps } from './postForm';
 
-const PRESET_MINUTES = ['15', '30', '60', '90', '120'];
+const PRESET_MINUTES = ['5', '15', '30', '60', '120'];
 
 export function MinutesField({ control }: PostFieldProps): ReactNode {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { formatPlaceName } from '@/domain/places/place';
 import { PostThumbnail } from '@/features/posts/components/PostThumbnail';
 import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { Typography } from '@/shared/components/ui/Typography';
+import { formatDuration } from '@/shared/i18n/format';
 import { useServices } from '@/shared/services/appServices';
 import { isDamaged, listFileNames, type QueuedPost } from './queuedPost';
 
@@ -25,7 +26,7 @@ export function QueuedPostSummary({ post }: { post: QueuedPost }): ReactNode {
           <DetailLine
             details={[
               t(`categories.${category}.short`),
-              t('units.minutes', { count: minutes }),
+              formatDuration(minutes),
               place && formatPlaceName(place, i18n.language),
             ]}
           />

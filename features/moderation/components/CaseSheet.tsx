@@ -11,7 +11,7 @@ import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { Typography } from '@/shared/components/ui/Typography';
-import { formatAge, joinDetails } from '@/shared/i18n/format';
+import { formatAge, joinDetails, formatDuration } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
 import type { QueueItem } from '../services/moderationRepository';
 import { SnapshotPreview } from './SnapshotPreview';
@@ -82,7 +82,7 @@ function SnapshotDetails({ report }: { report: Report }): ReactNode {
           <DetailLine
             details={[
               t(`categories.${snapshot.category}.full`),
-              t('units.minutes', { count: snapshot.minutes }),
+              formatDuration(snapshot.minutes),
               snapshot.placeName,
             ]}
           />

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
@@ -16,14 +15,12 @@ export function TipButton({ post }: { post: Post }): ReactNode {
     <Touchable
       aria-label={t('tips.action')}
       onPress={openSheet}
-      className="min-h-11 justify-center"
+      className="min-h-11 min-w-11 flex-row items-center gap-1.5"
     >
-      <View className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-secondary-soft px-3.5">
-        <Icon name="gift" size={16} color="secondary" />
-        <Typography variant="strong" color="secondary">
-          {t('tips.action')}
-        </Typography>
-      </View>
+      <Icon name="gift-outline" size={19} color="secondary" />
+      <Typography variant="strong" color="secondary">
+        {t('tips.action')}
+      </Typography>
     </Touchable>
   );
 }

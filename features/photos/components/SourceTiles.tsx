@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { MAX_PHOTO_COUNT } from '@/domain/media/photos';
+import { Button } from '@/shared/components/ui/Button';
 import { Icon, type IconName } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
@@ -15,12 +17,13 @@ interface SourceTilesProps {
   onSelect: (source: PhotoSource) => void;
 }
 
-/** The Camera and Library tiles. With room for one tile only, it opens a menu of both. */
+/** Camera and Library: buttons without photos, tiles beside photos, and a menu in the last slot. */
 export function SourceTiles({ freeCount, isBusy, onSelect }: SourceTilesProps): ReactNode {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   if (freeCount === 0) return null;
+  if (freeCount === MAX_PHOTO_COUNT) return <SourceButtons isBusy={isBusy} onSelect={onSelect} />;
   if (isBusy) return <SourceTile label={t('photos.adding')} />;
   if (freeCount > 1) {
     return (
@@ -38,6 +41,30 @@ export function SourceTiles({ freeCount, isBusy, onSelect }: SourceTilesProps): 
         isVisible={isSheetVisible}
         onSelect={onSelect}
         onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+function SourceButtons({ isBusy, onSelect }: Omit<SourceTilesProps, 'freeCount'>): ReactNode {
+  const { t } = useTranslation();
+  const buttonProps = { variant: 'soft', isCompact: true, className: 'mx-1 flex-1' } as const;
+  return (
+    <>
+      {!isBusy && (
+        <Button
+          {...buttonProps}
+          icon="camera"
+          label={t('photos.camera')}
+          onPress={() => onSelect('camera')}
+        />
+      )}
+      <Button
+        {...buttonProps}
+        icon="images"
+        label={isBusy ? t('photos.adding') : t('photos.library')}
+        isBusy={isBusy}
+        onPress={() => onSelect('library')}
       />
     </>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { TipButton } from '@/features/payments/tips/TipButton';
+import { PlaceMap } from '@/features/places/components/PlaceMap';
 import { PostActions } from '@/features/posts/components/PostActions';
 import { PostBody } from '@/features/posts/components/PostBody';
 import { PostHeader } from '@/features/posts/components/PostHeader';
@@ -31,6 +32,7 @@ export function PostDetailCard({
           <View className="h-3.5" />
         )}
       </Card>
+      <PlaceMap place={post.place} className="border border-border" />
     </View>
   );
 }

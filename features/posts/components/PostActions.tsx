@@ -18,8 +18,8 @@ export interface PostActionsProps {
 /** The action row of a post, on its card and on Post Detail. */
 export function PostActions({ post, TipButton, onComment }: PostActionsProps): ReactNode {
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-3.5 pb-1">
-      <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-3.5 pb-2 pt-1">
+      <View className="flex-row items-center gap-4">
         <LikeButton post={post} />
         <CommentButton post={post} onPress={onComment} />
       </View>
@@ -36,7 +36,7 @@ function CommentButton({ post, onPress }: { post: Post; onPress: () => void }): 
       onPress={onPress}
       className="min-h-11 min-w-14 flex-row items-center gap-1.5"
     >
-      <Icon name="chatbubble-outline" size={23} />
+      <Icon name="chatbubble-outline" size={21} />
       <Typography variant="strong">{formatNumber(post.commentCount)}</Typography>
     </Touchable>
   );

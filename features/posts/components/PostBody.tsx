@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View, type TextProps } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { PhotoCarousel } from '@/features/photos/components/PhotoCarousel';
-import { PlaceMap } from '@/features/places/components/PlaceMap';
 import { Typography } from '@/shared/components/ui/Typography';
 import { openPost } from '../services/openPost';
 import { PostMetadata } from './PostMetadata';
@@ -12,7 +11,7 @@ const MAX_CARD_LINE_COUNT = 4;
 
 interface PostBodyProps {
   post: Post;
-  /** Shows all of the text, and the map. Otherwise the text is clamped, and links to Post Detail. */
+  /** Shows all of the text. Otherwise the text is clamped, and links to Post Detail. */
   isExpanded?: boolean;
 }
 
@@ -35,9 +34,8 @@ export function PostBody({ post, isExpanded }: PostBodyProps): ReactNode {
         <PostTextPanel post={post} textProps={textProps} />
       )}
       <View className="gap-2 px-3.5 pt-3">
-        <PostMetadata post={post} isExpanded={isExpanded} />
         {hasPhotos && <Typography {...textProps}>{post.text}</Typography>}
-        {isExpanded && <PlaceMap place={post.place} className="my-1" />}
+        <PostMetadata post={post} isExpanded={isExpanded} />
       </View>
     </>
   );

@@ -8,13 +8,13 @@ import { CategoryTag } from '@/shared/components/CategoryTag';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { UserName } from '@/shared/components/ui/UserName';
-import { formatAge } from '@/shared/i18n/format';
+import { formatAge, formatDay } from '@/shared/i18n/format';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useNow } from '@/shared/time/useNow';
 
 interface PostHeaderProps {
   post: Post;
-  /** Shows the category's full name, on a line of its own if it is long. */
+  /** Shows the activity's date in place of the post's age, and the category's full name. */
   isExpanded?: boolean;
 }
 
@@ -26,7 +26,7 @@ export function PostHeader({ post, isExpanded }: PostHeaderProps): ReactNode {
   const isNarrow = useIsNarrow();
   const hasPoints = post.pointsAwarded > 0 && post.hiddenReason !== 'moderator';
   const details = [
-    formatAge(post.createdAt, now),
+    isExpanded ? formatDay(post.activityDate, now) : formatAge(post.createdAt, now),
     hasPoints && t('units.pointsEarnedShort', { count: post.pointsAwarded }),
     post.editedAt !== null && t('posts.edited'),
   ];

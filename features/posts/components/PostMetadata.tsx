@@ -7,26 +7,26 @@ import { getJstDate } from '@/domain/time/calendar';
 import { CategoryTag } from '@/shared/components/CategoryTag';
 import { Icon, type IconName } from '@/shared/components/ui/Icon';
 import { Typography } from '@/shared/components/ui/Typography';
-import { formatDay } from '@/shared/i18n/format';
+import { formatDay, formatDuration } from '@/shared/i18n/format';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 
 interface PostMetadataProps {
   post: Post;
-  /** Shows the date also when it is the day of posting. */
+  /** Omits the date, which the expanded header shows. */
   isExpanded?: boolean;
 }
 
 export function PostMetadata({ post, isExpanded }: PostMetadataProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { i18n } = useTranslation();
   const isNarrow = useIsNarrow();
-  const isDateShown = isExpanded || post.activityDate !== getJstDate(post.createdAt);
+  const isDateShown = !isExpanded && post.activityDate !== getJstDate(post.createdAt);
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
       {isNarrow && (
         <CategoryTag category={post.category} nameLength={isExpanded ? 'full' : 'short'} />
       )}
       {post.place && <Fact icon="location" text={formatPlaceName(post.place, i18n.language)} />}
-      <Fact icon="time" text={t('units.minutes', { count: post.minutes })} />
+      <Fact icon="time" text={formatDuration(post.minutes)} />
       {isDateShown && <Fact icon="calendar" text={formatDay(post.activityDate, post.createdAt)} />}
     </View>
   );

@@ -1,37 +1,48 @@
 import type { ReactNode } from 'react';
-import { View, type TextProps } from 'react-native';
+import { useWindowDimensions, View, type TextProps } from 'react-native';
 import type { Post } from '@/domain/posts/post';
-import { Icon } from '@/shared/components/ui/Icon';
+import { CategorySymbol } from '@/shared/components/CategorySymbol';
+import { Scene } from '@/shared/components/illustrations/Scene';
 import { Typography } from '@/shared/components/ui/Typography';
-import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
-import { useTheme } from '@/shared/theme/useTheme';
+import { useCategoryColors } from '@/shared/theme/useCategoryColors';
+import { estimateLineCount } from '../services/estimateLineCount';
 
-const MAX_HEADLINE_LENGTH = 120;
+// Fractions of the window's width.
+const SCENE_WIDTH_RATIO = 0.36;
+const TEXT_WIDTH_RATIO = 0.4;
+
+const FONT_SIZE = 15;
+const MAX_SHORT_LINE_COUNT = 4;
 
 interface PostTextPanelProps {
   post: Pick<Post, 'category' | 'text'>;
   textProps?: TextProps;
 }
 
-/** The text of a post without photos, on its category's tint. */
+/** The text of a post without photos: beside its scene if it is short, else beside its symbol. */
 export function PostTextPanel({ post, textProps }: PostTextPanelProps): ReactNode {
-  const { scheme } = useTheme();
-  const style = CATEGORY_STYLES[post.category];
+  const { background } = useCategoryColors(post.category);
+  const { width, fontScale } = useWindowDimensions();
+  const lineWidthEm = (width * TEXT_WIDTH_RATIO) / (FONT_SIZE * fontScale);
+  const isShort = estimateLineCount(post.text, lineWidthEm) <= MAX_SHORT_LINE_COUNT;
 
   return (
     <View
-      className="min-h-32 justify-center overflow-hidden px-4 py-5"
-      style={{ backgroundColor: style[scheme].background }}
+      className={`mx-3.5 flex-row rounded-button pl-3.5 ${isShort ? 'items-center py-2.5 pr-1' : 'gap-2 py-3.5 pr-2.5'}`}
+      style={{ backgroundColor: background }}
     >
-      <View className="absolute -bottom-6 -right-3 -rotate-12 opacity-[0.13]">
-        <Icon name={style.icon} size={132} color={style[scheme].foreground} />
-      </View>
       <Typography
         {...textProps}
-        variant={post.text.length > MAX_HEADLINE_LENGTH ? 'body' : 'heading'}
+        numberOfLines={isShort ? undefined : textProps?.numberOfLines}
+        className={`flex-1 ${isShort ? 'font-medium' : 'font-normal'}`}
       >
         {post.text}
       </Typography>
+      {isShort ? (
+        <Scene name={post.category} width={Math.round(width * SCENE_WIDTH_RATIO)} />
+      ) : (
+        <CategorySymbol category={post.category} size={40} />
+      )}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -47,16 +48,16 @@ export function LikeButton({ post }: { post: Post }): ReactNode {
       aria-label={t('posts.like', { count: likeCount })}
       aria-selected={isLiked}
       onPress={handlePress}
-      className="min-h-11 min-w-14 flex-row items-center gap-1.5"
+      className="min-h-11 justify-center"
     >
-      <Animated.View style={heartStyle}>
-        <Icon
-          name={isLiked ? 'heart' : 'heart-outline'}
-          size={25}
-          color={isLiked ? 'primary' : 'text'}
-        />
-      </Animated.View>
-      <Typography variant="strong">{formatNumber(likeCount)}</Typography>
+      <View className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-primary-soft px-3.5">
+        <Animated.View style={heartStyle}>
+          <Icon name={isLiked ? 'heart' : 'heart-outline'} size={21} color="primary" />
+        </Animated.View>
+        <Typography variant="strong" color="primary">
+          {formatNumber(likeCount)}
+        </Typography>
+      </View>
     </Touchable>
   );
 }
