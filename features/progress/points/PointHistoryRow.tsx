@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { HeroRow } from '@/domain/points/ledger';
+import type { Post } from '@/domain/posts/post';
 import { getJstMonth } from '@/domain/time/calendar';
+import { isCountedForOwner } from '@/domain/users/ownStatistics';
 import { useCachedPost } from '@/features/posts/hooks/useCachedPost';
 import { openPost } from '@/features/posts/services/openPost';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
-import { formatDate, formatNumber } from '@/shared/i18n/format';
+import { formatDate, formatDay, formatNumber } from '@/shared/i18n/format';
+import { i18n } from '@/shared/i18n/i18n';
+import { splitReversal, type PointEntry } from './pointEntries';
 
 const REASON_TILES = {
   'post-published': { icon: 'sparkles', tone: 'points' },
@@ -21,35 +24,60 @@ const REASON_TILES = {
   'like-removed': { icon: 'heart-dislike', tone: 'danger' },
 } as const;
 
-export function PointHistoryRow({ row }: { row: HeroRow }): ReactNode {
+export function PointHistoryRow({ entry }: { entry: PointEntry }): ReactNode {
   const { t } = useTranslation();
-  const post = useCachedPost(row.refId);
-  const isCredit = row.amount > 0;
+  const post = useCachedPost(entry.refId);
+  const isCredit = entry.amount > 0;
 
   return (
     <Touchable
       role="link"
-      onPress={() => openPost(row.refId)}
+      onPress={() => openPost(entry.refId)}
       className="flex-row items-center gap-3 px-3.5 py-2.5"
     >
-      <IconTile {...REASON_TILES[row.reason]} size={40} />
+      <IconTile {...REASON_TILES[entry.reason]} size={40} />
       <View className="flex-1">
-        <Typography variant="strong">{t(`pointHistory.reasons.${row.reason}`)}</Typography>
-        <Typography variant="caption" color="text-muted" numberOfLines={1}>
-          {post?.status === 'visible' ? post.text : t('pointHistory.postUnavailable')}
+        <Typography variant="strong">
+          {t(`pointHistory.reasons.${entry.reason}`, { count: entry.rowCount })}
         </Typography>
-        {row.month !== getJstMonth(row.createdAt) && (
+        <Typography variant="caption" color="text-muted" numberOfLines={1}>
+          {describePost(post, entry)}
+        </Typography>
+        {entry.reason === 'post-deleted' && post && (
+          <Typography variant="caption" color="text-muted">
+            {describeReversal(post, entry)}
+          </Typography>
+        )}
+        {entry.month !== getJstMonth(entry.createdAt) && (
           <Typography variant="caption" color="points">
             {t('pointHistory.earlierMonth', {
-              month: formatDate(`${row.month}-01`, { month: 'long', year: 'numeric' }),
+              month: formatDate(`${entry.month}-01`, { month: 'long', year: 'numeric' }),
             })}
           </Typography>
         )}
       </View>
       <Tag
         tone={isCredit ? 'points' : 'danger'}
-        label={`${isCredit ? '+' : '−'}${formatNumber(Math.abs(row.amount))}`}
+        label={`${isCredit ? '+' : '−'}${formatNumber(Math.abs(entry.amount))}`}
       />
     </Touchable>
   );
+}
+
+function describePost(post: Post | undefined, entry: PointEntry): string {
+  if (post?.status === 'deleted') {
+    return i18n.t('pointHistory.deletedPost', {
+      category: i18n.t(`categories.${post.category}.short`),
+      day: formatDay(post.activityDate, entry.createdAt),
+    });
+  }
+  return post && isCountedForOwner(post) ? post.text : i18n.t('pointHistory.postUnavailable');
+}
+
+function describeReversal(post: Post, entry: PointEntry): string {
+  const { activityPoints, likePoints } = splitReversal(entry, post);
+  if (activityPoints === 0) return i18n.t('pointHistory.reversal.likes', { count: likePoints });
+  return likePoints === 0
+    ? i18n.t('pointHistory.reversal.activity', { activityPoints })
+    : i18n.t('pointHistory.reversal.both', { activityPoints, likePoints });
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getJstDate } from '@/domain/time/calendar';
-import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
@@ -10,16 +9,15 @@ import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowList } from '@/shared/components/ui/RowList';
 import { Tag } from '@/shared/components/ui/Tag';
 import { formatDay } from '@/shared/i18n/format';
-import { useLivePages } from '@/shared/query/pagedItems';
 import { useNow } from '@/shared/time/useNow';
-import { buildPointHistoryQuery } from './pointHistoryRepository';
 import { PointHistoryRow } from './PointHistoryRow';
 import { PostActivityButton } from './PostActivityButton';
+import { usePointEntries } from './usePointEntries';
 
 export function PointHistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const { totalPoints } = useCurrentUser();
-  const rows = useLivePages(buildPointHistoryQuery(useAccount()));
+  const entries = usePointEntries();
   const now = useNow();
 
   return (
@@ -27,12 +25,12 @@ export function PointHistoryScreen(): ReactNode {
       <PageHeader title={t('pointHistory.title')}>
         <Tag icon="sparkles" tone="points" label={t('ranks.points', { count: totalPoints })} />
       </PageHeader>
-      {rows.items && <OfflineBanner className="mx-4 mb-2" />}
+      {entries.items && <OfflineBanner className="mx-4 mb-2" />}
       <RowList
-        source={rows}
-        getKey={(row) => row.id}
-        getSectionTitle={(row) => formatDay(getJstDate(row.createdAt), now)}
-        renderRow={(row) => <PointHistoryRow row={row} />}
+        source={entries}
+        getKey={(entry) => entry.id}
+        getSectionTitle={(entry) => formatDay(getJstDate(entry.createdAt), now)}
+        renderRow={(entry) => <PointHistoryRow entry={entry} />}
         emptyView={
           <EmptyView
             scene="litter"

@@ -2,12 +2,13 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { TROPHY } from '@/domain/illustrations/trophy';
+import { countGraphemes } from '@/domain/text/userText';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
+import { IllustrationImage } from '@/shared/components/illustrations/IllustrationImage';
 import { Avatar } from '@/shared/components/ui/Avatar';
-import { Icon } from '@/shared/components/ui/Icon';
 import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { Typography } from '@/shared/components/ui/Typography';
-import { UserName } from '@/shared/components/ui/UserName';
 import { formatNumber, joinDetails } from '@/shared/i18n/format';
 import { MEDAL_COLORS, type Medal } from '@/shared/theme/medalColors';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
@@ -15,27 +16,35 @@ import { useRankedUser } from '../hooks/useRankedUser';
 import { formatPosition } from '../services/formatPosition';
 import type { RankingEntry } from '../services/rankingEntries';
 
+const MAX_LARGE_NAME_LENGTH = 7;
+
 export function GoldCard({ entry }: { entry: RankingEntry }): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const { user, prefectureName } = useRankedUser(entry);
   const color = MEDAL_COLORS.gold.text;
+  const isLongName = countGraphemes(user.displayName) > MAX_LARGE_NAME_LENGTH;
 
   return (
-    <MedalCard entry={entry} medal="gold" avatarSize={isNarrow ? 60 : 80} className="gap-3.5 p-4">
+    <MedalCard entry={entry} medal="gold" className="flex-row items-center gap-3 p-3.5">
+      <BadgedAvatar entry={entry} size={isNarrow ? 56 : 76} />
       <View className="flex-1">
         <Typography variant="label" color={color}>
           {joinDetails(formatPosition(entry.position), prefectureName)}
         </Typography>
-        <UserName user={user} variant="subtitle" color={color} />
-        <Typography variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
-          {formatNumber(entry.points)}{' '}
+        <Typography variant={isLongName ? 'heading' : 'subtitle'} color={color}>
+          {user.displayName}
+        </Typography>
+        <View className="flex-row flex-wrap items-baseline gap-x-1">
+          <Typography variant={isNarrow ? 'subtitle' : 'title'} color={color}>
+            {formatNumber(entry.points)}
+          </Typography>
           <Typography variant="label" color={color}>
             {t('ranking.pointUnit', { count: entry.points })}
           </Typography>
-        </Typography>
+        </View>
       </View>
-      <Icon name="trophy" size={isNarrow ? 30 : 50} color={color} />
+      <IllustrationImage illustration={TROPHY} width={isNarrow ? 52 : 72} />
     </MedalCard>
   );
 }
@@ -46,24 +55,31 @@ interface RunnerUpProps {
 }
 
 export function RunnerUpCard({ entry, medal }: RunnerUpProps): ReactNode {
-  const { user } = useRankedUser(entry);
+  const { user, prefectureName } = useRankedUser(entry);
   const color = MEDAL_COLORS[medal].text;
 
   return (
-    <MedalCard entry={entry} medal={medal} avatarSize={46} className="grow gap-2 px-2.5 py-3.5">
-      <View className="flex-1">
-        <View className="flex-row items-center gap-1.5">
+    <MedalCard entry={entry} medal={medal} className="grow gap-2 p-3">
+      <View className="flex-row items-center gap-2">
+        <BadgedAvatar entry={entry} size={48} />
+        <View className="flex-1">
           <Typography variant="label" color={color}>
             {formatPosition(entry.position)}
           </Typography>
-          {user.rank && <RankBadge rank={user.rank} />}
+          <Typography variant="heading" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            {formatNumber(entry.points)}
+          </Typography>
         </View>
-        <Typography variant="strong" color={color} numberOfLines={1}>
+      </View>
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <Typography variant="strong" color={color} className="max-w-full">
           {user.displayName}
         </Typography>
-        <Typography variant="heading" color={color} numberOfLines={1} adjustsFontSizeToFit>
-          {formatNumber(entry.points)}
-        </Typography>
+        {prefectureName !== null && (
+          <Typography variant="caption" color={color}>
+            {prefectureName}
+          </Typography>
+        )}
       </View>
     </MedalCard>
   );
@@ -75,12 +91,15 @@ export function RunnerUpRow({ entry, medal }: RunnerUpProps): ReactNode {
   const color = MEDAL_COLORS[medal].text;
 
   return (
-    <MedalCard entry={entry} medal={medal} avatarSize={40} className="gap-2.5 px-4 py-2.5">
+    <MedalCard entry={entry} medal={medal} className="flex-row items-center gap-2.5 px-3.5 py-2.5">
+      <BadgedAvatar entry={entry} size={42} />
       <View className="flex-1">
         <Typography variant="label" color={color}>
           {joinDetails(formatPosition(entry.position), prefectureName)}
         </Typography>
-        <UserName user={user} color={color} />
+        <Typography variant="strong" color={color}>
+          {user.displayName}
+        </Typography>
       </View>
       <Typography variant="heading" color={color}>
         {formatNumber(entry.points)}
@@ -89,24 +108,36 @@ export function RunnerUpRow({ entry, medal }: RunnerUpProps): ReactNode {
   );
 }
 
-interface MedalCardProps extends PropsWithChildren {
-  entry: RankingEntry;
-  medal: Medal;
-  avatarSize: number;
+/** The rank badge has a white disc, because a gold badge is illegible on a gold card. */
+function BadgedAvatar({ entry, size }: { entry: RankingEntry; size: number }): ReactNode {
+  const { user } = useRankedUser(entry);
+  return (
+    <View className="mr-1.5 rounded-full bg-on-media p-[3px]">
+      <Avatar user={user} size={size} />
+      {user.rank && (
+        <View className="absolute -bottom-1 -right-2 rounded-full bg-on-media p-[3px]">
+          <RankBadge rank={user.rank} size={Math.max(20, Math.round(size * 0.36))} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface MedalCardProps extends RunnerUpProps, PropsWithChildren {
   className: string;
 }
 
-/** The gradient, link and avatar that the three cards share. */
-function MedalCard({ entry, medal, avatarSize, className, children }: MedalCardProps): ReactNode {
+/** The gradient and link that the three cards share. */
+function MedalCard({ entry, medal, className, children }: MedalCardProps): ReactNode {
   const { t } = useTranslation();
-  const { user, isMasked, accessibilityLabel } = useRankedUser(entry);
+  const { isMasked, accessibilityLabel } = useRankedUser(entry);
 
   return (
     <ProfileLink
       userId={entry.userId}
       disabled={isMasked}
       aria-label={`${t(`ranking.medals.${medal}`)}, ${accessibilityLabel}`}
-      className={`flex-row items-center overflow-hidden rounded-card ${className}`}
+      className={`overflow-hidden rounded-card ${className}`}
     >
       <LinearGradient
         colors={MEDAL_COLORS[medal].gradient}
@@ -114,10 +145,7 @@ function MedalCard({ entry, medal, avatarSize, className, children }: MedalCardP
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
-      <View className="absolute -bottom-10 -top-10 right-[26%] w-[12%] rotate-[30deg] bg-white/30" />
-      <View className="rounded-full bg-on-media p-[3px]">
-        <Avatar user={user} size={avatarSize} />
-      </View>
+      <View className="absolute -bottom-10 -top-10 right-[26%] w-[12%] rotate-[30deg] bg-white/20" />
       {children}
     </ProfileLink>
   );

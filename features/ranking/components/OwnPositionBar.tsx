@@ -11,22 +11,26 @@ import type { LiveResult } from '@/shared/query/useLiveQuery';
 import { formatPosition } from '../services/formatPosition';
 import { PinnedBar } from './PinnedBar';
 
-interface AreaProps {
+interface ScopeProps {
+  /** The ranking's month has ended. */
+  isFinal: boolean;
   /** The ranking's prefecture; `null` means nationwide. */
   prefecture: string | null;
   onSelectPrefecture: (prefecture: string) => void;
 }
 
-interface OwnPositionBarProps extends AreaProps {
+interface OwnPositionBarProps extends ScopeProps {
   result: LiveResult<OwnPosition | null>;
 }
 
-export function OwnPositionBar({ result, ...areaProps }: OwnPositionBarProps): ReactNode {
+export function OwnPositionBar({ result, ...scopeProps }: OwnPositionBarProps): ReactNode {
   const { t } = useTranslation();
   // Offline, the list's banner says that the loaded position may be outdated.
   const isOutdated = useIsOnline() && result.error !== null;
-  if (result.data && !isOutdated) return <RankedBar ownPosition={result.data} />;
-  if (result.data === null && !isOutdated) return <UnrankedBar {...areaProps} />;
+  if (result.data && !isOutdated) {
+    return <RankedBar ownPosition={result.data} isFinal={scopeProps.isFinal} />;
+  }
+  if (result.data === null && !isOutdated) return <UnrankedBar {...scopeProps} />;
   if (!result.error) {
     return (
       <PinnedBar
@@ -46,7 +50,12 @@ export function OwnPositionBar({ result, ...areaProps }: OwnPositionBarProps): R
   );
 }
 
-function RankedBar({ ownPosition }: { ownPosition: OwnPosition }): ReactNode {
+interface RankedBarProps {
+  ownPosition: OwnPosition;
+  isFinal: boolean;
+}
+
+function RankedBar({ ownPosition, isFinal }: RankedBarProps): ReactNode {
   const { t } = useTranslation();
   const { position, points, pointsBehind } = ownPosition;
   const labelParts = [
@@ -56,6 +65,7 @@ function RankedBar({ ownPosition }: { ownPosition: OwnPosition }): ReactNode {
   ];
 
   function describeDistance(): string {
+    if (isFinal) return t('ranking.finalPosition', { position: formatPosition(position) });
     if (pointsBehind === null) return t('ranking.leading');
     const previousPosition = formatPosition(position - 1);
     return pointsBehind === 0
@@ -75,7 +85,7 @@ function RankedBar({ ownPosition }: { ownPosition: OwnPosition }): ReactNode {
 }
 
 /** Names the reason why the user is not in this ranking, and offers the step that changes it. */
-function UnrankedBar({ prefecture, onSelectPrefecture }: AreaProps): ReactNode {
+function UnrankedBar({ isFinal, prefecture, onSelectPrefecture }: ScopeProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { isListed, prefecture: homePrefecture } = getScoreListing(useCurrentUser());
 
@@ -89,7 +99,13 @@ function UnrankedBar({ prefecture, onSelectPrefecture }: AreaProps): ReactNode {
     );
   }
   if (prefecture === null || prefecture === homePrefecture) {
-    return (
+    return isFinal ? (
+      <PinnedBar
+        title={t('ranking.you')}
+        message={t('ranking.finalUnranked')}
+        onPress={openOwnProfile}
+      />
+    ) : (
       <PinnedBar
         title={t('ranking.unrankedTitle')}
         message={t('ranking.unrankedMessage')}

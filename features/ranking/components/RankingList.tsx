@@ -11,7 +11,13 @@ import { TopThree, TopThreeSkeleton } from './TopThree';
 
 const MEDAL_COUNT = 3;
 
-export function RankingList({ entries }: { entries: PagedItems<RankingEntry> }): ReactNode {
+interface RankingListProps {
+  entries: PagedItems<RankingEntry>;
+  /** The ranking's month has ended. */
+  isFinal: boolean;
+}
+
+export function RankingList({ entries, isFinal }: RankingListProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { items, error } = entries;
@@ -24,7 +30,11 @@ export function RankingList({ entries }: { entries: PagedItems<RankingEntry> }):
     </>
   );
   const emptyView = (
-    <EmptyView scene="podium" title={t('ranking.emptyTitle')} message={t('ranking.emptyMessage')} />
+    <EmptyView
+      scene="podium"
+      title={t(isFinal ? 'ranking.finalEmptyTitle' : 'ranking.emptyTitle')}
+      message={t(isFinal ? 'ranking.finalEmptyMessage' : 'ranking.emptyMessage')}
+    />
   );
 
   return (

@@ -55,11 +55,11 @@ function PlaceholderCard({ position }: { position: number }): ReactNode {
 }
 
 export function TopThreeSkeleton(): ReactNode {
-  const sizeClasses = useIsNarrow() ? 'h-[66px] w-full' : 'h-[92px] flex-1';
+  const sizeClasses = useIsNarrow() ? 'h-[66px] w-full' : 'h-[107px] flex-1';
 
   return (
     <Skeleton className="gap-3 px-4 pb-3">
-      <SkeletonBlock className="h-[120px] rounded-card" />
+      <SkeletonBlock className="h-[110px] rounded-card" />
       <View className="flex-row flex-wrap gap-3">
         <SkeletonBlock className={`rounded-card ${sizeClasses}`} />
         <SkeletonBlock className={`rounded-card ${sizeClasses}`} />

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ALL_TIME_PERIOD } from '@/domain/points/scores';
@@ -8,40 +8,66 @@ import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
 import { TabHeader } from '@/shared/components/ui/TabHeader';
 import { useNow } from '@/shared/time/useNow';
 import { AreaSelect } from '../components/AreaSelect';
+import { MonthStepper } from '../components/MonthStepper';
 import { OwnPositionBar } from '../components/OwnPositionBar';
 import { RankingList } from '../components/RankingList';
 import { useRanking } from '../hooks/useRanking';
-
-const TABS = ['allTime', 'thisMonth'] as const;
+import { useRankingView, type RankingView } from '../hooks/useRankingView';
 
 export function RankingScreen(): ReactNode {
+  const { view, setView } = useRankingView();
+  return <Page>{view && <Ranking view={view} onChange={setView} />}</Page>;
+}
+
+interface RankingProps {
+  view: RankingView;
+  onChange: (view: RankingView) => void;
+}
+
+function Ranking({ view, onChange }: RankingProps): ReactNode {
   const { t } = useTranslation();
-  const now = useNow();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('allTime');
-  const [prefecture, setPrefecture] = useState<string | null>(null);
-  const period = tab === 'allTime' ? ALL_TIME_PERIOD : getJstMonth(now);
+  const currentMonth = getJstMonth(useNow());
+  const { tab, prefecture } = view;
+  const month = view.month && view.month < currentMonth ? view.month : currentMonth;
+  const isFinal = month < currentMonth;
+  const period = tab === 'allTime' ? ALL_TIME_PERIOD : month;
   const { entries, ownPosition } = useRanking({ period, prefecture });
 
+  function selectPrefecture(code: string | null): void {
+    onChange({ ...view, prefecture: code });
+  }
+
   return (
-    <Page>
+    <>
       <TabHeader title={t('shell.tabs.ranking')}>
-        <AreaSelect prefecture={prefecture} onSelect={setPrefecture} />
+        <AreaSelect prefecture={prefecture} onSelect={selectPrefecture} />
       </TabHeader>
-      <View className="px-4 pb-3">
+      <View className={`gap-1.5 px-4 ${tab === 'allTime' ? 'pb-3' : 'pb-1.5'}`}>
         <SegmentedControl
-          options={TABS.map((value) => ({ value, label: t(`ranking.${value}`) }))}
+          options={[
+            { value: 'allTime', label: t('ranking.allTime') },
+            { value: 'monthly', label: t(isFinal ? 'ranking.pastMonths' : 'ranking.thisMonth') },
+          ]}
           selectedValue={tab}
-          onSelect={setTab}
+          onSelect={(selectedTab) => onChange({ tab: selectedTab, prefecture })}
         />
+        {tab === 'monthly' && (
+          <MonthStepper
+            month={month}
+            isFinal={isFinal}
+            onSelect={(selectedMonth) => onChange({ ...view, month: selectedMonth })}
+          />
+        )}
       </View>
-      <RankingList key={`${period}/${prefecture}`} entries={entries} />
+      <RankingList key={`${period}/${prefecture}`} entries={entries} isFinal={isFinal} />
       {entries.items && (
         <OwnPositionBar
           result={ownPosition}
+          isFinal={isFinal}
           prefecture={prefecture}
-          onSelectPrefecture={setPrefecture}
+          onSelectPrefecture={selectPrefecture}
         />
       )}
-    </Page>
+    </>
   );
 }
