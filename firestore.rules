@@ -44,9 +44,10 @@ service cloud.firestore {
 
     match /settings/{userId} {
       function isValidSettings(settings) {
-        return settings.keys().hasOnly(['language', 'pushLikes', 'pushComments', 'pushTips', 'pushRankUps', 'townCode'])
+        return settings.keys().hasOnly(['language', 'pushLikes', 'pushComments', 'pushTips', 'pushRankUps', 'defaultAudience', 'townCode'])
           && settings.get('language', 'ja') in ['en', 'ja']
           && (settings.get('townCode', null) == null || settings.townCode.matches('(0[1-9]|[1-3][0-9]|4[0-7])([0-9]{3})?'))
+          && settings.get('defaultAudience', 'public') in ['public', 'private']
           && settings.get('pushLikes', true) is bool
           && settings.get('pushComments', true) is bool
           && settings.get('pushTips', true) is bool
@@ -59,6 +60,10 @@ service cloud.firestore {
 
     match /statistics/{userId} {
       allow get: if isOwner(userId) || (isSignedIn() && canViewUser(getProfile(userId)));
+    }
+
+    match /ownStatistics/{userId} {
+      allow get: if isOwner(userId);
     }
 
     // An outdated app reads this before sign-in too.
@@ -98,7 +103,7 @@ service cloud.firestore {
     match /comments/{commentId} {
       function canReadCommentedPost() {
         let post = get(/databases/$(database)/documents/posts/$(resource.data.postId)).data;
-        return post.status == 'visible' || (post.status == 'hidden' && isOwner(post.authorId));
+        return post.status == 'visible' || (post.status in ['hidden', 'private'] && isOwner(post.authorId));
       }
 
       function canReadComment() {

@@ -1,5 +1,7 @@
 import { CATEGORIES, type Category } from '../posts/categories';
 import type { Post } from '../posts/post';
+import { getActivityPoints } from '../posts/reconciliation';
+import { isCountedForOwner } from '../users/ownStatistics';
 
 export interface ActivityTotals {
   postCount: number;
@@ -14,9 +16,9 @@ export interface CategoryTotals extends ActivityTotals {
   barFraction: number;
 }
 
-/** Totals, calendars and reports count visible posts only, as a user's statistics do. */
+/** Totals, calendars and reports count visible and private posts, as a user's own statistics do. */
 export function filterCountedPosts(posts: Post[]): Post[] {
-  return posts.filter((post) => post.status === 'visible');
+  return posts.filter(isCountedForOwner);
 }
 
 export function sumActivities(posts: Post[]): ActivityTotals {
@@ -24,7 +26,7 @@ export function sumActivities(posts: Post[]): ActivityTotals {
   return {
     postCount: countedPosts.length,
     minutes: countedPosts.reduce((sum, post) => sum + post.minutes, 0),
-    points: countedPosts.reduce((sum, post) => sum + post.pointsAwarded, 0),
+    points: countedPosts.reduce((sum, post) => sum + getActivityPoints(post), 0),
   };
 }
 

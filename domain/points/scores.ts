@@ -22,5 +22,5 @@ export function defineScores(period: string): CollectionDefinition<Score> {
 
 /** Returns the user's fields that a score repeats, because ranking queries filter on them. */
 export function getScoreListing(user: User): Pick<Score, 'prefecture' | 'isListed'> {
-  return { prefecture: user.prefecture, isListed: !isUserHidden(user) };
+  return { prefecture: user.prefecture, isListed: user.isRanked && !isUserHidden(user) };
 }

@@ -1,6 +1,7 @@
 import { buildPlaceFields } from '../places/place';
-import { calculateActivityPoints } from '../points/activityPoints';
+import { calculateActivityPoints, calculatePostAward } from '../points/activityPoints';
 import { getJstMonth } from '../time/calendar';
+import { getActivityDateRange, isDateInRange } from './activityDate';
 import type { Post } from './post';
 import type { PostContent } from './postInput';
 
@@ -30,7 +31,30 @@ export function buildEditedPost(post: Post, content: PostContent, editedAt: Date
     ...pickContent(content),
     ...buildPlaceFields(content.place),
     editedAt,
+    // A link that the author shared must not work again when the post becomes public.
+    isSharedOnWeb: content.audience === 'private' && post.isSharedOnWeb ? null : post.isSharedOnWeb,
     pointsAwarded: post.pointsAwarded + difference,
     earnedPoints: { ...post.earnedPoints, [month]: (post.earnedPoints[month] ?? 0) + difference },
+  };
+}
+
+export function isFirstPublication(post: Post, content: Pick<PostContent, 'audience'>): boolean {
+  return !post.wasPublic && content.audience === 'public';
+}
+
+/**
+ * Returns a post that was never public as a new publication, after `publishedTodayCount` others.
+ * It earns nothing if its date has left the window of a new post.
+ */
+export function buildFirstPublication(post: Post, now: Date, publishedTodayCount: number): Post {
+  const isRecent = isDateInRange(post.activityDate, getActivityDateRange(now));
+  const pointsAwarded = isRecent ? calculatePostAward(post.minutes, publishedTodayCount) : 0;
+  return {
+    ...post,
+    wasPublic: true,
+    createdAt: now,
+    editedAt: null,
+    pointsAwarded,
+    earnedPoints: { [getJstMonth(now)]: pointsAwarded },
   };
 }

@@ -8,12 +8,10 @@ import type { Post } from './post';
  */
 export function reconcilePostPoints(post: Post): Post {
   const status = resolveStatus(post);
-  const isForfeited =
-    status === 'deleted' || post.hiddenReason === 'moderator' || post.audience === 'private';
   return {
     ...post,
     status,
-    creditedPoints: isForfeited ? {} : post.earnedPoints,
+    creditedPoints: isForfeited(post) ? {} : post.earnedPoints,
     countedLikes: status === 'visible' ? { [post.activityDate]: post.likeCount } : {},
   };
 }
@@ -29,4 +27,13 @@ export function isPostReconciled(post: Post): boolean {
     diffCounts(post.creditedPoints, reconciledPost.creditedPoints).length === 0 &&
     diffCounts(post.countedLikes, reconciledPost.countedLikes).length === 0
   );
+}
+
+/** Returns the points, without likes, that `post` contributes to its author's total now. */
+export function getActivityPoints(post: Post): number {
+  return isForfeited(post) ? 0 : post.pointsAwarded;
+}
+
+function isForfeited({ status, hiddenReason, audience }: Post): boolean {
+  return status === 'deleted' || hiddenReason === 'moderator' || audience === 'private';
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { countsSchema } from '../counts';
+import { countsSchema, type Counts } from '../counts';
 import type { CollectionDefinition } from '../documents';
 import type { Post } from '../posts/post';
+import { getWeekStart } from '../time/calendar';
 
 const monthStatisticsSchema = z.object({
   postCount: z.int(),
@@ -32,4 +33,28 @@ export const OWN_STATISTICS: CollectionDefinition<OwnStatistics> = {
 
 export function isCountedForOwner({ status }: Pick<Post, 'status'>): boolean {
   return status === 'visible' || status === 'private';
+}
+
+/** Calculates the document from all of one user's posts. savePost maintains it by increments. */
+export function buildOwnStatistics(posts: Post[]): OwnStatistics {
+  const statistics = ownStatisticsSchema.parse({});
+  for (const { activityDate, category, minutes } of posts.filter(isCountedForOwner)) {
+    const month = (statistics.months[activityDate.slice(0, 7)] ??= {
+      postCount: 0,
+      minutes: 0,
+      postCountByCategory: {},
+    });
+    for (const totals of [statistics, month]) {
+      totals.postCount += 1;
+      totals.minutes += minutes;
+    }
+    incrementCount(month.postCountByCategory, category);
+    incrementCount(statistics.postCountByDay, activityDate);
+    incrementCount(statistics.postCountByWeek, getWeekStart(activityDate));
+  }
+  return statistics;
+}
+
+function incrementCount(counts: Counts, key: string): void {
+  counts[key] = (counts[key] ?? 0) + 1;
 }

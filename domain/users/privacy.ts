@@ -8,3 +8,9 @@ export const privacyOptionsSchema = z.object({
   allowsWebSharing: z.boolean().default(false),
 });
 export type PrivacyOption = keyof z.infer<typeof privacyOptionsSchema>;
+
+export const setPrivacyOptionContract = {
+  name: 'setPrivacyOption',
+  input: z.object({ option: privacyOptionsSchema.keyof(), isEnabled: z.boolean() }),
+  output: z.null(),
+};

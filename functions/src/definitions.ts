@@ -33,6 +33,7 @@ import { cancelPost } from './posts/cancelPost';
 import { createPost } from './posts/createPost';
 import { deletePost } from './posts/deletePost';
 import { editPost } from './posts/editPost';
+import { setWebSharing } from './posts/setWebSharing';
 import { preparePurchase } from './purchases/preparePurchase';
 import { receiveAppStoreNotification } from './purchases/receiveAppStoreNotification';
 import { syncPlayPurchases } from './purchases/syncPlayPurchases';
@@ -48,6 +49,7 @@ import type { FunctionDefinition } from './runtime/definition';
 import { sendTip } from './tips/sendTip';
 import { createProfile } from './users/createProfile';
 import { onUserWritten } from './users/onUserWritten';
+import { setPrivacyOption } from './users/setPrivacyOption';
 import { updateProfile } from './users/updateProfile';
 
 /** Every callable, trigger, schedule and HTTP endpoint, in alphabetical order. */
@@ -94,6 +96,8 @@ export const FUNCTION_DEFINITIONS: (CallableDefinition<unknown> | FunctionDefini
   servePhoto,
   setCaseDecision,
   setLike,
+  setPrivacyOption,
+  setWebSharing,
   syncPlayPurchases,
   unregisterDeviceToken,
   updateProfile,

@@ -74,6 +74,11 @@ export const CALL_ARRANGERS = {
     return { caseId: getCaseId(target), revision: 1, decision: 'hide' };
   }),
   setLike: arrangeMemberCall(async () => ({ postId: (await createOtherPost()).id, isLiked: true })),
+  setPrivacyOption: arrangeMemberCall(() => ({ option: 'acceptsTips', isEnabled: false })),
+  setWebSharing: arrangeMemberCall(async (member) => ({
+    postId: (await createTestPost(member)).id,
+    isShared: true,
+  })),
   unregisterDeviceToken: arrangeMemberCall(() => ({ token: 'token' })),
   updateProfile: arrangeMemberCall(arrangeProfileInput),
   uploadPhoto: arrangeMemberCall(() => ({ base64: PHOTO_BASE64, requestId: randomUUID() })),
@@ -103,6 +108,7 @@ async function createOtherPost() {
 
 async function arrangeAttachments(author) {
   return {
+    audience: 'public',
     photoUrls: [await uploadTestPhoto(author)],
     place: { label: 'Hachiko Square', landmark: searchPlaces('渋谷駅')[0], isNearby: false },
   };

@@ -11,7 +11,7 @@ const PAGE_SIZE = 50;
 
 type Author = Pick<Account, 'firebase' | 'uid'>;
 
-/** All of the author's visible and hidden posts in `period`, newest activity first. */
+/** All of the author's visible, private and hidden posts in `period`, newest activity first. */
 export function buildPeriodPostsQuery(author: Author, period: Period): LiveQuery<Post[]> {
   return {
     queryKey: ['periodPosts', period],
@@ -61,7 +61,7 @@ function buildMonthQuery({ firebase, uid }: Author, month: Period): Query<Post> 
   return query(
     getCollection(firebase, POSTS),
     where('authorId', '==', uid),
-    where('status', 'in', ['visible', 'hidden']),
+    where('status', 'in', ['visible', 'private', 'hidden']),
     where('activityDate', '>=', firstDate),
     where('activityDate', '<=', lastDate),
     orderBy('activityDate', 'desc'),

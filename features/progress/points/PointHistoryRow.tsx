@@ -19,6 +19,8 @@ const REASON_TILES = {
   'post-edited': { icon: 'pencil', tone: 'secondary' },
   'post-deleted': { icon: 'trash', tone: 'danger' },
   'post-hidden': { icon: 'eye-off', tone: 'danger' },
+  'post-made-private': { icon: 'lock-closed', tone: 'secondary' },
+  'post-made-public': { icon: 'earth', tone: 'success' },
   'post-restored': { icon: 'refresh', tone: 'success' },
   'like-added': { icon: 'heart', tone: 'primary' },
   'like-removed': { icon: 'heart-dislike', tone: 'danger' },

@@ -8,6 +8,7 @@ import { DAILY_POST_COUNTS } from '@/domain/posts/dailyPostCounts';
 import { DEVICE_TOKENS } from '@/domain/push/deviceToken';
 import { BLOCKS } from '@/domain/safety/block';
 import { REPORTS } from '@/domain/safety/report';
+import { OWN_STATISTICS } from '@/domain/users/ownStatistics';
 import { SETTINGS } from '@/domain/users/settings';
 import { STATISTICS } from '@/domain/users/statistics';
 import { listScoreReferences } from '../ranking/listScoreReferences';
@@ -17,6 +18,7 @@ import type { ServerServices } from '../runtime/services';
 const COLLECTIONS_KEYED_BY_USER = [
   CELEBRATIONS,
   DAILY_POST_COUNTS,
+  OWN_STATISTICS,
   PAYOUT_ACCOUNTS,
   SETTINGS,
   STATISTICS,

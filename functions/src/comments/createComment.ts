@@ -15,6 +15,7 @@ import { fetchDocument, getCollection, runTransaction } from '../runtime/databas
 import type { ServerServices } from '../runtime/services';
 import { assertNoBlockedTerm } from '../safety/assertNoBlockedTerm';
 import { assertNotBlocked } from '../safety/assertNotBlocked';
+import { assertAccepted } from '../users/assertAccepted';
 import { incrementCommentCount } from './incrementCommentCount';
 
 export const createComment = defineCallable({
@@ -36,6 +37,9 @@ export const createComment = defineCallable({
         throw new ApiError('post-unavailable', `postId (${postId}) is not a visible post`);
       }
       await assertNotBlocked(services, caller.id, post.authorId);
+      if (post.authorId !== caller.id) {
+        await assertAccepted(services, post.authorId, 'acceptsComments');
+      }
       const replyTarget = await fetchReplyTarget(services, postId, replyTargetId);
       if (replyTarget) await assertNotBlocked(services, caller.id, replyTarget.authorId);
       await assertNoBlockedTerm(services, text);

@@ -3,20 +3,24 @@ import { getHiddenPhotoContract } from '@/domain/media/photos';
 import { isActiveModerator } from '@/domain/moderation/visibility';
 import { requireProfile } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
+import { isPrivateUpload } from './isPrivateUpload';
 import { fetchPhotoBytes, fetchUpload, PHOTO_CONTENT_TYPE } from './uploads';
 
 /** Returns a photo to a moderator or to its owner, also while servePhoto returns 404 for it. */
 export const getHiddenPhoto = defineCallable({
   contract: getHiddenPhotoContract,
   checkAccess: requireProfile,
-  dailyLimit: 2_000,
+  dailyLimit: 10_000,
   handle: async ({ services, caller, input: { url, variant } }) => {
     const upload = await fetchUpload(services, url);
     if (!isActiveModerator(caller) && upload?.ownerId !== caller.id) {
       throw new ApiError('permission-denied', `uid (${caller.id}) does not own url (${url})`);
     }
 
-    const bytes = upload && (await fetchPhotoBytes(services, upload, variant));
+    // A moderator gets the same response for a private upload as for a missing one.
+    const isReadable =
+      upload && (upload.ownerId === caller.id || !(await isPrivateUpload(services, upload)));
+    const bytes = isReadable && (await fetchPhotoBytes(services, upload, variant));
     if (!bytes) throw new ApiError('photo-missing', `url (${url}) has no upload`, { url });
     return { dataUri: `data:${PHOTO_CONTENT_TYPE};base64,${bytes.toString('base64')}` };
   },

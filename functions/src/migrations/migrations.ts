@@ -1,4 +1,5 @@
 import type { Migration } from './migration';
+import { OWN_STATISTICS_MIGRATION } from './ownStatisticsMigration';
 
 /** In order of execution. Append a new migration, from a file of its own in this directory. */
-export const MIGRATIONS: Migration[] = [];
+export const MIGRATIONS: Migration[] = [OWN_STATISTICS_MIGRATION];

@@ -41,6 +41,8 @@ function syncBatch(services: ServerServices, authorId: string): Promise<number> 
       const before = parseOrReport(document);
       if (before) {
         savePost(services, transaction, { author, before, after: { ...before, ...visibility } });
+      } else if (document.get('audience') === 'private') {
+        transaction.update(document.ref, { status: 'private', hiddenReason: null });
       } else {
         transaction.update(document.ref, visibility);
       }

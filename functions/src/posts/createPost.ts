@@ -34,7 +34,8 @@ export const createPost = defineCallable({
   checkAccess: requireActiveUser,
   dailyLimit: 50,
   handle: async ({ services, caller: author, input, markAsRetry }) => {
-    await pruneStatistics(services, author.id);
+    // Other members read the statistics, so a private post must not change them.
+    if (input.audience === 'public') await pruneStatistics(services, author.id);
 
     return runTransaction(services, async (transaction) => {
       const existingPost = await readDocument(services, transaction, POSTS, input.id);
@@ -42,7 +43,7 @@ export const createPost = defineCallable({
       const post = await (existingPost
         ? replayRequest(request, existingPost)
         : publishPost(request));
-      return { pointsAwarded: post.pointsAwarded };
+      return { pointsAwarded: post.audience === 'public' ? post.pointsAwarded : 0 };
     });
   },
 });
@@ -53,12 +54,15 @@ async function publishPost({ services, transaction, author, input }: PostRequest
   );
   if (cancellation.exists) throw new ApiError('post-unavailable', `id (${input.id}) is cancelled`);
 
-  const visibility = await readAuthorVisibility(services, transaction, author);
+  const isPublic = input.audience === 'public';
+  const visibility = isPublic && (await readAuthorVisibility(services, transaction, author));
   const now = services.getNow();
   const composedAt = resolveComposedAt(input.composedAt, now);
   assertActivityDate(input.activityDate, composedAt);
-  await assertNoBlockedTerm(services, input.text, input.place?.label);
-  const dailySlot = await readDailySlot(services, transaction, { author, composedAt });
+  if (isPublic) await assertNoBlockedTerm(services, input.text, input.place?.label);
+  const dailySlot = isPublic
+    ? await readDailySlot(services, transaction, { author, composedAt })
+    : null;
   await attachUploads(services, transaction, {
     ownerId: author.id,
     target: { type: 'post', id: input.id },
@@ -70,10 +74,10 @@ async function publishPost({ services, transaction, author, input }: PostRequest
     authorId: author.id,
     composedAt,
     createdAt: now,
-    pointsAwarded: calculatePostAward(input.minutes, dailySlot.usedCount),
+    pointsAwarded: dailySlot ? calculatePostAward(input.minutes, dailySlot.usedCount) : 0,
   });
   savePost(services, transaction, { author, after: { ...post, ...visibility } });
-  dailySlot.consume();
+  dailySlot?.consume();
   return post;
 }
 

@@ -51,8 +51,10 @@ export function savePost(
 }
 
 function getLedgerReason({ before, after }: PostChange): HeroRow['reason'] {
-  if (!before) return 'post-published';
+  if (!before?.wasPublic) return 'post-published';
   if (after.status === 'deleted') return 'post-deleted';
   if (after.hiddenReason === 'moderator') return 'post-hidden';
+  if (after.audience === 'private') return 'post-made-private';
+  if (before.audience === 'private') return 'post-made-public';
   return before.hiddenReason === 'moderator' ? 'post-restored' : 'post-edited';
 }

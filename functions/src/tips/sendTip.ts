@@ -12,6 +12,7 @@ import { defineCallable } from '../runtime/callable';
 import { fetchDocument, getCollection, runTransaction, type Writer } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 import { assertNotBlocked } from '../safety/assertNotBlocked';
+import { assertAccepted } from '../users/assertAccepted';
 
 interface TipRequest extends TipInput {
   fromId: string;
@@ -71,6 +72,7 @@ async function assertTippable(
 ): Promise<void> {
   if (fromId === toId) throw new ApiError('self-tip', `toId (${toId}) is the caller`);
   await assertNotBlocked(services, fromId, toId);
+  await assertAccepted(services, toId, 'acceptsTips');
   if (postId === null) return;
 
   const post = await fetchDocument(services, POSTS, postId);
