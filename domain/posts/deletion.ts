@@ -15,6 +15,8 @@ export const POST_TOMBSTONE_FIELDS = {
   text: '',
   photoUrls: [],
   ...buildPlaceFields(null),
+  areaCodes: [],
+  authorPrefecture: null,
 } satisfies Partial<Post>;
 
 /**

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { areaCodeSchema } from '../areas/areaCode';
 import { countsSchema } from '../counts';
 import { instantSchema, type CollectionDefinition } from '../documents';
 import { visibilitySchema } from '../moderation/visibilitySchema';
@@ -18,6 +19,10 @@ export const postSchema = z.object({
   placeName: z.string().nullable(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
+  /** The areas whose feeds and totals have the post, widest first. assignAreas derives them. */
+  areaCodes: z.array(areaCodeSchema).default([]),
+  /** The author's at publication. Absent until assignAreas has seen the post published. */
+  authorPrefecture: z.string().nullable().optional(),
   minutes: z.int(),
   activityDate: z.string(),
   /** When the author submitted the post. Earlier than `createdAt` if it waited offline. */
@@ -73,6 +78,7 @@ export function buildNewPost(fields: NewPostFields): Post {
   return {
     photoUrls: [],
     ...buildPlaceFields(fields.place ?? null),
+    areaCodes: [],
     editedAt: null,
     status: audience === 'public' ? 'visible' : 'private',
     hiddenReason: null,

@@ -10,10 +10,15 @@ import { useServices } from '@/shared/services/appServices';
 import { locateNearestLandmark } from '../services/locateNearestLandmark';
 
 interface CurrentLocationButtonProps {
+  /** Says what becomes of the position. */
+  privacyNote: string;
   onLocate: (landmark: Landmark) => void;
 }
 
-export function CurrentLocationButton({ onLocate }: CurrentLocationButtonProps): ReactNode {
+export function CurrentLocationButton({
+  privacyNote,
+  onLocate,
+}: CurrentLocationButtonProps): ReactNode {
   const { t } = useTranslation();
   const { openSystemSettings } = useServices();
   const location = useMutation({ mutationFn: locateNearestLandmark });
@@ -39,7 +44,7 @@ export function CurrentLocationButton({ onLocate }: CurrentLocationButtonProps):
         <Banner icon="information-circle" message={t(`places.locationFailures.${outcome}`)} />
       ) : (
         <PhraseText variant="caption" color="text-muted" className="px-2 text-center">
-          {t('places.locationPrivacy')}
+          {privacyNote}
         </PhraseText>
       )}
       {outcome === 'denied' && (

@@ -1,6 +1,5 @@
 import {
   useDeferredValue,
-  useEffect,
   useState,
   type Dispatch,
   type ReactNode,
@@ -9,7 +8,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { formatPlaceName, type Place } from '@/domain/places/place';
-import { loadSearchIndex } from '@/domain/places/searchPlaces';
 import { measureText } from '@/domain/text/userText';
 import { ActionRow } from '@/shared/components/ui/ActionRow';
 import { Button } from '@/shared/components/ui/Button';
@@ -20,9 +18,9 @@ import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
-import { TextField } from '@/shared/components/ui/TextField';
 import { CurrentLocationButton } from '../components/CurrentLocationButton';
 import { PlaceEditor } from '../components/PlaceEditor';
+import { PlaceSearchField } from '../components/PlaceSearchField';
 import { PlaceSearchResults } from '../components/PlaceSearchResults';
 
 const EMPTY_PLACE: Place = { label: null, landmark: null, isNearby: false };
@@ -43,9 +41,6 @@ export function PlacePickerScreen(props: PlacePickerScreenProps): ReactNode {
   const deferredQuery = useDeferredValue(query);
   const isSearching = measureText(deferredQuery) > 0;
 
-  // Builds the index while the screen slides in, so that the first keystroke does not wait.
-  useEffect(() => void loadSearchIndex(), []);
-
   function updatePlace(fields: Partial<Place>): void {
     Keyboard.dismiss();
     setQuery('');
@@ -55,19 +50,12 @@ export function PlacePickerScreen(props: PlacePickerScreenProps): ReactNode {
   return (
     <Page>
       <PageHeader title={t('places.title')} exit="close" onExit={onClose} />
-      <View className="px-4 pb-2">
-        <TextField
-          isLabelHidden
-          icon="search"
-          label={t('places.search')}
-          placeholder={t('places.searchPlaceholder')}
-          autoCorrect={false}
-          clearButtonMode="always"
-          returnKeyType="search"
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
+      <PlaceSearchField
+        label={t('places.search')}
+        placeholder={t('places.searchPlaceholder')}
+        value={query}
+        onChangeText={setQuery}
+      />
       {isSearching ? (
         <PageBody key="results">
           <InlineError message={errorMessage} />
@@ -81,6 +69,7 @@ export function PlacePickerScreen(props: PlacePickerScreenProps): ReactNode {
         <PageBody footer={<Button label={t('places.done')} onPress={onClose} />}>
           {place && <PlaceEditor place={place} errorMessage={errorMessage} onChange={onChange} />}
           <CurrentLocationButton
+            privacyNote={t('places.locationPrivacy')}
             onLocate={(landmark) => updatePlace({ landmark, isNearby: true })}
           />
           {!place && recentPlaces.length === 0 && (

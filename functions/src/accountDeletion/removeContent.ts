@@ -1,7 +1,9 @@
+import { countedPostSchema } from '@/domain/areas/areaTotals';
 import { COMMENTS } from '@/domain/comments/comment';
 import { POST_TOMBSTONE_FIELDS } from '@/domain/posts/deletion';
 import { POSTS, postSchema } from '@/domain/posts/post';
 import { DELETED_AUTHOR_ID } from '@/domain/users/deletion';
+import { updateAreaTotals } from '../areas/updateAreaTotals';
 import { changeCommentStatus } from '../comments/changeCommentStatus';
 import { deleteMatchingUploads } from '../media/deleteMatchingUploads';
 import { UPLOADS } from '../media/uploads';
@@ -20,6 +22,10 @@ export function removePosts(services: ServerServices, userId: string): Promise<v
     .where('authorId', '==', userId)
     .select(...Object.keys(postSchema.shape));
   return processInBatches(services, query, (transaction, posts) => {
+    const removedPosts = posts.flatMap(
+      (post) => countedPostSchema.safeParse(post.data()).data ?? [],
+    );
+    updateAreaTotals(services, transaction, { removedPosts });
     for (const post of posts) {
       transaction.set(post.ref, {
         ...post.data(),

@@ -20,6 +20,17 @@ export const places = defineMessages({
     labelPlaceholder: 'e.g. Kugenuma Beach',
     labelOnlyHint: 'Search for a nearby station or town to show it on the map.',
 
+    areaPicker: {
+      title: 'Choose a town',
+      search: 'Search towns',
+      searchPlaceholder: 'Town, prefecture or station',
+      privacy: 'Only you can see your town. Your exact position never leaves this phone.',
+      nearest: 'Nearest to you',
+      ownAreas: 'Your area',
+      noResultsTitle: 'No town matches',
+      noResultsMessage: 'Try kanji, kana or romaji, or a nearby station.',
+    },
+
     useCurrentLocation: 'Use current location',
     locationPrivacy:
       'Only the nearest station or town is shown. Your exact position never leaves this phone.',
@@ -46,6 +57,17 @@ export const places = defineMessages({
     label: '場所の名前（任意）',
     labelPlaceholder: '例：鵠沼海岸',
     labelOnlyHint: '近くの駅や市区町村を検索すると、地図に表示できます。',
+
+    areaPicker: {
+      title: 'まちを選ぶ',
+      search: 'まちを検索',
+      searchPlaceholder: '市区町村・都道府県・駅名',
+      privacy: '選んだまちは、ほかの人には見えません。正確な位置は送信されません。',
+      nearest: '現在地の近く',
+      ownAreas: 'あなたの地域',
+      noResultsTitle: 'まちが見つかりません',
+      noResultsMessage: 'ひらがなや、近くの駅名でも探せます。',
+    },
 
     useCurrentLocation: '現在地を使う',
     locationPrivacy: '表示されるのは最寄りの駅や市区町村だけです。正確な位置は送信されません。',
