@@ -4,6 +4,7 @@ const errorCodeSchema = z.enum([
   // Raised by the app, without a response from the server.
   'offline',
   'unreachable',
+  'outcome-unknown',
   'storage-failed',
   'queued-post-damaged',
 
@@ -45,6 +46,7 @@ const errorCodeSchema = z.enum([
   'reviewer-restricted',
   'payout-account-required',
   'payout-pending',
+  'purchase-pending',
 
   'post-unavailable',
   'post-hidden',

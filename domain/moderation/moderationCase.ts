@@ -73,6 +73,12 @@ const caseIdSchema = z.string().pipe(z.templateLiteral([caseIdPrefixSchema, '_',
 export const setCaseDecisionContract = {
   name: 'setCaseDecision',
   // A `decision` of `null` undoes the current one and reopens the case.
-  input: z.object({ caseId: caseIdSchema, revision: z.int(), decision: decisionSchema.nullable() }),
+  input: z.object({
+    caseId: caseIdSchema,
+    revision: z.int(),
+    decision: decisionSchema.nullable(),
+    /** Becomes the id of the log entry, by which a retry is recognised. */
+    requestId: idSchema.optional(),
+  }),
   output: z.object({ isOwnerSuspended: z.boolean() }),
 };

@@ -60,6 +60,7 @@ export type ReportForm = z.infer<typeof reportFormSchema>;
 
 export const createReportContract = {
   name: 'createReport',
-  input: reportTargetSchema.extend(reportFormSchema.shape),
+  // A repeated `id` is a retry, which succeeds without a second report.
+  input: reportTargetSchema.extend({ ...reportFormSchema.shape, id: idSchema.optional() }),
   output: z.null(),
 };

@@ -4,7 +4,7 @@ import { ApiError } from '@/domain/api/errors';
 import { convertToApiError } from '@/shared/firebase/convertToApiError';
 
 const CHECK_DELAYS_MS = [300, 1_000, 2_000];
-const WAITING_DELAY_MS = 10_000;
+const WAITING_DELAY_MS = 5_000;
 
 /** `waiting`: the device is offline, or the first repetitions got no response either. */
 type CheckPhase = 'checking' | 'waiting';
@@ -38,6 +38,16 @@ export async function confirmOutcome<Result>(
     if (apiError.code !== 'unreachable') throw apiError;
     return repeatRequest(sendRequest, onWaiting);
   }
+}
+
+/**
+ * Like confirmOutcome, but rejects with `outcome-unknown` instead of waiting for a connection. It is
+ * for a step that must not happen unexpectedly later, such as a sign-in or a deletion.
+ */
+export function confirmOutcomeBriefly<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
+  return confirmOutcome(sendRequest, () => {
+    throw new ApiError('outcome-unknown', 'no repetition of the request got a response');
+  });
 }
 
 async function repeatRequest<Result>(

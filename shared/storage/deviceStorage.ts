@@ -37,6 +37,8 @@ export interface DeviceStorage {
   remove(entry: StorageEntry<unknown>): Promise<void>;
   /** Whether `read` has found a value of `entry` unreadable, in this run or an earlier one. */
   hasUnreadableValue(entry: StorageEntry<unknown>): Promise<boolean>;
+  /** Lists the names of the stored entries that start with `namePrefix`. */
+  listNames(namePrefix: string): Promise<string[]>;
   /** Removes every value of the namespace, backups included. */
   clear(): Promise<void>;
 }
@@ -123,6 +125,11 @@ export function createDeviceStorage(namespace: string, backend = AsyncStorage): 
     return false;
   }
 
+  async function listNames(namePrefix: string): Promise<string[]> {
+    const keys = await listKeys(prefix + namePrefix);
+    return keys.flatMap((key) => /^(.+)\/v\d+$/.exec(key.slice(prefix.length))?.[1] ?? []);
+  }
+
   async function clear(): Promise<void> {
     await backend.multiRemove(await listKeys(prefix));
   }
@@ -131,7 +138,7 @@ export function createDeviceStorage(namespace: string, backend = AsyncStorage): 
     return (await backend.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
   }
 
-  return { read, write, writeInBackground, remove, hasUnreadableValue, clear };
+  return { read, write, writeInBackground, remove, hasUnreadableValue, listNames, clear };
 }
 
 function recoverValue<Value>(json: string, recoverySchema: z.ZodType<Value>): Value | null {

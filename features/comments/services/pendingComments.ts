@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import { buildNewComment, createCommentContract, type Comment } from '@/domain/comments/comment';
 import { defineAccountValue, type Account } from '@/shared/account/account';
 import { callFunction } from '@/shared/firebase/callFunction';
+import { confirmOutcome } from '@/shared/outcomes/confirmOutcome';
 import {
   EMPTY_COMMENT_DRAFT,
   getCommentDraftStore,
@@ -44,7 +45,9 @@ export async function sendPendingComment(
   const input = { id, postId, text, replyTargetId: replyTarget?.id ?? null };
   updatePendingComment(account, id, { state: 'sending' });
   try {
-    const { sortKey } = await callFunction(account.firebase, createCommentContract, input);
+    const { sortKey } = await confirmOutcome(() =>
+      callFunction(account.firebase, createCommentContract, input),
+    );
     updatePendingComment(account, id, { state: 'sent', comment: { ...comment, sortKey } });
   } catch (error) {
     updatePendingComment(account, id, { state: 'failed', error });

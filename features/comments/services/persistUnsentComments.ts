@@ -46,7 +46,7 @@ function getUnsentComments(account: Account): UnsentComments {
 
 /** A submission returns as failed. It keeps its id, so a retry cannot publish it twice. */
 function restoreComments(account: Account, { drafts, submissions }: UnsentComments): void {
-  const error = new ApiError('unreachable', 'createComment was not confirmed before a restart');
+  const error = new ApiError('outcome-unknown', 'createComment was not confirmed before a restart');
   getCommentDraftStore(account).setState(drafts);
   getPendingCommentStore(account).setState({
     entries: submissions.map((submission) => ({ ...submission, state: 'failed', error })),

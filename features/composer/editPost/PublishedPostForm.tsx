@@ -5,6 +5,7 @@ import type { Post } from '@/domain/posts/post';
 import { Banner } from '@/shared/components/ui/Banner';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { showToast } from '@/shared/components/ui/toastStore';
+import { UnknownOutcomeNotice } from '@/shared/components/ui/UnknownOutcomeNotice';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { convertToFormValues } from '../form/postForm';
 import { PostForm } from '../form/PostForm';
@@ -32,7 +33,10 @@ export function PublishedPostForm({ post }: { post: Post }): ReactNode {
         composedAt={post.composedAt}
         status={
           submission.isPending ? (
-            <UploadProgress photos={addedPhotos} />
+            <>
+              <UploadProgress photos={addedPhotos} />
+              <UnknownOutcomeNotice />
+            </>
           ) : (
             <InlineError message={submission.error && translateError(submission.error)} />
           )

@@ -5,7 +5,9 @@ import type { Post } from '@/domain/posts/post';
 import { editPostContract } from '@/domain/posts/postInput';
 import { postCache } from '@/features/posts/services/postRepository';
 import { useAccount } from '@/shared/account/account';
-import { callFunction } from '@/shared/firebase/callFunction';
+import { i18n } from '@/shared/i18n/i18n';
+import { confirmOutcomeBriefly } from '@/shared/outcomes/confirmOutcome';
+import { submitChange } from '@/shared/outcomes/submitChange';
 import { useServices } from '@/shared/services/appServices';
 import { createPhotoUploader, type LocalPhoto } from '@/shared/services/mediaStore/photoUploader';
 import { convertToPostContent, type LocalContent } from '../outbox/queuedPost';
@@ -18,7 +20,9 @@ export function useEditPost(
   const account = useAccount();
   const { fileStore, mediaStore } = useServices();
   const [uploader] = useState(() =>
-    createPhotoUploader((fileName) => mediaStore.upload(fileStore.resolveUri(fileName))),
+    createPhotoUploader((fileName) =>
+      confirmOutcomeBriefly(() => mediaStore.upload(fileStore.resolveUri(fileName))),
+    ),
   );
 
   return useMutation({
@@ -29,7 +33,12 @@ export function useEditPost(
         onPhotoUploaded(photos);
       }
       const content = convertToPostContent({ ...fields, photos });
-      await callFunction(account.firebase, editPostContract, { ...content, postId: post.id });
+      await submitChange(
+        account,
+        editPostContract,
+        { ...content, postId: post.id },
+        i18n.t('composer.saved'),
+      );
 
       // A listener may have delivered the edited post before the response.
       const cachedPost = postCache.getValue(account, post.id);

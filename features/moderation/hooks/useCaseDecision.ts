@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import {
   setCaseDecisionContract,
@@ -8,7 +9,7 @@ import {
 import { userCache } from '@/features/users/services/userRepository';
 import { useAccount } from '@/shared/account/account';
 import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
-import { callFunction } from '@/shared/firebase/callFunction';
+import { submitChange } from '@/shared/outcomes/submitChange';
 import { moderationKeys } from '../queryKeys';
 
 /** Decides the case, or undoes its decision with `null`. It is pending until the queue has reloaded. */
@@ -18,11 +19,17 @@ export function useCaseDecision({
   ownerId,
 }: ModerationCase): UseMutationResult<{ isOwnerSuspended: boolean }, Error, Decision | null> {
   const { t } = useTranslation();
-  const { firebase, queryClient } = useAccount();
+  const account = useAccount();
+  const { queryClient } = account;
 
   return useMutation({
     mutationFn: (decision) =>
-      callFunction(firebase, setCaseDecisionContract, { caseId, revision, decision }),
+      submitChange(account, setCaseDecisionContract, {
+        caseId,
+        revision,
+        decision,
+        requestId: randomUUID(),
+      }),
     onSuccess: ({ isOwnerSuspended }, decision) => {
       const undoOutcome = isOwnerSuspended ? 'undoWhileSuspended' : 'undo';
       showToast(t(`moderation.outcomes.${decision ?? undoOutcome}`));

@@ -38,8 +38,7 @@ export function DeletePostDialog({ post, onCancel }: DeletePostDialogProps): Rea
       isBusy={deletion.isPending}
       errorMessage={deletion.error && translateError(deletion.error)}
       onConfirm={deletion.mutate}
-      // A request in flight cannot be cancelled.
-      onClose={() => setIsCancelled(!deletion.isPending)}
+      onClose={() => setIsCancelled(true)}
       onHidden={handleHidden}
     />
   );

@@ -3,6 +3,7 @@ import { setLikeContract } from '@/domain/likes/like';
 import { defineAccountValue, type Account } from '@/shared/account/account';
 import { callFunction } from '@/shared/firebase/callFunction';
 import { assertOnline } from '@/shared/network/connectivity';
+import { confirmOutcome } from '@/shared/outcomes/confirmOutcome';
 import { postCache } from '../services/postRepository';
 import { likeCache } from './likeRepository';
 
@@ -37,7 +38,7 @@ export async function toggleLike(
       await sendLike(account, postId, target);
     }
   } catch (error) {
-    // Only the response may have been lost, or the post may be gone.
+    // The server may have failed after its write, or the post may be gone.
     await Promise.allSettled([
       likeCache.refetchValues(account, [postId]),
       postCache.refetchValues(account, [postId]),
@@ -50,7 +51,9 @@ export async function toggleLike(
 
 async function sendLike(account: Account, postId: string, isLiked: boolean): Promise<void> {
   const previousCount = postCache.getValue(account, postId)?.likeCount;
-  const { likeCount } = await callFunction(account.firebase, setLikeContract, { postId, isLiked });
+  const { likeCount } = await confirmOutcome(() =>
+    callFunction(account.firebase, setLikeContract, { postId, isLiked }),
+  );
   likeCache.setValue(account, postId, isLiked);
 
   // A count that changed meanwhile comes from a listener, which delivers this like too.

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
+import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
@@ -9,9 +10,9 @@ import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { showToast } from '@/shared/components/ui/toastStore';
+import { UnknownOutcomeNotice } from '@/shared/components/ui/UnknownOutcomeNotice';
 import { goBack } from '@/shared/navigation/goBack';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
-import { useServices } from '@/shared/services/appServices';
 import { updateProfile } from '../services/profileRepository';
 import { BioField } from './BioField';
 import { ProfileFields } from './ProfileFields';
@@ -19,12 +20,12 @@ import { useProfileForm } from './useProfileForm';
 
 export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
-  const { firebase } = useServices();
+  const account = useAccount();
   const isImportingPhotos = useIsImportingPhotos();
   const { displayName, bio, prefecture, avatarUrl } = useCurrentUser();
   const form = useProfileForm({
     storedProfile: { displayName, bio, prefecture, avatarUrl },
-    saveProfile: (input) => updateProfile(firebase, input),
+    saveProfile: (input) => updateProfile(account, input),
     onSaved: () => {
       showToast(t('profileForm.saved'));
       goBack();
@@ -33,6 +34,7 @@ export function EditProfileScreen(): ReactNode {
 
   const footer = (
     <>
+      {form.isSaving && <UnknownOutcomeNotice />}
       <InlineError message={form.errorMessage} />
       <Button
         label={t('profileForm.save')}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { profileInputSchema, type ProfileInput } from '@/domain/users/profile';
 import { translateError } from '@/shared/i18n/errorMessages';
+import { confirmOutcomeBriefly } from '@/shared/outcomes/confirmOutcome';
 import { useServices } from '@/shared/services/appServices';
 import { createPhotoUploader } from '@/shared/services/mediaStore/photoUploader';
 
@@ -30,7 +31,9 @@ export function useProfileForm(options: ProfileFormOptions): ProfileForm {
     resolver: zodResolver(profileInputSchema),
     defaultValues: storedProfile,
   });
-  const [uploader] = useState(() => createPhotoUploader((uri) => mediaStore.upload(uri)));
+  const [uploader] = useState(() =>
+    createPhotoUploader((uri) => confirmOutcomeBriefly(() => mediaStore.upload(uri))),
+  );
 
   async function uploadAvatar(formValue: string | null): Promise<string | null> {
     if (formValue === null || formValue === formState.defaultValues?.avatarUrl) return formValue;

@@ -9,9 +9,13 @@ import {
   updateProfileContract,
   type ProfileInput,
 } from '@/domain/users/profile';
+import type { Account } from '@/shared/account/account';
 import { callFunction } from '@/shared/firebase/callFunction';
 import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
 import { fetchDocument, getCollection } from '@/shared/firebase/firestoreReads';
+import { i18n } from '@/shared/i18n/i18n';
+import { confirmOutcomeBriefly } from '@/shared/outcomes/confirmOutcome';
+import { submitChange } from '@/shared/outcomes/submitChange';
 
 export async function fetchLikeHistogram(firebase: FirebaseClients): Promise<LikeHistogram> {
   const histogram = await fetchDocument(getCollection(firebase, HISTOGRAMS), LIKE_HISTOGRAM_ID);
@@ -19,9 +23,9 @@ export async function fetchLikeHistogram(firebase: FirebaseClients): Promise<Lik
 }
 
 export function createProfile(firebase: FirebaseClients, input: ProfileInput): Promise<unknown> {
-  return callFunction(firebase, createProfileContract, input);
+  return confirmOutcomeBriefly(() => callFunction(firebase, createProfileContract, input));
 }
 
-export function updateProfile(firebase: FirebaseClients, input: ProfileInput): Promise<unknown> {
-  return callFunction(firebase, updateProfileContract, input);
+export function updateProfile(account: Account, input: ProfileInput): Promise<unknown> {
+  return submitChange(account, updateProfileContract, input, i18n.t('profileForm.saved'));
 }

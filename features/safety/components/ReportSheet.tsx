@@ -34,7 +34,12 @@ export function ReportSheet({ target, isVisible, onClose }: ReportSheetProps): R
   const submitForm = handleSubmit((form) => createReport(form, { onSuccess: onClose }));
 
   return (
-    <Sheet isVisible={isVisible} title={t(`safety.report.${target.targetType}`)} onClose={onClose}>
+    <Sheet
+      isVisible={isVisible}
+      isBusy={isPending}
+      title={t(`safety.report.${target.targetType}`)}
+      onClose={onClose}
+    >
       <PhraseText variant="caption" color="text-muted" className="text-center">
         {t('safety.reportPrivacy')}
       </PhraseText>

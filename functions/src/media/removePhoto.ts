@@ -10,12 +10,13 @@ export const removePhoto = defineCallable({
   contract: removePhotoContract,
   checkAccess: requireNewOrActiveUser,
   dailyLimit: 300,
-  handle: async ({ services, caller, input: { url } }) => {
+  handle: async ({ services, caller, input: { url }, markAsRetry }) => {
     const uploadId = parseUploadId(url);
     if (uploadId === null) return null;
 
     return runTransaction(services, async (transaction) => {
       const upload = await readDocument(services, transaction, UPLOADS, uploadId);
+      if (!upload) markAsRetry();
       if (upload?.ownerId === caller.uid && upload.target === null) {
         deleteUpload(services, transaction, uploadId);
       }

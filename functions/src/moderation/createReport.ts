@@ -20,9 +20,17 @@ export const createReport = defineCallable({
   contract: createReportContract,
   checkAccess: requireActiveUser,
   dailyLimit: 50,
-  handle: ({ services, caller, input }) =>
+  handle: ({ services, caller, input, markAsRetry }) =>
     runTransaction(services, async (transaction) => {
-      const { targetType, targetId, note } = input;
+      const reports = getCollection(services, REPORTS);
+      const { id = reports.doc().id, targetType, targetId, note } = input;
+      const existingReport = await readDocument(services, transaction, REPORTS, id);
+      if (existingReport?.reporterId === caller.id) {
+        markAsRetry();
+        return null;
+      }
+      if (existingReport) throw new ApiError('id-conflict', `id (${id}) has another reporter`);
+
       const before = await readDocument(services, transaction, MODERATION_CASES, getCaseId(input));
       const target = await readTarget(services, transaction, input);
       if (!target || !isTargetVisible(target)) {
@@ -32,11 +40,10 @@ export const createReport = defineCallable({
         throw new ApiError('self-report', `targetId (${targetId}) belongs to the caller`);
       }
 
-      const reports = getCollection(services, REPORTS);
       const content = target.post ?? target.comment ?? target.owner;
       const report: Report = {
         ...input,
-        id: reports.doc().id,
+        id,
         reporterId: caller.id,
         ownerId: target.owner.id,
         note: measureText(note) > 0 ? note : null,
@@ -53,7 +60,7 @@ export const createReport = defineCallable({
       for (const earlierReport of earlierReports.docs)
         assertNotRepeated(report, earlierReport.data());
 
-      const { id, ownerId, createdAt } = report;
+      const { ownerId, createdAt } = report;
       const addedReports = { targetType, targetId, ownerId, reportIds: [id], openedAt: createdAt };
       const after = addReportsToCase(before, addedReports, createdAt);
       await applyCase(services, transaction, { target, before, after });

@@ -9,6 +9,7 @@ import {
 } from '@/domain/moderation/moderationCase';
 import { MODERATION_LOG } from '@/domain/moderation/moderationLog';
 import { REPORTS } from '@/domain/safety/report';
+import { USERS } from '@/domain/users/user';
 import { requireModerator } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getCollection, readDocument, runTransaction } from '../runtime/database';
@@ -27,8 +28,17 @@ export const setCaseDecision = defineCallable({
   contract: setCaseDecisionContract,
   checkAccess: requireModerator,
   dailyLimit: 2_000,
-  handle: ({ services, caller, input: { caseId, revision, decision } }) =>
+  handle: ({ services, caller, input: { caseId, revision, decision, requestId }, markAsRetry }) =>
     runTransaction(services, async (transaction) => {
+      const log = getCollection(services, MODERATION_LOG);
+      const logReference = requestId ? log.doc(requestId) : log.doc();
+      const logEntry = (await transaction.get(logReference)).data();
+      if (logEntry) {
+        markAsRetry();
+        const user = await readDocument(services, transaction, USERS, logEntry.ownerId);
+        return { isOwnerSuspended: user?.status === 'suspended' };
+      }
+
       const caseReference = getCollection(services, MODERATION_CASES).doc(caseId);
       const selectedCase = (await transaction.get(caseReference)).data();
       if (selectedCase?.ownerId === caller.id) {
@@ -60,7 +70,7 @@ export const setCaseDecision = defineCallable({
         const reportReference = getCollection(services, REPORTS).doc(reportId);
         transaction.update(reportReference, { status: REPORT_STATUSES[after.decision ?? 'undo'] });
       }
-      transaction.create(getCollection(services, MODERATION_LOG).doc(), {
+      transaction.create(logReference, {
         caseId: after.id,
         reportIds,
         ownerId,

@@ -11,13 +11,15 @@ export const cancelPost = defineCallable({
   contract: cancelPostContract,
   checkAccess: requireProfile,
   dailyLimit: 200,
-  handle: ({ services, caller, input: { postId } }) =>
+  handle: ({ services, caller, input: { postId }, markAsRetry }) =>
     runTransaction(services, async (transaction) => {
       const post = await readDocument(services, transaction, POSTS, postId);
       if (post?.authorId === caller.id) return { isPublished: true };
 
+      const cancellation = getCancellationReference(services, caller.id, postId);
+      if ((await transaction.get(cancellation)).exists) markAsRetry();
       transaction.set(
-        getCancellationReference(services, caller.id, postId),
+        cancellation,
         { userId: caller.id, expiresAt: addDays(services.getNow(), 1) },
         { merge: true },
       );

@@ -10,9 +10,11 @@ export const registerDeviceToken = defineCallable({
     return requireSignIn(identity);
   },
   dailyLimit: 100,
-  handle: async ({ services, caller: { uid, signedInAt }, input }) => {
+  handle: async ({ services, caller: { uid, signedInAt }, input, markAsRetry }) => {
     const deviceToken = { ...input, userId: uid, signedInAt, registeredAt: services.getNow() };
-    await getDeviceTokenReference(services, input.token).set(deviceToken);
+    const reference = getDeviceTokenReference(services, input.token);
+    if ((await reference.get()).get('userId') === uid) markAsRetry();
+    await reference.set(deviceToken);
     return null;
   },
 });

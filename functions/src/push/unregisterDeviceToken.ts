@@ -8,9 +8,10 @@ export const unregisterDeviceToken = defineCallable({
   contract: unregisterDeviceTokenContract,
   checkAccess: requireProfile,
   dailyLimit: 100,
-  handle: ({ services, caller, input: { token } }) =>
+  handle: ({ services, caller, input: { token }, markAsRetry }) =>
     runTransaction(services, async (transaction) => {
       const snapshot = await transaction.get(getDeviceTokenReference(services, token));
+      if (!snapshot.exists) markAsRetry();
       if (snapshot.data()?.userId === caller.id) transaction.delete(snapshot.ref);
       return null;
     }),

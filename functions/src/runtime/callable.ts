@@ -52,7 +52,7 @@ export function defineCallable<Input extends z.ZodType, Output extends z.ZodType
     const context = { services, caller, input, headers };
     if (!identity) return handle({ ...context, markAsRetry: () => undefined });
 
-    const limit = { userId: identity.uid, callableName: contract.name, dailyLimit };
+    const limit = { userId: identity.uid, callableName: contract.name, dailyLimit, input };
     return enforceDailyLimit(services, limit, (markAsRetry) => handle({ ...context, markAsRetry }));
   }
 

@@ -11,6 +11,7 @@ const CALLABLES = [
   defineTestCallable({ name: 'first' }, async () => 'first result'),
   defineTestCallable({ name: 'second' }, async () => 'second result'),
   defineTestCallable({ name: 'third', group: 'emailApi' }, async () => 'third result'),
+  defineTestCallable({ name: 'crashing' }, () => Promise.reject(new Error('a secret detail'))),
   defineTestCallable({ name: 'failing' }, () =>
     Promise.reject(new ApiError('provider-unavailable', 'the API key has expired')),
   ),
@@ -54,4 +55,11 @@ test("a callable group logs a provider's failure as an error", async () => {
   await callWithProviderFailure();
 
   expect(logger.error).toHaveBeenCalledWith(expect.stringContaining('the API key has expired'));
+});
+
+test('a callable group marks a crash as a response, without its message', async () => {
+  await expect(callApiGroup('/crashing')).rejects.toMatchObject({
+    message: 'internal',
+    details: { code: 'internal' },
+  });
 });

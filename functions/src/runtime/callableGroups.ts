@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import { basename } from 'node:path';
 import type { CallableGroup } from '@/domain/api/contract';
 import { ApiError } from '@/domain/api/errors';
@@ -46,10 +47,13 @@ async function dispatchRequest(
     if (!callable) throw new ApiError('update-required', `callable (${name}) is not in this group`);
     return await callable.execute(services, { identity: getIdentity(auth), data, headers });
   } catch (error) {
-    // onCall logs any other error, and returns `internal` without its message.
-    if (!(error instanceof ApiError)) throw error;
-    logRejection(name, error);
-    throw convertToHttpsError(error);
+    if (error instanceof ApiError) {
+      logRejection(name, error);
+      throw convertToHttpsError(error);
+    }
+    // The client SDK reports onCall's own `internal` like a failed connection, which the app retries.
+    logger.error(`${name} failed`, error);
+    throw convertToHttpsError(new ApiError('internal', String(error)));
   }
 }
 

@@ -1,8 +1,9 @@
+import { hash } from 'node:crypto';
 import { ApiError, type ErrorCode } from '@/domain/api/errors';
 import { instantSchema } from '@/domain/documents';
 import { getJstDate } from '@/domain/time/calendar';
 import { addDays } from 'date-fns/addDays';
-import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentData, type DocumentReference } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import { getCollection } from './database';
@@ -10,8 +11,16 @@ import type { ServerServices } from './services';
 
 export const RATE_LIMITS = {
   path: 'rateLimits',
-  schema: z.object({ userId: z.string(), callCount: z.int(), expiresAt: instantSchema }),
+  schema: z.object({
+    userId: z.string(),
+    callCount: z.int(),
+    /** The inputs of the last calls below the limit, whose retries must pass it. */
+    lastInputHashes: z.array(z.string()).default([]),
+    expiresAt: instantSchema,
+  }),
 };
+
+const RETRIABLE_CALL_COUNT = 10;
 
 /** A provider's failure, an exceeded limit and a repeated report. Other rejections are counted. */
 const REFUNDED_ERROR_CODES: ErrorCode[] = [
@@ -25,6 +34,7 @@ interface DailyLimit {
   userId: string;
   callableName: string;
   dailyLimit: number;
+  input: unknown;
 }
 
 /**
@@ -33,13 +43,14 @@ interface DailyLimit {
  */
 export async function enforceDailyLimit<Result>(
   services: ServerServices,
-  { userId, callableName, dailyLimit }: DailyLimit,
+  { userId, callableName, dailyLimit, input }: DailyLimit,
   handleCall: (markAsRetry: () => void) => Promise<Result>,
 ): Promise<Result> {
   const now = services.getNow();
   const counterId = `${userId}_${callableName}_${getJstDate(now)}`;
   const counter = getCollection(services, RATE_LIMITS).doc(counterId);
   let isRefunded = false;
+  let isExcessCall = false;
 
   // Incrementing before reading needs no lock, and authorises no excess call under concurrency.
   await counter.set(
@@ -47,13 +58,19 @@ export async function enforceDailyLimit<Result>(
     { merge: true },
   );
   try {
-    const callCount = (await counter.get()).data()?.callCount ?? 0;
-    if (callCount > dailyLimit) {
+    const { callCount = 0, lastInputHashes = [] } = (await counter.get()).data() ?? {};
+    const isOverLimit = callCount > dailyLimit;
+    if (isOverLimit && !lastInputHashes.includes(hashInput(input))) {
       throw new ApiError(
         'rate-limited',
         `callCount (${callCount}) of ${callableName} exceeds dailyLimit (${dailyLimit})`,
       );
     }
+    if (!isOverLimit && callCount > dailyLimit - RETRIABLE_CALL_COUNT) {
+      await counter.update({ lastInputHashes: FieldValue.arrayUnion(hashInput(input)) });
+    }
+
+    isExcessCall = isOverLimit;
     return await handleCall(() => {
       isRefunded = true;
     });
@@ -61,15 +78,21 @@ export async function enforceDailyLimit<Result>(
     isRefunded = !(error instanceof ApiError) || REFUNDED_ERROR_CODES.includes(error.code);
     throw error;
   } finally {
-    if (isRefunded) await refundCall(counter);
+    if (isRefunded) await updateCounter(counter, { callCount: FieldValue.increment(-1) });
+    // An equal input that was no retry ends the exemption, so it cannot pass the limit repeatedly.
+    else if (isExcessCall) await updateCounter(counter, { lastInputHashes: [] });
   }
 }
 
+function hashInput(input: unknown): string {
+  return hash('sha256', JSON.stringify(input));
+}
+
 /** Logs a failure, which must not replace the call's own result. */
-async function refundCall(counter: DocumentReference): Promise<void> {
+async function updateCounter(counter: DocumentReference, changes: DocumentData): Promise<void> {
   try {
-    await counter.update({ callCount: FieldValue.increment(-1) });
+    await counter.update(changes);
   } catch (error) {
-    logger.warn(`counter (${counter.id}) was not refunded: ${String(error)}`);
+    logger.warn(`counter (${counter.id}) was not updated: ${String(error)}`);
   }
 }

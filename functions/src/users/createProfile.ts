@@ -11,10 +11,13 @@ export const createProfile = defineCallable({
   contract: createProfileContract,
   checkAccess: requireNewOrActiveUser,
   dailyLimit: 20,
-  handle: ({ services, caller: { uid, emailVerified }, input }) =>
+  handle: ({ services, caller: { uid, emailVerified }, input, markAsRetry }) =>
     runTransaction(services, async (transaction) => {
       const userReference = getCollection(services, USERS).doc(uid);
-      if ((await transaction.get(userReference)).exists) return null;
+      if ((await transaction.get(userReference)).exists) {
+        markAsRetry();
+        return null;
+      }
       await assertNoBlockedTerm(services, input.displayName, input.bio);
       await attachAvatar(services, transaction, { id: uid, avatarUrl: null }, input.avatarUrl);
 

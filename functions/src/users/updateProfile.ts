@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@/domain/api/errors';
 import { updateProfileContract } from '@/domain/users/profile';
 import { USERS } from '@/domain/users/user';
@@ -11,7 +12,7 @@ export const updateProfile = defineCallable({
   contract: updateProfileContract,
   checkAccess: requireActiveUser,
   dailyLimit: 50,
-  handle: async ({ services, caller, input }) => {
+  handle: async ({ services, caller, input, markAsRetry }) => {
     await assertNoBlockedTerm(services, input.displayName, input.bio);
 
     return runTransaction(services, async (transaction) => {
@@ -21,6 +22,7 @@ export const updateProfile = defineCallable({
         throw new ApiError('account-deleted', `uid (${caller.id}) was deleted during the request`);
       }
 
+      if (isDeepStrictEqual({ ...user, ...input }, user)) markAsRetry();
       await attachAvatar(services, transaction, user, input.avatarUrl);
       transaction.update(userReference, input);
       return null;

@@ -5,6 +5,8 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
   en: {
     offline: 'You are offline. Reconnect and try again.',
     unreachable: 'We could not reach Ichizen. Check your connection and try again.',
+    'outcome-unknown':
+      'We could not confirm the result. Check your connection. It is safe to try again.',
     'storage-failed': 'This could not be saved on your phone. Free up some storage and try again.',
     'queued-post-damaged':
       'Part of this saved post could not be read. Tap Edit to check it and send it.',
@@ -48,6 +50,8 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'reviewer-restricted': 'Review accounts can tip only each other, and cannot cash out.',
     'payout-account-required': 'Finish setting up your payout account first.',
     'payout-pending': 'A cash-out is in progress. Wait until it has finished.',
+    'purchase-pending':
+      'A purchase is waiting for your payment. Pay or cancel it in the store first.',
 
     'post-unavailable': 'This activity is no longer available.',
     'post-hidden': 'This activity is hidden, so it cannot be edited.',
@@ -68,6 +72,7 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
   ja: {
     offline: 'オフラインです。接続してからお試しください。',
     unreachable: 'サーバーに接続できませんでした。通信状況を確認して、もう一度お試しください。',
+    'outcome-unknown': '結果を確認できませんでした。通信状況を確認して、もう一度お試しください。',
     'storage-failed': '端末に保存できませんでした。空き容量を確保して、もう一度お試しください。',
     'queued-post-damaged':
       '保存した投稿の一部を読み込めませんでした。「編集」で内容を確認して送信してください。',
@@ -114,6 +119,8 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
       '審査用アカウントの応援は審査用アカウント同士に限られ、出金はできません。',
     'payout-account-required': '先に受け取り口座の設定を完了してください。',
     'payout-pending': '出金の手続き中です。完了するまでお待ちください。',
+    'purchase-pending':
+      '支払い待ちの購入があります。先にストアで支払うか、キャンセルしてください。',
 
     'post-unavailable': 'この活動は表示できなくなりました。',
     'post-hidden': 'この活動は非表示のため、編集できません。',
