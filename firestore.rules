@@ -43,8 +43,29 @@ service cloud.firestore {
     }
 
     match /settings/{userId} {
+      function isValidRoutine(routine) {
+        return routine.keys().hasOnly(['category', 'text', 'minutes', 'place', 'audience', 'sortIndex', 'lastPostedDate'])
+          && routine.category.matches('litter|patrol|helping|environment|children|elderly|animals|disaster|traffic|education|community')
+          && routine.text is string && routine.text.size() <= 20000
+          && routine.minutes is int && routine.minutes >= 5 && routine.minutes <= 720
+          && (routine.place == null || routine.place.keys().hasOnly(['label', 'landmark', 'isNearby']))
+          && routine.audience in ['public', 'private']
+          && routine.sortIndex is int && math.abs(routine.sortIndex) <= 1000000
+          && (routine.lastPostedDate == null || routine.lastPostedDate.matches('[0-9-]{10}'));
+      }
+
+      function areValidRoutines(routines) {
+        return routines.size() <= 5
+          && (routines.size() < 1 || isValidRoutine(routines[0]))
+          && (routines.size() < 2 || isValidRoutine(routines[1]))
+          && (routines.size() < 3 || isValidRoutine(routines[2]))
+          && (routines.size() < 4 || isValidRoutine(routines[3]))
+          && (routines.size() < 5 || isValidRoutine(routines[4]));
+      }
+
       function isValidSettings(settings) {
-        return settings.keys().hasOnly(['language', 'pushLikes', 'pushComments', 'pushTips', 'pushRankUps', 'defaultAudience', 'townCode'])
+        return settings.keys().hasOnly(['language', 'pushLikes', 'pushComments', 'pushTips', 'pushRankUps', 'defaultAudience', 'townCode', 'routines'])
+          && areValidRoutines(settings.get('routines', {}).values())
           && settings.get('language', 'ja') in ['en', 'ja']
           && (settings.get('townCode', null) == null || settings.townCode.matches('(0[1-9]|[1-3][0-9]|4[0-7])([0-9]{3})?'))
           && settings.get('defaultAudience', 'public') in ['public', 'private']

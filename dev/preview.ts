@@ -7,7 +7,9 @@ import { BROWSER_FILE_SHARER } from './standIns/browserFileSharer';
 import { DrawnMap } from './standIns/DrawnMap';
 import { FRAME_BROWSER } from './standIns/frameBrowser';
 import { ListDatePicker } from './standIns/ListDatePicker';
+import { ListTimePicker } from './standIns/ListTimePicker';
 import { createMemoryFileStore } from './standIns/memoryFileStore';
+import { createMemoryReminderService } from './standIns/memoryReminderService';
 import { PLAIN_SECURE_STORE } from './standIns/plainSecureStore';
 
 // A browser has no Android back button, and logs an error for each modal that listens for it.
@@ -28,9 +30,13 @@ if (appUrl.searchParams.has('missingConfiguration')) {
         fileSharer: BROWSER_FILE_SHARER,
         fileStore: createMemoryFileStore(localStorage),
         openSystemSettings: () => Promise.resolve(window.alert('A phone opens its settings here.')),
+        reminders: createMemoryReminderService(
+          appUrl.searchParams.has('denyPush') ? 'denied' : 'granted',
+        ),
         secureStore: PLAIN_SECURE_STORE,
         StaticMap: DrawnMap,
         setNativeColorScheme: () => undefined,
+        TimePicker: ListTimePicker,
       },
     }),
   );

@@ -36,6 +36,11 @@ export function getMonthOfDate(date: string): string {
   return date.slice(0, 'YYYY-MM'.length);
 }
 
+/** Returns 1–12 for a `YYYY-MM` month or a `YYYY-MM-DD` date. */
+export function getMonthNumber(monthOrDate: string): number {
+  return Number(monthOrDate.slice('YYYY-'.length, 'YYYY-MM'.length));
+}
+
 /** Moves a `YYYY-MM` month by `monthCount`. */
 export function shiftMonth(month: string, monthCount: number): string {
   return getMonthOfDate(formatLocalDate(addMonths(parseISO(month), monthCount)));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { areaCodeSchema } from '../areas/areaCode';
 import type { CollectionDefinition } from '../documents';
+import { savedRoutinesSchema } from '../habits/routines';
 import { audienceSchema } from '../posts/audience';
 
 export const languageSchema = z.enum(['en', 'ja']);
@@ -18,6 +19,7 @@ export const settingsSchema = z.object({
   defaultAudience: audienceSchema.default('public'),
   /** The area that Local opens on. */
   townCode: areaCodeSchema.nullable().default(null),
+  routines: savedRoutinesSchema.default({}),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 export type PushToggle = Extract<keyof Settings, `push${string}`>;

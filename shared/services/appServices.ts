@@ -9,7 +9,9 @@ import type { FileStore } from './fileStore/fileStore';
 import type { MapProps } from './map/mapProps';
 import type { MediaStore } from './mediaStore/mediaStore';
 import type { PushService } from './push/pushService';
+import type { ReminderService } from './reminders/reminderService';
 import type { SecureStore } from './secureStore/secureStore';
+import type { TimePickerProps } from './timePicker/timePickerProps';
 
 /** What only a phone provides. The browser preview and the tests hand in stand-ins. */
 export interface DeviceServices {
@@ -18,11 +20,13 @@ export interface DeviceServices {
   fileSharer: FileSharer;
   fileStore: FileStore;
   openSystemSettings: () => Promise<void>;
+  reminders: ReminderService;
   secureStore: SecureStore;
   /** `null` in a build that cannot show a map. */
   StaticMap: ComponentType<MapProps> | null;
   /** Themes what the system draws, such as pickers and the share sheet. */
   setNativeColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void;
+  TimePicker: ComponentType<TimePickerProps>;
 }
 
 /** Everything that an entry point hands to the app. */

@@ -8,6 +8,9 @@ import { IosDatePicker } from './datePicker/IosDatePicker';
 import { NATIVE_FILE_SHARER } from './fileSharer/nativeFileSharer';
 import { NATIVE_FILE_STORE } from './fileStore/nativeFileStore';
 import { canShowNativeMap, NativeMap } from './map/NativeMap';
+import { createExpoReminderService } from './reminders/expoReminderService';
+import { AndroidTimePicker } from './timePicker/AndroidTimePicker';
+import { IosTimePicker } from './timePicker/IosTimePicker';
 
 export const NATIVE_DEVICE_SERVICES: DeviceServices = {
   browser: NATIVE_BROWSER,
@@ -15,7 +18,9 @@ export const NATIVE_DEVICE_SERVICES: DeviceServices = {
   fileSharer: NATIVE_FILE_SHARER,
   fileStore: NATIVE_FILE_STORE,
   openSystemSettings: openSettings,
+  reminders: createExpoReminderService(),
   secureStore: SecureStore,
   StaticMap: canShowNativeMap() ? NativeMap : null,
   setNativeColorScheme: Appearance.setColorScheme,
+  TimePicker: Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker,
 };

@@ -4,6 +4,7 @@ export const ui = defineMessages({
   en: {
     back: 'Back',
     cancel: 'Cancel',
+    done: 'Done',
     close: 'Close',
     errorTitle: 'That did not load',
     loading: 'Loading',
@@ -16,6 +17,7 @@ export const ui = defineMessages({
   ja: {
     back: '戻る',
     cancel: 'キャンセル',
+    done: '完了',
     close: '閉じる',
     errorTitle: '読み込めませんでした',
     loading: '読み込み中',

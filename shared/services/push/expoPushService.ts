@@ -1,8 +1,9 @@
 import * as Notifications from 'expo-notifications';
-import { ANDROID_CHANNEL_ID, pushPayloadSchema, type PushPayload } from '@/domain/push/pushPayload';
+import { ANDROID_CHANNEL_ID, pushPayloadSchema } from '@/domain/push/pushPayload';
 import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
 import { i18n } from '@/shared/i18n/i18n';
-import type { PushPermission, PushService } from './pushService';
+import type { PushService } from './pushService';
+import { getPermission, requestPermission, subscribeToTaps } from './systemNotifications';
 import { createTokenRegistration } from './tokenRegistration';
 
 const FOREGROUND_BEHAVIOR = {
@@ -21,10 +22,10 @@ export function createExpoPushService(firebase: FirebaseClients): PushService {
   });
 
   return {
-    getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
+    getPermission,
     async requestPermission() {
       await createChannel();
-      return convertPermission(await Notifications.requestPermissionsAsync());
+      return requestPermission();
     },
     async getToken() {
       await createChannel();
@@ -39,7 +40,7 @@ export function createExpoPushService(firebase: FirebaseClients): PushService {
       await registration.unregister();
       await Notifications.dismissAllNotificationsAsync();
     },
-    onReceive: subscribeToTaps,
+    onReceive: (handler) => subscribeToTaps(pushPayloadSchema, handler),
   };
 }
 
@@ -49,26 +50,4 @@ async function createChannel(): Promise<void> {
     name: i18n.t('notifications.title'),
     importance: Notifications.AndroidImportance.HIGH,
   });
-}
-
-function convertPermission({
-  granted,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
-}
-
-function subscribeToTaps(handler: (payload: PushPayload) => void): () => void {
-  function handleResponse(response: Notifications.NotificationResponse): void {
-    // Otherwise the next subscriber would receive the same tap.
-    Notifications.clearLastNotificationResponse();
-    const payload = pushPayloadSchema.safeParse(response.notification.request.content.data).data;
-    if (payload) handler(payload);
-  }
-
-  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-  const launchResponse = Notifications.getLastNotificationResponse();
-  if (launchResponse) handleResponse(launchResponse);
-  return () => subscription.remove();
 }

@@ -1,6 +1,8 @@
 import { DrawnMap } from '@/dev/standIns/DrawnMap';
 import { ListDatePicker } from '@/dev/standIns/ListDatePicker';
+import { ListTimePicker } from '@/dev/standIns/ListTimePicker';
 import { createMemoryFileStore } from '@/dev/standIns/memoryFileStore';
+import { createMemoryReminderService } from '@/dev/standIns/memoryReminderService';
 import { PLAIN_SECURE_STORE } from '@/dev/standIns/plainSecureStore';
 import { createRecordingFileSharer } from './recordingFileSharer';
 import { createTestBrowser } from './testBrowser';
@@ -13,8 +15,10 @@ export function createTestDeviceServices() {
     fileSharer: createRecordingFileSharer(),
     fileStore: createMemoryFileStore(),
     openSystemSettings: jest.fn(),
+    reminders: createMemoryReminderService('granted'),
     secureStore: PLAIN_SECURE_STORE,
     StaticMap: DrawnMap,
     setNativeColorScheme: jest.fn(),
+    TimePicker: ListTimePicker,
   };
 }

@@ -1,0 +1,31 @@
+import { daysInWeek } from 'date-fns/constants';
+import { getWeekStart, shiftDate } from '../time/calendar';
+import { calculateCurrentStreak } from '../users/streak';
+import type { OwnStatistics } from '../users/ownStatistics';
+
+/** Returns each date that has a deed once, in ascending order. `unsentDates` are the outbox's. */
+export function listActiveDates(
+  { postCountByDay }: Pick<OwnStatistics, 'postCountByDay'>,
+  unsentDates: string[] = [],
+): string[] {
+  const savedDates = Object.entries(postCountByDay)
+    .filter(([, postCount]) => postCount > 0)
+    .map(([date]) => date);
+  return [...new Set([...savedDates, ...unsentDates])].sort();
+}
+
+/** Returns the dates of the week that contains `date`, from Monday. */
+export function listWeekDates(date: string): string[] {
+  const weekStart = getWeekStart(date);
+  return Array.from({ length: daysInWeek }, (_, index) => shiftDate(weekStart, index));
+}
+
+/** Counts consecutive active weeks, as they will be once `unsentDates` are published. */
+export function calculateOwnStreak(
+  { postCountByWeek }: Pick<OwnStatistics, 'postCountByWeek'>,
+  unsentDates: string[],
+  now: Date,
+): number {
+  const unsentWeeks = Object.fromEntries(unsentDates.map((date) => [getWeekStart(date), 1]));
+  return calculateCurrentStreak({ postCountByWeek: { ...postCountByWeek, ...unsentWeeks } }, now);
+}
