@@ -132,10 +132,13 @@ describe('push', () => {
     expect(screen.queryByText('Turn on')).not.toBeOnTheScreen();
   });
 
-  test('registers the device from the offer after the first post', async () => {
+  test('registers the device from the offer on the visit after the first post', async () => {
     await launchApp({ user });
     await composeLitterPickup('Beach clean');
     await pressButton('Post');
+    await pressButton('Dismiss the badge');
+    expect(screen.queryByText('Turn on')).not.toBeOnTheScreen();
+    await launchApp();
 
     await pressButton('Turn on');
 

@@ -8,6 +8,7 @@ import {
   listFileNames,
   listPhotoUrls,
   setPhotoUrl,
+  type LocalContent,
   type QueuedPost,
 } from './queuedPost';
 import { extendBackoff, isTransientError } from './retryPolicy';
@@ -21,7 +22,7 @@ export interface StepContext {
   uploader: PhotoUploader;
   /** Rejects if `request` hangs, or if the sender stops before it settles. */
   awaitResponse: <Result>(request: Promise<Result>) => Promise<Result>;
-  onPublished: (award: { postId: string; pointsAwarded: number }) => void;
+  onPublished: (award: { postId: string; pointsAwarded: number }, content: LocalContent) => void;
 }
 
 /** Makes the next request that `post` needs, and stores its result. */
@@ -80,7 +81,7 @@ async function publishPost(context: StepContext, post: QueuedPost): Promise<void
   const { pointsAwarded } = await awaitResponse(transport.publishPost(input));
   if (!(await dequeueIfUnchanged(outbox, post))) return;
 
-  onPublished({ postId: id, pointsAwarded });
+  onPublished({ postId: id, pointsAwarded }, content);
   await Promise.all(listFileNames(content.photos).map(transport.removeFile));
 }
 

@@ -30,8 +30,8 @@ export function useOutboxSender(): void {
     return startOutboxSender({
       outbox: getOutbox(account),
       transport: { ...transport, publishPost },
-      onPublished: (award) => {
-        showPointsToast(account, award);
+      onPublished: (award, { category, audience }) => {
+        showPointsToast(account, { ...award, category, audience });
         refetchDailyPostCount(account);
       },
     });

@@ -2,31 +2,36 @@ import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeInUp, FadeOut, ZoomIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Animated, { FadeIn, ZoomIn } from 'react-native-reanimated';
 import type { BadgeDefinition } from '@/domain/badges/badges';
+import { FontScaleLimit } from '@/shared/components/ui/FontScaleLimit';
 import { IconButton } from '@/shared/components/ui/IconButton';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Touchable } from '@/shared/components/ui/Touchable';
-import { Typography } from '@/shared/components/ui/Typography';
-import { FLOATING_SHADOW, MOTION_DURATION_MS } from '@/shared/theme/tokens';
+import { joinDetails } from '@/shared/i18n/format';
+import { MAX_BAR_FONT_SCALE, MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import { Medallion } from '../badges/Medallion';
-import { CelebrationBackdrop } from './CelebrationBackdrop';
 
 const DISPLAY_DURATION_MS = 6_000;
+const MAX_MEDALLION_COUNT = 3;
 
 interface BadgeUnlockBannerProps {
-  badge: BadgeDefinition;
+  badges: BadgeDefinition[];
   /** Must be memoised: a new function restarts the timeout. */
   onClose: () => void;
 }
 
-/** Announces a badge at the top edge, clear of toasts. The screen under it stays usable. */
-export function BadgeUnlockBanner({ badge, onClose }: BadgeUnlockBannerProps): ReactNode {
+/** Announces badges that were earned together. A single badge also shows its goal. */
+export function BadgeUnlockBanner({ badges, onClose }: BadgeUnlockBannerProps): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const name = t(`badges.names.${badge.id}`);
-  const goal = t(`badges.metrics.${badge.metric}.goal`, { count: badge.target });
-  const announcement = `${t('celebrations.newBadge')}, ${name}, ${goal}`;
+  const [firstBadge] = badges;
+  const title = t('celebrations.newBadge', { count: badges.length });
+  const names = joinDetails(...badges.map(({ id }) => t(`badges.names.${id}`)));
+  const goal =
+    firstBadge && badges.length === 1
+      ? t(`badges.metrics.${firstBadge.metric}.goal`, { count: firstBadge.target })
+      : null;
+  const announcement = [title, names, goal].filter(Boolean).join(', ');
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(announcement);
@@ -40,41 +45,41 @@ export function BadgeUnlockBanner({ badge, onClose }: BadgeUnlockBannerProps): R
   }
 
   return (
-    <Animated.View
-      entering={FadeInUp.duration(MOTION_DURATION_MS)}
-      exiting={FadeOut.duration(MOTION_DURATION_MS)}
-      style={{ position: 'absolute', left: 10, right: 10, top: insets.top + 6 }}
-    >
-      <View className="rounded-card" style={FLOATING_SHADOW}>
-        <View className="flex-row overflow-hidden rounded-card border border-white/15">
-          <CelebrationBackdrop centerX="15%" centerY="50%" />
-          <Touchable
-            aria-label={announcement}
-            onPress={openCollection}
-            className="flex-1 flex-row items-center gap-3 py-2.5 pl-3.5"
-          >
-            <Animated.View entering={ZoomIn.delay(MOTION_DURATION_MS).duration(MOTION_DURATION_MS)}>
-              <Medallion badge={badge} size={68} />
-            </Animated.View>
-            <View className="flex-1">
-              <Typography variant="small" color="highlight" className="uppercase tracking-[2px]">
-                {t('celebrations.newBadge')}
-              </Typography>
-              <Typography variant="subtitle" color="on-media">
-                {name}
-              </Typography>
-              <Typography variant="caption" color="on-media">
-                {goal}
-              </Typography>
-            </View>
-          </Touchable>
-          <IconButton
-            icon="close"
-            color="on-media"
-            label={t('celebrations.dismissBadge')}
-            onPress={onClose}
-          />
-        </View>
+    <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)}>
+      <View className="flex-row items-center bg-points-soft pr-1.5">
+        <Touchable
+          aria-label={announcement}
+          onPress={openCollection}
+          className="flex-1 flex-row items-center gap-3 py-2.5 pl-4"
+        >
+          <MedallionStack badges={badges.slice(0, MAX_MEDALLION_COUNT)} />
+          <View className="flex-1">
+            <FontScaleLimit value={MAX_BAR_FONT_SCALE}>
+              <PhraseText variant="small" color="points">
+                {title}
+              </PhraseText>
+              <PhraseText variant="heading" numberOfLines={2}>
+                {names}
+              </PhraseText>
+              {goal !== null && <PhraseText variant="caption">{goal}</PhraseText>}
+            </FontScaleLimit>
+          </View>
+        </Touchable>
+        <IconButton icon="close" label={t('celebrations.dismissBadge')} onPress={onClose} />
+      </View>
+    </Animated.View>
+  );
+}
+
+function MedallionStack({ badges }: { badges: BadgeDefinition[] }): ReactNode {
+  return (
+    <Animated.View entering={ZoomIn.delay(MOTION_DURATION_MS).duration(MOTION_DURATION_MS)}>
+      <View className="flex-row pl-9">
+        {badges.map((badge) => (
+          <View key={badge.id} className="-ml-9">
+            <Medallion badge={badge} size={60} />
+          </View>
+        ))}
       </View>
     </Animated.View>
   );

@@ -1,39 +1,39 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { router, useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import type { BadgeDefinition } from '@/domain/badges/badges';
-import { useToastStore } from '@/shared/components/ui/toastStore';
+import { useInterruption } from '../interruptions/useInterruption';
 import { BadgeUnlockBanner } from './BadgeUnlockBanner';
-import { useCelebrationQueue } from './useCelebrationQueue';
+import { usePendingCelebrations } from './usePendingCelebrations';
 
-// Statistics can change before createPost returns. The delay lets the points toast start first.
-const START_DELAY_MS = 1_200;
-
-/** Shows pending celebrations one at a time, while a tab is on screen and no toast is. */
+/** Queues a new rank's screen, and one banner for all new badges. */
 export function CelebrationHost(): ReactNode {
-  const { nextCelebration, markShown } = useCelebrationQueue();
-  const [visibleBadge, setVisibleBadge] = useState<BadgeDefinition | null>(null);
-  const hideBadge = useCallback(() => setVisibleBadge(null), []);
-  const isTabFocused = useIsFocused();
-  const hasToast = useToastStore((state) => state.toast !== null);
-  const canStart = isTabFocused && !hasToast && !visibleBadge && nextCelebration !== undefined;
+  const { celebrations, markShown } = usePendingCelebrations();
+  const [visibleBadges, setVisibleBadges] = useState<BadgeDefinition[]>([]);
+  const ranks = celebrations.filter((celebration) => celebration.type === 'rank');
+  const badges = celebrations.filter((celebration) => celebration.type === 'badge');
 
-  const startCelebration = useEffectEvent(() => {
-    if (!nextCelebration) return;
-    markShown(nextCelebration.id);
+  function startCelebrations(started: { id: string }[]): void {
+    markShown(started.map(({ id }) => id));
     void notificationAsync(NotificationFeedbackType.Success);
-    if (nextCelebration.type === 'rank') {
-      router.navigate('/rank-up');
-    } else {
-      setVisibleBadge(nextCelebration.badge);
-    }
+  }
+
+  useInterruption('rank', ranks.length > 0, (endInterruption) => {
+    startCelebrations(ranks);
+    router.navigate('/rank-up');
+    endInterruption();
   });
 
-  useEffect(() => {
-    if (!canStart) return;
-    const timeout = setTimeout(() => startCelebration(), START_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [canStart]);
+  const endBadgeInterruption = useInterruption('badges', badges.length > 0, () => {
+    startCelebrations(badges);
+    setVisibleBadges(badges.map(({ badge }) => badge));
+  });
 
-  return visibleBadge && <BadgeUnlockBanner badge={visibleBadge} onClose={hideBadge} />;
+  const closeBanner = useCallback(() => {
+    setVisibleBadges([]);
+    endBadgeInterruption();
+  }, [endBadgeInterruption]);
+
+  if (visibleBadges.length === 0) return null;
+  return <BadgeUnlockBanner badges={visibleBadges} onClose={closeBanner} />;
 }

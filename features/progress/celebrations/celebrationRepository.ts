@@ -17,7 +17,7 @@ export function buildCelebrationsQuery({
   };
 }
 
-export function saveShownId({ firebase, uid }: Account, celebrationId: string): Promise<void> {
+export function saveShownIds({ firebase, uid }: Account, celebrationIds: string[]): Promise<void> {
   const reference = doc(getCollection(firebase, CELEBRATIONS), uid);
-  return setDoc(reference, { shownIds: arrayUnion(celebrationId) }, { merge: true });
+  return setDoc(reference, { shownIds: arrayUnion(...celebrationIds) }, { merge: true });
 }

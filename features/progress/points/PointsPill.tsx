@@ -36,7 +36,9 @@ export function PointsPill(): ReactNode {
           </Typography>
         </View>
       </Touchable>
-      {award && <AwardAnimation key={award.postId} points={award.pointsAwarded} />}
+      {award && award.pointsAwarded > 0 && (
+        <AwardAnimation key={award.postId} points={award.pointsAwarded} />
+      )}
       <RanksSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
     </View>
   );

@@ -11,6 +11,7 @@ import { useOutboxSender } from '@/features/composer/outbox/useOutboxSender';
 import { usePush } from '@/features/notifications/push/usePush';
 import { usePurchaseRecovery } from '@/features/payments/shop/usePurchaseRecovery';
 import { TipSheetHost } from '@/features/payments/tips/TipSheetHost';
+import { PointsToastHost } from '@/features/progress/points/PointsToastHost';
 import { TakenAddressStep } from '@/features/settings/signOut/TakenAddressStep';
 import { AccountContext } from '@/shared/account/account';
 import { CurrentUserContext } from '@/shared/account/currentUser';
@@ -28,6 +29,7 @@ export function SignedInLayout(): ReactNode {
         <AccountQueryProvider>
           <TakenAddressContext value={renderTakenAddress}>
             <SignedInNavigator />
+            <PointsToastHost />
             <TipSheetHost />
           </TakenAddressContext>
         </AccountQueryProvider>

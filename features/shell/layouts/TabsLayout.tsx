@@ -1,13 +1,18 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { CelebrationHost } from '@/features/progress/celebrations/CelebrationHost';
 import { TabBar } from '../components/TabBar';
 
 export function TabsLayout(): ReactNode {
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={renderBottomBars} />;
+}
+
+/** A banner above the tab bar shortens the screen, so it covers no control. */
+function renderBottomBars(props: BottomTabBarProps): ReactNode {
   return (
     <>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />
       <CelebrationHost />
+      <TabBar {...props} />
     </>
   );
 }

@@ -14,7 +14,6 @@ const BOTTOM_BAR_CLEARANCE = 88;
 // A toast is dark in both schemes.
 const ICONS = {
   success: { name: 'checkmark-circle', color: DARK_COLORS.success },
-  points: { name: 'sparkles', color: DARK_COLORS.points },
   info: { name: 'information-circle', color: DARK_COLORS.secondary },
   error: { name: 'alert-circle', color: DARK_COLORS.danger },
 } as const;

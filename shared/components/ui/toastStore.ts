@@ -4,7 +4,7 @@ import { translateError } from '@/shared/i18n/errorMessages';
 
 export interface Toast {
   message: string;
-  kind: 'success' | 'points' | 'info' | 'error';
+  kind: 'success' | 'info' | 'error';
 }
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));

@@ -9,7 +9,8 @@ export const celebrations = defineMessages({
     nextRank: 'Rank {{rank}} starts at {{points, number}}.',
     topRank: 'There is no higher rank. Thank you.',
     continue: 'Keep going',
-    newBadge: 'New badge',
+    newBadge_one: 'New badge',
+    newBadge_other: '{{count}} new badges',
     dismissBadge: 'Dismiss the badge',
   },
   ja: {
@@ -19,7 +20,7 @@ export const celebrations = defineMessages({
     nextRank: 'ランク{{rank}}は{{points, number}} ptからです。',
     topRank: '最高ランクです。いつもありがとう。',
     continue: 'これからも続ける',
-    newBadge: 'バッジ獲得',
+    newBadge_other: 'バッジを{{count}}個獲得',
     dismissBadge: 'バッジの表示を消す',
   },
 });

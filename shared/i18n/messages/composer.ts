@@ -30,8 +30,6 @@ export const composer = defineMessages({
     save: 'Save',
     saved: 'Changes saved',
     submit: 'Post',
-    cappedToast:
-      'Posted. It earned 0 points: only your first {{limit}} posts each day earn points.',
   },
   ja: {
     title: '活動を投稿',
@@ -61,6 +59,5 @@ export const composer = defineMessages({
     save: '保存する',
     saved: '変更を保存しました',
     submit: '投稿する',
-    cappedToast: '投稿しました。ポイントは1日{{limit}}件までのため、今回は0ポイントです。',
   },
 });

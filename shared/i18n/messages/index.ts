@@ -34,6 +34,7 @@ export { settings } from './settings';
 export { shareCards } from './shareCards';
 export { shell } from './shell';
 export { shop } from './shop';
+export { thanks } from './thanks';
 export { timeline } from './timeline';
 export { tips } from './tips';
 export { ui } from './ui';

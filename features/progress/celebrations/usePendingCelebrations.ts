@@ -5,15 +5,15 @@ import { useStatistics } from '@/features/users/hooks/useStatistics';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
-import { buildCelebrationsQuery, saveShownId } from './celebrationRepository';
+import { buildCelebrationsQuery, saveShownIds } from './celebrationRepository';
 
-interface CelebrationQueue {
-  nextCelebration: Celebration | undefined;
-  markShown: (celebrationId: string) => void;
+interface PendingCelebrations {
+  celebrations: Celebration[];
+  markShown: (celebrationIds: string[]) => void;
 }
 
-/** Derives the queue from the user's rank, their statistics and the stored ids: two documents. */
-export function useCelebrationQueue(): CelebrationQueue {
+/** Derives them from the user's rank, their statistics and the stored ids: two documents. */
+export function usePendingCelebrations(): PendingCelebrations {
   const account = useAccount();
   const { rank, status } = useCurrentUser();
   const { data: statistics } = useStatistics(account.uid);
@@ -21,13 +21,13 @@ export function useCelebrationQueue(): CelebrationQueue {
   // Advances the queue while the write is pending, and after it has failed.
   const [localIds, setLocalIds] = useState<string[]>([]);
   const { mutate: markShown } = useMutation({
-    mutationFn: (celebrationId: string) => saveShownId(account, celebrationId),
-    onMutate: (celebrationId) => setLocalIds((ids) => [...ids, celebrationId]),
+    mutationFn: (celebrationIds: string[]) => saveShownIds(account, celebrationIds),
+    onMutate: (celebrationIds) => setLocalIds((ids) => [...ids, ...celebrationIds]),
   });
 
-  const [nextCelebration] =
+  const celebrations =
     status === 'active' && statistics && storedIds
       ? getPendingCelebrations(rank, statistics, [...storedIds, ...localIds])
       : [];
-  return { nextCelebration, markShown };
+  return { celebrations, markShown };
 }
