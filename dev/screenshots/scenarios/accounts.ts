@@ -72,7 +72,7 @@ export async function captureLinkedSettings(context: ScenarioContext): Promise<v
 export async function captureSettingsLoading(context: ScenarioContext): Promise<void> {
   const { page, t, openApp, capture } = context;
   await openApp('/profile', 'haruka');
-  await locateText(page, t('radar.title')).waitFor();
+  await locateText(page, t('profile.recentActivities')).waitFor();
   await stallReads(page);
   await pressButton(page, t('profile.settings'));
   await capture('settings-loading');

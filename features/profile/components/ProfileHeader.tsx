@@ -1,8 +1,8 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPrefectureName } from '@/domain/places/prefectures';
-import { countGraphemes } from '@/domain/text/userText';
+import { countGraphemes, measureText } from '@/domain/text/userText';
 import type { Statistics } from '@/domain/users/statistics';
 import { calculateCurrentStreak } from '@/domain/users/streak';
 import type { User } from '@/domain/users/user';
@@ -13,50 +13,62 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { useNow } from '@/shared/time/useNow';
 
 const MAX_LARGE_NAME_LENGTH = 7;
+const MIN_SHOWN_STREAK = 2;
 
-interface ProfileHeaderProps extends PropsWithChildren {
+type WeeklyCounts = Pick<Statistics, 'postCountByWeek'>;
+
+interface ProfileHeaderProps {
   user: User;
-  statistics: Statistics | undefined;
+  statistics: WeeklyCounts | undefined;
+  /** Keeps the name clear of the bar's trailing button. */
+  isBesideButton: boolean;
 }
 
-/** The content of the coloured header. `children` are its trailing buttons. */
-export function ProfileHeader({ user, statistics, children }: ProfileHeaderProps): ReactNode {
+/** The content of the coloured header. */
+export function ProfileHeader({ user, statistics, isBesideButton }: ProfileHeaderProps): ReactNode {
   const { i18n } = useTranslation();
   const isLongName = countGraphemes(user.displayName) > MAX_LARGE_NAME_LENGTH;
 
   return (
-    <View className="gap-3.5 px-4 pb-11 pt-2.5">
-      <View className="flex-row items-start gap-3">
-        <View className="rounded-[30px] bg-on-media p-[3px]">
-          <Avatar user={user} size={82} borderRadius={27} />
+    <View className="gap-3 px-4 pb-[42px]">
+      <View className="flex-row items-center gap-3">
+        <View className="rounded-[26px] bg-on-media p-[3px]">
+          <Avatar user={user} size={68} borderRadius={23} />
         </View>
-        <View className="min-h-[88px] flex-1 items-start justify-center gap-1">
-          <Typography role="heading" variant={isLongName ? 'subtitle' : 'title'} color="on-media">
-            {user.displayName}
-          </Typography>
-          {user.prefecture !== null && (
-            <View className="flex-row items-center gap-1">
-              <Icon name="location" size={14} color="on-media" />
-              <Typography color="on-media" className="shrink">
-                {getPrefectureName(user.prefecture, i18n.language)}
-              </Typography>
-            </View>
-          )}
-          {statistics && <StreakTag statistics={statistics} />}
+        <View className="flex-1 gap-1">
+          <View className={`min-h-10 justify-end ${isBesideButton ? 'mr-12' : 'mr-0'}`}>
+            <Typography role="heading" variant={isLongName ? 'subtitle' : 'title'} color="on-media">
+              {user.displayName}
+            </Typography>
+          </View>
+          <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+            {user.prefecture !== null && (
+              <View className="flex-row items-center gap-1">
+                <Icon name="location" size={14} color="on-media" />
+                <Typography color="on-media" className="shrink">
+                  {getPrefectureName(user.prefecture, i18n.language)}
+                </Typography>
+              </View>
+            )}
+            {statistics && <StreakTag statistics={statistics} />}
+          </View>
         </View>
-        <View className="gap-2">{children}</View>
       </View>
+      {measureText(user.bio) > 0 && (
+        // One paragraph, so that line breaks cannot stretch the header.
+        <Typography color="on-media">{user.bio.replace(/\s+/g, ' ')}</Typography>
+      )}
       <View className="rounded-card bg-black/20">
-        <RankProgress totalPoints={user.totalPoints} />
+        <RankProgress totalPoints={user.totalPoints} isCompact />
       </View>
     </View>
   );
 }
 
-function StreakTag({ statistics }: { statistics: Statistics }): ReactNode {
+function StreakTag({ statistics }: { statistics: WeeklyCounts }): ReactNode {
   const { t } = useTranslation();
   const weekCount = calculateCurrentStreak(statistics, useNow());
-  if (weekCount === 0) return null;
+  if (weekCount < MIN_SHOWN_STREAK) return null;
 
   return (
     <View className="flex-row items-center gap-1 rounded-full bg-black/20 px-2 py-1">

@@ -9,13 +9,15 @@ import { useAccount } from '@/shared/account/account';
 import { Card } from '@/shared/components/ui/Card';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
-import { Typography } from '@/shared/components/ui/Typography';
 import { useNow } from '@/shared/time/useNow';
 import { fetchLikeHistogram } from '../services/profileRepository';
 import { RadarChart } from './RadarChart';
 import { RadarSheet } from './RadarSheet';
 import { RadarSkeletonBlock } from './StatisticsSkeleton';
+
+const MAX_BEGINNER_POST_COUNT = 4;
 
 export function RadarCard({ statistics }: { statistics: Statistics }): ReactNode {
   const { t } = useTranslation();
@@ -24,25 +26,24 @@ export function RadarCard({ statistics }: { statistics: Statistics }): ReactNode
   const { data: histogram, error, refetch } = useLikeHistogram();
   const scores = histogram && calculateRadarScores(statistics, histogram, now);
 
-  function renderChart(): ReactNode {
-    if (scores) return <RadarChart scores={scores} />;
-    return error ? (
-      <View className="pt-3">
-        <LoadErrorBanner error={error} onRetry={() => void refetch()} />
-      </View>
-    ) : (
-      <Skeleton>
-        <RadarSkeletonBlock />
-      </Skeleton>
-    );
-  }
+  if (!scores && error) return <LoadErrorBanner error={error} onRetry={() => void refetch()} />;
 
   return (
-    <Card className="px-3.5 py-3">
-      <Typography role="heading" variant="heading">
-        {t('radar.title')}
-      </Typography>
-      {renderChart()}
+    <Card>
+      {scores ? (
+        <RadarChart scores={scores} />
+      ) : (
+        <Skeleton>
+          <RadarSkeletonBlock />
+        </Skeleton>
+      )}
+      {statistics.postCount <= MAX_BEGINNER_POST_COUNT && (
+        <View className="bg-primary-soft px-3.5 py-2">
+          <PhraseText variant="label" color="primary" className="text-center">
+            {t('radar.beginnerHint')}
+          </PhraseText>
+        </View>
+      )}
       <IconButton
         icon="information-circle-outline"
         label={t('radar.explanationTitle')}

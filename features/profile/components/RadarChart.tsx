@@ -2,39 +2,49 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { Circle, Path, Polygon, Svg } from 'react-native-svg';
+import { Polygon, Svg } from 'react-native-svg';
 import {
   MAX_RADAR_SCORE,
   RADAR_AXES,
   type RadarAxis,
   type RadarScores,
 } from '@/domain/users/radar';
+import { Logo } from '@/shared/components/brand/Logo';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useTheme } from '@/shared/theme/useTheme';
 
-// One unit is one point of score, and the origin is the chart's centre.
+// The origin is the chart's centre.
 const VIEW_BOX = '-108 -108 216 216';
-const AXIS_LINES = 'M0 -100V100M-100 0H100';
-const GRID_SCORES = [100, 75, 50, 25];
+const OUTER_RADIUS = 100;
+// A score of 0 lies on the inner ring, so that a beginner's polygon has an area.
+const INNER_RADIUS = 34;
+const GRID_SCORES = [100, 50, 0];
 const AXIS_VECTORS = {
   contribution: { x: 0, y: -1 },
   continuity: { x: 1, y: 0 },
   popularity: { x: 0, y: 1 },
   speed: { x: -1, y: 0 },
 };
+const LABEL_CLASSES = {
+  contribution: 'justify-center',
+  continuity: 'flex-1 justify-start',
+  popularity: 'justify-center',
+  speed: 'flex-1 justify-end',
+};
 const GROW_DURATION_MS = 350;
 const MAX_LABEL_SCALE = 1.3;
 
 export function RadarChart({ scores }: { scores: RadarScores }): ReactNode {
   return (
-    <View className="items-center">
+    <View className="items-center px-2 py-2.5">
       <AxisLabel axis="contribution" scores={scores} />
       <View className="w-full flex-row items-center justify-center">
         <AxisLabel axis="speed" scores={scores} />
-        <View aria-hidden className="max-w-[168px] flex-1">
-          <View className="aspect-square w-full">
-            <RadarGrid />
-            <RadarPolygon scores={scores} />
+        <View aria-hidden className="h-28 w-28">
+          <RadarGrid />
+          <RadarPolygon scores={scores} />
+          <View className="absolute inset-0 items-center justify-center">
+            <Logo size={16} />
           </View>
         </View>
         <AxisLabel axis="continuity" scores={scores} />
@@ -51,30 +61,33 @@ function AxisLabel({ axis, scores }: { axis: RadarAxis; scores: RadarScores }): 
     <View
       accessible
       aria-label={t('radar.score', { name, score: scores[axis], maxScore: MAX_RADAR_SCORE })}
-      className="min-w-[68px] items-center"
+      className={`flex-row flex-wrap items-baseline gap-x-1 px-1 ${LABEL_CLASSES[axis]}`}
     >
       <Typography variant="caption" color="text-muted" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {name}
       </Typography>
-      <Typography variant="heading">{scores[axis]}</Typography>
+      <Typography variant="strong" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        {scores[axis]}
+      </Typography>
     </View>
   );
 }
 
 function RadarGrid(): ReactNode {
   const { colors } = useTheme();
-  const lineProps = { stroke: colors.primary, strokeOpacity: 0.22, strokeWidth: 1.2 };
   return (
     <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
       {GRID_SCORES.map((score) => (
         <Polygon
           key={score}
-          {...lineProps}
+          stroke={colors.primary}
+          strokeOpacity={0.25}
+          strokeWidth={2}
+          strokeLinejoin="round"
           points={formatVertices(() => score)}
           fill={colors.canvas}
         />
       ))}
-      <Path {...lineProps} d={AXIS_LINES} />
     </Svg>
   );
 }
@@ -96,20 +109,9 @@ function RadarPolygon({ scores }: { scores: RadarScores }): ReactNode {
           fill={colors.primary}
           fillOpacity={0.22}
           stroke={colors.primary}
-          strokeWidth={3}
+          strokeWidth={4.5}
           strokeLinejoin="round"
         />
-        {RADAR_AXES.map((axis) => (
-          <Circle
-            key={axis}
-            cx={AXIS_VECTORS[axis].x * scores[axis]}
-            cy={AXIS_VECTORS[axis].y * scores[axis]}
-            r={6}
-            fill={colors.primary}
-            stroke={colors.surface}
-            strokeWidth={2.5}
-          />
-        ))}
       </Svg>
     </Animated.View>
   );
@@ -118,6 +120,8 @@ function RadarPolygon({ scores }: { scores: RadarScores }): ReactNode {
 function formatVertices(getScore: (axis: RadarAxis) => number): string {
   return RADAR_AXES.map((axis) => {
     const { x, y } = AXIS_VECTORS[axis];
-    return `${x * getScore(axis)},${y * getScore(axis)}`;
+    const fraction = getScore(axis) / MAX_RADAR_SCORE;
+    const radius = INNER_RADIUS + fraction * (OUTER_RADIUS - INNER_RADIUS);
+    return `${x * radius},${y * radius}`;
   }).join(' ');
 }

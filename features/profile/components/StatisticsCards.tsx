@@ -1,16 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { OwnStatistics } from '@/domain/users/ownStatistics';
 import type { Statistics } from '@/domain/users/statistics';
-import { Card } from '@/shared/components/ui/Card';
 import { FigureRow } from '@/shared/components/ui/FigureRow';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
-import { formatNumber } from '@/shared/i18n/format';
+import { formatDuration, formatNumber } from '@/shared/i18n/format';
 import { useIsOnline } from '@/shared/network/connectivity';
 import type { LiveResult } from '@/shared/query/useLiveQuery';
 import { RadarCard } from './RadarCard';
 import { StatisticsSkeleton } from './StatisticsSkeleton';
 
-export function StatisticsCards({ statistics }: { statistics: LiveResult<Statistics> }): ReactNode {
+// A longer total is shown in completed hours.
+const MAX_EXACT_MINUTES = 600;
+
+interface StatisticsCardsProps {
+  statistics: LiveResult<Statistics>;
+  ownStatistics: OwnStatistics | undefined;
+}
+
+export function StatisticsCards({ statistics, ownStatistics }: StatisticsCardsProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { data, error, retry } = statistics;
@@ -22,15 +31,19 @@ export function StatisticsCards({ statistics }: { statistics: LiveResult<Statist
       <StatisticsSkeleton />
     );
   }
-  const figures = (['postCount', 'likeCount', 'tipCount'] as const).map((field) => ({
-    label: t(`profile.${field}`),
-    value: formatNumber(data[field]),
-  }));
+  const { minutes, postCount } = ownStatistics ?? data;
+  const shownMinutes = minutes > MAX_EXACT_MINUTES ? minutes - (minutes % 60) : minutes;
+  const figures = [
+    { label: t('profile.timeGiven'), value: formatDuration(shownMinutes) },
+    { label: t('profile.postCount'), value: formatNumber(postCount) },
+    { label: t('profile.likeCount'), value: formatNumber(data.likeCount) },
+    { label: t('profile.tipCount'), value: formatNumber(data.tipCount) },
+  ];
   return (
     <>
-      <Card>
+      <View className="-mx-2 -my-3.5">
         <FigureRow figures={figures} />
-      </Card>
+      </View>
       <RadarCard statistics={data} />
     </>
   );

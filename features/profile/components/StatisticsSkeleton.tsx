@@ -7,11 +7,10 @@ import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 export function StatisticsSkeleton(): ReactNode {
   return (
     <Skeleton className="gap-3">
-      <Card>
+      <View className="-my-3.5">
         <FigureRowSkeleton />
-      </Card>
-      <Card className="p-3.5">
-        <SkeletonBlock className="h-4 w-24 rounded-full" />
+      </View>
+      <Card>
         <RadarSkeletonBlock />
       </Card>
     </Skeleton>
@@ -20,8 +19,8 @@ export function StatisticsSkeleton(): ReactNode {
 
 export function RadarSkeletonBlock(): ReactNode {
   return (
-    <View className="h-60 items-center justify-center">
-      <SkeletonBlock className="h-28 w-28 rotate-45 rounded-input" />
+    <View className="h-[168px] items-center justify-center">
+      <SkeletonBlock className="h-20 w-20 rotate-45 rounded-input" />
     </View>
   );
 }

@@ -2,34 +2,47 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HiddenProfileBanner } from '@/features/moderation/components/HiddenProfileBanner';
+import { useOwnStatistics } from '@/features/users/hooks/useOwnStatistics';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { BadgesRow } from '../components/BadgesRow';
 import { HeaderButton } from '../components/HeaderButton';
 import { ProfileView } from '../components/ProfileView';
-import { ShareRankButton } from '../components/ShareRankButton';
+import { ShareRankRow } from '../components/ShareRankRow';
 
 /** The Profile tab. `isStacked` is set when the user opens their own name from another screen. */
 export function OwnProfileScreen({ isStacked = false }: { isStacked?: boolean }): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const { data: ownStatistics } = useOwnStatistics();
   const headerActions = (
-    <>
-      <HeaderButton
-        icon="settings-outline"
-        label={t('profile.settings')}
-        onPress={() => router.navigate('/settings')}
-      />
-      <ShareRankButton />
-    </>
+    <HeaderButton
+      icon="settings-outline"
+      label={t('profile.settings')}
+      onPress={() => router.navigate('/settings')}
+    />
   );
 
   return (
-    <ProfileView user={user} isStacked={isStacked} headerActions={headerActions}>
-      <HiddenProfileBanner />
+    <ProfileView
+      user={user}
+      isStacked={isStacked}
+      ownStatistics={ownStatistics}
+      headerActions={headerActions}
+      banner={<HiddenProfileBanner />}
+    >
       <RowGroup>
         <BadgesRow userId={user.id} />
+        <LinkRow
+          icon="receipt"
+          tone="points"
+          label={t('pointHistory.title')}
+          onPress={() => router.navigate('/point-history')}
+        />
+        <ShareRankRow />
+      </RowGroup>
+      <RowGroup>
         <LinkRow
           icon="wallet"
           tone="success"
@@ -42,12 +55,8 @@ export function OwnProfileScreen({ isStacked = false }: { isStacked?: boolean })
           label={t('shop.title')}
           onPress={() => router.navigate('/shop')}
         />
-        <LinkRow
-          icon="receipt"
-          tone="secondary"
-          label={t('pointHistory.title')}
-          onPress={() => router.navigate('/point-history')}
-        />
+      </RowGroup>
+      <RowGroup>
         <LinkRow
           icon="pencil"
           label={t('profile.edit')}

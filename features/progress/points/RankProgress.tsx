@@ -1,26 +1,35 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getRankProgress } from '@/domain/points/ranks';
+import { getRankProgress, RANK_THRESHOLDS } from '@/domain/points/ranks';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { Typography } from '@/shared/components/ui/Typography';
+import { formatNumber } from '@/shared/i18n/format';
+
+interface RankProgressProps {
+  totalPoints: number;
+  /** Shows the next threshold beside the total, in place of a line with the distance. */
+  isCompact?: boolean;
+}
 
 /** The rank, total and distance to the next rank, in white for a coloured background. */
-export function RankProgress({ totalPoints }: { totalPoints: number }): ReactNode {
+export function RankProgress({ totalPoints, isCompact }: RankProgressProps): ReactNode {
   const { t } = useTranslation();
   const { rank, nextRank, remainingPoints, fraction } = getRankProgress(totalPoints);
 
   return (
     <View className="flex-row items-center gap-3 px-3.5 py-3">
-      <RankBadge rank={rank} size={48} />
+      <RankBadge rank={rank} size={isCompact ? 40 : 48} />
       <View className="flex-1 gap-1">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Typography variant="strong" color="on-media">
             {t(`ranks.titles.${rank}`)}
           </Typography>
-          <Typography variant="heading" color="on-media">
-            {t('ranks.points', { count: totalPoints })}
+          <Typography variant={isCompact ? 'strong' : 'heading'} color="on-media">
+            {isCompact && nextRank
+              ? `${formatNumber(totalPoints)} / ${t('ranks.points', { count: RANK_THRESHOLDS[nextRank] })}`
+              : t('ranks.points', { count: totalPoints })}
           </Typography>
         </View>
         <ProgressBar
@@ -29,11 +38,13 @@ export function RankProgress({ totalPoints }: { totalPoints: number }): ReactNod
           color="highlight"
           trackColor="#FFFFFF38"
         />
-        <Typography variant="caption" color="on-media">
-          {nextRank
-            ? t('ranks.remaining', { count: remainingPoints, rank: nextRank })
-            : t('ranks.topRank')}
-        </Typography>
+        {!isCompact && (
+          <Typography variant="caption" color="on-media">
+            {nextRank
+              ? t('ranks.remaining', { count: remainingPoints, rank: nextRank })
+              : t('ranks.topRank')}
+          </Typography>
+        )}
       </View>
     </View>
   );

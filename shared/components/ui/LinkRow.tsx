@@ -3,13 +3,14 @@ import { View } from 'react-native';
 import type { Tone } from '@/shared/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { PhraseText } from './PhraseText';
+import { RowLabel } from './RowLabel';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
 interface LinkRowProps {
   icon: IconName;
   label: string;
+  description?: string;
   onPress: () => void;
   /** Names the field for screen readers, where `label` shows only its value. */
   fieldName?: string;
@@ -18,16 +19,17 @@ interface LinkRowProps {
 }
 
 /** A row that opens a screen or a picker. */
-export function LinkRow({ icon, label, onPress, fieldName, value, tone }: LinkRowProps): ReactNode {
+export function LinkRow(props: LinkRowProps): ReactNode {
+  const { icon, label, description, onPress, fieldName, value, tone } = props;
   return (
     <Touchable
-      aria-label={[fieldName, label, value].filter(Boolean).join(', ')}
+      aria-label={[fieldName, label, description, value].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2"
     >
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <PhraseText>{label}</PhraseText>
+        <RowLabel label={label} description={description} className="max-w-full" />
         {value !== undefined && (
           <Typography variant="caption" color="text-muted">
             {value}

@@ -4,25 +4,27 @@ import type { Tone } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { PhraseText } from './PhraseText';
+import { RowLabel } from './RowLabel';
 import { SkeletonBlock } from './Skeleton';
 
 interface SwitchRowProps {
   icon: IconName;
   tone: Tone;
   label: string;
+  description?: string;
   /** `undefined` while the value is unknown. */
   isOn: boolean | undefined;
   onChange: (isOn: boolean) => void;
 }
 
-export function SwitchRow({ icon, tone, label, isOn, onChange }: SwitchRowProps): ReactNode {
+export function SwitchRow(props: SwitchRowProps): ReactNode {
+  const { icon, tone, label, description, isOn, onChange } = props;
   const { colors } = useTheme();
   const offColor = `${colors['text-muted']}66`;
   return (
     <View className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2">
       <IconTile icon={icon} tone={tone} />
-      <PhraseText className="flex-1">{label}</PhraseText>
+      <RowLabel label={label} description={description} className="flex-1" />
       <View>
         {isOn === undefined ? (
           <SkeletonBlock className="h-7 w-12 rounded-full" />

@@ -2,7 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const radar = defineMessages({
   en: {
-    title: 'Strengths',
+    beginnerHint: 'Just a bud. It opens with each good deed.',
     explanationTitle: 'How strengths are scored',
     score: '{{name}}, {{score}} out of {{maxScore}}',
     axes: {
@@ -28,7 +28,7 @@ export const radar = defineMessages({
     footnote: 'Scores run from 0 to 100 and do not affect rank.',
   },
   ja: {
-    title: '強み',
+    beginnerHint: 'いまはつぼみ。活動のたびに広がります。',
     explanationTitle: '強みの計算方法',
     score: '{{name}}、{{maxScore}}点中{{score}}点',
     axes: {

@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RankShareSheet } from '@/features/progress/points/RankShareSheet';
-import { HeaderButton } from './HeaderButton';
+import { LinkRow } from '@/shared/components/ui/LinkRow';
 
-/** The share button in the header of one's own profile. */
-export function ShareRankButton(): ReactNode {
+export function ShareRankRow(): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <HeaderButton
-        icon="share-outline"
+      <LinkRow
+        icon="share"
+        tone="points"
         label={t('shareCards.rankTitle')}
         onPress={() => setIsOpen(true)}
       />

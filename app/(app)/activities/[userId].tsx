@@ -1,0 +1,1 @@
+export { UserActivitiesScreen as default } from '@/features/profile/screens/UserActivitiesScreen';

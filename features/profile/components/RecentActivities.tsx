@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import type { OwnStatistics } from '@/domain/users/ownStatistics';
+import type { PostFeed } from '@/features/posts/feed/usePostFeed';
+import { buildLivePostQuery } from '@/features/posts/services/postRepository';
+import { useAccount } from '@/shared/account/account';
+import { Button } from '@/shared/components/ui/Button';
+import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
+import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
+import { Typography } from '@/shared/components/ui/Typography';
+import { useIsScreenActive } from '@/shared/navigation/useIsScreenActive';
+import { useIsOnline } from '@/shared/network/connectivity';
+import { useListeners } from '@/shared/query/useLiveQuery';
+import { ActivityTile } from './ActivityTile';
+import { NoActivitiesCard } from './NoActivitiesCard';
+
+const TILE_COUNT = 3;
+// Two gutters of 16 and two gaps of 6.
+const ROW_SPACING = 44;
+
+interface RecentActivitiesProps {
+  userId: string;
+  posts: PostFeed;
+  /** Present on the member's own profile. */
+  ownStatistics: OwnStatistics | undefined;
+}
+
+/** The latest public posts as tiles, kept current while the screen is active. */
+export function RecentActivities(props: RecentActivitiesProps): ReactNode {
+  const { userId, posts, ownStatistics } = props;
+  const { t } = useTranslation();
+  const account = useAccount();
+  const isOnline = useIsOnline();
+  const tileSize = (useWindowDimensions().width - ROW_SPACING) / TILE_COUNT;
+  const latestPosts = posts.items?.slice(0, TILE_COUNT) ?? [];
+  const hasMore = latestPosts.length > 0 || Boolean(ownStatistics?.postCount);
+  useListeners(
+    useIsScreenActive() ? latestPosts.map(({ id }) => buildLivePostQuery(account, id)) : [],
+  );
+
+  function renderPlaceholder(): ReactNode {
+    if (posts.items) return <NoActivitiesCard ownStatistics={ownStatistics} />;
+    if (posts.error || !isOnline) {
+      return <LoadErrorBanner error={posts.error} onRetry={posts.retryRequest} />;
+    }
+    return (
+      <Skeleton className="flex-row gap-1.5">
+        {Array.from({ length: TILE_COUNT }, (_, index) => (
+          <SkeletonBlock key={index} className="aspect-square flex-1 rounded-button" />
+        ))}
+      </Skeleton>
+    );
+  }
+
+  return (
+    <View className="-mt-2">
+      <View className="min-h-11 flex-row items-center justify-between">
+        <Typography role="heading" variant="heading" className="shrink">
+          {t('profile.recentActivities')}
+        </Typography>
+        {hasMore && (
+          <Button
+            label={t('profile.seeAll')}
+            variant="text"
+            isCompact
+            onPress={() => router.navigate(ownStatistics ? '/history' : `/activities/${userId}`)}
+            className="-mr-3"
+          />
+        )}
+      </View>
+      {latestPosts.length === 0 ? (
+        renderPlaceholder()
+      ) : (
+        <View className="flex-row gap-1.5">
+          {latestPosts.map((post) => (
+            <ActivityTile key={post.id} post={post} size={tileSize} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
