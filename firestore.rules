@@ -64,7 +64,7 @@ service cloud.firestore {
       }
 
       function isValidSettings(settings) {
-        return settings.keys().hasOnly(['language', 'pushLikes', 'pushComments', 'pushTips', 'pushRankUps', 'defaultAudience', 'townCode', 'routines'])
+        return settings.keys().hasOnly(['language', 'pushLikes', 'pushComments', 'pushTips', 'pushRankUps', 'pushEvents', 'defaultAudience', 'townCode', 'routines'])
           && areValidRoutines(settings.get('routines', {}).values())
           && settings.get('language', 'ja') in ['en', 'ja']
           && (settings.get('townCode', null) == null || settings.townCode.matches('(0[1-9]|[1-3][0-9]|4[0-7])([0-9]{3})?'))
@@ -72,6 +72,7 @@ service cloud.firestore {
           && settings.get('pushLikes', true) is bool
           && settings.get('pushComments', true) is bool
           && settings.get('pushTips', true) is bool
+          && settings.get('pushEvents', true) is bool
           && settings.get('pushRankUps', true) is bool;
       }
 
@@ -134,6 +135,29 @@ service cloud.firestore {
 
       allow get: if canReadComment();
       allow list: if canReadComment() && hasLimit(100);
+    }
+
+    match /events/{eventId} {
+      function canReadEvent() {
+        return isSignedIn() && (resource.data.status == 'visible' || isOwner(resource.data.hostId));
+      }
+
+      allow get: if canReadEvent();
+      allow list: if canReadEvent() && hasLimit(100);
+    }
+
+    match /checkInCodes/{eventId} {
+      allow get: if isOwner(resource.data.hostId);
+    }
+
+    match /participations/{participationId} {
+      allow list: if isOwner(resource.data.userId) && hasLimit(100);
+      // No limit: the host ticks from the whole list, also offline.
+      allow list: if isOwner(resource.data.hostId) && resource.data.status == 'going';
+    }
+
+    match /confirmations/{confirmationId} {
+      allow list: if isOwner(resource.data.userId) && hasLimit(100);
     }
 
     match /blocks/{blockId} {

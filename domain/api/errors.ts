@@ -62,6 +62,19 @@ const errorCodeSchema = z.enum([
   'report-dismissed',
   'report-target-unavailable',
   'case-changed',
+
+  'event-unavailable',
+  'event-hidden',
+  'event-closed',
+  'event-full',
+  'event-not-started',
+  'event-start-out-of-range',
+  'event-capacity-too-low',
+  'participant-removed',
+  'participant-unavailable',
+  'check-in-closed',
+  'check-in-code-incorrect',
+  'check-in-attempts-exceeded',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

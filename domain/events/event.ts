@@ -57,3 +57,8 @@ export function calculateEventTotals(result: EventResult): {
   const peopleCount = result.checkedInCount + result.guestCount;
   return { peopleCount, totalMinutes: peopleCount * result.minutes };
 }
+
+/** Returns `null` without a capacity. Walk-ins can exceed the capacity, which leaves 0. */
+export function countFreePlaces({ capacity, participantCount }: GroupEvent): number | null {
+  return capacity === null ? null : Math.max(0, capacity - participantCount);
+}

@@ -6,13 +6,14 @@ export const participationSchema = z.object({
   eventId: z.string(),
   userId: z.string(),
   hostId: z.string(),
-  /** The document outlives `going`, so that `wrongCodeCount` and a removal persist. */
+  /** The document outlives `going`, so that `wrongCodes` and a removal persist. */
   status: z.enum(['going', 'not-going', 'removed']),
   /** A copy of the event's end, which splits My events into upcoming and past. */
   endsAt: instantSchema,
   joinedAt: instantSchema,
   checkIn: z.object({ method: z.enum(['code', 'host']), checkedInAt: instantSchema }).nullable(),
-  wrongCodeCount: z.int(),
+  /** Distinct, so that a repeated request uses one attempt. */
+  wrongCodes: z.array(z.string()).default([]),
 });
 export type Participation = z.infer<typeof participationSchema>;
 

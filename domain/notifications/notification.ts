@@ -23,10 +23,23 @@ const contentSchema = z.discriminatedUnion('type', [
     postId: z.string().nullable(),
     amount: z.int(),
   }),
-  /** `targetId` is the post, comment or user. `postId` is the post, or the comment's post. */
+  /** `targetId` is the event. The row keeps the title, because the event can become unreadable. */
+  baseSchema.extend({
+    type: z.literal('event'),
+    notice: z.enum(['changed', 'cancelled', 'reminder', 'confirmed', 'removed']),
+    eventTitle: z.string(),
+  }),
+  /** `targetId` is the event, and `actorId` its host. */
+  baseSchema.extend({
+    type: z.literal('announcement'),
+    actorId: z.string(),
+    eventTitle: z.string(),
+    text: z.string(),
+  }),
+  /** `targetId` is the post, comment, event or user. `postId` is the post, or the comment's post. */
   baseSchema.extend({
     type: z.literal('moderation'),
-    targetType: z.enum(['post', 'comment', 'user']),
+    targetType: z.enum(['post', 'comment', 'event', 'user']),
     /** For a user, `hidden` means that their content is hidden without a suspension. */
     notice: z.enum(['under-review', 'hidden', 'restored', 'suspended']),
     postId: z.string().nullable(),

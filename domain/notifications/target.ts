@@ -6,11 +6,16 @@ import type { Notification } from './notification';
 export const notificationTargetSchema = z.discriminatedUnion('screen', [
   z.object({ screen: z.enum(['profile', 'earnings']) }),
   z.object({ screen: z.literal('post'), postId: idSchema, commentId: idSchema.optional() }),
+  z.object({ screen: z.literal('event'), eventId: idSchema }),
 ]);
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 
 export function getNotificationTarget(notification: Notification): NotificationTarget {
   if (notification.type === 'tip') return { screen: 'earnings' };
+  const isEventNotice = notification.type === 'moderation' && notification.targetType === 'event';
+  if (isEventNotice || 'eventTitle' in notification) {
+    return { screen: 'event', eventId: notification.targetId };
+  }
 
   const postId = getRelatedPostId(notification);
   if (postId === null) return { screen: 'profile' };
@@ -20,6 +25,6 @@ export function getNotificationTarget(notification: Notification): NotificationT
 }
 
 export function getRelatedPostId(notification: Notification): string | null {
-  if (notification.type === 'rank-up') return null;
-  return notification.type === 'like' ? notification.targetId : notification.postId;
+  if (notification.type === 'like') return notification.targetId;
+  return 'postId' in notification ? notification.postId : null;
 }

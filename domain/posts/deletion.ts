@@ -14,6 +14,8 @@ export const POST_TOMBSTONE_FIELDS = {
   hiddenReason: null,
   text: '',
   photoUrls: [],
+  eventId: null,
+  confirmedMark: null,
   ...buildPlaceFields(null),
   areaCodes: [],
   authorPrefecture: null,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { areaCodeSchema } from '../areas/areaCode';
 import { countsSchema } from '../counts';
 import { instantSchema, type CollectionDefinition } from '../documents';
+import { confirmedMarkSchema } from '../events/confirmation';
 import { visibilitySchema } from '../moderation/visibilitySchema';
 import { buildPlaceFields, placeSchema } from '../places/place';
 import { getJstMonth } from '../time/calendar';
@@ -38,6 +39,10 @@ export const postSchema = z.object({
   wasPublic: z.boolean().default(true),
   /** Whether the author shares its web page. `null` leaves it to their `allowsWebSharing`. */
   isSharedOnWeb: z.boolean().nullable().default(null),
+  /** The event that the author checked in to. A member has at most one post for each. */
+  eventId: z.string().nullable().default(null),
+  /** The server derives it from the author's confirmation. */
+  confirmedMark: confirmedMarkSchema.nullable().default(null),
   likeCount: z.int(),
   commentCount: z.int(),
   /** Activity points, without likes. 0 for a post over the daily cap. */
@@ -70,7 +75,9 @@ type NewPostFields = Pick<
   | 'createdAt'
   | 'pointsAwarded'
 > &
-  Partial<Pick<Post, 'photoUrls' | 'place' | 'audience' | 'outboxRevision'>>;
+  Partial<
+    Pick<Post, 'photoUrls' | 'place' | 'audience' | 'outboxRevision' | 'eventId' | 'confirmedMark'>
+  >;
 
 /** Builds a post that has earned `pointsAwarded` and has not been credited yet. */
 export function buildNewPost(fields: NewPostFields): Post {
@@ -85,6 +92,8 @@ export function buildNewPost(fields: NewPostFields): Post {
     audience,
     wasPublic: audience === 'public',
     isSharedOnWeb: null,
+    eventId: null,
+    confirmedMark: null,
     likeCount: 0,
     commentCount: 0,
     outboxRevision: 0,

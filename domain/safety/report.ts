@@ -10,7 +10,7 @@ export const MAX_REPORT_NOTE_LENGTH = 300;
 const reportReasonSchema = z.enum(REPORT_REASONS, 'reportReasonRequired');
 
 export const reportTargetSchema = z.object({
-  targetType: z.enum(['post', 'comment', 'user']),
+  targetType: z.enum(['post', 'comment', 'event', 'user']),
   targetId: idSchema,
 });
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
@@ -19,7 +19,7 @@ export type ReportTarget = z.infer<typeof reportTargetSchema>;
 export const contentSnapshotSchema = z.discriminatedUnion('type', [
   postSchema
     .pick({ category: true, text: true, photoUrls: true, placeName: true, minutes: true })
-    .extend({ type: z.literal('post') }),
+    .extend({ type: z.enum(['post', 'event']) }),
   z.object({ type: z.literal('comment'), postId: z.string(), text: z.string() }),
   userSchema
     .pick({ displayName: true, bio: true, avatarUrl: true })
@@ -27,7 +27,7 @@ export const contentSnapshotSchema = z.discriminatedUnion('type', [
 ]);
 
 export function listSnapshotPhotoUrls(snapshot: Report['snapshot']): string[] {
-  if (snapshot.type === 'post') return snapshot.photoUrls;
+  if ('photoUrls' in snapshot) return snapshot.photoUrls;
   return snapshot.type === 'user' && snapshot.avatarUrl !== null ? [snapshot.avatarUrl] : [];
 }
 

@@ -16,6 +16,7 @@ export const settingsSchema = z.object({
   pushComments: z.boolean().default(true),
   pushTips: z.boolean().default(true),
   pushRankUps: z.boolean().default(true),
+  pushEvents: z.boolean().default(true),
   defaultAudience: audienceSchema.default('public'),
   /** The area that Local opens on. */
   townCode: areaCodeSchema.nullable().default(null),

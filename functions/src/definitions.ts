@@ -11,6 +11,16 @@ import { verifySignInCode } from './auth/verifySignInCode';
 import { createComment } from './comments/createComment';
 import { deleteComment } from './comments/deleteComment';
 import { logErrorReport } from './errorReports/logErrorReport';
+import { cancelEvent } from './events/cancelEvent';
+import { checkIn } from './events/checkIn';
+import { createEvent } from './events/createEvent';
+import { editEvent } from './events/editEvent';
+import { finishEvent } from './events/finishEvent';
+import { onEventJobWritten } from './events/onEventJobWritten';
+import { sendAnnouncement } from './events/sendAnnouncement';
+import { sendEventReminders } from './events/sendEventReminders';
+import { setAttendance } from './events/setAttendance';
+import { setParticipation } from './events/setParticipation';
 import { serveLegalPage } from './legal/serveLegalPage';
 import { onLikeWritten } from './likes/onLikeWritten';
 import { setLike } from './likes/setLike';
@@ -54,8 +64,11 @@ import { updateProfile } from './users/updateProfile';
 
 /** Every callable, trigger, schedule and HTTP endpoint, in alphabetical order. */
 export const FUNCTION_DEFINITIONS: (CallableDefinition<unknown> | FunctionDefinition)[] = [
+  cancelEvent,
   cancelPost,
+  checkIn,
   createComment,
+  createEvent,
   createPayoutAccountLink,
   createPost,
   createProfile,
@@ -63,15 +76,18 @@ export const FUNCTION_DEFINITIONS: (CallableDefinition<unknown> | FunctionDefini
   deleteAccount,
   deleteComment,
   deletePost,
+  editEvent,
   editPost,
   ensureLikeHistogram,
   exchangeProof,
   finishAccountDeletions,
+  finishEvent,
   getHiddenPhoto,
   getOwnPosition,
   issueChallenge,
   logErrorReport,
   onDeletionJobWritten,
+  onEventJobWritten,
   onLikeWritten,
   onModerationCaseWritten,
   onNotificationWritten,
@@ -89,13 +105,17 @@ export const FUNCTION_DEFINITIONS: (CallableDefinition<unknown> | FunctionDefini
   requestPayout,
   requestSignInCode,
   retryPayouts,
+  sendAnnouncement,
+  sendEventReminders,
   sendTip,
   serveDeletionPage,
   serveLegalPage,
   servePayoutReturnPage,
   servePhoto,
+  setAttendance,
   setCaseDecision,
   setLike,
+  setParticipation,
   setPrivacyOption,
   setWebSharing,
   syncPlayPurchases,

@@ -75,9 +75,9 @@ function SnapshotDetails({ report }: { report: Report }): ReactNode {
   const { snapshot } = report;
   return (
     <View className="overflow-hidden rounded-input bg-surface-muted">
-      {snapshot.type === 'post' && <PhotoCarousel photoUrls={snapshot.photoUrls} isHidden />}
+      {'photoUrls' in snapshot && <PhotoCarousel photoUrls={snapshot.photoUrls} isHidden />}
       <SnapshotPreview report={report} isExpanded />
-      {snapshot.type === 'post' && (
+      {'photoUrls' in snapshot && (
         <View className="px-3 pb-2.5">
           <DetailLine
             details={[

@@ -23,7 +23,7 @@ export function SnapshotPreview({
 
   return (
     <View className="flex-row gap-3 rounded-input bg-surface-muted p-2.5">
-      {snapshot.type === 'post' && !isExpanded ? (
+      {'photoUrls' in snapshot && !isExpanded ? (
         <PostThumbnail post={{ ...snapshot, status: 'hidden' }} size={60} />
       ) : (
         <Avatar user={owner} size={snapshot.type === 'user' && isExpanded ? 120 : 44} isHidden />

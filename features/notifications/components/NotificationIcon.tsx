@@ -14,6 +14,7 @@ const ACTION_STYLES = {
   like: { icon: 'heart', className: 'bg-primary' },
   comment: { icon: 'chatbubble', className: 'bg-success' },
   reply: { icon: 'arrow-undo', className: 'bg-success' },
+  announcement: { icon: 'megaphone', className: 'bg-points' },
   tip: { icon: 'gift', className: 'bg-secondary' },
 } as const;
 
@@ -22,11 +23,16 @@ const NOTICE_STYLES = {
   hidden: { icon: 'eye-off', tone: 'danger' },
   restored: { icon: 'shield-checkmark', tone: 'secondary' },
   suspended: { icon: 'ban', tone: 'danger' },
+  changed: { icon: 'calendar', tone: 'points' },
+  cancelled: { icon: 'close-circle', tone: 'danger' },
+  reminder: { icon: 'alarm', tone: 'secondary' },
+  confirmed: { icon: 'shield-checkmark', tone: 'success' },
+  removed: { icon: 'person-remove', tone: 'danger' },
 } as const;
 
 export function NotificationIcon({ notification }: { notification: Notification }): ReactNode {
   if (notification.type === 'rank-up') return <RankBadge rank={notification.rank} size={SIZE} />;
-  if (notification.type === 'moderation') {
+  if (notification.type === 'moderation' || notification.type === 'event') {
     return <IconTile {...NOTICE_STYLES[notification.notice]} size={SIZE} />;
   }
   const [actorId] = getActorIds(notification);

@@ -45,6 +45,25 @@ export function NotificationMessage({ notification }: { notification: Notificati
           components={{ bold: <Bold /> }}
         />
       );
+    case 'event':
+      return (
+        <Trans
+          t={t}
+          i18nKey={`notifications.event.${notification.notice}`}
+          components={{ event: <EventTitle title={notification.eventTitle} /> }}
+        />
+      );
+    case 'announcement':
+      return (
+        <Trans
+          t={t}
+          i18nKey="notifications.announcement"
+          components={{
+            event: <EventTitle title={notification.eventTitle} />,
+            excerpt: <Excerpt text={notification.text} />,
+          }}
+        />
+      );
     case 'moderation':
       return notification.notice === 'suspended'
         ? t('notifications.suspended')
@@ -70,6 +89,10 @@ function LikeMessage({ postId, actorIds }: { postId: string; actorIds: string[] 
 
 function ActorName({ actorId }: { actorId: string }): ReactNode {
   return <Bold>{useUserSummary(actorId).displayName}</Bold>;
+}
+
+function EventTitle({ title }: { title: string }): ReactNode {
+  return <Bold>{title}</Bold>;
 }
 
 function Excerpt({ text }: { text: string }): ReactNode {

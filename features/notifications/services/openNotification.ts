@@ -18,6 +18,8 @@ export function openNotification(
       return router.navigate(router.canDismiss() ? `/user/${account.uid}` : '/profile');
     case 'earnings':
       return router.navigate('/earnings');
+    case 'event':
+      return router.navigate(`/event/${target.eventId}`);
     case 'post': {
       const search = target.commentId ? `?commentId=${target.commentId}` : '';
       return router.navigate(`/post/${target.postId}${search}`);

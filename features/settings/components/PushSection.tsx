@@ -14,6 +14,7 @@ const TOGGLES: { name: PushToggle; icon: IconName; tone: Tone }[] = [
   { name: 'pushLikes', icon: 'heart', tone: 'primary' },
   { name: 'pushComments', icon: 'chatbubble', tone: 'success' },
   { name: 'pushTips', icon: 'gift', tone: 'secondary' },
+  { name: 'pushEvents', icon: 'calendar', tone: 'primary' },
   { name: 'pushRankUps', icon: 'trophy', tone: 'points' },
 ];
 

@@ -1,3 +1,4 @@
+import { EVENTS } from '@/domain/events/event';
 import { PHOTO_ENDPOINT_NAME, photoVariantSchema } from '@/domain/media/photos';
 import { buildUploadUrl } from '@/domain/media/uploadUrl';
 import { isUserHidden } from '@/domain/moderation/visibility';
@@ -45,6 +46,7 @@ async function isTargetVisible(
   { type, id }: UploadTarget,
 ): Promise<boolean> {
   if (type === 'post') return (await fetchDocument(services, POSTS, id))?.status === 'visible';
+  if (type === 'event') return (await fetchDocument(services, EVENTS, id))?.status === 'visible';
   const user = await fetchDocument(services, USERS, id);
   return user !== undefined && !isUserHidden(user);
 }

@@ -9,7 +9,7 @@ import type { PhotoFiles } from './encodePhoto';
 
 export const PHOTO_CONTENT_TYPE = 'image/webp';
 
-const uploadTargetSchema = z.object({ type: z.enum(['post', 'user']), id: z.string() });
+const uploadTargetSchema = z.object({ type: z.enum(['post', 'event', 'user']), id: z.string() });
 export type UploadTarget = z.infer<typeof uploadTargetSchema>;
 
 const uploadSchema = z.object({
@@ -17,7 +17,7 @@ const uploadSchema = z.object({
   ownerId: z.string(),
   /** The idempotency key of the uploadPhoto request. Absent in format 1. */
   requestId: z.string().optional(),
-  /** The one post or profile that shows the photo; `null` until it is attached. */
+  /** The one post, event or profile that shows the photo; `null` until it is attached. */
   target: uploadTargetSchema.nullable(),
   createdAt: instantSchema,
   /** Set once `target` has dropped a reported photo, which stays for moderators until then. */

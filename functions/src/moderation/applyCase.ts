@@ -1,3 +1,4 @@
+import { EVENTS } from '@/domain/events/event';
 import { MODERATION_CASES } from '@/domain/moderation/moderationCase';
 import { getCaseHiddenReason, resolveVisibility } from '@/domain/moderation/visibility';
 import { USERS, type User } from '@/domain/users/user';
@@ -28,7 +29,7 @@ export async function applyCase(
     transaction.update(getCollection(services, USERS).doc(owner.id), { status, isUnderReview });
   }
 
-  const { post, comment } = target;
+  const { post, comment, event } = target;
   const visibility = resolveVisibility(owner, caseReason);
   if (post && post.status !== 'deleted' && post.hiddenReason !== visibility.hiddenReason) {
     savePost(services, transaction, {
@@ -38,6 +39,7 @@ export async function applyCase(
     });
   }
   if (comment) changeCommentStatus(services, transaction, comment, visibility);
+  if (event) transaction.update(getCollection(services, EVENTS).doc(event.id), visibility);
 
   notifyOwner(services, transaction, change, owner);
   return owner;

@@ -1,3 +1,4 @@
+import { buildReportedContent } from '@/domain/events/buildReportedContent';
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@/domain/api/errors';
 import { addReportsToCase, getCaseId, MODERATION_CASES } from '@/domain/moderation/moderationCase';
@@ -40,7 +41,8 @@ export const createReport = defineCallable({
         throw new ApiError('self-report', `targetId (${targetId}) belongs to the caller`);
       }
 
-      const content = target.post ?? target.comment ?? target.owner;
+      const { post, comment, event, owner } = target;
+      const content = event ? buildReportedContent(event) : (post ?? comment ?? owner);
       const report: Report = {
         ...input,
         id,
@@ -70,8 +72,8 @@ export const createReport = defineCallable({
     }),
 });
 
-function isTargetVisible({ owner, post, comment }: TargetDocuments): boolean {
-  const content = post ?? comment;
+function isTargetVisible({ owner, post, comment, event }: TargetDocuments): boolean {
+  const content = post ?? comment ?? event;
   return !isUserHidden(owner) && (!content || content.status === 'visible');
 }
 

@@ -36,6 +36,12 @@ function buildText(
       return { body: texts.tip(notification.amount) };
     case 'rank-up':
       return { title: texts.rankUpTitle(notification.rank), body: texts.rankUpBody };
+    case 'event':
+      return { title: notification.eventTitle, body: texts.event[notification.notice] };
+    case 'announcement': {
+      const body = texts.announcement(buildExcerpt(notification.text));
+      return { title: notification.eventTitle, body };
+    }
     case 'moderation':
       return { title: texts.moderationTitle, body: texts.moderationBody[notification.targetType] };
   }

@@ -15,6 +15,8 @@ const TOGGLES_BY_TYPE: Record<Notification['type'], PushToggle | null> = {
   reply: 'pushComments',
   tip: 'pushTips',
   'rank-up': 'pushRankUps',
+  event: 'pushEvents',
+  announcement: 'pushEvents',
   moderation: null,
 };
 

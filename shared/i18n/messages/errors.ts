@@ -68,6 +68,21 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'report-dismissed': 'A moderator has reviewed your earlier report and found no violation.',
     'report-target-unavailable': 'This has already been hidden or removed.',
     'case-changed': 'This item has changed since it loaded. Check its latest state.',
+
+    'event-unavailable': 'This event is no longer available.',
+    'event-hidden': 'This event is hidden from others, so it cannot be changed.',
+    'event-closed': 'This event is over or was cancelled.',
+    'event-full': 'The last place has just been taken.',
+    'event-not-started': 'You can finish the event once it has started.',
+    'event-start-out-of-range': 'Choose a start between now and a year from now.',
+    'event-capacity-too-low':
+      '{{participantCount}} people are going, so the capacity cannot be lower.',
+    'participant-removed': 'The host took you off this event, so you cannot join it again.',
+    'participant-unavailable':
+      'Someone you ticked has left the event. Count them under “Without the app”.',
+    'check-in-closed': 'Check-in is not open right now.',
+    'check-in-code-incorrect': 'That is not this event’s code. Tries left: {{remainingCount}}.',
+    'check-in-attempts-exceeded': 'Too many wrong codes. Ask the host to tick your name.',
   },
   ja: {
     offline: 'オフラインです。接続してからお試しください。',
@@ -137,5 +152,21 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'report-dismissed': '以前の通報を運営スタッフが確認し、違反はないと判断しました。',
     'report-target-unavailable': 'この内容はすでに非表示または削除されています。',
     'case-changed': 'この項目は読み込み後に更新されました。最新の状態をご確認ください。',
+
+    'event-unavailable': 'このイベントは表示できなくなりました。',
+    'event-hidden': '非表示中のイベントは変更できません。',
+    'event-closed': 'このイベントは終了したか、中止になりました。',
+    'event-full': 'たった今、定員に達しました。',
+    'event-not-started': '開始時刻を過ぎると終了できます。',
+    'event-start-out-of-range': 'これから1年以内の日時を選んでください。',
+    'event-capacity-too-low':
+      '{{participantCount}}人が参加予定のため、定員をそれより少なくできません。',
+    'participant-removed': '主催者が参加を取り消したため、このイベントには参加できません。',
+    'participant-unavailable':
+      '出席にした方は参加を取り消していました。「アプリなしの参加者」に加えてください。',
+    'check-in-closed': 'いまはチェックインの受付時間外です。',
+    'check-in-code-incorrect': 'コードが違います。あと{{remainingCount}}回入力できます。',
+    'check-in-attempts-exceeded':
+      '入力回数の上限に達しました。主催者に出席をつけてもらってください。',
   },
 });

@@ -15,7 +15,7 @@ export const moderation = defineMessages({
       emptyMessage: 'Each decision is listed here, and can be undone.',
     },
 
-    targets: { post: 'Post', comment: 'Comment', user: 'User' },
+    targets: { post: 'Post', comment: 'Comment', event: 'Event', user: 'User' },
     autoHidden: 'Auto-hidden',
     ownerSuspended: 'User suspended',
     quotedNote: '“{{note}}”',
@@ -27,11 +27,18 @@ export const moderation = defineMessages({
     openProfile: 'Open the profile',
 
     actions: { dismiss: 'Dismiss', hide: 'Hide', suspend: 'Suspend' },
-    hideTitles: { post: 'Hide this post?', comment: 'Hide this comment?', user: 'Hide {{name}}?' },
+    hideTitles: {
+      post: 'Hide this post?',
+      comment: 'Hide this comment?',
+      event: 'Hide this event?',
+      user: 'Hide {{name}}?',
+    },
     hideMessages: {
       post: 'Only its author will see it, and the points that it earned are reversed. You can undo this under Resolved.',
       comment:
         'It leaves the thread, and its author is notified. You can undo this under Resolved.',
+      event:
+        'Only its host will see it, and nobody can join or check in. You can undo this under Resolved.',
       user: 'Their profile, posts and comments are hidden from others, but they can still use the app. You can undo this under Resolved.',
     },
     confirmHide: 'Hide from everyone',
@@ -64,7 +71,7 @@ export const moderation = defineMessages({
       emptyMessage: '対応した項目はここに表示され、あとから取り消せます。',
     },
 
-    targets: { post: '投稿', comment: 'コメント', user: 'ユーザー' },
+    targets: { post: '投稿', comment: 'コメント', event: 'イベント', user: 'ユーザー' },
     autoHidden: '自動非表示',
     ownerSuspended: '利用停止中',
     quotedNote: '「{{note}}」',
@@ -79,11 +86,14 @@ export const moderation = defineMessages({
     hideTitles: {
       post: 'この投稿を非表示にしますか？',
       comment: 'このコメントを非表示にしますか？',
+      event: 'このイベントを非表示にしますか？',
       user: '「{{name}}」を非表示にしますか？',
     },
     hideMessages: {
       post: '投稿者以外には表示されなくなり、この投稿で得たポイントは取り消されます。「対応済み」から元に戻せます。',
       comment: 'コメント欄に表示されなくなり、投稿者に通知されます。「対応済み」から元に戻せます。',
+      event:
+        '主催者以外には表示されなくなり、参加もチェックインもできなくなります。「対応済み」から元に戻せます。',
       user: 'プロフィール・投稿・コメントがほかの人に表示されなくなります。アプリは引き続き利用できます。「対応済み」から元に戻せます。',
     },
     confirmHide: '非表示にする',

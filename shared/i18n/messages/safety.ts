@@ -18,7 +18,12 @@ export const safety = defineMessages({
     blockedProfileTitle: 'You have blocked {{name}}',
     blockedProfileMessage: 'You cannot see this person’s activities or interact with them.',
 
-    report: { post: 'Report this post', comment: 'Report this comment', user: 'Report this user' },
+    report: {
+      post: 'Report this post',
+      comment: 'Report this comment',
+      event: 'Report this event',
+      user: 'Report this user',
+    },
     reportPrivacy: 'Only moderators see your report. The person is never told who sent it.',
     reasons: { spam: 'Spam', abuse: 'Abuse', fake: 'Fake', other: 'Other' },
     reasonHints: {
@@ -49,7 +54,12 @@ export const safety = defineMessages({
     blockedProfileTitle: '「{{name}}」をブロック中です',
     blockedProfileMessage: 'このユーザーの活動は表示されず、やりとりもできません。',
 
-    report: { post: 'この投稿を通報', comment: 'このコメントを通報', user: 'このユーザーを通報' },
+    report: {
+      post: 'この投稿を通報',
+      comment: 'このコメントを通報',
+      event: 'このイベントを通報',
+      user: 'このユーザーを通報',
+    },
     reportPrivacy: '通報は運営スタッフだけが確認します。\n誰が通報したかは相手に伝わりません。',
     reasons: { spam: 'スパム', abuse: '嫌がらせ', fake: '虚偽', other: 'その他' },
     reasonHints: {

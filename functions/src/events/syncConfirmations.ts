@@ -1,0 +1,86 @@
+import {
+  CONFIRMATIONS,
+  deriveConfirmedMark,
+  type Confirmation,
+} from '@/domain/events/confirmation';
+import type { GroupEvent } from '@/domain/events/event';
+import { getParticipationId, type Participation } from '@/domain/events/participation';
+import { POSTS } from '@/domain/posts/post';
+import type { Transaction } from 'firebase-admin/firestore';
+import { addNotification } from '../notifications/addNotification';
+import { getCollection } from '../runtime/database';
+import { parseOrReport } from '../runtime/parseOrReport';
+import { saveChanges } from '../runtime/saveChanges';
+import type { ServerServices } from '../runtime/services';
+
+/** The size limit of an `in` filter. */
+export const MAX_SYNC_COUNT = 30;
+
+interface Attendance {
+  event: GroupEvent;
+  hostName: string;
+  /** At most MAX_SYNC_COUNT. */
+  participations: Participation[];
+}
+
+/** Derives each participant's confirmation, and the mark on their post. It reads and then writes. */
+export async function syncConfirmations(
+  services: ServerServices,
+  transaction: Transaction,
+  attendance: Attendance,
+): Promise<void> {
+  const { event, participations } = attendance;
+  const userIds = participations.map(({ userId }) => userId);
+  if (userIds.length === 0) return;
+  const storedConfirmations = await transaction.get(
+    getCollection(services, CONFIRMATIONS)
+      .where('eventId', '==', event.id)
+      .where('userId', 'in', userIds),
+  );
+  const storedPosts = await transaction.get(
+    getCollection(services, POSTS)
+      .where('eventId', '==', event.id)
+      .where('authorId', 'in', userIds),
+  );
+  const posts = storedPosts.docs.flatMap((document) => parseOrReport(document) ?? []);
+
+  for (const participation of participations) {
+    const { userId } = participation;
+    const id = getParticipationId(event.id, userId);
+    const reference = getCollection(services, CONFIRMATIONS).doc(id);
+    const before = storedConfirmations.docs.find((document) => document.id === id)?.data();
+    const after = buildConfirmation(attendance, participation);
+    if (after) saveChanges(transaction, reference, { before, after });
+    else if (before) transaction.delete(reference);
+
+    if (after && !before) {
+      const fields = { userId, targetId: event.id, eventTitle: event.title };
+      addNotification(services, transaction, { ...fields, type: 'event', notice: 'confirmed' });
+    }
+    for (const post of posts.filter(({ authorId }) => authorId === userId)) {
+      saveChanges(transaction, getCollection(services, POSTS).doc(post.id), {
+        before: post,
+        after: { ...post, confirmedMark: deriveConfirmedMark(post, after) },
+      });
+    }
+  }
+}
+
+/** A host's own time stays self-reported. */
+function buildConfirmation(
+  { event, hostName }: Attendance,
+  { userId, checkIn }: Participation,
+): Confirmation | undefined {
+  if (!event.result || !checkIn || userId === event.hostId) return undefined;
+  return {
+    userId,
+    eventId: event.id,
+    eventTitle: event.title,
+    hostName,
+    groupName: event.groupName,
+    category: event.category,
+    place: event.place,
+    activityDate: event.date,
+    minutes: event.result.minutes,
+  };
+}
