@@ -1,8 +1,17 @@
 import { findBlockedTerm, normalizeTerm } from './blockedTerms';
 
-const TERMS = ['ass', 'Free  Money', 'バカ', 'アホ', 'クソ', '死ね', 'くたばれ', 'c++'].map(
-  normalizeTerm,
-);
+const TERMS = [
+  'ass',
+  'Free  Money',
+  'バカ',
+  'アホ',
+  'クソ',
+  'クズ',
+  'ハゲ',
+  '死ね',
+  'くたばれ',
+  'c++',
+].map(normalizeTerm);
 
 test.each([
   ['What an ass.', 'ass'],
@@ -29,6 +38,10 @@ test.each([
   ['𠮷田😀死ねよ', '死ね'],
   ['死ネ', '死ネ'],
   ['さっさとクタバレヤ', 'クタバレ'],
+  ['お前クズだな', 'クズ'],
+  ['人間のくず', 'くず'],
+  ['大バカ者', 'バカ'],
+  ['このハゲ', 'ハゲ'],
   ['I write C++', 'c++'],
 ])('findBlockedTerm matches %j at %j', (text, expected) => {
   expect(findBlockedTerm(text, TERMS)).toBe(expected);
@@ -44,6 +57,11 @@ test.each([
   'そればかりやろうとする',
   'アホウドリ',
   'やくそくどおり',
+  '紙くずを拾いました',
+  '野菜クズを堆肥にしました',
+  'はげみになります',
+  'はげましの言葉',
+  '死ねない',
   'ccc',
   '',
 ])('findBlockedTerm accepts %j', (text) => {

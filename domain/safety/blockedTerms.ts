@@ -9,19 +9,25 @@ export const TERM_LISTS: CollectionDefinition<{ terms: string[] }> = {
 export const BLOCKED_TERM_LIST_ID = 'blocked';
 
 const LATIN_PAIR = /^\p{Script=Latin}{2}$/u;
-const KANA_PAIR = /^([\p{Script=Hiragana}ー]{2}|[\p{Script=Katakana}ー]{2})$/u;
-// Short kana terms occur inside many innocent words: ばか in ばかり, シネ in シネマ.
-const MAX_AMBIGUOUS_KANA_LENGTH = 3;
+// A change between hiragana and katakana is always a boundary.
+const JAPANESE_PAIR = /^([\p{sc=Han}\p{sc=Hiragana}ー]{2}|[\p{sc=Han}\p{sc=Katakana}ー]{2})$/u;
+// Short terms occur inside many innocent words: ばか in ばかり, くず in 紙くず, 死ね in 必死ね.
+const MAX_AMBIGUOUS_LENGTH = 3;
+// ICU splits the compounds and inflected forms that its dictionary lacks: 野菜|くず, 死|ね|ない.
+const COMPOUND_JOINT = /^\p{sc=Han}[\p{sc=Hiragana}\p{sc=Katakana}]$/u;
+const INFLECTED_ENDING =
+  /^\p{sc=Hiragana}(な[いかくけ]|ま[さしすせそ]|み(?!たい)|んで|[ずぬむるれた])/u;
 // ICU reads many insulting compounds as one word: バカヤロウ, オオバカ. These affixes delimit a term.
-const ABUSIVE_PREFIX = /(おお|くそ)$/;
+const ABUSIVE_PREFIX = /(おお|くそ|大|糞|超|お前|貴様|奴|全員)$/;
 const ABUSIVE_SUFFIX =
-  /^(やろ|っ?たれ|んだら|も[のん]|ども|がき|じじ[いぃー]|ばば[あぁー]|おやじ|おとこ|おんな)/;
+  /^(やろ|っ?たれ|んだら|も[のん]|ども|がき|じじ[いぃー]|ばば[あぁー]|おやじ|おとこ|おんな|野郎|者)/;
 
 function foldWidthAndCase(text: string): string {
   return text
     .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
     .normalize('NFKC')
     .toLowerCase()
+    .replaceAll('’', "'")
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -45,8 +51,8 @@ export function findBlockedTerm(text: string, terms: string[]): string | null {
   function isDelimited(term: string, start: number): boolean {
     const end = start + term.length;
     return (
-      (!isInsideWord(foldedText, start, term) || ABUSIVE_PREFIX.test(searchText.slice(0, start))) &&
-      (!isInsideWord(foldedText, end, term) || ABUSIVE_SUFFIX.test(searchText.slice(end)))
+      (isWordStart(foldedText, start, term) || ABUSIVE_PREFIX.test(searchText.slice(0, start))) &&
+      (isWordEnd(foldedText, end, term) || ABUSIVE_SUFFIX.test(searchText.slice(end)))
     );
   }
 
@@ -67,11 +73,25 @@ function findOccurrences(text: string, term: string): number[] {
   return indexes;
 }
 
+function isWordStart(text: string, index: number, term: string): boolean {
+  const isCompound = COMPOUND_JOINT.test(text.charAt(index - 1) + text.charAt(index));
+  return !(isAmbiguous(term) && isCompound) && !isInsideWord(text, index, term);
+}
+
+function isWordEnd(text: string, index: number, term: string): boolean {
+  const isInflected = INFLECTED_ENDING.test(text.slice(index - 1));
+  return !(isAmbiguous(term) && isInflected) && !isInsideWord(text, index, term);
+}
+
+function isAmbiguous(term: string): boolean {
+  return term.length <= MAX_AMBIGUOUS_LENGTH;
+}
+
 /** Tells whether an edge of `term` at `index` would split a longer word of `text`. */
 function isInsideWord(text: string, index: number, term: string): boolean {
   const adjacentCharacters = text.charAt(index - 1) + text.charAt(index);
   if (LATIN_PAIR.test(adjacentCharacters)) return true;
-  if (!KANA_PAIR.test(adjacentCharacters) || term.length > MAX_AMBIGUOUS_KANA_LENGTH) return false;
+  if (!JAPANESE_PAIR.test(adjacentCharacters) || !isAmbiguous(term)) return false;
 
   // Only the server runs this: Hermes has no Intl.Segmenter.
   const words = new Intl.Segmenter('ja', { granularity: 'word' }).segment(text);

@@ -43,3 +43,9 @@ test.each([
     values: { term: 'scam' },
   });
 });
+
+test('a default term is rejected although the operator has not listed it', async () => {
+  await expect(createTestPost(user, { text: '死ね' })).rejects.toMatchObject({
+    code: 'blocked-term',
+  });
+});
