@@ -54,6 +54,14 @@ test('encodePhoto fits 1,600 px of noise into a Firestore field', async () => {
   expect(full.length).toBeLessThanOrEqual(MAX_FIELD_BYTES);
 });
 
+test('encodePhoto turns transparent pixels white', async () => {
+  const create = { width: 8, height: 8, channels: 4, background: '#00000000' };
+
+  const { full } = await encodePhoto(await sharp({ create }).png().toBuffer());
+
+  expect(Math.min(...(await sharp(full).raw().toBuffer()))).toBeGreaterThan(250);
+});
+
 test('encodePhoto rejects more than 25 megapixels', async () => {
   const source = await createImage(5_001, 5_000).toBuffer();
 

@@ -1,11 +1,13 @@
 import { ApiError } from '@/domain/api/errors';
 import { MAX_PHOTO_EDGES, MAX_UPLOAD_PIXELS, type PhotoVariant } from '@/domain/media/photos';
-import type { default as createSharp, Sharp } from 'sharp';
+import pLimit from 'p-limit';
+import type { default as createSharp, OutputInfo, Sharp } from 'sharp';
 
 // Leaves room for the document's name under Firestore's limit of 1 MiB.
 const MAX_FILE_BYTES = 1_000_000;
 const OVERSIZE_SCALE = 0.75;
 const WEBP_QUALITY = 72;
+const RESIZE_OPTIONS = { fit: 'inside', withoutEnlargement: true } as const;
 
 // Every other decoder, such as SVG's, stays closed to uploaded bytes.
 const ALLOWED_DECODERS = [
@@ -16,6 +18,9 @@ const ALLOWED_DECODERS = [
 
 export type PhotoFiles = Record<PhotoVariant, Buffer>;
 
+// A progressive JPEG or an interlaced PNG is held whole while it is decoded: up to 200 MB.
+const limitDecoding = pLimit(1);
+
 let sharpPromise: Promise<typeof createSharp> | undefined;
 
 /** Re-encodes an image as upright WebP variants without metadata. It never enlarges one. */
@@ -25,10 +30,13 @@ export async function encodePhoto(source: Buffer): Promise<PhotoFiles> {
     // assertPixelCount applies a lower limit than sharp's own, with its own error code.
     const image = sharp(source, { autoOrient: true, limitInputPixels: false });
     await assertPixelCount(image);
+    const { data, info } = await limitDecoding(() => decodeImage(image));
+    const { width, height, channels } = info;
+    const pixels = sharp(data, { raw: { width, height, channels } });
     const [full, card, thumbnail] = await Promise.all([
-      encodeVariant(image, MAX_PHOTO_EDGES.full),
-      encodeVariant(image, MAX_PHOTO_EDGES.card),
-      encodeVariant(image, MAX_PHOTO_EDGES.thumbnail),
+      encodeVariant(pixels, MAX_PHOTO_EDGES.full),
+      encodeVariant(pixels, MAX_PHOTO_EDGES.card),
+      encodeVariant(pixels, MAX_PHOTO_EDGES.thumbnail),
     ]);
     return { full, card, thumbnail };
   } catch (error) {
@@ -43,6 +51,8 @@ export async function encodePhoto(source: Buffer): Promise<PhotoFiles> {
 /** Imports sharp on first use, so that the other functions start without its native library. */
 async function loadSharp(): Promise<typeof createSharp> {
   const { default: sharp } = await import('sharp');
+  // The operation cache would keep each decoder's memory after its request.
+  sharp.cache(false);
   sharp.block({ operation: ['VipsForeignLoad'] });
   sharp.unblock({ operation: ALLOWED_DECODERS });
   return sharp;
@@ -59,11 +69,19 @@ async function assertPixelCount(image: Sharp): Promise<void> {
   }
 }
 
+/** Returns the opaque pixels of the largest variant, from which every variant is encoded. */
+function decodeImage(image: Sharp): Promise<{ data: Buffer; info: OutputInfo }> {
+  return image
+    .resize(MAX_PHOTO_EDGES.full, MAX_PHOTO_EDGES.full, RESIZE_OPTIONS)
+    .flatten({ background: 'white' })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+}
+
 async function encodeVariant(image: Sharp, maxEdge: number): Promise<Buffer> {
   const bytes = await image
     .clone()
-    .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
+    .resize(maxEdge, maxEdge, RESIZE_OPTIONS)
     .webp({ quality: WEBP_QUALITY })
     .toBuffer();
   return bytes.length <= MAX_FILE_BYTES
