@@ -5,6 +5,20 @@ const BRAND_COLOR = '#CE1A5E';
 const BUILD_NUMBER = 1;
 const APPLICATION_ID = 'jp.ichizen.app';
 const ANDROID_MAP_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const WEB_HOST = process.env.EXPO_PUBLIC_WEB_ORIGIN?.trim().split('/')[2];
+// Must equal APP_LINK_SEGMENTS in domain/web/appLinks.ts.
+const APP_LINK_SEGMENTS = ['post', 'event', 'user'];
+
+const APP_LINK_FILTER = {
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: APP_LINK_SEGMENTS.map((segment) => ({
+    scheme: 'https',
+    host: WEB_HOST,
+    pathPrefix: `/${segment}/`,
+  })),
+};
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -20,6 +34,7 @@ module.exports = {
   ios: {
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...purposes, CFBundleAllowMixedLocalizations: true },
+    associatedDomains: WEB_HOST ? [`applinks:${WEB_HOST}`] : undefined,
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
     entitlements: { 'com.apple.developer.devicecheck.appattest-environment': 'production' },
@@ -27,6 +42,7 @@ module.exports = {
   android: {
     package: APPLICATION_ID,
     versionCode: BUILD_NUMBER,
+    intentFilters: WEB_HOST ? [APP_LINK_FILTER] : undefined,
     // Expo's template and libraries request these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',

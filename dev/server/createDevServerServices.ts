@@ -24,6 +24,11 @@ export function createDevServerServices({ projectId, ports }: Endpoints): Server
     attestationGateway: DEV_ATTESTATION_GATEWAY,
     auth: getAuth(app),
     firestore: retryClosedTransactions(getFirestore(app)),
+    getAppLinkConfiguration: () => ({
+      appUrlPrefix: `http://localhost:${ports.app}/`,
+      ios: { teamId: 'DEVTEAM000', bundleId: 'jp.ichizen.dev', appStoreId: '0000000000' },
+      android: { packageName: 'jp.ichizen.dev', certificateFingerprints: ['00:11:22'] },
+    }),
     getHashKey: () => 'dev',
     getNow: () => new Date(),
     getOperatorEmail: () => 'support@example.com',

@@ -61,6 +61,7 @@ import { createProfile } from './users/createProfile';
 import { onUserWritten } from './users/onUserWritten';
 import { setPrivacyOption } from './users/setPrivacyOption';
 import { updateProfile } from './users/updateProfile';
+import { serveWeb } from './web/serveWeb';
 
 /** Every callable, trigger, schedule and HTTP endpoint, in alphabetical order. */
 export const FUNCTION_DEFINITIONS: (CallableDefinition<unknown> | FunctionDefinition)[] = [
@@ -112,6 +113,7 @@ export const FUNCTION_DEFINITIONS: (CallableDefinition<unknown> | FunctionDefini
   serveLegalPage,
   servePayoutReturnPage,
   servePhoto,
+  serveWeb,
   setAttendance,
   setCaseDecision,
   setLike,

@@ -12,12 +12,14 @@ import { createFcmSender } from './push/fcmSender';
 import { readHashKey } from './runtime/keyedHash';
 import { readWebOrigin } from './runtime/readWebOrigin';
 import type { ServerServices } from './runtime/services';
+import { readAppLinkConfiguration } from './web/appLinkConfiguration';
 
 export function createProductionServices(app: App): ServerServices {
   return {
     attestationGateway: createAttestationGateway(app),
     auth: getAuth(app),
     firestore: getFirestore(app),
+    getAppLinkConfiguration: readAppLinkConfiguration,
     getHashKey: readHashKey,
     getNow: () => new Date(),
     getOperatorEmail: readOperatorEmail,

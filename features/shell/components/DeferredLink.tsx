@@ -3,8 +3,8 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useSession } from '@/features/auth/hooks/useSession';
 
-/** What `createURL` puts before a route: `ichizen://`, or `exp://<host>/--/` in Expo Go. */
-const LINK_PREFIX = /^[^:]+:\/*([^/]+\/--\/)?/;
+/** What precedes a route: the web origin, `ichizen://`, or `exp://<host>/--/` in Expo Go. */
+const LINK_PREFIX = /^(https:\/\/[^/]+\/?|[^:]+:\/*([^/]+\/--\/)?)/;
 
 /**
  * The route guards drop a link unless the session is ready. This opens the latest such link once it

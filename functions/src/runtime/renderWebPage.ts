@@ -1,7 +1,16 @@
-/** Wraps `body` in a Japanese HTML document in the app's colours. It escapes neither argument. */
-export function renderWebPage(title: string, body: string): string {
+import type { Language } from '@/domain/users/settings';
+
+interface PageOptions {
+  language?: Language;
+  /** Further elements of the document's head. */
+  head?: string;
+}
+
+/** Wraps `body` in an HTML document in the app's colours. It escapes no argument. */
+export function renderWebPage(title: string, body: string, options: PageOptions = {}): string {
+  const { language = 'ja', head = '' } = options;
   return `<!doctype html>
-<html lang="ja">
+<html lang="${language}">
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>${title}</title>
@@ -15,6 +24,7 @@ export function renderWebPage(title: string, body: string): string {
     .centered { margin-top: 25vh; text-align: center; }
     .button { display: inline-block; margin-top: 12px; padding: 14px 24px; border-radius: 16px; background: #CE1A5E; color: #FFF; font-weight: 700; text-decoration: none; }
   </style>
+  ${head}
   ${body}
 </html>`;
 }

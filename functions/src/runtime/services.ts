@@ -5,12 +5,14 @@ import type { Mailer } from '../mail/mailer';
 import type { PayoutProvider } from '../payouts/provider/payoutProvider';
 import type { Stores } from '../purchases/stores/stores';
 import type { PushSenders } from '../push/pushSender';
+import type { AppLinkConfiguration } from '../web/appLinkConfiguration';
 
 /** Everything outside the process that a handler uses. An entry point hands these in. */
 export interface ServerServices {
   attestationGateway: AttestationGateway;
   auth: BaseAuth;
   firestore: Firestore;
+  getAppLinkConfiguration: () => AppLinkConfiguration;
   getHashKey: () => string;
   getNow: () => Date;
   getOperatorEmail: () => string;
