@@ -4,24 +4,23 @@ import { calculateActivityPoints } from '@/domain/points/activityPoints';
 import { getRankForPoints } from '@/domain/points/ranks';
 import { buildNewPost, type Post } from '@/domain/posts/post';
 import { reconcilePostPoints } from '@/domain/posts/reconciliation';
-import { getJstDate, getJstMonth, shiftDate } from '@/domain/time/calendar';
+import { getJstDate, getJstDayStart, getJstMonth, shiftDate } from '@/domain/time/calendar';
 import { subMinutes } from 'date-fns/subMinutes';
+import { listDeeds, type Deed } from './deeds';
 import { PEOPLE, type Person } from './people';
 import { listPlaces } from './places';
-import { POST_TEXTS } from './postTexts';
 import { pickDistinctItems, pickInteger, pickItem } from './random';
 import { listPhotoUrls } from './uploads';
 
 const MINUTES_PER_DAY = 24 * 60;
 // Older posts get fewer likes, which keeps the seed small enough to load in seconds.
 const POPULAR_POST_COUNT = 8;
+const MAX_LIKE_COUNT = 16;
 
-const HABITS_BY_RANK = {
-  S: { maxGapDays: 2, minutes: [90, 180, 240, 300, 300, 360] },
-  A: { maxGapDays: 4, minutes: [60, 120, 180, 240, 300] },
-  B: { maxGapDays: 5, minutes: [45, 60, 90, 120, 180] },
-  C: { maxGapDays: 12, minutes: [10, 15, 30, 45, 60, 90] },
-};
+const EVERYDAY_POST_COUNT = 60;
+const LONGEST_DEED_COUNT = 3;
+
+const MAX_GAP_DAYS = { S: 2, A: 4, B: 5, C: 12 };
 
 export interface Activity {
   person: Person;
@@ -33,7 +32,7 @@ export interface Activity {
 
 /** Walks back from `now`, adding posts until the person has their target points. */
 export function buildActivity(person: Person, now: Date): Activity {
-  const { maxGapDays } = HABITS_BY_RANK[getRankForPoints(person.targetPoints)];
+  const maxGapDays = MAX_GAP_DAYS[getRankForPoints(person.targetPoints)];
   const others = PEOPLE.filter((other) => other !== person);
   const places = listPlaces(person);
   const activity: Activity = { person, posts: [], likes: [] };
@@ -51,7 +50,11 @@ export function buildActivity(person: Person, now: Date): Activity {
     const likers = pickDistinctItems(others, post.likeCount);
     activity.posts.push(post);
     activity.likes.push(
-      ...likers.map(({ id }) => ({ postId: post.id, userId: id, createdAt: post.createdAt })),
+      ...likers.map(({ id }) => ({
+        postId: post.id,
+        userId: id,
+        createdAt: pickLikeTime(post, now),
+      })),
     );
     totalPoints += post.pointsAwarded + post.likeCount;
     createdAt = subMinutes(
@@ -63,19 +66,13 @@ export function buildActivity(person: Person, now: Date): Activity {
 }
 
 function buildPost(person: Person, index: number, createdAt: Date): Post {
-  const category = pickItem(person.categories);
-  const minutes = pickItem(HABITS_BY_RANK[getRankForPoints(person.targetPoints)].minutes);
-  const pointsAwarded = calculateActivityPoints(minutes);
-  const likeCount =
-    index < POPULAR_POST_COUNT
-      ? pickInteger(1, Math.floor(pointsAwarded * 0.8))
-      : pickInteger(0, 1);
+  const deed = pickDeed(person, index);
+  const pointsAwarded = calculateActivityPoints(deed.minutes);
+  const likeCount = index < POPULAR_POST_COUNT ? pickInteger(1, MAX_LIKE_COUNT) : pickInteger(0, 1);
   const post = buildNewPost({
     id: `${person.id}-${index}`,
     authorId: person.id,
-    category,
-    text: pickItem(POST_TEXTS[category][person.language]),
-    minutes,
+    ...deed,
     activityDate: shiftDate(getJstDate(createdAt), pickItem([0, 0, 0, 0, 0, 0, -1, -2])),
     composedAt: createdAt,
     createdAt,
@@ -87,4 +84,19 @@ function buildPost(person: Person, index: number, createdAt: Date): Post {
     revision: 1,
     earnedPoints: { [getJstMonth(createdAt)]: pointsAwarded + likeCount },
   });
+}
+
+/** Old posts are the person's longest deeds, so that a high rank needs fewer documents. */
+function pickDeed(person: Person, index: number): Deed {
+  const deeds = person.categories
+    .flatMap(listDeeds)
+    .sort((first, second) => second.minutes - first.minutes);
+  return pickItem(index < EVERYDAY_POST_COUNT ? deeds : deeds.slice(0, LONGEST_DEED_COUNT));
+}
+
+/** Returns a time after the post and on its JST day, so that both count for the same month. */
+function pickLikeTime({ createdAt }: Post, now: Date): Date {
+  const nextDayStart = getJstDayStart(shiftDate(getJstDate(createdAt), 1));
+  const intervalMs = Math.min(nextDayStart.getTime(), now.getTime()) - createdAt.getTime();
+  return new Date(createdAt.getTime() + (intervalMs * pickInteger(1, 99)) / 100);
 }

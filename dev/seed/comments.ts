@@ -2,6 +2,7 @@ import { buildNewComment, COMMENTS, type Comment } from '@/domain/comments/comme
 import type { Post } from '@/domain/posts/post';
 import { buildCommentNotifications } from '@/functions/src/notifications/commentNotifications';
 import type { Activity } from './activity';
+import { selectSeedText } from './language';
 import { addSeedNotification } from './notifications';
 import { PEOPLE, type Person } from './people';
 import { pickDistinctItems, pickInteger, pickItem } from './random';
@@ -10,7 +11,7 @@ import type { SeedWriter } from './seedWriter';
 const COMMENTED_POST_COUNT = 3;
 
 /** A comment, the reply of the post's author, and the commenter's answer to that. */
-const CONVERSATIONS: Record<Person['language'], string[][]> = {
+const CONVERSATIONS = selectSeedText({
   en: [
     ['Thank you for doing this.'],
     ['This made my day.'],
@@ -31,7 +32,7 @@ const CONVERSATIONS: Record<Person['language'], string[][]> = {
     ['お見かけしました。頭が下がります。', '今度はぜひ声をかけてくださいね。'],
     ['初めてでもできますか？', '大丈夫ですよ。歩きやすい靴だけお忘れなく。', 'やってみます！'],
   ],
-};
+});
 
 /** Adds threads to the newest posts, and returns `activity` with their comment counts. */
 export function seedComments(writer: SeedWriter, activity: Activity, now: Date): Activity {
@@ -45,14 +46,11 @@ export function seedComments(writer: SeedWriter, activity: Activity, now: Date):
 
 /** Returns the number of comments added. */
 function addThreads(writer: SeedWriter, author: Person, post: Post, now: Date): number {
-  const candidates = PEOPLE.filter(
-    (person) =>
-      person !== author && person.language === author.language && person.targetPoints > 100,
-  );
+  const candidates = PEOPLE.filter((person) => person !== author && person.targetPoints > 100);
   let createdAt = post.createdAt;
   let commentCount = 0;
 
-  for (const texts of pickDistinctItems(CONVERSATIONS[author.language], pickInteger(1, 3))) {
+  for (const texts of pickDistinctItems(CONVERSATIONS, pickInteger(1, 3))) {
     const commenter = pickItem(candidates);
     let replyTarget: Comment | null = null;
     for (const [index, text] of texts.entries()) {

@@ -13,6 +13,7 @@ import { getCollection } from '@/functions/src/runtime/database';
 import type { ServerServices } from '@/functions/src/runtime/services';
 import { subMinutes } from 'date-fns/subMinutes';
 import { callAsUser } from '../server/callAsUser';
+import { selectSeedText } from './language';
 
 /** Adds two open cases and a resolved one about Riku, and two blocks by Haruka. */
 export async function seedModeration(services: ServerServices): Promise<void> {
@@ -20,14 +21,14 @@ export async function seedModeration(services: ServerServices): Promise<void> {
   await seedReportedComment(
     backdateServices(services, 20),
     'riku-spam',
-    'Free points here, message me!',
+    selectSeedText({ en: 'Free points here, message me!', ja: 'ポイント無料配布中！連絡ください' }),
   );
 
   const pastServices = backdateServices(services, 8);
   const target = await seedReportedComment(
     pastServices,
     'riku-advert',
-    'Cheap followers at my shop.',
+    selectSeedText({ en: 'Cheap followers at my shop.', ja: 'フォロワー格安で販売しています。' }),
   );
   const decision = { caseId: getCaseId(target), revision: 1, decision: 'hide' };
   await callAsUser(pastServices, 'naomi', setCaseDecision, decision);
@@ -49,7 +50,10 @@ async function seedAutoHiddenPost(services: ServerServices): Promise<void> {
   await callAsUser(services, 'riku', createPost, {
     id: target.targetId,
     category: 'litter',
-    text: 'Cleaned the whole coast alone, 12 hours.',
+    text: selectSeedText({
+      en: 'Cleaned the whole coast alone, 12 hours.',
+      ja: '海岸ぜんぶを1人で12時間そうじしました。',
+    }),
     photoUrls: [url],
     minutes: 720,
     activityDate: getJstDate(services.getNow()),
@@ -57,9 +61,12 @@ async function seedAutoHiddenPost(services: ServerServices): Promise<void> {
   });
 
   const notesByReporter = {
-    kenji: 'Nobody saw him there.',
+    kenji: selectSeedText({ en: 'Nobody saw him there.', ja: '現地で見かけた人がいません。' }),
     emma: '',
-    hinata: 'This photo is from a travel site.',
+    hinata: selectSeedText({
+      en: 'This photo is from a travel site.',
+      ja: '旅行サイトの写真です。',
+    }),
   };
   for (const [reporterId, note] of Object.entries(notesByReporter)) {
     await callAsUser(services, reporterId, createReport, { ...target, reason: 'fake', note });

@@ -6,7 +6,9 @@ import {
 } from '@/domain/notifications/notification';
 import { getRankForPoints } from '@/domain/points/ranks';
 import { getLikeNotificationId } from '@/functions/src/notifications/notifyLike';
+import { compareDesc } from 'date-fns/compareDesc';
 import { differenceInHours } from 'date-fns/differenceInHours';
+import { max } from 'date-fns/max';
 import type { Activity } from './activity';
 import type { SeedWriter } from './seedWriter';
 
@@ -26,11 +28,13 @@ export function addSeedNotification(
 export function seedNotifications(writer: SeedWriter, activity: Activity, now: Date): void {
   const userId = activity.person.id;
 
-  for (const { id: targetId, createdAt } of activity.posts.slice(0, LIKED_POST_COUNT)) {
+  for (const { id: targetId } of activity.posts.slice(0, LIKED_POST_COUNT)) {
     const id = getLikeNotificationId(targetId);
-    const actorIds = activity.likes
+    const likes = activity.likes
       .filter((like) => like.postId === targetId)
-      .map((like) => like.userId);
+      .sort((first, second) => compareDesc(first.createdAt, second.createdAt));
+    const actorIds = likes.map((like) => like.userId);
+    const createdAt = max(likes.map((like) => like.createdAt));
     addSeedNotification(writer, { id, type: 'like', userId, targetId, actorIds, createdAt }, now);
   }
 

@@ -2,14 +2,27 @@ import { findNearestLandmark } from '@/domain/places/findNearestLandmark';
 import type { Place } from '@/domain/places/place';
 import { PREFECTURES } from '@/domain/places/prefectures';
 import { searchPlaces } from '@/domain/places/searchPlaces';
+import { selectSeedText } from './language';
 import type { Person } from './people';
 
 const PLACES_BY_PERSON: Record<string, [query: string, label?: string][]> = {
-  takeshi: [['富山市', 'Matsukawa'], ['富山駅'], ['岩瀬浜駅', 'Iwase']],
-  mei: [['奈良井駅', '奈良井宿'], ['奈良井駅'], ['塩尻市']],
-  kenji: [['呉市', 'Mitarai'], ['呉駅']],
-  haruka: [['鵠沼海岸駅', 'Kugenuma'], ['藤沢駅'], ['茅ヶ崎市']],
-  shonan: [['片瀬江ノ島駅', '片瀬西浜']],
+  takeshi: [
+    ['富山市', selectSeedText({ en: 'Matsukawa', ja: '松川べり' })],
+    ['富山駅'],
+    ['岩瀬浜駅', selectSeedText({ en: 'Iwase', ja: '岩瀬浜' })],
+  ],
+  mei: [
+    ['奈良井駅', selectSeedText({ en: 'Narai-juku', ja: '奈良井宿' })],
+    ['奈良井駅'],
+    ['塩尻市'],
+  ],
+  kenji: [['呉市', selectSeedText({ en: 'Mitarai', ja: '御手洗' })], ['呉駅']],
+  haruka: [
+    ['鵠沼海岸駅', selectSeedText({ en: 'Kugenuma', ja: '鵠沼海岸' })],
+    ['藤沢駅'],
+    ['茅ヶ崎市'],
+  ],
+  shonan: [['片瀬江ノ島駅', selectSeedText({ en: 'Katase Beach', ja: '片瀬西浜' })]],
 };
 
 /** Returns the places that the person's posts cycle through. The last is no place. */

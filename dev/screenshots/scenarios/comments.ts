@@ -1,3 +1,4 @@
+import { getSeedName } from '../../seed/people';
 import { arrangeThread } from '../arrangeThread';
 import { locateField, locateText } from '../pageActions';
 import { stallReads } from '../readFaults';
@@ -17,7 +18,9 @@ export async function captureCommentThread(context: ScenarioContext): Promise<vo
   await page.getByText('Thank you for doing this.').scrollIntoViewIfNeeded();
   await capture('comments');
 
-  await page.getByRole('button', { name: t('comments.menu', { name: 'Kenji' }) }).click();
+  await page
+    .getByRole('button', { name: t('comments.menu', { name: getSeedName('kenji') }) })
+    .click();
   await capture('comments-menu');
   await page.mouse.click(160, 80);
 
@@ -40,7 +43,9 @@ export async function captureCommentForm(context: ScenarioContext): Promise<void
   await addComment('naomi', 'I walked there today. Spotless!');
   await openApp(`/post/${postId}`, uid);
 
-  await page.getByRole('button', { name: t('comments.replyTo', { name: 'Naomi' }) }).click();
+  await page
+    .getByRole('button', { name: t('comments.replyTo', { name: getSeedName('naomi') }) })
+    .click();
   await field.fill('Thank you so much! '.repeat(17));
   await sendButton.click();
   await capture('comments-too-long');

@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { getSeedName } from '../../seed/people';
 import { FAKE_BILLING_MODE_KEY, type FakeBillingMode } from '../../billing/fakeBillingMode';
 import {
   grantBalance,
@@ -108,7 +109,7 @@ export async function capturePointShop(context: ScenarioContext): Promise<void> 
   await page.mouse.wheel(0, 2_000);
   await capture('shop-purchases');
   await page.getByRole('tab', { name: t('wallet.lists.tipsSent') }).click();
-  await page.getByTestId('wallet-record').getByText('Kenji').waitFor();
+  await page.getByTestId('wallet-record').getByText(getSeedName('kenji')).waitFor();
   await page.context().setOffline(true);
   await capture('shop-tips-sent-offline');
 }
