@@ -1,0 +1,1 @@
+export { PrefectureScreen as default } from '@/features/areas/screens/PrefectureScreen';

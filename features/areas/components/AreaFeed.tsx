@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getPrefectureCode } from '@/domain/areas/areaCode';
+import { getPrefectureName } from '@/domain/places/prefectures';
+import type { Category } from '@/domain/posts/categories';
+import { TipButton } from '@/features/payments/tips/TipButton';
+import { PostFeedList } from '@/features/posts/feed/PostFeedList';
+import { usePostFeed } from '@/features/posts/feed/usePostFeed';
+import { Typography } from '@/shared/components/ui/Typography';
+import { useAreaSummary } from '../hooks/useAreaSummary';
+import { AreaSummaryCard } from './AreaSummaryCard';
+import { FirstDeedInvitation } from './FirstDeedInvitation';
+
+interface AreaFeedProps {
+  areaCode: string;
+  /** The month of the summary. The feed always starts at the newest post. */
+  month: string;
+  category: Category | null;
+  /** The first row of the summary. */
+  controls?: ReactNode;
+  /** Between the summary and the posts. */
+  children?: ReactNode;
+}
+
+/** An area's summary and posts. A town's are followed by the rest of its prefecture's. */
+export function AreaFeed(props: AreaFeedProps): ReactNode {
+  const { areaCode, month, category, controls, children } = props;
+  const feed = usePostFeed({ scope: 'area', areaCode, category });
+  const summary = useAreaSummary(areaCode, month);
+
+  const header = (
+    <>
+      <View className="px-4 py-3">
+        <AreaSummaryCard areaCode={areaCode} month={month} summary={summary}>
+          {controls}
+        </AreaSummaryCard>
+      </View>
+      {children}
+    </>
+  );
+
+  return (
+    <PostFeedList
+      testID="area-list"
+      feed={{
+        ...feed,
+        refreshItems() {
+          feed.refreshItems();
+          summary.refreshSummary();
+        },
+        showNewerPosts() {
+          feed.showNewerPosts();
+          summary.refreshSummary();
+        },
+      }}
+      header={header}
+      emptyView={<FirstDeedInvitation areaCode={areaCode} category={category} />}
+      fallbackDivider={<PrefectureDivider prefectureCode={getPrefectureCode(areaCode)} />}
+      TipButton={TipButton}
+    />
+  );
+}
+
+function PrefectureDivider({ prefectureCode }: { prefectureCode: string }): ReactNode {
+  const { t, i18n } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3 px-4 pb-4 pt-2">
+      <View className="h-px flex-1 bg-border" />
+      <Typography role="heading" variant="label" color="text-muted" className="shrink text-center">
+        {t('areas.divider', { area: getPrefectureName(prefectureCode, i18n.language) })}
+      </Typography>
+      <View className="h-px flex-1 bg-border" />
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FigureRow, FigureRowSkeleton } from '@/shared/components/ui/FigureRow';
+import { Skeleton } from '@/shared/components/ui/Skeleton';
+import { formatNumber } from '@/shared/i18n/format';
+import { formatTotalTime } from '../services/areaFormat';
+import type { AreaFigures } from '../services/areaRepository';
+
+/** `figures` is `undefined` while it loads. */
+export function AreaFigureRow({ figures }: { figures: AreaFigures | undefined }): ReactNode {
+  const { t } = useTranslation();
+  if (!figures) {
+    return (
+      <Skeleton>
+        <FigureRowSkeleton />
+      </Skeleton>
+    );
+  }
+  return (
+    <FigureRow
+      figures={[
+        { label: t('areas.timeGiven'), value: formatTotalTime(figures.minutes) },
+        { label: t('areas.activities'), value: formatNumber(figures.postCount) },
+      ]}
+    />
+  );
+}
