@@ -118,6 +118,11 @@ service cloud.firestore {
       allow list: if canReadPost() && hasLimit(100);
     }
 
+    match /areaTotals/{totalId} {
+      allow get: if isSignedIn();
+      allow list: if isSignedIn() && hasLimit(50);
+    }
+
     match /likes/{likeId} {
       allow list: if isOwner(resource.data.userId) && hasLimit(30);
     }

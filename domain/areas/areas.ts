@@ -1,4 +1,8 @@
-import { findLandmarkRecord, loadPrefectureRecords } from '../places/landmarks';
+import {
+  findLandmarkRecord,
+  loadPrefectureRecords,
+  type LandmarkRecord,
+} from '../places/landmarks';
 import { listLandmarkNames, type Landmark } from '../places/place';
 import { getPrefectureName } from '../places/prefectures';
 import { getPrefectureCode, isPrefectureCode } from './areaCode';
@@ -13,12 +17,25 @@ export function getAreaCode(landmark: Landmark): string {
   return listAreaCodes(landmark).at(-1) ?? landmark.prefectureCode;
 }
 
+/** Returns `areaCode` after the codes of the areas that contain it. */
+export function listEnclosingCodes(areaCode: string): string[] {
+  return findAreaRecord(areaCode)?.areaCodes ?? [getPrefectureCode(areaCode), areaCode];
+}
+
+export function findAreaLandmark(areaCode: string): Landmark | undefined {
+  return findAreaRecord(areaCode)?.landmark;
+}
+
 /** A municipality that the bundled list lacks has the name of its prefecture. */
 export function getAreaName(areaCode: string, language: string): string {
-  const prefectureCode = getPrefectureCode(areaCode);
-  const record = isPrefectureCode(areaCode)
-    ? undefined
-    : loadPrefectureRecords(prefectureCode).find(({ areaCodes }) => areaCodes.at(-1) === areaCode);
-  const [name] = record ? listLandmarkNames(record.landmark, language) : [];
-  return name ?? getPrefectureName(prefectureCode, language);
+  const landmark = isPrefectureCode(areaCode) ? undefined : findAreaLandmark(areaCode);
+  const [name] = landmark ? listLandmarkNames(landmark, language) : [];
+  return name ?? getPrefectureName(getPrefectureCode(areaCode), language);
+}
+
+/** An area's own record precedes those of its stations. */
+function findAreaRecord(areaCode: string): LandmarkRecord | undefined {
+  return loadPrefectureRecords(getPrefectureCode(areaCode)).find(
+    ({ areaCodes }) => areaCodes.at(-1) === areaCode,
+  );
 }

@@ -62,6 +62,12 @@ export const DARK_COLORS: Colors = {
 export const HEADER_GRADIENT = ['#CE1A5E', '#9C1660'] as const;
 export const SUPPORT_GRADIENT = ['#545ED8', '#3841B0'] as const;
 
+/** The map's steps, from no activity to the most. */
+export const MAP_SCALE_COLORS = {
+  light: ['#F1E0E8', '#FBC0D6', '#F78FB5', '#E64C88', '#B80F50'],
+  dark: ['#43313F', '#7A3554', '#B04673', '#E8649A', '#FFA9C8'],
+} as const;
+
 export const RANK_COLORS = {
   S: { gradient: ['#FFD75E', '#E89A0C'], letter: '#4A2C00' },
   A: { gradient: ['#E5397B', '#A9124E'], letter: '#FFFFFF' },

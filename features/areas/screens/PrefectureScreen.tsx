@@ -76,7 +76,11 @@ function MunicipalityList(props: { prefectureCode: string; month: string }): Rea
 
   return (
     <AreaTotalList
-      totals={{ ...totals, refreshItems, retryRequest: total.error ? refreshItems : totals.retryRequest }}
+      totals={{
+        ...totals,
+        refreshItems,
+        retryRequest: total.error ? refreshItems : totals.retryRequest,
+      }}
       header={header}
       emptyView={
         <EmptyView scene="signpost" title={t('areas.noTownsTitle')} message={t('areas.byTownNote')}>

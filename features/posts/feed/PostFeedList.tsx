@@ -25,7 +25,9 @@ interface PostFeedListProps extends Pick<PostActionsProps, 'TipButton'> {
   feed: PostFeed;
   /** Scrolls with the cards. */
   header: ReactNode;
+  /** Also shown above a fallback feed that no post precedes. */
   emptyView: ReactNode;
+  fallbackDivider?: ReactNode;
   testID: string;
 }
 
@@ -34,6 +36,7 @@ export function PostFeedList({
   feed,
   header,
   emptyView,
+  fallbackDivider,
   TipButton,
   testID,
 }: PostFeedListProps): ReactNode {
@@ -49,8 +52,16 @@ export function PostFeedList({
     // The header has a height even when empty, so that it anchors the list at the top.
     if (!post) return <View className="min-h-px">{header}</View>;
     return (
-      <View className="px-4 pb-3">
-        <PostCard post={post} TipButton={TipButton} />
+      <View>
+        {post.id === feed.firstFallbackId && (
+          <>
+            {post === feed.items?.[0] && emptyView}
+            {fallbackDivider}
+          </>
+        )}
+        <View className="px-4 pb-3">
+          <PostCard post={post} TipButton={TipButton} />
+        </View>
       </View>
     );
   }

@@ -1,4 +1,5 @@
 import { documentId, orderBy, query, where, type Query } from 'firebase/firestore';
+import { getPrefectureCode, isPrefectureCode } from '@/domain/areas/areaCode';
 import type { Category } from '@/domain/posts/categories';
 import { POSTS, type Post } from '@/domain/posts/post';
 import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
@@ -6,7 +7,9 @@ import { getCollection } from '@/shared/firebase/firestoreReads';
 
 /** Selects a feed. An author's is ordered by `activityDate`, and every other by `createdAt`. */
 export type FeedDescriptor =
-  { scope: 'japan'; category: Category | null } | { scope: 'author'; authorId: string };
+  | { scope: 'japan'; category: Category | null }
+  | { scope: 'area'; areaCode: string; category: Category | null }
+  | { scope: 'author'; authorId: string };
 
 /** Builds the query for all of a feed's posts, in its order. */
 export function buildPostsQuery(
@@ -24,14 +27,24 @@ export function buildPostsQuery(
     );
   }
   const { category } = descriptor;
-  const matchingPosts = category
-    ? query(visiblePosts, where('category', '==', category))
-    : visiblePosts;
+  const areaPosts =
+    descriptor.scope === 'area'
+      ? query(visiblePosts, where('areaCodes', 'array-contains', descriptor.areaCode))
+      : visiblePosts;
+  const matchingPosts = category ? query(areaPosts, where('category', '==', category)) : areaPosts;
   return query(matchingPosts, orderBy('createdAt', 'desc'), orderBy(documentId(), 'desc'));
 }
 
-/** Tells whether a post that has just been published belongs at the top of the feed. */
-export function acceptsNewPost(descriptor: FeedDescriptor, post: Post): boolean {
-  if (descriptor.scope === 'author' || post.status !== 'visible') return false;
+/** Tells whether the feed's query selects `post`. */
+export function matchesFeed(descriptor: FeedDescriptor, post: Post): boolean {
+  if (post.status !== 'visible') return false;
+  if (descriptor.scope === 'author') return post.authorId === descriptor.authorId;
+  if (descriptor.scope === 'area' && !post.areaCodes.includes(descriptor.areaCode)) return false;
   return descriptor.category === null || descriptor.category === post.category;
+}
+
+/** Returns the feed whose other posts follow the last post of this one: a town's prefecture's. */
+export function getFallbackFeed(descriptor: FeedDescriptor): FeedDescriptor | null {
+  if (descriptor.scope !== 'area' || isPrefectureCode(descriptor.areaCode)) return null;
+  return { ...descriptor, areaCode: getPrefectureCode(descriptor.areaCode) };
 }

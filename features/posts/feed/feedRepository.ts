@@ -1,40 +1,37 @@
 import type { QueryKey } from '@tanstack/react-query';
-import { endBefore, limit, query, startAfter } from 'firebase/firestore';
-import type { z } from 'zod';
-import { postSchema, type Post } from '@/domain/posts/post';
+import { endBefore, limit, query } from 'firebase/firestore';
+import type { Post } from '@/domain/posts/post';
 import { userCache } from '@/features/users/services/userRepository';
 import type { Account } from '@/shared/account/account';
-import {
-  DEFAULT_PAGE_SIZE,
-  fetchPage,
-  type PageCursor,
-  type ResultPage,
-} from '@/shared/firebase/fetchPage';
+import type { ResultPage } from '@/shared/firebase/fetchPage';
 import { watchDocuments } from '@/shared/firebase/firestoreReads';
 import type { LiveQuery } from '@/shared/query/liveQuery';
 import type { PagedData, PagedQuery } from '@/shared/query/usePagedQuery';
 import { likeCache } from '../likes/likeRepository';
 import { postCache } from '../services/postRepository';
-import { acceptsNewPost, buildPostsQuery, type FeedDescriptor } from './feedDescriptor';
-
-const AUTHOR_PAGE_SIZE = 10;
+import {
+  buildPostsQuery,
+  getFallbackFeed,
+  matchesFeed,
+  type FeedDescriptor,
+} from './feedDescriptor';
+import { feedEntrySchema, getSortValues, type FeedEntry } from './feedEntry';
+import { fetchFeedPosts } from './fetchFeedPosts';
 
 export const FEED_ROOT_KEY = ['feed'];
 
-/** A post's position in a feed, which is also a page's cursor. postCache holds its content. */
-export const feedEntrySchema = postSchema.pick({ id: true, activityDate: true, createdAt: true });
-type FeedEntry = z.infer<typeof feedEntrySchema>;
 export type FeedData = PagedData<FeedEntry, FeedEntry>;
 
 export function getFeedKey(descriptor: FeedDescriptor): QueryKey {
   return [...FEED_ROOT_KEY, descriptor];
 }
 
-export function getFirstPageEntries(
-  { queryClient }: Account,
-  descriptor: FeedDescriptor,
-): FeedEntry[] {
-  return queryClient.getQueryData<FeedData>(getFeedKey(descriptor))?.pages[0]?.items ?? [];
+export function getFirstPageEntries(account: Account, descriptor: FeedDescriptor): FeedEntry[] {
+  return getLoadedPages(account, descriptor)[0]?.items ?? [];
+}
+
+function getLoadedPages({ queryClient }: Account, descriptor: FeedDescriptor): FeedData['pages'] {
+  return queryClient.getQueryData<FeedData>(getFeedKey(descriptor))?.pages ?? [];
 }
 
 export function buildFeedQuery(
@@ -53,20 +50,11 @@ async function fetchFeedPage(
   descriptor: FeedDescriptor,
   cursor: FeedEntry | null,
 ): Promise<ResultPage<FeedEntry, FeedEntry>> {
-  const isAuthorFeed = descriptor.scope === 'author';
-  const allPosts = buildPostsQuery(account.firebase, descriptor);
-  const remainder = cursor
-    ? query(allPosts, startAfter(...getSortValues(descriptor, cursor)))
-    : allPosts;
-  const { items: posts, nextCursor } = await fetchPage(
-    remainder,
-    null,
-    isAuthorFeed ? AUTHOR_PAGE_SIZE : DEFAULT_PAGE_SIZE,
-  );
+  const { items: posts, nextCursor } = await fetchFeedPosts(account.firebase, descriptor, cursor);
 
   for (const post of posts) postCache.setValue(account, post.id, post);
   // A profile's rows show neither their author nor a heart.
-  if (!isAuthorFeed) {
+  if (descriptor.scope !== 'author') {
     const authorIds = posts.map((post) => post.authorId);
     const postIds = posts.map((post) => post.id);
     await Promise.all([
@@ -76,10 +64,12 @@ async function fetchFeedPage(
   }
   if (!cursor)
     account.queryClient.setQueryData(buildNewerPostQuery(account, descriptor).queryKey, null);
-  return {
-    items: posts.map((post) => feedEntrySchema.parse(post)),
-    nextCursor: parseCursor(nextCursor),
-  };
+
+  // A post that has moved out of a town since the town's page is also in the fallback feed.
+  const loadedPages = cursor ? getLoadedPages(account, descriptor) : [];
+  const loadedIds = new Set(loadedPages.flatMap((page) => page.items).map(({ id }) => id));
+  const newPosts = posts.filter(({ id }) => !loadedIds.has(id));
+  return { items: newPosts.map((post) => feedEntrySchema.parse(post)), nextCursor };
 }
 
 /** Has the newest post above the loaded feed, or `null`. */
@@ -92,9 +82,10 @@ export function buildNewerPostQuery(
     subscribe({ onValue, onError }) {
       const [firstEntry] = getFirstPageEntries(account, descriptor);
       const allPosts = buildPostsQuery(account.firebase, descriptor);
-      const newerPosts = firstEntry
-        ? query(allPosts, endBefore(...getSortValues(descriptor, firstEntry)))
-        : allPosts;
+      const newerPosts =
+        firstEntry && !firstEntry.isFallback
+          ? query(allPosts, endBefore(...getSortValues(descriptor, firstEntry)))
+          : allPosts;
       return watchDocuments(query(newerPosts, limit(1)), {
         onValue: ([post]) => onValue(post ?? null),
         onError,
@@ -116,9 +107,18 @@ export function prependOwnPost(account: Account, post: Post): void {
     // Only getFeedKey builds these keys.
     const descriptor = queryKey[1] as FeedDescriptor;
     const isNewest = firstPage?.items.every(
-      ({ id, createdAt }) => id !== post.id && createdAt <= post.createdAt,
+      ({ id, createdAt, isFallback }) =>
+        id !== post.id && (isFallback || createdAt <= post.createdAt),
     );
-    if (!firstPage || !isNewest || !acceptsNewPost(descriptor, post)) continue;
+    if (!firstPage || !isNewest || descriptor.scope === 'author') continue;
+
+    if (!matchesFeed(descriptor, post)) {
+      const fallbackFeed = getFallbackFeed(descriptor);
+      // A stale feed restarts when the member next arrives at its top.
+      if (fallbackFeed && matchesFeed(fallbackFeed, post))
+        queryClient.setQueryData(queryKey, data, { updatedAt: 0 });
+      continue;
+    }
 
     const items = [feedEntrySchema.parse(post), ...firstPage.items];
     queryClient.setQueryData(
@@ -127,21 +127,4 @@ export function prependOwnPost(account: Account, post: Post): void {
       { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt },
     );
   }
-}
-
-function getSortValues(
-  { scope }: FeedDescriptor,
-  { activityDate, createdAt, id }: FeedEntry,
-): unknown[] {
-  return scope === 'author' ? [activityDate, createdAt, id] : [createdAt, id];
-}
-
-/** Reads single fields, because the document as a whole may be unreadable. */
-function parseCursor(document: PageCursor): FeedEntry | null {
-  if (!document) return null;
-  const fields = Object.keys(feedEntrySchema.shape).map((field): unknown[] => [
-    field,
-    document.get(field),
-  ]);
-  return feedEntrySchema.parse(Object.fromEntries(fields));
 }

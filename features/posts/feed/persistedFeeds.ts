@@ -8,7 +8,8 @@ import type { PersistedQuery } from '@/shared/query/queryPersistence';
 import { likeCache } from '../likes/likeRepository';
 import { postCache } from '../services/postRepository';
 import type { FeedDescriptor } from './feedDescriptor';
-import { FEED_ROOT_KEY, feedEntrySchema, getFeedKey, getFirstPageEntries } from './feedRepository';
+import { feedEntrySchema } from './feedEntry';
+import { FEED_ROOT_KEY, getFeedKey, getFirstPageEntries } from './feedRepository';
 
 export const JAPAN_FEED: FeedDescriptor = { scope: 'japan', category: null };
 

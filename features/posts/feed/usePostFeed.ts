@@ -10,12 +10,15 @@ import { restartPagedQuery, usePagedQuery } from '@/shared/query/usePagedQuery';
 import { likeCache } from '../likes/likeRepository';
 import { postCache } from '../services/postRepository';
 import type { FeedDescriptor } from './feedDescriptor';
+import type { FeedEntry } from './feedEntry';
 import { buildFeedQuery, getFirstPageEntries } from './feedRepository';
 import { useFeedUpdates } from './useFeedUpdates';
 
 const SCROLLED_OFFSET = 40;
 
 export interface PostFeed extends PagedItems<Post> {
+  /** The first of `items` that comes from the fallback feed. */
+  firstFallbackId: string | undefined;
   hasNewerPost: boolean;
   /** Call it together with a scroll to the top. */
   showNewerPosts: () => void;
@@ -47,8 +50,11 @@ export function usePostFeed(descriptor: FeedDescriptor): PostFeed {
     isScrolled,
   });
 
+  const fallbackIds = new Set(items?.filter(({ isFallback }) => isFallback).map(({ id }) => id));
+
   return {
     ...feed,
+    firstFallbackId: feed.items?.find(({ id }) => fallbackIds.has(id))?.id,
     hasNewerPost,
     showNewerPosts() {
       // A scrolled feed restarts on reaching its top.
@@ -71,7 +77,7 @@ function selectVisiblePosts(results: UseQueryResult<Post | null>[]): Post[] {
 function getPlaceholderEntries(
   account: Account,
   descriptor: FeedDescriptor,
-): { id: string }[] | undefined {
+): FeedEntry[] | undefined {
   if (descriptor.scope === 'author') return undefined;
   const entries = getFirstPageEntries(account, { ...descriptor, category: null }).filter(
     ({ id }) => postCache.getValue(account, id)?.category === descriptor.category,

@@ -48,7 +48,7 @@ export function buildOwnPositionQuery(
   };
 }
 
-function buildScoresQuery({ firebase }: Account, scope: RankingScope): Query<Score> {
+export function buildScoresQuery({ firebase }: Account, scope: RankingScope): Query<Score> {
   return query(
     getCollection(firebase, defineScores(scope.period)),
     ...getRankingFilters(scope).map((filter) => where(...filter)),

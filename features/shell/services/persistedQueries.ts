@@ -1,3 +1,4 @@
+import { PERSISTED_AREA_QUERIES } from '@/features/areas/services/persistedAreas';
 import { PERSISTED_DAILY_POST_COUNT } from '@/features/composer/newPost/dailyPostCount';
 import { PERSISTED_FEED_QUERIES } from '@/features/posts/feed/persistedFeeds';
 import { PERSISTED_BLOCKS } from '@/features/safety/services/blockRepository';
@@ -19,6 +20,7 @@ export const QUERY_PERSISTENCE: PersistenceOptions = {
     PERSISTED_DAILY_POST_COUNT,
     PERSISTED_OWN_STATISTICS,
     PERSISTED_SETTINGS,
+    ...PERSISTED_AREA_QUERIES,
     ...PERSISTED_FEED_QUERIES,
   ],
 };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { LocalTab } from '@/features/areas/components/LocalTab';
 import { NotificationBell } from '@/features/notifications/components/NotificationBell';
 import { CategoryFilter } from '@/features/posts/feed/CategoryFilter';
 import { getTimelineView } from '@/features/posts/feed/timelineView';
@@ -14,13 +15,12 @@ import { TimelineTabBar } from '../components/TimelineTabBar';
 
 export function TimelineScreen(): ReactNode {
   const view = getTimelineView(useAccount());
-  const { tab, category, resetCount } = useStore(view);
+  const { tab, category } = useStore(view);
   return (
     <Page>
       <TimelineHeader />
       <TimelineTabBar selectedTab={tab} onSelect={(selection) => view.setState({ tab: selection })}>
         <CategoryFilter
-          key={resetCount}
           selectedCategory={category}
           onSelect={(selection) => view.setState({ category: selection })}
         />
@@ -28,6 +28,9 @@ export function TimelineScreen(): ReactNode {
       <View className="flex-1">
         <TabPanel isSelected={tab === 'japan'}>
           <TimelineList key={category} category={category} />
+        </TabPanel>
+        <TabPanel isSelected={tab === 'local'}>
+          <LocalTab category={category} />
         </TabPanel>
       </View>
     </Page>

@@ -1,9 +1,11 @@
+import { assignAreas } from '@/domain/areas/assignAreas';
 import { diffCounts } from '@/domain/counts';
 import type { HeroRow } from '@/domain/points/ledger';
 import { POSTS, type Post } from '@/domain/posts/post';
 import { reconcilePostPoints } from '@/domain/posts/reconciliation';
 import type { User } from '@/domain/users/user';
 import type { Transaction } from 'firebase-admin/firestore';
+import { updateAreaTotals } from '../areas/updateAreaTotals';
 import { addHeroRow } from '../ledger/ledger';
 import { getCollection } from '../runtime/database';
 import { saveChanges } from '../runtime/saveChanges';
@@ -19,8 +21,8 @@ export interface PostChange {
 }
 
 /**
- * Writes a post with the ledger rows and statistics that its change implies. Publishing, editing,
- * deleting, hiding and restoring all go through here, so each post's points are right by month.
+ * Writes a post with the ledger rows, statistics and area totals that its change implies. Publishing,
+ * editing, deleting, hiding and restoring all go through here, so each post's points are right by month.
  */
 export function savePost(
   services: ServerServices,
@@ -28,8 +30,12 @@ export function savePost(
   change: PostChange,
 ): void {
   const { author, before, after } = change;
-  const post = { ...reconcilePostPoints(after), revision: after.revision + 1 };
+  const post = {
+    ...assignAreas(reconcilePostPoints(after), author.prefecture),
+    revision: after.revision + 1,
+  };
   saveChanges(transaction, getCollection(services, POSTS).doc(post.id), { before, after: post });
+  updateAreaTotals(services, transaction, { removedPosts: before && [before], addedPosts: [post] });
 
   const reason = getLedgerReason(change);
   for (const [month, amount] of diffCounts(after.creditedPoints, post.creditedPoints)) {

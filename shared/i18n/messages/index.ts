@@ -3,6 +3,7 @@ export { about } from './about';
 export { accountDeletion } from './accountDeletion';
 export { accountStatus } from './accountStatus';
 export { activityReport } from './activityReport';
+export { areas } from './areas';
 export { auth } from './auth';
 export { badges } from './badges';
 export { categories } from './categories';
