@@ -11,6 +11,8 @@ const BIDIRECTIONAL_CHARACTER =
  * honorific. A name that could reorder the text around it is wrapped in U+2068 and U+2069.
  */
 export function formatPersonName(name: string, language: Language): string {
+  // The name is empty while its profile loads.
+  if (name === '') return name;
   const isolatedName = BIDIRECTIONAL_CHARACTER.test(name) ? `\u2068${name}\u2069` : name;
   return language === 'ja' && !HONORIFIC_SUFFIX.test(name) ? `${isolatedName}さん` : isolatedName;
 }

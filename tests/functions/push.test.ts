@@ -62,7 +62,7 @@ function deliverEvent(change) {
 describe('onNotificationWritten', () => {
   test.each([
     ['like', 'en', 'Mei', 'Liked your activity'],
-    ['like', 'ja', 'Mei', 'あなたの活動にいいねしました'],
+    ['like', 'ja', 'Meiさん', 'あなたの活動にいいねしました'],
     ['reply', 'en', 'Mei', 'Replied: “{{name}} <b>”'],
     ['tip', 'en', 'Mei', 'Sent you 1,000 points'],
     ['rank-up', 'ja', 'ランクBになりました', 'いつもありがとうございます。'],

@@ -3,8 +3,10 @@ import { Trans, useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { buildExcerpt } from '@/domain/notifications/excerpt';
 import type { Notification } from '@/domain/notifications/notification';
+import { formatPersonName } from '@/domain/users/personName';
 import { useCachedPost } from '@/features/posts/hooks/useCachedPost';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { getAppLanguage } from '@/shared/i18n/i18n';
 
 // Trans parses and interpolates its `values` again, so users' text enters only as component props.
 
@@ -88,7 +90,7 @@ function LikeMessage({ postId, actorIds }: { postId: string; actorIds: string[] 
 }
 
 function ActorName({ actorId }: { actorId: string }): ReactNode {
-  return <Bold>{useUserSummary(actorId).displayName}</Bold>;
+  return <Bold>{formatPersonName(useUserSummary(actorId).displayName, getAppLanguage())}</Bold>;
 }
 
 function EventTitle({ title }: { title: string }): ReactNode {

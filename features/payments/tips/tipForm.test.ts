@@ -7,6 +7,7 @@ test.each([
   [' ３００ ', 300],
   ['10,000', 10_000],
   ['50ポイント', 50],
+  ['50応援ポイント', 50],
   ['50 pts', 50],
 ])('the tip form reads %j as %i', (text, expected) => {
   expect(amountSchema.parse(text)).toBe(expected);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { tipAmountSchema } from '@/domain/money/tip';
 import { parseIntegerInput } from '@/domain/text/typedInput';
 
-const POINTS_UNIT = /(ポイント|points?|pts?)$/i;
+const POINTS_UNIT = /((応援)?ポイント|points?|pts?)$/i;
 
 export const tipFormSchema = z.object({
   amount: z

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { buildExcerpt } from '@/domain/notifications/excerpt';
 import type { Notification } from '@/domain/notifications/notification';
 import { getNotificationTarget } from '@/domain/notifications/target';
+import { formatPersonName } from '@/domain/users/personName';
 import type { Language } from '@/domain/users/settings';
 import type { PushMessage } from './pushSender';
 import { PUSH_TEXTS } from './pushTexts';
@@ -10,11 +11,11 @@ import { PUSH_TEXTS } from './pushTexts';
 export function buildPushMessage(
   notification: Notification,
   language: Language,
-  actorName = 'Ichizen',
+  actorName?: string,
 ): PushMessage {
   const { id, userId } = notification;
   return {
-    title: actorName,
+    title: actorName === undefined ? 'Ichizen' : formatPersonName(actorName, language),
     ...buildText(notification, language),
     collapseId: hash('sha256', id),
     payload: { ...getNotificationTarget(notification), userId, notificationId: id },

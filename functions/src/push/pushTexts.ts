@@ -32,7 +32,7 @@ export const PUSH_TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
     like: 'あなたの活動にいいねしました',
     comment: (excerpt) => `コメント「${excerpt}」`,
     reply: (excerpt) => `返信「${excerpt}」`,
-    tip: (amount) => `${amount.toLocaleString('ja')}ポイントの応援が届きました`,
+    tip: (amount) => `${amount.toLocaleString('ja')}応援ポイントを贈ってくれました`,
     rankUpTitle: (rank) => `ランク${rank}になりました`,
     rankUpBody: 'いつもありがとうございます。',
     event: {

@@ -27,7 +27,7 @@ export const accountDeletion = defineMessages({
     forfeitedTitle: '失効するもの（払い戻しはできません）',
     heroPoints: 'ポイント・ランク・バッジ',
     supportPoints: '応援ポイント',
-    receivedPoints: '未出金の収益',
+    receivedPoints: '受け取った応援（未出金）',
     keptTitle: '残るもの',
     keptPoints: 'ほかの人に届けたポイント',
     keptRecords: 'ポイントと支払いの記録（匿名化して保管します）',

@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const badges = defineMessages({
   en: {
     title: 'Badges',
-    memberTitle: '{{name}}’s badges',
+    memberTitle: '{{name, person}}’s badges',
     earnedCount: '{{count}} earned',
     summary: '{{earnedCount}} of {{totalCount}} earned',
     earned: 'Earned',
@@ -56,7 +56,7 @@ export const badges = defineMessages({
   },
   ja: {
     title: 'バッジ',
-    memberTitle: '{{name}}のバッジ',
+    memberTitle: '{{name, person}}のバッジ',
     earnedCount: '{{count}}個獲得',
     summary: '{{totalCount}}個中{{earnedCount}}個を獲得',
     earned: '獲得済み',

@@ -54,7 +54,7 @@ export const composer = defineMessages({
     startOverMessage: '入力した内容と写真は削除されます。',
     startOverConfirm: '下書きを破棄',
     editTitle: '活動を編集',
-    pointsLost_other: '−{{count}}ポイント',
+    pointsLost_other: '−{{count}} pt',
     pointsChange: '{{before}}から{{after}}に変更',
     save: '保存する',
     saved: '変更を保存しました',

@@ -122,14 +122,14 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'challenge-invalid': '端末の確認が時間切れになりました。もう一度お試しください。',
     'device-rejected': 'この端末は確認の条件を満たしていません。',
 
-    'insufficient-balance': 'ポイントが足りません。',
-    'self-tip': '自分に応援ポイントは送れません。',
+    'insufficient-balance': '応援ポイントが足りません。',
+    'self-tip': '自分に応援は贈れません。',
     'recipient-unavailable': 'このユーザーは現在、応援を受け取れません。',
     'tip-already-sent':
-      '先ほどの{{amount, number}}ポイントの応援は送信済みです。追加で送る場合のみ、もう一度送信してください。',
+      '先ほどの{{amount, number}}応援ポイントは送信済みです。追加で贈る場合のみ、もう一度送信してください。',
     'receipt-invalid': 'ストアで購入を確認できませんでした。',
     'receipt-account-mismatch': 'この購入は別のアカウントで行われたものです。',
-    'test-purchase-refused': 'このアカウントでは、テスト購入でポイントは追加されません。',
+    'test-purchase-refused': 'このアカウントでは、テスト購入で応援ポイントは追加されません。',
     'reviewer-restricted':
       '審査用アカウントの応援は審査用アカウント同士に限られ、出金はできません。',
     'payout-account-required': '先に受け取り口座の設定を完了してください。',

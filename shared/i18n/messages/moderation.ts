@@ -31,7 +31,7 @@ export const moderation = defineMessages({
       post: 'Hide this post?',
       comment: 'Hide this comment?',
       event: 'Hide this event?',
-      user: 'Hide {{name}}?',
+      user: 'Hide {{name, person}}?',
     },
     hideMessages: {
       post: 'Only its author will see it, and the points that it earned are reversed. You can undo this under Resolved.',
@@ -42,7 +42,7 @@ export const moderation = defineMessages({
       user: 'Their profile, posts and comments are hidden from others, but they can still use the app. You can undo this under Resolved.',
     },
     confirmHide: 'Hide from everyone',
-    suspendTitle: 'Suspend {{name}}?',
+    suspendTitle: 'Suspend {{name, person}}?',
     suspendMessage:
       'All their content is hidden, they can no longer use the app, and their balances are frozen. You can undo this under Resolved.',
     confirmSuspend: 'Suspend user',
@@ -87,7 +87,7 @@ export const moderation = defineMessages({
       post: 'この投稿を非表示にしますか？',
       comment: 'このコメントを非表示にしますか？',
       event: 'このイベントを非表示にしますか？',
-      user: '「{{name}}」を非表示にしますか？',
+      user: '{{name, person}}を非表示にしますか？',
     },
     hideMessages: {
       post: '投稿者以外には表示されなくなり、この投稿で得たポイントは取り消されます。「対応済み」から元に戻せます。',
@@ -97,7 +97,7 @@ export const moderation = defineMessages({
       user: 'プロフィール・投稿・コメントがほかの人に表示されなくなります。アプリは引き続き利用できます。「対応済み」から元に戻せます。',
     },
     confirmHide: '非表示にする',
-    suspendTitle: '「{{name}}」を利用停止にしますか？',
+    suspendTitle: '{{name, person}}を利用停止にしますか？',
     suspendMessage:
       'すべての投稿とコメントが非表示になり、アプリも残高も使えなくなります。「対応済み」から元に戻せます。',
     confirmSuspend: '利用停止にする',

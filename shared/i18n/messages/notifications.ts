@@ -64,11 +64,11 @@ export const notifications = defineMessages({
     emptyTitle: 'お知らせはまだありません',
     emptyMessage: '活動へのいいね、コメント、応援が\nここに届きます。',
 
-    like: '<actor/>からのいいね',
-    likes_other: '<actor/>と<bold>ほか{{count, number}}人</bold>からのいいね',
+    like: '<actor/>がいいねしました',
+    likes_other: '<actor/>と<bold>ほか{{count, number}}人</bold>がいいねしました',
     comment: '<actor/>からのコメント「<excerpt/>」',
     reply: '<actor/>からの返信「<excerpt/>」',
-    tip_other: '<actor/>から<bold>{{count, number}} pt</bold>の応援',
+    tip_other: '<actor/>から<bold>{{count, number}}応援ポイント</bold>が届きました',
     rankUp: '<bold>ランク{{rank}}</bold>になりました。\nいつもありがとう！',
     event: {
       changed: '「<event/>」の日時または場所が変更されました。',

@@ -29,7 +29,7 @@ export const pointHistory = defineMessages({
     emptyMessage: 'Every point from your activities and likes will be listed here.',
   },
   ja: {
-    title: 'ポイント履歴',
+    title: 'ポイントの記録',
     reasons: {
       'post-published': '活動を投稿しました',
       'post-edited': '活動時間を変更しました',

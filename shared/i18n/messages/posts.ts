@@ -61,7 +61,7 @@ export const posts = defineMessages({
     deleteTitle: '活動を削除しますか？',
     deleteMessage: '受け取った応援は残ります。この操作は元に戻せません。',
     deletePointsMessage_other:
-      '獲得した{{count, number}}ポイントは取り消されます。受け取った応援は残ります。この操作は元に戻せません。',
+      '獲得した{{count, number}} ptは取り消されます。受け取った応援は残ります。この操作は元に戻せません。',
     deleteConfirm: '削除する',
     deleted: '活動を削除しました',
   },

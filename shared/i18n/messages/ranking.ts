@@ -53,7 +53,7 @@ export const ranking = defineMessages({
     area: 'エリア',
     nationwide: '全国',
     position_ordinal_other: '{{count, number}}位',
-    points_other: '{{count, number}}ポイント',
+    points_other: '{{count, number}} pt',
     pointUnit_other: 'pt',
     medals: { gold: '金メダル', silver: '銀メダル', bronze: '銅メダル' },
     vacant: 'まだ空席です',

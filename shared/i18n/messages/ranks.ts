@@ -38,7 +38,7 @@ export const ranks = defineMessages({
   },
   ja: {
     label: 'ランク{{rank}}',
-    summary_other: 'ランク{{rank}}、{{count, number}}ポイント',
+    summary_other: 'ランク{{rank}}、{{count, number}} pt',
     titles: {
       S: '伝説のヒーロー',
       A: '頼れるヒーロー',
@@ -64,7 +64,7 @@ export const ranks = defineMessages({
       post: { title: '活動1件につき', description: '1日{{postLimit}}件までが対象です' },
       duration: {
         title: '活動{{minutes}}分ごとに',
-        description: '1件につき最大{{maxPoints}}ポイント',
+        description: '1件につき最大{{maxPoints}} pt',
       },
       like: { title: 'いいね1件につき', description: '1日の上限はありません' },
     },

@@ -4,7 +4,7 @@ export const safety = defineMessages({
   en: {
     block: 'Block',
     blockAction: 'Block this user',
-    blockTitle: 'Block {{name}}?',
+    blockTitle: 'Block {{name, person}}?',
     blockMessage:
       'You will not see each other’s posts or comments, and cannot like, comment on or tip each other. They are not notified.',
     blocked: 'Blocked. You can undo this in Settings.',
@@ -15,7 +15,7 @@ export const safety = defineMessages({
     blockedUsers: 'Blocked users',
     noBlocksTitle: 'You have not blocked anyone',
     noBlocksMessage: 'To block someone, open the menu on their post, comment or profile.',
-    blockedProfileTitle: 'You have blocked {{name}}',
+    blockedProfileTitle: 'You have blocked {{name, person}}',
     blockedProfileMessage: 'You cannot see this person’s activities or interact with them.',
 
     report: {
@@ -40,9 +40,9 @@ export const safety = defineMessages({
   ja: {
     block: 'ブロックする',
     blockAction: 'このユーザーをブロック',
-    blockTitle: '「{{name}}」をブロックしますか？',
+    blockTitle: '{{name, person}}をブロックしますか？',
     blockMessage:
-      'お互いの投稿とコメントが表示されなくなり、いいね・コメント・応援も送れなくなります。相手には通知されません。',
+      'お互いの投稿とコメントが表示されなくなり、いいね・コメント・応援もできなくなります。相手には通知されません。',
     blocked: 'ブロックしました。\n設定から解除できます。',
     unblock: '解除する',
     unblockAction: 'ブロックを解除',
@@ -51,7 +51,7 @@ export const safety = defineMessages({
     blockedUsers: 'ブロック中のユーザー',
     noBlocksTitle: 'ブロック中の人はいません',
     noBlocksMessage: '投稿・コメント・プロフィールのメニューからブロックできます。',
-    blockedProfileTitle: '「{{name}}」をブロック中です',
+    blockedProfileTitle: '{{name, person}}をブロック中です',
     blockedProfileMessage: 'このユーザーの活動は表示されず、やりとりもできません。',
 
     report: {

@@ -28,7 +28,7 @@ export const settings = defineMessages({
     verified: 'メールアドレス認証済み',
     protectPoints_other: '{{count, number}} ptを守りましょう',
     protectAccount: 'アカウントを守りましょう',
-    linkBenefit: '機種変更も安心。応援もできます',
+    linkBenefit: '機種変更も安心。応援も贈れます',
     pushTitle: 'プッシュ通知',
     pushOffline: '通知の変更には接続が必要です。',
     pushLikes: 'いいね',

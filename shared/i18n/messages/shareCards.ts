@@ -18,6 +18,6 @@ export const shareCards = defineMessages({
     share: 'シェアする',
     shareImage: '画像をシェア',
     shareFailed: '画像を作成できませんでした。もう一度お試しください。',
-    totalPoints_other: '{{count, number}}ポイント',
+    totalPoints_other: '{{count, number}} pt',
   },
 });

@@ -23,7 +23,7 @@ export const shell = defineMessages({
     tabs: {
       index: 'タイムライン',
       ranking: 'ランキング',
-      history: '履歴',
+      history: '記録',
       profile: 'プロフィール',
     },
     newPost: '活動を投稿',

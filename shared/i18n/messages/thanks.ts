@@ -21,7 +21,7 @@ export const thanks = defineMessages({
   },
   ja: {
     title: 'はなまるです！',
-    capped: 'ptがつくのは1日{{limit}}件までのため、今回は0 ptです。',
+    capped: 'ポイントがつくのは1日{{limit}}件までのため、今回は0 ptです。',
     private: '記録に残しました。あなたにだけ表示されます。',
     categories: {
       litter: 'まちをきれいにしてくれて、ありがとう。',

@@ -13,7 +13,7 @@ export const units = defineMessages({
     hoursAgo: '{{count}} h ago',
   },
   ja: {
-    pointsEarned_other: '+{{count, number}}ポイント',
+    pointsEarned_other: '+{{count, number}} pt',
     pointsEarnedShort: '+{{count, number}} pt',
     minutes: '{{count, number}}分',
     hours: '{{hours, number}}時間',

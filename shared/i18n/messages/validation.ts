@@ -52,9 +52,9 @@ export const validation = defineMessages({
     reportReasonRequired: '理由を選んでください。',
     reportNoteTooLong: '300文字以内で入力してください。',
 
-    tipAmountRequired: 'ポイント数を選ぶか、入力してください。',
-    tipAmountNotInteger: '「300」のように、ポイント数を整数で入力してください。',
-    tipAmountOutOfRange: '1〜10,000ポイントの範囲で入力してください。',
+    tipAmountRequired: '贈る応援ポイントを選ぶか、入力してください。',
+    tipAmountNotInteger: '「300」のように、整数で入力してください。',
+    tipAmountOutOfRange: '1〜10,000の範囲で入力してください。',
 
     categoryRequired: 'カテゴリーを選んでください。',
     postTextRequired: '活動の内容を入力してください。',
