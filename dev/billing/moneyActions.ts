@@ -73,6 +73,7 @@ export async function enablePayoutAccount(
     providerAccountId,
     status: 'enabled',
     isVerifying: false,
+    isRejected: false,
     wasEnabled: true,
     checkedAt: services.getNow(),
   });

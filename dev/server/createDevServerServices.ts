@@ -33,6 +33,7 @@ export function createDevServerServices({ projectId, ports }: Endpoints): Server
     getNow: () => new Date(),
     getOperatorEmail: () => 'support@example.com',
     getOperatorName: () => 'Ichizen',
+    getPayoutDelayDays: () => 0,
     getWebOrigin: () => getFunctionUrl({ projectId, ports }, WEB_FUNCTION_NAME),
     mailer: createSmtpMailer(() => ({
       fromAddress: 'no-reply@example.com',

@@ -20,12 +20,15 @@ const payoutSchema = z.object({
   points: z.int(),
   yenAmount: z.int(),
   status: z.enum(['requested', 'processing', 'paid', 'failed']),
+  /** The operator made it fail. */
+  isCancelled: z.boolean().default(false),
   /** The id of Stripe's transfer. */
   providerRef: z.string().nullable(),
   createdAt: instantSchema,
 
+  paidAt: instantSchema.nullable().default(null),
   attemptCount: z.int(),
-  /** The earliest start of the next attempt. `null` once the payout is paid or failed. */
+  /** The earliest start of the next attempt. `null` while it awaits a review, and at the end. */
   nextAttemptAt: instantSchema.nullable(),
   /** Part of Stripe's idempotency key. Stripe replays a rejection for as long as the key is the same. */
   keyIndex: z.int(),
@@ -48,7 +51,9 @@ export function buildNewPayout(
   return {
     yenAmount: calculatePayoutYen(fields.points),
     status: 'requested',
+    isCancelled: false,
     providerRef: null,
+    paidAt: null,
     attemptCount: 0,
     nextAttemptAt: fields.createdAt,
     keyIndex: 0,
@@ -62,4 +67,11 @@ export const requestPayoutContract = {
   // `points` is the balance that the hero confirmed, so a tip that arrives meanwhile stays.
   input: z.object({ id: idSchema, points: z.int().min(MIN_PAYOUT_POINTS) }),
   output: payoutSchema.pick({ status: true, yenAmount: true }),
+};
+
+export const getTransferDateContract = {
+  name: 'getTransferDate',
+  input: z.null(),
+  // The JST date on which the waiting period of a payout requested now ends.
+  output: z.object({ transferDate: z.iso.date() }),
 };

@@ -7,6 +7,8 @@ const payoutAccountSchema = z.object({
   status: z.enum(['pending', 'enabled', 'restricted']),
   /** Stripe has the hero's details and is checking them. */
   isVerifying: z.boolean(),
+  /** Stripe has closed or declined a `restricted` account, which no further details can change. */
+  isRejected: z.boolean().default(false),
   /** Missing details mean `pending` until the account is first enabled, and `restricted` after. */
   wasEnabled: z.boolean(),
   checkedAt: instantSchema,

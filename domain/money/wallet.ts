@@ -10,6 +10,8 @@ const walletSchema = z.object({
   receivedBalance: z.int().default(0),
   /** Set, and never cleared, once points from a store's free test purchase reach the wallet. */
   hasTestPoints: z.boolean().default(false),
+  /** Refunded purchases whose points may have reached this wallet. They hold its payouts for review. */
+  refundedPurchaseIds: z.array(z.string()).default([]),
 });
 export type Wallet = z.infer<typeof walletSchema>;
 

@@ -33,6 +33,7 @@ import { createReport } from './moderation/createReport';
 import { onModerationCaseWritten } from './moderation/onModerationCaseWritten';
 import { setCaseDecision } from './moderation/setCaseDecision';
 import { createPayoutAccountLink } from './payouts/createPayoutAccountLink';
+import { getTransferDate } from './payouts/getTransferDate';
 import { onPayoutWritten } from './payouts/onPayoutWritten';
 import { receiveStripeEvent } from './payouts/receiveStripeEvent';
 import { refreshPayoutAccount } from './payouts/refreshPayoutAccount';
@@ -85,6 +86,7 @@ export const FUNCTION_DEFINITIONS: (CallableDefinition<unknown> | FunctionDefini
   finishEvent,
   getHiddenPhoto,
   getOwnPosition,
+  getTransferDate,
   issueChallenge,
   logErrorReport,
   onDeletionJobWritten,

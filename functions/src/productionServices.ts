@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createAttestationGateway } from './attestation/attestationGateway';
 import { readOperatorEmail, readOperatorName } from './legal/operatorConfiguration';
 import { createSmtpMailer, readSmtpConfiguration } from './mail/smtpMailer';
+import { readPayoutDelayDays } from './payouts/payoutDelay';
 import { readStripeConfiguration } from './payouts/provider/stripeConfiguration';
 import { createStripeProvider } from './payouts/provider/stripeProvider';
 import { createProductionStores } from './purchases/stores/productionStores';
@@ -24,6 +25,7 @@ export function createProductionServices(app: App): ServerServices {
     getNow: () => new Date(),
     getOperatorEmail: readOperatorEmail,
     getOperatorName: readOperatorName,
+    getPayoutDelayDays: readPayoutDelayDays,
     getWebOrigin: readWebOrigin,
     mailer: createSmtpMailer(readSmtpConfiguration),
     payoutProvider: createStripeProvider(readStripeConfiguration),

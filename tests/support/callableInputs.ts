@@ -48,6 +48,7 @@ export const CALL_ARRANGERS = {
     variant: 'card',
   })),
   getOwnPosition: arrangeMemberCall(() => ({ period: '2027-01', prefecture: '13' })),
+  getTransferDate: arrangeHeroCall(() => null),
   logErrorReport: arrangeCall(createCaller, () => ({
     source: 'render',
     name: 'TypeError',

@@ -2,40 +2,42 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Payout } from '@/domain/money/payout';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
-import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { FeeBreakdown } from './FeeBreakdown';
+import { TransferDateNotice } from './TransferDateNotice';
 import { useRequestPayout } from './useRequestPayout';
+import { useTransferDate } from './useTransferDate';
 
-/** "Request cash-out", with the sheet that shows the fee and asks for confirmation. */
+interface CashOutButtonProps {
+  balance: number;
+  latestPayout: Payout | null;
+  isUnderReview: boolean;
+  isDisabled: boolean;
+}
+
+/** "Request cash-out", with the sheet that shows the fee and the date, and asks for confirmation. */
 export function CashOutButton({
   balance,
+  latestPayout,
+  isUnderReview,
   isDisabled,
-}: {
-  balance: number;
-  isDisabled: boolean;
-}): ReactNode {
+}: CashOutButtonProps): ReactNode {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   // Fixed when the sheet opens: a retry reuses the id, and a new tip does not change the points.
   const [request, setRequest] = useState({ id: '', points: 0 });
 
-  const { mutate, reset, error, isPending } = useRequestPayout(request, {
-    onSuccess: ({ yenAmount }) => {
-      closeSheet();
-      showToast(t('earnings.payoutTitles.requested', { yen: yenAmount }));
-    },
-    onError: (requestError) => {
-      if (!isConfirming) showErrorToast(requestError);
-    },
-  });
+  const { mutate, reset, error, isPending } = useRequestPayout(request, latestPayout);
+  const transferDate = useTransferDate(!isDisabled);
 
   function openSheet(): void {
     reset();
+    if (transferDate.isError) void transferDate.refetch();
     setRequest({ id: randomUUID(), points: balance });
     setIsConfirming(true);
   }
@@ -55,16 +57,23 @@ export function CashOutButton({
       <Sheet
         isVisible={isConfirming}
         title={t('earnings.confirmTitle', { count: request.points })}
+        isBusy={isPending}
         onClose={closeSheet}
       >
         <View className="rounded-card bg-canvas p-4">
           <FeeBreakdown points={request.points} />
         </View>
+        <TransferDateNotice transferDate={transferDate} isUnderReview={isUnderReview} />
         <PhraseText variant="caption" color="text-muted" className="text-center">
           {t('earnings.confirmNotice')}
         </PhraseText>
         <InlineError message={error && translateError(error)} />
-        <Button label={t('earnings.confirm')} isBusy={isPending} onPress={mutate} />
+        <Button
+          label={t('earnings.confirm')}
+          isBusy={isPending}
+          isDisabled={!transferDate.data}
+          onPress={() => mutate(undefined, { onSuccess: closeSheet })}
+        />
         <Button
           label={t('ui.cancel')}
           variant="neutral"

@@ -51,11 +51,12 @@ function UnverifiedEarnings({ wallet }: { wallet: LiveResult<Wallet> }): ReactNo
 
 function VerifiedEarnings({ wallet }: { wallet: LiveResult<Wallet> }): ReactNode {
   const { t } = useTranslation();
-  const payoutAccount = usePayoutAccount();
   const latestPayout = useLiveQuery(buildLatestPayoutQuery(useAccount()));
   const balance = wallet.data?.receivedBalance;
   const payout = latestPayout.data;
 
+  const payoutAccount = usePayoutAccount(payout?.status === 'failed' ? payout.id : null);
+  const isUnderReview = Boolean(wallet.data?.refundedPurchaseIds.length);
   const isLoaded = balance !== undefined && payout !== undefined;
   const canCashOut =
     isLoaded &&
@@ -69,9 +70,14 @@ function VerifiedEarnings({ wallet }: { wallet: LiveResult<Wallet> }): ReactNode
         subscriptions={[wallet, payoutAccount, latestPayout]}
         offlineMessage={t('earnings.offline')}
       />
-      {payout && <PayoutBanner payout={payout} />}
+      {payout && <PayoutBanner payout={payout} isUnderReview={isUnderReview} />}
       <ReceivedBalanceCard wallet={wallet}>
-        <CashOutButton balance={balance ?? 0} isDisabled={!canCashOut} />
+        <CashOutButton
+          balance={balance ?? 0}
+          latestPayout={payout ?? null}
+          isUnderReview={isUnderReview}
+          isDisabled={!canCashOut}
+        />
       </ReceivedBalanceCard>
       {payoutAccount.data !== undefined && <PayoutAccountCard payoutAccount={payoutAccount.data} />}
     </WalletRecordList>

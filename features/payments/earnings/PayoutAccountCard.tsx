@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PayoutAccount } from '@/domain/money/payoutAccount';
+import { ContactRow } from '@/features/about/components/ContactRow';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
 import { IconTile } from '@/shared/components/ui/IconTile';
@@ -17,6 +18,7 @@ const STATE_STYLES = {
   verifying: { tone: 'points', icon: 'time' },
   enabled: { tone: 'success', icon: 'checkmark-circle' },
   restricted: { tone: 'danger', icon: 'alert-circle' },
+  rejected: { tone: 'danger', icon: 'close-circle' },
 } as const;
 
 export function PayoutAccountCard({
@@ -25,13 +27,14 @@ export function PayoutAccountCard({
   payoutAccount: PayoutAccount | null;
 }): ReactNode {
   const { t } = useTranslation();
-  const state = payoutAccount?.isVerifying ? 'verifying' : (payoutAccount?.status ?? 'missing');
+  const state = getAccountState(payoutAccount);
   const stateLabel = t(`earnings.accountStates.${state}`);
 
   return (
     <Card>
       <Touchable
         aria-label={`${t('earnings.account')}, ${stateLabel}`}
+        disabled={state === 'rejected'}
         onPress={openPayoutAccount}
         className="flex-row items-center gap-3 px-3.5 py-3"
       >
@@ -51,16 +54,29 @@ export function PayoutAccountCard({
           <PhraseText variant="caption" color="text-muted">
             {t(`earnings.accountMessages.${state}`)}
           </PhraseText>
-          <Button
-            label={t(`earnings.accountActions.${state}`)}
-            variant="soft"
-            isCompact
-            onPress={openPayoutAccount}
-          />
+          {state !== 'rejected' && (
+            <Button
+              label={t(`earnings.accountActions.${state}`)}
+              variant="soft"
+              isCompact
+              onPress={openPayoutAccount}
+            />
+          )}
+        </View>
+      )}
+      {state === 'rejected' && (
+        <View className="border-t border-border">
+          <ContactRow />
         </View>
       )}
     </Card>
   );
+}
+
+function getAccountState(payoutAccount: PayoutAccount | null): keyof typeof STATE_STYLES {
+  if (!payoutAccount) return 'missing';
+  if (payoutAccount.isRejected) return 'rejected';
+  return payoutAccount.isVerifying ? 'verifying' : payoutAccount.status;
 }
 
 function openPayoutAccount(): void {

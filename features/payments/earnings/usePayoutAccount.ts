@@ -6,17 +6,19 @@ import { callFunction } from '@/shared/firebase/callFunction';
 import { useLiveQuery, type LiveResult } from '@/shared/query/useLiveQuery';
 import { buildPayoutAccountQuery } from '../wallet/walletRepository';
 
-/** Subscribes to the payout account. Until it is enabled, each return to the screen has Stripe rechecked. */
-export function usePayoutAccount(): LiveResult<PayoutAccount | null> {
+/**
+ * Subscribes to the payout account. A webhook can be late, so each return to the screen and each
+ * `failedPayoutId` has Stripe rechecked.
+ */
+export function usePayoutAccount(failedPayoutId: string | null): LiveResult<PayoutAccount | null> {
   const account = useAccount();
   const isFocused = useIsFocused();
   const payoutAccount = useLiveQuery(buildPayoutAccountQuery(account));
-  const status = payoutAccount.data?.status;
 
   useQuery({
-    queryKey: ['payoutAccountRefresh'],
+    queryKey: ['payoutAccountRefresh', failedPayoutId],
     queryFn: () => callFunction(account.firebase, refreshPayoutAccountContract, null),
-    enabled: isFocused && (status === 'pending' || status === 'restricted'),
+    enabled: isFocused && Boolean(payoutAccount.data),
     staleTime: 0,
   });
 

@@ -4,6 +4,7 @@ import { PURCHASES } from '@/domain/money/purchase';
 import { TIPS } from '@/domain/money/tip';
 import { LEDGER } from '@/domain/points/ledger';
 import { REPORTS } from '@/domain/safety/report';
+import { saveDeletedBuyer } from '../purchases/deletedBuyers';
 import { processInBatches } from '../runtime/processInBatches';
 import type { ServerServices } from '../runtime/services';
 
@@ -19,6 +20,7 @@ const RETAINED_RECORDS = [
 ];
 
 export async function anonymizeRecords(services: ServerServices, userId: string): Promise<void> {
+  await saveDeletedBuyer(services, userId);
   for (const { path, userField, clearedFields } of RETAINED_RECORDS) {
     const query = services.firestore.collection(path).where(userField, '==', userId);
     await processInBatches(services, query, (transaction, records) => {

@@ -4,6 +4,7 @@ import { runMigrations } from '../migrations/runMigrations';
 import type { ServerServices } from '../runtime/services';
 import { fetchBlockedTerms } from '../safety/assertNoBlockedTerm';
 import { findUser } from './findUser';
+import { cancelPayout, listPayouts, releasePayout } from './payoutCommands';
 import { setMinimumVersion } from './setMinimumVersion';
 import { setRole } from './setRole';
 import { updateBlockedTerms } from './updateBlockedTerms';
@@ -14,6 +15,9 @@ Commands:
   grant-moderator <uid or e-mail address>
   revoke-moderator <uid or e-mail address>
   delete-account <uid or e-mail address>
+  list-payouts
+  release-payout <payout id>
+  cancel-payout <payout id>
   migrate
   set-minimum-version <ios or android> <version> <store URL>
   list-terms
@@ -32,6 +36,12 @@ export async function runOperatorCommand(
       return changeRole(services, operands, 'member');
     case 'delete-account':
       return requestDeletion(services, operands);
+    case 'list-payouts':
+      return listPayouts(services);
+    case 'release-payout':
+      return releasePayout(services, operands);
+    case 'cancel-payout':
+      return cancelPayout(services, operands);
     case 'migrate':
       return runMigrations(services);
     case 'set-minimum-version':

@@ -33,6 +33,7 @@ async function createPayoutAccount(
     providerAccountId: await services.payoutProvider.createAccount({ userId, email }),
     status: 'pending',
     isVerifying: false,
+    isRejected: false,
     wasEnabled: false,
     checkedAt: services.getNow(),
   };

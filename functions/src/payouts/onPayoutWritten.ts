@@ -3,7 +3,7 @@ import { defineTrigger } from '../runtime/trigger';
 import { processPayout } from './processPayout';
 import { STRIPE_SECRETS } from './provider/stripeConfiguration';
 
-/** Makes a new payout's first attempt. retryPayouts makes the later ones. */
+/** Makes the first attempt at a payout without a waiting period. retryPayouts makes all others. */
 export const onPayoutWritten = defineTrigger({
   name: 'onPayoutWritten',
   collection: PAYOUTS,

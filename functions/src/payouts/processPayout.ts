@@ -1,13 +1,15 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import { ApiError } from '@/domain/api/errors';
 import { PAYOUTS, type Payout } from '@/domain/money/payout';
 import { PAYOUT_ACCOUNTS } from '@/domain/money/payoutAccount';
+import { WALLETS } from '@/domain/money/wallet';
 import { USERS } from '@/domain/users/user';
 import * as logger from 'firebase-functions/logger';
 import { addPayoutRow } from '../ledger/supportRows';
-import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
+import { fetchDocument, getCollection, readDocument, runTransaction } from '../runtime/database';
 import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
-import { finishAttempt, isAttemptDue, startAttempt } from './payoutTransitions';
+import { finishAttempt, holdPayout, isAttemptDue, startAttempt } from './payoutTransitions';
 import type { TransferResult } from './provider/payoutProvider';
 
 /** Makes one attempt at a payout's transfer, if one is due. It is safe to call at any time. */
@@ -18,6 +20,13 @@ export async function processPayout(services: ServerServices, payoutId: string):
   const payout = await runTransaction(services, async (transaction) => {
     const storedPayout = (await transaction.get(reference)).data();
     if (!storedPayout || !isAttemptDue(storedPayout, startedAt)) return null;
+    if (await isUnderReview(services, transaction, storedPayout)) {
+      saveChanges(transaction, reference, {
+        before: storedPayout,
+        after: holdPayout(storedPayout, startedAt),
+      });
+      return null;
+    }
     const startedPayout = startAttempt(storedPayout, startedAt);
     saveChanges(transaction, reference, { before: storedPayout, after: startedPayout });
     return startedPayout;
@@ -41,6 +50,16 @@ export async function processPayout(services: ServerServices, payoutId: string):
     saveChanges(transaction, reference, { before: storedPayout, after: finishedPayout });
     if (finishedPayout.status === 'failed') addPayoutRow(services, transaction, payout, 'reversal');
   });
+}
+
+async function isUnderReview(
+  services: ServerServices,
+  transaction: Transaction,
+  { userId }: Payout,
+): Promise<boolean> {
+  const wallet =
+    userId === null ? undefined : await readDocument(services, transaction, WALLETS, userId);
+  return wallet !== undefined && wallet.refundedPurchaseIds.length > 0;
 }
 
 async function attemptTransfer(services: ServerServices, payout: Payout): Promise<TransferResult> {

@@ -9,8 +9,9 @@ import { defineCallable } from '../runtime/callable';
 import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 import { assertNoPendingPayout } from './assertNoPendingPayout';
+import { calculateTransferAt } from './payoutDelay';
 
-/** Debits the points and stores the payout as `requested`. onPayoutWritten then calls Stripe. */
+/** Debits the points and stores the payout as `requested`. Its transfer follows the waiting period. */
 export const requestPayout = defineCallable({
   contract: requestPayoutContract,
   checkAccess: requireVerifiedUser,
@@ -41,7 +42,10 @@ function createPayout(
     await assertPayable(services, wallet, points);
 
     const payout = buildNewPayout({ id, userId, points, createdAt: services.getNow() });
-    transaction.create(reference, payout);
+    transaction.create(reference, {
+      ...payout,
+      nextAttemptAt: calculateTransferAt(services, payout.createdAt),
+    });
     addPayoutRow(services, transaction, payout, 'cashout');
     return payout;
   });

@@ -20,6 +20,7 @@ export async function syncPayoutAccount(
       ...account,
       status: getAccountStatus(state, account.wasEnabled),
       isVerifying: state === 'verifying',
+      isRejected: state === 'rejected',
       wasEnabled: account.wasEnabled || state === 'active',
       checkedAt,
     };

@@ -28,6 +28,7 @@ export async function redeemReceipt(
   services: ServerServices,
   userId: string,
   { store, receipt }: ReceiptInput,
+  onReplay?: () => void,
 ): Promise<PurchaseOutcome> {
   const { stores } = services;
   const payment = { ...(await stores[store].verifyReceipt(receipt)), store, userId };
@@ -39,7 +40,7 @@ export async function redeemReceipt(
   }
 
   if (payment.refund) await recordRefund(services, store, payment.refund);
-  const purchase = await savePurchase(services, payment);
+  const purchase = await savePurchase(services, payment, onReplay);
   if (!purchase) return { status: 'cancelled', creditedPoints: 0 };
 
   if (store === 'googlePlay' && payment.state === 'paid') {
@@ -58,6 +59,7 @@ export async function redeemReceipt(
 function savePurchase(
   services: ServerServices,
   payment: VerifiedPayment,
+  onReplay?: () => void,
 ): Promise<Purchase | null> {
   const newPurchase = buildPurchase(payment, services.getNow());
   const reference = getCollection(services, PURCHASES).doc(newPurchase.id);
@@ -65,7 +67,10 @@ function savePurchase(
 
   return runTransaction(services, async (transaction) => {
     const existingPurchase = (await transaction.get(reference)).data();
-    if (existingPurchase && existingPurchase.status !== 'pending') return existingPurchase;
+    if (existingPurchase && existingPurchase.status !== 'pending') {
+      onReplay?.();
+      return existingPurchase;
+    }
     if (payment.state === 'cancelled') {
       transaction.delete(reference);
       return null;

@@ -2,6 +2,7 @@ import { instantSchema } from '@/domain/documents';
 import { PURCHASES, type Purchase, type Store } from '@/domain/money/purchase';
 import { z } from 'zod';
 import { addRefundRow } from '../ledger/supportRows';
+import { holdAffectedPayouts } from '../payouts/refundReview';
 import { getCollection, runTransaction, type Writer } from '../runtime/database';
 import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
@@ -33,6 +34,9 @@ export function recordRefund(
     if (latestRefund && latestRefund.decidedAt >= refund.decidedAt) return;
 
     const purchase = (await transaction.get(purchaseReference)).data();
+    if (purchase) {
+      await holdAffectedPayouts(services, transaction, purchase, calculateDebit(purchase, refund));
+    }
     saveChanges(transaction, refundReference, { before: latestRefund, after: refund });
     if (purchase) {
       const after = applyRefund(services, transaction, purchase, refund);
@@ -46,12 +50,20 @@ export function applyRefund(
   services: ServerServices,
   writer: Writer,
   purchase: Purchase,
-  { fraction, decidedAt }: Refund,
+  refund: Refund,
 ): Purchase {
-  const refundedPoints = Math.round((purchase.basePoints + purchase.bonusPoints) * fraction);
-  const amount = purchase.refundedPoints - refundedPoints;
-  if (purchase.status === 'pending' || amount === 0) return purchase;
+  const debitedPoints = calculateDebit(purchase, refund);
+  if (debitedPoints === 0) return purchase;
 
-  addRefundRow(services, writer, purchase, { amount, decidedAt });
+  addRefundRow(services, writer, purchase, { amount: -debitedPoints, decidedAt: refund.decidedAt });
+  const refundedPoints = purchase.refundedPoints + debitedPoints;
   return { ...purchase, refundedPoints, status: refundedPoints > 0 ? 'refunded' : 'credited' };
+}
+
+/** Returns the points that a refund takes back. It is negative when the store reverses one. */
+function calculateDebit(purchase: Purchase, { fraction }: Refund): number {
+  const { status, basePoints, bonusPoints, refundedPoints } = purchase;
+  return status === 'pending'
+    ? 0
+    : Math.round((basePoints + bonusPoints) * fraction) - refundedPoints;
 }

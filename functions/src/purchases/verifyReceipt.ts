@@ -7,5 +7,6 @@ export const verifyReceipt = defineCallable({
   contract: verifyReceiptContract,
   checkAccess: requireVerifiedUser,
   dailyLimit: 500,
-  handle: ({ services, caller, input }) => redeemReceipt(services, caller.id, input),
+  handle: ({ services, caller, input, markAsRetry }) =>
+    redeemReceipt(services, caller.id, input, markAsRetry),
 });

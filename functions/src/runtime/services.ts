@@ -17,6 +17,7 @@ export interface ServerServices {
   getNow: () => Date;
   getOperatorEmail: () => string;
   getOperatorName: () => string;
+  getPayoutDelayDays: () => number;
   /** The start of every shared link, without a trailing slash. */
   getWebOrigin: () => string;
   mailer: Mailer;

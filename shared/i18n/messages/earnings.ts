@@ -16,14 +16,23 @@ export const earnings = defineMessages({
     request: 'Request cash-out',
     confirmTitle: 'Cash out {{count, number}} points?',
     confirmNotice: 'Stripe pays it into your bank account on your payout schedule.',
+    transferDate: 'The transfer is made on {{date}}.',
+    transferAfterReview:
+      'A supporter’s purchase was refunded, so we review this first. The transfer is made on {{date}} at the earliest.',
     confirm: 'Confirm cash-out',
+    requestArrived: 'Your cash-out request arrived. Earnings shows its status.',
     offline: 'Reconnect to cash out.',
     payoutTitles: {
       requested: 'Cash-out of ¥{{yen, number}} requested',
       processing: 'Sending ¥{{yen, number}}',
       paid: '¥{{yen, number}} sent',
       failed: 'Cash-out of ¥{{yen, number}} failed',
+      cancelled: 'Cash-out of ¥{{yen, number}} cancelled',
     },
+    payoutScheduled: 'The transfer is made on {{date}}. You can request another after that.',
+    payoutUnderReview:
+      'A supporter’s purchase was refunded, so we are reviewing this cash-out. You do not need to do anything.',
+    payoutCancelled: 'We cancelled it and returned your points. Contact us if you have questions.',
     payoutPending: 'You can request another once it has finished.',
     payoutDelayed: 'The transfer is delayed. We retry automatically, and your money is safe.',
     payoutFailed: 'Your points were returned. Check your payout account and try again.',
@@ -35,6 +44,7 @@ export const earnings = defineMessages({
       verifying: 'In review',
       enabled: 'Enabled',
       restricted: 'Restricted',
+      rejected: 'Declined',
     },
     accountMessages: {
       missing:
@@ -42,6 +52,8 @@ export const earnings = defineMessages({
       pending: 'Stripe needs a few more details before you can cash out.',
       verifying: 'Stripe is checking your details. You can cash out once that is done.',
       restricted: 'Stripe has paused cash-outs for this account. Your points are kept.',
+      rejected:
+        'Stripe has declined or closed this account, so it cannot receive cash-outs. Your points are kept. Please contact us.',
     },
     accountActions: {
       missing: 'Connect payout account',
@@ -65,14 +77,23 @@ export const earnings = defineMessages({
     request: '出金を申請',
     confirmTitle: '{{count, number}}ポイントを出金',
     confirmNotice: 'Stripeの入金スケジュールに沿って、銀行口座に振り込まれます。',
+    transferDate: '送金予定日は{{date}}です。',
+    transferAfterReview:
+      '応援に使われたポイントの返金があったため、運営の確認後、{{date}}以降に送金します。',
     confirm: '出金を確定',
+    requestArrived: '出金の申請は届いています。状況は「収益」で確認できます。',
     offline: '出金には接続が必要です。',
     payoutTitles: {
       requested: '¥{{yen, number}}の出金を申請しました',
       processing: '¥{{yen, number}}を送金しています',
       paid: '¥{{yen, number}}を送金しました',
       failed: '¥{{yen, number}}を出金できませんでした',
+      cancelled: '¥{{yen, number}}の出金は取り消されました',
     },
+    payoutScheduled: '送金予定日は{{date}}です。完了すると、次の出金を申請できます。',
+    payoutUnderReview:
+      '応援に使われたポイントの返金があったため、運営が確認しています。お手続きは不要です。',
+    payoutCancelled: 'ポイントは返還されました。ご不明な点はお問い合わせください。',
     payoutPending: '完了すると、次の出金を申請できます。',
     payoutDelayed: '送金が遅れています。自動で再試行しますので、そのままお待ちください。',
     payoutFailed: 'ポイントは返還されました。受け取り口座を確認して、もう一度お試しください。',
@@ -84,6 +105,7 @@ export const earnings = defineMessages({
       verifying: '審査中',
       enabled: '有効',
       restricted: '制限中',
+      rejected: '利用不可',
     },
     accountMessages: {
       missing:
@@ -91,6 +113,8 @@ export const earnings = defineMessages({
       pending: '出金するには、Stripeで残りの情報を入力してください。',
       verifying: 'Stripeが登録内容を確認しています。完了すると出金できます。',
       restricted: 'Stripeがこの口座への出金を停止しています。ポイントはそのまま残ります。',
+      rejected:
+        'この口座はStripeで承認されなかったか、閉鎖されたため、出金できません。ポイントは残っています。運営までお問い合わせください。',
     },
     accountActions: {
       missing: '受け取り口座を登録',
