@@ -46,5 +46,6 @@ async function hasMode(mode: FakeBillingMode): Promise<boolean> {
 
 function buildPurchase(storedReceipt: string, state: 'paid' | 'pending'): StorePurchase {
   const fields = { ...parseFakeReceipt(storedReceipt), state };
-  return { store: 'googlePlay', storeTxId: fields.storeTxId, receipt: formatFakeReceipt(fields) };
+  const { storeTxId, productId } = fields;
+  return { store: 'googlePlay', storeTxId, productId, receipt: formatFakeReceipt(fields) };
 }

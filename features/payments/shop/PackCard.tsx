@@ -17,10 +17,18 @@ interface PackCardProps {
   price: string;
   /** The product that is being bought, if any. */
   busyProductId: string | null;
+  /** The store still holds an earlier purchase of this pack. */
+  isUnfinished: boolean;
   onPress: () => void;
 }
 
-export function PackCard({ pack, price, busyProductId, onPress }: PackCardProps): ReactNode {
+export function PackCard({
+  pack,
+  price,
+  busyProductId,
+  isUnfinished,
+  onPress,
+}: PackCardProps): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const { productId, basePoints, bonusPoints } = pack;
@@ -31,13 +39,14 @@ export function PackCard({ pack, price, busyProductId, onPress }: PackCardProps)
   const borderClasses = isBestValue
     ? 'border-2 border-primary p-[13px]'
     : 'border border-border p-3.5';
-  const opacityClass = busyProductId !== null && !isBusy ? 'opacity-40' : 'opacity-100';
+  const isDisabled = busyProductId !== null || isUnfinished;
+  const opacityClass = isDisabled && !isBusy ? 'opacity-40' : 'opacity-100';
 
   return (
     <Touchable
       aria-label={joinDetails(t('shop.buy', { count: basePoints, price }), bonus)}
       aria-busy={isBusy}
-      disabled={busyProductId !== null}
+      disabled={isDisabled}
       onPress={() => onPress()}
     >
       <View

@@ -9,11 +9,13 @@ import { PackCard } from './PackCard';
 import { PacksUnavailableCard } from './PacksUnavailableCard';
 import { shopKeys } from './queryKeys';
 import { useBuyPack } from './useBuyPack';
+import { usePurchaseRecovery } from './usePurchaseRecovery';
 
 /** The packs that the store sells, at the store's prices. */
 export function PackList({ billing }: { billing: Billing }): ReactNode {
   const products = useQuery({ queryKey: shopKeys.products, queryFn: () => billing.listProducts() });
-  const buying = useBuyPack(billing);
+  const { busyProductId, startPurchase } = useBuyPack(billing);
+  const unfinishedPurchases = usePurchaseRecovery().data?.unfinishedPurchases ?? [];
   const offers = POINT_PACKS.flatMap((pack) => {
     const product = products.data?.find(({ productId }) => productId === pack.productId);
     return product ? { pack, price: product.price } : [];
@@ -31,8 +33,9 @@ export function PackList({ billing }: { billing: Billing }): ReactNode {
       key={pack.productId}
       pack={pack}
       price={price}
-      busyProductId={buying.isPending ? buying.variables : null}
-      onPress={() => buying.mutate(pack.productId)}
+      busyProductId={busyProductId}
+      isUnfinished={unfinishedPurchases.some(({ productId }) => productId === pack.productId)}
+      onPress={() => startPurchase(pack.productId)}
     />
   ));
 }

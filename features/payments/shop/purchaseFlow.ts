@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@/domain/api/errors';
 import {
   preparePurchaseContract,
   verifyReceiptContract,
@@ -8,22 +9,38 @@ import { convertToApiError } from '@/shared/firebase/convertToApiError';
 import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
 import type { Billing, StorePurchase } from '@/shared/services/billing/billing';
 
+/** A purchase that the store still holds. Buying its pack again would charge twice. */
+interface UnfinishedPurchase {
+  productId: string;
+  /** `unconfirmed` is paid, and the server has not verified it yet. */
+  status: 'pending' | 'unconfirmed';
+}
+
 export interface RecoveryResult {
   creditedPoints: number;
-  hasPendingPurchase: boolean;
-  /** The server did not confirm a purchase, which the store therefore still holds. */
-  hasUnconfirmedPurchase: boolean;
+  unfinishedPurchases: UnfinishedPurchase[];
 }
+
+type BuyOutcome = PurchaseOutcome | { status: 'unconfirmed'; creditedPoints: 0 };
+
+/** No retry by this account changes these. Another account's purchase waits for its sign-in. */
+const FINAL_ERROR_CODES: ErrorCode[] = ['receipt-account-mismatch', 'test-purchase-refused'];
 
 export async function buyPack(
   firebase: FirebaseClients,
   billing: Billing,
   productId: string,
-): Promise<PurchaseOutcome> {
+): Promise<BuyOutcome> {
   const { accountToken } = await callFunction(firebase, preparePurchaseContract, null);
   const result = await billing.buy(productId, accountToken);
   if (result.status !== 'purchased') return { status: result.status, creditedPoints: 0 };
-  return completePurchase(firebase, billing, result);
+
+  try {
+    return await completePurchase(firebase, billing, result);
+  } catch (error) {
+    if (isFinalError(error)) throw error;
+    return { status: 'unconfirmed', creditedPoints: 0 };
+  }
 }
 
 /** Completes the purchases that a crash, an outage or a pending payment left unfinished. */
@@ -31,19 +48,27 @@ export async function recoverPurchases(
   firebase: FirebaseClients,
   billing: Billing,
 ): Promise<RecoveryResult> {
-  const result = { creditedPoints: 0, hasPendingPurchase: false, hasUnconfirmedPurchase: false };
+  const unfinishedPurchases: UnfinishedPurchase[] = [];
+  let creditedPoints = 0;
   for (const purchase of await billing.listUnfinishedPurchases()) {
+    const { productId } = purchase;
     try {
-      const { status, creditedPoints } = await completePurchase(firebase, billing, purchase);
-      result.creditedPoints += creditedPoints;
-      result.hasPendingPurchase ||= status === 'pending';
+      const outcome = await completePurchase(firebase, billing, purchase);
+      creditedPoints += outcome.creditedPoints;
+      if (outcome.status === 'pending') unfinishedPurchases.push({ productId, status: 'pending' });
     } catch (error) {
-      // Another account's purchase waits on this device until that account signs in again.
-      result.hasUnconfirmedPurchase ||=
-        convertToApiError(error).code !== 'receipt-account-mismatch';
+      if (!isFinalError(error)) unfinishedPurchases.push({ productId, status: 'unconfirmed' });
     }
   }
-  return result;
+  return { creditedPoints, unfinishedPurchases };
+}
+
+export function hasUnconfirmedPurchase(result: RecoveryResult | undefined): boolean {
+  return result?.unfinishedPurchases.some(({ status }) => status === 'unconfirmed') ?? false;
+}
+
+function isFinalError(error: unknown): boolean {
+  return FINAL_ERROR_CODES.includes(convertToApiError(error).code);
 }
 
 /** The store forgets a finished purchase, so `finish` comes only after the server's response. */

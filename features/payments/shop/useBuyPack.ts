@@ -1,7 +1,6 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/domain/api/errors';
-import type { PurchaseOutcome } from '@/domain/money/purchase';
 import { useAccount } from '@/shared/account/account';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { translateError } from '@/shared/i18n/errorMessages';
@@ -9,13 +8,20 @@ import type { Billing } from '@/shared/services/billing/billing';
 import { buyPack } from './purchaseFlow';
 import { shopKeys } from './queryKeys';
 
+interface PackPurchase {
+  /** The product that is being bought, if any. */
+  busyProductId: string | null;
+  startPurchase: (productId: string) => void;
+}
+
 /** Buys the pack with a given product id, and reports the outcome in a toast. */
-export function useBuyPack(billing: Billing): UseMutationResult<PurchaseOutcome, Error, string> {
+export function useBuyPack(billing: Billing): PackPurchase {
   const { t } = useTranslation();
   const { firebase, queryClient } = useAccount();
 
-  return useMutation({
-    mutationFn: (productId) => buyPack(firebase, billing, productId),
+  const { mutate, isPending, variables } = useMutation({
+    mutationKey: shopKeys.purchase,
+    mutationFn: (productId: string) => buyPack(firebase, billing, productId),
     onSuccess: ({ status, creditedPoints }) =>
       showToast(
         t(`shop.outcomes.${status}`, { count: creditedPoints }),
@@ -23,6 +29,14 @@ export function useBuyPack(billing: Billing): UseMutationResult<PurchaseOutcome,
       ),
     onError: (error) =>
       showToast(error instanceof ApiError ? translateError(error) : t('shop.failed'), 'error'),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: shopKeys.recovery }),
+    // It stays pending until the recovery has listed what is unfinished.
+    onSettled: () => queryClient.invalidateQueries({ queryKey: shopKeys.recovery }),
   });
+
+  function startPurchase(productId: string): void {
+    // A second tap can precede the render that disables the packs.
+    if (queryClient.isMutating({ mutationKey: shopKeys.purchase }) === 0) mutate(productId);
+  }
+
+  return { busyProductId: isPending ? variables : null, startPurchase };
 }

@@ -4,10 +4,16 @@ import { useAccount } from '@/shared/account/account';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { useServices } from '@/shared/services/appServices';
 import type { Billing } from '@/shared/services/billing/billing';
-import { recoverPurchases, type RecoveryResult } from './purchaseFlow';
+import { hasUnconfirmedPurchase, recoverPurchases, type RecoveryResult } from './purchaseFlow';
 import { shopKeys } from './queryKeys';
 
-/** Recovers unfinished purchases on mount, on reconnection and on each return to the foreground. */
+const FIRST_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+/**
+ * Recovers unfinished purchases on mount, on reconnection, on each return to the foreground, and
+ * at growing intervals while one is unconfirmed.
+ */
 export function usePurchaseRecovery(): UseQueryResult<RecoveryResult> {
   const { t } = useTranslation();
   const account = useAccount();
@@ -24,5 +30,8 @@ export function usePurchaseRecovery(): UseQueryResult<RecoveryResult> {
     queryKey: shopKeys.recovery,
     queryFn: billing ? () => runRecovery(billing) : skipToken,
     staleTime: 0,
+    refetchInterval: ({ state }) =>
+      hasUnconfirmedPurchase(state.data) &&
+      Math.min(FIRST_RETRY_DELAY_MS * state.dataUpdateCount, MAX_RETRY_DELAY_MS),
   });
 }

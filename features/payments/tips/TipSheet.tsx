@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
 import { usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,12 +8,14 @@ import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { useWallet } from '../wallet/useWallet';
+import { EarlierTipStep } from './EarlierTipStep';
 import { TipAmountStep } from './TipAmountStep';
 import { TipConfirmationStep, type TipQuote } from './TipConfirmationStep';
 import { tipFormSchema } from './tipForm';
 import type { TipTarget } from './tipSheetStore';
 import { TipSuccessStep } from './TipSuccessStep';
-import { useSendTip } from './useSendTip';
+import { useEarlierTips } from './useEarlierTips';
+import { useSendTip, type TipIntent } from './useSendTip';
 
 interface TipSheetProps {
   target: TipTarget;
@@ -28,8 +31,10 @@ export function TipSheet({ target, isOpen, onClose }: TipSheetProps): ReactNode 
     resolver: zodResolver(tipFormSchema),
     defaultValues: { amount: '50', isCustom: false },
   });
-  const [quote, setQuote] = useState<TipQuote | null>(null);
+  const [quote, setQuote] = useState<(TipQuote & TipIntent) | null>(null);
   const sending = useSendTip(target, recipient.displayName);
+  const { outcomes, hasEarlierTip } = useEarlierTips();
+  const [isAnotherTip, setIsAnotherTip] = useState(false);
 
   // The sheet belongs to the screen that opened it: it hides for Point Shop, and returns as it was.
   const pathname = usePathname();
@@ -42,19 +47,26 @@ export function TipSheet({ target, isOpen, onClose }: TipSheetProps): ReactNode 
 
   function renderStep(): ReactNode {
     if (!emailVerified) return <VerifyEmailPrompt reason="tip" />;
-    if (!quote)
+    if ((hasEarlierTip && !isAnotherTip) || (quote && !outcomes.data)) {
       return (
-        <TipAmountStep recipient={recipient} form={form} wallet={wallet} onSubmit={setQuote} />
-      );
-    if (sending.isSuccess) {
-      return (
-        <TipSuccessStep
-          recipient={recipient}
-          amount={quote.amount}
-          isReplay={sending.data.isReplay}
+        <EarlierTipStep
+          outcomes={outcomes}
+          onContinue={() => setIsAnotherTip(true)}
           onClose={onClose}
         />
       );
+    }
+    if (!quote)
+      return (
+        <TipAmountStep
+          recipient={recipient}
+          form={form}
+          wallet={wallet}
+          onSubmit={(newQuote) => setQuote({ ...newQuote, nonce: randomUUID() })}
+        />
+      );
+    if (sending.isSuccess) {
+      return <TipSuccessStep recipient={recipient} amount={quote.amount} onClose={onClose} />;
     }
     return (
       <TipConfirmationStep
@@ -62,14 +74,18 @@ export function TipSheet({ target, isOpen, onClose }: TipSheetProps): ReactNode 
         quote={quote}
         isSending={sending.isPending}
         error={sending.error}
-        onConfirm={() => sending.mutate(quote.amount)}
+        onConfirm={() => sending.mutate(quote)}
         onBack={discardQuote}
       />
     );
   }
 
   return (
-    <Sheet isVisible={isOpen && pathname === originPathname} onClose={onClose}>
+    <Sheet
+      isVisible={isOpen && pathname === originPathname}
+      isBusy={sending.isPending}
+      onClose={onClose}
+    >
       {renderStep()}
     </Sheet>
   );

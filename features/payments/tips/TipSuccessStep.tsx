@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Avatar } from '@/shared/components/ui/Avatar';
-import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { Icon } from '@/shared/components/ui/Icon';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
@@ -24,16 +23,10 @@ const DECORATIONS = [
 interface TipSuccessStepProps {
   recipient: TipRecipient;
   amount: number;
-  isReplay: boolean;
   onClose: () => void;
 }
 
-export function TipSuccessStep({
-  recipient,
-  amount,
-  isReplay,
-  onClose,
-}: TipSuccessStepProps): ReactNode {
+export function TipSuccessStep({ recipient, amount, onClose }: TipSuccessStepProps): ReactNode {
   const { t } = useTranslation();
   const message = t('tips.sent', { count: amount, name: recipient.displayName });
 
@@ -65,9 +58,6 @@ export function TipSuccessStep({
           {message}
         </PhraseText>
       </View>
-      {isReplay && (
-        <Banner icon="checkmark-circle" tone="success" message={t('tips.replayNotice')} />
-      )}
       <Button label={t('tips.done')} onPress={onClose} />
     </>
   );

@@ -1,17 +1,25 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
+import { sendTipContract } from '@/domain/money/tip';
 import { useAccount } from '@/shared/account/account';
 import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
+import { submitChange } from '@/shared/outcomes/submitChange';
 import { useServices } from '@/shared/services/appServices';
-import { submitTip } from './submitTip';
+import { buildIdempotencyKey } from './idempotencyKey';
 import { getTipSheetStore, type TipTarget } from './tipSheetStore';
 
-/** Sends an amount to `target`. If its sheet was closed meanwhile, a toast reports the result. */
+export interface TipIntent {
+  amount: number;
+  /** One per intended tip, so that confirming it twice sends it once. */
+  nonce: string;
+}
+
+/** Sends a tip to `target`. If its sheet was closed meanwhile, a toast reports the result. */
 export function useSendTip(
   target: TipTarget,
   recipientName: string,
-): UseMutationResult<{ isReplay: boolean }, Error, number> {
+): UseMutationResult<unknown, Error, TipIntent> {
   const { t } = useTranslation();
   const account = useAccount();
   const { secureStore } = useServices();
@@ -21,11 +29,20 @@ export function useSendTip(
     return !state.isOpen || state.target !== target;
   }
 
+  function describeTip(amount: number): string {
+    return t('tips.sent', { count: amount, name: recipientName });
+  }
+
   return useMutation({
-    mutationFn: (amount) => submitTip(account, secureStore, { ...target, amount }),
-    onSuccess: (_result, amount) => {
+    // Two simultaneous first tips would each create a device secret.
+    scope: { id: 'sendTip' },
+    mutationFn: async ({ amount, nonce }) => {
+      const id = await buildIdempotencyKey(secureStore, nonce);
+      return submitChange(account, sendTipContract, { ...target, id, amount }, describeTip(amount));
+    },
+    onSuccess: (_result, { amount }) => {
       void notificationAsync(NotificationFeedbackType.Success);
-      if (isSheetClosed()) showToast(t('tips.sent', { count: amount, name: recipientName }));
+      if (isSheetClosed()) showToast(describeTip(amount));
     },
     onError: (error) => {
       if (isSheetClosed()) showErrorToast(error);

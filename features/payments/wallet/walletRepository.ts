@@ -10,6 +10,7 @@ import { userCache } from '@/features/users/services/userRepository';
 import type { Account } from '@/shared/account/account';
 import {
   applyDefault,
+  fetchDocuments,
   getCollection,
   watchDocument,
   watchDocuments,
@@ -74,6 +75,20 @@ export function buildWalletRecordsQuery(
         observer,
       ),
   };
+}
+
+/** Uses a query, because the rules deny reading a tip that does not exist. */
+export async function fetchSentTip(account: Account, tipId: string): Promise<Tip | null> {
+  const tips = await fetchDocuments(
+    query(
+      getCollection(account.firebase, TIPS),
+      where('fromId', '==', account.uid),
+      where('id', '==', tipId),
+      limit(1),
+    ),
+  );
+  await preloadTips(account, tips);
+  return tips[0] ?? null;
 }
 
 /** Builds the query for the documents whose `userField` is the signed-in user, newest first. */

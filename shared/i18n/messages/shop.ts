@@ -16,6 +16,7 @@ export const shop = defineMessages({
     outcomes: {
       credited: 'Purchase complete: {{count, number}} points',
       pending: 'Waiting for your payment',
+      unconfirmed: 'Checking your purchase…',
       cancelled: 'Purchase cancelled',
       refunded: 'This purchase was refunded',
     },
@@ -41,6 +42,7 @@ export const shop = defineMessages({
     outcomes: {
       credited: '{{count, number}}ポイントを購入しました',
       pending: 'お支払いをお待ちしています',
+      unconfirmed: '購入を確認しています…',
       cancelled: '購入をキャンセルしました',
       refunded: 'この購入は返金済みです',
     },

@@ -8,6 +8,7 @@ export interface StoreProduct {
 
 export interface StorePurchase extends ReceiptInput {
   storeTxId: string;
+  productId: string;
 }
 
 /** `pending` waits for a parent's approval or for a payment at a convenience store. */

@@ -1,0 +1,46 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/shared/components/ui/Button';
+import { IconHeading } from '@/shared/components/ui/IconHeading';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { translateError } from '@/shared/i18n/errorMessages';
+
+interface EarlierTipStepProps {
+  outcomes: UseQueryResult<string[]>;
+  onContinue: () => void;
+  onClose: () => void;
+}
+
+/** Precedes a new tip, so that nobody repeats one whose response was lost. */
+export function EarlierTipStep({ outcomes, onContinue, onClose }: EarlierTipStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { data: messages, error, isFetching, refetch } = outcomes;
+
+  if (messages) {
+    return (
+      <>
+        <IconHeading icon="gift" title={t('tips.earlierTitle')} message={messages.join('\n')} />
+        <Button label={t('tips.done')} onPress={onClose} />
+        <Button label={t('tips.sendAnother')} variant="neutral" onPress={onContinue} />
+      </>
+    );
+  }
+  return (
+    <>
+      <IconHeading
+        icon="time"
+        tone="points"
+        title={t('tips.earlierTitle')}
+        message={t('tips.earlierUnknown')}
+      />
+      <InlineError message={error && translateError(error)} />
+      <Button
+        label={isFetching ? t('outcomes.checking') : t('ui.retry')}
+        variant="soft"
+        isBusy={isFetching}
+        onPress={() => void refetch()}
+      />
+    </>
+  );
+}
