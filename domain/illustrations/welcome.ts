@@ -1,5 +1,8 @@
 import type { Illustration } from './illustration';
 
+/** Extends the picture upwards. */
+export const WELCOME_SKY_COLOR = '#FFE3EC';
+
 export const WELCOME: Illustration = {
   width: 390,
   height: 400,

@@ -5,14 +5,9 @@ import { Card } from '@/shared/components/ui/Card';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
-import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { Typography } from '@/shared/components/ui/Typography';
-import { PHOTO_CREDITS } from '@/shared/credits/photoCredits';
 import { useServices } from '@/shared/services/appServices';
-import { ExternalLinkRow } from '../components/ExternalLinkRow';
-
-const PHOTO_LICENCES = [...new Set(PHOTO_CREDITS.map(({ licence }) => licence))];
 
 export function CreditsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -20,39 +15,9 @@ export function CreditsScreen(): ReactNode {
     <Page>
       <PageHeader title={t('about.credits')} />
       <PageBody>
-        <PhotoCredits />
         <PlaceCredits />
       </PageBody>
     </Page>
-  );
-}
-
-function PhotoCredits(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <SectionLabel>{t('about.photoCredits')}</SectionLabel>
-      <RowGroup>
-        {PHOTO_CREDITS.map(({ title, author, collection, licence, sourceUrl }) => (
-          <ExternalLinkRow
-            key={sourceUrl}
-            icon="image"
-            label={title}
-            details={[author, collection, licence.name]}
-            url={sourceUrl}
-          />
-        ))}
-        {PHOTO_LICENCES.map(({ name, url }) => (
-          <ExternalLinkRow
-            key={url}
-            icon="document-text"
-            label={name}
-            details={[t('about.readLicence')]}
-            url={url}
-          />
-        ))}
-      </RowGroup>
-    </>
   );
 }
 

@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConsentNotice } from '@/features/about/components/ConsentNotice';
-import { BrandBackdrop } from '@/shared/components/brand/BrandBackdrop';
 import { Logo } from '@/shared/components/brand/Logo';
 import { Wordmark } from '@/shared/components/brand/Wordmark';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
-import { LightStatusBar } from '@/shared/components/ui/LightStatusBar';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { translateError } from '@/shared/i18n/errorMessages';
-import { WelcomeCollage } from '../components/WelcomeCollage';
+import { WelcomePicture } from '../components/WelcomePicture';
 import { useAnonymousSignIn } from '../hooks/useAnonymousSignIn';
 import { signInStorage } from '../services/deviceData';
 import { loadPendingCode } from '../services/pendingCode';
@@ -31,14 +29,7 @@ export function WelcomeScreen(): ReactNode {
 
   return (
     <ScrollView bounces={false} className="bg-canvas" contentContainerClassName="grow">
-      <LightStatusBar />
-      <View
-        className="grow justify-center overflow-hidden pb-12"
-        style={{ paddingTop: insets.top + 16 }}
-      >
-        <BrandBackdrop />
-        <WelcomeCollage />
-      </View>
+      <WelcomePicture />
       <View
         className="-mt-7 grow justify-between gap-6 rounded-t-sheet bg-canvas px-6 pt-6"
         style={{ paddingBottom: insets.bottom + 20 }}

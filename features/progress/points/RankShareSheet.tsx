@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { WELCOME } from '@/domain/illustrations/welcome';
 import { getRankForPoints } from '@/domain/points/ranks';
 import { useCurrentUser } from '@/shared/account/currentUser';
+import { IllustrationImage } from '@/shared/components/illustrations/IllustrationImage';
 import { CardText } from '@/shared/components/shareCard/CardText';
 import { ShareCardSheet, type ShareSheetProps } from '@/shared/components/shareCard/ShareCardSheet';
 import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { joinDetails } from '@/shared/i18n/format';
+
+const PICTURE_WIDTH = 256;
 
 export function RankShareSheet(sheetProps: ShareSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -15,19 +19,26 @@ export function RankShareSheet(sheetProps: ShareSheetProps): ReactNode {
 
   return (
     <ShareCardSheet {...sheetProps} title={t('shareCards.rankTitle')}>
-      <View className="flex-1 items-center justify-center gap-0.5">
-        <View className="mb-2.5 rounded-full bg-white/15 p-3.5">
-          <View className="rounded-full bg-white p-5">
-            <RankBadge rank={rank} size={116} />
+      <View className="flex-1 overflow-hidden rounded-button bg-white">
+        <View className="flex-1 overflow-hidden">
+          <View className="absolute -bottom-4">
+            <IllustrationImage illustration={WELCOME} width={PICTURE_WIDTH} />
           </View>
         </View>
-        <CardText variant="title">{t(`ranks.titles.${rank}`)}</CardText>
-        <CardText variant="strong">
-          {joinDetails(
-            t('ranks.label', { rank }),
-            t('shareCards.totalPoints', { count: totalPoints }),
-          )}
-        </CardText>
+        <View className="flex-row items-center gap-2.5 px-3 py-2.5">
+          <RankBadge rank={rank} size={60} />
+          <View className="flex-1">
+            <CardText variant="heading" color="text" numberOfLines={2}>
+              {t(`ranks.titles.${rank}`)}
+            </CardText>
+            <CardText variant="small" color="primary" numberOfLines={2}>
+              {joinDetails(
+                t('ranks.label', { rank }),
+                t('shareCards.totalPoints', { count: totalPoints }),
+              )}
+            </CardText>
+          </View>
+        </View>
       </View>
     </ShareCardSheet>
   );

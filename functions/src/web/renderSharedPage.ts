@@ -94,7 +94,7 @@ function renderDocument(
   ].join('\n');
   const appLinks = renderAppLinks(services.getAppLinkConfiguration(), context);
   const body = `<section class="shared">${content.body}</section>${appLinks}`;
-  return renderWebPage(escapeHtml(content.title), body, { language, head });
+  return renderWebPage(escapeHtml(content.title), body, { language, head, hasOwnPicture: true });
 }
 
 /** The button uses the app's scheme, because a universal link to the same origin stays in the browser. */

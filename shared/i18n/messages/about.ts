@@ -12,9 +12,7 @@ export const about = defineMessages({
     operator: 'Operated by {{name}}',
     contact: 'Contact us',
     linkFailed: 'No app on this phone can open that.',
-    credits: 'Data and photo credits',
-    photoCredits: 'Photos on the Welcome screen (resized)',
-    readLicence: 'Read the licence',
+    credits: 'Data credits',
     placeCredits: 'Place data, processed by {{name}}',
   },
   ja: {
@@ -27,9 +25,7 @@ export const about = defineMessages({
     operator: '運営者：{{name}}',
     contact: 'お問い合わせ',
     linkFailed: '対応するアプリが見つかりません。',
-    credits: 'データと写真の出典',
-    photoCredits: 'スタート画面の写真（縮小して使用）',
-    readLicence: 'ライセンスを読む',
+    credits: 'データの出典',
     placeCredits: '場所のデータ（加工：{{name}}）',
   },
 });

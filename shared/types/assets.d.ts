@@ -1,4 +1,0 @@
-declare module '*.webp' {
-  const assetId: number;
-  export default assetId;
-}
