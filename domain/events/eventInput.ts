@@ -42,7 +42,10 @@ export const eventContentSchema = z.object({
   landmark: eventSchema.shape.place.shape.landmark.refine(isBundledLandmark, 'eventPlaceRequired'),
   meetingPoint: buildSingleLineTextSchema(buildTextRules('meetingPoint')),
   startsAt: isoInstantSchema,
-  minutes: minutesSchema,
+  minutes: z
+    .int('eventMinutesInvalid')
+    .min(15, 'eventMinutesInvalid')
+    .max(720, 'eventMinutesInvalid'),
   capacity: capacitySchema.nullable(),
   groupName: buildSingleLineTextSchema(buildTextRules('groupName')).nullable(),
   coverUrl: photoUrlSchema.nullable(),

@@ -36,6 +36,7 @@ export const createPostContract = {
     // The client creates `id`, so that a retry after a lost response publishes once.
     id: idSchema,
     composedAt: isoInstantSchema,
+    eventId: idSchema.nullable().default(null),
     // A retry with a higher value was edited in the outbox, and updates the published post.
     outboxRevision: z.int().nonnegative().default(0),
     photoUrls: postContentSchema.shape.photoUrls.default([]),

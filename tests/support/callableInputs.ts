@@ -4,6 +4,7 @@ import { getCaseId } from '@/domain/moderation/moderationCase';
 import { searchPlaces } from '@/domain/places/searchPlaces';
 import { USERS } from '@/domain/users/user';
 import { buildCommentInput, createTestComment } from './comments';
+import { addParticipant, buildEventInput, createRunningEvent, createTestHost } from './events';
 import { buildTarget, reportTarget } from './moderation';
 import { buildReceiptInput, createHero } from './money';
 import { PHOTO_BASE64, uploadTestPhoto } from './photos';
@@ -18,11 +19,19 @@ const EMAIL = 'aoi@example.com';
  * passes the callable's schema.
  */
 export const CALL_ARRANGERS = {
+  cancelEvent: arrangeHostCall(() => ({})),
   cancelPost: arrangeMemberCall(() => ({ postId: randomUUID() })),
+  checkIn: arrangeMemberCall(async () => {
+    const { id, code } = await createRunningEvent();
+    return { eventId: id, code };
+  }),
   createComment: arrangeMemberCall(async (member) => {
     const post = await createTestPost(member);
     return buildCommentInput(post, { replyTargetId: (await createTestComment(member, post)).id });
   }),
+  createEvent: arrangeCall(createTestHost, async (host) =>
+    buildEventInput({ ...(await arrangeOptionalEventFields(host)), isAdult: true }),
+  ),
   createPayoutAccountLink: arrangeHeroCall(() => null),
   createPost: arrangeMemberCall(async (member) =>
     buildPostInput({ ...(await arrangeAttachments(member)), outboxRevision: 1 }),
@@ -38,11 +47,20 @@ export const CALL_ARRANGERS = {
     commentId: (await createTestComment(member, await createTestPost(member))).id,
   })),
   deletePost: arrangeMemberCall(async (member) => ({ postId: (await createTestPost(member)).id })),
+  editEvent: arrangeHostCall(async ({ host, input }) => ({
+    ...input,
+    ...(await arrangeOptionalEventFields(host)),
+  })),
   editPost: arrangeMemberCall(async (member) => {
     const { id: postId, category, text, minutes, activityDate } = await createTestPost(member);
     return { postId, category, text, minutes, activityDate, ...(await arrangeAttachments(member)) };
   }),
   ensureLikeHistogram: arrangeMemberCall(() => null),
+  finishEvent: arrangeHostCall(() => ({
+    minutes: 120,
+    guestCount: 10,
+    quantity: { amount: 22, unit: 'bags' },
+  })),
   getHiddenPhoto: arrangeMemberCall(async (member) => ({
     url: await uploadTestPhoto(member),
     variant: 'card',
@@ -63,11 +81,16 @@ export const CALL_ARRANGERS = {
   requestLinkCode: arrangeMemberCall(() => ({ email: EMAIL, language: 'ja' })),
   requestPayout: arrangeHeroCall(() => ({ id: randomUUID(), points: 1_000 })),
   requestSignInCode: arrangeCall(createCaller, () => ({ email: EMAIL, language: 'ja' })),
+  sendAnnouncement: arrangeHostCall(() => ({ id: randomUUID(), text: 'Light rain is fine.' })),
   sendTip: arrangeHeroCall(async (hero) => {
     await grantBalance(server, hero.id, 'supportBalance', 1_000);
     const { id: postId, authorId: toId } = await createOtherPost();
     return { id: randomUUID(), toId, postId, amount: 10 };
   }),
+  setAttendance: arrangeHostCall(async (event) => ({
+    userId: (await addParticipant(event)).id,
+    attendance: 'present',
+  })),
   setCaseDecision: arrangeMemberCall(async (member) => {
     const target = buildTarget('post', await createOtherPost());
     await reportTarget(member, target);
@@ -79,6 +102,10 @@ export const CALL_ARRANGERS = {
   setWebSharing: arrangeMemberCall(async (member) => ({
     postId: (await createTestPost(member)).id,
     isShared: true,
+  })),
+  setParticipation: arrangeMemberCall(async () => ({
+    eventId: (await createRunningEvent()).id,
+    isGoing: true,
   })),
   unregisterDeviceToken: arrangeMemberCall(() => ({ token: 'token' })),
   updateProfile: arrangeMemberCall(arrangeProfileInput),
@@ -101,6 +128,17 @@ function arrangeMemberCall(arrangeInput) {
 
 function arrangeHeroCall(arrangeInput) {
   return arrangeCall(() => createHero(5_000), arrangeInput);
+}
+
+function arrangeHostCall(arrangeInput) {
+  return arrangeCall(createTestHost, async (host) => {
+    const event = await createRunningEvent({ host });
+    return { eventId: event.id, ...(await arrangeInput(event)) };
+  });
+}
+
+async function arrangeOptionalEventFields(host) {
+  return { capacity: 30, groupName: 'Ishikawa Association', coverUrl: await uploadTestPhoto(host) };
 }
 
 async function createOtherPost() {

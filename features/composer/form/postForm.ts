@@ -28,6 +28,8 @@ export const postFormValuesSchema = z.object({
   place: placeSchema.nullable(),
   activityDate: z.string(),
   audience: audienceSchema,
+  /** Set by an event's prefilled post. */
+  eventId: z.string().nullish(),
 });
 export type PostFormValues = z.infer<typeof postFormValuesSchema>;
 
@@ -64,6 +66,15 @@ export function buildEmptyPostForm(now: Date, audience: Audience): PostFormValue
 }
 
 export function convertToFormValues(content: LocalContent): PostFormValues {
-  const { category, text, photos, minutes, place, activityDate, audience } = content;
-  return { category, text, photos, minutes: String(minutes), place, activityDate, audience };
+  const { category, text, photos, minutes, place, activityDate, audience, eventId } = content;
+  return {
+    category,
+    text,
+    photos,
+    minutes: String(minutes),
+    place,
+    activityDate,
+    audience,
+    eventId,
+  };
 }

@@ -9,7 +9,11 @@ import { localPhotoSchema, type LocalPhoto } from '@/shared/services/mediaStore/
 
 const localContentSchema = postSchema
   .pick({ category: true, text: true, minutes: true, place: true, activityDate: true })
-  .extend({ photos: z.array(localPhotoSchema), audience: audienceSchema });
+  .extend({
+    photos: z.array(localPhotoSchema),
+    audience: audienceSchema,
+    eventId: z.string().nullish(),
+  });
 
 /** PostContent whose photos may not be uploaded yet. */
 export type LocalContent = z.infer<typeof localContentSchema>;

@@ -28,6 +28,7 @@ export const damagedContentSchema = z.object({
   place: placeSchema.nullable().catch(null),
   activityDate: z.iso.date().catch(() => getJstDate(new Date())),
   audience: audienceSchema.catch('private'),
+  eventId: idSchema.nullish().catch(null),
 });
 
 /** A damaged post is not sent until the user has checked it in the editor. */

@@ -1,5 +1,6 @@
 import { MODERATION_CASES, type ModerationCase } from '@/domain/moderation/moderationCase';
 import { getCaseHiddenReason } from '@/domain/moderation/visibility';
+import { syncHostedEvents } from '../events/syncHostedEvents';
 import { defineTrigger } from '../runtime/trigger';
 import { syncAuthorVisibility } from './syncAuthorVisibility';
 
@@ -9,6 +10,7 @@ export const onModerationCaseWritten = defineTrigger({
   options: { timeoutSeconds: 540 },
   handle: async (services, { before, after }) => {
     if (before && after && isHidingOwner(before) !== isHidingOwner(after)) {
+      await syncHostedEvents(services, after.ownerId);
       await syncAuthorVisibility(services, after.ownerId);
     }
   },

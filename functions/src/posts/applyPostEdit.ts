@@ -9,6 +9,7 @@ import type { Post } from '@/domain/posts/post';
 import type { PostContent } from '@/domain/posts/postInput';
 import type { User } from '@/domain/users/user';
 import type { Transaction } from 'firebase-admin/firestore';
+import { readConfirmedMark } from '../events/postEventFields';
 import { attachUploads } from '../media/attachUploads';
 import { readAuthorVisibility } from '../moderation/readAuthorVisibility';
 import type { ServerServices } from '../runtime/services';
@@ -44,6 +45,7 @@ export async function applyPostEdit(
   const dailySlot = isFirstPublication(post, content)
     ? await readDailySlot(services, transaction, { author, composedAt: now })
     : null;
+  const confirmedMark = await readConfirmedMark(services, transaction, { ...post, ...content });
   await attachUploads(services, transaction, {
     ownerId: author.id,
     target: { type: 'post', id: post.id },
@@ -51,7 +53,7 @@ export async function applyPostEdit(
     previousUrls: post.photoUrls,
   });
 
-  const editedPost = { ...buildEditedPost(post, content, now), ...visibility };
+  const editedPost = { ...buildEditedPost(post, content, now), ...visibility, confirmedMark };
   const after = dailySlot
     ? buildFirstPublication(editedPost, now, dailySlot.usedCount)
     : editedPost;

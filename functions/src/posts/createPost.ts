@@ -7,6 +7,7 @@ import type { User } from '@/domain/users/user';
 import { min } from 'date-fns/min';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
+import { readEventLink } from '../events/postEventFields';
 import { attachUploads } from '../media/attachUploads';
 import { readAuthorVisibility } from '../moderation/readAuthorVisibility';
 import { requireActiveUser } from '../runtime/access';
@@ -63,6 +64,7 @@ async function publishPost({ services, transaction, author, input }: PostRequest
   const dailySlot = isPublic
     ? await readDailySlot(services, transaction, { author, composedAt })
     : null;
+  const eventLink = await readEventLink(services, transaction, { ...input, authorId: author.id });
   await attachUploads(services, transaction, {
     ownerId: author.id,
     target: { type: 'post', id: input.id },
@@ -71,6 +73,7 @@ async function publishPost({ services, transaction, author, input }: PostRequest
 
   const post = buildNewPost({
     ...input,
+    ...eventLink,
     authorId: author.id,
     composedAt,
     createdAt: now,
