@@ -10,3 +10,7 @@ export function diffCounts(current: Counts, target: Counts): [key: string, diffe
     .map((key): [string, number] => [key, (target[key] ?? 0) - (current[key] ?? 0)])
     .filter(([, difference]) => difference !== 0);
 }
+
+export function sumCounts(counts: Counts): number {
+  return Object.values(counts).reduce((sum, count) => sum + count, 0);
+}

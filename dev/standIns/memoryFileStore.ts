@@ -17,7 +17,9 @@ export function createMemoryFileStore(files: Record<string, string> = {}): FileS
       files[name] = `data:image/jpeg;name=${name};base64,${await readBase64(sourceUri)}`;
       return name;
     },
-    list: (uid) => Promise.resolve(listNames(uid)),
+    list: (uid) => Promise.resolve(listNames(uid).filter((name) => name.split('/').length === 2)),
+    readText: (name) => Promise.resolve(files[name] ?? null),
+    writeText: (name, text) => new Promise((resolve) => resolve(void (files[name] = text))),
     resolveUri: (name) => files[name] ?? `missing:${name}`,
     readBase64,
     remove: (name) => deleteFiles([name]),

@@ -41,6 +41,8 @@ export function createMemoryMediaStore(): MemoryMediaStore {
     },
     resolveUri,
     fetchHiddenUri: (url) => Promise.resolve(resolveUri(url)),
+    saveCopies: () => Promise.resolve(),
+    removeCopies: () => Promise.resolve(),
     failUpload({ skipCount = 0, error = new ApiError('unreachable', 'failUpload was set') } = {}) {
       errorsByAttemptIndex.set(attemptedUris.length + skipCount, error);
     },

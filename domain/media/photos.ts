@@ -56,5 +56,5 @@ export const removePhotoContract = {
 export const getHiddenPhotoContract = {
   name: 'getHiddenPhoto',
   input: z.object({ url: photoUrlSchema, variant: photoVariantSchema }),
-  output: z.object({ dataUri: z.string() }),
+  output: z.object({ dataUri: z.string(), isOwn: z.boolean() }),
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sumCounts } from '../counts';
 import { idSchema } from '../documents';
 import { buildPlaceFields } from '../places/place';
 import type { Post } from './post';
@@ -31,5 +32,5 @@ export function buildPostTombstone(post: Post): Post {
 
 /** Returns the activity and like points that deleting `post` reverses. */
 export function sumCreditedPoints(post: Pick<Post, 'creditedPoints'>): number {
-  return Object.values(post.creditedPoints).reduce((sum, points) => sum + points, 0);
+  return sumCounts(post.creditedPoints);
 }

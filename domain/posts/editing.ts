@@ -1,3 +1,4 @@
+import { sumCounts } from '../counts';
 import { buildPlaceFields } from '../places/place';
 import { calculateActivityPoints, calculatePostAward } from '../points/activityPoints';
 import { getJstMonth } from '../time/calendar';
@@ -6,11 +7,17 @@ import type { Post } from './post';
 import type { PostContent } from './postInput';
 
 /** Returns the points that changing `post` to `minutes` adds or removes. A capped post stays at 0. */
-export function calculateEditDifference(
-  post: Pick<Post, 'pointsAwarded'>,
-  minutes: number,
-): number {
+function calculateEditDifference(post: Post, minutes: number): number {
   return post.pointsAwarded === 0 ? 0 : calculateActivityPoints(minutes) - post.pointsAwarded;
+}
+
+/** Returns how an edit of `post` changes its author's total, like points included. */
+export function calculateCreditDifference(
+  post: Post,
+  { minutes, audience }: Pick<PostContent, 'minutes' | 'audience'>,
+): number {
+  const earnedPoints = sumCounts(post.earnedPoints) + calculateEditDifference(post, minutes);
+  return (audience === 'public' ? earnedPoints : 0) - sumCounts(post.creditedPoints);
 }
 
 function pickContent(source: PostContent): PostContent {

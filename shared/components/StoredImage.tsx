@@ -12,7 +12,7 @@ export interface StoredImageProps extends Pick<ImageProps, 'contentFit' | 'onLoa
   /** An upload's URL, or the URI of a local file. */
   url: string;
   variant: PhotoVariant;
-  /** Loads a photo of a hidden post or user, which only a moderator or its owner can. */
+  /** Loads a photo without a public address: a private post's, or a hidden post's or user's. */
   isHidden?: boolean;
   onError?: () => void;
 }

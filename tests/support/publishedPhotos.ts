@@ -8,7 +8,10 @@ import { server } from './server';
 import { createTestUser } from './users';
 
 /** Matches what getHiddenPhoto returns. */
-export const PHOTO_RESULT = { dataUri: expect.stringMatching(/^data:image\/webp;base64,UklGR/) };
+export const PHOTO_RESULT = {
+  dataUri: expect.stringMatching(/^data:image\/webp;base64,UklGR/),
+  isOwn: expect.any(Boolean),
+};
 
 let httpServer;
 

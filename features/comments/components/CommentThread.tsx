@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Comment } from '@/domain/comments/comment';
 import type { Post } from '@/domain/posts/post';
+import { useAcceptsComments } from '@/features/posts/hooks/useAcceptsComments';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useAccount } from '@/shared/account/account';
 import { VirtualList } from '@/shared/components/ui/VirtualList';
@@ -36,7 +37,7 @@ export function CommentThread({ post, PostView }: CommentThreadProps): ReactNode
   const { listRef, setAnchorId } = useThreadScroll(thread.rows, linkedComment.id);
   const fieldRef = useRef<TextInput>(null);
   const [menu, setMenu] = useState<{ comment?: Comment; isVisible: boolean }>({ isVisible: false });
-  const canComment = post.status === 'visible' && !isAuthorBlocked;
+  const canComment = useAcceptsComments(post) && post.status === 'visible' && !isAuthorBlocked;
 
   function focusField(): void {
     fieldRef.current?.focus();

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { buildEditedPost, hasSameContent } from '@/domain/posts/editing';
 import type { Post } from '@/domain/posts/post';
 import { editPostContract } from '@/domain/posts/postInput';
+import { reconcilePostPoints } from '@/domain/posts/reconciliation';
 import { postCache } from '@/features/posts/services/postRepository';
 import { useAccount } from '@/shared/account/account';
 import { i18n } from '@/shared/i18n/i18n';
@@ -43,8 +44,13 @@ export function useEditPost(
       // A listener may have delivered the edited post before the response.
       const cachedPost = postCache.getValue(account, post.id);
       if (cachedPost?.revision === post.revision && !hasSameContent(cachedPost, content)) {
-        postCache.setValue(account, post.id, buildEditedPost(cachedPost, content, new Date()));
+        const editedPost = buildEditedPost(cachedPost, content, new Date());
+        postCache.setValue(account, post.id, reconcilePostPoints(editedPost));
       }
+      if (content.audience === 'private') void mediaStore.saveCopies(content.photoUrls);
+      void mediaStore.removeCopies(
+        post.photoUrls.filter((url) => !content.photoUrls.includes(url)),
+      );
     },
   });
 }

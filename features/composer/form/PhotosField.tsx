@@ -9,11 +9,12 @@ import type { PostFieldProps } from './postForm';
 export function PhotosField({ control }: PostFieldProps): ReactNode {
   const { uid } = useAccount();
   const { fileStore } = useServices();
-  const { field } = useController({ control, name: 'photos' });
+  const { field, formState } = useController({ control, name: 'photos' });
 
   return (
     <PhotoPicker<LocalPhoto>
       photos={field.value}
+      isHidden={formState.defaultValues?.audience === 'private'}
       onChange={field.onChange}
       getUrl={(photo) =>
         photo.fileName === null ? photo.url : fileStore.resolveUri(photo.fileName)

@@ -8,6 +8,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import type { LocalContent } from '../outbox/queuedPost';
+import { AudienceField } from './AudienceField';
 import { CategoryField } from './CategoryField';
 import { DateField } from './DateField';
 import { DescriptionField } from './DescriptionField';
@@ -90,6 +91,7 @@ export function PostForm(props: PostFormProps): ReactNode {
           <RowGroup>
             <PlaceField control={control} />
             <DateField control={control} composedAt={composedAt} />
+            <AudienceField control={control} />
           </RowGroup>
         </View>
       </View>

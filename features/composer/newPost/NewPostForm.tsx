@@ -2,11 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openTimelineTop } from '@/features/posts/feed/timelineView';
+import { useDefaultAudience } from '@/features/users/hooks/useDefaultAudience';
 import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
+import { getNow } from '@/shared/time/clock';
 import { buildEmptyPostForm, type PostFormApi, type PostFormValues } from '../form/postForm';
 import { PostForm } from '../form/PostForm';
 import { usePostForm } from '../form/usePostForm';
@@ -25,10 +27,11 @@ export interface NewPostFormProps {
 export function NewPostForm({ draftValues, prefill, HeaderAction }: NewPostFormProps): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
+  const defaultAudience = useDefaultAudience();
   const restoredValues = prefill ? undefined : draftValues;
   const hasOtherDraft = draftValues !== restoredValues;
   const form = usePostForm(
-    restoredValues ?? { ...buildEmptyPostForm(new Date(), 'public'), ...prefill },
+    restoredValues ?? { ...buildEmptyPostForm(getNow(), defaultAudience), ...prefill },
     null,
   );
   const [postId] = useState(randomUUID);
@@ -60,7 +63,7 @@ export function NewPostForm({ draftValues, prefill, HeaderAction }: NewPostFormP
         {restoredValues && (
           <DraftBanner
             control={form.control}
-            onClear={() => form.reset(buildEmptyPostForm(new Date(), 'public'))}
+            onClear={() => form.reset(buildEmptyPostForm(getNow(), defaultAudience))}
           />
         )}
       </PostForm>

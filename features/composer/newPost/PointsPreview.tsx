@@ -19,11 +19,20 @@ export function PointsPreview({ control, postId }: PostFieldProps & { postId: st
   const publishedCount = usePublishedTodayCount();
   const today = getJstDate(useNow());
   const queuedPosts = useUnsentPosts().filter(
-    ({ id, permanentError, composedAt }) =>
-      id !== postId && !permanentError && getJstDate(new Date(composedAt)) === today,
+    ({ id, permanentError, composedAt, content }) =>
+      id !== postId &&
+      !permanentError &&
+      content.audience === 'public' &&
+      getJstDate(new Date(composedAt)) === today,
   );
   const precedingCount = (publishedCount ?? 0) + queuedPosts.length;
   const minutes = typedMinutesSchema.safeParse(useWatch({ control, name: 'minutes' })).data ?? 0;
+  if (useWatch({ control, name: 'audience' }) === 'private') {
+    return (
+      <PointsSummary title={t('privacy.audience.private.label')} caption={t('privacy.noPoints')} />
+    );
+  }
+
   const limit = EARNING_POSTS_PER_DAY;
   const caption = isDailyCapReached(precedingCount)
     ? t('composer.dailyCapReached', { limit })

@@ -12,7 +12,7 @@ import { isDamaged, listFileNames, type QueuedPost } from './queuedPost';
 export function QueuedPostSummary({ post }: { post: QueuedPost }): ReactNode {
   const { t, i18n } = useTranslation();
   const { fileStore } = useServices();
-  const { category, text, photos, minutes, place } = post.content;
+  const { category, text, photos, minutes, place, audience } = post.content;
   const photoUrls = listFileNames(photos).map((fileName) => fileStore.resolveUri(fileName));
 
   return (
@@ -25,6 +25,7 @@ export function QueuedPostSummary({ post }: { post: QueuedPost }): ReactNode {
         {!isDamaged(post) && (
           <DetailLine
             details={[
+              audience === 'private' && t('privacy.audience.private.label'),
               t(`categories.${category}.short`),
               formatDuration(minutes),
               place && formatPlaceName(place, i18n.language),

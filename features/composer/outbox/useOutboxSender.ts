@@ -21,6 +21,10 @@ export function useOutboxSender(): void {
     /** The feeds receive the post before it leaves the outbox, so that its card never disappears. */
     async function publishPost(input: CreatePostInput): ReturnType<typeof transport.publishPost> {
       const award = await transport.publishPost(input);
+      if (input.audience === 'private') {
+        void services.mediaStore.saveCopies(input.photoUrls ?? []);
+        return award;
+      }
       // After a failed read, the feed's listener for newer posts delivers it.
       const [post] = await postCache.refetchValues(account, [input.id]).catch(() => []);
       if (post) prependOwnPost(account, post);

@@ -1,15 +1,24 @@
 import { documentId, orderBy, query, where, type Query } from 'firebase/firestore';
-import { getPeriodRange, splitIntoMonths, type Period } from '@/domain/history/period';
-import { POSTS, type Post } from '@/domain/posts/post';
+import { getPeriodAt, getPeriodRange, splitIntoMonths, type Period } from '@/domain/history/period';
+import { POSTS, postSchema, type Post } from '@/domain/posts/post';
 import type { Account } from '@/shared/account/account';
 import { getCollection, type Observer } from '@/shared/firebase/firestoreReads';
 import { watchPages } from '@/shared/firebase/watchPages';
 import type { LiveQuery } from '@/shared/query/liveQuery';
+import type { PersistedQuery } from '@/shared/query/queryPersistence';
+import { getNow } from '@/shared/time/clock';
 
 // Half of the largest list of posts that the security rules allow.
 const PAGE_SIZE = 50;
 
 type Author = Pick<Account, 'firebase' | 'uid'>;
+
+/** No feed has private posts, so the current month is what keeps them available offline. */
+export const PERSISTED_HISTORY: PersistedQuery = {
+  rootKey: ['periodPosts'],
+  schema: postSchema.array(),
+  listKeys: (account) => [buildPeriodPostsQuery(account, getPeriodAt(getNow())).queryKey],
+};
 
 /** All of the author's visible, private and hidden posts in `period`, newest activity first. */
 export function buildPeriodPostsQuery(author: Author, period: Period): LiveQuery<Post[]> {

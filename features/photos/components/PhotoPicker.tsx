@@ -12,6 +12,8 @@ import { SourceTiles } from './SourceTiles';
 interface PhotoPickerProps<Photo> {
   /** The first is the cover. */
   photos: Photo[];
+  /** The uploaded photos belong to a private post. */
+  isHidden?: boolean;
   onChange: (photos: Photo[]) => void;
   /** Returns the photo's local URI, or its URL if it is already uploaded. */
   getUrl: (photo: Photo) => string;
@@ -21,7 +23,7 @@ interface PhotoPickerProps<Photo> {
 
 /** Adds up to four photos from the camera or the library, removes them and chooses the cover. */
 export function PhotoPicker<Photo>(props: PhotoPickerProps<Photo>): ReactNode {
-  const { photos, onChange, getUrl, createPhoto } = props;
+  const { photos, isHidden, onChange, getUrl, createPhoto } = props;
   const { t } = useTranslation();
   const freeCount = MAX_PHOTO_COUNT - photos.length;
   const { openSource, isBusy, errorMessage, modals } = usePhotoSources(
@@ -56,6 +58,7 @@ export function PhotoPicker<Photo>(props: PhotoPickerProps<Photo>): ReactNode {
             <PhotoTile
               key={getUrl(photo)}
               url={getUrl(photo)}
+              isHidden={isHidden}
               number={index + 1}
               isCoverLabelVisible={index === 0 && photos.length > 1}
               isDisabled={isBusy}

@@ -9,6 +9,7 @@ import { MAX_TILE_FONT_SCALE } from '@/shared/theme/tokens';
 
 interface PhotoTileProps {
   url: string;
+  isHidden?: boolean;
   /** Counts from 1, which is the cover. */
   number: number;
   isCoverLabelVisible: boolean;
@@ -31,7 +32,7 @@ export function PhotoTile(props: PhotoTileProps): ReactNode {
         onPress={onSelectCover}
         className="aspect-square justify-end overflow-hidden rounded-input bg-surface-muted"
       >
-        <StoredImage url={url} variant="card" />
+        <StoredImage url={url} variant="card" isHidden={props.isHidden} />
         {isCoverLabelVisible && (
           <View className="items-center bg-primary py-0.5">
             <Typography

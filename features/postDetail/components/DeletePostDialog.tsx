@@ -16,7 +16,7 @@ interface DeletePostDialogProps {
 /** Opens when mounted. After a deletion it closes the screen. */
 export function DeletePostDialog({ post, onCancel }: DeletePostDialogProps): ReactNode {
   const { t } = useTranslation();
-  const deletion = useDeletePost(post.id);
+  const deletion = useDeletePost(post);
   const [isCancelled, setIsCancelled] = useState(false);
   const points = sumCreditedPoints(post);
 

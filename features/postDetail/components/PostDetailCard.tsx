@@ -18,7 +18,7 @@ export function PostDetailCard({
   onComment,
 }: {
   post: Post;
-  onComment: () => void;
+  onComment?: () => void;
 }): ReactNode {
   return (
     <View className="gap-3">
@@ -26,7 +26,7 @@ export function PostDetailCard({
       <Card testID="post-detail">
         <PostHeader post={post} isExpanded />
         <PostBody post={post} isExpanded />
-        {post.status === 'visible' ? (
+        {post.status === 'visible' && onComment ? (
           <PostActions post={post} TipButton={TipButton} onComment={onComment} />
         ) : (
           <View className="h-3.5" />
@@ -45,6 +45,16 @@ function PostStatusBanner({ post }: { post: Post }): ReactNode {
     const { name, ...style } = getHiddenNotice(post);
     return (
       <Banner {...style} title={t(`posts.${name}.title`)} message={t(`posts.${name}.message`)} />
+    );
+  }
+  if (post.status === 'private') {
+    return (
+      <Banner
+        icon="lock-closed"
+        tone="secondary"
+        title={t('privacy.audience.private.label')}
+        message={t('privacy.privateNotice')}
+      />
     );
   }
   return <OfflineBanner />;

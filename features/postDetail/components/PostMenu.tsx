@@ -1,16 +1,13 @@
-import { createURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { useSafetyActions } from '@/features/safety/hooks/useSafetyActions';
 import { useAccount } from '@/shared/account/account';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { IconButton } from '@/shared/components/ui/IconButton';
-import { showErrorToast } from '@/shared/components/ui/toastStore';
-import { i18n } from '@/shared/i18n/i18n';
+import { useLinkActions } from '../hooks/useLinkActions';
 import { ActivityShareSheet } from './ActivityShareSheet';
 
 interface PostMenuProps {
@@ -25,26 +22,22 @@ export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
   const [isShareCardOpen, setIsShareCardOpen] = useState(false);
   const isOwn = post.authorId === useAccount().uid;
   const isVisible = post.status === 'visible';
+  const link = useLinkActions(post);
   const safety = useSafetyActions({
     targetType: 'post',
     targetId: post.id,
     ownerId: post.authorId,
   });
 
-  const actions: ActionRowProps[] = [];
-  if (isVisible) {
-    actions.push({
-      icon: 'link',
-      label: t('posts.shareLink'),
-      onPress: () => void sharePostLink(post).catch(showErrorToast),
-    });
-  }
+  const actions: ActionRowProps[] = [...link.actions];
   if (isOwn && isVisible) {
     actions.push({
       icon: 'image',
       label: t('shareCards.activityTitle'),
       onPress: () => setIsShareCardOpen(true),
     });
+  }
+  if (isOwn && post.status !== 'hidden') {
     actions.push({
       icon: 'create',
       label: t('posts.edit'),
@@ -75,13 +68,8 @@ export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
         isVisible={isShareCardOpen}
         onClose={() => setIsShareCardOpen(false)}
       />
+      {link.dialog}
       {safety.overlays}
     </>
   );
-}
-
-async function sharePostLink(post: Post): Promise<void> {
-  const category = i18n.t(`categories.${post.category}.full`);
-  const url = createURL(`post/${post.id}`);
-  await Share.share({ message: i18n.t('posts.linkMessage', { category, url }) });
 }

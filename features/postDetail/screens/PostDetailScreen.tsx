@@ -25,11 +25,15 @@ export function PostDetailScreen(): ReactNode {
       <PageHeader title={t('posts.title')}>
         {post && <PostMenu post={post} onDelete={() => setPostToDelete(post)} />}
       </PageHeader>
-      {post ? (
+      {post && post.status !== 'private' ? (
         <CommentThread key={post.id} post={post} PostView={PostDetailCard} />
       ) : (
         <PageBody>
-          <PostDetailPlaceholder isUnavailable={post === null} error={error} onRetry={retry} />
+          {post ? (
+            <PostDetailCard post={post} />
+          ) : (
+            <PostDetailPlaceholder isUnavailable={post === null} error={error} onRetry={retry} />
+          )}
         </PageBody>
       )}
       {postToDelete && (

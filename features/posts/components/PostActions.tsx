@@ -6,6 +6,7 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
+import { useAcceptsComments } from '../hooks/useAcceptsComments';
 import { LikeButton } from '../likes/LikeButton';
 
 export interface PostActionsProps {
@@ -30,6 +31,7 @@ export function PostActions({ post, TipButton, onComment }: PostActionsProps): R
 
 function CommentButton({ post, onPress }: { post: Post; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
+  if (!useAcceptsComments(post) && post.commentCount === 0) return null;
   return (
     <Touchable
       aria-label={t('comments.button', { count: post.commentCount })}

@@ -29,7 +29,7 @@ export function PostBody({ post, isExpanded }: PostBodyProps): ReactNode {
   return (
     <>
       {hasPhotos ? (
-        <PhotoCarousel photoUrls={post.photoUrls} isHidden={post.status === 'hidden'} />
+        <PhotoCarousel photoUrls={post.photoUrls} isHidden={post.status !== 'visible'} />
       ) : (
         <PostTextPanel post={post} textProps={textProps} />
       )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
+import { getActivityPoints } from '@/domain/posts/reconciliation';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { CategoryTag } from '@/shared/components/CategoryTag';
@@ -24,7 +25,7 @@ export function PostHeader({ post, isExpanded }: PostHeaderProps): ReactNode {
   const author = useUserSummary(post.authorId);
   const now = useNow();
   const isNarrow = useIsNarrow();
-  const hasPoints = post.pointsAwarded > 0 && post.hiddenReason !== 'moderator';
+  const hasPoints = getActivityPoints(post) > 0;
   const details = [
     isExpanded ? formatDay(post.activityDate, now) : formatAge(post.createdAt, now),
     hasPoints && t('units.pointsEarnedShort', { count: post.pointsAwarded }),

@@ -21,7 +21,11 @@ export function PostThumbnail({ post, size }: PostThumbnailProps): ReactNode {
     >
       <CategorySymbolTile category={post.category} size={size} />
       {coverUrl !== undefined && (
-        <StoredImage url={coverUrl} variant="thumbnail" isHidden={post.status === 'hidden'} />
+        <StoredImage
+          url={coverUrl}
+          variant="thumbnail"
+          isHidden={post.status === 'hidden' || post.status === 'private'}
+        />
       )}
     </View>
   );

@@ -87,8 +87,19 @@ function RankedBar({ ownPosition, isFinal }: RankedBarProps): ReactNode {
 /** Names the reason why the user is not in this ranking, and offers the step that changes it. */
 function UnrankedBar({ isFinal, prefecture, onSelectPrefecture }: ScopeProps): ReactNode {
   const { t, i18n } = useTranslation();
-  const { isListed, prefecture: homePrefecture } = getScoreListing(useCurrentUser());
+  const user = useCurrentUser();
+  const { isListed, prefecture: homePrefecture } = getScoreListing(user);
 
+  if (!user.isRanked) {
+    return (
+      <PinnedBar
+        title={t('ranking.you')}
+        message={t('privacy.leftRankings')}
+        actionIcon="chevron-forward"
+        onPress={() => router.navigate('/privacy')}
+      />
+    );
+  }
   if (!isListed) {
     return (
       <PinnedBar

@@ -34,6 +34,12 @@ export function SettingsScreen(): ReactNode {
             label={t('profile.edit')}
             onPress={() => router.navigate('/edit-profile')}
           />
+          <LinkRow
+            icon="lock-closed"
+            tone="secondary"
+            label={t('privacy.title')}
+            onPress={() => router.navigate('/privacy')}
+          />
           <BlockedUsersRow />
           {role === 'moderator' && <ModerationRow />}
         </RowGroup>

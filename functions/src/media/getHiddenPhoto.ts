@@ -13,15 +13,15 @@ export const getHiddenPhoto = defineCallable({
   dailyLimit: 10_000,
   handle: async ({ services, caller, input: { url, variant } }) => {
     const upload = await fetchUpload(services, url);
-    if (!isActiveModerator(caller) && upload?.ownerId !== caller.id) {
+    const isOwn = upload?.ownerId === caller.id;
+    if (!isOwn && !isActiveModerator(caller)) {
       throw new ApiError('permission-denied', `uid (${caller.id}) does not own url (${url})`);
     }
 
     // A moderator gets the same response for a private upload as for a missing one.
-    const isReadable =
-      upload && (upload.ownerId === caller.id || !(await isPrivateUpload(services, upload)));
+    const isReadable = upload && (isOwn || !(await isPrivateUpload(services, upload)));
     const bytes = isReadable && (await fetchPhotoBytes(services, upload, variant));
     if (!bytes) throw new ApiError('photo-missing', `url (${url}) has no upload`, { url });
-    return { dataUri: `data:${PHOTO_CONTENT_TYPE};base64,${bytes.toString('base64')}` };
+    return { dataUri: `data:${PHOTO_CONTENT_TYPE};base64,${bytes.toString('base64')}`, isOwn };
   },
 });

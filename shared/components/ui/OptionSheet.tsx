@@ -8,7 +8,7 @@ import { Typography } from './Typography';
 export interface OptionSheetProps<Value> {
   isVisible: boolean;
   title: string;
-  options: { value: Value; label: string }[];
+  options: { value: Value; label: string; description?: string }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
   onClose: () => void;
@@ -26,7 +26,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactNode {
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
       <View role="radiogroup">
-        {options.map(({ value, label }) => {
+        {options.map(({ value, label, description }) => {
           const isSelected = value === selectedValue;
           return (
             <Touchable
@@ -34,16 +34,23 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactNode {
               role="radio"
               aria-checked={isSelected}
               aria-label={label}
+              accessibilityHint={description}
               onPress={() => selectValue(value)}
               className={`min-h-12 flex-row items-center rounded-input px-3.5 py-2 ${isSelected ? 'bg-primary-soft' : 'bg-surface'}`}
             >
-              <Typography
-                variant={isSelected ? 'strong' : 'body'}
-                color={isSelected ? 'primary' : 'text'}
-                className="flex-1"
-              >
-                {label}
-              </Typography>
+              <View className="flex-1">
+                <Typography
+                  variant={isSelected ? 'strong' : 'body'}
+                  color={isSelected ? 'primary' : 'text'}
+                >
+                  {label}
+                </Typography>
+                {description !== undefined && (
+                  <Typography variant="caption" color="text-muted">
+                    {description}
+                  </Typography>
+                )}
+              </View>
               {isSelected && <Icon name="checkmark" color="primary" />}
             </Touchable>
           );

@@ -23,6 +23,7 @@ export { photos } from './photos';
 export { places } from './places';
 export { pointHistory } from './pointHistory';
 export { posts } from './posts';
+export { privacy } from './privacy';
 export { profile } from './profile';
 export { profileForm } from './profileForm';
 export { radar } from './radar';

@@ -18,9 +18,25 @@ export const NATIVE_FILE_STORE: FileStore = {
   },
   list(uid) {
     const directory = getAccountDirectory(uid);
-    const files = directory.exists ? directory.list() : [];
+    const files = directory.exists ? directory.list().filter((entry) => entry instanceof File) : [];
     return Promise.resolve(files.map((file) => `${uid}/${file.name}`));
   },
+  async readText(name) {
+    const file = getFile(name);
+    return file.exists ? file.text() : null;
+  },
+
+  async writeText(name, text) {
+    const file = getFile(name);
+    try {
+      file.create({ intermediates: true, overwrite: true });
+      file.write(text);
+    } catch (error) {
+      await deleteIfPresent(file);
+      throw new ApiError('storage-failed', `writing the file failed: ${String(error)}`);
+    }
+  },
+
   resolveUri: (name) => getFile(name).uri,
   readBase64: async (uri) => new File(uri).base64(),
   remove: (name) => deleteIfPresent(getFile(name)),

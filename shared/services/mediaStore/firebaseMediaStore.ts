@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 import { ApiError } from '@/domain/api/errors';
 import {
   assertUploadSize,
-  getHiddenPhotoContract,
   PHOTO_ENDPOINT_NAME,
   removePhotoContract,
   uploadPhotoContract,
@@ -11,6 +10,7 @@ import { parseUploadId } from '@/domain/media/uploadUrl';
 import { callFunction } from '@/shared/firebase/callFunction';
 import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
 import type { FileStore } from '../fileStore/fileStore';
+import { createHiddenPhotoStore } from './hiddenPhotos';
 import type { MediaStore } from './mediaStore';
 
 // Enough for a 500 KB photo at 50 kbit/s.
@@ -46,9 +46,6 @@ export function createFirebaseMediaStore(
         ? url
         : `${functionsUrl}/${PHOTO_ENDPOINT_NAME}/${uploadId}/${variant}`;
     },
-    async fetchHiddenUri(url, variant) {
-      const { dataUri } = await callFunction(firebase, getHiddenPhotoContract, { url, variant });
-      return dataUri;
-    },
+    ...createHiddenPhotoStore(firebase, fileStore),
   };
 }

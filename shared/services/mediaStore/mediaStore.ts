@@ -7,6 +7,13 @@ export interface MediaStore {
   remove(url: string): Promise<void>;
   /** Returns the address to load. A local URI is returned unchanged. */
   resolveUri(url: string, variant: PhotoVariant): string;
-  /** Like resolveUri, for a moderator or the owner while the photo is hidden from the public. */
+  /**
+   * Resolves to a data URI, for a moderator or the owner, also while the photo has no public address.
+   * The device keeps a copy of the owner's `card` and `thumbnail` variants for offline use.
+   */
   fetchHiddenUri(url: string, variant: PhotoVariant): Promise<string>;
+  /** Fetches those copies in advance. It never rejects. */
+  saveCopies(urls: string[]): Promise<void>;
+  /** It never rejects. */
+  removeCopies(urls: string[]): Promise<void>;
 }
