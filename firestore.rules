@@ -102,7 +102,7 @@ service cloud.firestore {
       allow create, update: if isActiveOwner(userId)
         && request.resource.data.keys().hasOnly(['shownIds'])
         && request.resource.data.shownIds is list
-        && request.resource.data.shownIds.join(',').size() <= 2000;
+        && request.resource.data.shownIds.join(',').size() <= 20000;
     }
 
     match /dailyPostCounts/{userId} {

@@ -1,1 +1,1 @@
-export { BadgesScreen as default } from '@/features/progress/badges/BadgesScreen';
+export { BadgesRoute as default } from '@/features/ideas/challenges/BadgesRoute';

@@ -1,1 +1,1 @@
-export { NewPostScreen as default } from '@/features/composer/newPost/NewPostScreen';
+export { NewPostRoute as default } from '@/features/ideas/routines/NewPostRoute';

@@ -1,4 +1,8 @@
 import { CELEBRATIONS, getPendingCelebrations } from '@/domain/celebrations/celebrations';
+import { listActiveDates } from '@/domain/habits/activeDays';
+import { listMonthlyCelebrations } from '@/domain/habits/monthlyCelebrations';
+import { getJstDate } from '@/domain/time/calendar';
+import { OWN_STATISTICS } from '@/domain/users/ownStatistics';
 import { STATISTICS } from '@/domain/users/statistics';
 import { USERS } from '@/domain/users/user';
 import { rebuildLikeHistogram } from '@/functions/src/radar/rebuildLikeHistogram';
@@ -12,7 +16,7 @@ export async function seedProgress(services: ServerServices): Promise<void> {
   await Promise.all(PEOPLE.map(({ id }) => markCelebrationsShown(services, id)));
 }
 
-/** Records the user's current rank and badges as shown, so that only later ones are celebrated. */
+/** Records the user's current rank, badges, stamps and recap as shown. */
 export async function markCelebrationsShown(
   services: ServerServices,
   userId: string,
@@ -21,6 +25,11 @@ export async function markCelebrationsShown(
   const statistics = await fetchDocument(services, STATISTICS, userId);
   if (!user || !statistics) throw new Error(`userId (${userId}) has no profile`);
 
-  const shownIds = getPendingCelebrations(user.rank, statistics, []).map(({ id }) => id);
+  const ownStatistics = await fetchDocument(services, OWN_STATISTICS, userId);
+  const activeDates = ownStatistics ? listActiveDates(ownStatistics) : [];
+  const shownIds = [
+    ...getPendingCelebrations(user.rank, statistics, []),
+    ...listMonthlyCelebrations(getJstDate(new Date()), activeDates),
+  ].map(({ id }) => id);
   await getCollection(services, CELEBRATIONS).doc(userId).set({ shownIds });
 }

@@ -53,3 +53,8 @@ export function reorderRoutines(
   ids.splice(toIndex, 0, ...ids.splice(fromIndex, 1));
   return Object.fromEntries(ids.map((id, sortIndex) => [id, { sortIndex }]));
 }
+
+/** Returns the `sortIndex` that puts a new routine after the sorted `routines`. */
+export function getNextSortIndex(routines: Routine[]): number {
+  return (routines.at(-1)?.sortIndex ?? -1) + 1;
+}

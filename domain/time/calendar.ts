@@ -41,6 +41,10 @@ export function getMonthNumber(monthOrDate: string): number {
   return Number(monthOrDate.slice('YYYY-'.length, 'YYYY-MM'.length));
 }
 
+export function getYearNumber(date: string): number {
+  return Number(date.slice(0, 'YYYY'.length));
+}
+
 /** Moves a `YYYY-MM` month by `monthCount`. */
 export function shiftMonth(month: string, monthCount: number): string {
   return getMonthOfDate(formatLocalDate(addMonths(parseISO(month), monthCount)));

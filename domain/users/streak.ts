@@ -4,6 +4,9 @@ import type { Statistics } from './statistics';
 
 type WeeklyCounts = Pick<Statistics, 'postCountByWeek'>;
 
+/** A shorter streak is not shown. */
+export const MIN_SHOWN_STREAK = 2;
+
 /** Returns the Monday of the JST week that is `weekOffset` weeks before the week of `now`. */
 export function getPastWeekStart(now: Date, weekOffset: number): string {
   return getWeekStart(shiftDate(getJstDate(now), -weekOffset * daysInWeek));

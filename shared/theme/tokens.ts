@@ -59,6 +59,9 @@ export const DARK_COLORS: Colors = {
   petal: '#F78FB5',
 };
 
+/** Marks a day that has a deed, in both schemes. */
+export const BLOSSOM_COLOR = '#F0588F';
+
 export const HEADER_GRADIENT = ['#CE1A5E', '#9C1660'] as const;
 export const SUPPORT_GRADIENT = ['#545ED8', '#3841B0'] as const;
 

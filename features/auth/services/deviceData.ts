@@ -27,6 +27,7 @@ export async function endSession(services: AppServices, account: Account): Promi
 async function clearDeviceData(services: AppServices, uid: string): Promise<void> {
   await createDeviceStorage(uid).clear();
   await services.fileStore.clear(uid);
+  await services.reminders.replaceReminders([]);
 }
 
 /**

@@ -17,6 +17,20 @@ export function enqueuePost(outbox: Outbox, id: string, content: LocalContent): 
   }));
 }
 
+/** The post is not sent before endUndoPeriod or a restart, so discarding it needs no request. */
+export function enqueueUndoablePost(
+  outbox: Outbox,
+  id: string,
+  content: LocalContent,
+): Promise<void> {
+  outbox.setState(({ undoableIds }) => ({ undoableIds: [...undoableIds, id] }));
+  return enqueuePost(outbox, id, content);
+}
+
+export function endUndoPeriod(outbox: Outbox): void {
+  outbox.setState({ undoableIds: [] });
+}
+
 export async function reviseQueuedPost(
   outbox: Outbox,
   id: string,

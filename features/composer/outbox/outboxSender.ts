@@ -27,11 +27,12 @@ export function startOutboxSender(
 
   function scheduleNextStep(): void {
     clearTimeout(retryTimer);
-    const { posts, sendingId, pausedId } = outbox.getState();
+    const { posts, sendingId, pausedId, undoableIds } = outbox.getState();
     if (sendingId !== null || !onlineManager.isOnline()) return;
 
+    const heldIds = [pausedId, ...undoableIds];
     const activePosts = posts.filter(
-      (post) => post.id !== pausedId && (post.isDiscarded || !post.permanentError),
+      (post) => !heldIds.includes(post.id) && (post.isDiscarded || !post.permanentError),
     );
     const duePost = activePosts.find((post) => getRetryAt(post) <= Date.now());
     if (duePost) {

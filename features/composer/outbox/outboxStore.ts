@@ -20,6 +20,8 @@ export interface OutboxState {
   sendingId: string | null;
   /** The post that the user is editing or discarding. It neither starts a request nor leaves the outbox. */
   pausedId: string | null;
+  /** The posts that the user can still undo, oldest first. No request is made for them. */
+  undoableIds: string[];
 }
 
 type StateChange = Partial<OutboxState> & Pick<OutboxState, 'posts'>;
@@ -39,6 +41,7 @@ function createOutbox(storage: DeviceStorage): Outbox {
     backoffs: {},
     sendingId: null,
     pausedId: null,
+    undoableIds: [],
   }));
   let isLoaded = false;
   const initialPosts = loadPosts();

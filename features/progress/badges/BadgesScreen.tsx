@@ -21,8 +21,11 @@ import { BadgeGroup } from './BadgeGroup';
 
 const METRICS = [...new Set(BADGES.map(({ metric }) => metric))];
 
-/** Shows the collection of the `userId` parameter, which defaults to the signed-in user. */
-export function BadgesScreen(): ReactNode {
+/**
+ * Shows the collection of the `userId` parameter, which defaults to the signed-in user. `ownHeader`
+ * goes above that user's own collection.
+ */
+export function BadgesScreen({ ownHeader }: { ownHeader: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { uid } = useAccount();
   const { userId = uid } = useLocalSearchParams<{ userId?: string }>();
@@ -50,7 +53,10 @@ export function BadgesScreen(): ReactNode {
       <PageHeader
         title={userId === uid ? t('badges.title') : t('badges.memberTitle', { name: displayName })}
       />
-      <PageBody>{renderContent()}</PageBody>
+      <PageBody>
+        {userId === uid && ownHeader}
+        {renderContent()}
+      </PageBody>
     </Page>
   );
 }

@@ -7,7 +7,11 @@ import {
 import { useSession } from '@/features/auth/hooks/useSession';
 import { useCommentPersistence } from '@/features/comments/hooks/useCommentPersistence';
 import { useDraftCleanup } from '@/features/composer/newPost/useDraftCleanup';
+import { UndoBar } from '@/features/composer/outbox/UndoBar';
 import { useOutboxSender } from '@/features/composer/outbox/useOutboxSender';
+import { ChallengeProgress } from '@/features/ideas/challenges/ChallengeProgress';
+import { useReminders } from '@/features/ideas/reminder/useReminders';
+import { useLastPostedDateSync } from '@/features/ideas/routines/useLastPostedDateSync';
 import { usePush } from '@/features/notifications/push/usePush';
 import { usePurchaseRecovery } from '@/features/payments/shop/usePurchaseRecovery';
 import { TipSheetHost } from '@/features/payments/tips/TipSheetHost';
@@ -29,8 +33,12 @@ export function SignedInLayout(): ReactNode {
         <AccountQueryProvider>
           <TakenAddressContext value={renderTakenAddress}>
             <SignedInNavigator />
-            <PointsToastHost />
+            <PointsToastHost>
+              <ChallengeProgress />
+            </PointsToastHost>
+            <UndoBar />
             <TipSheetHost />
+            <HabitSync />
           </TakenAddressContext>
         </AccountQueryProvider>
       </CurrentUserContext>
@@ -40,6 +48,13 @@ export function SignedInLayout(): ReactNode {
 
 function renderTakenAddress(props: TakenAddressProps): ReactNode {
   return <TakenAddressStep {...props} />;
+}
+
+/** Separate from the navigator, which must not re-render on each change of the outbox. */
+function HabitSync(): null {
+  useLastPostedDateSync();
+  useReminders();
+  return null;
 }
 
 function SignedInNavigator(): ReactNode {
@@ -58,6 +73,7 @@ function SignedInNavigator(): ReactNode {
     >
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="new-post" options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Screen name="stamp-earned" options={{ animation: 'fade' }} />
       <Stack.Screen name="rank-up" options={{ animation: 'fade' }} />
     </Stack>
   );

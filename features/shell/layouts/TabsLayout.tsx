@@ -1,5 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { MonthlyCelebrationHost } from '@/features/ideas/challenges/MonthlyCelebrationHost';
 import { CelebrationHost } from '@/features/progress/celebrations/CelebrationHost';
 import { TabBar } from '../components/TabBar';
 
@@ -12,6 +13,7 @@ function renderBottomBars(props: BottomTabBarProps): ReactNode {
   return (
     <>
       <CelebrationHost />
+      <MonthlyCelebrationHost />
       <TabBar {...props} />
     </>
   );

@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Category } from '@/domain/posts/categories';
 import { getOutbox } from '@/features/composer/outbox/outboxStore';
 import { QueuedPostCard } from '@/features/composer/outbox/QueuedPostCard';
+import { TodayCard } from '@/features/ideas/today/TodayCard';
 import { HiddenProfileBanner } from '@/features/moderation/components/HiddenProfileBanner';
 import { PushPrompt } from '@/features/notifications/push/PushPrompt';
 import { TipButton } from '@/features/payments/tips/TipButton';
@@ -32,6 +33,7 @@ export function TimelineList({ category }: { category: Category | null }): React
   const header = (
     <>
       <HiddenProfileBanner className="mx-4 mb-3" />
+      {!category && <TodayCard />}
       <PushPrompt />
       {queuedPosts.map((post) => (
         <View key={post.id} className="px-4 pb-3">

@@ -1,4 +1,4 @@
-import { doc, setDoc } from 'firebase/firestore';
+import { doc, setDoc, type PartialWithFieldValue } from 'firebase/firestore';
 import { DEFAULT_SETTINGS, SETTINGS, settingsSchema, type Settings } from '@/domain/users/settings';
 import type { Account } from '@/shared/account/account';
 import { applyDefault, getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
@@ -28,7 +28,7 @@ export function buildSettingsQuery({ firebase, uid }: Account): LiveQuery<Settin
 
 export async function saveSettings(
   { firebase, uid }: Account,
-  changes: Partial<Settings>,
+  changes: PartialWithFieldValue<Settings>,
 ): Promise<void> {
   assertOnline();
   await setDoc(doc(getCollection(firebase, SETTINGS), uid), changes, { merge: true });

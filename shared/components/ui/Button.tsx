@@ -21,6 +21,8 @@ const VARIANTS = {
 interface ButtonProps {
   label: string;
   onPress: () => void;
+  /** For a `label` that repeats in each row of a list. */
+  accessibilityLabel?: string;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
   isCompact?: boolean;
@@ -50,7 +52,7 @@ export function Button(props: ButtonProps): ReactNode {
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={props.accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
       onPress={() => onPress()}

@@ -14,9 +14,10 @@ interface ChipProps {
   iconColor?: Color;
   /** `block` chips are taller and share their row's width. Their touch targets include the gaps. */
   shape?: 'pill' | 'block';
+  role?: 'radio' | 'checkbox';
 }
 
-/** One option of a single choice. */
+/** One option of a single choice, or of a multiple choice as a `checkbox`. */
 export function Chip(props: ChipProps): ReactNode {
   const {
     label,
@@ -26,6 +27,7 @@ export function Chip(props: ChipProps): ReactNode {
     icon,
     iconColor,
     shape = 'pill',
+    role = 'radio',
   } = props;
   const colorClasses = isSelected ? 'border-primary bg-primary' : 'border-border bg-surface';
   const shapeClasses =
@@ -33,7 +35,7 @@ export function Chip(props: ChipProps): ReactNode {
 
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}

@@ -8,6 +8,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: Color;
+  isDisabled?: boolean;
   className?: string;
 }
 
@@ -16,15 +17,17 @@ export function IconButton({
   label,
   onPress,
   color,
+  isDisabled,
   className = '',
 }: IconButtonProps): ReactNode {
   return (
     <Touchable
       aria-label={label}
+      disabled={isDisabled}
       onPress={() => onPress()}
       className={`h-11 w-11 items-center justify-center rounded-full ${className}`}
     >
-      <Icon name={icon} size={24} color={color} />
+      <Icon name={icon} size={24} color={isDisabled ? 'border' : color} />
     </Touchable>
   );
 }

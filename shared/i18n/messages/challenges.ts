@@ -6,7 +6,6 @@ export const challenges = defineMessages({
     goal: 'A good deed on {{count}} days',
     progress: '{{dayCount}} of {{count}} days',
     completed: 'Stamp earned',
-    notEarned: 'Not earned',
     completedTitle: '{{month}} challenge complete!',
     completedMessage: 'You did a good deed on {{count}} days, and earned the “{{stamp}}” stamp.',
     openStampCard: 'See my stamp card',
@@ -19,6 +18,7 @@ export const challenges = defineMessages({
     recapDays_one: '{{count}} day',
     recapDays_other: '{{count}} days',
     recapDaysCaption: 'with a good deed',
+    recapCategories: 'Categories',
     recapLikes: 'Likes',
     themes: {
       sunrise: { title: 'Start the year with kindness', stamp: 'First sunrise' },
@@ -40,7 +40,6 @@ export const challenges = defineMessages({
     goal: '月に{{count}}日、一善しよう',
     progress: '{{count}}日中{{dayCount}}日',
     completed: 'スタンプ獲得',
-    notEarned: '未獲得',
     completedTitle: '{{month}}のチャレンジ達成！',
     completedMessage: '{{count}}日の活動で、「{{stamp}}」のスタンプをもらいました。',
     openStampCard: 'スタンプカードを見る',
@@ -52,6 +51,7 @@ export const challenges = defineMessages({
     recapRow: '{{month}}をふりかえる',
     recapDays_other: '{{count}}日',
     recapDaysCaption: '一善した日',
+    recapCategories: 'カテゴリー',
     recapLikes: 'いいね',
     themes: {
       sunrise: { title: '一年を親切から始めよう', stamp: '初日の出' },

@@ -3,6 +3,8 @@ import { defineMessages } from '../defineMessages';
 export const ideas = defineMessages({
   en: {
     title: 'Ideas',
+    shortTitle: 'Ideas',
+    detailTitle: 'Idea',
     today: "Today's idea",
     didIt: 'I did it',
     introduction:
@@ -25,6 +27,8 @@ export const ideas = defineMessages({
   },
   ja: {
     title: '一善のヒント',
+    shortTitle: 'ヒント',
+    detailTitle: 'ヒント',
     today: '今日の一善',
     didIt: 'やった！',
     introduction: '活動を公開すると{{points}}pt以上。{{threshold, number}}ptでBランクになります。',

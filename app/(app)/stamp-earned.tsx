@@ -1,0 +1,1 @@
+export { StampEarnedScreen as default } from '@/features/ideas/challenges/StampEarnedScreen';

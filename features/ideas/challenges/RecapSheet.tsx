@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Challenge } from '@/domain/habits/challenges';
+import { buildRecap, type Recap } from '@/domain/habits/recap';
+import { getPeriodAt } from '@/domain/history/period';
+import { getJstDayStart } from '@/domain/time/calendar';
+import { buildPeriodPostsQuery } from '@/features/history/services/historyRepository';
+import { formatPeriod } from '@/features/history/services/periodLabels';
+import { useAccount } from '@/shared/account/account';
+import { CategorySymbol } from '@/shared/components/CategorySymbol';
+import { CardText } from '@/shared/components/shareCard/CardText';
+import { ShareCardSheet, type ShareSheetProps } from '@/shared/components/shareCard/ShareCardSheet';
+import { ErrorView } from '@/shared/components/ui/ErrorView';
+import { Sheet } from '@/shared/components/ui/Sheet';
+import { formatDuration, formatNumber } from '@/shared/i18n/format';
+import { useIsOnline } from '@/shared/network/connectivity';
+import { useLiveQuery } from '@/shared/query/useLiveQuery';
+import { formatChallengeMonth } from './challengeLabels';
+import { Stamp } from './Stamp';
+
+const MAX_CATEGORY_ROW_COUNT = 3;
+
+/** The month of `challenge` as a share card. It reads that month's posts only while visible. */
+export function RecapSheet({
+  challenge,
+  ...sheetProps
+}: ShareSheetProps & { challenge: Challenge }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const period = getPeriodAt(getJstDayStart(`${challenge.month}-01`));
+  const {
+    data: posts,
+    error,
+    retry,
+  } = useLiveQuery(buildPeriodPostsQuery(useAccount(), period), {
+    isEnabled: sheetProps.isVisible,
+  });
+  const recap = posts && buildRecap(posts);
+  const title = t('challenges.recapTitle', { month: formatChallengeMonth(challenge) });
+
+  if (!recap && (error || !isOnline)) {
+    return (
+      <Sheet {...sheetProps} title={title}>
+        <ErrorView error={error} onRetry={retry} />
+      </Sheet>
+    );
+  }
+  return (
+    <ShareCardSheet {...sheetProps} title={title} isLoading={!recap}>
+      <View className="h-[92px] flex-row items-center pb-2">
+        <View className="flex-1">
+          <CardText variant="strong" color="highlight">
+            {formatPeriod(period)}
+          </CardText>
+          {recap && (
+            <>
+              <CardText variant="display">
+                {t('challenges.recapDays', { count: recap.dayCount })}
+              </CardText>
+              <CardText variant="small">{t('challenges.recapDaysCaption')}</CardText>
+            </>
+          )}
+        </View>
+        {challenge.isCompleted && <Stamp challenge={challenge} size={80} />}
+      </View>
+      <View className="flex-1 justify-evenly rounded-button bg-white px-3 py-1">
+        {recap && <RecapTotals {...recap} />}
+      </View>
+    </ShareCardSheet>
+  );
+}
+
+function RecapTotals({ minutes, likeCount, categories }: Recap): ReactNode {
+  const { t } = useTranslation();
+  const figures = [
+    { label: t('history.timeGiven'), value: formatDuration(minutes) },
+    { label: t('challenges.recapCategories'), value: formatNumber(categories.length) },
+    { label: t('challenges.recapLikes'), value: formatNumber(likeCount) },
+  ];
+
+  return (
+    <>
+      <View className="flex-row justify-around">
+        {figures.map(({ label, value }) => (
+          <View key={label} accessible aria-label={`${label}, ${value}`} className="items-center">
+            <CardText variant="heading" color="primary">
+              {value}
+            </CardText>
+            <CardText variant="tiny" color="text-muted">
+              {label}
+            </CardText>
+          </View>
+        ))}
+      </View>
+      {categories.slice(0, MAX_CATEGORY_ROW_COUNT).map((row) => (
+        <View key={row.category} className="flex-row items-center gap-2">
+          <CategorySymbol category={row.category} size={28} />
+          <CardText variant="label" color="text" className="flex-1">
+            {t(`categories.${row.category}.short`)}
+          </CardText>
+          <CardText variant="caption" color="text-muted">
+            {formatDuration(row.minutes)}
+          </CardText>
+        </View>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,124 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { REMINDER_DAY_COUNT, type ReminderSettings } from '@/domain/habits/reminderSchedule';
+import { Scene } from '@/shared/components/illustrations/Scene';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Button } from '@/shared/components/ui/Button';
+import { LinkRow } from '@/shared/components/ui/LinkRow';
+import { Page } from '@/shared/components/ui/Page';
+import { PageBody } from '@/shared/components/ui/PageBody';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { SectionLabel } from '@/shared/components/ui/SectionLabel';
+import { SwitchRow } from '@/shared/components/ui/SwitchRow';
+import { showErrorToast } from '@/shared/components/ui/toastStore';
+import { useServices } from '@/shared/services/appServices';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
+import { useReminderPermission } from './useReminderPermission';
+import { useReminderSettings } from './useReminderSettings';
+import { WeekdayPicker } from './WeekdayPicker';
+
+export function ReminderScreen(): ReactNode {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const { settings, saveSettings } = useReminderSettings();
+
+  return (
+    <Page>
+      <PageHeader title={t('reminder.title')} />
+      <PageBody>
+        <View className="flex-row items-center gap-2 rounded-card bg-secondary-soft p-4 pr-2">
+          <View className="flex-1 gap-1">
+            <PhraseText variant="heading">{t('reminder.introTitle')}</PhraseText>
+            <PhraseText variant="caption" color="text-muted">
+              {t('reminder.introMessage')}
+            </PhraseText>
+          </View>
+          <Scene name="calendar" width={isNarrow ? 96 : 130} />
+        </View>
+        {settings && <ReminderFields settings={settings} onChange={saveSettings} />}
+        <PhraseText variant="caption" color="text-muted">
+          {t('reminder.footnote', { count: REMINDER_DAY_COUNT })}
+        </PhraseText>
+      </PageBody>
+    </Page>
+  );
+}
+
+interface ReminderFieldsProps {
+  settings: ReminderSettings;
+  onChange: (settings: ReminderSettings) => void;
+}
+
+function ReminderFields({ settings, onChange }: ReminderFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { TimePicker, openSystemSettings } = useServices();
+  const { permission, isRequesting, requestPermission } = useReminderPermission();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { isEnabled, time, weekdays } = settings;
+  const isDenied = permission === 'denied';
+  const isPermissionMissing = isDenied || (permission === 'undetermined' && !isRequesting);
+
+  /** The reminder turns on only when the user has picked a time. */
+  function toggleReminder(isOn: boolean): void {
+    if (isOn) setIsPickerOpen(true);
+    else onChange({ ...settings, isEnabled: false });
+  }
+
+  function selectTime(selectedTime: string): void {
+    onChange({ ...settings, isEnabled: true, time: selectedTime });
+    if (permission === 'undetermined') requestPermission();
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          icon="alarm"
+          tone="primary"
+          label={t('reminder.toggle')}
+          isOn={isEnabled || isPickerOpen}
+          onChange={toggleReminder}
+        />
+        {isEnabled && (
+          <LinkRow
+            icon="time"
+            label={t('reminder.time')}
+            value={time}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
+      </RowGroup>
+      {isEnabled && isPermissionMissing && (
+        <>
+          <Banner icon="notifications-off" message={t('reminder.permissionMissing')} />
+          <Button
+            label={t(isDenied ? 'reminder.openSettings' : 'reminder.allow')}
+            variant="soft"
+            onPress={
+              isDenied ? () => void openSystemSettings().catch(showErrorToast) : requestPermission
+            }
+          />
+        </>
+      )}
+      {isEnabled && (
+        <>
+          <SectionLabel>{t('reminder.weekdays')}</SectionLabel>
+          <WeekdayPicker
+            weekdays={weekdays}
+            onChange={(selection) => onChange({ ...settings, weekdays: selection })}
+          />
+        </>
+      )}
+      <TimePicker
+        isVisible={isPickerOpen}
+        title={t('reminder.time')}
+        time={time}
+        onSelect={selectTime}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  getNextSortIndex,
+  MAX_ROUTINE_COUNT,
+  type Routine,
+  type RoutineContent,
+} from '@/domain/habits/routines';
+import { EditorExit } from '@/features/composer/editPost/EditorExit';
+import { buildEmptyPostForm } from '@/features/composer/form/postForm';
+import { PostForm } from '@/features/composer/form/PostForm';
+import { usePostForm } from '@/features/composer/form/usePostForm';
+import { useDefaultAudience } from '@/features/users/hooks/useDefaultAudience';
+import { useAccount } from '@/shared/account/account';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { Page } from '@/shared/components/ui/Page';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { getNow } from '@/shared/time/clock';
+import { applyRoutine } from './applyRoutine';
+import { RemoveRoutineButton } from './RemoveRoutineButton';
+import { removeRoutine, saveRoutine } from './routineRepository';
+import { useRoutines } from './useRoutines';
+
+/** Edits the routine of the `routineId` parameter, or a new one without it. */
+export function EditRoutineScreen(): ReactNode {
+  const { data: routines } = useRoutines();
+  // The list shows why the routines are not loaded.
+  return routines ? <RoutineEditor routines={routines} /> : <Redirect href="/routines" />;
+}
+
+function RoutineEditor({ routines }: { routines: Routine[] }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { routineId } = useLocalSearchParams<{ routineId?: string }>();
+  const [initialRoutine] = useState(routines.find((routine) => routine.id === routineId));
+  const [id] = useState(() => initialRoutine?.id ?? randomUUID());
+  const [openedAt] = useState(getNow);
+  const emptyValues = buildEmptyPostForm(openedAt, useDefaultAudience());
+  const form = usePostForm(
+    initialRoutine ? applyRoutine(emptyValues, initialRoutine) : emptyValues,
+    openedAt,
+  );
+  // Another device can remove or reorder it meanwhile.
+  const currentRoutine = routines.find((routine) => routine.id === id);
+  const isLimitReached = !currentRoutine && routines.length >= MAX_ROUTINE_COUNT;
+  const newRoutine = { id, sortIndex: getNextSortIndex(routines), lastPostedDate: null };
+  const saving = useMutation({
+    mutationFn: (content: RoutineContent) =>
+      saveRoutine(account, { ...(currentRoutine ?? newRoutine), ...content }),
+  });
+  const removal = useMutation({ mutationFn: () => removeRoutine(account, id) });
+  const error = saving.error ?? removal.error;
+  const errorMessage = isLimitReached
+    ? t('routines.limitReached', { count: MAX_ROUTINE_COUNT })
+    : error && translateError(error);
+
+  return (
+    <Page>
+      <PageHeader title={t(initialRoutine ? 'routines.editTitle' : 'routines.add')}>
+        {initialRoutine && <RemoveRoutineButton onConfirmed={removal.mutate} />}
+      </PageHeader>
+      <PostForm
+        form={form}
+        composedAt={openedAt}
+        status={<InlineError message={errorMessage} />}
+        submitLabel={t('routines.save')}
+        isSubmitting={saving.isPending || saving.isSuccess || removal.isPending}
+        onSubmit={saving.mutate}
+      />
+      <EditorExit control={form.control} isSaved={saving.isSuccess || removal.isSuccess} />
+    </Page>
+  );
+}

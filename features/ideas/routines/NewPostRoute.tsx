@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { NewPostScreen } from '@/features/composer/newPost/NewPostScreen';
+import { RoutinePickerButton } from './RoutinePickerButton';
+
+export function NewPostRoute(): ReactNode {
+  return <NewPostScreen HeaderAction={RoutinePickerButton} />;
+}

@@ -1,0 +1,112 @@
+import { router } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Routine } from '@/domain/habits/routines';
+import type { PostFormApi } from '@/features/composer/form/postForm';
+import { Button } from '@/shared/components/ui/Button';
+import { Dialog } from '@/shared/components/ui/Dialog';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { Sheet } from '@/shared/components/ui/Sheet';
+import { Tag } from '@/shared/components/ui/Tag';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { applyRoutine } from './applyRoutine';
+import { EmptyRoutinesView } from './EmptyRoutinesView';
+import { RoutineSummary } from './RoutineSummary';
+import { useRoutines } from './useRoutines';
+
+/** Fills New Post from a routine, and asks before it replaces typed text. */
+export function RoutinePickerButton({ form }: { form: PostFormApi }): ReactNode {
+  const { t } = useTranslation();
+  const { data: routines } = useRoutines();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [unconfirmedRoutine, setUnconfirmedRoutine] = useState<Routine | null>(null);
+  if (!routines) return null;
+
+  function fillForm(routine: Routine): void {
+    form.reset(applyRoutine(form.getValues(), routine), { keepDefaultValues: true });
+    setUnconfirmedRoutine(null);
+  }
+
+  function selectRoutine(routine: Routine): void {
+    const typedText = form.getValues('text').trim();
+    if (typedText === '' || routines?.some(({ text }) => text === typedText)) fillForm(routine);
+    else setUnconfirmedRoutine(routine);
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('routines.title')}
+        onPress={() => setIsSheetOpen(true)}
+        className="min-h-11 max-w-[50%] justify-center"
+      >
+        <Tag icon="repeat" tone="secondary" label={t('routines.title')} />
+      </Touchable>
+      <RoutineSheet
+        isVisible={isSheetOpen}
+        routines={routines}
+        onSelect={selectRoutine}
+        onClose={() => setIsSheetOpen(false)}
+      />
+      <Dialog
+        isVisible={unconfirmedRoutine !== null}
+        title={t('routines.replaceTitle')}
+        message={t('routines.replaceMessage')}
+        confirmLabel={t('routines.replaceConfirm')}
+        onConfirm={() => unconfirmedRoutine && fillForm(unconfirmedRoutine)}
+        onClose={() => setUnconfirmedRoutine(null)}
+      />
+    </>
+  );
+}
+
+interface RoutineSheetProps {
+  isVisible: boolean;
+  routines: Routine[];
+  /** Called once the sheet is hidden, so that it can open a dialog on iOS. */
+  onSelect: (routine: Routine) => void;
+  onClose: () => void;
+}
+
+function RoutineSheet({ routines, onSelect, ...sheetProps }: RoutineSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const pendingActionRef = useRef<() => void>(null);
+
+  function closeAndRun(action: () => void): void {
+    pendingActionRef.current = action;
+    sheetProps.onClose();
+  }
+
+  function runPendingAction(): void {
+    pendingActionRef.current?.();
+    pendingActionRef.current = null;
+  }
+
+  return (
+    <Sheet {...sheetProps} title={t('routines.title')} onHidden={runPendingAction}>
+      {routines.length === 0 ? (
+        <EmptyRoutinesView onAdd={() => closeAndRun(() => router.navigate('/edit-routine'))} />
+      ) : (
+        <>
+          <RowGroup>
+            {routines.map((routine) => (
+              <Touchable
+                key={routine.id}
+                aria-label={routine.text}
+                onPress={() => closeAndRun(() => onSelect(routine))}
+                className="flex-row"
+              >
+                <RoutineSummary routine={routine} />
+              </Touchable>
+            ))}
+          </RowGroup>
+          <Button
+            label={t('routines.editAll')}
+            variant="text"
+            onPress={() => closeAndRun(() => router.navigate('/routines'))}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

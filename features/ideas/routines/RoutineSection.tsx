@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isSameDeed, type Routine } from '@/domain/habits/routines';
+import { getPeriodAt } from '@/domain/history/period';
+import { isCountedForOwner } from '@/domain/users/ownStatistics';
+import { usePeriodPosts } from '@/features/history/hooks/usePeriodPosts';
+import { Button } from '@/shared/components/ui/Button';
+import { LinkRow } from '@/shared/components/ui/LinkRow';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { Typography } from '@/shared/components/ui/Typography';
+import { useNow } from '@/shared/time/useNow';
+import { RoutineSummary } from './RoutineSummary';
+import { useRoutinePosting } from './useRoutinePosting';
+import { useRoutines } from './useRoutines';
+
+/** The routines on Ideas, each with a button that posts it. */
+export function RoutineSection(): ReactNode {
+  const { t } = useTranslation();
+  const { data: routines = [] } = useRoutines();
+  const hasRoutines = routines.length > 0;
+
+  return (
+    <>
+      <View className="min-h-11 flex-row items-center justify-between">
+        <Typography role="heading" variant="heading" className="shrink">
+          {t('routines.listTitle')}
+        </Typography>
+        {hasRoutines && (
+          <Button
+            label={t('routines.edit')}
+            variant="text"
+            isCompact
+            onPress={() => router.navigate('/routines')}
+            className="-mr-3"
+          />
+        )}
+      </View>
+      {hasRoutines ? (
+        <RoutineRows routines={routines} />
+      ) : (
+        <RowGroup>
+          <LinkRow
+            icon="repeat"
+            tone="secondary"
+            label={t('routines.add')}
+            value={t('routines.addHint')}
+            onPress={() => router.navigate('/edit-routine')}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+function RoutineRows({ routines }: { routines: Routine[] }): ReactNode {
+  const monthPosts = usePeriodPosts(getPeriodAt(useNow())).items?.filter(isCountedForOwner) ?? [];
+  return (
+    <RowGroup>
+      {routines.map((routine) => (
+        <RoutineRow
+          key={routine.id}
+          routine={routine}
+          monthPostCount={monthPosts.filter((post) => isSameDeed(post, routine)).length}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+function RoutineRow(props: { routine: Routine; monthPostCount: number }): ReactNode {
+  const { t } = useTranslation();
+  const { isPostedToday, accessibilityLabel, postRoutine, dialog } = useRoutinePosting(
+    props.routine,
+  );
+  return (
+    <View className="flex-row items-center pr-3.5">
+      <RoutineSummary {...props} />
+      <Button
+        label={t('routines.post')}
+        accessibilityLabel={accessibilityLabel}
+        icon={isPostedToday ? 'checkmark' : undefined}
+        variant={isPostedToday ? 'soft' : 'primary'}
+        isCompact
+        onPress={postRoutine}
+      />
+      {dialog}
+    </View>
+  );
+}
