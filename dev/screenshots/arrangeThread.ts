@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { CELEBRATIONS } from '@/domain/celebrations/celebrations';
 import { COMMENTS, type Comment } from '@/domain/comments/comment';
 import { buildNewPost } from '@/domain/posts/post';
-import { changeCommentStatus } from '@/functions/src/comments/changeCommentStatus';
 import { createComment } from '@/functions/src/comments/createComment';
+import { saveComments } from '@/functions/src/comments/saveComments';
 import { savePost } from '@/functions/src/posts/savePost';
 import { requireActiveUser } from '@/functions/src/runtime/access';
 import { fetchDocument, getCollection, runTransaction } from '@/functions/src/runtime/database';
@@ -63,7 +63,7 @@ export async function arrangeThread(server: ServerServices): Promise<ArrangedThr
     changeStatus: (commentId, change) =>
       runTransaction(server, async (transaction) => {
         const comment = await fetchDocument(server, COMMENTS, commentId);
-        if (comment) changeCommentStatus(server, transaction, comment, change);
+        if (comment) await saveComments(server, transaction, [comment], () => change);
       }),
   };
 }

@@ -5,7 +5,7 @@ import {
   type NotificationContent,
 } from '@/domain/notifications/notification';
 import { getRankForPoints } from '@/domain/points/ranks';
-import { getLikeNotificationId } from '@/functions/src/notifications/notifyLike';
+import { getLikeNotificationId } from '@/functions/src/notifications/syncLikeNotification';
 import { compareDesc } from 'date-fns/compareDesc';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { max } from 'date-fns/max';

@@ -20,6 +20,7 @@ const errorCodeSchema = z.enum([
   'profile-required',
   'email-required',
   'account-suspended',
+  'address-banned',
   'account-deleted',
 
   'photo-invalid',

@@ -9,6 +9,10 @@ export const commentSchema = z.object({
   id: z.string(),
   postId: z.string(),
   authorId: z.string(),
+  /** `null` until the server has stored the comment, and once that account is deleted. */
+  postAuthorId: z.string().nullable().default(null),
+  /** A block between the two authors makes `status` hidden, without a `hiddenReason`. */
+  isBlocked: z.boolean().default(false),
   /** The root comment of a reply's thread; `null` for a root comment. */
   parentId: z.string().nullable(),
   /** The user whom a reply to another reply addresses. */
@@ -24,11 +28,14 @@ export type Comment = z.infer<typeof commentSchema>;
 
 export const COMMENTS: CollectionDefinition<Comment> = { path: 'comments', schema: commentSchema };
 
-type NewCommentFields = Pick<Comment, 'id' | 'postId' | 'authorId' | 'text' | 'createdAt'>;
+type NewCommentFields = Pick<Comment, 'id' | 'postId' | 'authorId' | 'text' | 'createdAt'> &
+  Partial<Pick<Comment, 'postAuthorId'>>;
 
 /** Threads have one reply level, so a reply to a reply attaches to the root comment. */
 export function buildNewComment(fields: NewCommentFields, replyTarget: Comment | null): Comment {
   return {
+    postAuthorId: null,
+    isBlocked: false,
     ...fields,
     parentId: replyTarget && (replyTarget.parentId ?? replyTarget.id),
     addresseeId: replyTarget?.parentId ? replyTarget.authorId : null,

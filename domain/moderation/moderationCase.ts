@@ -11,6 +11,10 @@ const moderationCaseSchema = reportTargetSchema.extend({
   id: z.string(),
   ownerId: z.string(),
   reportIds: z.array(z.string()),
+  /** The reports whose reporter is deleted. They do not count toward hiding the target. */
+  orphanedReportIds: z.array(z.string()).default([]),
+  /** The reports on content that a recent dismissal covers. They do not count either. */
+  repeatedReportIds: z.array(z.string()).default([]),
   status: z.enum(['open', 'resolved']),
   /** `null` while the case is open, as is `moderatorId`. */
   decision: decisionSchema.nullable(),
@@ -43,7 +47,11 @@ export function isArchivedCase(moderationCase: ModerationCase): boolean {
   return moderationCase.id !== getCaseId(moderationCase);
 }
 
-type AddedReports = ReportTarget & Pick<ModerationCase, 'ownerId' | 'reportIds' | 'openedAt'>;
+type AddedReports = ReportTarget &
+  Pick<
+    ModerationCase,
+    'ownerId' | 'reportIds' | 'orphanedReportIds' | 'repeatedReportIds' | 'openedAt'
+  >;
 
 /** Adds reports to their target's `current` case. A missing or dismissed case starts again. */
 export function addReportsToCase(
@@ -59,6 +67,8 @@ export function addReportsToCase(
   return {
     ...current,
     reportIds: [...current.reportIds, ...reports.reportIds],
+    orphanedReportIds: [...current.orphanedReportIds, ...reports.orphanedReportIds],
+    repeatedReportIds: [...current.repeatedReportIds, ...reports.repeatedReportIds],
     revision,
     openedAt: min([current.openedAt, reports.openedAt]),
     // The queue shows this as the time of the decision.

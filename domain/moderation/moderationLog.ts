@@ -8,6 +8,8 @@ const logEntrySchema = z.object({
   moderatorId: z.string(),
   action: z.enum(['dismiss', 'hide', 'suspend', 'undo']),
   createdAt: instantSchema,
+  /** Set when a suspended owner deletes their account. */
+  expiresAt: instantSchema.optional(),
 });
 
 export const MODERATION_LOG: CollectionDefinition<z.infer<typeof logEntrySchema>> = {

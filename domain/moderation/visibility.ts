@@ -15,9 +15,11 @@ export function isActiveModerator(user: Pick<User, 'role' | 'status'>): boolean 
 }
 
 /** Returns why the case hides its own target. A suspension hides it through its owner instead. */
-export function getCaseHiddenReason({ decision, reportIds }: ModerationCase): CaseHiddenReason {
+export function getCaseHiddenReason(moderationCase: ModerationCase): CaseHiddenReason {
+  const { decision, reportIds, orphanedReportIds, repeatedReportIds } = moderationCase;
   if (decision === 'hide') return 'moderator';
-  return decision === null && reportIds.length >= AUTO_HIDE_REPORT_COUNT ? 'reports' : null;
+  const reportCount = reportIds.length - new Set([...orphanedReportIds, ...repeatedReportIds]).size;
+  return decision === null && reportCount >= AUTO_HIDE_REPORT_COUNT ? 'reports' : null;
 }
 
 /** `caseReason` takes precedence, so that restoring `author` leaves such content hidden. */

@@ -8,8 +8,13 @@ const contentSchema = z.discriminatedUnion('type', [
   /** `targetId` is the user. */
   baseSchema.extend({ type: z.literal('rank-up'), rank: rankSchema }),
   /** One row per post, which is `targetId`. `actorIds` lists the latest likers, newest first. */
-  baseSchema.extend({ type: z.literal('like'), actorIds: z.array(z.string()) }),
-  /** `targetId` is the comment. The row quotes it, so it exists only while that is visible. */
+  baseSchema.extend({
+    type: z.literal('like'),
+    actorIds: z.array(z.string()),
+    /** The latest users who took their like back. Their next like is not announced again. */
+    formerActorIds: z.array(z.string()).optional(),
+  }),
+  /** `targetId` is the comment. The row quotes it, so it is shown only while that is visible. */
   baseSchema.extend({
     type: z.enum(['comment', 'reply']),
     actorId: z.string(),
@@ -56,6 +61,20 @@ export const NOTIFICATIONS: CollectionDefinition<Notification> = {
   path: 'notifications',
   schema: notificationSchema,
 };
+
+const HIDDEN_RECIPIENT_PREFIX = 'hidden:';
+
+/**
+ * Returns the `userId` of a row whose cause is hidden or taken back. No rule or query matches it,
+ * and restoring it keeps its `read` and its event id, so that it is not pushed again.
+ */
+export function getHiddenRecipientId(userId: string): string {
+  return `${HIDDEN_RECIPIENT_PREFIX}${userId}`;
+}
+
+export function getRecipientId({ userId }: Notification): string {
+  return userId.replace(HIDDEN_RECIPIENT_PREFIX, '');
+}
 
 /** Returns the users whose action caused `notification`, newest first. */
 export function getActorIds(notification: NotificationContent): string[] {

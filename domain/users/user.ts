@@ -17,6 +17,8 @@ export const userSchema = z.object({
   status: z.enum(['active', 'suspended', 'deleted']),
   /** Hidden from others, by reports or by a moderator, without being suspended. */
   isUnderReview: z.boolean(),
+  /** The review has ended with a decision to hide. `isUnderReview` stays set, for the rules. */
+  isHiddenByModerator: z.boolean().default(false),
   ...privacyOptionsSchema.shape,
   totalPoints: z.int(),
   rank: rankSchema,
@@ -44,6 +46,7 @@ export function buildNewUser(fields: NewUserFields): User {
     role: 'member',
     status: 'active',
     isUnderReview: false,
+    isHiddenByModerator: false,
     ...privacyOptionsSchema.parse({}),
     totalPoints: 0,
     rank: 'C',

@@ -168,10 +168,18 @@ test('deleteComment leaves the text in no document', async () => {
   expect(await readDocuments(NOTIFICATIONS)).toEqual([]);
 });
 
-test("deleteComment rejects another user's comment", async () => {
+test("deleteComment accepts the post's author", async () => {
   const comment = await createTestComment(commenter, post);
 
-  await expect(author.call(deleteComment, { commentId: comment.id })).rejects.toMatchObject({
+  await author.call(deleteComment, { commentId: comment.id });
+
+  expect(await readCommentCount()).toBe(0);
+});
+
+test("deleteComment rejects a comment on another user's post", async () => {
+  const comment = await createTestComment(commenter, post);
+
+  await expect(replier.call(deleteComment, { commentId: comment.id })).rejects.toMatchObject({
     code: 'permission-denied',
   });
 });
@@ -192,7 +200,7 @@ test.each([
   [['hidden', 'deleted'], 0],
   [['deleted', 'deleted'], 0],
   [['deleted', 'visible'], 0],
-])('changeCommentStatus to %j leaves commentCount at %i', async (statuses, expected) => {
+])('saveComments to %j leaves commentCount at %i', async (statuses, expected) => {
   const comment = await createTestComment(commenter, post);
 
   for (const status of statuses) await changeTestComment(comment, { status, hiddenReason: null });

@@ -1,6 +1,6 @@
 import { cashOutPoints, purchasePack, refundPurchase } from '@/dev/billing/moneyActions';
 import { getCaseId } from '@/domain/moderation/moderationCase';
-import { notifyLike } from '@/functions/src/notifications/notifyLike';
+import { syncLikeNotification } from '@/functions/src/notifications/syncLikeNotification';
 import { processPayout } from '@/functions/src/payouts/processPayout';
 import { refreshPayoutAccount } from '@/functions/src/payouts/refreshPayoutAccount';
 import { editPost } from '@/functions/src/posts/editPost';
@@ -47,10 +47,13 @@ test('a new post keeps an unknown field of the daily count', () =>
   expectFieldKept(`dailyPostCounts/${author.id}`, () => createTestPost(author)));
 
 test('a like keeps an unknown field of its notification', async () => {
-  await notifyLike(server, post, { userId: 'first', createdAt: server.getNow() });
+  await syncLikeNotification(server, {
+    post,
+    like: { userId: 'first', createdAt: server.getNow() },
+  });
 
   await expectFieldKept(`notifications/like_${post.id}`, () =>
-    notifyLike(server, post, { userId: 'second', createdAt: server.getNow() }),
+    syncLikeNotification(server, { post, like: { userId: 'second', createdAt: server.getNow() } }),
   );
 });
 

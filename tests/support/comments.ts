@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { COMMENTS } from '@/domain/comments/comment';
-import { changeCommentStatus } from '@/functions/src/comments/changeCommentStatus';
 import { createComment } from '@/functions/src/comments/createComment';
+import { saveComments } from '@/functions/src/comments/saveComments';
 import { runTransaction } from '@/functions/src/runtime/database';
 import { readDocument, server } from './server';
 
@@ -25,7 +25,7 @@ export async function createTestComment(author, post, overrides = {}) {
 
 export async function changeTestComment({ id }, change) {
   const comment = await readDocument(COMMENTS, id);
-  await runTransaction(server, async (transaction) =>
-    changeCommentStatus(server, transaction, comment, change),
+  await runTransaction(server, (transaction) =>
+    saveComments(server, transaction, [comment], () => change),
   );
 }

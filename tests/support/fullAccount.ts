@@ -9,7 +9,7 @@ import { PAYOUTS } from '@/domain/money/payout';
 import { POSTS } from '@/domain/posts/post';
 import { DEVICE_TOKENS } from '@/domain/push/deviceToken';
 import { SETTINGS } from '@/domain/users/settings';
-import { notifyLike } from '@/functions/src/notifications/notifyLike';
+import { syncLikeNotification } from '@/functions/src/notifications/syncLikeNotification';
 import { getCollection } from '@/functions/src/runtime/database';
 import { updateProfile } from '@/functions/src/users/updateProfile';
 import { createTestComment } from './comments';
@@ -54,7 +54,10 @@ export async function createFullAccount({ postCount = 1 } = {}) {
 
   await likePost(otherUser, post);
   await likePost(user, otherPost);
-  await notifyLike(server, otherPost, { userId: user.id, createdAt: server.getNow() });
+  await syncLikeNotification(server, {
+    post: otherPost,
+    like: { userId: user.id, createdAt: server.getNow() },
+  });
   const rootComment = await createTestComment(otherUser, otherPost);
   const reply = await createTestComment(user, otherPost, {
     text,

@@ -3,7 +3,6 @@ import { PAYOUTS } from '@/domain/money/payout';
 import { PURCHASES } from '@/domain/money/purchase';
 import { TIPS } from '@/domain/money/tip';
 import { LEDGER } from '@/domain/points/ledger';
-import { REPORTS } from '@/domain/safety/report';
 import { saveDeletedBuyer } from '../purchases/deletedBuyers';
 import { processInBatches } from '../runtime/processInBatches';
 import type { ServerServices } from '../runtime/services';
@@ -16,16 +15,15 @@ const RETAINED_RECORDS = [
   { path: PAYOUTS.path, userField: 'userId' },
   { path: LEDGER.path, userField: 'userId' },
   { path: COMMENTS.path, userField: 'addresseeId' },
-  { path: REPORTS.path, userField: 'reporterId', clearedFields: { note: null } },
+  { path: COMMENTS.path, userField: 'postAuthorId' },
 ];
 
 export async function anonymizeRecords(services: ServerServices, userId: string): Promise<void> {
   await saveDeletedBuyer(services, userId);
-  for (const { path, userField, clearedFields } of RETAINED_RECORDS) {
+  for (const { path, userField } of RETAINED_RECORDS) {
     const query = services.firestore.collection(path).where(userField, '==', userId);
     await processInBatches(services, query, (transaction, records) => {
-      for (const { ref } of records)
-        transaction.update(ref, { [userField]: null, ...clearedFields });
+      for (const { ref } of records) transaction.update(ref, { [userField]: null });
     });
   }
 }

@@ -3,7 +3,7 @@ import { MODERATION_CASES } from '@/domain/moderation/moderationCase';
 import { MODERATION_LOG } from '@/domain/moderation/moderationLog';
 import { PAYOUT_ACCOUNTS } from '@/domain/money/payoutAccount';
 import { WALLETS } from '@/domain/money/wallet';
-import { NOTIFICATIONS } from '@/domain/notifications/notification';
+import { getHiddenRecipientId, NOTIFICATIONS } from '@/domain/notifications/notification';
 import { DAILY_POST_COUNTS } from '@/domain/posts/dailyPostCounts';
 import { DEVICE_TOKENS } from '@/domain/push/deviceToken';
 import { BLOCKS } from '@/domain/safety/block';
@@ -14,6 +14,7 @@ import { STATISTICS } from '@/domain/users/statistics';
 import { listScoreReferences } from '../ranking/listScoreReferences';
 import { processInBatches } from '../runtime/processInBatches';
 import type { ServerServices } from '../runtime/services';
+import type { DeletionJob } from './deletionJobs';
 
 const COLLECTIONS_KEYED_BY_USER = [
   CELEBRATIONS,
@@ -26,17 +27,23 @@ const COLLECTIONS_KEYED_BY_USER = [
 ];
 
 /** Deletes the records that no count or balance of another member depends on. */
-export async function deleteOwnedRecords(services: ServerServices, userId: string): Promise<void> {
+export async function deleteOwnedRecords(
+  services: ServerServices,
+  { userId, wasSuspended }: DeletionJob,
+): Promise<void> {
   const { firestore } = services;
   const queries = [
     firestore.collection(BLOCKS.path).where('userIds', 'array-contains', userId),
     firestore.collection(DEVICE_TOKENS.path).where('userId', '==', userId),
     firestore.collection(MODERATION_CASES.path).where('ownerId', '==', userId),
-    firestore.collection(MODERATION_LOG.path).where('ownerId', '==', userId),
     firestore.collection(NOTIFICATIONS.path).where('actorId', '==', userId),
     firestore.collection(NOTIFICATIONS.path).where('userId', '==', userId),
+    firestore.collection(NOTIFICATIONS.path).where('userId', '==', getHiddenRecipientId(userId)),
     firestore.collection(REPORTS.path).where('ownerId', '==', userId),
   ];
+  if (!wasSuspended) {
+    queries.push(firestore.collection(MODERATION_LOG.path).where('ownerId', '==', userId));
+  }
   for (const query of queries) {
     await processInBatches(services, query, (transaction, records) => {
       for (const { ref } of records) transaction.delete(ref);

@@ -6,7 +6,11 @@ import { assertNoPendingPayout } from '../payouts/assertNoPendingPayout';
 import { getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 
-const deletionJobSchema = z.object({ userId: z.string(), requestedAt: instantSchema });
+const deletionJobSchema = z.object({
+  userId: z.string(),
+  requestedAt: instantSchema,
+  wasSuspended: z.boolean().default(false),
+});
 export type DeletionJob = z.infer<typeof deletionJobSchema>;
 
 export const DELETION_JOBS = { path: 'deletionJobs', schema: deletionJobSchema };
@@ -14,12 +18,18 @@ export const DELETION_JOBS = { path: 'deletionJobs', schema: deletionJobSchema }
 /** Closes the account immediately, and queues the removal of its data. */
 export function startAccountDeletion(services: ServerServices, userId: string): Promise<void> {
   return runTransaction(services, async (transaction) => {
+    const user = await transaction.get(getCollection(services, USERS).doc(userId));
+    if (user.get('status') === 'deleted') return;
     await assertNoPendingPayout(services, transaction, userId);
     const requestedAt = services.getNow();
     transaction.set(
       getCollection(services, USERS).doc(userId),
       buildUserTombstone(userId, requestedAt),
     );
-    transaction.set(getCollection(services, DELETION_JOBS).doc(userId), { userId, requestedAt });
+    transaction.set(getCollection(services, DELETION_JOBS).doc(userId), {
+      userId,
+      requestedAt,
+      wasSuspended: user.get('status') === 'suspended',
+    });
   });
 }

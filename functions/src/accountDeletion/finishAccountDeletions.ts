@@ -1,6 +1,7 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import * as logger from 'firebase-functions/logger';
 import { getCollection } from '../runtime/database';
+import { HASH_KEY_SECRET } from '../runtime/keyedHash';
 import { defineSchedule } from '../runtime/schedule';
 import { DELETION_JOBS } from './deletionJobs';
 import { removeAccountData } from './removeAccountData';
@@ -12,7 +13,7 @@ const MIN_JOB_AGE_MINUTES = 15;
 export const finishAccountDeletions = defineSchedule({
   name: 'finishAccountDeletions',
   schedule: 'every 60 minutes',
-  options: { timeoutSeconds: 540 },
+  options: { secrets: [HASH_KEY_SECRET], timeoutSeconds: 540 },
   run: async (services) => {
     const jobs = await getCollection(services, DELETION_JOBS)
       .where('requestedAt', '<', subMinutes(services.getNow(), MIN_JOB_AGE_MINUTES))

@@ -3,16 +3,17 @@ import { USERS } from '@/domain/users/user';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 import { anonymizeRecords } from './anonymizeRecords';
+import { anonymizeReports } from './anonymizeReports';
 import { deleteOwnedRecords } from './deleteOwnedRecords';
 import type { DeletionJob } from './deletionJobs';
 import { removeComments, removePosts, removeUploads } from './removeContent';
 import { removeFromLikeNotifications, removeLikes } from './removeLikes';
+import { retainSuspension } from './retainSuspension';
 
 /** Each step queries for what is left, so a repeated run resumes. What others see goes first. */
-export async function removeAccountData(
-  services: ServerServices,
-  { userId, requestedAt }: DeletionJob,
-): Promise<void> {
+export async function removeAccountData(services: ServerServices, job: DeletionJob): Promise<void> {
+  const { userId, requestedAt, wasSuspended } = job;
+  if (wasSuspended) await retainSuspension(services, job);
   // Unlike deleteUser, this succeeds for a user who is already deleted.
   const { errors } = await services.auth.deleteUsers([userId]);
   if (errors[0]) throw new Error(`userId (${userId}) was not deleted: ${errors[0].error.message}`);
@@ -20,11 +21,12 @@ export async function removeAccountData(
   await removePosts(services, userId);
   await removeComments(services, userId);
   await removeUploads(services, userId);
-  await removeLikes(services, userId);
+  await removeLikes(services, job);
   await removeFromLikeNotifications(services, userId);
+  await anonymizeReports(services, userId);
   // This precedes the wallet's deletion, because a refund of an owned purchase would recreate it.
   await anonymizeRecords(services, userId);
-  await deleteOwnedRecords(services, userId);
+  await deleteOwnedRecords(services, job);
   // Clears any points from a like that was in flight.
   await getCollection(services, USERS).doc(userId).set(buildUserTombstone(userId, requestedAt));
 }

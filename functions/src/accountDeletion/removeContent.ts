@@ -4,7 +4,7 @@ import { POST_TOMBSTONE_FIELDS } from '@/domain/posts/deletion';
 import { POSTS, postSchema } from '@/domain/posts/post';
 import { DELETED_AUTHOR_ID } from '@/domain/users/deletion';
 import { updateAreaTotals } from '../areas/updateAreaTotals';
-import { changeCommentStatus } from '../comments/changeCommentStatus';
+import { saveComments } from '../comments/saveComments';
 import { deleteMatchingUploads } from '../media/deleteMatchingUploads';
 import { UPLOADS } from '../media/uploads';
 import { getCollection } from '../runtime/database';
@@ -38,12 +38,12 @@ export function removePosts(services: ServerServices, userId: string): Promise<v
 
 export function removeComments(services: ServerServices, userId: string): Promise<void> {
   const query = getCollection(services, COMMENTS).where('authorId', '==', userId);
-  return processInBatches(services, query, (transaction, comments) => {
+  return processInBatches(services, query, async (transaction, documents) => {
     const visibility = { status: 'deleted', hiddenReason: null } as const;
-    for (const document of comments) {
-      const comment = parseOrReport(document);
-      if (comment) changeCommentStatus(services, transaction, comment, visibility);
-      transaction.update(document.ref, { ...visibility, text: '', authorId: DELETED_AUTHOR_ID });
+    const comments = documents.flatMap((document) => parseOrReport(document) ?? []);
+    await saveComments(services, transaction, comments, () => visibility);
+    for (const { ref } of documents) {
+      transaction.update(ref, { ...visibility, text: '', authorId: DELETED_AUTHOR_ID });
     }
   });
 }

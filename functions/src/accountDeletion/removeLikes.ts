@@ -1,65 +1,91 @@
 import { LIKES, type Like } from '@/domain/likes/like';
 import { getActorIds, NOTIFICATIONS } from '@/domain/notifications/notification';
-import { POSTS } from '@/domain/posts/post';
+import { POINTS_PER_LIKE } from '@/domain/points/activityPoints';
+import { POSTS, type Post } from '@/domain/posts/post';
+import { getJstMonth } from '@/domain/time/calendar';
 import { USERS } from '@/domain/users/user';
-import { FieldValue, type QueryDocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
-import { savePost, type PostChange } from '../posts/savePost';
+import { subDays } from 'date-fns/subDays';
+import { FieldValue, type CollectionReference, type Transaction } from 'firebase-admin/firestore';
+import { savePost } from '../posts/savePost';
 import { getCollection } from '../runtime/database';
 import { parseOrReport } from '../runtime/parseOrReport';
 import { processInBatches } from '../runtime/processInBatches';
 import type { ServerServices } from '../runtime/services';
+import type { DeletionJob } from './deletionJobs';
 
-// Each like locks another member's post until its batch commits.
-const LIKE_BATCH_SIZE = 10;
+// A commit allows 500 increments on one document, and each like makes 20 on its author's statistics.
+const LIKE_BATCH_SIZE = 20;
+const LIKE_REVERSAL_DAYS = 30;
 
-/** Lowers the count of each post that the user liked. Its author keeps the point. */
-export function removeLikes(services: ServerServices, userId: string): Promise<void> {
-  const query = getCollection(services, LIKES).where('userId', '==', userId);
+/** Lowers the count of each post that the user liked. Its author keeps the point of an old like. */
+export function removeLikes(
+  services: ServerServices,
+  { userId, requestedAt }: DeletionJob,
+): Promise<void> {
   return processInBatches(
     services,
-    query,
-    async (transaction, likes) => {
-      const changes = [];
+    getCollection(services, LIKES).where('userId', '==', userId),
+    async (transaction, documents) => {
+      const likes = documents.flatMap((document) => parseOrReport(document) ?? []);
+      const postIds = likes.map((like) => like.postId);
+      const posts = await readAll(transaction, getCollection(services, POSTS), postIds);
+      const authorIds = posts.map((post) => post.authorId);
+      const authors = await readAll(transaction, getCollection(services, USERS), authorIds);
+
       for (const like of likes) {
-        const change = await readPostChange(services, transaction, like);
-        if (change) changes.push(change);
+        const before = posts.find(({ id }) => id === like.postId);
+        const author = authors.find(({ id }) => id === before?.authorId);
+        if (!before || !author) continue;
+        const after = subtractLike(before, like, requestedAt);
+        savePost(services, transaction, { author, before, after });
       }
-      for (const change of changes) savePost(services, transaction, change);
-      for (const like of likes) transaction.delete(like.ref);
+      for (const { ref } of documents) transaction.delete(ref);
     },
     LIKE_BATCH_SIZE,
   );
 }
 
-/** Resolves to `undefined` if the like, its post or the post's author is missing or unreadable. */
-async function readPostChange(
-  services: ServerServices,
-  transaction: Transaction,
-  likeDocument: QueryDocumentSnapshot<Like>,
-): Promise<PostChange | undefined> {
-  const like = parseOrReport(likeDocument);
-  if (!like) return undefined;
-  const post = parseOrReport(
-    await transaction.get(getCollection(services, POSTS).doc(like.postId)),
-  );
-  if (!post) return undefined;
-  const author = parseOrReport(await getCollection(services, USERS).doc(post.authorId).get());
-  return author && { author, before: post, after: { ...post, likeCount: post.likeCount - 1 } };
+function subtractLike(post: Post, like: Like, deletedAt: Date): Post {
+  const likeCount = post.likeCount - 1;
+  if (like.createdAt < subDays(deletedAt, LIKE_REVERSAL_DAYS)) return { ...post, likeCount };
+
+  const month = getJstMonth(like.createdAt);
+  const monthPoints = (post.earnedPoints[month] ?? 0) - POINTS_PER_LIKE;
+  return { ...post, likeCount, earnedPoints: { ...post.earnedPoints, [month]: monthPoints } };
 }
 
-export function removeFromLikeNotifications(
+/** Reads `ids` in one round trip, and omits the documents that are missing or unreadable. */
+async function readAll<Document>(
+  transaction: Transaction,
+  collection: CollectionReference<Document>,
+  ids: string[],
+): Promise<Document[]> {
+  if (ids.length === 0) return [];
+  const documents = await transaction.getAll(...[...new Set(ids)].map((id) => collection.doc(id)));
+  return documents.flatMap((document) => parseOrReport(document) ?? []);
+}
+
+export async function removeFromLikeNotifications(
   services: ServerServices,
   userId: string,
 ): Promise<void> {
-  const query = getCollection(services, NOTIFICATIONS).where('actorIds', 'array-contains', userId);
-  return processInBatches(services, query, (transaction, notifications) => {
-    for (const document of notifications) {
+  const notifications = getCollection(services, NOTIFICATIONS);
+  const currentLikes = notifications.where('actorIds', 'array-contains', userId);
+  await processInBatches(services, currentLikes, (transaction, documents) => {
+    for (const document of documents) {
       const notification = parseOrReport(document);
       if (notification && getActorIds(notification).length === 1) {
         transaction.delete(document.ref);
       } else {
         transaction.update(document.ref, { actorIds: FieldValue.arrayRemove(userId) });
       }
+    }
+  });
+
+  const formerLikes = notifications.where('formerActorIds', 'array-contains', userId);
+  await processInBatches(services, formerLikes, (transaction, documents) => {
+    for (const { ref } of documents) {
+      transaction.update(ref, { formerActorIds: FieldValue.arrayRemove(userId) });
     }
   });
 }

@@ -36,7 +36,8 @@ export const createComment = defineCallable({
       if (post?.status !== 'visible') {
         throw new ApiError('post-unavailable', `postId (${postId}) is not a visible post`);
       }
-      await assertNotBlocked(services, caller.id, post.authorId);
+      // The lock keeps the comment from committing after syncBlockedComments has run.
+      await assertNotBlocked(services, caller.id, post.authorId, transaction);
       if (post.authorId !== caller.id) {
         await assertAccepted(services, post.authorId, 'acceptsComments');
       }
@@ -45,7 +46,7 @@ export const createComment = defineCallable({
       await assertNoBlockedTerm(services, text);
 
       const fields = { id, postId, authorId: caller.id, text, createdAt: services.getNow() };
-      const comment = buildNewComment(fields, replyTarget);
+      const comment = buildNewComment({ ...fields, postAuthorId: post.authorId }, replyTarget);
       const visibility = await readAuthorVisibility(services, transaction, caller);
       if (visibility.status === 'hidden') {
         transaction.create(reference, { ...comment, ...visibility });

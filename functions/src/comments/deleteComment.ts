@@ -3,7 +3,7 @@ import { COMMENTS, deleteCommentContract } from '@/domain/comments/comment';
 import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { readDocument, runTransaction } from '../runtime/database';
-import { changeCommentStatus } from './changeCommentStatus';
+import { saveComments } from './saveComments';
 
 export const deleteComment = defineCallable({
   contract: deleteCommentContract,
@@ -15,14 +15,14 @@ export const deleteComment = defineCallable({
       if (!comment) {
         throw new ApiError('comment-unavailable', `commentId (${commentId}) does not exist`);
       }
-      if (comment.authorId !== caller.id) {
-        throw new ApiError('permission-denied', `commentId (${commentId}) has another author`);
+      if (caller.id !== comment.authorId && caller.id !== comment.postAuthorId) {
+        throw new ApiError(
+          'permission-denied',
+          `commentId (${commentId}) and its post have other authors`,
+        );
       }
       if (comment.status === 'deleted') markAsRetry();
-      changeCommentStatus(services, transaction, comment, {
-        status: 'deleted',
-        hiddenReason: null,
-      });
+      await saveComments(services, transaction, [comment], () => ({ status: 'deleted' }));
       return null;
     }),
 });

@@ -1,8 +1,9 @@
 import { LIKES } from '@/domain/likes/like';
 import { POSTS } from '@/domain/posts/post';
 import { isPostReconciled } from '@/domain/posts/reconciliation';
+import { DELETED_AUTHOR_ID } from '@/domain/users/deletion';
 import { USERS } from '@/domain/users/user';
-import { notifyLike } from '../notifications/notifyLike';
+import { syncLikeNotification } from '../notifications/syncLikeNotification';
 import { savePost } from '../posts/savePost';
 import { fetchDocument, readDocument, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
@@ -18,7 +19,9 @@ export const onLikeWritten = defineTrigger({
 
     // A like takes no lock, so it can commit just after its post was deleted, hidden or re-dated.
     if (!isPostReconciled(post)) await reconcileStoredPost(services, post.id);
-    if (after && post.status === 'visible') await notifyLike(services, post, after);
+    if (post.authorId !== DELETED_AUTHOR_ID) {
+      await syncLikeNotification(services, { post, like, isRemoval: !after });
+    }
   },
 });
 

@@ -3,9 +3,10 @@ import { MODERATION_CASES } from '@/domain/moderation/moderationCase';
 import { getCaseHiddenReason, resolveVisibility } from '@/domain/moderation/visibility';
 import { USERS, type User } from '@/domain/users/user';
 import type { Transaction } from 'firebase-admin/firestore';
-import { changeCommentStatus } from '../comments/changeCommentStatus';
+import { saveComments } from '../comments/saveComments';
 import { savePost } from '../posts/savePost';
 import { getCollection } from '../runtime/database';
+import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
 import { notifyOwner, type CaseChange } from './notifyOwner';
 
@@ -22,15 +23,22 @@ export async function applyCase(
   const { target, after } = change;
   const caseReason = getCaseHiddenReason(after);
   const status = await resolveOwnerStatus(services, transaction, change);
-  const isUnderReview =
-    after.targetType === 'user' ? caseReason !== null : target.owner.isUnderReview;
-  const owner: User = { ...target.owner, status, isUnderReview };
-  if (status !== target.owner.status || isUnderReview !== target.owner.isUnderReview) {
-    transaction.update(getCollection(services, USERS).doc(owner.id), { status, isUnderReview });
-  }
+  const owner: User = {
+    ...target.owner,
+    status,
+    ...(after.targetType === 'user' && {
+      isUnderReview: caseReason !== null,
+      isHiddenByModerator: caseReason === 'moderator',
+    }),
+  };
 
   const { post, comment, event } = target;
   const visibility = resolveVisibility(owner, caseReason);
+  if (comment) await saveComments(services, transaction, [comment], () => visibility);
+  saveChanges(transaction, getCollection(services, USERS).doc(owner.id), {
+    before: target.owner,
+    after: owner,
+  });
   if (post && post.status !== 'deleted' && post.hiddenReason !== visibility.hiddenReason) {
     savePost(services, transaction, {
       author: owner,
@@ -38,7 +46,6 @@ export async function applyCase(
       after: { ...post, ...visibility },
     });
   }
-  if (comment) changeCommentStatus(services, transaction, comment, visibility);
   if (event) transaction.update(getCollection(services, EVENTS).doc(event.id), visibility);
 
   notifyOwner(services, transaction, change, owner);

@@ -14,6 +14,7 @@ import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getCollection, readDocument, runTransaction } from '../runtime/database';
 import { applyCase } from './applyCase';
+import { isRecentlyDismissed } from './isRecentlyDismissed';
 import { readTarget, type TargetDocuments } from './readTarget';
 import { saveCase } from './saveCase';
 
@@ -63,7 +64,16 @@ export const createReport = defineCallable({
         assertNotRepeated(report, earlierReport.data());
 
       const { ownerId, createdAt } = report;
-      const addedReports = { targetType, targetId, ownerId, reportIds: [id], openedAt: createdAt };
+      const isRepeated = before && (await isRecentlyDismissed(services, transaction, report));
+      const addedReports = {
+        targetType,
+        targetId,
+        ownerId,
+        reportIds: [id],
+        orphanedReportIds: [],
+        repeatedReportIds: isRepeated ? [id] : [],
+        openedAt: createdAt,
+      };
       const after = addReportsToCase(before, addedReports, createdAt);
       await applyCase(services, transaction, { target, before, after });
       saveCase(services, transaction, { before, after });
@@ -74,7 +84,9 @@ export const createReport = defineCallable({
 
 function isTargetVisible({ owner, post, comment, event }: TargetDocuments): boolean {
   const content = post ?? comment ?? event;
-  return !isUserHidden(owner) && (!content || content.status === 'visible');
+  // A commenter must not be able to prevent a report by blocking the post's author.
+  const isOnlyBlocked = comment?.status === 'hidden' && comment.hiddenReason === null;
+  return !isUserHidden(owner) && (!content || content.status === 'visible' || isOnlyBlocked);
 }
 
 function assertNotRepeated(report: Report, { id, status, snapshot }: Report): void {

@@ -52,13 +52,14 @@ export const setCaseDecision = defineCallable({
         throw new ApiError('case-changed', `caseId (${caseId}) is archived and can only be undone`);
       }
 
-      // Undoing an archived dismissal moves its reports to the target's current case.
+      // Undoing an archived dismissal moves its reports to the target's current case, and makes
+      // the reports that it covered count.
       const now = services.getNow();
       const before = isArchived
         ? await readDocument(services, transaction, MODERATION_CASES, getCaseId(selectedCase))
         : selectedCase;
       const after = isArchived
-        ? addReportsToCase(before, selectedCase, now)
+        ? { ...addReportsToCase(before, selectedCase, now), repeatedReportIds: [] }
         : buildDecidedCase(selectedCase, { decision, moderatorId: caller.id, updatedAt: now });
       const target = await readTarget(services, transaction, after);
       const owner = target && (await applyCase(services, transaction, { target, before, after }));

@@ -3,7 +3,7 @@ import { isUserHidden, resolveVisibility } from '@/domain/moderation/visibility'
 import { POSTS } from '@/domain/posts/post';
 import { USERS, type User } from '@/domain/users/user';
 import type { Query } from 'firebase-admin/firestore';
-import { changeCommentStatus } from '../comments/changeCommentStatus';
+import { saveComments } from '../comments/saveComments';
 import { savePost } from '../posts/savePost';
 import { getCollection, readDocument, runTransaction } from '../runtime/database';
 import { parseOrReport } from '../runtime/parseOrReport';
@@ -37,20 +37,17 @@ function syncBatch(services: ServerServices, authorId: string): Promise<number> 
       buildBatchQuery(getCollection(services, COMMENTS), author),
     );
     const visibility = resolveVisibility(author);
+    const parsedComments = comments.docs.flatMap((document) => parseOrReport(document) ?? []);
+    await saveComments(services, transaction, parsedComments, () => visibility);
+    for (const { id, ref } of comments.docs) {
+      if (!parsedComments.some((comment) => comment.id === id)) transaction.update(ref, visibility);
+    }
     for (const document of posts.docs) {
       const before = parseOrReport(document);
       if (before) {
         savePost(services, transaction, { author, before, after: { ...before, ...visibility } });
       } else if (document.get('audience') === 'private') {
         transaction.update(document.ref, { status: 'private', hiddenReason: null });
-      } else {
-        transaction.update(document.ref, visibility);
-      }
-    }
-    for (const document of comments.docs) {
-      const comment = parseOrReport(document);
-      if (comment) {
-        changeCommentStatus(services, transaction, comment, visibility);
       } else {
         transaction.update(document.ref, visibility);
       }

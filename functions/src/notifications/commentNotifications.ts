@@ -1,8 +1,14 @@
 import type { Comment } from '@/domain/comments/comment';
-import { NOTIFICATIONS, type NotificationContent } from '@/domain/notifications/notification';
+import {
+  getHiddenRecipientId,
+  getRecipientId,
+  NOTIFICATIONS,
+  type NotificationContent,
+} from '@/domain/notifications/notification';
 import type { Post } from '@/domain/posts/post';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/database';
+import { parseOrReport } from '../runtime/parseOrReport';
 import type { ServerServices } from '../runtime/services';
 
 const TYPES = ['comment', 'reply'] as const;
@@ -28,13 +34,33 @@ export function buildCommentNotifications(
   }));
 }
 
-export function deleteCommentNotifications(
+/** Deletes, hides or restores the rows of `comments` to match them. It reads and then writes. */
+export async function syncCommentNotifications(
   services: ServerServices,
   transaction: Transaction,
-  comment: Comment,
-): void {
-  const notifications = getCollection(services, NOTIFICATIONS);
-  for (const type of TYPES) transaction.delete(notifications.doc(getNotificationId(type, comment)));
+  comments: Comment[],
+): Promise<void> {
+  if (comments.length === 0) return;
+
+  const statusesById = new Map(
+    comments.flatMap((comment) =>
+      TYPES.map((type) => [getNotificationId(type, comment), comment.status]),
+    ),
+  );
+  const documents = await transaction.getAll(
+    ...[...statusesById.keys()].map((id) => getCollection(services, NOTIFICATIONS).doc(id)),
+  );
+  for (const document of documents.filter(({ exists }) => exists)) {
+    const status = statusesById.get(document.id);
+    const notification = parseOrReport(document);
+    if (!notification || status === 'deleted') {
+      transaction.delete(document.ref);
+    } else {
+      const recipientId = getRecipientId(notification);
+      const userId = status === 'visible' ? recipientId : getHiddenRecipientId(recipientId);
+      transaction.update(document.ref, { userId });
+    }
+  }
 }
 
 function getNotificationId(type: CommentNotificationType, comment: Comment): string {

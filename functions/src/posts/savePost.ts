@@ -13,7 +13,7 @@ import type { ServerServices } from '../runtime/services';
 import { incrementOwnStatistics } from '../users/ownStatistics';
 import { incrementLikeStatistics, incrementPostStatistics } from '../users/statistics';
 
-export interface PostChange {
+interface PostChange {
   author: User;
   /** The post as read in this transaction; absent for a new post. */
   before?: Post;
@@ -58,6 +58,7 @@ export function savePost(
 
 function getLedgerReason({ before, after }: PostChange): HeroRow['reason'] {
   if (!before?.wasPublic) return 'post-published';
+  if (after.likeCount < before.likeCount) return 'like-removed';
   if (after.status === 'deleted') return 'post-deleted';
   if (after.hiddenReason === 'moderator') return 'post-hidden';
   if (after.audience === 'private') return 'post-made-private';

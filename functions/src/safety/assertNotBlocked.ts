@@ -1,6 +1,6 @@
 import { ApiError } from '@/domain/api/errors';
 import { BLOCKS, getBlockId } from '@/domain/safety/block';
-import { FieldPath } from 'firebase-admin/firestore';
+import { FieldPath, type Transaction } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 
@@ -9,11 +9,11 @@ export async function hasBlockBetween(
   services: ServerServices,
   userId: string,
   otherUserId: string,
+  transaction?: Transaction,
 ): Promise<boolean> {
   const blockIds = [getBlockId(userId, otherUserId), getBlockId(otherUserId, userId)];
-  const blocks = await getCollection(services, BLOCKS)
-    .where(FieldPath.documentId(), 'in', blockIds)
-    .get();
+  const query = getCollection(services, BLOCKS).where(FieldPath.documentId(), 'in', blockIds);
+  const blocks = await (transaction ? transaction.get(query) : query.get());
   return !blocks.empty;
 }
 
@@ -21,8 +21,9 @@ export async function assertNotBlocked(
   services: ServerServices,
   userId: string,
   otherUserId: string,
+  transaction?: Transaction,
 ): Promise<void> {
-  if (await hasBlockBetween(services, userId, otherUserId)) {
+  if (await hasBlockBetween(services, userId, otherUserId, transaction)) {
     throw new ApiError(
       'blocked',
       `userId (${userId}) and otherUserId (${otherUserId}) have a block`,

@@ -24,6 +24,8 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'profile-required': 'Set up your profile first.',
     'email-required': 'Verify your e-mail address first.',
     'account-suspended': 'Your account is suspended.',
+    'address-banned':
+      'This address belonged to a suspended account. It cannot be used for a year after the deletion.',
     'account-deleted': 'This account has been deleted.',
 
     'photo-invalid': 'That file could not be read as a photo. Choose another one.',
@@ -104,6 +106,7 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'profile-required': '先にプロフィールを設定してください。',
     'email-required': '先にメールアドレスを認証してください。',
     'account-suspended': 'このアカウントは利用停止中です。',
+    'address-banned': '利用停止中に削除されたアカウントのアドレスです。削除から1年間は使えません。',
     'account-deleted': 'このアカウントは削除されました。',
 
     'photo-invalid': '写真として読み込めないファイルです。別の写真を選んでください。',

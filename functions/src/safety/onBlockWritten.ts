@@ -1,0 +1,16 @@
+import { BLOCKS } from '@/domain/safety/block';
+import { defineTrigger } from '../runtime/trigger';
+import { syncBlockedComments } from './syncBlockedComments';
+
+export const onBlockWritten = defineTrigger({
+  name: 'onBlockWritten',
+  collection: BLOCKS,
+  options: { timeoutSeconds: 540 },
+  handle: async (services, { before, after }) => {
+    const block = after ?? before;
+    if (!block) return;
+    const { blockerId, blockedId } = block;
+    await syncBlockedComments(services, { authorId: blockedId, postAuthorId: blockerId });
+    await syncBlockedComments(services, { authorId: blockerId, postAuthorId: blockedId });
+  },
+});
