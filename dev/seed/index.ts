@@ -9,6 +9,7 @@ import { seedMoney } from './money';
 import { seedNotifications } from './notifications';
 import { PEOPLE } from './people';
 import { seedProgress } from './progress';
+import { seedRoutines } from './routines';
 import { seedMember } from './seedMember';
 import { createSeedWriter } from './seedWriter';
 import { seedUploads } from './uploads';
@@ -34,6 +35,7 @@ async function seedEmulators(): Promise<void> {
   await seedModeration(services);
   await seedMoney(services);
   await seedProgress(services);
+  await seedRoutines(services, 'haruka');
 }
 
 void seedEmulators();

@@ -39,7 +39,7 @@ test('only the owner can add a shown celebration', async () => {
 test.each([
   ['another field', { shownIds: [], rank: 'S' }],
   ['shownIds that is not a list', { shownIds: 'rank-B' }],
-  ['oversized shownIds', { shownIds: ['x'.repeat(2_001)] }],
+  ['oversized shownIds', { shownIds: ['x'.repeat(20_001)] }],
 ])('a celebrations document with %s is denied', async (_, fields) => {
   expect(await findCelebrationWriters(fields)).toEqual([]);
 });

@@ -28,6 +28,8 @@ interface PostFormProps extends PropsWithChildren {
   status: ReactNode;
   /** Shown beside the submit button. */
   summary?: ReactNode;
+  /** Leaves out the photos and the date, which differ between the posts of a template. */
+  isTemplate?: boolean;
   submitLabel: string;
   isSubmitting: boolean;
   onSubmit: (content: LocalContent) => void;
@@ -83,14 +85,14 @@ export function PostForm(props: PostFormProps): ReactNode {
         <View onLayout={(event) => recordOffset('text', event)}>
           <DescriptionField control={control} />
         </View>
-        <PhotosField control={control} />
+        {!props.isTemplate && <PhotosField control={control} />}
         <View onLayout={(event) => recordOffset('minutes', event)}>
           <MinutesField control={control} />
         </View>
         <View onLayout={(event) => recordOffset('activityDate', event)}>
           <RowGroup>
             <PlaceField control={control} />
-            <DateField control={control} composedAt={composedAt} />
+            {!props.isTemplate && <DateField control={control} composedAt={composedAt} />}
             <AudienceField control={control} />
           </RowGroup>
         </View>

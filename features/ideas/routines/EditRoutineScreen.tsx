@@ -66,6 +66,7 @@ function RoutineEditor({ routines }: { routines: Routine[] }): ReactNode {
       <PostForm
         form={form}
         composedAt={openedAt}
+        isTemplate
         status={<InlineError message={errorMessage} />}
         submitLabel={t('routines.save')}
         isSubmitting={saving.isPending || saving.isSuccess || removal.isPending}

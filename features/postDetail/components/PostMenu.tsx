@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@/domain/posts/post';
+import { useRoutineAction } from '@/features/ideas/routines/useRoutineAction';
 import { useSafetyActions } from '@/features/safety/hooks/useSafetyActions';
 import { useAccount } from '@/shared/account/account';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
@@ -23,6 +24,7 @@ export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
   const isOwn = post.authorId === useAccount().uid;
   const isVisible = post.status === 'visible';
   const link = useLinkActions(post);
+  const routineAction = useRoutineAction(post);
   const safety = useSafetyActions({
     targetType: 'post',
     targetId: post.id,
@@ -44,6 +46,7 @@ export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
       onPress: () => router.navigate(`/edit-post/${post.id}`),
     });
   }
+  if (isOwn && post.status !== 'hidden') actions.push(routineAction);
   if (isOwn) {
     actions.push({
       icon: 'trash',

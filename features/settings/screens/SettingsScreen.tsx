@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReminderRow } from '@/features/ideas/reminder/ReminderLinks';
 import { ModerationRow } from '@/features/moderation/components/ModerationRow';
 import { BlockedUsersRow } from '@/features/safety/components/BlockedUsersRow';
 import { useCurrentUser } from '@/shared/account/currentUser';
@@ -46,6 +47,7 @@ export function SettingsScreen(): ReactNode {
 
         <SectionLabel>{t('settings.appTitle')}</SectionLabel>
         <RowGroup>
+          <ReminderRow />
           <LanguageRow />
           <AppearanceRow />
           <LinkRow
