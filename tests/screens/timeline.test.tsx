@@ -30,7 +30,7 @@ describe('Timeline', () => {
 
     await pressButton('Post an activity');
 
-    expect(await screen.findByText('What did you do?')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('What did you do?')).toBeOnTheScreen();
   });
 
   test('filters by category', async () => {
@@ -38,6 +38,7 @@ describe('Timeline', () => {
     await createTestPost(author, { category: 'litter', text: 'Beach clean' });
     await launchApp({ user });
 
+    await pressButton('Category, All');
     await selectOption('Crime-prevention patrol');
 
     expect(await screen.findByText('Night round')).toBeOnTheScreen();

@@ -38,7 +38,7 @@ export async function captureOutbox(context: ScenarioContext): Promise<void> {
   // A click that the closing dialog intercepts is retried with a scroll.
   await page.getByRole('alertdialog').waitFor({ state: 'detached' });
   await pressButton(page, t('outbox.edit'));
-  await page.getByRole('radio', { name: t('units.minutes', { count: 90 }) }).click();
+  await page.getByRole('radio', { name: t('units.minutes', { count: 120 }) }).click();
   await capture('outbox-edit');
   await pressButton(page, t('composer.save'));
 

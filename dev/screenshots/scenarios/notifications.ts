@@ -58,6 +58,9 @@ export async function capturePushPrompt(context: ScenarioContext): Promise<void>
   await page.getByRole('textbox').first().fill('Showed a visitor the way to the station.');
   await page.getByRole('radio', { name: t('units.minutes', { count: 15 }) }).click();
   await pressButton(page, t('composer.submit'));
+  await page.getByTestId('points-toast').waitFor();
+  await page.getByTestId('points-toast').waitFor({ state: 'detached' });
+  await page.reload();
   await locateText(page, t('notifications.pushTitle')).waitFor();
   await capture('push-prompt');
 }

@@ -91,13 +91,13 @@ export async function captureCelebrations(context: ScenarioContext): Promise<voi
   const { page, t, server, openApp, capture } = context;
   await getCollection(server, CELEBRATIONS)
     .doc('ren')
-    .update({ shownIds: FieldValue.arrayRemove('rank-B', 'hours-10') });
+    .update({ shownIds: FieldValue.arrayRemove('rank-B', 'activities-10', 'hours-10') });
   await openApp('/', 'ren');
   await locateText(page, t('celebrations.continue')).waitFor();
   await capture('rank-up');
 
   await locateText(page, t('celebrations.continue')).click();
-  await locateText(page, t('celebrations.newBadge')).waitFor();
+  await locateText(page, t('celebrations.newBadge', { count: 2 })).waitFor();
   await capture('badge-unlock');
 }
 captureCelebrations.changesSharedData = true;

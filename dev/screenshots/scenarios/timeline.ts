@@ -93,6 +93,11 @@ export async function captureTimelineEmpty(context: ScenarioContext): Promise<vo
   await setStatus('hidden');
   try {
     await openApp('/', 'haruka');
+    await pressButton(
+      page,
+      t('categories.filter.button', { category: t('categories.filter.all') }),
+    );
+    await capture('category-filter');
     await page.getByRole('radio', { name: t('categories.disaster.full') }).click();
     await locateText(page, t('timeline.emptyMessage')).waitFor();
     await capture('timeline-empty');
