@@ -120,7 +120,7 @@ describe('Post Detail', () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await openDeepLink(member);
 
-    await selectMenuAction('Share link');
+    await pressButton('Share');
 
     await waitFor(() =>
       expect(share).toHaveBeenCalledWith({
@@ -132,7 +132,8 @@ describe('Post Detail', () => {
   test("previews the author's share card", async () => {
     await openDeepLink(author);
 
-    await selectMenuAction('Share as an image');
+    await pressButton('Share');
+    await pressButton('Share as an image');
 
     expect(
       within(await screen.findByTestId('share-card')).getByText('Night round'),
@@ -141,7 +142,8 @@ describe('Post Detail', () => {
 
   test("shares the author's share card", async () => {
     const { fileSharer } = await openDeepLink(author);
-    await selectMenuAction('Share as an image');
+    await pressButton('Share');
+    await pressButton('Share as an image');
 
     await pressButton('Share image');
 

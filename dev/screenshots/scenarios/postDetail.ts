@@ -43,7 +43,7 @@ export async function captureOwnPost(context: ScenarioContext): Promise<void> {
   await capture('post-detail-delete');
   await page.getByRole('button', { name: t('ui.cancel') }).click();
 
-  await pressButton(page, t('posts.menu'));
+  await pressButton(page, t('shareCards.share'));
   await page.getByRole('button', { name: t('shareCards.activityTitle') }).click();
   await page.getByRole('button', { name: t('shareCards.shareImage'), disabled: false }).waitFor();
   await capture('share-card-activity');
@@ -57,7 +57,7 @@ export async function capturePostStatuses(context: ScenarioContext): Promise<voi
   await page.getByTestId('post-detail').waitFor();
   await capture('post-detail-long-text');
 
-  await pressButton(page, t('posts.menu'));
+  await pressButton(page, t('shareCards.share'));
   await page.getByRole('button', { name: t('shareCards.activityTitle') }).click();
   await page.getByTestId('share-card').waitFor();
   await capture('share-card-activity-without-photo');

@@ -11,40 +11,31 @@ import { useServices } from '@/shared/services/appServices';
 
 export function CreditsScreen(): ReactNode {
   const { t } = useTranslation();
+  const { name } = useServices().operator;
   return (
     <Page>
       <PageHeader title={t('about.credits')} />
       <PageBody>
-        <PlaceCredits />
+        <SectionLabel>{t('about.placeCredits', { name })}</SectionLabel>
+        <Card className="gap-3 p-4">
+          {PLACE_ATTRIBUTIONS.map((attribution) => (
+            <Typography key={attribution} selectable>
+              {attribution}
+            </Typography>
+          ))}
+        </Card>
+        {PLACE_LICENCES.map(({ title, text }) => (
+          <Card key={title} className="gap-2 p-4">
+            <Typography role="heading" variant="strong">
+              {title}
+            </Typography>
+            <Typography variant="caption" color="text-muted">
+              {unwrapLines(text)}
+            </Typography>
+          </Card>
+        ))}
       </PageBody>
     </Page>
-  );
-}
-
-function PlaceCredits(): ReactNode {
-  const { t } = useTranslation();
-  const { name } = useServices().operator;
-  return (
-    <>
-      <SectionLabel>{t('about.placeCredits', { name })}</SectionLabel>
-      <Card className="gap-3 p-4">
-        {PLACE_ATTRIBUTIONS.map((attribution) => (
-          <Typography key={attribution} selectable>
-            {attribution}
-          </Typography>
-        ))}
-      </Card>
-      {PLACE_LICENCES.map(({ title, text }) => (
-        <Card key={title} className="gap-2 p-4">
-          <Typography role="heading" variant="strong">
-            {title}
-          </Typography>
-          <Typography variant="caption" color="text-muted">
-            {unwrapLines(text)}
-          </Typography>
-        </Card>
-      ))}
-    </>
   );
 }
 

@@ -8,8 +8,6 @@ import { useAccount } from '@/shared/account/account';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { IconButton } from '@/shared/components/ui/IconButton';
-import { useLinkActions } from '../hooks/useLinkActions';
-import { ActivityShareSheet } from './ActivityShareSheet';
 
 interface PostMenuProps {
   post: Post;
@@ -20,10 +18,7 @@ interface PostMenuProps {
 export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const [isShareCardOpen, setIsShareCardOpen] = useState(false);
   const isOwn = post.authorId === useAccount().uid;
-  const isVisible = post.status === 'visible';
-  const link = useLinkActions(post);
   const routineAction = useRoutineAction(post);
   const safety = useSafetyActions({
     targetType: 'post',
@@ -31,22 +26,15 @@ export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
     ownerId: post.authorId,
   });
 
-  const actions: ActionRowProps[] = [...link.actions];
-  if (isOwn && isVisible) {
-    actions.push({
-      icon: 'image',
-      label: t('shareCards.activityTitle'),
-      onPress: () => setIsShareCardOpen(true),
-    });
-  }
+  const actions: ActionRowProps[] = [];
   if (isOwn && post.status !== 'hidden') {
     actions.push({
       icon: 'create',
       label: t('posts.edit'),
       onPress: () => router.navigate(`/edit-post/${post.id}`),
     });
+    actions.push(routineAction);
   }
-  if (isOwn && post.status !== 'hidden') actions.push(routineAction);
   if (isOwn) {
     actions.push({
       icon: 'trash',
@@ -66,12 +54,6 @@ export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
         className="-mr-2.5"
       />
       <ActionSheet isVisible={isOpen} actions={actions} onClose={() => setIsOpen(false)} />
-      <ActivityShareSheet
-        post={post}
-        isVisible={isShareCardOpen}
-        onClose={() => setIsShareCardOpen(false)}
-      />
-      {link.dialog}
       {safety.overlays}
     </>
   );

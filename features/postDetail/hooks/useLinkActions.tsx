@@ -10,8 +10,14 @@ import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
 import { useServices } from '@/shared/services/appServices';
 import { WebSharingDialog } from '../components/WebSharingDialog';
 
+interface LinkActions {
+  actions: ActionRowProps[];
+  dialog: ReactNode;
+  shareLink: () => void;
+}
+
 /** Returns the menu actions for the link of `post`, and the dialog that they open. */
-export function useLinkActions(post: Post): { actions: ActionRowProps[]; dialog: ReactNode } {
+export function useLinkActions(post: Post): LinkActions {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const { webOrigin } = useServices();
@@ -51,5 +57,5 @@ export function useLinkActions(post: Post): { actions: ActionRowProps[]; dialog:
   const dialog = request && (
     <WebSharingDialog postId={post.id} isShared={request === 'share'} onHidden={finishRequest} />
   );
-  return { actions, dialog };
+  return { actions, dialog, shareLink };
 }

@@ -11,6 +11,7 @@ import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { DeletePostDialog } from '../components/DeletePostDialog';
 import { PostDetailCard } from '../components/PostDetailCard';
 import { PostMenu } from '../components/PostMenu';
+import { PostShareButton } from '../components/PostShareButton';
 
 export function PostDetailScreen(): ReactNode {
   const { t } = useTranslation();
@@ -23,6 +24,7 @@ export function PostDetailScreen(): ReactNode {
   return (
     <Page>
       <PageHeader title={t('posts.title')}>
+        {post?.status === 'visible' && <PostShareButton post={post} />}
         {post && <PostMenu post={post} onDelete={() => setPostToDelete(post)} />}
       </PageHeader>
       {post && post.status !== 'private' ? (
