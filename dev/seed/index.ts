@@ -8,6 +8,7 @@ import { seedModeration } from './moderation';
 import { seedMoney } from './money';
 import { seedNotifications } from './notifications';
 import { PEOPLE } from './people';
+import { seedPrivacy } from './privacy';
 import { seedProgress } from './progress';
 import { seedRoutines } from './routines';
 import { seedMember } from './seedMember';
@@ -34,6 +35,7 @@ async function seedEmulators(): Promise<void> {
   await seedLogins(services);
   await seedModeration(services);
   await seedMoney(services);
+  await seedPrivacy(services);
   await seedProgress(services);
   await seedRoutines(services, 'haruka');
 }

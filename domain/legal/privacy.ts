@@ -12,8 +12,23 @@ export const PRIVACY: LegalDocument = {
     {
       heading: 'What other members see',
       paragraphs: [
-        'Your display name, avatar, prefecture, rank, points and activity statistics; when you joined, your account’s status and whether it is verified; your comments; and your posts, with their photos, place, date and minutes.',
-        'A member sees who liked their post or tipped them. Others see only how many likes and tips there were. Anyone who has the web address of a photo can open it.',
+        'Your display name, avatar, prefecture, rank, points and activity statistics; when you joined, your account’s status and whether it is verified; your comments; and your posts for “Everyone”, with their photos, place, date and minutes.',
+        'A member sees who liked their post or tipped them. Others see only how many likes and tips there were. Anyone who has the web address of a public photo can open it.',
+      ],
+    },
+    {
+      heading: 'Private activities and your choices',
+      paragraphs: [
+        'An activity for “Only me” is stored on our server, and neither members nor moderators can see it or its photos. It earns no points and is in no statistic that others see. If you make a public activity private, others may already have seen it, and a report on it keeps its copy.',
+        'In Settings → Privacy you choose who sees new activities, leave the rankings, and turn off comments or tips. Other members can tell whether you are ranked, and whether you accept comments, tips and web sharing.',
+        'A real name, school or employer that you enter for an activity report stays on your phone and in the files that you export. We never receive it.',
+      ],
+    },
+    {
+      heading: 'Web pages',
+      paragraphs: [
+        'A public activity has a web page only after you share its link, or turn on “Share my activities on the web”, which is off at first. Anyone with the link then sees your display name and the activity’s category, text, photos, date and minutes, but not its place. The page sets no cookie and asks search engines not to list it.',
+        'The page goes when you stop sharing it, or when the activity becomes private, hidden or deleted. We cannot remove a preview that a chat app has already saved.',
       ],
     },
     {
@@ -54,14 +69,14 @@ export const PRIVACY: LegalDocument = {
     {
       heading: 'On your phone',
       paragraphs: [
-        'The app saves your sign-in, profile, recent timeline, drafts, and unsent posts and comments, so that it works offline. Signing out removes them.',
+        'The app saves your sign-in, profile, settings, recent timeline and history, photos of private activities, drafts, and unsent posts and comments, so that it works offline. Signing out removes them.',
       ],
     },
     {
       heading: 'Deleting and your rights',
       paragraphs: [
         'Deleting your account in Settings removes your profile, e-mail address, posts, photos, comments and likes. Records of points and payments are kept for accounting, without anything that names you. Uploaded photos that were never used are removed after 30 days.',
-        'To see or correct your data, stop its use or make a complaint, write to the contact below. Parents and guardians can do so for a child. Our child safety standards are part of the Community Guidelines.',
+        '“Download my data” in Settings → Privacy gives you your profile, posts, comments, point history, payments and photos. To see or correct other data, stop its use or make a complaint, write to the contact below. Parents and guardians can do so for a child. Our child safety standards are part of the Community Guidelines.',
       ],
     },
   ],
@@ -75,8 +90,23 @@ export const PRIVACY: LegalDocument = {
     {
       heading: '公開される情報',
       paragraphs: [
-        '表示名、アイコン、都道府県、ランク、ポイント、活動の統計、登録日、アカウントの状態と認証の有無、コメント、投稿（写真、場所、日付、活動時間を含む）が公開されます。',
-        '誰がいいねや応援を送ったかは、受け取った本人にだけ伝わり、ほかの人には件数のみ表示されます。写真は、そのURLを知っている人なら誰でも開けます。',
+        '表示名、アイコン、都道府県、ランク、ポイント、活動の統計、登録日、アカウントの状態と認証の有無、コメント、「みんなに公開」の投稿（写真、場所、日付、活動時間を含む）が公開されます。',
+        '誰がいいねや応援を送ったかは、受け取った本人にだけ伝わり、ほかの人には件数のみ表示されます。公開した写真は、そのURLを知っている人なら誰でも開けます。',
+      ],
+    },
+    {
+      heading: '「自分のみ」の活動とプライバシー設定',
+      paragraphs: [
+        '公開範囲が「自分のみ」の活動はサーバーに保存されますが、写真も含め、ほかのユーザーや運営スタッフには表示されません。ポイントはつかず、公開される統計にも含まれません。公開していた活動を「自分のみ」に変えた場合、すでに見た人がいることがあり、通報時の写しも残ります。',
+        '設定の「プライバシー」で、新しい活動の公開範囲、ランキングへの表示、コメントや応援の受け付けを選べます。ランキング、コメント、応援、ウェブでのシェアの設定は、ほかのユーザーにもわかります。',
+        '活動レポート用に入力した氏名や学校名・勤務先は、端末と書き出したファイルにのみ保存され、サーバーには送信されません。',
+      ],
+    },
+    {
+      heading: 'ウェブページ',
+      paragraphs: [
+        '公開した活動のウェブページは、ご自身でリンクをシェアしたとき、または「ウェブでのシェアを許可する」（初期設定はオフ）をオンにしたときにのみ作られます。リンクを知っている人には、表示名と、活動のカテゴリー、本文、写真、日付、活動時間が表示されます。場所は表示されません。ページはCookieを使わず、検索エンジンに掲載しないよう指定しています。',
+        'シェアを停止したとき、活動が「自分のみ」や非表示になったとき、削除されたときは、ページも表示されなくなります。チャットアプリに保存済みのプレビューは削除できません。',
       ],
     },
     {
@@ -117,14 +147,14 @@ export const PRIVACY: LegalDocument = {
     {
       heading: '端末に保存する情報',
       paragraphs: [
-        'オフラインでも使えるよう、ログイン状態、プロフィール、最近のタイムライン、下書き、未送信の投稿とコメントを端末に保存します。ログアウトすると削除されます。',
+        'オフラインでも使えるよう、ログイン状態、プロフィール、設定、最近のタイムラインと記録、「自分のみ」の活動の写真、下書き、未送信の投稿とコメントを端末に保存します。ログアウトすると削除されます。',
       ],
     },
     {
       heading: '削除と利用者の権利',
       paragraphs: [
         '設定からアカウントを削除すると、プロフィール、メールアドレス、投稿、写真、コメント、いいねが削除されます。ポイントと決済の記録は、利用者を示す情報を除いて会計のために保管します。アップロード後に使われなかった写真は30日後に削除します。',
-        '情報の開示、訂正、利用停止のご請求や苦情は、下記の窓口へご連絡ください。お子さまについては保護者の方からも承ります。子どもの安全に関する基準は、コミュニティガイドラインに定めています。',
+        '設定の「プライバシー」にある「データをダウンロード」から、プロフィール、投稿、コメント、ポイント履歴、支払いの記録、写真を保存できます。そのほかの情報の開示、訂正、利用停止のご請求や苦情は、下記の窓口へご連絡ください。お子さまについては保護者の方からも承ります。子どもの安全に関する基準は、コミュニティガイドラインに定めています。',
       ],
     },
   ],

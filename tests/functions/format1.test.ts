@@ -13,11 +13,13 @@ import { LEDGER } from '@/domain/points/ledger';
 import { defineScores } from '@/domain/points/scores';
 import { DAILY_POST_COUNTS } from '@/domain/posts/dailyPostCounts';
 import { POSTS } from '@/domain/posts/post';
+import { hasWebPage } from '@/domain/posts/webSharing';
 import { DEVICE_TOKENS } from '@/domain/push/deviceToken';
 import { BLOCKS } from '@/domain/safety/block';
 import { TERM_LISTS } from '@/domain/safety/blockedTerms';
 import { REPORTS } from '@/domain/safety/report';
 import { HISTOGRAMS } from '@/domain/users/likeHistogram';
+import { OWN_STATISTICS } from '@/domain/users/ownStatistics';
 import { SETTINGS } from '@/domain/users/settings';
 import { STATISTICS } from '@/domain/users/statistics';
 import { USERS } from '@/domain/users/user';
@@ -99,4 +101,17 @@ test('after migrate, deletePost reverses the activity and like points of a forma
   await author.call(deletePost, { postId: 'station' });
 
   await expectHeroPoints(author, FORMAT_1_DOCUMENTS['users/takeshi'].totalPoints - 18);
+});
+
+test('after migrate, a format-1 post is public and has no web page', async () => {
+  const post = await readDocument(POSTS, 'station');
+
+  expect(post.audience).toBe('public');
+  expect(hasWebPage(post, await readDocument(USERS, post.authorId))).toBe(false);
+});
+
+test("after migrate, a member's own statistics equal their public statistics", async () => {
+  const { postCount, minutes } = FORMAT_1_DOCUMENTS['statistics/takeshi'];
+
+  expect(await readDocument(OWN_STATISTICS, 'takeshi')).toMatchObject({ postCount, minutes });
 });

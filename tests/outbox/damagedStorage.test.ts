@@ -109,3 +109,27 @@ describe('a draft that is truncated before its photos', () => {
     expect(await listFilesAfterCleanup('user/draft')).toEqual(['user/draft']);
   });
 });
+
+describe.each([
+  ['an unknown value', (json) => json.replace('"private"', '"privxte"')],
+  ['a damaged key', (json) => json.replace('"audience":"private"', '"audiexce":"private"')],
+  ['truncation', (json) => json.slice(0, json.indexOf('"audience":"private"'))],
+])('an audience that is unreadable through %s', (_, damageJson) => {
+  test('keeps a queued post private and unsent', async () => {
+    await submitPost({ audience: 'private' }, 'secret');
+    storage.editJson('outbox', damageJson);
+
+    await restartOnline();
+
+    expect(listPublishedIds()).toEqual(POST_IDS);
+    expect(outbox.getState().posts).toMatchObject([{ content: { audience: 'private' } }]);
+  });
+
+  test('keeps a draft private', async () => {
+    const values = convertToFormValues(buildLocalContent({ audience: 'private' }));
+    await saveDraft({ storage }, { postId: 'draft', values });
+    storage.editJson('draft', damageJson);
+
+    expect((await storage.read(SAVED_DRAFT)).values.audience).toBe('private');
+  });
+});

@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 test('saveDraft removes the draft when the form is blank', async () => {
-  await saveDraft(account, { postId: 'draft', values: buildEmptyPostForm(new Date()) });
+  await saveDraft(account, { postId: 'draft', values: buildEmptyPostForm(new Date(), 'public') });
 
   expect(await account.storage.read(SAVED_DRAFT)).toBeNull();
 });

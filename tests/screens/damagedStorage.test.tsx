@@ -31,7 +31,7 @@ test('the app opens with a truncated profile', async () => {
 describe('a truncated queued post', () => {
   beforeEach(async () => {
     await enqueuePost(getOutbox(createAccount(user.id)), 'post', content);
-    const key = `ichizen/${user.id}/outbox/v1`;
+    const key = `ichizen/${user.id}/outbox/v2`;
     await AsyncStorage.setItem(key, (await AsyncStorage.getItem(key)).slice(0, -60));
     await launchApp({ user });
     await screen.findByText(/Part of this saved post could not be read/);

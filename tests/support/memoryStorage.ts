@@ -17,12 +17,12 @@ function createMemoryBackend() {
   };
 }
 
-/** A real DeviceStorage in memory. `editJson` changes the stored text of a version 1 entry. */
+/** A real DeviceStorage in memory. `editJson` changes the stored text of the entry `name`. */
 export function createMemoryStorage() {
   const backend = createMemoryBackend();
 
   function editJson(name, transformJson) {
-    const key = `ichizen/user/${name}/v1`;
+    const key = [...backend.items.keys()].find((other) => other.split('/').at(-2) === name);
     backend.items.set(key, transformJson(backend.items.get(key)));
   }
 

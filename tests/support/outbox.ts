@@ -8,6 +8,7 @@ export function buildLocalContent({ fileNames = [], ...overrides } = {}) {
     minutes: 60,
     place: null,
     activityDate: getJstDate(new Date()),
+    audience: 'public',
     ...overrides,
   };
 }

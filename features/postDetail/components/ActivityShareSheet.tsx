@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
+import { buildPostLink } from '@/domain/web/links';
 import { formatFullDate } from '@/features/history/services/periodLabels';
 import { CardText } from '@/shared/components/shareCard/CardText';
 import { ShareCardSheet, type ShareSheetProps } from '@/shared/components/shareCard/ShareCardSheet';
@@ -17,7 +18,7 @@ export function ActivityShareSheet({
   ...sheetProps
 }: ShareSheetProps & { post: Post }): ReactNode {
   const { t } = useTranslation();
-  const { mediaStore } = useServices();
+  const { mediaStore, webOrigin } = useServices();
   const [coverUrl] = post.photoUrls;
   const [settledUrl, setSettledUrl] = useState<string>();
   const { icon, light: colors } = CATEGORY_STYLES[post.category];
@@ -26,6 +27,7 @@ export function ActivityShareSheet({
     <ShareCardSheet
       {...sheetProps}
       title={t('shareCards.activityTitle')}
+      link={buildPostLink(webOrigin, post.id)}
       isLoading={coverUrl !== undefined && coverUrl !== settledUrl}
     >
       <View className="flex-1 overflow-hidden rounded-button bg-white">

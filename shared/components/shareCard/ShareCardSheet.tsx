@@ -2,18 +2,21 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { buildUserLink } from '@/domain/web/links';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { BrandBackdrop } from '@/shared/components/brand/BrandBackdrop';
 import { Logo } from '@/shared/components/brand/Logo';
 import { Wordmark } from '@/shared/components/brand/Wordmark';
+import { QrCode } from '@/shared/components/QrCode';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { useServices } from '@/shared/services/appServices';
 import { CardText } from './CardText';
 
-// 4:5, and narrow enough to preview on a screen that is 320 wide.
-const CARD_SIZE = { width: 288, height: 360 };
+// Narrow enough to preview on a screen that is 320 wide.
+const CARD_SIZE = { width: 288, height: 400 };
+const QR_CODE_SIZE = 64;
 
 export interface ShareSheetProps {
   isVisible: boolean;
@@ -24,17 +27,20 @@ interface ShareCardSheetProps extends ShareSheetProps, PropsWithChildren {
   title: string;
   /** Blocks sharing while a photo on the card loads. */
   isLoading?: boolean;
+  /** The target of the QR code. It defaults to the member's profile. */
+  link?: string;
 }
 
 /** Previews `children` in the branded frame, and shares that view as an image. */
 export function ShareCardSheet({
   isLoading,
+  link,
   children,
   ...sheetProps
 }: ShareCardSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { fileSharer } = useServices();
-  const { displayName } = useCurrentUser();
+  const { fileSharer, webOrigin } = useServices();
+  const { id, displayName } = useCurrentUser();
   const cardRef = useRef<View>(null);
   const sharing = useMutation({ mutationFn: () => fileSharer.shareViewImage(cardRef) });
 
@@ -51,9 +57,19 @@ export function ShareCardSheet({
             </CardText>
           </View>
           <View className="flex-1 px-4">{children}</View>
-          <CardText variant="small" className="px-4 py-3 text-center">
-            {displayName}
-          </CardText>
+          <View className="flex-row items-center gap-3 px-4 py-2">
+            <View className="flex-1">
+              <CardText variant="strong" numberOfLines={2}>
+                {displayName}
+              </CardText>
+              <CardText variant="tiny">{t('privacy.webLink.scan')}</CardText>
+            </View>
+            <QrCode
+              text={link ?? buildUserLink(webOrigin, id)}
+              size={QR_CODE_SIZE}
+              label={t('privacy.webLink.qrCode')}
+            />
+          </View>
         </View>
       </View>
       <InlineError message={sharing.error && t('shareCards.shareFailed')} />

@@ -56,7 +56,8 @@ export const privacy = defineMessages({
       stopConfirm: 'Stop sharing',
       shared: 'Anyone with the link can see this activity.',
       stopped: 'No longer shared on the web',
-      qrCode: 'QR code that opens Ichizen',
+      qrCode: 'QR code',
+      scan: 'Scan to open in Ichizen',
     },
   },
   ja: {
@@ -115,7 +116,8 @@ export const privacy = defineMessages({
       stopConfirm: 'シェアを停止',
       shared: 'リンクを知っている人はこの活動を見られます。',
       stopped: 'ウェブでのシェアを停止しました',
-      qrCode: 'Ichizenを開くQRコード',
+      qrCode: 'QRコード',
+      scan: '読み取ってIchizenで見る',
     },
   },
 });
