@@ -6,7 +6,7 @@ import { startMailbox } from '../mail/mailbox';
 import { createTestProjectServices } from './createTestProjectServices';
 import { startTriggers } from './startTriggers';
 
-/** Returns the routes of one Jest worker's project: its functions, its triggers and its mail. */
+/** Returns the routes of one test file's project: its functions, its triggers and its mail. */
 export async function createTestProject(stack: Endpoints, projectId: string): Promise<Router> {
   const { port, mails } = await startMailbox({ port: 0 });
   const ports = { ...stack.ports, smtp: port };

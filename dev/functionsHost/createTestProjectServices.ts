@@ -5,8 +5,8 @@ import type { Endpoints } from '../endpoints';
 import { createDevServerServices } from '../server/createDevServerServices';
 
 /**
- * Builds the server's services for one Jest worker. The Auth emulator signs clients in to the
- * stack's project only, so the worker's accounts are in its tenant with the id `projectId`.
+ * Builds the server's services for one test file. The Auth emulator signs clients in to the
+ * stack's project only, so the file's accounts are in its tenant with the id `projectId`.
  */
 export function createTestProjectServices(stack: Endpoints, projectId: string): ServerServices {
   const services = createDevServerServices({ ...stack, projectId });

@@ -1,11 +1,13 @@
+import { randomBytes } from 'node:crypto';
 import { createTestProjectServices } from '@/dev/functionsHost/createTestProjectServices';
 import { getStackEndpoints } from '@/dev/stacks';
 import { fetchDocument, getCollection } from '@/functions/src/runtime/database';
 
 const stack = getStackEndpoints('test');
 
-// Each Jest worker has its own project, so test files run in parallel.
-export const endpoints = { ...stack, projectId: `demo-ichizen-worker-${process.pid}` };
+// Each test file has its own project, so files run in parallel, and none is slowed by the deleted
+// documents and abandoned listeners of an earlier one.
+export const endpoints = { ...stack, projectId: `demo-test-${randomBytes(6).toString('hex')}` };
 
 let fixedNow = null;
 

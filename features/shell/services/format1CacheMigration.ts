@@ -18,13 +18,13 @@ const timelineSchema = z.object({
   likedPostIds: z.array(z.string()),
 });
 
-const TIMELINE = { name: 'timeline', version: 1, schema: timelineSchema };
-const BLOCKS = { name: 'blocks', version: 1, schema: z.unknown() };
-const DAILY_POST_COUNT = { name: 'dailyPostCount', version: 1, schema: z.unknown() };
+const SAVED_TIMELINE = { name: 'timeline', version: 1, schema: timelineSchema };
+const SAVED_BLOCKS = { name: 'blocks', version: 1, schema: z.unknown() };
+const SAVED_DAILY_POST_COUNT = { name: 'dailyPostCount', version: 1, schema: z.unknown() };
 
 /** Builds the persisted queries from the three separate caches of format 1. */
 export const FORMAT_1_CACHE_MIGRATION = {
-  sources: [TIMELINE, BLOCKS, DAILY_POST_COUNT],
+  sources: [SAVED_TIMELINE, SAVED_BLOCKS, SAVED_DAILY_POST_COUNT],
   buildValue: buildPersistedClient,
 };
 
@@ -32,9 +32,9 @@ async function buildPersistedClient(
   storage: Pick<DeviceStorage, 'read'>,
 ): Promise<PersistedClient> {
   const [timeline, blocks, dailyPostCount] = await Promise.all([
-    storage.read(TIMELINE),
-    storage.read(BLOCKS),
-    storage.read(DAILY_POST_COUNT),
+    storage.read(SAVED_TIMELINE),
+    storage.read(SAVED_BLOCKS),
+    storage.read(SAVED_DAILY_POST_COUNT),
   ]);
   const client = new QueryClient();
 
