@@ -4,6 +4,7 @@ import { onDeletionJobWritten } from './accountDeletion/onDeletionJobWritten';
 import { serveDeletionPage } from './accountDeletion/serveDeletionPage';
 import { exchangeProof } from './attestation/exchangeProof';
 import { issueChallenge } from './attestation/issueChallenge';
+import { getAccountStatus } from './auth/getAccountStatus';
 import { requestLinkCode } from './auth/requestLinkCode';
 import { requestSignInCode } from './auth/requestSignInCode';
 import { verifyLinkCode } from './auth/verifyLinkCode';
@@ -84,6 +85,7 @@ export const FUNCTION_DEFINITIONS: (CallableDefinition<unknown> | FunctionDefini
   exchangeProof,
   finishAccountDeletions,
   finishEvent,
+  getAccountStatus,
   getHiddenPhoto,
   getOwnPosition,
   getTransferDate,

@@ -8,7 +8,12 @@ import { createTestUser } from '../support/users';
 
 jest.mock('firebase-functions/logger');
 
-const SIGNED_OUT_CALLABLE_NAMES = ['logErrorReport', 'requestSignInCode', 'verifySignInCode'];
+const SIGNED_OUT_CALLABLE_NAMES = [
+  'getAccountStatus',
+  'logErrorReport',
+  'requestSignInCode',
+  'verifySignInCode',
+];
 
 const callables = FUNCTION_DEFINITIONS.filter(({ execute }) => execute);
 const accountCallables = callables.filter(({ name }) => !SIGNED_OUT_CALLABLE_NAMES.includes(name));

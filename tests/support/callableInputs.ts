@@ -39,10 +39,11 @@ export const CALL_ARRANGERS = {
   createProfile: arrangeCall(createCaller, arrangeProfileInput),
   createReport: arrangeMemberCall(async () => ({
     ...buildTarget('post', await createOtherPost()),
+    id: randomUUID(),
     reason: 'spam',
     note: 'An advertisement.',
   })),
-  deleteAccount: arrangeMemberCall(() => null),
+  deleteAccount: arrangeMemberCall(() => ({ isUnlinkedOnly: true })),
   deleteComment: arrangeMemberCall(async (member) => ({
     commentId: (await createTestComment(member, await createTestPost(member))).id,
   })),
@@ -61,6 +62,7 @@ export const CALL_ARRANGERS = {
     guestCount: 10,
     quantity: { amount: 22, unit: 'bags' },
   })),
+  getAccountStatus: arrangeMemberCall((member) => ({ userId: member.id })),
   getHiddenPhoto: arrangeMemberCall(async (member) => ({
     url: await uploadTestPhoto(member),
     variant: 'card',
@@ -95,7 +97,7 @@ export const CALL_ARRANGERS = {
     const target = buildTarget('post', await createOtherPost());
     await reportTarget(member, target);
     await writeDocument(USERS, member.id, { role: 'moderator' });
-    return { caseId: getCaseId(target), revision: 1, decision: 'hide' };
+    return { caseId: getCaseId(target), revision: 1, decision: 'hide', requestId: randomUUID() };
   }),
   setLike: arrangeMemberCall(async () => ({ postId: (await createOtherPost()).id, isLiked: true })),
   setPrivacyOption: arrangeMemberCall(() => ({ option: 'acceptsTips', isEnabled: false })),
@@ -110,9 +112,17 @@ export const CALL_ARRANGERS = {
   unregisterDeviceToken: arrangeMemberCall(() => ({ token: 'token' })),
   updateProfile: arrangeMemberCall(arrangeProfileInput),
   uploadPhoto: arrangeMemberCall(() => ({ base64: PHOTO_BASE64, requestId: randomUUID() })),
-  verifyLinkCode: arrangeMemberCall(() => ({ email: EMAIL, code: '123456' })),
+  verifyLinkCode: arrangeMemberCall(() => ({
+    email: EMAIL,
+    code: '123456',
+    requestId: randomUUID(),
+  })),
   verifyReceipt: arrangeHeroCall((hero) => buildReceiptInput(hero)),
-  verifySignInCode: arrangeCall(createCaller, () => ({ email: EMAIL, code: '123456' })),
+  verifySignInCode: arrangeCall(createCaller, () => ({
+    email: EMAIL,
+    code: '123456',
+    requestId: randomUUID(),
+  })),
 };
 
 function arrangeCall(createUser, arrangeInput) {

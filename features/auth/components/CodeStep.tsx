@@ -19,7 +19,7 @@ import { useNow } from '@/shared/time/useNow';
 import type { PendingCode } from '../services/pendingCode';
 import { CodeField } from './CodeField';
 
-interface CodeStepProps extends PendingCode {
+interface CodeStepProps extends Pick<PendingCode, 'email' | 'sentAt'> {
   onVerify: (code: string) => Promise<void>;
   onResend: () => Promise<void>;
   onChangeAddress: () => void;

@@ -34,9 +34,8 @@ export function EmailCodeFlow<Result>(props: EmailCodeFlowProps<Result>): ReactN
   }
 
   async function submitCode(attempt: CodeAttempt): Promise<void> {
-    const result = await verifyCode(attempt);
+    await onVerified(await verifyCode(attempt), attempt.email);
     await clearPendingCode(storage);
-    await onVerified(result, attempt.email);
   }
 
   function editAddress(email: string): void {
@@ -54,7 +53,7 @@ export function EmailCodeFlow<Result>(props: EmailCodeFlowProps<Result>): ReactN
       key={step.sentAt.getTime()}
       email={email}
       sentAt={step.sentAt}
-      onVerify={(code) => submitCode({ email, code })}
+      onVerify={(code) => submitCode({ email, code, requestId: step.requestId })}
       onResend={() => submitAddress(email)}
       onChangeAddress={() => editAddress(email)}
     />

@@ -9,6 +9,7 @@ import {
   type CodeRequest,
 } from '@/domain/auth/emailCode';
 import { callFunction } from '@/shared/firebase/callFunction';
+import { confirmOutcome, confirmOutcomeBriefly } from '@/shared/outcomes/confirmOutcome';
 import { useServices } from '@/shared/services/appServices';
 
 interface EmailCodeRequests {
@@ -24,10 +25,16 @@ interface EmailCodeRequests {
 export function useEmailCodeRequests(): EmailCodeRequests {
   const { firebase } = useServices();
   return {
-    requestSignInCode: (request) => callFunction(firebase, requestSignInCodeContract, request),
-    verifySignInCode: (attempt) => callFunction(firebase, verifySignInCodeContract, attempt),
-    requestLinkCode: (request) => callFunction(firebase, requestLinkCodeContract, request),
-    verifyLinkCode: (attempt) => callFunction(firebase, verifyLinkCodeContract, attempt),
-    signIn: (customToken) => signInWithCustomToken(firebase.auth, customToken),
+    requestSignInCode: (request) =>
+      confirmOutcomeBriefly(() => callFunction(firebase, requestSignInCodeContract, request)),
+    verifySignInCode: (attempt) =>
+      confirmOutcomeBriefly(() => callFunction(firebase, verifySignInCodeContract, attempt)),
+    requestLinkCode: (request) =>
+      confirmOutcomeBriefly(() => callFunction(firebase, requestLinkCodeContract, request)),
+    // A link ends the session, so its check goes on until the new one has arrived.
+    verifyLinkCode: (attempt) =>
+      confirmOutcome(() => callFunction(firebase, verifyLinkCodeContract, attempt)),
+    signIn: (customToken) =>
+      confirmOutcomeBriefly(() => signInWithCustomToken(firebase.auth, customToken)),
   };
 }

@@ -11,6 +11,7 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { translateError } from '@/shared/i18n/errorMessages';
+import { EndedSessionNotice } from '../components/EndedSessionNotice';
 import { WelcomePicture } from '../components/WelcomePicture';
 import { useAnonymousSignIn } from '../hooks/useAnonymousSignIn';
 import { signInStorage } from '../services/deviceData';
@@ -47,6 +48,7 @@ export function WelcomeScreen(): ReactNode {
           </PhraseText>
         </View>
         <View className="gap-3">
+          <EndedSessionNotice />
           <InlineError message={signIn.error && translateError(signIn.error)} />
           <Button
             label={t('auth.continueAnonymously')}

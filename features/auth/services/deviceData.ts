@@ -1,11 +1,16 @@
 import { z } from 'zod';
+import { userSchema, type User } from '@/domain/users/user';
 import type { Account } from '@/shared/account/account';
+import { reportError } from '@/shared/errors/reportError';
 import type { AppServices } from '@/shared/services/appServices';
 import { createDeviceStorage } from '@/shared/storage/deviceStorage';
 
 const SESSION_UID = { name: 'session-uid', version: 1, schema: z.string().nullable() };
 /** Unlike SESSION_UID, this outlasts the session. */
 const LAST_UID = { name: 'last-uid', version: 1, schema: z.string() };
+
+/** Belongs to the account's storage, and opens the app without a connection. */
+export const SAVED_PROFILE = { name: 'profile', version: 1, schema: userSchema };
 
 /** Holds what sign-in itself needs, outside any account. */
 export const signInStorage = createDeviceStorage('sign-in');
@@ -18,13 +23,22 @@ export function saveSessionUid(uid: string | null): Promise<void> {
   return signInStorage.write(SESSION_UID, uid);
 }
 
+/** Resolves to the profile that a session left on the device, which a sign-out never does. */
+export async function readLastProfile(): Promise<User | null> {
+  const lastUid = await signInStorage.read(LAST_UID);
+  return lastUid === null ? null : createDeviceStorage(lastUid).read(SAVED_PROFILE);
+}
+
 /** Ends the session, and removes all that the account keeps on this device. Works offline. */
 export async function endSession(services: AppServices, account: Account): Promise<void> {
+  await account.storage
+    .remove(SAVED_PROFILE)
+    .catch((error: unknown) => reportError(error, 'endSession'));
   await services.firebase.auth.signOut();
   await clearDeviceData(services, account.uid);
 }
 
-async function clearDeviceData(services: AppServices, uid: string): Promise<void> {
+export async function clearDeviceData(services: AppServices, uid: string): Promise<void> {
   await createDeviceStorage(uid).clear();
   await services.fileStore.clear(uid);
   await services.reminders.replaceReminders([]);

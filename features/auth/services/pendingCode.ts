@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { subSeconds } from 'date-fns/subSeconds';
+import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { ApiError } from '@/domain/api/errors';
 import {
@@ -13,7 +14,12 @@ import { getAppLanguage } from '@/shared/i18n/i18n';
 import type { DeviceStorage } from '@/shared/storage/deviceStorage';
 
 /** An address that awaits its code. It is saved, since the system may end the app meanwhile. */
-const pendingCodeSchema = z.object({ email: z.string(), sentAt: instantSchema });
+const pendingCodeSchema = z.object({
+  email: z.string(),
+  sentAt: instantSchema,
+  /** Lets this device submit the code again, until it has a session. */
+  requestId: z.string().default(() => randomUUID()),
+});
 export type PendingCode = z.infer<typeof pendingCodeSchema>;
 
 const PENDING_CODE = { name: 'pending-code', version: 1, schema: pendingCodeSchema };
@@ -36,7 +42,11 @@ export async function sendCode(
     if (!(error instanceof ApiError && error.code === 'code-already-sent')) throw error;
     ageSeconds = RESEND_INTERVAL_SECONDS - Number(error.values.seconds);
   }
-  const pendingCode = { email, sentAt: subSeconds(new Date(), ageSeconds) };
+  const pendingCode = {
+    email,
+    requestId: randomUUID(),
+    sentAt: subSeconds(new Date(), ageSeconds),
+  };
   storage.writeInBackground(PENDING_CODE, pendingCode);
   return pendingCode;
 }

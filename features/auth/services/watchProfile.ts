@@ -1,14 +1,14 @@
-import { USERS, userSchema, type User } from '@/domain/users/user';
+import { USERS, type User } from '@/domain/users/user';
 import { userCache } from '@/features/users/services/userRepository';
 import type { Account } from '@/shared/account/account';
+import { showToast } from '@/shared/components/ui/toastStore';
 import { reportError } from '@/shared/errors/reportError';
 import { getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
 import { watchWithRetry } from '@/shared/firebase/watchWithRetry';
+import { i18n } from '@/shared/i18n/i18n';
 import type { AppServices } from '@/shared/services/appServices';
-import { endSession } from './deviceData';
+import { endSession, SAVED_PROFILE } from './deviceData';
 import type { SessionListener } from './session';
-
-const SAVED_PROFILE = { name: 'profile', version: 1, schema: userSchema };
 
 /** Reports the session of a signed-in `account` as its profile changes. */
 export function watchProfile(
@@ -39,6 +39,7 @@ export function watchProfile(
   function handleServerProfile(user: User | null): void {
     const isDeleted = user ? user.status === 'deleted' : profileStatus === 'present';
     if (isDeleted) {
+      if (profileStatus === 'present') showToast(i18n.t('accountDeletion.done'));
       endSession(services, account).catch((error: unknown) => reportError(error, 'endSession'));
     } else if (user) {
       account.storage.writeInBackground(SAVED_PROFILE, user);

@@ -27,8 +27,8 @@ export function startOutboxSender(
 
   function scheduleNextStep(): void {
     clearTimeout(retryTimer);
-    const { posts, sendingId, pausedId, undoableIds } = outbox.getState();
-    if (sendingId !== null || !onlineManager.isOnline()) return;
+    const { posts, sendingId, pausedId, undoableIds, isClosing } = outbox.getState();
+    if (sendingId !== null || isClosing || !onlineManager.isOnline()) return;
 
     const heldIds = [pausedId, ...undoableIds];
     const activePosts = posts.filter(

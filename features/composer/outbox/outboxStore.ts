@@ -20,6 +20,8 @@ export interface OutboxState {
   sendingId: string | null;
   /** The post that the user is editing or discarding. It neither starts a request nor leaves the outbox. */
   pausedId: string | null;
+  /** Set during a sign-out, so that no post starts a request. */
+  isClosing: boolean;
   /** The posts that the user can still undo, oldest first. No request is made for them. */
   undoableIds: string[];
 }
@@ -41,6 +43,7 @@ function createOutbox(storage: DeviceStorage): Outbox {
     backoffs: {},
     sendingId: null,
     pausedId: null,
+    isClosing: false,
     undoableIds: [],
   }));
   let isLoaded = false;

@@ -7,6 +7,7 @@ import {
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { callFunction } from '@/shared/firebase/callFunction';
 import { goBack } from '@/shared/navigation/goBack';
+import { confirmOutcomeBriefly } from '@/shared/outcomes/confirmOutcome';
 import { useServices } from '@/shared/services/appServices';
 
 interface PayoutAccountLinkState {
@@ -23,7 +24,9 @@ export function usePayoutAccountLink(): PayoutAccountLinkState {
   const { browser, firebase } = useServices();
 
   function createLink(): Promise<PayoutAccountLink> {
-    return callFunction(firebase, createPayoutAccountLinkContract, null);
+    return confirmOutcomeBriefly(() =>
+      callFunction(firebase, createPayoutAccountLinkContract, null),
+    );
   }
 
   const { data: link, error, mutate: renewLink } = useMutation({ mutationFn: createLink });

@@ -9,6 +9,7 @@ import { RowsSkeleton } from '@/shared/components/ui/RowsSkeleton';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { DeleteAccountButton } from './DeleteAccountButton';
 import { DeletionConsequences } from './DeletionConsequences';
+import { UnfinishedPurchaseWarning } from './UnfinishedPurchaseWarning';
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ function DeleteAccountBody(): ReactNode {
   if (wallet) {
     return (
       <PageBody footer={<DeleteAccountButton />}>
+        <UnfinishedPurchaseWarning />
         <DeletionConsequences wallet={wallet} />
       </PageBody>
     );

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/shared/account/account';
+import { useCurrentUser } from '@/shared/account/currentUser';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import type { OverlayProps } from '@/shared/components/ui/Overlay';
 import { translateError } from '@/shared/i18n/errorMessages';
@@ -13,9 +14,10 @@ export function SignOutDialog(props: Pick<OverlayProps, 'isVisible' | 'onClose'>
   const { t } = useTranslation();
   const services = useServices();
   const account = useAccount();
+  const user = useCurrentUser();
   const { message, isDataLost } = useSignOutWarning();
   const { mutate, isPending, error } = useMutation({
-    mutationFn: () => signOut(services, account),
+    mutationFn: () => signOut(services, account, user),
   });
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TakenAddressProps } from '@/features/auth/components/LinkEmailFlow';
 import { useAccount } from '@/shared/account/account';
+import { useCurrentUser } from '@/shared/account/currentUser';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { IconHeading } from '@/shared/components/ui/IconHeading';
@@ -21,9 +22,10 @@ export function TakenAddressStep({
   const { t } = useTranslation();
   const services = useServices();
   const account = useAccount();
+  const user = useCurrentUser();
   const warning = useSignOutWarning();
   const switching = useMutation({
-    mutationFn: () => switchAccount(services, account, customToken),
+    mutationFn: () => switchAccount(services, account, user, { email, customToken }),
   });
 
   return (

@@ -1,21 +1,24 @@
 import { signInWithCustomToken } from 'firebase/auth';
-import { saveSessionUid } from '@/features/auth/services/deviceData';
-import { cancelDiscardedPosts } from '@/features/composer/outbox/cancelDiscardedPosts';
-import { getOutbox } from '@/features/composer/outbox/outboxStore';
-import { createOutboxTransport } from '@/features/composer/outbox/outboxTransport';
+import type { User } from '@/domain/users/user';
 import type { Account } from '@/shared/account/account';
-import { assertOnline } from '@/shared/network/connectivity';
+import { showToast } from '@/shared/components/ui/toastStore';
+import { i18n } from '@/shared/i18n/i18n';
+import { confirmOutcomeBriefly } from '@/shared/outcomes/confirmOutcome';
 import type { AppServices } from '@/shared/services/appServices';
+import { signOut } from './signOut';
 
-/** Does not sign out first, so a failure keeps `account`. watchSession clears its data. */
+/** Signs out first, because only its own session can delete `account`. That closes the screen. */
 export async function switchAccount(
   services: AppServices,
   account: Account,
-  customToken: string,
+  user: User,
+  { email, customToken }: { email: string; customToken: string },
 ): Promise<void> {
-  assertOnline();
-  await cancelDiscardedPosts(getOutbox(account), createOutboxTransport(services));
-  // If the app ends halfway, the next start must not open one account's outbox as the other.
-  await saveSessionUid(null);
-  await signInWithCustomToken(services.firebase.auth, customToken);
+  await signOut(services, account, user);
+  await confirmOutcomeBriefly(() =>
+    signInWithCustomToken(services.firebase.auth, customToken),
+  ).then(
+    () => showToast(i18n.t('auth.switched', { email })),
+    () => showToast(i18n.t('auth.switchInterrupted'), 'error'),
+  );
 }

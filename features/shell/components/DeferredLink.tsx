@@ -1,7 +1,9 @@
 import { router, useSegments, useUnstableGlobalHref } from 'expo-router';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useSession } from '@/features/auth/hooks/useSession';
+import { useServices } from '@/shared/services/appServices';
+import { clearDeferredLink, readDeferredLink, saveDeferredLink } from '../services/deferredLink';
 
 /** What precedes a route: the web origin, `ichizen://`, or `exp://<host>/--/` in Expo Go. */
 const LINK_PREFIX = /^(https:\/\/[^/]+\/?|[^:]+:\/*([^/]+\/--\/)?)/;
@@ -12,28 +14,45 @@ const LINK_PREFIX = /^(https:\/\/[^/]+\/?|[^:]+:\/*([^/]+\/--\/)?)/;
  * replaces the route that launched the app.
  */
 export function DeferredLink(): ReactNode {
+  const { auth } = useServices().firebase;
   const isReady = useSession().status === 'ready';
   const isGuardedRoute = useSegments()[0] === '(app)';
   const href = useUnstableGlobalHref();
-  const deferredHrefRef = useRef(!isReady && isGuardedRoute && href !== '/' ? href : null);
+  const [launch] = useState({ href: isGuardedRoute && href !== '/' ? href : null, isReady });
+
+  useEffect(() => {
+    const launchHref = launch.href;
+    if (launchHref === null) return;
+    if (!launch.isReady) saveDeferredLink(launchHref);
+    // The saved profile opens the link before Auth can report that its session has ended.
+    void auth.authStateReady().then(() => {
+      if (!auth.currentUser) saveDeferredLink(launchHref);
+    });
+  }, [auth, launch]);
 
   useEffect(() => {
     if (isReady) return undefined;
-    const subscription = Linking.addEventListener('url', ({ url }) => {
-      deferredHrefRef.current = url.replace(LINK_PREFIX, '/');
-    });
+    const subscription = Linking.addEventListener('url', ({ url }) =>
+      saveDeferredLink(url.replace(LINK_PREFIX, '/')),
+    );
     return () => subscription.remove();
   }, [isReady]);
 
   // A link to an unguarded route, such as a legal page, has opened already.
   useEffect(() => {
-    if (!isGuardedRoute && href === deferredHrefRef.current) deferredHrefRef.current = null;
+    if (isGuardedRoute) return;
+    void readDeferredLink().then((deferredHref) => {
+      if (deferredHref === href) clearDeferredLink();
+    });
   }, [isGuardedRoute, href]);
 
   useEffect(() => {
-    if (!isReady || !isGuardedRoute || deferredHrefRef.current === null) return;
-    router.navigate(deferredHrefRef.current, { withAnchor: true });
-    deferredHrefRef.current = null;
+    if (!isReady || !isGuardedRoute) return;
+    void readDeferredLink().then((deferredHref) => {
+      if (deferredHref === null) return;
+      clearDeferredLink();
+      router.navigate(deferredHref, { withAnchor: true });
+    });
   }, [isReady, isGuardedRoute]);
 
   return null;

@@ -1,8 +1,9 @@
-import { timingSafeEqual } from 'node:crypto';
+import { randomUUID, timingSafeEqual } from 'node:crypto';
 import { ApiError } from '@/domain/api/errors';
 import {
   CODE_LIFETIME_MINUTES,
   MAX_CODE_ATTEMPTS,
+  RESEND_INTERVAL_SECONDS,
   type CodeAttempt,
 } from '@/domain/auth/emailCode';
 import { instantSchema } from '@/domain/documents';
@@ -11,12 +12,15 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { getCollection, runTransaction } from '../runtime/database';
 import { computeKeyedHash } from '../runtime/keyedHash';
+import { resetQuota, type Quota } from '../runtime/quotas';
 import type { ServerServices } from '../runtime/services';
 
 const codeRecordSchema = z.object({
   codeHash: z.string(),
   failureCount: z.int(),
   expiresAt: instantSchema,
+  /** The hashed `requestId` of the request that used the code. */
+  requestHash: z.string().optional(),
 });
 type CodeRecord = z.infer<typeof codeRecordSchema>;
 
@@ -36,23 +40,46 @@ export async function saveEmailCode(services: ServerServices, boundCode: BoundCo
   });
 }
 
-/** Deletes the stored code if `attempt` matches it. Otherwise counts the failure and throws. */
+export function buildResendQuota({ email, userId }: Pick<BoundCode, 'email' | 'userId'>): Quota {
+  return {
+    name: 'code-resend',
+    subject: `${email} ${userId}`,
+    limit: 1,
+    windowSeconds: RESEND_INTERVAL_SECONDS,
+    errorCode: 'code-already-sent',
+  };
+}
+
+/** Whether the device that sends `attempt` has already used the stored code. */
+export async function isRepeatedAttempt(
+  services: ServerServices,
+  attempt: BoundCode,
+): Promise<boolean> {
+  const record = (await getRecordReference(services, attempt).get()).data();
+  return record?.requestHash === hashRequest(services, attempt);
+}
+
+/** Marks the stored code as used if `attempt` matches it. Otherwise counts the failure and throws. */
 export async function consumeEmailCode(
   services: ServerServices,
   attempt: BoundCode,
 ): Promise<void> {
   const reference = getRecordReference(services, attempt);
   const attemptHash = Buffer.from(hashCode(services, attempt));
+  const requestHash = hashRequest(services, attempt);
 
   // The rejection is returned, because throwing it would roll back the failure count.
   const rejection = await runTransaction(services, async (transaction) => {
     const record = (await transaction.get(reference)).data();
-    if (!record || record.expiresAt <= services.getNow()) {
+    const isUsed = record?.requestHash !== undefined && record.requestHash !== requestHash;
+    if (!record || isUsed || record.expiresAt <= services.getNow()) {
       return new ApiError('code-expired', 'email has no unused, unexpired code');
     }
     if (record.failureCount >= MAX_CODE_ATTEMPTS) return buildFailureError(record.failureCount);
     if (timingSafeEqual(attemptHash, Buffer.from(record.codeHash))) {
-      transaction.delete(reference);
+      transaction.update(reference, { requestHash });
+      // `code-already-sent` must not point to a used code.
+      resetQuota(services, transaction, buildResendQuota(attempt));
       return null;
     }
     transaction.update(reference, { failureCount: record.failureCount + 1 });
@@ -70,6 +97,11 @@ function getRecordReference(
 
 function hashCode(services: ServerServices, { email, userId, code }: BoundCode): string {
   return computeKeyedHash(services, [email, userId, code]);
+}
+
+/** A request without a `requestId` equals no other. */
+function hashRequest(services: ServerServices, { requestId = randomUUID() }: BoundCode): string {
+  return computeKeyedHash(services, [requestId]);
 }
 
 function buildFailureError(failureCount: number): ApiError {

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@/domain/api/errors';
 import { USERS } from '@/domain/users/user';
 import { FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
-import { getCollection, runTransaction } from '../runtime/database';
+import { startAccountDeletion } from '../accountDeletion/deletionJobs';
+import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 
 /** Returns the uid that has verified `email`, if any. Call it only after a correct code. */
@@ -17,6 +18,20 @@ export async function resolveEmailOwner(
   // Auth's public API lets a client put any address on its own account, unverified. That account
   // must not receive the real owner. The Admin SDK can replace an address, but not remove one.
   await services.auth.updateUser(authUser.uid, { email: `${randomUUID()}@unverified.invalid` });
+  return null;
+}
+
+/** Like resolveEmailOwner, but frees an address whose owner never finished Profile Setup. */
+export async function resolveEmailAccount(
+  services: ServerServices,
+  email: string,
+): Promise<string | null> {
+  const ownerId = await resolveEmailOwner(services, email);
+  if (ownerId === null || (await fetchDocument(services, USERS, ownerId))) return ownerId;
+
+  // The tombstone ends that Profile Setup. The deletion's job would free the address too late.
+  await startAccountDeletion(services, ownerId);
+  await services.auth.deleteUsers([ownerId]);
   return null;
 }
 

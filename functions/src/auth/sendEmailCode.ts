@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { CODE_LENGTH, RESEND_INTERVAL_SECONDS, type CodeRequest } from '@/domain/auth/emailCode';
+import { CODE_LENGTH, type CodeRequest } from '@/domain/auth/emailCode';
 import { secondsInHour } from 'date-fns/constants';
 import { consumeQuotas, refundQuotas, type Quota } from '../runtime/quotas';
 import type { ServerServices } from '../runtime/services';
 import { buildCodeMail } from './buildCodeMail';
-import { saveEmailCode } from './emailCodes';
+import { buildResendQuota, saveEmailCode } from './emailCodes';
 
 const HOURLY_CODES_PER_ADDRESS = 5;
 // A mobile carrier or an event's Wi-Fi puts many phones behind one IP address.
@@ -50,13 +50,7 @@ export function generateCode(): string {
 
 function buildAddressQuotas(email: string, userId: string | null): Quota[] {
   return [
-    {
-      name: 'code-resend',
-      subject: `${email} ${userId}`,
-      limit: 1,
-      windowSeconds: RESEND_INTERVAL_SECONDS,
-      errorCode: 'code-already-sent',
-    },
+    buildResendQuota({ email, userId }),
     { ...HOURLY_QUOTA, name: 'codes-per-address', subject: email, limit: HOURLY_CODES_PER_ADDRESS },
   ];
 }

@@ -2,7 +2,7 @@ import { ApiError, type ErrorCode } from '@/domain/api/errors';
 import { instantSchema } from '@/domain/documents';
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { getCollection, runTransaction } from './database';
 import { computeKeyedHash } from './keyedHash';
@@ -48,6 +48,10 @@ export async function refundQuotas(services: ServerServices, quotas: Quota[]): P
     batch.update(getUsageReference(services, quota), { usedCount: FieldValue.increment(-1) });
   }
   await batch.commit();
+}
+
+export function resetQuota(services: ServerServices, transaction: Transaction, quota: Quota): void {
+  transaction.delete(getUsageReference(services, quota));
 }
 
 function getUsageReference(

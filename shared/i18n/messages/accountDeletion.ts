@@ -13,6 +13,8 @@ export const accountDeletion = defineMessages({
     keptTitle: 'What stays',
     keptPoints: 'The points and tips that you gave others',
     keptRecords: 'Records of points and payments, no longer linked to you',
+    unconfirmedPurchase:
+      'A purchase is not confirmed yet. If you delete now, you forfeit its points too.',
     start: 'Delete my account',
     confirmTitle: 'Delete your account?',
     confirmMessage: 'This cannot be undone. Your activities and points cannot be restored.',
@@ -31,6 +33,7 @@ export const accountDeletion = defineMessages({
     keptTitle: '残るもの',
     keptPoints: 'ほかの人に届けたポイント',
     keptRecords: 'ポイントと支払いの記録（匿名化して保管します）',
+    unconfirmedPurchase: '確認中の購入があります。今削除すると、その応援ポイントも失効します。',
     start: 'アカウントを削除する',
     confirmTitle: '本当に削除しますか？',
     confirmMessage: '活動の記録やポイントは、\n元に戻せません。',

@@ -32,6 +32,15 @@ export const auth = defineMessages({
     switchWarningTitle: 'If you switch',
     switchAccount: 'Switch and lose this account',
 
+    switched: 'You are now signed in as {{email}}.',
+    switchInterrupted:
+      'Your old account is deleted, but the sign-in did not finish. Please sign in with e-mail.',
+    endReasons: {
+      deleted: 'Your account has been deleted, and its data is now removed from this phone.',
+      linked:
+        'Your address was linked. Sign in with it to continue. Your posts and points are kept.',
+      expired: 'You were signed out. Sign in with e-mail to continue.',
+    },
     promptTitle: 'Verify your e-mail address first',
     promptMessages: {
       tip: 'Tips need a verified account. It takes a minute, and you keep all your points.',
@@ -100,6 +109,15 @@ export const auth = defineMessages({
     switchWarningTitle: '切り替える前にご確認ください',
     switchAccount: 'データを破棄して切り替える',
 
+    switched: '{{email}}でログインしました。',
+    switchInterrupted:
+      '元のアカウントは削除されましたが、ログインが完了しませんでした。メールでログインしてください。',
+    endReasons: {
+      deleted: 'アカウントが削除されたため、この端末のデータも消去しました。',
+      linked:
+        'メールアドレスの登録は完了しています。メールでログインしてください。投稿やポイントはそのままです。',
+      expired: 'ログアウトされました。続けるには、メールでログインしてください。',
+    },
     promptTitle: 'メール認証が必要です',
     promptMessages: {
       tip: '応援を贈るには、メールアドレスを認証してください。ポイントはそのまま残ります。',
@@ -112,9 +130,9 @@ export const auth = defineMessages({
     signOutTitle: 'ログアウトしますか？',
     linkedWarning: 'メールアドレスで、いつでもログインし直せます。',
     unlinkedWarning_zero:
-      'メールアドレスが未登録のため、今のアカウントには二度とログインできません。データは引き継げなくなります。',
+      'メールアドレスが未登録のため、今のアカウントには二度とログインできません。アカウントとすべてのデータが削除されます。',
     unlinkedWarning_other:
-      'メールアドレスが未登録のため、今のアカウントには二度とログインできません。投稿と{{count, number}} ptは引き継げなくなります。',
+      'メールアドレスが未登録のため、今のアカウントには二度とログインできません。投稿と{{count, number}} ptも削除されます。',
     tipsWarning: '届いた応援ポイント（¥{{yen, number}}分）も出金できなくなります。',
     unknownTipsWarning: '届いた応援ポイントがある場合は、出金できなくなります。',
     draftWarning: '下書きや未送信のコメントは破棄されます。',

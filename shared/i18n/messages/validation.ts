@@ -5,6 +5,8 @@ export const validation = defineMessages({
   en: {
     emailRequired: 'Enter your e-mail address.',
     emailInvalid: 'Check the address. It should look like name@example.com.',
+    emailMisplacedDot:
+      'We cannot send to an address with two dots in a row, or a dot at the start or just before the @. Please use another address.',
     emailMultiple: 'Enter one address only, with a single @.',
     codeInvalid: 'Enter the 6 digits from the e-mail.',
 
@@ -38,6 +40,8 @@ export const validation = defineMessages({
   ja: {
     emailRequired: 'メールアドレスを入力してください。',
     emailInvalid: '「name@example.com」の形式で入力してください。',
+    emailMisplacedDot:
+      'ドット（.）が連続する、または先頭や「@」の直前にあるアドレスには送信できません。別のアドレスをお使いください。',
     emailMultiple: '「@」が複数あります。アドレスは1つだけ入力してください。',
     codeInvalid: 'メールに記載された6桁の数字を入力してください。',
 
