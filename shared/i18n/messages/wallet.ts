@@ -36,26 +36,26 @@ export const wallet = defineMessages({
     pointsReturned: '{{count, number}} points returned',
   },
   ja: {
-    points_other: '{{count, number}}ポイント',
+    points_other: '{{count, number}}応援ポイント',
     yen: '¥{{yen, number}}',
     bonus: 'ボーナス +{{count, number}}',
     lists: {
       purchases: '購入履歴',
-      tipsSent: '送った応援',
-      tipsReceived: 'もらった応援',
+      tipsSent: '贈った応援',
+      tipsReceived: '届いた応援',
       payouts: '出金履歴',
     },
     emptyTitles: {
       purchases: '購入履歴はありません',
-      tipsSent: '送った応援はありません',
+      tipsSent: '贈った応援はありません',
       tipsReceived: '応援はまだありません',
       payouts: '出金履歴はありません',
     },
     emptyMessages: {
       purchases: '上のパックを選んで、まちのヒーローを応援しましょう。',
-      tipsSent: '活動の「応援する」ボタンから、感謝の気持ちを届けられます。',
+      tipsSent: '活動の「応援を贈る」ボタンから、感謝の気持ちを届けられます。',
       tipsReceived: '活動を投稿すると、まちの人から応援が届くことがあります。',
-      payouts: '受け取ったポイントが1,000に達すると出金できます。',
+      payouts: '受け取った応援ポイントが1,000に達すると出金できます。',
     },
     statuses: {
       pending: '支払い待ち',
@@ -66,6 +66,6 @@ export const wallet = defineMessages({
       failed: '失敗',
       cancelled: '取り消し',
     },
-    pointsReturned: '{{count, number}}ポイント返還済み',
+    pointsReturned: '{{count, number}}応援ポイント返還済み',
   },
 });
