@@ -1,9 +1,5 @@
-import {
-  filterCountedPosts,
-  sumActivities,
-  sumByCategory,
-  type CategoryTotals,
-} from '../history/activityTotals';
+import { buildPostActivity, filterCountedActivities } from '../history/activity';
+import { sumActivities, sumByCategory, type CategoryTotals } from '../history/activityTotals';
 import type { Post } from '../posts/post';
 
 export interface Recap {
@@ -17,10 +13,11 @@ export interface Recap {
 /** Sums one month's `posts`. A private post counts, but not the likes that it hides. */
 export function buildRecap(posts: Post[]): Recap {
   const visiblePosts = posts.filter(({ status }) => status === 'visible');
+  const activities = filterCountedActivities(posts.map(buildPostActivity));
   return {
-    dayCount: new Set(filterCountedPosts(posts).map((post) => post.activityDate)).size,
-    minutes: sumActivities(posts).minutes,
+    dayCount: new Set(activities.map(({ activityDate }) => activityDate)).size,
+    minutes: sumActivities(activities).minutes,
     likeCount: visiblePosts.reduce((sum, post) => sum + post.likeCount, 0),
-    categories: sumByCategory(posts),
+    categories: sumByCategory(activities),
   };
 }

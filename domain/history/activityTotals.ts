@@ -1,13 +1,10 @@
+import type { DateRange } from '../posts/activityDate';
 import { CATEGORIES, type Category } from '../posts/categories';
-import type { Post } from '../posts/post';
-import { getActivityPoints } from '../posts/reconciliation';
-import { isCountedForOwner } from '../users/ownStatistics';
+import { getMonthOfDate, shiftMonth } from '../time/calendar';
+import { filterCountedActivities, type Activity } from './activity';
 
-export interface ActivityTotals {
-  postCount: number;
-  minutes: number;
-  /** Activity points, without likes. */
-  points: number;
+export interface ActivityTotals extends Pick<Activity, 'minutes' | 'confirmedMinutes' | 'points'> {
+  activityCount: number;
 }
 
 export interface CategoryTotals extends ActivityTotals {
@@ -16,29 +13,47 @@ export interface CategoryTotals extends ActivityTotals {
   barFraction: number;
 }
 
-/** Totals, calendars and reports count visible and private posts, as a user's own statistics do. */
-export function filterCountedPosts(posts: Post[]): Post[] {
-  return posts.filter(isCountedForOwner);
+export interface MonthTotals extends Pick<Activity, 'minutes' | 'confirmedMinutes'> {
+  /** `YYYY-MM`. */
+  month: string;
 }
 
-export function sumActivities(posts: Post[]): ActivityTotals {
-  const countedPosts = filterCountedPosts(posts);
-  return {
-    postCount: countedPosts.length,
-    minutes: countedPosts.reduce((sum, post) => sum + post.minutes, 0),
-    points: countedPosts.reduce((sum, post) => sum + getActivityPoints(post), 0),
-  };
+export function sumActivities(activities: Activity[]): ActivityTotals {
+  const totals = { activityCount: 0, minutes: 0, confirmedMinutes: 0, points: 0 };
+  for (const activity of filterCountedActivities(activities)) {
+    totals.activityCount += 1;
+    totals.minutes += activity.minutes;
+    totals.confirmedMinutes += activity.confirmedMinutes;
+    totals.points += activity.points;
+  }
+  return totals;
 }
 
-/** Returns the categories that have a counted post, most minutes first. */
-export function sumByCategory(posts: Post[]): CategoryTotals[] {
+/** Returns the categories that have a counted activity, most minutes first. */
+export function sumByCategory(activities: Activity[]): CategoryTotals[] {
   const rows = CATEGORIES.map((category) => ({
     category,
-    ...sumActivities(posts.filter((post) => post.category === category)),
+    ...sumActivities(activities.filter((activity) => activity.category === category)),
   }));
   const maxMinutes = Math.max(...rows.map((row) => row.minutes));
   return rows
-    .filter((row) => row.postCount > 0)
+    .filter((row) => row.activityCount > 0)
     .map((row) => ({ ...row, barFraction: row.minutes / maxMinutes }))
     .sort((first, second) => second.minutes - first.minutes);
+}
+
+/** Returns every month that `range` touches, oldest first. */
+export function sumByMonth(activities: Activity[], range: DateRange): MonthTotals[] {
+  return listMonths(range).map((month) => ({
+    month,
+    ...sumActivities(activities.filter(({ activityDate }) => activityDate.startsWith(month))),
+  }));
+}
+
+export function listMonths({ firstDate, lastDate }: DateRange): string[] {
+  const months = [];
+  for (let month = getMonthOfDate(firstDate); month <= lastDate; month = shiftMonth(month, 1)) {
+    months.push(month);
+  }
+  return months;
 }

@@ -14,16 +14,15 @@ test.each([
   },
 );
 
-test('buildCalendarWeeks puts each visible post on its activity date', () => {
-  const visiblePost = { status: 'visible', activityDate: '2027-03-31' };
-  const hiddenPost = { status: 'hidden', activityDate: '2027-03-02' };
+test('buildCalendarWeeks puts each counted activity on its date', () => {
+  const activities = [
+    { post: { status: 'visible' }, activityDate: '2027-03-31' },
+    { post: { status: 'hidden' }, activityDate: '2027-03-02' },
+  ];
 
-  const weeks = buildCalendarWeeks({ kind: 'month', year: 2027, month: 3 }, [
-    visiblePost,
-    hiddenPost,
-  ]);
+  const weeks = buildCalendarWeeks({ kind: 'month', year: 2027, month: 3 }, activities);
 
-  expect(weeks.flat().filter((day) => day.posts.length > 0)).toMatchObject([
-    { dayOfMonth: 31, posts: [visiblePost] },
+  expect(weeks.flat().filter((day) => day.activities.length > 0)).toMatchObject([
+    { dayOfMonth: 31, activities: [activities[0]] },
   ]);
 });

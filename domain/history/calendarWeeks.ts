@@ -1,8 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
 import { isDateInRange } from '../posts/activityDate';
-import type { Post } from '../posts/post';
 import { getWeekStart, shiftDate } from '../time/calendar';
-import { filterCountedPosts } from './activityTotals';
+import { filterCountedActivities, type Activity } from './activity';
 import { getPeriodRange, type Period } from './period';
 
 export interface CalendarDay {
@@ -10,20 +9,20 @@ export interface CalendarDay {
   dayOfMonth: number;
   /** `false` for the days that pad the first and last week. */
   isInMonth: boolean;
-  posts: Post[];
+  activities: Activity[];
 }
 
-/** Returns the Monday-start weeks of `month`, with each day's counted posts. */
-export function buildCalendarWeeks(month: Period, posts: Post[]): CalendarDay[][] {
+/** Returns the Monday-start weeks of `month`, with each day's counted activities. */
+export function buildCalendarWeeks(month: Period, activities: Activity[]): CalendarDay[][] {
   const range = getPeriodRange(month);
-  const countedPosts = filterCountedPosts(posts);
+  const countedActivities = filterCountedActivities(activities);
 
   function buildDay(date: string): CalendarDay {
     return {
       date,
       dayOfMonth: Number(date.slice('YYYY-MM-'.length)),
       isInMonth: isDateInRange(date, range),
-      posts: countedPosts.filter((post) => post.activityDate === date),
+      activities: countedActivities.filter(({ activityDate }) => activityDate === date),
     };
   }
 

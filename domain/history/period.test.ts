@@ -1,10 +1,4 @@
-import {
-  getPeriodAt,
-  getPeriodRange,
-  listStartYears,
-  setStartYear,
-  splitIntoMonths,
-} from './period';
+import { getPeriodAt, getPeriodRange, listYears, shiftPeriod, splitIntoMonths } from './period';
 
 test.each([
   ['month', 2027, 2, '2027-02-01', '2027-02-28'],
@@ -35,15 +29,17 @@ test('splitIntoMonths carries a fiscal year into the next calendar year', () => 
   );
 });
 
-test('setStartYear selects the fiscal year that starts in that year', () => {
-  const period = setStartYear({ kind: 'fiscalYear', year: 2027, month: 1 }, 2025);
+test.each([
+  ['month', -1, '2026-12-01'],
+  ['month', 1, '2027-02-01'],
+  ['year', -1, '2026-01-01'],
+  ['fiscalYear', -1, '2025-04-01'],
+])('shiftPeriod moves the %s of January 2027 by %d to %s', (kind, offset, firstDate) => {
+  const period = shiftPeriod({ kind, year: 2027, month: 1 }, offset);
 
-  expect(getPeriodRange(period).firstDate).toBe('2025-04-01');
+  expect(getPeriodRange(period).firstDate).toBe(firstDate);
 });
 
-test.each([
-  ['year', [2027, 2026, 2025]],
-  ['fiscalYear', [2026, 2025]],
-])('listStartYears offers each %s that can hold a post', (kind, expected) => {
-  expect(listStartYears(kind, new Date('2026-01-03'), new Date('2027-02-01'))).toEqual(expected);
+test('listYears offers each year that can hold a post', () => {
+  expect(listYears(new Date('2026-01-03'), new Date('2027-02-01'))).toEqual([2027, 2026, 2025]);
 });

@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import type { DateRange } from '../posts/activityDate';
-import { formatLocalDate, getJstMonth } from '../time/calendar';
+import { formatLocalDate, getJstDate, getJstMonth } from '../time/calendar';
 
 const MONTHS_PER_YEAR = 12;
 const FIRST_FISCAL_MONTH = 4;
@@ -25,16 +25,22 @@ export function getStartYear({ kind, year, month }: Period): number {
   return kind === 'fiscalYear' && month < FIRST_FISCAL_MONTH ? year - 1 : year;
 }
 
-export function setStartYear({ kind, month }: Period, year: number): Period {
-  return { kind, year, month: kind === 'fiscalYear' ? FIRST_FISCAL_MONTH : month };
+/** Returns the period of the same kind that is `offset` periods later. */
+export function shiftPeriod(period: Period, offset: number): Period {
+  const day = new Date(period.year, period.month - 1 + offset * countMonths(period));
+  return { ...period, year: day.getFullYear(), month: day.getMonth() + 1 };
+}
+
+export function hasStarted(period: Period, now: Date): boolean {
+  return getPeriodRange(period).firstDate <= getJstDate(now);
 }
 
 /**
- * Returns the start years that a picker offers, newest first. They include the year before
- * `joinedAt`, which a backdated post or a fiscal year can reach.
+ * Returns the years that a picker offers, newest first. They include the year before `joinedAt`,
+ * which a backdated post can reach.
  */
-export function listStartYears(kind: Period['kind'], joinedAt: Date, now: Date): number[] {
-  const lastYear = getStartYear(getPeriodAt(now, kind));
+export function listYears(joinedAt: Date, now: Date): number[] {
+  const lastYear = getPeriodAt(now).year;
   const firstYear = getPeriodAt(joinedAt).year - 1;
   return Array.from({ length: lastYear - firstYear + 1 }, (_, index) => lastYear - index);
 }

@@ -27,6 +27,11 @@ export async function captureHistory(context: ScenarioContext): Promise<void> {
     .click();
   await page.getByTestId('activity-row').first().waitFor();
   await capture('history-month');
+  await page
+    .getByRole('button', { name: `, ${t('history.activityCount', { count: 1 })}` })
+    .last()
+    .click();
+  await capture('history-day');
 
   await page.getByRole('button', { name: t('history.menu') }).click();
   await page.getByRole('button', { name: t('shareCards.monthTitle') }).click();
@@ -46,36 +51,6 @@ export async function captureEmptyHistory(context: ScenarioContext): Promise<voi
   await capture('history-loading');
   await page.context().setOffline(true);
   await capture('history-offline');
-}
-
-export async function captureEmptyReport(context: ScenarioContext): Promise<void> {
-  const { page, t, openApp, capture } = context;
-  await openApp('/activity-report', 'nozomi');
-  await page.getByRole('tab', { name: t('activityReport.kinds.fiscalYear') }).click();
-  await locateText(page, t('history.emptyMessage')).waitFor();
-  await capture('activity-report-empty');
-}
-
-/** Also prints the report to `.output/screenshots/activity-report-<language>.pdf`. */
-export async function captureActivityReport(context: ScenarioContext): Promise<void> {
-  const { page, t, openApp, capture } = context;
-  const { year, month } = getPeriodAt(subMonths(new Date(), 1));
-  await openApp(`/activity-report?kind=month&year=${year}&month=${month}`, 'haruka');
-  await locateText(page, t('activityReport.chartTitle')).waitFor();
-  await capture('activity-report-month');
-  await page.getByRole('tab', { name: t('activityReport.kinds.fiscalYear') }).click();
-  await locateText(page, t('activityReport.chartTitle')).waitFor();
-  await capture('activity-report-fiscal-year');
-
-  const [reportPage] = await Promise.all([
-    page.waitForEvent('popup'),
-    page.getByRole('button', { name: t('activityReport.exportPdf') }).click(),
-  ]);
-  const language = await reportPage.locator('html[lang]').getAttribute('lang');
-  await reportPage.pdf({
-    path: `.output/screenshots/activity-report-${language}.pdf`,
-    preferCSSPageSize: true,
-  });
 }
 
 export async function captureRankCard(context: ScenarioContext): Promise<void> {

@@ -18,7 +18,7 @@ export async function captureOwnProfile(context: ScenarioContext): Promise<void>
   await page.mouse.wheel(0, 620);
   await capture('profile-scrolled');
 
-  await page.getByRole('button', { name: t('badges.title') }).click();
+  await page.getByRole('button', { name: t('profile.badgesAndStamps') }).click();
   await locateText(page, t('badges.names.activities-1')).hover();
   await capture('badges');
   await page.mouse.wheel(0, 900);
@@ -37,6 +37,9 @@ export async function captureMemberProfile(context: ScenarioContext): Promise<vo
   await page.getByRole('link', { name: t('ranking.medals.gold') }).click();
   await radarLabel.waitFor();
   await capture('profile-top-rank');
+  await pressButton(page, t('profile.seeAll'));
+  await page.getByTestId('activity-row').first().waitFor();
+  await capture('profile-activities');
 
   await openApp('/user/shonan');
   await radarLabel.waitFor();
@@ -81,7 +84,7 @@ export async function capturePointHistory(context: ScenarioContext): Promise<voi
   await capture('ranks-sheet');
 
   await page.getByRole('button', { name: t('pointHistory.title') }).click();
-  await locateText(page, t('pointHistory.reasons.like-added')).first().waitFor();
+  await locateText(page, t('pointHistory.reasons.post-published')).first().waitFor();
   await capture('point-history');
   await page.context().setOffline(true);
   await capture('point-history-offline');

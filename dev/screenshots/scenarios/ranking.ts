@@ -1,4 +1,4 @@
-import { locateText } from '../pageActions';
+import { locateText, pressButton } from '../pageActions';
 import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
@@ -31,6 +31,8 @@ export async function captureRanking(context: ScenarioContext): Promise<void> {
 
   await page.getByRole('tab', { name: t('ranking.thisMonth') }).click();
   await captureLoadedRanking(context, 'ranking-month');
+  await pressButton(page, t('history.previous.month'));
+  await captureLoadedRanking(context, 'ranking-final');
 
   await page.getByRole('tab', { name: t('ranking.allTime') }).click();
   await selectPrefecture(context, /Hiroshima|広島/);

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import type { Activity } from '@/domain/history/activity';
 import { getPeriodRange, splitIntoMonths, type Period } from '@/domain/history/period';
 import { isDateInRange } from '@/domain/posts/activityDate';
-import type { Post } from '@/domain/posts/post';
 import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { RowList } from '@/shared/components/ui/RowList';
 import { useIsOnline } from '@/shared/network/connectivity';
@@ -13,13 +13,13 @@ import { SummarySkeleton } from './SummarySkeleton';
 
 interface ActivityListProps {
   period: Period;
-  source: PagedItems<Post>;
+  source: PagedItems<Activity>;
   /** Shown above the rows, when there are any. */
   summary: ReactNode;
   emptyView: ReactElement;
 }
 
-/** The posts of a period, grouped by month. */
+/** The activities of a period. A year's are grouped by month. */
 export function ActivityList({ period, source, summary, emptyView }: ActivityListProps): ReactNode {
   const isOnline = useIsOnline();
   const isLoading = !source.items && !source.error && isOnline;
@@ -27,6 +27,10 @@ export function ActivityList({ period, source, summary, emptyView }: ActivityLis
     range: getPeriodRange(month),
     title: formatPeriod(month),
   }));
+
+  function getMonthTitle({ activityDate }: Activity): string {
+    return sections.find(({ range }) => isDateInRange(activityDate, range))?.title ?? '';
+  }
 
   const header = (
     <View className="gap-3 px-4 pb-3">
@@ -41,11 +45,9 @@ export function ActivityList({ period, source, summary, emptyView }: ActivityLis
       source={source}
       header={header}
       emptyView={emptyView}
-      getKey={(post) => post.id}
-      getSectionTitle={(post) =>
-        sections.find(({ range }) => isDateInRange(post.activityDate, range))?.title ?? ''
-      }
-      renderRow={(post) => <ActivityRow post={post} />}
+      getKey={(activity) => activity.id}
+      getSectionTitle={period.kind === 'month' ? undefined : getMonthTitle}
+      renderRow={(activity) => <ActivityRow activity={activity} />}
     />
   );
 }

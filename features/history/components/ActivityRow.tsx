@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Activity } from '@/domain/history/activity';
 import type { Post } from '@/domain/posts/post';
 import { PostThumbnail } from '@/features/posts/components/PostThumbnail';
 import { getHiddenNotice } from '@/features/posts/services/hiddenNotice';
@@ -8,66 +10,86 @@ import { openPost } from '@/features/posts/services/openPost';
 import { postCache } from '@/features/posts/services/postRepository';
 import { useAccount } from '@/shared/account/account';
 import { DetailLine } from '@/shared/components/ui/DetailLine';
+import { Icon } from '@/shared/components/ui/Icon';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
-import { formatDate, joinDetails } from '@/shared/i18n/format';
+import { formatDate, formatDuration, joinDetails } from '@/shared/i18n/format';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 
-export function ActivityRow({ post }: { post: Post }): ReactNode {
+export function ActivityRow({ activity }: { activity: Activity }): ReactNode {
+  const { post, confirmation, category, points } = activity;
   const { t } = useTranslation();
   const account = useAccount();
   const isNarrow = useIsNarrow();
-  const day = formatDate(post.activityDate, { weekday: 'short', day: 'numeric' });
-  const duration = t('units.minutes', { count: post.minutes });
-  const outcome = (
-    <View className="max-w-[45%]">
-      <OutcomeTag post={post} />
-    </View>
-  );
+  const details = [
+    formatDate(activity.activityDate, { weekday: 'short', day: 'numeric' }),
+    formatDuration(activity.minutes),
+    post?.status === 'visible' && points > 0 && t('units.pointsEarnedShort', { count: points }),
+  ];
+  const statusTag = post && post.status !== 'visible' && <StatusTag post={post} />;
 
-  function handlePress(): void {
-    // The cached post lets Post Detail open immediately, also offline.
-    postCache.setValue(account, post.id, post);
-    openPost(post.id);
+  function openActivity(): void {
+    if (post) {
+      // The cached post lets Post Detail open immediately, also offline.
+      postCache.setValue(account, post.id, post);
+      openPost(post.id);
+    } else if (confirmation) {
+      router.navigate(`/event/${confirmation.eventId}`);
+    }
   }
 
   return (
     <Touchable
       testID="activity-row"
-      onPress={handlePress}
+      onPress={openActivity}
       className="flex-row items-center gap-3 px-3.5 py-2.5"
     >
-      <PostThumbnail post={post} size={54} />
+      <PostThumbnail post={post ?? { category, photoUrls: [] }} size={54} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-1.5">
-          <Typography variant="strong" numberOfLines={isNarrow ? 2 : 1} className="min-w-0 flex-1">
-            {post.text}
-          </Typography>
-          {isNarrow && outcome}
-        </View>
+        <Typography variant="strong" numberOfLines={2}>
+          {activity.text}
+        </Typography>
         <DetailLine
-          details={[day, t(`categories.${post.category}.short`), duration]}
-          accessibilityLabel={joinDetails(day, t(`categories.${post.category}.full`), duration)}
+          details={details}
+          accessibilityLabel={joinDetails(t(`categories.${category}.full`), ...details)}
         />
+        <ConfirmationLine activity={activity} />
+        {isNarrow && statusTag && <View className="flex-row pt-0.5">{statusTag}</View>}
       </View>
-      {!isNarrow && outcome}
+      {!isNarrow && statusTag && <View className="max-w-[35%]">{statusTag}</View>}
     </Touchable>
   );
 }
 
-function OutcomeTag({ post }: { post: Post }): ReactNode {
+function StatusTag({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
-  if (post.status === 'hidden') {
-    const { name, tone } = getHiddenNotice(post);
-    return <Tag tone={tone} label={t(`posts.${name}.title`)} />;
+  if (post.status === 'private') {
+    return <Tag icon="lock-closed" tone="secondary" label={t('history.private')} />;
   }
-  const count = post.pointsAwarded;
+  const { name, tone } = getHiddenNotice(post);
+  return <Tag tone={tone} label={t(`posts.${name}.title`)} />;
+}
+
+/** Names the host, the event unless it is the row's title, and the time if a post claims more. */
+function ConfirmationLine({ activity }: { activity: Activity }): ReactNode {
+  const { t } = useTranslation();
+  const { confirmation, minutes, text } = activity;
+  if (!confirmation) return null;
+
+  const statement = t(
+    minutes > confirmation.minutes ? 'history.partlyConfirmedBy' : 'history.confirmedBy',
+    {
+      name: confirmation.hostName,
+      duration: formatDuration(confirmation.minutes),
+    },
+  );
   return (
-    <Tag
-      tone="points"
-      label={`+${count}`}
-      accessibilityLabel={t('units.pointsEarned', { count })}
-    />
+    <View className="flex-row gap-1">
+      <Icon name="shield-checkmark" size={14} color="success" />
+      <Typography variant="small" color="success" numberOfLines={2} className="flex-1">
+        {joinDetails(statement, text !== confirmation.eventTitle && confirmation.eventTitle)}
+      </Typography>
+    </View>
   );
 }

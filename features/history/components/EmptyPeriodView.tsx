@@ -1,30 +1,42 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Period } from '@/domain/history/period';
+import type { Category } from '@/domain/posts/categories';
 import { PostActivityButton } from '@/features/progress/points/PostActivityButton';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
-import { formatPeriod, formatStartYear } from '../services/periodLabels';
+import { formatPeriod } from '../services/periodLabels';
 
 interface EmptyPeriodViewProps {
   period: Period;
+  /** The active filter. */
+  category: Category | null;
   onChangePeriod: (period: Period) => void;
+  onClearCategory: () => void;
 }
 
-export function EmptyPeriodView({ period, onChangePeriod }: EmptyPeriodViewProps): ReactNode {
+export function EmptyPeriodView(props: EmptyPeriodViewProps): ReactNode {
+  const { period, category, onChangePeriod, onClearCategory } = props;
   const { t } = useTranslation();
+  const title = t('history.emptyTitle', { period: formatPeriod(period) });
+  const wholeYear: Period = { ...period, kind: 'year' };
+
+  if (category) {
+    const message = t('history.filteredMessage', { category: t(`categories.${category}.full`) });
+    return (
+      <EmptyView scene={category} title={title} message={message}>
+        <Button label={t('history.clearCategory')} variant="soft" onPress={onClearCategory} />
+      </EmptyView>
+    );
+  }
   return (
-    <EmptyView
-      scene="calendar"
-      title={t('history.emptyTitle', { period: formatPeriod(period) })}
-      message={t('history.emptyMessage')}
-    >
+    <EmptyView scene="calendar" title={title} message={t('history.emptyMessage')}>
       <PostActivityButton />
       {period.kind === 'month' && (
         <Button
-          label={t('history.showYear', { year: formatStartYear('year', period.year) })}
+          label={t('history.showYear', { year: formatPeriod(wholeYear) })}
           variant="text"
-          onPress={() => onChangePeriod({ ...period, kind: 'year' })}
+          onPress={() => onChangePeriod(wholeYear)}
         />
       )}
     </EmptyView>

@@ -1,27 +1,33 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { filterCountedPosts } from '@/domain/history/activityTotals';
-import type { Period } from '@/domain/history/period';
-import type { Post } from '@/domain/posts/post';
+import type { Activity } from '@/domain/history/activity';
+import { getPeriodRange, type Period } from '@/domain/history/period';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { MonthShareSheet } from './MonthShareSheet';
 
+interface HistoryMenuProps {
+  period: Period;
+  activities: Activity[];
+}
+
 /** The export button of History, with its menu. */
-export function HistoryMenu({ period, posts }: { period: Period; posts: Post[] }): ReactNode {
+export function HistoryMenu({ period, activities }: HistoryMenuProps): ReactNode {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'menu' | 'share' | null>(null);
+  const publicActivities = activities.filter(({ post }) => post?.status === 'visible');
 
   const actions: ActionRowProps[] = [
     {
       icon: 'document-text',
       label: t('history.openReport'),
-      onPress: () => router.navigate({ pathname: '/activity-report', params: { ...period } }),
+      onPress: () =>
+        router.navigate({ pathname: '/activity-report', params: { ...getPeriodRange(period) } }),
     },
   ];
-  if (period.kind === 'month' && filterCountedPosts(posts).length > 0) {
+  if (period.kind === 'month' && publicActivities.length > 0) {
     actions.push({
       icon: 'image',
       label: t('shareCards.monthTitle'),
@@ -44,7 +50,7 @@ export function HistoryMenu({ period, posts }: { period: Period; posts: Post[] }
       />
       <MonthShareSheet
         month={period}
-        posts={posts}
+        activities={publicActivities}
         isVisible={openSheet === 'share'}
         onClose={() => setOpenSheet(null)}
       />

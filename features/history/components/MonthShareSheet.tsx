@@ -1,29 +1,33 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Activity } from '@/domain/history/activity';
 import { sumActivities } from '@/domain/history/activityTotals';
 import { buildCalendarWeeks, type CalendarDay } from '@/domain/history/calendarWeeks';
 import type { Period } from '@/domain/history/period';
-import type { Post } from '@/domain/posts/post';
+import { CategorySymbol } from '@/shared/components/CategorySymbol';
 import { CardText } from '@/shared/components/shareCard/CardText';
 import { ShareCardSheet, type ShareSheetProps } from '@/shared/components/shareCard/ShareCardSheet';
-import { Icon } from '@/shared/components/ui/Icon';
 import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
 import { formatPeriod } from '../services/periodLabels';
 import { formatTotals } from '../services/totalsLabels';
 
 interface MonthShareSheetProps extends ShareSheetProps {
   month: Period;
-  posts: Post[];
+  activities: Activity[];
 }
 
-export function MonthShareSheet({ month, posts, ...sheetProps }: MonthShareSheetProps): ReactNode {
+export function MonthShareSheet({
+  month,
+  activities,
+  ...sheetProps
+}: MonthShareSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ShareCardSheet {...sheetProps} title={t('shareCards.monthTitle')}>
       <CardText variant="title">{formatPeriod(month)}</CardText>
       <View className="flex-row justify-between pb-2.5 pt-1.5">
-        {formatTotals(sumActivities(posts)).map(({ label, value }) => (
+        {formatTotals(sumActivities(activities), { hasPoints: true }).map(({ label, value }) => (
           <View key={label}>
             <CardText variant="heading">{value}</CardText>
             <CardText variant="tiny">{label}</CardText>
@@ -31,7 +35,7 @@ export function MonthShareSheet({ month, posts, ...sheetProps }: MonthShareSheet
         ))}
       </View>
       <View aria-hidden className="flex-1 gap-[3px] rounded-button bg-white p-2">
-        {buildCalendarWeeks(month, posts).map((week, weekIndex) => (
+        {buildCalendarWeeks(month, activities).map((week, weekIndex) => (
           <View key={weekIndex} className="flex-1 flex-row gap-[3px]">
             {week.map((day) => (
               <DayTile key={day.date} {...day} />
@@ -43,14 +47,14 @@ export function MonthShareSheet({ month, posts, ...sheetProps }: MonthShareSheet
   );
 }
 
-function DayTile({ dayOfMonth, isInMonth, posts: [latestPost] }: CalendarDay): ReactNode {
-  const style = latestPost && CATEGORY_STYLES[latestPost.category];
+function DayTile({ dayOfMonth, isInMonth, activities: [latest] }: CalendarDay): ReactNode {
+  const style = latest && CATEGORY_STYLES[latest.category];
   return (
     <View
       className="flex-1 items-center justify-center rounded-lg"
       style={{ backgroundColor: style?.light.background }}
     >
-      {style && <Icon name={style.icon} size={15} color={style.light.foreground} />}
+      {latest && <CategorySymbol category={latest.category} size={20} />}
       {!style && isInMonth && (
         <CardText variant="tiny" color="text-muted">
           {dayOfMonth}

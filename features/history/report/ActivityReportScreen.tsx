@@ -2,65 +2,150 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { filterCountedPosts, sumActivities } from '@/domain/history/activityTotals';
-import { getPeriodAt, PERIOD_KINDS, type Period } from '@/domain/history/period';
+import { getPeriodAt, getPeriodRange } from '@/domain/history/period';
+import { getJstDate } from '@/domain/time/calendar';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Card } from '@/shared/components/ui/Card';
 import { FigureRow } from '@/shared/components/ui/FigureRow';
 import { Page } from '@/shared/components/ui/Page';
+import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
-import { ActivityList } from '../components/ActivityList';
-import { EmptyPeriodView } from '../components/EmptyPeriodView';
-import { usePeriodPosts } from '../hooks/usePeriodPosts';
-import { formatTotals } from '../services/totalsLabels';
-import { CategoryChart } from './CategoryChart';
-import { ExportBar } from './ExportBar';
-import { ReportPeriodFields } from './ReportPeriodFields';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { SectionLabel } from '@/shared/components/ui/SectionLabel';
+import { SwitchRow } from '@/shared/components/ui/SwitchRow';
+import { useServices } from '@/shared/services/appServices';
+import type { MediaStore } from '@/shared/services/mediaStore/mediaStore';
+import { useStoredValue } from '@/shared/storage/useStoredValue';
+import { getNow } from '@/shared/time/clock';
+import { HoursChart } from '../components/HoursChart';
+import { DateRangeRows } from '../export/DateRangeRows';
+import { ExportButtons, type ReportFiles } from '../export/ExportButtons';
+import { EmptySummary, LoadingSummary } from '../export/SummaryPlaceholder';
+import {
+  DEFAULT_REPORT_OPTIONS,
+  formatReportTotals,
+  type ActivityReport,
+  type ReportOptions,
+} from './activityReport';
+import { CategoriesRow } from './CategoriesRow';
+import { IdentityRow } from './IdentityRow';
+import { renderReportCsv } from './renderReportCsv';
+import { renderReportHtml } from './renderReportHtml';
+import { EMPTY_IDENTITY, SAVED_IDENTITY, type ReportIdentity } from './reportIdentity';
+import { fetchPhotoUris, listCoverPhotos, MAX_REPORT_PHOTO_COUNT } from './reportPhotos';
+import { useActivityReport } from './useActivityReport';
 
-const periodParamsSchema = z.object({
-  kind: z.enum(PERIOD_KINDS),
-  year: z.coerce.number().int().min(2000).max(2999),
-  month: z.coerce.number().int().min(1).max(12),
-});
+// The century bounds the number of months that a link can make the chart draw.
+const dateSchema = z.iso.date().startsWith('20');
+const rangeParamsSchema = z
+  .object({ firstDate: dateSchema, lastDate: dateSchema })
+  .refine(({ firstDate, lastDate }) => firstDate <= lastDate);
 
 export function ActivityReportScreen(): ReactNode {
   const { t } = useTranslation();
+  const { mediaStore } = useServices();
   const params = useLocalSearchParams();
-  const [period, setPeriod] = useState<Period>(
-    () => periodParamsSchema.safeParse(params).data ?? getPeriodAt(new Date()),
-  );
-  const source = usePeriodPosts(period);
-  const allPosts = source.items ?? [];
-  const posts = filterCountedPosts(allPosts);
-  const hiddenCount = allPosts.length - posts.length;
+  const [options, setOptions] = useState<ReportOptions>(() => ({
+    ...DEFAULT_REPORT_OPTIONS,
+    range:
+      rangeParamsSchema.safeParse(params).data ??
+      getPeriodRange(getPeriodAt(getNow(), 'fiscalYear')),
+  }));
+  const savedIdentity = useStoredValue(SAVED_IDENTITY);
+  const [editedIdentity, setEditedIdentity] = useState<ReportIdentity>();
+  const identity = editedIdentity ?? savedIdentity ?? EMPTY_IDENTITY;
+  const { report, hiddenPostCount, progress, error, retry } = useActivityReport(options);
+  const files = report?.activities.length ? buildFiles(report, identity, mediaStore) : null;
+  const exceedsPhotoLimit = report && listCoverPhotos(report).length > MAX_REPORT_PHOTO_COUNT;
 
-  const summary = (
-    <>
-      <Card>
-        <FigureRow figures={formatTotals(sumActivities(posts))} />
-      </Card>
-      <CategoryChart posts={posts} />
-    </>
-  );
+  function changeOptions(changes: Partial<ReportOptions>): void {
+    setOptions({ ...options, ...changes });
+  }
 
   return (
     <Page>
       <PageHeader title={t('activityReport.title')} />
-      <ReportPeriodFields period={period} onChange={setPeriod} />
-      {hiddenCount > 0 && (
-        <Banner
-          icon="eye-off"
-          message={t('activityReport.hiddenCount', { count: hiddenCount })}
-          className="mx-4 mb-3"
-        />
-      )}
-      <ActivityList
-        period={period}
-        source={{ ...source, items: source.items && posts }}
-        summary={summary}
-        emptyView={<EmptyPeriodView period={period} onChangePeriod={setPeriod} />}
-      />
-      {posts.length > 0 && <ExportBar period={period} posts={posts} />}
+      <PageBody footer={<ExportButtons files={files} />}>
+        {report ? (
+          <ReportSummary report={report} />
+        ) : (
+          <LoadingSummary progress={progress} error={error} onRetry={retry} />
+        )}
+        {hiddenPostCount > 0 && (
+          <Banner
+            icon="eye-off"
+            message={t('activityReport.hiddenCount', { count: hiddenPostCount })}
+          />
+        )}
+        <SectionLabel>{t('activityReport.scopeSection')}</SectionLabel>
+        <RowGroup>
+          <DateRangeRows range={options.range} onChange={(range) => changeOptions({ range })} />
+          <CategoriesRow
+            categories={options.categories}
+            onChange={(categories) => changeOptions({ categories })}
+          />
+        </RowGroup>
+        <SectionLabel>{t('activityReport.contentSection')}</SectionLabel>
+        <RowGroup>
+          <IdentityRow identity={identity} onSaved={setEditedIdentity} />
+          <SwitchRow
+            icon="lock-closed"
+            tone="secondary"
+            label={t('activityReport.privatePosts')}
+            isOn={options.hasPrivatePosts}
+            onChange={(hasPrivatePosts) => changeOptions({ hasPrivatePosts })}
+          />
+          <SwitchRow
+            icon="images"
+            tone="secondary"
+            label={t('activityReport.photos')}
+            description={
+              exceedsPhotoLimit
+                ? t('activityReport.photoLimit', { count: MAX_REPORT_PHOTO_COUNT })
+                : undefined
+            }
+            isOn={options.hasPhotos}
+            onChange={(hasPhotos) => changeOptions({ hasPhotos })}
+          />
+          <SwitchRow
+            icon="sparkles"
+            tone="secondary"
+            label={t('history.points')}
+            isOn={options.hasPoints}
+            onChange={(hasPoints) => changeOptions({ hasPoints })}
+          />
+        </RowGroup>
+      </PageBody>
     </Page>
   );
+}
+
+function ReportSummary({ report }: { report: ActivityReport }): ReactNode {
+  const { t } = useTranslation();
+  if (report.activities.length === 0)
+    return <EmptySummary message={t('activityReport.emptyMessage')} />;
+  return (
+    <Card>
+      <FigureRow figures={formatReportTotals(report)} />
+      {report.months.length > 1 && <HoursChart months={report.months} />}
+    </Card>
+  );
+}
+
+function buildFiles(
+  report: ActivityReport,
+  identity: ReportIdentity,
+  mediaStore: MediaStore,
+): ReportFiles {
+  const { firstDate, lastDate } = report.options.range;
+  return {
+    baseName: `ichizen-report_${firstDate}_${lastDate}`,
+    csv: () => renderReportCsv(report),
+    pdf: async (onProgress) =>
+      renderReportHtml(report, {
+        ...identity,
+        issueDate: getJstDate(getNow()),
+        photoUris: await fetchPhotoUris(mediaStore, report, onProgress),
+      }),
+  };
 }

@@ -1,63 +1,71 @@
+import type { Confirmation } from '@/domain/events/confirmation';
+import { buildActivities, type Activity } from '@/domain/history/activity';
 import {
-  filterCountedPosts,
   sumActivities,
   sumByCategory,
+  sumByMonth,
   type ActivityTotals,
   type CategoryTotals,
+  type MonthTotals,
 } from '@/domain/history/activityTotals';
-import { getPeriodRange, type Period } from '@/domain/history/period';
-import { formatPlaceName } from '@/domain/places/place';
+import type { DateRange } from '@/domain/posts/activityDate';
+import type { Category } from '@/domain/posts/categories';
 import type { Post } from '@/domain/posts/post';
-import { i18n } from '@/shared/i18n/i18n';
+import { formatTotals, type Figure } from '../services/totalsLabels';
 
-export const REPORT_COLUMNS = [
-  'date',
-  'category',
-  'description',
-  'place',
-  'minutes',
-  'points',
-] as const;
-
-export interface ReportRow {
-  date: string;
-  category: string;
-  description: string;
-  place: string;
-  minutes: number;
-  points: number;
+export interface ReportOptions {
+  range: DateRange;
+  /** Empty for all categories. */
+  categories: Category[];
+  hasPrivatePosts: boolean;
+  hasPhotos: boolean;
+  hasPoints: boolean;
 }
 
-/** What the PDF and the CSV contain, in the current language. */
+export const DEFAULT_REPORT_OPTIONS: Omit<ReportOptions, 'range'> = {
+  categories: [],
+  hasPrivatePosts: false,
+  hasPhotos: true,
+  hasPoints: false,
+};
+
+/** What the screen, the PDF and the CSV show. */
 export interface ActivityReport {
-  period: Period;
-  /** The file name without its extension. */
-  baseName: string;
-  totals: ActivityTotals;
-  categories: CategoryTotals[];
+  options: ReportOptions;
   /** Oldest first. */
-  rows: ReportRow[];
+  activities: Activity[];
+  totals: ActivityTotals;
+  months: MonthTotals[];
+  categories: CategoryTotals[];
 }
 
-/** `posts` are newest first, as History lists them. */
-export function buildActivityReport(period: Period, posts: Post[]): ActivityReport {
-  const { firstDate, lastDate } = getPeriodRange(period);
+/** `posts` and `confirmations` are those of `options.range`, newest first. */
+export function buildActivityReport(
+  posts: Post[],
+  confirmations: Confirmation[],
+  options: ReportOptions,
+): ActivityReport {
+  // Filtered before the merge, so that the confirmed time of an omitted post keeps its own row.
+  const includedPosts = posts.filter(
+    ({ status }) => status === 'visible' || (status === 'private' && options.hasPrivatePosts),
+  );
+  const activities = buildActivities(includedPosts, confirmations)
+    .filter(
+      ({ category }) => options.categories.length === 0 || options.categories.includes(category),
+    )
+    .reverse();
   return {
-    period,
-    baseName: `ichizen-report_${firstDate}_${lastDate}`,
-    totals: sumActivities(posts),
-    categories: sumByCategory(posts),
-    rows: filterCountedPosts(posts).map(buildRow).reverse(),
+    options,
+    activities,
+    totals: sumActivities(activities),
+    months: sumByMonth(activities, options.range),
+    categories: sumByCategory(activities),
   };
 }
 
-function buildRow(post: Post): ReportRow {
-  return {
-    date: post.activityDate,
-    category: i18n.t(`categories.${post.category}.full`),
-    description: post.text,
-    place: post.place ? formatPlaceName(post.place, i18n.language) : '',
-    minutes: post.minutes,
-    points: post.pointsAwarded,
-  };
+export function formatReportTotals({ totals, options }: ActivityReport): Figure[] {
+  return formatTotals(totals, {
+    hasConfirmedTime: totals.confirmedMinutes > 0,
+    hasPoints: options.hasPoints,
+  });
 }

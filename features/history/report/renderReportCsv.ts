@@ -1,28 +1,36 @@
-import { unparse } from 'papaparse';
+import type { Activity } from '@/domain/history/activity';
+import { formatPlaceName } from '@/domain/places/place';
 import { i18n } from '@/shared/i18n/i18n';
-import { REPORT_COLUMNS, type ActivityReport } from './activityReport';
+import { renderCsv, type CsvColumn } from '../export/renderCsv';
+import { convertToHours, formatHost } from '../services/totalsLabels';
+import type { ActivityReport } from './activityReport';
 
-// Without it, Japanese Excel reads a CSV as Shift_JIS.
-const BYTE_ORDER_MARK = '\ufeff';
-
-// Papa Parse's `escapeFormulae` pattern misses full-width signs and text with a line break.
-const FORMULA = /^\s*[=+\-@＝＋－＠]/;
-// Excel converts the address `1-2-3` to a date, and `007` to 7.
-const NUMBER_OR_DATE = /^[\p{Nd}\s\-－/／:.,%年月日]+$/u;
-
-export function renderReportCsv({ rows }: ActivityReport): string {
-  const header = REPORT_COLUMNS.map((column) => i18n.t(`activityReport.columns.${column}`));
-  const records = rows
-    .map((row) => ({
-      ...row,
-      description: escapeCell(row.description),
-      place: escapeCell(row.place),
-    }))
-    .map((row) => REPORT_COLUMNS.map((column) => row[column]));
-  return BYTE_ORDER_MARK + unparse([header, ...records]);
-}
-
-/** Prefixes an apostrophe to `text` if a spreadsheet would not keep it as text. */
-function escapeCell(text: string): string {
-  return FORMULA.test(text) || NUMBER_OR_DATE.test(text) ? `'${text}` : text;
+export function renderReportCsv({ activities, options }: ActivityReport): string {
+  const headings = i18n.t('activityReport.columns', { returnObjects: true });
+  const columns: CsvColumn<Activity>[] = [
+    { heading: headings.date, getValue: ({ activityDate }) => activityDate, isDate: true },
+    {
+      heading: headings.category,
+      getValue: ({ category }) => i18n.t(`categories.${category}.full`),
+    },
+    { heading: headings.description, getValue: ({ text }) => text },
+    {
+      heading: headings.place,
+      getValue: ({ place }) => (place ? formatPlaceName(place, i18n.language) : ''),
+    },
+    { heading: headings.minutes, getValue: ({ minutes }) => minutes },
+    { heading: headings.hours, getValue: ({ minutes }) => convertToHours(minutes) },
+    {
+      heading: headings.confirmedHours,
+      getValue: ({ confirmedMinutes }) => convertToHours(confirmedMinutes),
+    },
+    { heading: headings.event, getValue: ({ confirmation }) => confirmation?.eventTitle ?? '' },
+    {
+      heading: headings.host,
+      getValue: ({ confirmation }) => (confirmation ? formatHost(confirmation) : ''),
+    },
+  ];
+  if (options.hasPoints)
+    columns.push({ heading: headings.points, getValue: ({ points }) => points });
+  return renderCsv(columns, activities);
 }

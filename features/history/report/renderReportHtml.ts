@@ -1,100 +1,132 @@
+import type { Activity } from '@/domain/history/activity';
 import type { CategoryTotals } from '@/domain/history/activityTotals';
+import { CATEGORY_SYMBOLS } from '@/domain/illustrations/categorySymbols';
+import { renderSvg } from '@/domain/illustrations/illustration';
+import { formatPlaceName } from '@/domain/places/place';
 import { escapeHtml } from '@/domain/text/escapeHtml';
-import { formatDuration, formatNumber } from '@/shared/i18n/format';
+import { formatDuration, formatNumber, joinDetails } from '@/shared/i18n/format';
 import { i18n } from '@/shared/i18n/i18n';
 import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
-import { formatFullDate, formatPeriodRange } from '../services/periodLabels';
-import { formatTotals } from '../services/totalsLabels';
-import { REPORT_COLUMNS, type ActivityReport, type ReportRow } from './activityReport';
-import { REPORT_STYLESHEET } from './reportStylesheet';
+import {
+  renderDocument,
+  renderFields,
+  renderSealBox,
+  renderTable,
+  type TableColumn,
+} from '../export/renderDocument';
+import { renderMonthChart } from '../export/renderMonthChart';
+import { formatFullDate, formatFullRange } from '../services/periodLabels';
+import { formatHost } from '../services/totalsLabels';
+import { formatReportTotals, type ActivityReport } from './activityReport';
+import type { ReportIdentity } from './reportIdentity';
 
-interface ReportHeader {
-  displayName: string;
+interface ReportDetails extends ReportIdentity {
   issueDate: string;
+  /** By activity id. */
+  photoUris: Map<string, string>;
 }
 
-/** Returns a self-contained document for printing on A4. */
-export function renderReportHtml(
-  report: ActivityReport,
-  { displayName, issueDate }: ReportHeader,
-): string {
-  const title = i18n.t('activityReport.documentTitle');
-  const stamp = i18n.t('activityReport.selfReported');
-  const details = [
-    { label: i18n.t('activityReport.displayName'), value: displayName },
-    { label: i18n.t('activityReport.period'), value: formatPeriodRange(report.period) },
-    { label: i18n.t('activityReport.issuedOn'), value: formatFullDate(issueDate) },
-  ];
-  const signatures = [
-    { label: i18n.t('activityReport.signature'), value: '' },
-    { label: i18n.t('activityReport.confirmation'), value: '' },
-  ];
+export function renderReportHtml(report: ActivityReport, details: ReportDetails): string {
+  const { options, totals, categories } = report;
+  const source = totals.confirmedMinutes > 0 ? 'partlyConfirmed' : 'selfReported';
 
-  return `<!doctype html>
-<html lang="${i18n.language}">
-<head>
-  <meta charset="utf-8">
-  <title>${title}</title>
-  <style>
-    ${REPORT_STYLESHEET}
-    @page { @bottom-left { content: 'Ichizen · ${stamp}'; font: 8pt sans-serif; } }
-  </style>
-</head>
-<body>
-  <header>
-    <div><div class="brand">Ichizen</div><h1>${title}</h1></div>
-    <div class="stamp">${stamp}</div>
-  </header>
-  <p>${i18n.t('activityReport.selfReportedNote')}</p>
-  ${renderFields('details', details)}
-  ${renderFields('signatures', signatures)}
-  ${renderFields('totals', formatTotals(report.totals))}
-  <h2>${i18n.t('activityReport.chartTitle')}</h2>
-  <table class="chart">${report.categories.map(renderChartRow).join('')}</table>
-  <h2>${i18n.t('activityReport.listTitle')}</h2>
-  ${renderActivityTable(report)}
-</body>
-</html>`;
+  return renderDocument({
+    title: i18n.t('activityReport.documentTitle'),
+    source: i18n.t(`activityReport.${source}.title`),
+    scene: categories[0]?.category ?? 'community',
+    sections: [
+      renderFields('details', [
+        { label: i18n.t('activityReport.fullName'), value: details.fullName },
+        { label: i18n.t('activityReport.affiliation'), value: details.affiliation },
+      ]),
+      renderFields('details', [
+        { label: i18n.t('activityReport.period'), value: formatFullRange(options.range) },
+        { label: i18n.t('activityReport.issuedOn'), value: formatFullDate(details.issueDate) },
+      ]),
+      renderFields('totals', formatReportTotals(report)),
+      `<p>${i18n.t(`activityReport.${source}.note`)}</p>`,
+      renderMonthChart(i18n.t('history.hoursByMonth'), report.months),
+      `<section>
+        <h2>${i18n.t('activityReport.hoursByCategory')}</h2>
+        <div class="categories">${categories.map(renderCategoryBar).join('')}</div>
+      </section>`,
+      renderSealBox(i18n.t('activityReport.organisation.title')),
+      renderTable(
+        i18n.t('activityReport.listTitle'),
+        listColumns(report, details),
+        report.activities,
+      ),
+    ],
+  });
 }
 
-function renderFields(className: string, fields: { label: string; value: string }[]): string {
-  const items = fields.map(
-    ({ label, value }) => `<div><dt>${label}</dt><dd>${escapeHtml(value)}</dd></div>`,
-  );
-  return `<dl class="${className}">${items.join('')}</dl>`;
-}
-
-function renderChartRow({ category, postCount, minutes, barFraction }: CategoryTotals): string {
+function renderCategoryBar({
+  category,
+  activityCount,
+  minutes,
+  barFraction,
+}: CategoryTotals): string {
   const color = CATEGORY_STYLES[category].light.foreground;
-  return `<tr>
-    <td class="label">${i18n.t(`categories.${category}.full`)}</td>
-    <td><div class="bar" style="width: ${barFraction * 100}%; background: ${color}"></div></td>
-    <td class="value">${i18n.t('history.activityCount', { count: postCount })}</td>
-    <td class="value"><strong>${formatDuration(minutes)}</strong></td>
-  </tr>`;
+  const count = i18n.t('history.activityCount', { count: activityCount });
+  return `<div>${renderSvg(CATEGORY_SYMBOLS[category], 26)}<div>
+    ${i18n.t(`categories.${category}.short`)}
+    <span>${joinDetails(count, `<strong>${formatDuration(minutes)}</strong>`)}</span>
+    <div class="bar" style="width: ${barFraction * 100}%; background: ${color}"></div>
+  </div></div>`;
 }
 
-function renderActivityTable({ rows, totals }: ActivityReport): string {
-  const headerCells = REPORT_COLUMNS.map(
-    (column) => `<th class="${column}">${i18n.t(`activityReport.columns.${column}`)}</th>`,
-  );
-  // The total is not a <tfoot>, which would repeat on every page.
-  return `<table class="activities">
-    <thead><tr>${headerCells.join('')}</tr></thead>
-    <tbody>
-      ${rows.map(renderActivityRow).join('\n')}
-      <tr>
-        <th colspan="4">${i18n.t('activityReport.total')}</th>
-        <th class="minutes">${formatNumber(totals.minutes)}</th>
-        <th class="points">${formatNumber(totals.points)}</th>
-      </tr>
-    </tbody>
-  </table>`;
+function listColumns(
+  { totals, options }: ActivityReport,
+  { photoUris }: ReportDetails,
+): TableColumn<Activity>[] {
+  const headings = i18n.t('activityReport.columns', { returnObjects: true });
+  const columns: TableColumn<Activity>[] = [
+    {
+      className: 'date',
+      heading: headings.date,
+      renderCell: ({ activityDate }) => activityDate,
+      total: i18n.t('activityReport.total'),
+    },
+    {
+      className: 'category',
+      heading: headings.category,
+      renderCell: ({ category }) => i18n.t(`categories.${category}.full`),
+    },
+    {
+      className: 'description',
+      heading: headings.description,
+      renderCell: (activity) => renderDescription(activity, photoUris.get(activity.id)),
+    },
+    {
+      className: 'place',
+      heading: headings.place,
+      renderCell: ({ place }) => (place ? escapeHtml(formatPlaceName(place, i18n.language)) : ''),
+    },
+    {
+      className: 'duration',
+      heading: headings.duration,
+      renderCell: ({ minutes }) => formatDuration(minutes),
+      total: formatDuration(totals.minutes),
+    },
+  ];
+  if (options.hasPoints) {
+    columns.push({
+      className: 'number',
+      heading: headings.points,
+      renderCell: ({ points }) => String(points),
+      total: formatNumber(totals.points),
+    });
+  }
+  return columns;
 }
 
-function renderActivityRow(row: ReportRow): string {
-  const cells = REPORT_COLUMNS.map(
-    (column) => `<td class="${column}">${escapeHtml(String(row[column]))}</td>`,
-  );
-  return `<tr>${cells.join('')}</tr>`;
+function renderDescription({ text, confirmation }: Activity, photoUri: string | undefined): string {
+  const photo = photoUri ? `<img alt="" src="${escapeHtml(photoUri)}">` : '';
+  if (!confirmation) return photo + escapeHtml(text);
+  const statement = i18n.t('activityReport.confirmation', {
+    duration: formatDuration(confirmation.minutes),
+    host: formatHost(confirmation),
+    event: confirmation.eventTitle,
+  });
+  return `${photo}${escapeHtml(text)}<div class="confirmed">✓ ${escapeHtml(statement)}</div>`;
 }

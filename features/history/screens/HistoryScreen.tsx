@@ -1,7 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { filterCountedPosts, sumActivities } from '@/domain/history/activityTotals';
-import { getPeriodAt, type Period } from '@/domain/history/period';
+import { filterCountedActivities } from '@/domain/history/activity';
+import { sumActivities, sumByMonth } from '@/domain/history/activityTotals';
+import { getPeriodAt, getPeriodRange, type Period } from '@/domain/history/period';
+import type { Category } from '@/domain/posts/categories';
+import { CategoryFilter } from '@/features/posts/feed/CategoryFilter';
 import { Card } from '@/shared/components/ui/Card';
 import { FigureRow } from '@/shared/components/ui/FigureRow';
 import { Page } from '@/shared/components/ui/Page';
@@ -9,12 +12,13 @@ import { TabHeader } from '@/shared/components/ui/TabHeader';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useNow } from '@/shared/time/useNow';
 import { ActivityList } from '../components/ActivityList';
+import { DaySummary } from '../components/DaySummary';
 import { EmptyPeriodView } from '../components/EmptyPeriodView';
 import { HistoryMenu } from '../components/HistoryMenu';
+import { HoursChart } from '../components/HoursChart';
 import { MonthCalendar } from '../components/MonthCalendar';
-import { MonthPicker, YearPicker } from '../components/PeriodPickers';
-import { YearGrid } from '../components/YearGrid';
-import { usePeriodPosts } from '../hooks/usePeriodPosts';
+import { PeriodBar } from '../components/PeriodBar';
+import { usePeriodActivities } from '../hooks/usePeriodActivities';
 import { formatTotals } from '../services/totalsLabels';
 
 export function HistoryScreen(): ReactNode {
@@ -23,47 +27,65 @@ export function HistoryScreen(): ReactNode {
   const currentMonth = getPeriodAt(useNow());
   const [selectedPeriod, setSelectedPeriod] = useState<Period | null>(null);
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const [category, setCategory] = useState<Category | null>(null);
   const period = selectedPeriod ?? currentMonth;
-  const source = usePeriodPosts(period);
-  const posts = source.items ?? [];
-  const dayPosts = posts.filter((post) => post.activityDate === selectedDate);
-  // A day whose last post is deleted or hidden has no cell left to deselect.
-  const isDaySelected = filterCountedPosts(dayPosts).length > 0;
+  const source = usePeriodActivities(period);
+  const allActivities = source.items ?? [];
+  const activities = allActivities.filter((entry) => !category || entry.category === category);
+  const dayActivities = activities.filter(({ activityDate }) => activityDate === selectedDate);
+  // A day whose last activity is deleted, hidden or filtered out has no cell left to deselect.
+  const shownDate = filterCountedActivities(dayActivities).length > 0 ? selectedDate : null;
 
   function selectPeriod(nextPeriod: Period): void {
     setSelectedPeriod(nextPeriod);
     setSelectedDate(null);
   }
 
-  // Seven touch targets of 44 need the whole width of a narrow phone.
   const summary = (
-    <Card className={isNarrow ? '-mx-4 rounded-none border-x-0' : ''}>
-      <FigureRow figures={formatTotals(sumActivities(posts))} />
-      {period.kind === 'month' ? (
-        <MonthCalendar
-          month={period}
-          posts={posts}
-          selectedDate={selectedDate}
-          onSelectDate={setSelectedDate}
+    <>
+      {/* Seven touch targets of 44 need the whole width of a narrow phone. */}
+      <Card className={isNarrow ? '-mx-4 rounded-none border-x-0' : ''}>
+        <FigureRow figures={formatTotals(sumActivities(activities), { hasPoints: true })} />
+        {period.kind === 'month' ? (
+          <MonthCalendar
+            month={period}
+            activities={activities}
+            selectedDate={shownDate}
+            onSelectDate={setSelectedDate}
+          />
+        ) : (
+          <HoursChart months={sumByMonth(activities, getPeriodRange(period))} />
+        )}
+      </Card>
+      {shownDate !== null && (
+        <DaySummary
+          date={shownDate}
+          activities={dayActivities}
+          onClose={() => setSelectedDate(null)}
         />
-      ) : (
-        <YearGrid year={period} posts={posts} onSelectMonth={selectPeriod} />
       )}
-    </Card>
+    </>
   );
 
   return (
     <Page>
       <TabHeader title={t('shell.tabs.history')}>
-        <YearPicker period={period} onChange={selectPeriod} />
-        <MonthPicker period={period} onChange={selectPeriod} />
-        <HistoryMenu period={period} posts={posts} />
+        <CategoryFilter selectedCategory={category} onSelect={setCategory} />
+        <HistoryMenu period={period} activities={allActivities} />
       </TabHeader>
+      <PeriodBar period={period} onChange={selectPeriod} />
       <ActivityList
         period={period}
-        source={isDaySelected ? { ...source, items: dayPosts } : source}
+        source={{ ...source, items: source.items && (shownDate ? dayActivities : activities) }}
         summary={summary}
-        emptyView={<EmptyPeriodView period={period} onChangePeriod={selectPeriod} />}
+        emptyView={
+          <EmptyPeriodView
+            period={period}
+            category={category}
+            onChangePeriod={selectPeriod}
+            onClearCategory={() => setCategory(null)}
+          />
+        }
       />
     </Page>
   );

@@ -1,16 +1,18 @@
 import { getPeriodRange, getStartYear, type Period } from '@/domain/history/period';
+import type { DateRange } from '@/domain/posts/activityDate';
+import { shiftDate } from '@/domain/time/calendar';
 import { formatDate } from '@/shared/i18n/format';
 import { i18n } from '@/shared/i18n/i18n';
 
-/** Formats `period` as "March 2027", "2027" or "FY 2026". */
-export function formatPeriod(period: Period): string {
-  return period.kind === 'month'
-    ? formatDate(getPeriodRange(period).firstDate, { year: 'numeric', month: 'long' })
-    : formatStartYear(period.kind, getStartYear(period));
-}
+// The share of a chart's width that four digits need.
+const MIN_YEAR_LABEL_FRACTION = 0.1;
 
-export function formatStartYear(kind: Period['kind'], year: number): string {
-  return i18n.t(kind === 'fiscalYear' ? 'history.fiscalYearLabel' : 'history.yearLabel', { year });
+/** Formats `period` as "March 2027", "2027" or "Fiscal year 2026". */
+export function formatPeriod(period: Period): string {
+  if (period.kind === 'month') {
+    return formatDate(getPeriodRange(period).firstDate, { year: 'numeric', month: 'long' });
+  }
+  return i18n.t(`history.${period.kind}Label`, { year: getStartYear(period) });
 }
 
 export function formatMonthName(month: Period, length: 'long' | 'short' = 'long'): string {
@@ -21,11 +23,40 @@ export function formatFullDate(date: string): string {
   return formatDate(date, { year: 'numeric', month: 'long', day: 'numeric' });
 }
 
-/** Formats `period` as "1 April 2026 – 31 March 2027". */
-export function formatPeriodRange(period: Period): string {
-  const { firstDate, lastDate } = getPeriodRange(period);
-  return i18n.t('history.dateRange', {
-    first: formatFullDate(firstDate),
-    last: formatFullDate(lastDate),
+/** Formats `range` as "1 April 2026 – 31 March 2027". */
+export function formatFullRange(range: DateRange): string {
+  return formatRange(range, formatFullDate);
+}
+
+/** Formats `range` as "Apr 2026 – Mar 2027", with the days unless it consists of whole months. */
+export function formatShortRange(range: DateRange): string {
+  const isWholeMonths = [range.firstDate, shiftDate(range.lastDate, 1)].every((date) =>
+    date.endsWith('-01'),
+  );
+  const day = isWholeMonths ? undefined : 'numeric';
+  return formatRange(range, (date) => formatDate(date, { year: 'numeric', month: 'short', day }));
+}
+
+function formatRange(range: DateRange, formatEnd: (date: string) => string): string {
+  const first = formatEnd(range.firstDate);
+  const last = formatEnd(range.lastDate);
+  return first === last ? first : i18n.t('history.dateRange', { first, last });
+}
+
+/** Returns the labels under a chart of `months`, each with the number of bars that it spans. */
+export function buildAxisLabels(
+  months: { month: string }[],
+  format: 'narrow' | 'short' | 'year',
+): { label: string; barCount: number }[] {
+  if (format !== 'year') {
+    return months.map(({ month }) => ({
+      label: formatDate(`${month}-01`, { month: format }),
+      barCount: 1,
+    }));
+  }
+  const years = months.map(({ month }) => month.slice(0, 'YYYY'.length));
+  return [...new Set(years)].map((year) => {
+    const barCount = years.filter((other) => other === year).length;
+    return { label: barCount / years.length < MIN_YEAR_LABEL_FRACTION ? '' : year, barCount };
   });
 }

@@ -27,18 +27,15 @@ export function StampCard(): ReactNode {
   return (
     <Card className="gap-2 px-2 pb-3.5 pt-1">
       <PeriodStepper
-        title={t('challenges.stampCard', { year })}
-        previous={{
-          label: t('challenges.previousYear'),
-          isDisabled: year <= getYearNumber(activeDates[0] ?? today),
-          onPress: () => setYear(year - 1),
-        }}
-        next={{
-          label: t('challenges.nextYear'),
-          isDisabled: year >= getYearNumber(today),
-          onPress: () => setYear(year + 1),
-        }}
-      />
+        unit="year"
+        hasPrevious={year > getYearNumber(activeDates[0] ?? today)}
+        hasNext={year < getYearNumber(today)}
+        onStep={(offset) => setYear(year + offset)}
+      >
+        <Typography role="heading" variant="strong">
+          {t('challenges.stampCard', { year })}
+        </Typography>
+      </PeriodStepper>
       <View className="flex-row flex-wrap gap-y-2.5">
         <FontScaleLimit value={MAX_TILE_FONT_SCALE}>
           {listChallenges(year, activeDates).map((challenge) => (

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { buildPostActivity } from '@/domain/history/activity';
 import { ActivityRow } from '@/features/history/components/ActivityRow';
 import { usePostFeed } from '@/features/posts/feed/usePostFeed';
 import { usePostListeners } from '@/features/posts/feed/usePostListeners';
@@ -36,7 +37,7 @@ function UserActivities({ userId }: { userId: string }): ReactNode {
         getSectionTitle={(post) =>
           formatDate(post.activityDate, { month: 'long', year: 'numeric' })
         }
-        renderRow={(post) => <ActivityRow post={post} />}
+        renderRow={(post) => <ActivityRow activity={buildPostActivity(post)} />}
         emptyView={
           <EmptyView
             scene="calendar"

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shiftMonth } from '@/domain/time/calendar';
 import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
+import { Tag } from '@/shared/components/ui/Tag';
+import { Typography } from '@/shared/components/ui/Typography';
 import { formatDate } from '@/shared/i18n/format';
 
 interface MonthStepperProps {
@@ -15,17 +17,15 @@ export function MonthStepper({ month, isFinal, onSelect }: MonthStepperProps): R
   const { t } = useTranslation();
   return (
     <PeriodStepper
-      title={formatDate(`${month}-01`, { year: 'numeric', month: 'long' })}
-      caption={isFinal ? t('ranking.finalStandings') : undefined}
-      previous={{
-        label: t('history.previous.month'),
-        onPress: () => onSelect(shiftMonth(month, -1)),
-      }}
-      next={{
-        label: t('history.next.month'),
-        isDisabled: !isFinal,
-        onPress: () => onSelect(shiftMonth(month, 1)),
-      }}
-    />
+      unit="month"
+      hasPrevious
+      hasNext={isFinal}
+      onStep={(offset) => onSelect(shiftMonth(month, offset))}
+    >
+      <Typography role="heading" variant="strong">
+        {formatDate(`${month}-01`, { year: 'numeric', month: 'long' })}
+      </Typography>
+      {isFinal && <Tag tone="points" label={t('ranking.finalStandings')} />}
+    </PeriodStepper>
   );
 }

@@ -1,52 +1,47 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
-interface Step {
-  label: string;
-  onPress: () => void;
-  isDisabled?: boolean;
+interface PeriodStepperProps extends PropsWithChildren {
+  unit: 'month' | 'year';
+  hasPrevious: boolean;
+  hasNext: boolean;
+  onStep: (offset: -1 | 1) => void;
 }
 
-interface PeriodStepperProps {
-  title: string;
-  caption?: string;
-  previous: Step;
-  next: Step;
-}
+/** Buttons for the previous and the next month or year. `children` name the current one. */
+export function PeriodStepper(props: PeriodStepperProps): ReactNode {
+  const { unit, hasPrevious, hasNext, onStep, children } = props;
+  const { t } = useTranslation();
 
-/** The name of a month or a year, between buttons for the previous and the next one. */
-export function PeriodStepper({ title, caption, previous, next }: PeriodStepperProps): ReactNode {
+  function renderButton(offset: -1 | 1, isEnabled: boolean): ReactNode {
+    return (
+      <Touchable
+        aria-label={t(`history.${offset < 0 ? 'previous' : 'next'}.${unit}`)}
+        disabled={!isEnabled}
+        onPress={() => onStep(offset)}
+        className={`h-11 w-11 items-center justify-center ${isEnabled ? 'opacity-100' : 'opacity-25'}`}
+      >
+        <Icon
+          name={offset < 0 ? 'chevron-back' : 'chevron-forward'}
+          size={22}
+          color={isEnabled ? 'primary' : 'text-muted'}
+        />
+      </Touchable>
+    );
+  }
+
   return (
     <View className="flex-row items-center">
-      <StepButton {...previous} icon="chevron-back" />
-      <View className="flex-1 items-center">
-        <Typography role="heading" variant="strong" className="text-center">
-          {title}
-        </Typography>
-        {caption !== undefined && (
-          <Typography variant="caption" color="text-muted" className="text-center">
-            {caption}
-          </Typography>
-        )}
+      {renderButton(-1, hasPrevious)}
+      <View className="flex-1 flex-row flex-wrap items-center justify-center gap-x-1.5">
+        <FontScaleLimit value={MAX_BAR_FONT_SCALE}>{children}</FontScaleLimit>
       </View>
-      <StepButton {...next} icon="chevron-forward" />
+      {renderButton(1, hasNext)}
     </View>
-  );
-}
-
-function StepButton(props: Step & { icon: 'chevron-back' | 'chevron-forward' }): ReactNode {
-  const { icon, label, onPress, isDisabled } = props;
-  return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      className={`h-11 w-11 items-center justify-center ${isDisabled ? 'opacity-25' : 'opacity-100'}`}
-    >
-      <Icon name={icon} color={isDisabled ? 'text-muted' : 'primary'} />
-    </Touchable>
   );
 }

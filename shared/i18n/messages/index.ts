@@ -14,6 +14,7 @@ export { composer } from './composer';
 export { earnings } from './earnings';
 export { errors } from './errors';
 export { history } from './history';
+export { hostReport } from './hostReport';
 export { ideas } from './ideas';
 export { moderation } from './moderation';
 export { notifications } from './notifications';

@@ -15,6 +15,7 @@ export const validation = defineMessages({
     textHasTooManyMarks: 'Remove the character with many marks stacked on it.',
 
     bioTooLong: 'Use 160 characters or fewer.',
+    reportIdentityTooLong: 'Use 60 characters or fewer.',
     displayNameTooShort: 'Use at least 2 characters. For a name like 林, try 林さん.',
     displayNameTooLong: 'Use 20 characters or fewer.',
 
@@ -50,6 +51,7 @@ export const validation = defineMessages({
     textHasTooManyMarks: '記号がたくさん重なった文字を削除してください。',
 
     bioTooLong: '160文字以内で入力してください。',
+    reportIdentityTooLong: '60文字以内で入力してください。',
     displayNameTooShort: '2文字以上で入力してください。1文字のお名前は「林さん」のようにどうぞ。',
     displayNameTooLong: '20文字以内で入力してください。',
 

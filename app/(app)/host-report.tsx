@@ -1,0 +1,1 @@
+export { HostReportScreen as default } from '@/features/events/hostReport/HostReportScreen';

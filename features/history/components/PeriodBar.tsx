@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  getPeriodAt,
+  hasStarted,
+  listYears,
+  shiftPeriod,
+  splitIntoMonths,
+  type Period,
+} from '@/domain/history/period';
+import { useCurrentUser } from '@/shared/account/currentUser';
+import { OptionSheet, type OptionSheetProps } from '@/shared/components/ui/OptionSheet';
+import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
+import { SelectButton } from '@/shared/components/ui/SelectButton';
+import { useNow } from '@/shared/time/useNow';
+import { formatMonthName } from '../services/periodLabels';
+
+interface PeriodBarProps {
+  /** A month or a calendar year. */
+  period: Period;
+  onChange: (period: Period) => void;
+}
+
+/** The year and month pickers, between steps to the adjacent periods. None leads to the future. */
+export function PeriodBar({ period, onChange }: PeriodBarProps): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const years = listYears(useCurrentUser().createdAt, now);
+  const isMonth = period.kind === 'month';
+  const wholeYear: Period = { ...period, kind: 'year' };
+  const monthOptions = splitIntoMonths(wholeYear)
+    .filter((month) => hasStarted(month, now))
+    .map((month) => ({ value: month.month, label: formatMonthName(month) }));
+
+  function selectYear(year: number): void {
+    onChange(hasStarted({ ...period, year }, now) ? { ...period, year } : getPeriodAt(now));
+  }
+
+  return (
+    <View className="px-1.5 pb-2">
+      <PeriodStepper
+        unit={isMonth ? 'month' : 'year'}
+        hasPrevious={years.includes(shiftPeriod(period, -1).year)}
+        hasNext={hasStarted(shiftPeriod(period, 1), now)}
+        onStep={(offset) => onChange(shiftPeriod(period, offset))}
+      >
+        <OptionPicker
+          title={t('history.year')}
+          options={years.map((year) => ({ value: year, label: t('history.yearLabel', { year }) }))}
+          selectedValue={period.year}
+          selectedLabel={t('history.yearLabel', { year: period.year })}
+          onSelect={selectYear}
+        />
+        <OptionPicker
+          title={t('history.month')}
+          options={[{ value: null, label: t('history.allMonths') }, ...monthOptions]}
+          selectedValue={isMonth ? period.month : null}
+          selectedLabel={isMonth ? formatMonthName(period) : t('history.allMonths')}
+          onSelect={(month) => onChange(month ? { ...period, kind: 'month', month } : wholeYear)}
+        />
+      </PeriodStepper>
+    </View>
+  );
+}
+
+interface OptionPickerProps<Value> extends Omit<OptionSheetProps<Value>, 'isVisible' | 'onClose'> {
+  selectedLabel: string;
+}
+
+function OptionPicker<Value>({
+  selectedLabel,
+  ...sheetProps
+}: OptionPickerProps<Value>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <SelectButton
+        fieldName={sheetProps.title}
+        value={selectedLabel}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet {...sheetProps} isVisible={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Scene } from '@/shared/components/illustrations/Scene';
+import { Card } from '@/shared/components/ui/Card';
+import { FigureRowSkeleton } from '@/shared/components/ui/FigureRow';
+import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { Skeleton } from '@/shared/components/ui/Skeleton';
+import type { Progress } from './mapWithProgress';
+import { ProgressLine } from './ProgressLine';
+
+interface LoadingSummaryProps {
+  progress?: Progress;
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** Stands in for a report's totals until all of its rows have loaded. */
+export function LoadingSummary({ progress, error, onRetry }: LoadingSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  if (error) return <LoadErrorBanner error={error} onRetry={onRetry} />;
+  return (
+    <Card className="min-h-[224px]">
+      <Skeleton>
+        <FigureRowSkeleton />
+      </Skeleton>
+      <View className="grow justify-center px-6 pb-6">
+        {progress && <ProgressLine {...progress} label={t('activityReport.loading')} />}
+      </View>
+    </Card>
+  );
+}
+
+export function EmptySummary({ message }: { message: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card className="min-h-[224px] items-center justify-center gap-1 p-4">
+      <Scene name="box" width={168} />
+      <PhraseText role="heading" variant="heading" className="text-center">
+        {t('activityReport.emptyTitle')}
+      </PhraseText>
+      <PhraseText variant="caption" color="text-muted" className="text-center">
+        {message}
+      </PhraseText>
+    </Card>
+  );
+}
