@@ -1,8 +1,10 @@
+import { deleteAccount } from '@/functions/src/accountDeletion/deleteAccount';
 import { requestLinkCode } from '@/functions/src/auth/requestLinkCode';
 import { verifyLinkCode } from '@/functions/src/auth/verifyLinkCode';
+import { createProfile } from '@/functions/src/users/createProfile';
 import { getMails, getTokenUid, receiveSignInCode, submitSignInCode } from '../support/mail';
 import { server } from '../support/server';
-import { createTestUser, grantPoints } from '../support/users';
+import { createCaller, createTestUser, grantPoints } from '../support/users';
 
 const EMAIL = 'taro@example.com';
 
@@ -113,5 +115,57 @@ describe('a link that stopped before it updated the profile', () => {
     await submitSignInCode(EMAIL, await receiveSignInCode(EMAIL));
 
     expect(await user.readProfile()).toMatchObject({ emailVerified: true });
+  });
+});
+
+describe('an address that was left at Profile Setup', () => {
+  let abandonedUid;
+
+  beforeEach(async () => {
+    abandonedUid = await submitSignInCode(EMAIL, await receiveSignInCode(EMAIL));
+  });
+
+  test('can be linked', async () => {
+    expect(await linkEmail()).toMatchObject({ status: 'linked' });
+  });
+
+  test('cannot finish that setup once it is linked', async () => {
+    await linkEmail();
+
+    await expect(
+      createCaller({ uid: abandonedUid }).call(createProfile, {
+        displayName: 'Taro',
+        prefecture: null,
+      }),
+    ).rejects.toMatchObject({ code: 'account-deleted' });
+  });
+});
+
+describe('a used link code', () => {
+  let attempt;
+
+  beforeEach(async () => {
+    attempt = { email: EMAIL, code: await receiveLinkCode(), requestId: 'first-device' };
+    await user.call(verifyLinkCode, attempt);
+  });
+
+  test('gives its own request a new session, although the link revoked the old one', async () => {
+    const revokedCaller = createCaller({ uid: user.id, signedInAt: new Date(0) });
+
+    expect(await revokedCaller.call(verifyLinkCode, attempt)).toMatchObject({ status: 'linked' });
+  });
+
+  test('is rejected with another requestId', async () => {
+    await expect(
+      user.call(verifyLinkCode, { ...attempt, requestId: 'second-device' }),
+    ).rejects.toMatchObject({ code: 'email-already-linked' });
+  });
+});
+
+test('the sign-out of a device that missed the link does not delete the account', async () => {
+  await linkEmail();
+
+  await expect(user.call(deleteAccount, { isUnlinkedOnly: true })).rejects.toMatchObject({
+    code: 'email-already-linked',
   });
 });

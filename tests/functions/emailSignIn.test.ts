@@ -1,4 +1,5 @@
 import { USERS } from '@/domain/users/user';
+import { verifySignInCode } from '@/functions/src/auth/verifySignInCode';
 import {
   getMails,
   receiveSignInCode,
@@ -213,3 +214,23 @@ test('an IP address gets 60 codes an hour, whatever precedes it in X-Forwarded-F
     /^\d{6}$/,
   );
 });
+
+test('a request within 60 seconds of a used code sends a new one', async () => {
+  const uid = await submitSignInCode(EMAIL, await receiveSignInCode(EMAIL));
+
+  expect(await submitSignInCode(EMAIL, await receiveSignInCode(EMAIL))).toBe(uid);
+});
+
+test.each(['second-device', undefined])(
+  'a used code is rejected with requestId %s',
+  async (requestId) => {
+    const attempt = { email: EMAIL, code: await receiveSignInCode(EMAIL) };
+    const verifyCode = (data) =>
+      verifySignInCode.execute(server, { identity: null, data, headers: {} });
+    await verifyCode({ ...attempt, requestId: 'first-device' });
+
+    await expect(verifyCode({ ...attempt, requestId })).rejects.toMatchObject({
+      code: 'code-expired',
+    });
+  },
+);

@@ -29,6 +29,7 @@ import { CHALLENGES } from '@/functions/src/attestation/challenges';
 import { EMAIL_CODES } from '@/functions/src/auth/emailCodes';
 import { UPLOAD_FILES, UPLOADS } from '@/functions/src/media/uploads';
 import { runOperatorCommand } from '@/functions/src/operator/runOperatorCommand';
+import { retryPayouts } from '@/functions/src/payouts/retryPayouts';
 import { POST_CANCELLATIONS } from '@/functions/src/posts/cancellations';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { REFUNDS } from '@/functions/src/purchases/refunds';
@@ -37,7 +38,7 @@ import { RATE_LIMITS } from '@/functions/src/runtime/enforceDailyLimit';
 import { QUOTAS } from '@/functions/src/runtime/quotas';
 import { FORMAT_1_DOCUMENTS, loadFormat1Fixture } from '../support/format1';
 import { expectHeroPoints } from '../support/points';
-import { readDocument, server } from '../support/server';
+import { readDocument, server, setServerTime } from '../support/server';
 import { createCaller } from '../support/users';
 
 const COLLECTIONS = [
@@ -114,4 +115,15 @@ test("after migrate, a member's own statistics equal their public statistics", a
   const { postCount, minutes } = FORMAT_1_DOCUMENTS['statistics/takeshi'];
 
   expect(await readDocument(OWN_STATISTICS, 'takeshi')).toMatchObject({ postCount, minutes });
+});
+
+test('a payout requested under format 1 is paid without a waiting period', async () => {
+  const { id, nextAttemptAt } = Object.values(FORMAT_1_DOCUMENTS).find(
+    ({ status }) => status === 'requested',
+  );
+  setServerTime(nextAttemptAt);
+
+  await retryPayouts.run({ ...server, getPayoutDelayDays: () => 14 });
+
+  expect(await readDocument(PAYOUTS, id)).toMatchObject({ status: 'paid' });
 });

@@ -73,8 +73,10 @@ test('rebuildLikeHistogram counts the users whose statistics are readable', asyn
   expect(await rebuildLikeHistogram(server)).toEqual({ userCountByLikeCount: { 0: 1 } });
 });
 
-test('retryPayouts pays the payout after an unreadable one', async () => {
-  await writeDocument(PAYOUTS, 'unreadable', { nextAttemptAt: new Date(0) });
+test('retryPayouts pays the payout after 30 unreadable ones', async () => {
+  for (let index = 0; index < 30; index += 1) {
+    await writeDocument(PAYOUTS, `unreadable-${index}`, { nextAttemptAt: new Date(0) });
+  }
   const payoutId = await cashOutPoints(server, (await createHero(1_000)).id, 1_000);
 
   await retryPayouts.run(server);

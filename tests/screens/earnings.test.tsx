@@ -45,6 +45,17 @@ describe('Earnings', () => {
     expect(browser.openUrl).not.toHaveBeenCalledWith(url);
   });
 
+  test.each([
+    ['restricted', 'Restricted'],
+    ['rejected', 'Declined'],
+  ])('shows an account that Stripe has %s as %s, without its webhook', async (status, expected) => {
+    await configureStripe(hero, { status });
+
+    await launchApp({ user: hero, path: '/earnings' });
+
+    expect(await screen.findByLabelText(`Payout account, ${expected}`)).toBeOnTheScreen();
+  });
+
   describe('with the cash-out confirmation open,', () => {
     beforeEach(async () => {
       await launchApp({ user: hero, path: '/earnings' });
@@ -71,7 +82,7 @@ describe('Earnings', () => {
     test('shows that a cash-out was sent', async () => {
       await pressButton('Confirm cash-out');
 
-      expect(await screen.findByText('¥1,350 sent')).toBeOnTheScreen();
+      expect(await findAlert('¥1,350 sent')).toBeOnTheScreen();
     });
 
     test('shows that a failed cash-out returned its points', async () => {
@@ -79,7 +90,7 @@ describe('Earnings', () => {
 
       await pressButton('Confirm cash-out');
 
-      expect(await screen.findByText('Cash-out of ¥1,350 failed')).toBeOnTheScreen();
+      expect(await findAlert('Cash-out of ¥1,350 failed')).toBeOnTheScreen();
       expect(await screen.findByLabelText('Ready to cash out, 1,500 points')).toBeOnTheScreen();
     });
 

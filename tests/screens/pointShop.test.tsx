@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FAKE_BILLING } from '@/dev/billing/fakeBilling';
 import { FAKE_BILLING_MODE_KEY } from '@/dev/billing/fakeBillingMode';
 import { getAccountToken } from '@/functions/src/purchases/identifiers';
-import { findAlert, pressButton } from '../support/app/actions';
+import { doubleTapButton, findAlert, pressButton } from '../support/app/actions';
 import { launchApp } from '../support/app/launchApp';
 import { setAirplaneMode } from '../support/app/network';
 import { createSupporter, expectBalances } from '../support/money';
@@ -40,8 +40,13 @@ describe('Point Shop', () => {
     });
   });
 
-  test('does not finish a purchase that the server has not confirmed', async () => {
-    const purchase = { store: 'googlePlay', storeTxId: 'tx', receipt: 'unverifiable' };
+  test('neither finishes nor offers again a purchase that the server has not confirmed', async () => {
+    const purchase = {
+      store: 'googlePlay',
+      storeTxId: 'tx',
+      productId: 'points_100',
+      receipt: 'unverifiable',
+    };
     const billing = {
       ...FAKE_BILLING,
       listUnfinishedPurchases: async () => [purchase],
@@ -51,6 +56,7 @@ describe('Point Shop', () => {
     await launchShop({ billing });
 
     expect(await screen.findByText(/^A purchase is not confirmed yet/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Buy 100 points/ })).toBeDisabled();
     expect(billing.finish).not.toHaveBeenCalled();
   });
 
@@ -66,6 +72,16 @@ describe('Point Shop', () => {
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
     await expectBalances(supporter, { supportBalance: 100 });
+  });
+
+  test('buys once for a double tap', async () => {
+    const billing = { ...FAKE_BILLING, buy: jest.fn(FAKE_BILLING.buy) };
+    await launchShop({ billing });
+
+    await doubleTapButton(/^Buy 100 points/);
+
+    await findAlert('Purchase complete: 100 points');
+    expect(billing.buy).toHaveBeenCalledTimes(1);
   });
 
   test('rejects a purchase offline, before the store charges', async () => {
@@ -84,4 +100,16 @@ describe('Point Shop', () => {
 
     expect(await screen.findByText('Purchases are unavailable')).toBeOnTheScreen();
   });
+});
+
+test('Delete account is rejected while a payment is pending', async () => {
+  await AsyncStorage.setItem(FAKE_BILLING_MODE_KEY, 'pending');
+  await FAKE_BILLING.buy('points_500', getAccountToken(supporter.id));
+  await launchApp({ user: supporter, path: '/delete-account' });
+  await screen.findByText(/waiting for your payment/);
+
+  await pressButton('Delete my account');
+  await pressButton('Delete permanently');
+
+  expect(await findAlert(/waiting for your payment/)).toBeOnTheScreen();
 });

@@ -77,10 +77,11 @@ describe('linking a taken address', () => {
     ).toBeOnTheScreen();
   });
 
-  test('replaces the account on the device after a switch', async () => {
+  test('replaces and deletes the account after a switch', async () => {
     await pressButton('Switch and lose this account');
 
     expect(await screen.findByLabelText('Rank C, 300 points')).toBeOnTheScreen();
+    expect(await user.readProfile()).toMatchObject({ status: 'deleted' });
     expect(await listStoredKeys(user)).toEqual([]);
   });
 });
@@ -95,7 +96,7 @@ test('signing out of an unlinked account names the points that it loses', async 
   ).toBeOnTheScreen();
 });
 
-test('signing out of an unlinked account clears its data and files', async () => {
+test('signing out of an unlinked account deletes it, with its data and files', async () => {
   const { fileStore } = await openSettings();
   const clearFiles = jest.spyOn(fileStore, 'clear');
   await pressButton('Sign out');
@@ -104,6 +105,7 @@ test('signing out of an unlinked account clears its data and files', async () =>
 
   await screen.findByRole('button', { name: 'Continue anonymously' });
   await waitFor(() => expect(clearFiles).toHaveBeenCalledWith(user.id));
+  expect(await user.readProfile()).toMatchObject({ status: 'deleted' });
   expect(await listStoredKeys(user)).toEqual([]);
 });
 
@@ -157,6 +159,7 @@ describe('the sign-out warning', () => {
 
 describe('with an unsent post,', () => {
   beforeEach(async () => {
+    await writeDocument(USERS, user.id, { emailVerified: true });
     await launchApp({ user });
     await screen.findByLabelText('Rank C, 120 points');
     await setAirplaneMode(true);

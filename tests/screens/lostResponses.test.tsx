@@ -1,0 +1,219 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { COMMENTS } from '@/domain/comments/comment';
+import { POSTS } from '@/domain/posts/post';
+import { REPORTS } from '@/domain/safety/report';
+import { DEVICE_TOKENS } from '@/functions/src/push/deviceTokens';
+import { errors } from '@/shared/i18n/messages/errors';
+import {
+  composeLitterPickup,
+  fillField,
+  findAlert,
+  pressButton,
+  selectOption,
+} from '../support/app/actions';
+import { verifyAddress } from '../support/app/emailCodes';
+import { launchApp } from '../support/app/launchApp';
+import { dropNextResponse } from '../support/app/lostResponses';
+import { setLibrarySelection } from '../support/app/mediaDevice';
+import { createTestComment } from '../support/comments';
+import { addReports, buildTarget, createTestModerator } from '../support/moderation';
+import { createHero, createSupporter, expectBalances } from '../support/money';
+import { createTestPost } from '../support/posts';
+import { readDocuments } from '../support/server';
+import { createTestUser } from '../support/users';
+
+/**
+ * The first response of each of `callables` is dropped. `run` does what a member does, and expects
+ * the real outcome. tests/functions/lostResponseRows.test.ts requires a row for each callable.
+ */
+const ROWS = [
+  {
+    callables: ['requestSignInCode', 'verifySignInCode', 'createProfile'],
+    async run() {
+      await launchApp();
+      await pressButton('Sign in with e-mail');
+      await verifyAddress('taro@example.com');
+      await fillField('Display name', 'Taro');
+      await pressButton('Get started');
+      await screen.findByRole('tab', { name: 'Timeline' });
+    },
+  },
+  {
+    callables: ['requestLinkCode', 'verifyLinkCode'],
+    async run() {
+      const { firebase } = await launchApp({ user: await createTestUser(), path: '/link-email' });
+      await verifyAddress('taro@example.com');
+      await screen.findByText('Your address is linked');
+      await waitFor(() => expect(firebase.auth.currentUser.email).toBe('taro@example.com'));
+    },
+  },
+  {
+    callables: ['updateProfile'],
+    async run() {
+      await launchApp({ user: await createTestUser(), path: '/edit-profile' });
+      await fillField('Display name', 'Taro');
+      await pressButton('Save');
+      await findAlert('Profile updated');
+    },
+  },
+  {
+    callables: ['deleteAccount'],
+    async run() {
+      await launchApp({ user: await createTestUser(), path: '/delete-account' });
+      await pressButtons('Delete my account', 'Delete permanently');
+      await findAlert(/has been deleted/);
+    },
+  },
+  {
+    callables: ['registerDeviceToken', 'unregisterDeviceToken'],
+    async run() {
+      await launchApp({ user: await createSupporter(), path: '/settings' });
+      await pressButton('Turn on');
+      await waitFor(async () => expect(await readDocuments(DEVICE_TOKENS)).toHaveLength(1));
+      await pressButtons('Sign out', 'Yes, sign out');
+      await screen.findByText('Continue anonymously');
+      expect(await readDocuments(DEVICE_TOKENS)).toEqual([]);
+    },
+  },
+  {
+    callables: ['createPost'],
+    async run() {
+      await launchApp({ user: await createTestUser() });
+      await composeLitterPickup('River clean-up');
+      await pressButton('Post');
+      await findAlert(/\+16/);
+      expect(await readDocuments(POSTS)).toHaveLength(1);
+    },
+  },
+  {
+    callables: ['uploadPhoto', 'editPost'],
+    async run() {
+      await openOwnPost('/edit-post');
+      setLibrarySelection(['beach.jpg']);
+      await pressButton('Library');
+      await screen.findByRole('button', { name: /^Remove photo/ });
+      await pressButton('Save');
+      await findAlert('Changes saved');
+    },
+  },
+  {
+    callables: ['deletePost'],
+    async run() {
+      await openOwnPost('/post');
+      await pressButtons('More options', 'Delete activity', 'Delete');
+      await findAlert('Activity deleted');
+    },
+  },
+  {
+    callables: ['setLike', 'createComment'],
+    async run() {
+      await openOtherPost();
+      await pressButton(/^Like, 0/);
+      await fillField('Comment', 'Spotless!');
+      await pressButton('Send comment');
+      await screen.findByRole('button', { name: /^Options for the comment/ });
+      expect(screen.getByRole('button', { name: /^Like, 1/ })).toBeOnTheScreen();
+      expect(await readDocuments(COMMENTS)).toHaveLength(1);
+    },
+  },
+  {
+    callables: ['deleteComment'],
+    async run() {
+      const { user, post } = await openOwnPost('/post');
+      await createTestComment(user, post);
+      await pressButtons(/^Options for the comment/, 'Delete comment', 'Delete');
+      await screen.findByText(/^No comments yet/);
+    },
+  },
+  {
+    callables: ['createReport'],
+    async run() {
+      await openOtherPost();
+      await pressButtons('More options', 'Report this activity');
+      await selectOption('Abuse');
+      await pressButton('Send report');
+      await findAlert('Thank you. A moderator will review it.');
+      expect(await readDocuments(REPORTS)).toHaveLength(1);
+    },
+  },
+  {
+    callables: ['setCaseDecision'],
+    async run() {
+      await addReports(buildTarget('post', await createTestPost(await createTestUser())), 1);
+      await launchApp({ user: await createTestModerator(), path: '/moderation' });
+      await pressButton('Dismiss');
+      await findAlert(/dismissed/);
+    },
+  },
+  {
+    callables: ['verifyReceipt'],
+    async run() {
+      const user = await createSupporter();
+      await launchApp({ user, path: '/shop' });
+      await pressButton(/^Buy 500 points/);
+      await findAlert('Purchase complete: 525 points');
+      await expectBalances(user, { supportBalance: 525 });
+    },
+  },
+  {
+    callables: ['sendTip'],
+    async run() {
+      const user = await createSupporter(100);
+      await launchApp({ user, path: `/user/${(await createTestUser()).id}` });
+      await pressButtons('Send a tip', 'Send 50 points', 'Confirm and send');
+      await screen.findByText('Thank you!');
+      await expectBalances(user, { supportBalance: 50 });
+    },
+  },
+  {
+    callables: ['createPayoutAccountLink'],
+    async run() {
+      await launchApp({ user: await createSupporter(), path: '/payout-account' });
+      await screen.findByTestId('web-page');
+    },
+  },
+  {
+    callables: ['refreshPayoutAccount', 'requestPayout'],
+    async run() {
+      await launchApp({ user: await createHero(1_500), path: '/earnings' });
+      await pressButtons('Request cash-out', 'Confirm cash-out');
+      await findAlert('¥1,350 sent');
+    },
+  },
+];
+
+async function pressButtons(...names) {
+  for (const name of names) await pressButton(name);
+}
+
+async function openOwnPost(route) {
+  const user = await createTestUser();
+  const post = await createTestPost(user);
+  await launchApp({ user, path: `${route}/${post.id}` });
+  return { user, post };
+}
+
+async function openOtherPost() {
+  const post = await createTestPost(await createTestUser());
+  await launchApp({ user: await createTestUser(), path: `/post/${post.id}` });
+}
+
+/** Every toast and inline error is announced. */
+function listShownErrors() {
+  const messages = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+  return Object.values(errors.en).filter((error) => messages.some((text) => text.includes(error)));
+}
+
+test.each(ROWS)(
+  'a lost response of $callables ends in the real outcome',
+  async ({ callables, run }) => {
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    const drops = callables.map((name) => dropNextResponse(name));
+
+    await run();
+
+    await Promise.all(drops);
+    expect(listShownErrors()).toEqual([]);
+  },
+);
