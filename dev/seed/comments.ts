@@ -58,7 +58,7 @@ function addThreads(writer: SeedWriter, author: Person, post: Post, now: Date): 
       const authorId = index % 2 === 0 ? commenter.id : author.id;
       createdAt = new Date(createdAt.getTime() + (now.getTime() - createdAt.getTime()) / 5);
       const comment = buildNewComment(
-        { id, postId: post.id, authorId, text, createdAt },
+        { id, postId: post.id, postAuthorId: post.authorId, authorId, text, createdAt },
         replyTarget,
       );
 

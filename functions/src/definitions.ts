@@ -58,6 +58,7 @@ import { refreshLikeHistogram } from './radar/refreshLikeHistogram';
 import { getOwnPosition } from './ranking/getOwnPosition';
 import type { CallableDefinition } from './runtime/callable';
 import type { FunctionDefinition } from './runtime/definition';
+import { onBlockWritten } from './safety/onBlockWritten';
 import { sendTip } from './tips/sendTip';
 import { createProfile } from './users/createProfile';
 import { onUserWritten } from './users/onUserWritten';
@@ -91,6 +92,7 @@ export const FUNCTION_DEFINITIONS: (CallableDefinition<unknown> | FunctionDefini
   getTransferDate,
   issueChallenge,
   logErrorReport,
+  onBlockWritten,
   onDeletionJobWritten,
   onEventJobWritten,
   onLikeWritten,

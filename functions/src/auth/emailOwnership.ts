@@ -5,12 +5,14 @@ import { FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
 import { startAccountDeletion } from '../accountDeletion/deletionJobs';
 import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
+import { assertAddressNotBanned } from './bannedAddresses';
 
 /** Returns the uid that has verified `email`, if any. Call it only after a correct code. */
 export async function resolveEmailOwner(
   services: ServerServices,
   email: string,
 ): Promise<string | null> {
+  await assertAddressNotBanned(services, email);
   const authUser = await findAuthUser(services, email);
   if (!authUser) return null;
   if (authUser.emailVerified) return authUser.uid;

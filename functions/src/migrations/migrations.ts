@@ -1,6 +1,13 @@
+import { CASE_COUNTS_MIGRATION } from './caseCountsMigration';
+import { COMMENT_BLOCKS_MIGRATION } from './commentBlocksMigration';
 import type { Migration } from './migration';
 import { OWN_STATISTICS_MIGRATION } from './ownStatisticsMigration';
 import { POST_AREAS_MIGRATION } from './postAreasMigration';
 
 /** In order of execution. Append a new migration, from a file of its own in this directory. */
-export const MIGRATIONS: Migration[] = [OWN_STATISTICS_MIGRATION, POST_AREAS_MIGRATION];
+export const MIGRATIONS: Migration[] = [
+  OWN_STATISTICS_MIGRATION,
+  POST_AREAS_MIGRATION,
+  COMMENT_BLOCKS_MIGRATION,
+  CASE_COUNTS_MIGRATION,
+];
