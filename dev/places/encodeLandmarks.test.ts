@@ -23,3 +23,9 @@ test('loadLandmarkRecords restores every name and coordinate of the source', () 
     [...PREFECTURES, ...municipalities, ...stations].map(formatPoint).sort(),
   );
 });
+
+test('every landmark has a reading', () => {
+  const records = loadLandmarkRecords();
+
+  expect(records.filter(({ searchKeys }) => !/^[a-z]/.test(searchKeys[1] ?? ''))).toEqual([]);
+});

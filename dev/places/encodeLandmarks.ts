@@ -10,6 +10,9 @@ import {
 import { PREFECTURES } from '@/domain/places/prefectures';
 import { buildSearchKey } from '@/domain/places/searchKey';
 import { z } from 'zod';
+import stationReadings from './data/stationReadings.json';
+
+const ADDED_READINGS = new Map(Object.entries(stationReadings));
 
 const pointSchema = z.object({ name: z.string(), lat: z.number(), lng: z.number() });
 
@@ -21,12 +24,17 @@ const municipalitySchema = pointSchema.extend({
   romaji: z.string(),
 });
 
-const stationSchema = pointSchema.extend({
-  municipalityCode: z.string(),
-  // The official names of a few tram stops end in 駅, which the decoder appends to every station.
-  name: z.string().transform((name) => name.replace(/駅$/, '')),
-  readings: z.array(z.string()),
-});
+const stationSchema = pointSchema
+  .extend({
+    municipalityCode: z.string(),
+    readings: z.array(z.string()),
+  })
+  .transform((station) => ({
+    ...station,
+    // The official names of a few tram stops end in 駅, which the decoder appends to every station.
+    name: station.name.replace(/駅$/, ''),
+    readings: station.readings.concat(ADDED_READINGS.get(station.name) ?? []),
+  }));
 
 interface Row extends z.infer<typeof pointSchema> {
   rowType: string;
@@ -89,7 +97,9 @@ function formatEnglishName(romaji: string): string {
 }
 
 function encodeRows(rows: Row[]): EncodedRows {
-  const nameRows = rows.map(({ name }) => [...new Set([name, buildSearchKey(name)])]);
+  const nameRows = rows.map(({ name }) => [
+    ...new Set([name, buildSearchKey(name), ...listAliases(name).map(buildSearchKey)]),
+  ]);
   const detailRows = rows.map((row, index) => [
     row.rowType,
     Math.round((row.lat - (rows[index - 1]?.lat ?? 0)) * UNITS_PER_DEGREE),
@@ -98,6 +108,11 @@ function encodeRows(rows: Row[]): EncodedRows {
     ...new Set(row.readings.map(buildSearchKey)),
   ]);
   return { names: joinRows(nameRows), details: joinRows(detailRows) };
+}
+
+/** `西鉄福岡(天神)` is also `西鉄福岡` and `天神`. */
+function listAliases(name: string): string[] {
+  return /^(.+)\((.+)\)$/.exec(name)?.slice(1) ?? [];
 }
 
 function joinRows(rows: (string | number)[][]): string {

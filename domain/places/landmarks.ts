@@ -18,7 +18,7 @@ export interface LandmarkRecord {
   rowType: string;
   /** The prefecture, designated city and municipality that contain it, widest first. */
   areaCodes: string[];
-  /** The Japanese name, then each reading, as buildSearchKey returns them. */
+  /** The Japanese name, then each reading and alias, as buildSearchKey returns them. */
   searchKeys: string[];
 }
 
@@ -70,7 +70,7 @@ function decodePrefecture(encoded: EncodedLandmarks[number]): LandmarkRecord[] {
   let lngUnits = 0;
 
   return encoded.details.split(ROW_SEPARATOR).map((detailRow, index) => {
-    const [name = '', nameKey = name] = nameRows[index]?.split(FIELD_SEPARATOR) ?? [];
+    const [name = '', nameKey = name, ...aliasKeys] = nameRows[index]?.split(FIELD_SEPARATOR) ?? [];
     const [rowType = '', latOffset, lngOffset, ...fields] = detailRow.split(FIELD_SEPARATOR);
     const isStation = rowType === ROW_TYPES.station;
     const [codes, nameEn, ...readingKeys] = isStation ? ['', '', ...fields] : fields;
@@ -89,7 +89,9 @@ function decodePrefecture(encoded: EncodedLandmarks[number]): LandmarkRecord[] {
         lat: latUnits / UNITS_PER_DEGREE,
         lng: lngUnits / UNITS_PER_DEGREE,
       },
-      searchKeys: [nameKey, ...readingKeys].map((key) => (isStation ? `${key}eki` : key)),
+      searchKeys: [nameKey, ...readingKeys, ...aliasKeys].map((key) =>
+        isStation ? `${key}eki` : key,
+      ),
     };
   });
 }

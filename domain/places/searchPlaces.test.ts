@@ -41,11 +41,45 @@ test.each([
   expect(searchNames(query)[0]).toBe(expected);
 });
 
+test.each([
+  ['神奈川県三浦郡葉山町', '葉山町 神奈川県'],
+  ['三浦郡葉山', '葉山町 神奈川県'],
+  ['福島県郡山市朝日1-23-7', '郡山市 福島県'],
+  ['世田谷区太子堂', '世田谷区 東京都'],
+  ['〒251-0054 神奈川県藤沢市朝日町１−１', '藤沢市 神奈川県'],
+  ['左京区 鴨川デルタ', '京都市左京区 京都府'],
+  ['1-2-3 Jingumae, Shibuya-ku, Tokyo', '渋谷区 東京都'],
+  ['渋谷駅前', '渋谷駅 渋谷区 東京都'],
+  ['しぶやえきまえ', '渋谷駅 渋谷区 東京都'],
+  ['徳島中央公園', '徳島市 徳島県'],
+  ['上野公園', '上野駅 台東区 東京都'],
+  ['小田急線 本厚木', '本厚木駅 厚木市 神奈川県'],
+])('searchPlaces finds the place inside %j', (query, expected) => {
+  expect(searchNames(query)[0]).toBe(expected);
+});
+
+test.each([
+  ['川﨑市', '川崎市'],
+  ['桧原村', '檜原村'],
+  ['横濱', '横浜市'],
+  ['塩釜市', '塩竈市'],
+  ['お茶の水', '御茶ノ水駅'],
+  ['四谷駅', '四ツ谷駅'],
+  ['四つ谷', '四ツ谷駅'],
+  ['虎の門', '虎ノ門駅'],
+  ['三ノ宮', '三ノ宮駅'],
+  ['三宮', '三宮駅'],
+  ['はりまやばし', 'はりまや橋駅'],
+  ['西鉄福岡駅', '西鉄福岡(天神)駅'],
+])('searchPlaces matches the spelling %j to %s', (query, expected) => {
+  expect(searchNames(query)[0].split(' ')[0]).toBe(expected);
+});
+
 test('searchPlaces tells cities of one name apart by prefecture', () => {
   expect(searchNames('府中市').slice(0, 2)).toEqual(['府中市 東京都', '府中市 広島県']);
 });
 
-test.each(['', '　', '.*', 'Kugenuma Beach', 'あ'.repeat(101)])(
+test.each(['', '　', '.*', '長久保公園', '国道134号', 'あ'.repeat(101)])(
   'searchPlaces finds nothing for %j',
   (query) => {
     expect(searchPlaces(query)).toEqual([]);

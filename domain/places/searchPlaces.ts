@@ -1,14 +1,15 @@
+import { findNamedLandmarks } from './findNamedLandmarks';
 import { loadLandmarkRecords, ROW_TYPES, type LandmarkRecord } from './landmarks';
 import type { Landmark } from './place';
-import { buildSearchKey } from './searchKey';
+import { buildSearchKey, removeNameSuffix } from './searchKey';
 
 const MAX_RESULT_COUNT = 30;
 const MAX_QUERY_LENGTH = 100;
 
 const IGNORED_WORDS = /^\s*JR|[\s-](city|ward|town|village|prefecture)\b/gi;
 const STATION_WORD = /[\s-]+(station\b|sta\b|eki\b|駅)/gi;
-/** What may follow a whole name: 渋谷 is all of the name of 渋谷区 and of 渋谷駅. */
-const NAME_SUFFIX = /^([都府県市区町村]|to|fu|ken|shi|ku|machi|cho|mura|son|eki)?$/;
+const RAILWAY_PREFIX =
+  /^(阪急|阪神|京阪|近鉄|南海|名鉄|西鉄|京急|京王|京成|小田急|東急|東武|西武|相鉄|地下鉄|\S+線)/;
 
 interface IndexEntry extends LandmarkRecord {
   /** The keys of the prefecture, municipality and station, joined as in an address. */
@@ -25,25 +26,56 @@ export function loadSearchIndex(): IndexEntry[] {
 
 /** Finds stations, municipalities and prefectures by kanji, kana or romaji, best match first. */
 export function searchPlaces(query: string): Landmark[] {
-  if (query.length > MAX_QUERY_LENGTH) return [];
-  const text = query.normalize('NFKC').replace(IGNORED_WORDS, '').replace(STATION_WORD, '駅');
-  const wordKeys = text
+  return matchLandmarks(query).landmarks;
+}
+
+/** Like searchPlaces. `isPartial` means that the landmarks match only a part of `query`. */
+export function matchLandmarks(query: string): { landmarks: Landmark[]; isPartial: boolean } {
+  if (query.length > MAX_QUERY_LENGTH) return { landmarks: [], isPartial: false };
+  const text = query
+    .normalize('NFKC')
+    .replace(IGNORED_WORDS, '')
+    .replace(STATION_WORD, '駅')
+    .trim();
+
+  const landmarks = findWholeMatches(text);
+  if (landmarks.length > 0) return { landmarks, isPartial: false };
+  const wordKeys = buildWordKeys(text.replace(RAILWAY_PREFIX, ''));
+  return { landmarks: findNamedLandmarks(wordKeys), isPartial: true };
+}
+
+function buildWordKeys(text: string): string[] {
+  return text
     .split(/[\s,、]+/)
     .map(buildSearchKey)
     .filter(Boolean);
-  if (wordKeys.length === 0) return [];
-
-  // Several words are one name ("Shin Osaka"), or else parts of an address ("Fuchu Tokyo").
-  const nameMatches =
-    wordKeys.length > 1 ? findMatches([buildSearchKey(text)], { minScore: 1 }) : [];
-  return nameMatches.length > 0 ? nameMatches : findMatches(wordKeys, { minScore: 0 });
 }
 
-function findMatches(terms: string[], { minScore }: { minScore: number }): Landmark[] {
+/** Several words are one name ("Shin Osaka"), or else parts of an address ("Fuchu Tokyo"). */
+function findWholeMatches(text: string): Landmark[] {
+  const wordKeys = buildWordKeys(text);
+  if (wordKeys.length === 0) return [];
+  const nameMatches =
+    wordKeys.length > 1 ? findMatches(text, [buildSearchKey(text)], { minScore: 1 }) : [];
+  return nameMatches.length > 0 ? nameMatches : findMatches(text, wordKeys, { minScore: 0 });
+}
+
+function findMatches(
+  text: string,
+  terms: string[],
+  { minScore }: { minScore: number },
+): Landmark[] {
+  const [firstTerm = '', ...otherTerms] = terms;
+  const stationName = text.replace(/駅?$/, '駅');
   const matchesByScore: Landmark[][] = [];
   for (const { landmark, searchKeys, addressKeys } of loadSearchIndex()) {
-    if (!terms.every((term) => addressKeys.includes(term))) continue;
-    const score = terms.reduce((sum, term) => sum + scoreMatch(searchKeys, term), 0);
+    if (!addressKeys.includes(firstTerm)) continue;
+    if (!otherTerms.every((term) => addressKeys.includes(term))) continue;
+    let keyScore = 0;
+    for (const term of terms) keyScore += scoreMatch(searchKeys, term);
+    // The stations 中島 and 中之島 share a key, so the spelling decides between them.
+    const isPreferred = keyScore > 0 && (!landmark.station || landmark.station === stationName);
+    const score = keyScore * 2 + Number(isPreferred);
     const matches = (matchesByScore[score] ??= []);
     if (matches.length < MAX_RESULT_COUNT) matches.push(landmark);
   }
@@ -55,7 +87,7 @@ function scoreMatch(searchKeys: string[], term: string): number {
   let score = 0;
   for (const key of searchKeys) {
     const index = key.indexOf(term);
-    if (index === 0 && NAME_SUFFIX.test(key.slice(term.length))) return 3;
+    if (index === 0 && removeNameSuffix(key.slice(term.length)) === '') return 3;
     if (index >= 0) score = Math.max(score, index === 0 ? 2 : 1);
   }
   return score;

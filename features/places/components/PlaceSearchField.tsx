@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { loadNameIndex } from '@/domain/places/findNamedLandmarks';
 import { loadSearchIndex } from '@/domain/places/searchPlaces';
 import { TextField } from '@/shared/components/ui/TextField';
 
@@ -11,8 +12,11 @@ interface PlaceSearchFieldProps {
 }
 
 export function PlaceSearchField(props: PlaceSearchFieldProps): ReactNode {
-  // Builds the index while the screen slides in, so that the first keystroke does not wait.
-  useEffect(() => void loadSearchIndex(), []);
+  // Builds the indexes while the screen slides in, so that the first keystroke does not wait.
+  useEffect(() => {
+    loadSearchIndex();
+    loadNameIndex();
+  }, []);
 
   return (
     <View className="px-4 pb-2">

@@ -1,73 +1,59 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { listLandmarkNames, type Landmark } from '@/domain/places/place';
-import { searchPlaces } from '@/domain/places/searchPlaces';
+import { getNamesakeDirection } from '@/domain/places/getNamesakeDirection';
+import { formatPlaceName, listLandmarkNames, type Place } from '@/domain/places/place';
+import { suggestPlaces } from '@/domain/places/suggestPlaces';
 import { ActionRow } from '@/shared/components/ui/ActionRow';
-import { IconTile } from '@/shared/components/ui/IconTile';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
-import { Touchable } from '@/shared/components/ui/Touchable';
-import { Typography } from '@/shared/components/ui/Typography';
-import { joinDetails } from '@/shared/i18n/format';
+import { PlaceResultRow } from './PlaceResultRow';
 
 interface PlaceSearchResultsProps {
   query: string;
-  onSelectLandmark: (landmark: Landmark) => void;
-  onSelectLabel: (label: string) => void;
+  onSelect: (place: Place) => void;
 }
 
-export function PlaceSearchResults(props: PlaceSearchResultsProps): ReactNode {
-  const { query, onSelectLandmark, onSelectLabel } = props;
+export function PlaceSearchResults({ query, onSelect }: PlaceSearchResultsProps): ReactNode {
   const { t } = useTranslation();
-  const landmarks = useMemo(() => searchPlaces(query), [query]);
-  const label = query.trim();
+  const places = useMemo(() => suggestPlaces(query), [query]);
 
   return (
     <>
-      {landmarks.length === 0 && (
+      {!places.some(({ landmark }) => landmark) && (
         <PhraseText variant="caption" color="text-muted">
-          {t('places.noResults')}
+          {t(places.length > 0 ? 'places.noResults' : 'places.nameRequired')}
         </PhraseText>
       )}
-      <RowGroup>
-        {landmarks.map((landmark, index) => (
-          <LandmarkRow key={index} landmark={landmark} onPress={() => onSelectLandmark(landmark)} />
-        ))}
-        <ActionRow
-          icon="pencil"
-          label={t('places.useLabel', { label })}
-          onPress={() => onSelectLabel(label)}
-        />
-      </RowGroup>
+      {places.length > 0 && (
+        <RowGroup>
+          {places.map((place, index) => (
+            <SuggestionRow key={index} place={place} onPress={() => onSelect(place)} />
+          ))}
+        </RowGroup>
+      )}
     </>
   );
 }
 
-function LandmarkRow(props: { landmark: Landmark; onPress: () => void }): ReactNode {
-  const { i18n } = useTranslation();
-  const names = listLandmarkNames(props.landmark, i18n.language);
-  const [name, ...areaNames] = names;
-  const isStation = props.landmark.station !== null;
+function SuggestionRow({ place, onPress }: { place: Place; onPress: () => void }): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { landmark, label } = place;
 
+  if (!landmark)
+    return <ActionRow icon="pencil" label={t('places.useLabel', { label })} onPress={onPress} />;
+  if (label !== null) {
+    const details = listLandmarkNames({ ...landmark, municipality: null }, i18n.language);
+    const names = [formatPlaceName(place, i18n.language), ...details];
+    return <PlaceResultRow kind="spot" names={names} onPress={onPress} />;
+  }
+
+  const [name = '', ...areaNames] = listLandmarkNames(landmark, i18n.language);
+  const direction = getNamesakeDirection(landmark);
   return (
-    <Touchable
-      aria-label={names.join(', ')}
-      onPress={props.onPress}
-      className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2"
-    >
-      <IconTile
-        icon={isStation ? 'train' : 'business'}
-        tone={isStation ? 'secondary' : 'success'}
-      />
-      <View className="flex-1">
-        <Typography variant="strong">{name}</Typography>
-        {areaNames.length > 0 && (
-          <Typography variant="caption" color="text-muted">
-            {joinDetails(...areaNames)}
-          </Typography>
-        )}
-      </View>
-    </Touchable>
+    <PlaceResultRow
+      kind={landmark.station === null ? 'area' : 'station'}
+      names={[direction ? t(`places.namesakes.${direction}`, { name }) : name, ...areaNames]}
+      onPress={onPress}
+    />
   );
 }

@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { formatPlaceName, type Place } from '@/domain/places/place';
+import { formatPlaceName, type Landmark, type Place } from '@/domain/places/place';
 import { measureText } from '@/domain/text/userText';
 import { ActionRow } from '@/shared/components/ui/ActionRow';
 import { Button } from '@/shared/components/ui/Button';
@@ -22,8 +22,6 @@ import { CurrentLocationButton } from '../components/CurrentLocationButton';
 import { PlaceEditor } from '../components/PlaceEditor';
 import { PlaceSearchField } from '../components/PlaceSearchField';
 import { PlaceSearchResults } from '../components/PlaceSearchResults';
-
-const EMPTY_PLACE: Place = { label: null, landmark: null, isNearby: false };
 
 interface PlacePickerScreenProps {
   place: Place | null;
@@ -41,10 +39,19 @@ export function PlacePickerScreen(props: PlacePickerScreenProps): ReactNode {
   const deferredQuery = useDeferredValue(query);
   const isSearching = measureText(deferredQuery) > 0;
 
-  function updatePlace(fields: Partial<Place>): void {
+  function selectPlace(selectedPlace: Place): void {
     Keyboard.dismiss();
     setQuery('');
-    onChange((currentPlace) => ({ ...EMPTY_PLACE, ...currentPlace, ...fields }));
+    onChange(selectedPlace);
+  }
+
+  /** Keeps a label only if it did not belong to another landmark. */
+  function selectNearbyLandmark(landmark: Landmark): void {
+    onChange((currentPlace) => ({
+      landmark,
+      label: currentPlace && !currentPlace.landmark ? currentPlace.label : null,
+      isNearby: true,
+    }));
   }
 
   return (
@@ -59,18 +66,14 @@ export function PlacePickerScreen(props: PlacePickerScreenProps): ReactNode {
       {isSearching ? (
         <PageBody key="results">
           <InlineError message={errorMessage} />
-          <PlaceSearchResults
-            query={deferredQuery}
-            onSelectLandmark={(landmark) => updatePlace({ landmark, isNearby: false })}
-            onSelectLabel={(label) => updatePlace({ label })}
-          />
+          <PlaceSearchResults query={deferredQuery} onSelect={selectPlace} />
         </PageBody>
       ) : (
         <PageBody footer={<Button label={t('places.done')} onPress={onClose} />}>
           {place && <PlaceEditor place={place} errorMessage={errorMessage} onChange={onChange} />}
           <CurrentLocationButton
             privacyNote={t('places.locationPrivacy')}
-            onLocate={(landmark) => updatePlace({ landmark, isNearby: true })}
+            onLocate={selectNearbyLandmark}
           />
           {!place && recentPlaces.length === 0 && (
             <EmptyView

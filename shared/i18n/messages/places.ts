@@ -18,7 +18,15 @@ export const places = defineMessages({
       'No station or town matches. Try kanji, kana or romaji, or use your own name for it.',
     label: 'Name of the spot (optional)',
     labelPlaceholder: 'e.g. Kugenuma Beach',
-    labelOnlyHint: 'Search for a nearby station or town to show it on the map.',
+    labelOnlyHint:
+      'To show it on the map, search for a nearby station or town, then name the spot.',
+    nameRequired: 'Type the name of a station, town or spot. House numbers are never shown.',
+    namesakes: {
+      north: '{{name}} (north)',
+      south: '{{name}} (south)',
+      east: '{{name}} (east)',
+      west: '{{name}} (west)',
+    },
 
     areaPicker: {
       title: 'Choose a town',
@@ -56,7 +64,14 @@ export const places = defineMessages({
     noResults: '駅や市区町村は見つかりませんでした。入力した名前をそのまま使うこともできます。',
     label: '場所の名前（任意）',
     labelPlaceholder: '例：鵠沼海岸',
-    labelOnlyHint: '近くの駅や市区町村を検索すると、地図に表示できます。',
+    labelOnlyHint: '「藤沢市 長久保公園」のように検索すると、地図に表示できます。',
+    nameRequired: '駅・まち・場所の名前を入力してください。番地は表示されません。',
+    namesakes: {
+      north: '{{name}}（北側）',
+      south: '{{name}}（南側）',
+      east: '{{name}}（東側）',
+      west: '{{name}}（西側）',
+    },
 
     areaPicker: {
       title: 'まちを選ぶ',
