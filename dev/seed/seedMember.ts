@@ -11,6 +11,7 @@ import { STATISTICS } from '@/domain/users/statistics';
 import { buildNewUser, USERS, type User } from '@/domain/users/user';
 import type { ServerServices } from '@/functions/src/runtime/services';
 import type { Activity } from './activity';
+import { getSeedBio } from './bios';
 import { buildStatistics } from './buildStatistics';
 import type { SeedWriter } from './seedWriter';
 import { getAvatarUrl } from './uploads';
@@ -33,6 +34,7 @@ export async function seedMember(
   const createdAt = posts.at(-1)?.createdAt ?? now;
   const user = {
     ...buildNewUser({ id, displayName, prefecture, emailVerified: false, createdAt }),
+    bio: getSeedBio(id),
     avatarUrl: getAvatarUrl(id),
     totalPoints,
     rank,
