@@ -147,7 +147,10 @@ describe('the draft', () => {
   });
 
   test('asks about a date from an earlier day', async () => {
-    const values = { ...buildEmptyPostForm(subDays(new Date(), 2)), text: 'River clean-up' };
+    const values = {
+      ...buildEmptyPostForm(subDays(new Date(), 2), 'public'),
+      text: 'River clean-up',
+    };
     await saveDraft(createAccount(user.id), { postId: 'draft', values });
 
     await pressButton('New activity');

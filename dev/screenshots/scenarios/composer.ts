@@ -81,7 +81,7 @@ export async function captureDamagedOutbox(context: ScenarioContext): Promise<vo
 
   await page.evaluate((key) => {
     localStorage.setItem(key, (localStorage.getItem(key) ?? '').slice(0, -60));
-  }, `ichizen/${uid}/outbox/v1`);
+  }, `ichizen/${uid}/outbox/v2`);
   await page.reload();
   await locateText(page, t('outbox.phases.rejected')).waitFor();
   await capture('outbox-damaged');
