@@ -68,10 +68,14 @@ export const CONTENT_INVARIANTS = {
       ['post', database.posts],
       ['comment', database.comments],
     ]) {
-      for (const { id, authorId, status, hiddenReason } of excludeDeleted(documents)) {
+      for (const { id, authorId, status, hiddenReason, isBlocked } of excludeDeleted(documents)) {
         const author = findDocument(database.users, authorId);
         const caseReason = findCaseReason(database.cases, targetType, id);
-        yield [id, { status, hiddenReason }, resolveVisibility(author, caseReason)];
+        const expected = {
+          ...resolveVisibility(author, caseReason),
+          ...(isBlocked && { status: 'hidden' }),
+        };
+        yield [id, { status, hiddenReason }, expected];
       }
     }
   },
