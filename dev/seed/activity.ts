@@ -1,3 +1,4 @@
+import { assignAreas } from '@/domain/areas/assignAreas';
 import type { Like } from '@/domain/likes/like';
 import { buildPlaceFields } from '@/domain/places/place';
 import { calculateActivityPoints } from '@/domain/points/activityPoints';
@@ -48,7 +49,7 @@ export function buildActivity(person: Person, now: Date): Activity {
       photoUrls: listPhotoUrls(person, textPost, index, now),
     };
     const likers = pickDistinctItems(others, post.likeCount);
-    activity.posts.push(post);
+    activity.posts.push(assignAreas(post, person.prefecture));
     activity.likes.push(
       ...likers.map(({ id }) => ({
         postId: post.id,

@@ -2,6 +2,7 @@ import { runMigrations } from '@/functions/src/migrations/runMigrations';
 import { getParentEndpoints } from '../endpoints';
 import { createDevServerServices } from '../server/createDevServerServices';
 import { buildActivity } from './activity';
+import { FUJISAWA_CODE, seedAreaTotals, seedTown } from './areas';
 import { seedComments } from './comments';
 import { seedLogins } from './logins';
 import { seedModeration } from './moderation';
@@ -26,10 +27,9 @@ async function seedEmulators(): Promise<void> {
   const activities = PEOPLE.map((person) => seedComments(writer, buildActivity(person, now), now));
   for (const activity of activities) await seedMember(services, writer, activity);
   for (const activity of activities) seedNotifications(writer, activity, now);
-  await seedUploads(
-    services,
-    activities.flatMap(({ posts }) => posts),
-  );
+  const posts = activities.flatMap((activity) => activity.posts);
+  seedAreaTotals(writer, posts);
+  await seedUploads(services, posts);
 
   console.log(`Seeded ${PEOPLE.length} members in ${await writer.commitAll()} documents.`);
   await seedLogins(services);
@@ -37,6 +37,7 @@ async function seedEmulators(): Promise<void> {
   await seedMoney(services);
   await seedPrivacy(services);
   await seedProgress(services);
+  await seedTown(services, 'haruka', FUJISAWA_CODE);
   await seedRoutines(services, 'haruka');
 }
 

@@ -19,8 +19,11 @@ test.each([
   ['has moved since publication', { authorPrefecture: '36' }, '13', ['36']],
   ['had no prefecture at publication', { authorPrefecture: null }, '13', []],
   ['keeps it private', { status: 'private' }, '13', []],
-])('assignAreas handles a post without a place whose author %s', (_, fields, prefecture, expected) => {
-  const post = { status: 'visible', place: null, ...fields };
+])(
+  'assignAreas handles a post without a place whose author %s',
+  (_, fields, prefecture, expected) => {
+    const post = { status: 'visible', place: null, ...fields };
 
-  expect(assignAreas(post, prefecture).areaCodes).toEqual(expected);
-});
+    expect(assignAreas(post, prefecture).areaCodes).toEqual(expected);
+  },
+);

@@ -11,7 +11,13 @@ import { editPost } from '@/functions/src/posts/editPost';
 import { loadFormat1Fixture } from '../support/format1';
 import { buildTestPlace } from '../support/places';
 import { buildPostInput, createTestPost } from '../support/posts';
-import { readDocument, readDocuments, server, setServerTime, writeDocument } from '../support/server';
+import {
+  readDocument,
+  readDocuments,
+  server,
+  setServerTime,
+  writeDocument,
+} from '../support/server';
 import { createCaller, createTestUser } from '../support/users';
 
 jest.mock('firebase-functions/logger');

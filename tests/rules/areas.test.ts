@@ -10,7 +10,10 @@ test.each([
   ['write an area total', (database) => database.doc(TOTAL_PATH).set({ minutes: 1 }), []],
   ['read a town', (database) => database.doc('settings/owner').get(), ['owner']],
 ])('only the expected actors can %s', async (_, request, expected) => {
-  await arrangeDocuments({ [TOTAL_PATH]: { minutes: 60 }, 'settings/owner': { townCode: '14205' } });
+  await arrangeDocuments({
+    [TOTAL_PATH]: { minutes: 60 },
+    'settings/owner': { townCode: '14205' },
+  });
 
   expect(await findAllowedActors(request)).toEqual(expected);
 });

@@ -30,7 +30,9 @@ async function openLocal(launchOptions = { user }) {
 }
 
 function waitForTownCode(townCode) {
-  return waitFor(async () => expect(await readDocument(SETTINGS, user.id)).toMatchObject({ townCode }));
+  return waitFor(async () =>
+    expect(await readDocument(SETTINGS, user.id)).toMatchObject({ townCode }),
+  );
 }
 
 test("the first town that a member picks is saved, and continues with its prefecture's posts", async () => {
@@ -53,7 +55,9 @@ test('an empty town, picked by location, opens New Post with its place', async (
   await pressButton('Kamiyama, Tokushima');
   await pressButton('Post an activity here');
 
-  expect(await screen.findByRole('button', { name: 'Place, Kamiyama, Tokushima' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Place, Kamiyama, Tokushima' }),
+  ).toBeOnTheScreen();
 });
 
 test("the map leads through a prefecture to a town's feed", async () => {
@@ -83,7 +87,7 @@ describe('Local with a saved town', () => {
   });
 
   test('applies the category filter to the town and its prefecture', async () => {
-    await pressButton(/, All/);
+    await pressButton('Category, All');
     await selectOption(/patrol/i);
 
     await screen.findByText('Be the first in Fujisawa');

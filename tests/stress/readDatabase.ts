@@ -1,3 +1,4 @@
+import { AREA_TOTALS } from '@/domain/areas/areaTotals';
 import { COMMENTS } from '@/domain/comments/comment';
 import { LIKES } from '@/domain/likes/like';
 import { MODERATION_CASES } from '@/domain/moderation/moderationCase';
@@ -18,6 +19,7 @@ import { server } from '../support/server';
 
 const COLLECTIONS = {
   allTimeScores: defineScores(ALL_TIME_PERIOD),
+  areaTotals: AREA_TOTALS,
   blocks: BLOCKS,
   cases: MODERATION_CASES,
   comments: COMMENTS,

@@ -1,5 +1,6 @@
 import { inspect } from 'node:util';
 import { clearEmulators } from '../support/server';
+import { AREA_INVARIANTS } from './invariants/areas';
 import { CONTENT_INVARIANTS } from './invariants/content';
 import { MONEY_INVARIANTS } from './invariants/money';
 import { POINT_INVARIANTS } from './invariants/points';
@@ -17,7 +18,12 @@ const STRESS_SEED = Number(process.env.STRESS_SEED ?? 2027);
 const size = SIZES[STRESS_SIZE];
 
 // Each invariant yields `[subject, actual, expected]` for every value that it compares.
-const INVARIANTS = { ...POINT_INVARIANTS, ...CONTENT_INVARIANTS, ...MONEY_INVARIANTS };
+const INVARIANTS = {
+  ...POINT_INVARIANTS,
+  ...CONTENT_INVARIANTS,
+  ...AREA_INVARIANTS,
+  ...MONEY_INVARIANTS,
+};
 
 let workload;
 let database;

@@ -17,8 +17,12 @@ export async function capturePlacePicker(context: ScenarioContext): Promise<void
   await locateText(page, t('places.locationFailures.denied')).waitFor();
   await capture('places-denied');
 
-  await searchField.fill('Kugenuma Beach');
+  await searchField.fill('長久保公園');
   await capture('places-no-results');
+  await searchField.fill('藤沢市 長久保公園');
+  await capture('places-spot');
+  await searchField.fill('尼崎駅');
+  await capture('places-namesakes');
   await searchField.fill('fujisawa');
   await capture('places-results');
   await page.getByRole('button', { name: /^藤沢駅/ }).click();

@@ -13,7 +13,7 @@ export const about = defineMessages({
     contact: 'Contact us',
     linkFailed: 'No app on this phone can open that.',
     credits: 'Data credits',
-    placeCredits: 'Place data, processed by {{name}}',
+    placeCredits: 'Place data and map outlines, processed by {{name}}',
   },
   ja: {
     title: 'Ichizenについて',
@@ -26,6 +26,6 @@ export const about = defineMessages({
     contact: 'お問い合わせ',
     linkFailed: '対応するアプリが見つかりません。',
     credits: 'データの出典',
-    placeCredits: '場所のデータ（加工：{{name}}）',
+    placeCredits: '場所と地図のデータ（加工：{{name}}）',
   },
 });

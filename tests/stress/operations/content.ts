@@ -10,6 +10,7 @@ import { updateProfile } from '@/functions/src/users/updateProfile';
 import { buildCommentInput } from '../../support/comments';
 import { buildPostInput } from '../../support/posts';
 import { server } from '../../support/server';
+import { PLACES } from '../places';
 
 export const CONTENT_OPERATIONS = [
   { weight: 13, run: publishPost },
@@ -28,7 +29,7 @@ function pickContent(random, composedDate) {
     minutes: random.pickInteger(5, 720),
     activityDate: shiftDate(composedDate, -random.pickInteger(0, 7)),
     photoUrls: [],
-    place: null,
+    place: random.pickItem(PLACES),
   };
 }
 
