@@ -102,20 +102,20 @@ describe('a change to a post', () => {
 
   test("updates the points on its author's open Profile", async () => {
     await launchApp({ user, path: `/user/${author.id}` });
-    await screen.findByTestId('activity-row');
+    await screen.findByRole('link', { name: post.text });
 
     await likePost(user, post);
 
     expect(await screen.findAllByText(/^17\b/)).not.toHaveLength(0);
   });
 
-  test("updates its row on its author's open Profile", async () => {
+  test("updates its tile on its author's open Profile", async () => {
     await launchApp({ user, path: `/user/${author.id}` });
-    await screen.findByTestId('activity-row');
+    await screen.findByRole('link', { name: post.text });
 
     await changeTestPost(author, post, { text: 'Edited' });
 
-    expect(await screen.findByText('Edited')).toBeOnTheScreen();
+    expect(await screen.findByRole('link', { name: 'Edited' })).toBeOnTheScreen();
   });
 
   test('restores it on an open Post Detail', async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BLOCKS, getBlockId } from '@/domain/safety/block';
 import { pressButton, pullToRefresh, scrollList, selectOption } from '../support/app/actions';
-import { launchApp } from '../support/app/launchApp';
+import { launchApp, quitApp } from '../support/app/launchApp';
 import { createRankedUser, writeTiedUsers } from '../support/ranking';
 import { setServerTime, writeDocument } from '../support/server';
 import { createTestUser, grantPoints } from '../support/users';
@@ -68,6 +68,7 @@ test('This month leaves out points of earlier months', async () => {
   const user = await createRankedUser({ displayName: 'Aoi', points: 16 });
   setServerTime('2026-01-10T10:00:00+09:00');
   await createRankedUser({ displayName: 'Takeshi', points: 30 });
+  setServerTime(new Date().toISOString());
   await openRanking(user);
   await screen.findByText('14 points behind 1st');
 
@@ -87,6 +88,40 @@ test('choosing a prefecture ranks only its members', async () => {
 
   expect(await screen.findByLabelText(/^Gold, 1st, Aoi/)).toBeOnTheScreen();
   expect(screen.queryByText('Takeshi')).toBeNull();
+});
+
+test('Ranking keeps its tab and area after a restart', async () => {
+  await openRanking(await createTestUser());
+  await selectTab('This month');
+  await pressButton('Area, Nationwide');
+  await selectOption('Kanagawa');
+  await quitApp();
+
+  await launchApp({ path: '/ranking' });
+
+  expect(await screen.findByRole('button', { name: 'Area, Kanagawa' })).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'This month' })).toBeSelected();
+});
+
+describe('a link to a prefecture and a past month', () => {
+  beforeEach(async () => {
+    setServerTime('2026-01-10T10:00:00+09:00');
+    await createRankedUser({ displayName: 'Takeshi', points: 30, prefecture: '16' });
+    const user = await createRankedUser({ points: 16, prefecture: '14' });
+    setServerTime(new Date().toISOString());
+    await launchApp({ user, path: '/ranking?prefecture=14&month=2026-01' });
+  });
+
+  test('opens their final standings', async () => {
+    expect(await screen.findByText('You finished 1st')).toBeOnTheScreen();
+  });
+
+  test('keeps the month when the area changes', async () => {
+    await pressButton('Area, Kanagawa');
+    await selectOption('Nationwide');
+
+    expect(await screen.findByText('You finished 2nd')).toBeOnTheScreen();
+  });
 });
 
 test('a blocked user is masked and keeps their position', async () => {
