@@ -63,10 +63,7 @@ module.exports = {
     // An app built with Xcode 27 crashes at launch without the UIScene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
-    [
-      'expo-camera',
-      { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
-    ],
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { microphonePermission: false }],
     [
       'expo-location',

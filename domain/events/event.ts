@@ -50,7 +50,9 @@ export type GroupEvent = z.infer<typeof eventSchema>;
 export const EVENTS: CollectionDefinition<GroupEvent> = { path: 'events', schema: eventSchema };
 
 /** Returns 延べ人数 and 延べ時間. */
-export function calculateEventTotals(result: EventResult): {
+export function calculateEventTotals(
+  result: Pick<EventResult, 'minutes' | 'checkedInCount' | 'guestCount'>,
+): {
   peopleCount: number;
   totalMinutes: number;
 } {

@@ -29,7 +29,7 @@ function buildTextRules(
   };
 }
 
-export const capacitySchema = z
+const capacitySchema = z
   .int('eventCapacityInvalid')
   .min(2, 'eventCapacityInvalid')
   .max(500, 'eventCapacityInvalid');

@@ -8,6 +8,9 @@ export function buildEventLink(webOrigin: string, eventId: string): string {
   return `${webOrigin}/event/${eventId}`;
 }
 
+/** Served below an event's link. */
+export const CALENDAR_FILE_NAME = 'event.ics';
+
 export function buildUserLink(webOrigin: string, userId: string): string {
   return `${webOrigin}/user/${userId}`;
 }

@@ -21,7 +21,7 @@ import { TownActions } from './TownActions';
 interface LocalTabProps {
   category: Category | null;
   /** Shows the area's next events above its posts. */
-  AreaEvents?: ComponentType<{ areaCode: string }>;
+  AreaEvents: ComponentType<{ areaCode: string }>;
 }
 
 export function LocalTab({ category, AreaEvents }: LocalTabProps): ReactNode {
@@ -60,7 +60,7 @@ export function LocalTab({ category, AreaEvents }: LocalTabProps): ReactNode {
           controls={<LocalControls areaCode={areaCode} onOpenPicker={openPicker} />}
         >
           <TownActions areaCode={areaCode} onOpenPicker={openPicker} />
-          {AreaEvents && <AreaEvents areaCode={areaCode} />}
+          <AreaEvents areaCode={areaCode} />
         </AreaFeed>
       )}
       <AreaPicker

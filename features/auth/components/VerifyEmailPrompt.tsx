@@ -9,7 +9,11 @@ import { LinkEmailFlow } from './LinkEmailFlow';
  * Render this inside a Sheet or PageBody, in place of the content, while the current user's
  * `emailVerified` is false. It links the address without navigating, so the user stays where they were.
  */
-export function VerifyEmailPrompt({ reason }: { reason: 'tip' | 'shop' | 'earnings' }): ReactNode {
+export function VerifyEmailPrompt({
+  reason,
+}: {
+  reason: 'tip' | 'shop' | 'earnings' | 'event';
+}): ReactNode {
   const { t } = useTranslation();
   const [isLinking, setIsLinking] = useState(false);
 

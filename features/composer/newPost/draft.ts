@@ -53,7 +53,11 @@ export function saveDraft({ storage }: Account, draft: Draft): Promise<void> {
  * Removes what an earlier run left behind: a draft that was queued just before the app was killed,
  * and the files of photos that were taken out of a form. Call it before any form opens.
  */
-export async function cleanUpDraftData(account: Account, fileStore: FileStore): Promise<void> {
+export async function cleanUpDraftData(
+  account: Account,
+  fileStore: FileStore,
+  retainedNames: string[] = [],
+): Promise<void> {
   const [fileNames, queuedPosts, draft] = await Promise.all([
     fileStore.list(account.uid),
     getOutbox(account).initialPosts,
@@ -71,6 +75,6 @@ export async function cleanUpDraftData(account: Account, fileStore: FileStore): 
     ...queuedPosts.flatMap((post) => post.content.photos),
     ...(draft?.values.photos ?? []),
   ]);
-  const unusedNames = fileNames.filter((name) => !usedNames.includes(name));
+  const unusedNames = fileNames.filter((name) => ![...usedNames, ...retainedNames].includes(name));
   await Promise.all(unusedNames.map((name) => fileStore.remove(name)));
 }

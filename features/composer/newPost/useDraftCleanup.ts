@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useAccount } from '@/shared/account/account';
+import { useAccount, type Account } from '@/shared/account/account';
 import { reportError } from '@/shared/errors/reportError';
 import { useServices } from '@/shared/services/appServices';
 import { cleanUpDraftData } from './draft';
@@ -7,15 +7,16 @@ import { cleanUpDraftData } from './draft';
 // A second run would compare the files with an outdated outbox, and remove queued photos.
 const cleanedAccounts = new WeakSet();
 
-export function useDraftCleanup(): void {
+/** `listOtherFiles` resolves to the files that other features' drafts use. */
+export function useDraftCleanup(listOtherFiles: (account: Account) => Promise<string[]>): void {
   const account = useAccount();
   const { fileStore } = useServices();
 
   useEffect(() => {
     if (cleanedAccounts.has(account)) return;
     cleanedAccounts.add(account);
-    cleanUpDraftData(account, fileStore).catch((error: unknown) =>
-      reportError(error, 'cleanUpDraftData'),
-    );
-  }, [account, fileStore]);
+    listOtherFiles(account)
+      .then((otherNames) => cleanUpDraftData(account, fileStore, otherNames))
+      .catch((error: unknown) => reportError(error, 'cleanUpDraftData'));
+  }, [account, fileStore, listOtherFiles]);
 }

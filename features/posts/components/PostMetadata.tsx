@@ -9,6 +9,7 @@ import { Icon, type IconName } from '@/shared/components/ui/Icon';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDay, formatDuration } from '@/shared/i18n/format';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
+import { PostEventLine } from './PostEventLine';
 
 interface PostMetadataProps {
   post: Post;
@@ -28,6 +29,7 @@ export function PostMetadata({ post, isExpanded }: PostMetadataProps): ReactNode
       {post.place && <Fact icon="location" text={formatPlaceName(post.place, i18n.language)} />}
       <Fact icon="time" text={formatDuration(post.minutes)} />
       {isDateShown && <Fact icon="calendar" text={formatDay(post.activityDate, post.createdAt)} />}
+      <PostEventLine post={post} isLink={isExpanded} />
     </View>
   );
 }

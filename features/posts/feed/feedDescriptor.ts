@@ -9,6 +9,7 @@ import { getCollection } from '@/shared/firebase/firestoreReads';
 export type FeedDescriptor =
   | { scope: 'japan'; category: Category | null }
   | { scope: 'area'; areaCode: string; category: Category | null }
+  | { scope: 'event'; eventId: string }
   | { scope: 'author'; authorId: string };
 
 /** Builds the query for all of a feed's posts, in its order. */
@@ -26,6 +27,14 @@ export function buildPostsQuery(
       orderBy(documentId(), 'desc'),
     );
   }
+  if (descriptor.scope === 'event') {
+    return query(
+      visiblePosts,
+      where('eventId', '==', descriptor.eventId),
+      orderBy('createdAt', 'desc'),
+      orderBy(documentId(), 'desc'),
+    );
+  }
   const { category } = descriptor;
   const areaPosts =
     descriptor.scope === 'area'
@@ -39,6 +48,7 @@ export function buildPostsQuery(
 export function matchesFeed(descriptor: FeedDescriptor, post: Post): boolean {
   if (post.status !== 'visible') return false;
   if (descriptor.scope === 'author') return post.authorId === descriptor.authorId;
+  if (descriptor.scope === 'event') return post.eventId === descriptor.eventId;
   if (descriptor.scope === 'area' && !post.areaCodes.includes(descriptor.areaCode)) return false;
   return descriptor.category === null || descriptor.category === post.category;
 }

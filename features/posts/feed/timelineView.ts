@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import type { Category } from '@/domain/posts/categories';
 import { defineAccountValue, type Account } from '@/shared/account/account';
 
-export const TIMELINE_TABS = ['japan', 'local'] as const;
+export const TIMELINE_TABS = ['japan', 'local', 'events'] as const;
 export type TimelineTab = (typeof TIMELINE_TABS)[number];
 
 interface TimelineView {

@@ -78,7 +78,7 @@ function getPlaceholderEntries(
   account: Account,
   descriptor: FeedDescriptor,
 ): FeedEntry[] | undefined {
-  if (descriptor.scope === 'author') return undefined;
+  if (!('category' in descriptor)) return undefined;
   const entries = getFirstPageEntries(account, { ...descriptor, category: null }).filter(
     ({ id }) => postCache.getValue(account, id)?.category === descriptor.category,
   );

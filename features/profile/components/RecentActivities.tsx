@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { OwnStatistics } from '@/domain/users/ownStatistics';
+import { ActivityTile } from '@/features/posts/components/ActivityTile';
 import type { PostFeed } from '@/features/posts/feed/usePostFeed';
 import { buildLivePostQuery } from '@/features/posts/services/postRepository';
 import { useAccount } from '@/shared/account/account';
@@ -13,7 +14,6 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { useIsScreenActive } from '@/shared/navigation/useIsScreenActive';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useListeners } from '@/shared/query/useLiveQuery';
-import { ActivityTile } from './ActivityTile';
 import { NoActivitiesCard } from './NoActivitiesCard';
 
 const TILE_COUNT = 3;

@@ -9,6 +9,8 @@ import { useCommentPersistence } from '@/features/comments/hooks/useCommentPersi
 import { useDraftCleanup } from '@/features/composer/newPost/useDraftCleanup';
 import { UndoBar } from '@/features/composer/outbox/UndoBar';
 import { useOutboxSender } from '@/features/composer/outbox/useOutboxSender';
+import { useTickSender } from '@/features/events/checkIn/tickSender';
+import { listEventDraftFiles } from '@/features/events/form/eventDraft';
 import { ChallengeProgress } from '@/features/ideas/challenges/ChallengeProgress';
 import { useReminders } from '@/features/ideas/reminder/useReminders';
 import { useLastPostedDateSync } from '@/features/ideas/routines/useLastPostedDateSync';
@@ -60,10 +62,11 @@ function HabitSync(): null {
 function SignedInNavigator(): ReactNode {
   useChangeRecovery();
   useCommentPersistence();
-  useDraftCleanup();
+  useDraftCleanup(listEventDraftFiles);
   useOutboxSender();
   usePurchaseRecovery();
   usePush();
+  useTickSender();
   return (
     <Stack
       screenOptions={{ headerShown: false }}

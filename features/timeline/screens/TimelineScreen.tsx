@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { LocalTab } from '@/features/areas/components/LocalTab';
+import { AreaEvents } from '@/features/events/list/AreaEvents';
+import { EventsTab } from '@/features/events/list/EventsTab';
 import { NotificationBell } from '@/features/notifications/components/NotificationBell';
 import { CategoryFilter } from '@/features/posts/feed/CategoryFilter';
 import { getTimelineView } from '@/features/posts/feed/timelineView';
@@ -30,7 +32,10 @@ export function TimelineScreen(): ReactNode {
           <TimelineList key={category} category={category} />
         </TabPanel>
         <TabPanel isSelected={tab === 'local'}>
-          <LocalTab category={category} />
+          <LocalTab category={category} AreaEvents={AreaEvents} />
+        </TabPanel>
+        <TabPanel isSelected={tab === 'events'}>
+          <EventsTab category={category} />
         </TabPanel>
       </View>
     </Page>

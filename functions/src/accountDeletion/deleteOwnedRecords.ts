@@ -1,4 +1,5 @@
 import { CELEBRATIONS } from '@/domain/celebrations/celebrations';
+import { CONFIRMATIONS } from '@/domain/events/confirmation';
 import { MODERATION_CASES } from '@/domain/moderation/moderationCase';
 import { MODERATION_LOG } from '@/domain/moderation/moderationLog';
 import { PAYOUT_ACCOUNTS } from '@/domain/money/payoutAccount';
@@ -34,6 +35,7 @@ export async function deleteOwnedRecords(
   const { firestore } = services;
   const queries = [
     firestore.collection(BLOCKS.path).where('userIds', 'array-contains', userId),
+    firestore.collection(CONFIRMATIONS.path).where('userId', '==', userId),
     firestore.collection(DEVICE_TOKENS.path).where('userId', '==', userId),
     firestore.collection(MODERATION_CASES.path).where('ownerId', '==', userId),
     firestore.collection(NOTIFICATIONS.path).where('actorId', '==', userId),

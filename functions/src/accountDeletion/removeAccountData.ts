@@ -7,6 +7,7 @@ import { anonymizeReports } from './anonymizeReports';
 import { deleteOwnedRecords } from './deleteOwnedRecords';
 import type { DeletionJob } from './deletionJobs';
 import { removeComments, removePosts, removeUploads } from './removeContent';
+import { removeHostedEvents, removeParticipations } from './removeEvents';
 import { removeFromLikeNotifications, removeLikes } from './removeLikes';
 import { retainSuspension } from './retainSuspension';
 
@@ -20,6 +21,8 @@ export async function removeAccountData(services: ServerServices, job: DeletionJ
 
   await removePosts(services, userId);
   await removeComments(services, userId);
+  await removeHostedEvents(services, userId);
+  await removeParticipations(services, userId);
   await removeUploads(services, userId);
   await removeLikes(services, job);
   await removeFromLikeNotifications(services, userId);

@@ -1,4 +1,5 @@
 import { BLOCKS } from '@/domain/safety/block';
+import { endBlockedParticipations } from '../events/endBlockedParticipations';
 import { defineTrigger } from '../runtime/trigger';
 import { syncBlockedComments } from './syncBlockedComments';
 
@@ -10,6 +11,7 @@ export const onBlockWritten = defineTrigger({
     const block = after ?? before;
     if (!block) return;
     const { blockerId, blockedId } = block;
+    if (after) await endBlockedParticipations(services, after);
     await syncBlockedComments(services, { authorId: blockedId, postAuthorId: blockerId });
     await syncBlockedComments(services, { authorId: blockerId, postAuthorId: blockedId });
   },

@@ -1,18 +1,23 @@
 import { idSchema } from '@/domain/documents';
 import type { PhotoVariant } from '@/domain/media/photos';
 import { APP_LINK_SEGMENTS, type AppLinkSegment } from '@/domain/web/appLinks';
+import { CALENDAR_FILE_NAME } from '@/domain/web/links';
 import { WEB_FUNCTION_NAME } from '@/domain/web/webOrigin';
 import { z } from 'zod';
 import { fetchPhotoBytes, fetchUpload, PHOTO_CONTENT_TYPE } from '../media/uploads';
 import { defineHttpEndpoint } from '../runtime/httpEndpoint';
 import type { ServerServices } from '../runtime/services';
 import { ASSOCIATION_FILE_BUILDERS } from './associationFiles';
+import { loadEventPage } from './loadEventPage';
 import { loadPostPage } from './loadPostPage';
 import { PREVIEW_FILE_NAME, renderPhotoPreview, renderScenePreview } from './previewImage';
 import { renderNeutralPage, renderSharedPage } from './renderSharedPage';
 import type { PageLoader, SharedPage } from './sharedPage';
 
-const PAGE_LOADERS: Partial<Record<AppLinkSegment, PageLoader>> = { post: loadPostPage };
+const PAGE_LOADERS: Partial<Record<AppLinkSegment, PageLoader>> = {
+  post: loadPostPage,
+  event: loadEventPage,
+};
 
 const RESPONSE_HEADERS = {
   // A page and its photos must go as soon as sharing ends.
@@ -25,7 +30,7 @@ const RESPONSE_HEADERS = {
 const targetSchema = z.object({ segment: z.enum(APP_LINK_SEGMENTS), id: idSchema });
 const PHOTO_PATH = /\/(\d)\.webp$/;
 
-/** Serves `/<segment>/<id>` with its `preview.jpg` and `<index>.webp`, and the association files. */
+/** Serves `/<segment>/<id>` with its pictures and calendar file, and the association files. */
 export const serveWeb = defineHttpEndpoint({
   name: WEB_FUNCTION_NAME,
   handle: async (services, request, response) => {
@@ -50,6 +55,8 @@ export const serveWeb = defineHttpEndpoint({
       const photo = await fetchPhoto(services, page?.photoUrls[Number(photoIndex)], 'card');
       if (photo) response.type(PHOTO_CONTENT_TYPE).send(photo);
       else response.sendStatus(404);
+    } else if (page?.calendarFile && path.endsWith(`/${CALENDAR_FILE_NAME}`)) {
+      response.type('ics').send(page.calendarFile);
     } else if (page) {
       response.type('html').send(renderSharedPage(services, page, { route, language }));
     } else {

@@ -13,6 +13,8 @@ export interface SharedPage {
   /** Shown if `photoUrls` is empty. */
   scene: SceneName;
   photoUrls: string[];
+  /** iCalendar text. */
+  calendarFile?: string;
 }
 
 /** Resolves to `null` if `id` is missing or is not shared. */

@@ -11,6 +11,7 @@ const VARIANTS = {
   primary: { background: 'bg-primary', color: 'on-primary' },
   soft: { background: 'bg-primary-soft', color: 'primary' },
   secondary: { background: 'bg-secondary', color: 'on-primary' },
+  success: { background: 'bg-success', color: 'on-primary' },
   neutral: { background: 'bg-surface-muted', color: 'text' },
   danger: { background: 'bg-danger', color: 'on-primary' },
   dangerSoft: { background: 'bg-danger-soft', color: 'danger' },

@@ -26,11 +26,11 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactNode {
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
       <View role="radiogroup">
-        {options.map(({ value, label, description }) => {
+        {options.map(({ value, label, description }, index) => {
           const isSelected = value === selectedValue;
           return (
             <Touchable
-              key={label}
+              key={index}
               role="radio"
               aria-checked={isSelected}
               aria-label={label}

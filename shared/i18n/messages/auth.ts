@@ -43,6 +43,7 @@ export const auth = defineMessages({
     },
     promptTitle: 'Verify your e-mail address first',
     promptMessages: {
+      event: 'Hosts need a verified account, so that people can rely on them. It takes a minute.',
       tip: 'Tips need a verified account. It takes a minute, and you keep all your points.',
       shop: 'This keeps the points you buy safe if you change phones. It takes a minute.',
       earnings: 'Tips are kept for you. Verify an address to cash them out.',
@@ -120,6 +121,7 @@ export const auth = defineMessages({
     },
     promptTitle: 'メール認証が必要です',
     promptMessages: {
+      event: '安心して参加してもらうため、主催にはメールアドレスの認証が必要です。',
       tip: '応援を贈るには、メールアドレスを認証してください。ポイントはそのまま残ります。',
       shop: '認証しておくと、購入した応援ポイントを機種変更後もそのまま使えます。',
       earnings: '届いた応援ポイントは保管されています。メールアドレスを認証すると出金できます。',

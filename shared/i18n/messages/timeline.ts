@@ -2,7 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const timeline = defineMessages({
   en: {
-    tabs: { japan: 'Japan', local: 'Local' },
+    tabs: { japan: 'Japan', local: 'Local', events: 'Events' },
     allCategories: 'All',
     newActivities: 'New activities',
     emptyTitle: 'No activities yet — post the first one',
@@ -11,7 +11,7 @@ export const timeline = defineMessages({
     endOfList: 'You are all caught up',
   },
   ja: {
-    tabs: { japan: '全国', local: '地元' },
+    tabs: { japan: '全国', local: '地元', events: 'イベント' },
     allCategories: 'すべて',
     newActivities: '新しい活動',
     emptyTitle: 'まだ活動がありません\n最初の投稿をしましょう',

@@ -37,6 +37,22 @@ export const validation = defineMessages({
 
     commentRequired: 'Write a comment first.',
     commentTooLong: 'Use 300 characters or fewer.',
+
+    eventRequired: {
+      title: 'Give the event a title.',
+      description: 'Say what you will do.',
+      meetingPoint: 'Say where to meet.',
+      announcement: 'Write your announcement.',
+      unit: 'Enter a unit.',
+    },
+    eventTextTooLong: 'This is too long. Shorten it a little.',
+    eventPlaceRequired: 'Choose a town or a station from the search results.',
+    eventStartInvalid: 'Choose a start between now and a year from now.',
+    eventMinutesInvalid: 'Enter a whole number of minutes from 15 to 720.',
+    eventCapacityInvalid: 'Enter a number from 2 to 500, or leave it empty.',
+    eventGuestCountInvalid: 'Enter a number from 0 to 9,999.',
+    eventAmountInvalid: 'Enter a whole number from 1 to 999,999.',
+    eventAdultRequired: 'A host must be 18 or over.',
   },
   ja: {
     emailRequired: 'メールアドレスを入力してください。',
@@ -73,5 +89,21 @@ export const validation = defineMessages({
 
     commentRequired: 'コメントを入力してください。',
     commentTooLong: '300文字以内で入力してください。',
+
+    eventRequired: {
+      title: 'イベント名を入力してください。',
+      description: '内容を入力してください。',
+      meetingPoint: '集合場所を入力してください。',
+      announcement: '連絡の内容を入力してください。',
+      unit: '単位を入力してください。',
+    },
+    eventTextTooLong: '文字数が多すぎます。短くしてください。',
+    eventPlaceRequired: '検索結果から市区町村か駅を選んでください。',
+    eventStartInvalid: 'これから1年以内の日時を選んでください。',
+    eventMinutesInvalid: '15〜720分の整数で入力してください。',
+    eventCapacityInvalid: '2〜500の数字を入力するか、空欄にしてください。',
+    eventGuestCountInvalid: '0〜9,999の数字で入力してください。',
+    eventAmountInvalid: '1〜999,999の整数で入力してください。',
+    eventAdultRequired: '主催できるのは18歳以上の方です。',
   },
 });

@@ -8,7 +8,7 @@ jest.mock('expo-camera', () => {
 
   function CameraView({ ref, onCameraReady }) {
     useImperativeHandle(ref, () => ({ takePictureAsync }));
-    useEffect(() => onCameraReady(), [onCameraReady]);
+    useEffect(() => onCameraReady?.(), [onCameraReady]);
     return null;
   }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Post } from '@/domain/posts/post';
-import { openPost } from '@/features/posts/services/openPost';
+import { openPost } from '../services/openPost';
 import { Scene } from '@/shared/components/illustrations/Scene';
 import { StoredImage } from '@/shared/components/StoredImage';
 import { Touchable } from '@/shared/components/ui/Touchable';

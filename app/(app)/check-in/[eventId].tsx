@@ -1,0 +1,1 @@
+export { HostCheckInScreen as default } from '@/features/events/checkIn/HostCheckInScreen';

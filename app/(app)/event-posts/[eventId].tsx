@@ -1,0 +1,1 @@
+export { EventPostsScreen as default } from '@/features/events/result/EventPostsScreen';

@@ -1,0 +1,121 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { calculateEventTotals, type GroupEvent } from '@/domain/events/event';
+import { finishEventContract } from '@/domain/events/eventInput';
+import { useAccount } from '@/shared/account/account';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Button } from '@/shared/components/ui/Button';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { Sheet } from '@/shared/components/ui/Sheet';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { formatDuration } from '@/shared/i18n/format';
+import { submitChange } from '@/shared/outcomes/submitChange';
+import { FormTextField } from '../components/FormTextField';
+import { setGuestCount } from './attendanceStore';
+import { convertToResultForm, resultFormSchema } from './resultForm';
+import { sendTicks } from './tickSender';
+
+interface FinishSheetProps {
+  event: GroupEvent;
+  /** Checked-in members, with the host's queued ticks. */
+  presentCount: number;
+  guestCount: number;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/** Records or corrects an event's result, and then returns to the event. */
+export function FinishSheet({
+  event,
+  presentCount,
+  guestCount,
+  ...sheetProps
+}: FinishSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(resultFormSchema),
+    values: convertToResultForm(
+      event.result ?? { minutes: event.minutes, guestCount, quantity: null },
+    ),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const figures = resultFormSchema.omit({ quantity: true }).safeParse(useWatch({ control })).data;
+  const totals = figures && calculateEventTotals({ ...figures, checkedInCount: presentCount });
+  const { mutate, isPending, isSuccess, error } = useMutation({
+    async mutationFn(input: z.output<typeof resultFormSchema>) {
+      await sendTicks(account);
+      await submitChange(
+        account,
+        finishEventContract,
+        { ...input, eventId: event.id },
+        t('eventResult.saved'),
+      );
+      setGuestCount(account, event.id, 0);
+    },
+    onSuccess: sheetProps.onClose,
+  });
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title={t('eventResult.formTitle')}
+      isBusy={isPending}
+      onHidden={() => isSuccess && router.dismissTo(`/event/${event.id}`)}
+    >
+      <FormTextField
+        control={control}
+        name="minutes"
+        label={t('eventResult.minutes')}
+        keyboardType="number-pad"
+      />
+      <FormTextField
+        control={control}
+        name="guestCount"
+        label={t('eventResult.guestCount')}
+        keyboardType="number-pad"
+      />
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <FormTextField
+            control={control}
+            name="quantity.amount"
+            label={t('eventResult.amount')}
+            keyboardType="number-pad"
+          />
+        </View>
+        <View className="flex-1">
+          <FormTextField
+            control={control}
+            name="quantity.unit"
+            label={t('eventResult.unit')}
+            placeholder={t('eventResult.unitPlaceholder')}
+          />
+        </View>
+      </View>
+      {totals && (
+        <Banner
+          icon="shield-checkmark"
+          tone="success"
+          title={t('eventResult.totals', {
+            count: totals.peopleCount,
+            duration: formatDuration(totals.totalMinutes),
+          })}
+          message={t('eventResult.finishNote')}
+        />
+      )}
+      <InlineError message={error && translateError(error)} />
+      <Button
+        label={t('eventResult.confirm')}
+        isBusy={isPending}
+        onPress={() => void handleSubmit((input) => mutate(input))()}
+      />
+    </Sheet>
+  );
+}

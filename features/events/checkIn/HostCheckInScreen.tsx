@@ -1,0 +1,118 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import type { GroupEvent } from '@/domain/events/event';
+import { canRecordAttendance, isCheckInOpen } from '@/domain/events/schedule';
+import { useAccount } from '@/shared/account/account';
+import { Banner } from '@/shared/components/ui/Banner';
+import { BottomBar } from '@/shared/components/ui/BottomBar';
+import { Button } from '@/shared/components/ui/Button';
+import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
+import { Page } from '@/shared/components/ui/Page';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { RowList } from '@/shared/components/ui/RowList';
+import { buildSinglePage } from '@/shared/query/pagedItems';
+import { useLiveQuery } from '@/shared/query/useLiveQuery';
+import { useNow } from '@/shared/time/useNow';
+import { EventLoader } from '../components/EventLoader';
+import { SectionHeading } from '../components/SectionHeading';
+import { formatGoingCount } from '../services/eventLabels';
+import { applyTicks, getAttendanceStore, setGuestCount } from './attendanceStore';
+import { CheckInCodeCard } from './CheckInCodeCard';
+import { buildParticipantsQuery } from './checkInRepository';
+import { FinishSheet } from './FinishSheet';
+import { GuestStepper } from './GuestStepper';
+import { ParticipantRow } from './ParticipantRow';
+import { useParticipantRemoval } from './useParticipantRemoval';
+
+/** The host's list of participants: before check-in opens, during it, and for a correction. */
+export function HostCheckInScreen(): ReactNode {
+  const { eventId } = useLocalSearchParams<{ eventId: string }>();
+  return (
+    <EventLoader
+      eventId={eventId}
+      isHostOnly
+      renderEvent={(event) => <HostCheckIn event={event} />}
+    />
+  );
+}
+
+function HostCheckIn({ event }: { event: GroupEvent }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const now = useNow();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const removal = useParticipantRemoval(event.id);
+  const { ticks, guestCounts } = useStore(getAttendanceStore(account));
+  const savedList = useLiveQuery(buildParticipantsQuery(account, event.id));
+  const participants = savedList.data && applyTicks(savedList.data, ticks);
+  const presentCount = participants?.filter(({ checkIn }) => checkIn).length ?? 0;
+  const guestCount = guestCounts[event.id] ?? 0;
+  const canTick = canRecordAttendance(event, now);
+
+  const header = (
+    <View className="gap-2 px-4 pt-1">
+      <OfflineBanner message={t('checkIn.offlineMessage')} />
+      {isCheckInOpen(event, now) && <CheckInCodeCard eventId={event.id} />}
+      {!canTick && event.state === 'scheduled' && (
+        <Banner icon="qr-code" tone="secondary" message={t('checkIn.opensHint')} />
+      )}
+      {participants && (
+        <SectionHeading
+          title={
+            canTick
+              ? t('checkIn.presentCount', { count: presentCount, total: participants.length })
+              : formatGoingCount(event)
+          }
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Page>
+      <PageHeader title={canTick ? t('checkIn.title') : t('checkIn.participants')} />
+      <RowList
+        source={buildSinglePage({ ...savedList, data: participants })}
+        header={header}
+        getKey={({ userId }) => userId}
+        renderRow={(participant) => (
+          <ParticipantRow
+            participant={participant}
+            canTick={canTick}
+            isQueued={ticks.some(
+              (tick) => tick.eventId === event.id && tick.userId === participant.userId,
+            )}
+            onRemove={event.state === 'scheduled' ? removal.openDialog : undefined}
+          />
+        )}
+        emptyView={null}
+      />
+      {canTick && (
+        <BottomBar>
+          {!event.result && (
+            <GuestStepper
+              guestCount={guestCount}
+              onChange={(count) => setGuestCount(account, event.id, count)}
+            />
+          )}
+          <Button
+            label={event.result ? t('eventResult.editFigures') : t('eventResult.finish')}
+            isDisabled={!participants || now < event.startsAt}
+            onPress={() => setIsSheetVisible(true)}
+          />
+        </BottomBar>
+      )}
+      <FinishSheet
+        event={event}
+        presentCount={presentCount}
+        guestCount={guestCount}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+      {removal.dialog}
+    </Page>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { GroupEvent } from '@/domain/events/event';
+import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
+import { useAccount } from '@/shared/account/account';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { ErrorView } from '@/shared/components/ui/ErrorView';
+import { Page } from '@/shared/components/ui/Page';
+import { PageBody } from '@/shared/components/ui/PageBody';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { SkeletonRow } from '@/shared/components/ui/RowsSkeleton';
+import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
+import { useIsOnline } from '@/shared/network/connectivity';
+import { useLiveQuery } from '@/shared/query/useLiveQuery';
+import { buildLiveEventQuery } from '../services/eventRepository';
+import { FindEventsButton } from './FindEventsButton';
+
+interface EventLoaderProps {
+  eventId: string;
+  /** Treats another member's event as unavailable. */
+  isHostOnly?: boolean;
+  renderEvent: (event: GroupEvent) => ReactNode;
+}
+
+/** Keeps an event current, and is the whole screen while it is loading, failed or unavailable. */
+export function EventLoader({ eventId, isHostOnly, renderEvent }: EventLoaderProps): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const isOnline = useIsOnline();
+  const blockedIds = useBlockedUserIds();
+  const { data: event, error, retry } = useLiveQuery(buildLiveEventQuery(account, eventId));
+  if (event && !blockedIds.has(event.hostId) && (!isHostOnly || event.hostId === account.uid)) {
+    return renderEvent(event);
+  }
+
+  function renderPlaceholder(): ReactNode {
+    if (event !== undefined) {
+      return (
+        <EmptyView
+          scene="signpost"
+          title={t('events.unavailableTitle')}
+          message={t('events.unavailableMessage')}
+        >
+          <FindEventsButton />
+        </EmptyView>
+      );
+    }
+    if (error || !isOnline) return <ErrorView error={error} onRetry={retry} />;
+    return (
+      <Skeleton className="gap-3">
+        <SkeletonBlock className="h-36 rounded-card" />
+        <SkeletonBlock className="h-7 w-3/4 rounded-full" />
+        <SkeletonBlock className="h-44 rounded-card" />
+        <SkeletonRow />
+      </Skeleton>
+    );
+  }
+
+  return (
+    <Page>
+      <PageHeader title={t('events.event')} />
+      <PageBody>{renderPlaceholder()}</PageBody>
+    </Page>
+  );
+}

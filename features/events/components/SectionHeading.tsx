@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/shared/components/ui/Button';
+import { Typography } from '@/shared/components/ui/Typography';
+
+interface SectionHeadingProps {
+  title: string;
+  link?: { label: string; path: string };
+}
+
+export function SectionHeading({ title, link }: SectionHeadingProps): ReactNode {
+  return (
+    <View className="min-h-11 flex-row flex-wrap items-center justify-between">
+      <Typography role="heading" variant="heading">
+        {title}
+      </Typography>
+      {link && (
+        <Button
+          label={link.label}
+          variant="text"
+          isCompact
+          onPress={() => router.navigate(link.path)}
+          className="-mr-3"
+        />
+      )}
+    </View>
+  );
+}

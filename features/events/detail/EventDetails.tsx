@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { GroupEvent } from '@/domain/events/event';
+import { CategoryTag } from '@/shared/components/CategoryTag';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Icon } from '@/shared/components/ui/Icon';
+import { Typography } from '@/shared/components/ui/Typography';
+import { HostLine } from '../components/HostLine';
+import { EventSummaryRows } from './EventSummaryRows';
+
+export function EventDetails({ event }: { event: GroupEvent }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {event.state === 'cancelled' && (
+        <Banner icon="close-circle" tone="danger" message={t('events.cancelledNotice')} />
+      )}
+      <View className="gap-2">
+        <View className="flex-row">
+          <CategoryTag category={event.category} nameLength="full" />
+        </View>
+        <Typography role="heading" variant="title">
+          {event.title}
+        </Typography>
+      </View>
+      <EventSummaryRows event={event} />
+      <HostLine event={event} />
+      {event.announcement !== null && (
+        <View className="flex-row gap-2 rounded-input bg-points-soft px-3.5 py-2.5">
+          <Icon name="megaphone" size={18} color="points" />
+          <Typography variant="caption" color="points" className="flex-1">
+            <Typography variant="label" color="points">
+              {t('events.fromHost')}
+            </Typography>
+            {event.announcement}
+          </Typography>
+        </View>
+      )}
+      <Typography selectable>{event.description}</Typography>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { GroupEvent } from '@/domain/events/event';
+import { canRecordAttendance } from '@/domain/events/schedule';
+import { useAccount } from '@/shared/account/account';
+import { BottomBar } from '@/shared/components/ui/BottomBar';
+import { Button } from '@/shared/components/ui/Button';
+import { useListeners } from '@/shared/query/useLiveQuery';
+import { useNow } from '@/shared/time/useNow';
+import { buildCheckInCodeQuery } from '../checkIn/checkInRepository';
+import { AnnouncementSheet } from './AnnouncementSheet';
+
+export function HostBar({ event }: { event: GroupEvent }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const isTakingAttendance = canRecordAttendance(event, useNow());
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  // Saves the code on the device, for a meeting point without a signal.
+  useListeners([buildCheckInCodeQuery(account, event.id)]);
+
+  if (event.state === 'cancelled') {
+    return (
+      <BottomBar>
+        <Button
+          icon="repeat"
+          label={t('events.hostAgain')}
+          onPress={() => router.navigate(`/new-event?sourceId=${event.id}`)}
+        />
+      </BottomBar>
+    );
+  }
+  return (
+    <>
+      <BottomBar className="flex-row flex-wrap">
+        <Button
+          label={t('events.announce')}
+          variant="soft"
+          onPress={() => setIsSheetVisible(true)}
+          className="grow"
+        />
+        <Button
+          icon={isTakingAttendance ? 'qr-code' : 'people'}
+          label={isTakingAttendance ? t('checkIn.title') : t('checkIn.participants')}
+          onPress={() => router.navigate(`/check-in/${event.id}`)}
+          className="grow-[3]"
+        />
+      </BottomBar>
+      <AnnouncementSheet
+        eventId={event.id}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}

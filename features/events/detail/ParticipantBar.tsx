@@ -1,0 +1,133 @@
+import { useMutation } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { countFreePlaces, type GroupEvent } from '@/domain/events/event';
+import { setParticipationContract } from '@/domain/events/eventInput';
+import type { Participation } from '@/domain/events/participation';
+import { isCheckInOpen, isUpcoming } from '@/domain/events/schedule';
+import { useAccount } from '@/shared/account/account';
+import { BottomBar } from '@/shared/components/ui/BottomBar';
+import { Button } from '@/shared/components/ui/Button';
+import { Dialog } from '@/shared/components/ui/Dialog';
+import { FullScreenModal } from '@/shared/components/ui/FullScreenModal';
+import { Icon } from '@/shared/components/ui/Icon';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { Typography } from '@/shared/components/ui/Typography';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { submitChange } from '@/shared/outcomes/submitChange';
+import { useNow } from '@/shared/time/useNow';
+import { ParticipantCheckInScreen } from '../checkIn/ParticipantCheckInScreen';
+
+interface ParticipantBarProps {
+  event: GroupEvent;
+  /** `undefined` while it is loading. */
+  participation: Participation | null | undefined;
+}
+
+/** Joins, leaves and checks in. A `code` in the route comes from a QR code that a camera app read. */
+export function ParticipantBar({ event, participation }: ParticipantBarProps): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const now = useNow();
+  const { code: linkedCode } = useLocalSearchParams<{ code?: string }>();
+  const [overlay, setOverlay] = useState<'checkIn' | 'leave' | null>(null);
+  const change = useMutation({
+    mutationFn: (isGoing: boolean) =>
+      submitChange(
+        account,
+        setParticipationContract,
+        { eventId: event.id, isGoing },
+        isGoing ? t('events.joined') : t('events.left'),
+      ),
+    onSuccess: () => setOverlay(null),
+  });
+  if (event.state === 'cancelled') return null;
+
+  const isGoing = participation?.status === 'going';
+  const isCheckedIn = Boolean(participation?.checkIn);
+  const isRemoved = participation?.status === 'removed';
+  const isFull = countFreePlaces(event) === 0;
+  const canJoin = !isGoing && !isRemoved && isUpcoming(event, now);
+  const canCheckIn = !isCheckedIn && !isRemoved && isCheckInOpen(event, now);
+  const errorMessage = change.error && translateError(change.error);
+
+  function getCaption(): string {
+    if (isRemoved) return t('errors.participant-removed');
+    if (isCheckedIn) return t('events.awaitingResult');
+    if (!isUpcoming(event, now)) return t('events.endedNotice');
+    if (!isGoing) return t('events.privacyNote');
+    return canCheckIn ? t('checkIn.noSignalHint') : t('checkIn.opensHint');
+  }
+
+  function closeOverlay(): void {
+    setOverlay(null);
+    change.reset();
+    if (linkedCode) router.setParams({ code: '' });
+  }
+
+  return (
+    <>
+      <BottomBar>
+        {overlay === null && <InlineError message={errorMessage} />}
+        {isGoing && (
+          <View className="min-h-[52px] flex-row items-center gap-2 rounded-button bg-success-soft pl-4 pr-1">
+            <Icon name="checkmark-circle" color="success" />
+            <Typography variant="button" color="success" className="flex-1">
+              {isCheckedIn ? t('checkIn.checkedIn') : t('events.joined')}
+            </Typography>
+            <Button
+              label={t('events.leave')}
+              variant="text"
+              isCompact
+              onPress={() => setOverlay('leave')}
+            />
+          </View>
+        )}
+        {canCheckIn && (
+          <Button
+            icon="qr-code"
+            label={t('checkIn.action')}
+            onPress={() => setOverlay('checkIn')}
+          />
+        )}
+        {canJoin && (
+          <Button
+            label={isFull ? t('events.full') : t('events.join')}
+            variant={canCheckIn ? 'soft' : 'primary'}
+            isBusy={change.isPending}
+            isDisabled={isFull}
+            onPress={() => change.mutate(true)}
+          />
+        )}
+        <PhraseText variant="caption" color="text-muted" className="text-center">
+          {getCaption()}
+        </PhraseText>
+      </BottomBar>
+      <Dialog
+        isVisible={overlay === 'leave'}
+        title={t('events.leaveTitle')}
+        message={isCheckedIn ? t('events.leaveCheckedInMessage') : t('events.leaveMessage')}
+        confirmLabel={t('events.confirmLeave')}
+        cancelLabel={t('events.stay')}
+        isDestructive
+        isBusy={change.isPending}
+        errorMessage={errorMessage}
+        onConfirm={() => change.mutate(false)}
+        onClose={closeOverlay}
+      />
+      <FullScreenModal
+        isVisible={overlay === 'checkIn' || (canCheckIn && Boolean(linkedCode))}
+        onClose={closeOverlay}
+      >
+        <ParticipantCheckInScreen
+          event={event}
+          initialCode={linkedCode ?? ''}
+          onClose={closeOverlay}
+        />
+      </FullScreenModal>
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { GroupEvent } from '@/domain/events/event';
+import { editEventContract } from '@/domain/events/eventInput';
+import { useAccount } from '@/shared/account/account';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Page } from '@/shared/components/ui/Page';
+import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { showToast } from '@/shared/components/ui/toastStore';
+import { goBack } from '@/shared/navigation/goBack';
+import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
+import { submitChange } from '@/shared/outcomes/submitChange';
+import { EventLoader } from '../components/EventLoader';
+import { buildEventFormSchema, convertToEventForm } from './eventForm';
+import { EventForm } from './EventForm';
+import { useSaveEvent } from './useSaveEvent';
+
+export function EditEventScreen(): ReactNode {
+  const { eventId } = useLocalSearchParams<{ eventId: string }>();
+  return (
+    <EventLoader
+      eventId={eventId}
+      isHostOnly
+      renderEvent={(event) => <EventEditor event={event} />}
+    />
+  );
+}
+
+function EventEditor({ event }: { event: GroupEvent }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const form = useForm({
+    resolver: zodResolver(buildEventFormSchema(event.startsAt)),
+    defaultValues: convertToEventForm(event),
+  });
+  const submission = useSaveEvent(async (content) => {
+    await submitChange(
+      account,
+      editEventContract,
+      { ...content, eventId: event.id },
+      t('eventForm.saved'),
+    );
+    showToast(t('eventForm.saved'));
+  });
+
+  // An effect, because the guard must have rendered as inactive before the screen closes.
+  useEffect(() => {
+    if (submission.isSuccess) goBack();
+  }, [submission.isSuccess]);
+
+  return (
+    <Page>
+      <PageHeader title={t('eventForm.editTitle')} exit="close" />
+      <EventForm form={form} submission={submission}>
+        {event.participantCount > 0 && (
+          <Banner icon="notifications" tone="secondary" message={t('eventForm.changeNotice')} />
+        )}
+      </EventForm>
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !submission.isSuccess} />
+    </Page>
+  );
+}

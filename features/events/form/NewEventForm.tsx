@@ -1,0 +1,123 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { GroupEvent } from '@/domain/events/event';
+import { createEventContract } from '@/domain/events/eventInput';
+import { getJstDate } from '@/domain/time/calendar';
+import { useAccount } from '@/shared/account/account';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Button } from '@/shared/components/ui/Button';
+import { RemovalDialog } from '@/shared/components/ui/RemovalDialog';
+import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
+import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
+import { submitChange } from '@/shared/outcomes/submitChange';
+import { getNow } from '@/shared/time/clock';
+import { SAVED_EVENT_DRAFT } from './eventDraft';
+import {
+  buildEmptyEventForm,
+  buildEventFormSchema,
+  convertToEventForm,
+  getRepeatDate,
+  type EventFormValues,
+} from './eventForm';
+import { EventForm } from './EventForm';
+import { useSaveEvent } from './useSaveEvent';
+
+interface NewEventFormProps {
+  draft: EventFormValues | null;
+  /** The event to repeat. It takes precedence over `draft`, which then stays saved. */
+  source?: GroupEvent;
+}
+
+export function NewEventForm({ draft, source }: NewEventFormProps): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { storage } = account;
+  const isDraftOwner = !source || !draft;
+  const [eventId] = useState(randomUUID);
+  const [isRestored, setIsRestored] = useState(!source && draft !== null);
+  const form = useForm({
+    resolver: zodResolver(buildEventFormSchema()),
+    defaultValues: source ? buildRepeatForm(source) : (draft ?? buildEmptyEventForm(getNow())),
+  });
+  const { getValues, subscribe, formState } = form;
+
+  const submission = useSaveEvent(async (content) => {
+    if (isDraftOwner)
+      storage.writeInBackground(SAVED_EVENT_DRAFT, { values: getValues(), submittedId: eventId });
+    await submitChange(
+      account,
+      createEventContract,
+      { ...content, eventId, isAdult: true },
+      t('eventForm.published'),
+    );
+    // loadEventDraft ignores a published draft that could not be removed.
+    if (isDraftOwner) await Promise.allSettled([storage.remove(SAVED_EVENT_DRAFT)]);
+    showToast(t('eventForm.published'));
+  });
+
+  useEffect(() => {
+    function saveValues(): void {
+      storage
+        .write(SAVED_EVENT_DRAFT, { values: getValues(), submittedId: null })
+        .catch(showErrorToast);
+    }
+    if (!isDraftOwner || submission.isPending || submission.isSuccess) return undefined;
+    return subscribe({ formState: { values: true }, callback: saveValues });
+  }, [storage, getValues, subscribe, isDraftOwner, submission.isPending, submission.isSuccess]);
+
+  // An effect, because the guard must have rendered as inactive before the screen closes.
+  useEffect(() => {
+    if (submission.isSuccess) router.replace(`/event/${eventId}`);
+  }, [eventId, submission.isSuccess]);
+
+  function discardDraft(): void {
+    form.reset(buildEmptyEventForm(getNow()));
+    setIsRestored(false);
+    storage.remove(SAVED_EVENT_DRAFT).catch(showErrorToast);
+  }
+
+  return (
+    <>
+      <EventForm form={form} isNew submission={submission}>
+        {isRestored && <RestoredDraftBanner onDiscard={discardDraft} />}
+      </EventForm>
+      <UnsavedChangesGuard
+        hasChanges={formState.isDirty && !isDraftOwner && !submission.isSuccess}
+      />
+    </>
+  );
+}
+
+/** An upload belongs to one event, so the cover is not repeated. */
+function buildRepeatForm(source: GroupEvent): EventFormValues {
+  const date = getRepeatDate(source.date, getJstDate(getNow()));
+  return { ...convertToEventForm(source), date, cover: null };
+}
+
+function RestoredDraftBanner({ onDiscard }: { onDiscard: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  return (
+    <Banner icon="document-text" tone="secondary" message={t('eventForm.draftRestored')}>
+      <Button
+        label={t('eventForm.startOver')}
+        variant="text"
+        isCompact
+        onPress={() => setIsDialogVisible(true)}
+        className="-mr-3"
+      />
+      <RemovalDialog
+        isVisible={isDialogVisible}
+        title={t('eventForm.discardTitle')}
+        message={t('eventForm.discardMessage')}
+        confirmLabel={t('unsavedChanges.discard')}
+        onConfirmed={onDiscard}
+        onClose={() => setIsDialogVisible(false)}
+      />
+    </Banner>
+  );
+}

@@ -1,0 +1,28 @@
+import { onlineManager } from '@tanstack/react-query';
+import { z } from 'zod';
+import type { Account } from '@/shared/account/account';
+import { waitForChanges } from '@/shared/outcomes/submitChange';
+import { eventCache } from '../services/eventRepository';
+import { eventFormValuesSchema, type EventFormValues } from './eventForm';
+
+const draftSchema = z.object({
+  values: eventFormValuesSchema,
+  /** The id with which these values were submitted. The app can be killed before the response. */
+  submittedId: z.string().nullable(),
+});
+
+export const SAVED_EVENT_DRAFT = { name: 'eventDraft', version: 1, schema: draftSchema };
+
+/** Resolves to `null` without a draft, or if the draft has been published. */
+export async function loadEventDraft(account: Account): Promise<EventFormValues | null> {
+  const draft = await account.storage.read(SAVED_EVENT_DRAFT);
+  if (!draft?.submittedId || !onlineManager.isOnline()) return draft?.values ?? null;
+  await waitForChanges(account);
+  const [event] = await eventCache.refetchValues(account, [draft.submittedId]);
+  return event ? null : draft.values;
+}
+
+export async function listEventDraftFiles({ storage }: Account): Promise<string[]> {
+  const fileName = (await storage.read(SAVED_EVENT_DRAFT))?.values.cover?.fileName;
+  return fileName ? [fileName] : [];
+}

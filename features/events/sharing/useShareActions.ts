@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { Share } from 'react-native';
+import type { GroupEvent } from '@/domain/events/event';
+import { isUpcoming } from '@/domain/events/schedule';
+import { buildEventLink } from '@/domain/web/links';
+import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
+import { showErrorToast } from '@/shared/components/ui/toastStore';
+import { useServices } from '@/shared/services/appServices';
+import { useNow } from '@/shared/time/useNow';
+import { formatEventDate, formatEventHours } from '../services/eventLabels';
+import { renderPosterHtml } from './renderPosterHtml';
+
+/** Returns the ways to share `event`. A hidden event has no web page, and so has none. */
+export function useShareActions(event: GroupEvent): ActionRowProps[] {
+  const { t } = useTranslation();
+  const { fileSharer, webOrigin } = useServices();
+  const hostName = useUserSummary(event.hostId).displayName;
+  const now = useNow();
+  const url = buildEventLink(webOrigin, event.id);
+  if (event.status !== 'visible') return [];
+
+  function shareLink(): void {
+    const when = t('events.dateAndHours', {
+      date: formatEventDate(event.date),
+      hours: formatEventHours(event),
+    });
+    Share.share({ message: [event.title, when, url].join('\n') }).catch(showErrorToast);
+  }
+
+  function sharePoster(): void {
+    const html = renderPosterHtml({ event, hostName, url });
+    fileSharer.sharePdf(`ichizen-poster-${event.date}.pdf`, html).catch(showErrorToast);
+  }
+
+  const linkAction: ActionRowProps = {
+    icon: 'link',
+    label: t('events.shareLink'),
+    onPress: shareLink,
+  };
+  if (!isUpcoming(event, now)) return [linkAction];
+  return [linkAction, { icon: 'print', label: t('events.poster.action'), onPress: sharePoster }];
+}
