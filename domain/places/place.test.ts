@@ -31,3 +31,9 @@ test('buildPlaceFields gives a label alone no coordinates', () => {
     lng: null,
   });
 });
+
+test('formatPlaceName puts a stored label with line breaks on one line', () => {
+  const place = { label: 'Kugenuma\n\n\nBeach', landmark: null, isNearby: false };
+
+  expect(formatPlaceName(place, 'en')).toBe('Kugenuma Beach');
+});

@@ -50,7 +50,10 @@ export function listLandmarkNames(landmark: Landmark, language: string): string[
 }
 
 /** Returns the name that a viewer who reads `language` sees. */
-export function formatPlaceName({ label, landmark, isNearby }: Place, language: string): string {
+export function formatPlaceName(place: Place, language: string): string {
+  const { landmark, isNearby } = place;
+  // A label from format 1 can contain line breaks.
+  const label = place.label?.replace(/[\n-\r\u2028\u2029]+/g, ' ') ?? null;
   if (!landmark) return label ?? '';
   if (label !== null) {
     const [area] = listLandmarkNames({ ...landmark, station: null }, language);

@@ -2,6 +2,7 @@ import {
   buildSingleLineTextSchema,
   buildTextSchema,
   countGraphemes,
+  limitCombiningMarks,
   measureText,
 } from './userText';
 
@@ -51,3 +52,7 @@ test.each(['a\nb', 'a\u2028b', 'a\u202eb', 'a\u2069b'])(
     expect(getIssue(buildSingleLineTextSchema(RULES), text)).toBe('textHasControlCharacter');
   },
 );
+
+test('limitCombiningMarks keeps 6 of 7,999 marks', () => {
+  expect(limitCombiningMarks(`a${'\u0301'.repeat(7_999)}b`)).toBe(`a${'\u0301'.repeat(6)}b`);
+});

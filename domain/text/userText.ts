@@ -1,13 +1,12 @@
-import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
 export { countGraphemes };
 
 // The longest emoji takes 15 UTF-16 code units.
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
-// Enough for Indic and Tibetan clusters. A taller stack of marks covers the adjacent lines.
-const MAX_MARKS_PER_GRAPHEME = 6;
-const COMBINING_MARK = /\p{M}/gu;
+// Six marks suffice for Indic and Tibetan clusters. A taller stack covers the adjacent lines.
+const EXCESS_MARKS = /((?:\p{M}\p{Cf}*){6})\p{M}[\p{M}\p{Cf}]*/gu;
 // Excludes control characters, line separators, and direction overrides and isolates.
 const SINGLE_LINE_TEXT = /^[^\p{Cc}\u2028-\u202e\u2066-\u2069]*$/u;
 // UTF-8 cannot encode a lone surrogate, which truncating an emoji leaves behind.
@@ -39,7 +38,7 @@ export function buildTextSchema({
     .trim()
     .max(maxLength * MAX_CODE_UNITS_PER_GRAPHEME, { error: tooLong, abort: true })
     .regex(WELL_FORMED_TEXT, 'textMalformed')
-    .refine(hasBoundedMarks, 'textHasTooManyMarks')
+    .refine((text) => limitCombiningMarks(text) === text, 'textHasTooManyMarks')
     .refine((text) => measureText(text) >= minLength, tooShort)
     .refine((text) => measureText(text) <= maxLength, tooLong);
 }
@@ -49,8 +48,7 @@ export function buildSingleLineTextSchema(rules: TextRules): z.ZodString {
   return buildTextSchema(rules).regex(SINGLE_LINE_TEXT, 'textHasControlCharacter');
 }
 
-function hasBoundedMarks(text: string): boolean {
-  return [...splitGraphemes(text)].every(
-    (grapheme) => (grapheme.match(COMBINING_MARK)?.length ?? 0) <= MAX_MARKS_PER_GRAPHEME,
-  );
+/** For display: text from format 1 was stored without this limit. */
+export function limitCombiningMarks(text: string): string {
+  return text.replace(EXCESS_MARKS, '$1');
 }

@@ -4,25 +4,36 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/shared/components/ui/Dialog';
 
-/** While `hasChanges`, asks before a button, a swipe or Android's back closes the screen. */
-export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
+interface UnsavedChangesGuardProps {
+  hasChanges: boolean;
+  /** Delays closing until the photos are in the form, unless the user gives them up. */
+  isImportingPhotos?: boolean;
+}
+
+/** Asks before a button, a swipe or Android's back closes the screen and loses something. */
+export function UnsavedChangesGuard({
+  hasChanges,
+  isImportingPhotos = false,
+}: UnsavedChangesGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [isConfirmed, setIsConfirmed] = useState(false);
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  const isActive = hasChanges || isImportingPhotos;
+  const texts = hasChanges ? 'unsavedChanges' : 'unsavedChanges.photos';
+  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
 
   return (
     <Dialog
-      isVisible={blockedAction !== null && !isConfirmed}
-      title={t('unsavedChanges.title')}
-      message={t('unsavedChanges.message')}
-      confirmLabel={t('unsavedChanges.discard')}
+      isVisible={isActive && blockedAction !== null && !isConfirmed}
+      title={t(`${texts}.title`)}
+      message={t(`${texts}.message`)}
+      confirmLabel={t(`${texts}.discard`)}
       cancelLabel={t('unsavedChanges.keepEditing')}
       isDestructive
       onConfirm={() => setIsConfirmed(true)}
       onClose={() => setBlockedAction(null)}
-      onHidden={() => isConfirmed && blockedAction && navigation.dispatch(blockedAction)}
+      onHidden={() => blockedAction && navigation.dispatch(blockedAction)}
     />
   );
 }

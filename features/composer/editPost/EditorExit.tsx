@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
+import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { goBack } from '@/shared/navigation/goBack';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
 import type { PostFieldProps } from '../form/postForm';
@@ -13,5 +14,6 @@ export function EditorExit({ control, isSaved }: PostFieldProps & { isSaved: boo
     if (isSaved) goBack();
   }, [isSaved]);
 
-  return <UnsavedChangesGuard hasChanges={isDirty && !isSaved} />;
+  const isImportingPhotos = useIsImportingPhotos();
+  return <UnsavedChangesGuard hasChanges={(isDirty || isImportingPhotos) && !isSaved} />;
 }

@@ -11,6 +11,7 @@ import { confirmOutcomeBriefly } from '@/shared/outcomes/confirmOutcome';
 import { submitChange } from '@/shared/outcomes/submitChange';
 import { useServices } from '@/shared/services/appServices';
 import { createPhotoUploader, type LocalPhoto } from '@/shared/services/mediaStore/photoUploader';
+import { getNow } from '@/shared/time/clock';
 import { convertToPostContent, type LocalContent } from '../outbox/queuedPost';
 
 /** `onPhotoUploaded` receives the photos after each upload, so that a retry can skip those. */
@@ -44,7 +45,7 @@ export function useEditPost(
       // A listener may have delivered the edited post before the response.
       const cachedPost = postCache.getValue(account, post.id);
       if (cachedPost?.revision === post.revision && !hasSameContent(cachedPost, content)) {
-        const editedPost = buildEditedPost(cachedPost, content, new Date());
+        const editedPost = buildEditedPost(cachedPost, content, getNow());
         postCache.setValue(account, post.id, reconcilePostPoints(editedPost));
       }
       if (content.audience === 'private') void mediaStore.saveCopies(content.photoUrls);

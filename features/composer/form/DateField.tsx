@@ -6,6 +6,7 @@ import { getJstDate, shiftDate } from '@/domain/time/calendar';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { formatDay } from '@/shared/i18n/format';
 import { useServices } from '@/shared/services/appServices';
+import { getNow } from '@/shared/time/clock';
 import { useNow } from '@/shared/time/useNow';
 import { StaleDateNotice } from '../newPost/StaleDateNotice';
 import type { PostFieldProps } from './postForm';
@@ -41,7 +42,7 @@ export function DateField({
       {(isStaleDraftDate || isOutOfRange) && (
         <StaleDateNotice
           isOutOfRange={isOutOfRange}
-          onUseToday={() => field.onChange(getJstDate(new Date()))}
+          onUseToday={() => field.onChange(getJstDate(getNow()))}
         />
       )}
       <DatePicker

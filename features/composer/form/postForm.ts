@@ -8,6 +8,7 @@ import { minutesSchema, postContentSchema } from '@/domain/posts/postInput';
 import { parseIntegerInput } from '@/domain/text/typedInput';
 import { getJstDate } from '@/domain/time/calendar';
 import { localPhotoSchema } from '@/shared/services/mediaStore/photoUploader';
+import { getNow } from '@/shared/time/clock';
 import type { LocalContent } from '../outbox/queuedPost';
 
 const MINUTES_UNIT = /(分間?|min(ute)?s?)$/i;
@@ -49,7 +50,7 @@ export function buildPostFormSchema(
     minutes: typedMinutesSchema,
     activityDate: z
       .string()
-      .refine((date) => isDateInRange(date, getActivityDateRange(composedAt ?? new Date()))),
+      .refine((date) => isDateInRange(date, getActivityDateRange(composedAt ?? getNow()))),
   });
 }
 

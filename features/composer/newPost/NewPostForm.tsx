@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { openTimelineTop } from '@/features/posts/feed/timelineView';
 import { useDefaultAudience } from '@/features/users/hooks/useDefaultAudience';
 import { useAccount } from '@/shared/account/account';
@@ -37,6 +38,7 @@ export function NewPostForm({ draftValues, prefill, HeaderAction }: NewPostFormP
   const [postId] = useState(randomUUID);
   const submission = useDraft(form, postId, !hasOtherDraft);
   const { isDirty } = form.formState;
+  const isImportingPhotos = useIsImportingPhotos();
 
   // An effect, because the guard must have rendered as inactive before the screen closes.
   useEffect(() => {
@@ -67,7 +69,10 @@ export function NewPostForm({ draftValues, prefill, HeaderAction }: NewPostFormP
           />
         )}
       </PostForm>
-      <UnsavedChangesGuard hasChanges={hasOtherDraft && isDirty && !submission.isSuccess} />
+      <UnsavedChangesGuard
+        hasChanges={hasOtherDraft && (isDirty || isImportingPhotos) && !submission.isSuccess}
+        isImportingPhotos={isImportingPhotos}
+      />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { getNow } from '@/shared/time/clock';
 import type { Backoff, Outbox } from './outboxStore';
 import { needsNewDate, type LocalContent, type QueuedPost } from './queuedPost';
 
@@ -6,7 +7,7 @@ export function enqueuePost(outbox: Outbox, id: string, content: LocalContent): 
   const newPost: QueuedPost = {
     id,
     content,
-    composedAt: new Date().toISOString(),
+    composedAt: getNow().toISOString(),
     revision: 0,
     wasSubmitted: false,
     isDiscarded: false,
@@ -38,7 +39,7 @@ export async function reviseQueuedPost(
 ): Promise<void> {
   await updateQueuedPost(outbox, id, (post) => ({
     content,
-    composedAt: needsNewDate(post) ? new Date().toISOString() : post.composedAt,
+    composedAt: needsNewDate(post) ? getNow().toISOString() : post.composedAt,
     revision: post.revision + 1,
     permanentError: null,
   }));

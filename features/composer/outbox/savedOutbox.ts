@@ -6,6 +6,7 @@ import { categorySchema } from '@/domain/posts/categories';
 import { getJstDate } from '@/domain/time/calendar';
 import { buildFilteredArraySchema } from '@/shared/storage/buildFilteredArraySchema';
 import type { DeviceStorage, StorageEntry } from '@/shared/storage/deviceStorage';
+import { getNow } from '@/shared/time/clock';
 import { queuedPostSchema, type QueuedPost } from './queuedPost';
 
 /** `permanentError` is stored as `refusal`. */
@@ -26,7 +27,7 @@ export const damagedContentSchema = z.object({
   photos: buildFilteredArraySchema(damagedPhotoSchema),
   minutes: z.int().catch(0),
   place: placeSchema.nullable().catch(null),
-  activityDate: z.iso.date().catch(() => getJstDate(new Date())),
+  activityDate: z.iso.date().catch(() => getJstDate(getNow())),
   audience: audienceSchema.catch('private'),
   eventId: idSchema.nullish().catch(null),
 });
@@ -36,7 +37,7 @@ const damagedPostSchema = z
   .object({
     id: idSchema.catch(() => `recovered-${Date.now()}-${Math.random().toString(36).slice(2)}`),
     content: damagedContentSchema.catch(() => damagedContentSchema.parse({})),
-    composedAt: z.iso.datetime().catch(() => new Date().toISOString()),
+    composedAt: z.iso.datetime().catch(() => getNow().toISOString()),
     revision: z.int().catch(0),
     wasSubmitted: z.boolean().catch(true),
     isDiscarded: z.boolean().catch(false),

@@ -5,6 +5,7 @@ import { StoredImage, type StoredImageProps } from '@/shared/components/StoredIm
 import { Icon } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useGuardedPress } from '@/shared/components/ui/useGuardedPress';
 import { useIsOnline } from '@/shared/network/connectivity';
 
 const FRAME_CLASSES = 'flex-1 items-center justify-center gap-1 px-6';
@@ -18,6 +19,7 @@ interface PhotoFrameProps extends Pick<StoredImageProps, 'url' | 'isHidden'> {
 export function PhotoFrame({ label, onPress, ...imageProps }: PhotoFrameProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const onGuardedPress = useGuardedPress(onPress);
   const [failure, setFailure] = useState<{ wasOnline: boolean } | null>(null);
 
   if (failure?.wasOnline === isOnline) {
@@ -41,7 +43,7 @@ export function PhotoFrame({ label, onPress, ...imageProps }: PhotoFrameProps): 
   }
 
   return (
-    <Pressable role="button" aria-label={label} onPress={onPress} className={FRAME_CLASSES}>
+    <Pressable role="button" aria-label={label} onPress={onGuardedPress} className={FRAME_CLASSES}>
       <Icon name="image" size={56} color="border" />
       <StoredImage
         {...imageProps}

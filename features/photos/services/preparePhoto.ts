@@ -4,11 +4,11 @@ import { MAX_PHOTO_EDGES } from '@/domain/media/photos';
 import type { Size } from './zoomTransform';
 
 const MAX_AVATAR_EDGE = 512;
-const JPEG_QUALITY = 0.8;
+const WEBP_QUALITY = 0.8;
 
-/** Returns the URI of an upright JPEG without metadata, whose long edge is at most 1,600 px. */
+/** Returns the URI of an upright WebP without metadata, whose long edge is at most 1,600 px. */
 export function preparePhoto(sourceUri: string): Promise<string> {
-  return encodeJpeg(sourceUri, (context, { width, height }) => {
+  return encodeImage(sourceUri, (context, { width, height }) => {
     const maxEdge = MAX_PHOTO_EDGES.full;
     if (Math.max(width, height) <= maxEdge) return;
     context.resize(width > height ? { width: maxEdge } : { height: maxEdge });
@@ -17,7 +17,7 @@ export function preparePhoto(sourceUri: string): Promise<string> {
 
 /** Like preparePhoto, cropped to the central square and at most 512 px wide. */
 export function prepareAvatar(sourceUri: string): Promise<string> {
-  return encodeJpeg(sourceUri, (context, { width, height }) => {
+  return encodeImage(sourceUri, (context, { width, height }) => {
     const edge = Math.min(width, height);
     context.crop({
       originX: Math.floor((width - edge) / 2),
@@ -30,7 +30,7 @@ export function prepareAvatar(sourceUri: string): Promise<string> {
 }
 
 /** Re-encodes the pixels even if `applyEdits` changes nothing, so no GPS tag leaves the device. */
-async function encodeJpeg(
+async function encodeImage(
   sourceUri: string,
   applyEdits: (context: ImageManipulatorContext, uprightSize: Size) => void,
 ): Promise<string> {
@@ -39,7 +39,8 @@ async function encodeJpeg(
     const source = await context.renderAsync();
     applyEdits(context, source);
     const result = await context.renderAsync();
-    const { uri } = await result.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    // JPEG would turn transparent pixels black. WebP keeps them, and the server makes them white.
+    const { uri } = await result.saveAsync({ format: SaveFormat.WEBP, compress: WEBP_QUALITY });
     // A decoded 12-megapixel photo holds 48 MB of native memory until it is released.
     for (const sharedObject of [source, result, context]) sharedObject.release();
     return uri;

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Card } from '@/shared/components/ui/Card';
+import { useGuardedPress } from '@/shared/components/ui/useGuardedPress';
 import { openPost } from '../services/openPost';
 import { PostActions, type PostActionsProps } from './PostActions';
 import { PostBody } from './PostBody';
@@ -10,10 +11,11 @@ export const PostCard = memo(function PostCard({
   post,
   TipButton,
 }: Omit<PostActionsProps, 'onComment'>): ReactNode {
+  const openDetail = useGuardedPress(() => openPost(post.id));
   return (
     <Card testID="post-card">
       {/* An accessible parent would hide the buttons inside. Screen readers use the text's link. */}
-      <Pressable accessible={false} onPress={() => openPost(post.id)}>
+      <Pressable accessible={false} onPress={openDetail}>
         <PostHeader post={post} />
         <PostBody post={post} />
       </Pressable>

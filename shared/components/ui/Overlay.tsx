@@ -9,6 +9,7 @@ import { ThemeScope } from '@/shared/theme/ThemeScope';
 import { MAX_FONT_SCALE, MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import { FontScaleLimit } from './FontScaleLimit';
+import { useGuardedPress } from './useGuardedPress';
 
 const PLACEMENTS = {
   bottom: { animationIn: 'slideInUp', animationOut: 'slideOutDown', className: 'justify-end pt-6' },
@@ -34,6 +35,7 @@ export function Overlay(props: OverlayProps & { placement: keyof typeof PLACEMEN
   const { t } = useTranslation();
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
+  const onBackdropPress = useGuardedPress(onClose);
   // react-native-modal replaces a duration of 0 with its default.
   const duration = useReducedMotion() ? 1 : MOTION_DURATION_MS;
   const { className, ...animations } = PLACEMENTS[placement];
@@ -57,7 +59,7 @@ export function Overlay(props: OverlayProps & { placement: keyof typeof PLACEMEN
           <Pressable
             role="button"
             aria-label={t('ui.close')}
-            onPress={onClose}
+            onPress={onBackdropPress}
             className="absolute inset-0"
           />
           <View

@@ -1,5 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { limitCombiningMarks } from '@/domain/text/userText';
 import type { Color } from '@/shared/theme/tokens';
 import { useColor } from '@/shared/theme/useTheme';
 import { FontScaleLimit } from './FontScaleLimit';
@@ -38,6 +39,7 @@ export function Typography({
   color = 'text',
   className = '',
   style,
+  children,
   ...props
 }: TypographyProps): ReactNode {
   const maxScale = Math.min(use(FontScaleLimit), MAX_VARIANT_SCALES[variant] ?? Infinity);
@@ -49,6 +51,8 @@ export function Typography({
       {...props}
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: useColor(color) }, style]}
-    />
+    >
+      {typeof children === 'string' ? limitCombiningMarks(children) : children}
+    </Text>
   );
 }

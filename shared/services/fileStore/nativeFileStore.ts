@@ -7,7 +7,7 @@ const ROOT_DIRECTORY = 'photos';
 
 export const NATIVE_FILE_STORE: FileStore = {
   async save(uid, sourceUri) {
-    const name = `${uid}/${randomUUID()}.jpg`;
+    const name = `${uid}/${randomUUID()}.webp`;
     try {
       getAccountDirectory(uid).create({ idempotent: true, intermediates: true });
       await new File(sourceUri).copy(getFile(name));

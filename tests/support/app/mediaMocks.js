@@ -22,7 +22,7 @@ jest.mock('expo-image-picker', () => ({
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { WEBP: 'webp' },
 }));
 
 jest.mock('expo-location', () => ({
