@@ -4,6 +4,7 @@ import { createDevServerServices } from '../server/createDevServerServices';
 import { buildActivity } from './activity';
 import { FUJISAWA_CODE, seedAreaTotals, seedTown } from './areas';
 import { seedComments } from './comments';
+import { seedEvents } from './events';
 import { seedLogins } from './logins';
 import { seedModeration } from './moderation';
 import { seedMoney } from './money';
@@ -33,6 +34,7 @@ async function seedEmulators(): Promise<void> {
 
   console.log(`Seeded ${PEOPLE.length} members in ${await writer.commitAll()} documents.`);
   await seedLogins(services);
+  await seedEvents(services);
   await seedModeration(services);
   await seedMoney(services);
   await seedPrivacy(services);

@@ -21,6 +21,12 @@ export const GUIDELINES: LegalDocument = {
       ],
     },
     {
+      heading: 'Host responsibly',
+      paragraphs: [
+        'Meet in a public place, and say what to expect. Do not use an event to sell or recruit, and confirm only the people who came and the time that they spent.',
+      ],
+    },
+    {
       heading: 'Child safety standards',
       paragraphs: [
         'Ichizen forbids child sexual abuse and exploitation in every form, including abuse material, sexualising a minor, grooming, sextortion and trafficking. Do not post a child’s face, name, school or whereabouts without a guardian’s consent.',
@@ -31,7 +37,7 @@ export const GUIDELINES: LegalDocument = {
     {
       heading: 'Reporting and blocking',
       paragraphs: [
-        'You can report any post, comment or member, and block anyone. The person is not told who reported them. Anything with three open reports is hidden until a moderator reviews it.',
+        'You can report any post, comment, event or member, and block anyone. The person is not told who reported them. Anything with three open reports is hidden until a moderator reviews it.',
         'Moderators can hide content, which takes back its points, and suspend accounts. To appeal a decision, contact us.',
       ],
     },
@@ -56,6 +62,12 @@ export const GUIDELINES: LegalDocument = {
       ],
     },
     {
+      heading: '責任をもって主催しましょう',
+      paragraphs: [
+        '集合は公共の場所にして、活動の内容を正しく伝えてください。イベントを販売や勧誘に使うことは禁止です。出席と活動時間は、実際のとおりに確認してください。',
+      ],
+    },
+    {
       heading: '子どもの安全に関する基準',
       paragraphs: [
         '児童性的虐待コンテンツ、未成年者の性的な描写、グルーミング、性的な脅迫、人身取引など、子どもへの性的虐待と搾取を一切禁止します。保護者の同意なく、子どもの顔、氏名、学校、居場所を投稿しないでください。',
@@ -66,7 +78,7 @@ export const GUIDELINES: LegalDocument = {
     {
       heading: '通報とブロック',
       paragraphs: [
-        '投稿、コメント、ユーザーはいつでも通報でき、どのユーザーもブロックできます。誰が通報したかは相手に伝わりません。未対応の通報が3件になると、運営スタッフが確認するまで非表示になります。',
+        '投稿、コメント、イベント、ユーザーはいつでも通報でき、どのユーザーもブロックできます。誰が通報したかは相手に伝わりません。未対応の通報が3件になると、運営スタッフが確認するまで非表示になります。',
         '運営スタッフは、コンテンツの非表示（ポイントも取り消されます）やアカウントの停止を行うことがあります。異議がある場合はお問い合わせください。',
       ],
     },

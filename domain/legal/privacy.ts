@@ -32,6 +32,14 @@ export const PRIVACY: LegalDocument = {
       ],
     },
     {
+      heading: 'Events',
+      paragraphs: [
+        'An event is public, also on the web: its texts, place, photo, latest announcement and result, and its host’s display name. When you join, only the host sees your profile among the participants, and when you joined and checked in. A host can put participants’ display names in a report.',
+        'We store the time that a host confirms for you. Others see it only on a public post that you make from the event. If a host deletes their account, their events are erased, but participants’ confirmed records and posts keep the event’s title and place, its group name and the host’s display name.',
+        'A check-in QR code is read on your phone, and no image is sent. On Android, Google’s ML Kit reads it, and may send Google diagnostics about the scanner.',
+      ],
+    },
+    {
       heading: 'What stays private',
       paragraphs: [
         'Your e-mail address, if you give one, is kept by our sign-in service. Members and moderators never see it.',
@@ -107,6 +115,14 @@ export const PRIVACY: LegalDocument = {
       paragraphs: [
         '公開した活動のウェブページは、ご自身でリンクをシェアしたとき、または「ウェブでのシェアを許可する」（初期設定はオフ）をオンにしたときにのみ作られます。リンクを知っている人には、表示名と、活動のカテゴリー、本文、写真、日付、活動時間が表示されます。場所は表示されません。ページはCookieを使わず、検索エンジンに掲載しないよう指定しています。',
         'シェアを停止したとき、活動が「自分のみ」や非表示になったとき、削除されたときは、ページも表示されなくなります。チャットアプリに保存済みのプレビューは削除できません。',
+      ],
+    },
+    {
+      heading: 'イベント',
+      paragraphs: [
+        'イベントの内容、場所、写真、最新の連絡、結果と主催者の表示名は、ウェブを含めて公開されます。参加者のプロフィール、申し込みとチェックインの日時は主催者にのみ表示されます。主催者は、報告書に参加者の表示名を載せることがあります。',
+        '主催者が確認した活動時間はサーバーに保存され、イベントから公開投稿をした場合にのみほかの人に表示されます。主催者がアカウントを削除するとイベントは消去されますが、参加者の確認済みの記録と投稿には、イベント名、場所、団体名、主催者の表示名が残ります。',
+        'チェックイン用のQRコードは端末内で読み取り、画像は送信しません。AndroidではGoogleのML Kitを使用し、読み取り機能の診断情報がGoogleに送信されることがあります。',
       ],
     },
     {

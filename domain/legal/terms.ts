@@ -24,6 +24,13 @@ export const TERMS: LegalDocument = {
       ],
     },
     {
+      heading: 'Events',
+      paragraphs: [
+        'A host must be 18 or over and have a verified e-mail address. The host runs the event, and is responsible for its permits, insurance and safety. If you are under 18, ask a parent or guardian before you join.',
+        '“Confirmed” time is the statement of the host whom it names. We check neither hosts nor attendance.',
+      ],
+    },
+    {
       heading: 'Points and tips',
       paragraphs: [
         'Points from activities and likes decide your rank. They have no cash value and cannot be bought.',
@@ -64,6 +71,13 @@ export const TERMS: LegalDocument = {
       paragraphs: [
         '投稿の権利は利用者に帰属します。利用者は投稿する権利があることを保証し、運営者がサービスの提供のために無償で保存、サイズ変更、表示することを許諾します。',
         '運営者は利用者の活動を主催・監督しません。法令を守り、ご自身の安全に注意して活動してください。',
+      ],
+    },
+    {
+      heading: 'イベント',
+      paragraphs: [
+        'イベントを主催できるのは、メールアドレスを認証した18歳以上の方です。運営、必要な許可、保険、安全の確保は主催者の責任で行ってください。18歳未満の方は、保護者の同意を得て参加してください。',
+        '「確認済み」の活動時間は、表示されている主催者の申告によるものです。運営者は主催者や出席の事実を確認しません。',
       ],
     },
     {

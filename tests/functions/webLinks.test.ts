@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import express from 'express';
 import sharp from 'sharp';
+import { EVENTS } from '@/domain/events/event';
 import { CATEGORIES } from '@/domain/posts/categories';
 import { USERS } from '@/domain/users/user';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { serveWeb } from '@/functions/src/web/serveWeb';
+import { addParticipant, createTestEvent } from '../support/events';
 import { uploadTestPhoto } from '../support/photos';
 import { changeTestPost, createTestPost } from '../support/posts';
 import { editTestPost, setAudience, setOption, setSharing } from '../support/privacy';
@@ -221,5 +223,56 @@ test('the Android association file names the app and its certificate', async () 
   expect(target).toMatchObject({
     package_name: 'jp.ichizen.dev',
     sha256_cert_fingerprints: ['00:11:22'],
+  });
+});
+
+describe("an event's page", () => {
+  const path = '/event/river';
+
+  test('has the place and the host, and neither a participant nor the code', async () => {
+    const event = await createTestEvent({ eventId: 'river' });
+    await addParticipant(event, 'Haruka');
+
+    const html = await fetchHtml(path);
+
+    expect(html).toMatch(/Under Ishikawa Bridge, Fujisawa.*Takeshi/s);
+    expect(html).not.toMatch(new RegExp(`Haruka|${event.code}`));
+  });
+
+  test.each(['title', 'description', 'meetingPoint', 'groupName'])('escapes %s', async (field) => {
+    await createTestEvent({ eventId: 'river', [field]: '<script>' });
+
+    expect(await fetchHtml(path)).not.toContain('<script>');
+  });
+
+  test('says that the event is cancelled', async () => {
+    await createTestEvent({ eventId: 'river' });
+    await writeDocument(EVENTS, 'river', { state: 'cancelled' });
+
+    expect(await fetchHtml(path)).toContain('This event is cancelled.');
+  });
+
+  test.each(['', '/event.ics'])(
+    '%s of a hidden event equals that of a missing one',
+    async (file) => {
+      const expected = await fetchHtml(path + file);
+      await createTestEvent({ eventId: 'river' });
+      await writeDocument(EVENTS, 'river', { status: 'hidden' });
+
+      expect(await fetchHtml(path + file)).toBe(expected);
+    },
+  );
+
+  test('has a calendar file in UTC, in which the description stays text', async () => {
+    await createTestEvent({ eventId: 'river', description: 'Gloves, hat\r\nEND:VEVENT' });
+    await writeDocument(EVENTS, 'river', { startsAt: new Date('2027-03-28T09:00:00+09:00') });
+
+    expect((await fetchHtml(`${path}/event.ics`)).split('\r\n')).toEqual(
+      expect.arrayContaining([
+        'DTSTART:20270328T000000Z',
+        'DTEND:20270328T020000Z',
+        'DESCRIPTION:Gloves\\, hat\\nEND:VEVENT',
+      ]),
+    );
   });
 });

@@ -2,9 +2,10 @@ import english from '@/assets/locales/en.json';
 import japanese from '@/assets/locales/ja.json';
 import { DEVELOPMENT_DIRECTORY, RELEASE_DIRECTORY, runJsonCommand } from './runJsonCommand';
 
-/** Returns the Info.plist and the entitlements as `expo prebuild` would write them. */
+/** Returns the Info.plist, entitlements and build properties as `expo prebuild` would write them. */
 function generateIosFiles(projectDirectory) {
-  return runJsonCommand('expo config --type introspect', projectDirectory).ios;
+  const { ios, _internal } = runJsonCommand('expo config --type introspect', projectDirectory);
+  return { ...ios, modResults: _internal.modResults };
 }
 
 const builds = {};
@@ -49,4 +50,13 @@ test('the release build has the push and App Attest entitlements', () => {
 
 test('the development build has no entitlement, so a free Apple team can sign it', () => {
   expect(builds.development.entitlements).toEqual({});
+});
+
+test("the release build keeps expo-camera's barcode scanner on both platforms", () => {
+  // The config plugin writes this property only to disable the scanner.
+  const key = 'expo.camera.barcode-scanner-enabled';
+  const { ios, android } = builds.release.modResults;
+
+  expect(Object.keys(ios.podfileProperties)).not.toContain(key);
+  expect(android.gradleProperties.map((property) => property.key)).not.toContain(key);
 });

@@ -41,6 +41,9 @@ test("exportRecords has every page of the member's own records", async () => {
     purchases: [{ userId: user.id }],
     tipsSent: [{ amount: 50 }],
     tipsReceived: [{ amount: 1_100 }],
+    hostedEvents: [{ state: 'scheduled' }],
+    participations: [{ status: 'going' }, { status: 'going' }],
+    confirmedTime: [{ minutes: 120 }],
     payouts: [{ status: 'paid' }],
   });
 });

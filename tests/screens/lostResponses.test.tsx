@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { COMMENTS } from '@/domain/comments/comment';
+import { EVENTS } from '@/domain/events/event';
 import { POSTS } from '@/domain/posts/post';
 import { REPORTS } from '@/domain/safety/report';
 import { DEVICE_TOKENS } from '@/functions/src/push/deviceTokens';
@@ -17,6 +18,7 @@ import { launchApp } from '../support/app/launchApp';
 import { dropNextResponse } from '../support/app/lostResponses';
 import { setLibrarySelection } from '../support/app/mediaDevice';
 import { createTestComment } from '../support/comments';
+import { createRunningEvent, readEvent } from '../support/events';
 import { addReports, buildTarget, createTestModerator } from '../support/moderation';
 import { createHero, createSupporter, expectBalances } from '../support/money';
 import { createTestPost } from '../support/posts';
@@ -179,6 +181,58 @@ const ROWS = [
       await launchApp({ user: await createHero(1_500), path: '/earnings' });
       await pressButtons('Request cash-out', 'Confirm cash-out');
       await findAlert('¥1,350 sent');
+    },
+  },
+  {
+    callables: ['createEvent', 'editEvent', 'sendAnnouncement', 'cancelEvent'],
+    async run() {
+      const { id, host } = await createRunningEvent();
+      await launchApp({ user: host, path: `/new-event?sourceId=${id}` });
+      await pressButtons('Publish event', 'More', 'Edit event');
+      await fillField('Title', 'Beach clean-up');
+      await pressButtons('Save changes', 'Announce');
+      await fillField('Announcement', 'Light rain is fine.');
+      await pressButton('Send');
+      await findAlert('Announcement sent');
+      await pressButtons('More', 'Cancel event', 'Cancel and notify');
+      await screen.findByText('This event is cancelled.');
+      expect(await readDocuments(EVENTS)).toHaveLength(2);
+    },
+  },
+  {
+    callables: ['setParticipation'],
+    async run() {
+      const event = await createRunningEvent();
+      await launchApp({ user: await createTestUser(), path: `/event/${event.id}` });
+      await pressButton('Join');
+      await screen.findByText('You are going');
+      expect((await readEvent(event)).participantCount).toBe(1);
+    },
+  },
+  {
+    callables: ['checkIn'],
+    async run() {
+      const { id, code } = await createRunningEvent();
+      await launchApp({ user: await createTestUser(), path: `/event/${id}?code=${code}` });
+      await screen.findByText('Type the code');
+      fireEvent.press(screen.getAllByRole('button', { name: 'Check in' }).at(-1));
+      await findAlert(/^Checked in/);
+    },
+  },
+  {
+    callables: ['setAttendance', 'finishEvent'],
+    async run() {
+      const { id, host } = await createRunningEvent();
+      await launchApp({ user: host, path: `/event/${id}` });
+      await pressButton('Check-in');
+      fireEvent.press(await screen.findByRole('checkbox', { name: 'Takeshi' }));
+      await pressButtons(
+        'One more without the app',
+        'One more without the app',
+        'Finish event',
+        'Confirm the result',
+      );
+      await screen.findByLabelText('People, 2');
     },
   },
 ];

@@ -33,6 +33,7 @@ export async function createPopulation(userCount) {
     posts,
     moderators: [await createTestModerator(), await createTestModerator()],
     comments: [],
+    events: [],
     receipts: [],
     tips: [],
     payouts: [],

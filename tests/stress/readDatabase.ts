@@ -1,5 +1,8 @@
 import { AREA_TOTALS } from '@/domain/areas/areaTotals';
 import { COMMENTS } from '@/domain/comments/comment';
+import { CONFIRMATIONS } from '@/domain/events/confirmation';
+import { EVENTS } from '@/domain/events/event';
+import { PARTICIPATIONS } from '@/domain/events/participation';
 import { LIKES } from '@/domain/likes/like';
 import { MODERATION_CASES } from '@/domain/moderation/moderationCase';
 import { PAYOUTS } from '@/domain/money/payout';
@@ -23,11 +26,14 @@ const COLLECTIONS = {
   blocks: BLOCKS,
   cases: MODERATION_CASES,
   comments: COMMENTS,
+  confirmations: CONFIRMATIONS,
+  events: EVENTS,
   februaryScores: defineScores('2027-02'),
   januaryScores: defineScores('2027-01'),
   ledger: LEDGER,
   likes: LIKES,
   notifications: NOTIFICATIONS,
+  participations: PARTICIPATIONS,
   payouts: PAYOUTS,
   posts: POSTS,
   purchases: PURCHASES,

@@ -7,6 +7,7 @@ import { configureStripe, expireIdempotencyKeys } from '../support/money';
 import { server, setServerTime } from '../support/server';
 import { createBackend } from './backend';
 import { CONTENT_OPERATIONS } from './operations/content';
+import { EVENT_OPERATIONS } from './operations/events';
 import { filterVerifiedUsers, MONEY_OPERATIONS } from './operations/money';
 import { SAFETY_OPERATIONS } from './operations/safety';
 import { createPopulation } from './population';
@@ -16,6 +17,7 @@ const WEIGHTED_OPERATIONS = [
   ...CONTENT_OPERATIONS,
   ...SAFETY_OPERATIONS,
   ...MONEY_OPERATIONS,
+  ...EVENT_OPERATIONS,
 ].flatMap(({ weight, run }) => Array(weight).fill(run));
 
 // Half of the rounds run in January, so that corrections cross a month boundary.

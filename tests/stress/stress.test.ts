@@ -2,6 +2,7 @@ import { inspect } from 'node:util';
 import { clearEmulators } from '../support/server';
 import { AREA_INVARIANTS } from './invariants/areas';
 import { CONTENT_INVARIANTS } from './invariants/content';
+import { EVENT_INVARIANTS } from './invariants/events';
 import { MONEY_INVARIANTS } from './invariants/money';
 import { POINT_INVARIANTS } from './invariants/points';
 import { readDatabase } from './readDatabase';
@@ -23,6 +24,7 @@ const INVARIANTS = {
   ...CONTENT_INVARIANTS,
   ...AREA_INVARIANTS,
   ...MONEY_INVARIANTS,
+  ...EVENT_INVARIANTS,
 };
 
 let workload;
@@ -48,6 +50,8 @@ describe(`after ${size.roundCount * size.roundSize} operations with seed ${STRES
       'deletePost',
       'setLike',
       'createComment',
+      'createEvent',
+      'checkIn',
       'createReport',
       'setCaseDecision',
       'verifyReceipt',

@@ -13,6 +13,7 @@ import { syncLikeNotification } from '@/functions/src/notifications/syncLikeNoti
 import { getCollection } from '@/functions/src/runtime/database';
 import { updateProfile } from '@/functions/src/users/updateProfile';
 import { createTestComment } from './comments';
+import { checkInToEvent, createRunningEvent, createTestEvent, finishTestEvent } from './events';
 import {
   arrangeBlock,
   buildTarget,
@@ -71,6 +72,17 @@ export async function createFullAccount({ postCount = 1 } = {}) {
   await tipUser(server, otherUser.id, { toId: user.id, postId: post.id, amount: 1_100 });
   await enablePayoutAccount(server, user.id);
   await writeDocument(PAYOUTS, await cashOutPoints(server, user.id, 1_000), { status: 'paid' });
+
+  await createTestEvent({
+    host: user,
+    title: text,
+    description: text,
+    meetingPoint: text,
+    groupName: text,
+  });
+  const otherEvent = await createRunningEvent({ host: otherUser });
+  await checkInToEvent(user, otherEvent);
+  await finishTestEvent(otherEvent);
 
   await reportTarget(otherUser, buildTarget('post', post));
   await reportTarget(otherUser, buildTarget('comment', reply));

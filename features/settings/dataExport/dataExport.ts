@@ -1,4 +1,5 @@
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
+import { EVENTS } from '@/domain/events/event';
 import { POSTS } from '@/domain/posts/post';
 import { getJstDate } from '@/domain/time/calendar';
 import { USERS } from '@/domain/users/user';
@@ -51,7 +52,7 @@ export async function exportRecords(request: ExportRequest): Promise<void> {
   });
 }
 
-/** Shares the avatar and the photos of every post as one ZIP file, unless there are none. */
+/** Shares the avatar and the photos of every post and event as one ZIP file, unless there are none. */
 export async function exportPhotos(request: ExportRequest): Promise<void> {
   const entries = await listArchiveEntries({ ...request, onRecords: () => undefined });
   request.onProgress({ fraction: 0, count: 0, total: entries.length });
@@ -66,7 +67,10 @@ export async function exportPhotos(request: ExportRequest): Promise<void> {
 async function listArchiveEntries(context: ExportContext): Promise<ArchiveEntry[]> {
   const avatarUrl = (await fetchOwnDocument(context, USERS))?.avatarUrl;
   const posts = await fetchOwnRecords(context, POSTS, 'authorId');
-  const entries = posts
+  const covers = (await fetchOwnRecords(context, EVENTS, 'hostId')).flatMap(({ date, coverUrl }) =>
+    coverUrl ? { activityDate: date, photoUrls: [coverUrl] } : [],
+  );
+  const entries = [...posts, ...covers]
     .sort((first, second) => first.activityDate.localeCompare(second.activityDate))
     .flatMap(({ activityDate, photoUrls }) => photoUrls.map((url) => ({ activityDate, url })))
     .map(({ activityDate, url }, index) => ({

@@ -1,4 +1,7 @@
 import { COMMENTS } from '@/domain/comments/comment';
+import { CONFIRMATIONS } from '@/domain/events/confirmation';
+import { EVENTS } from '@/domain/events/event';
+import { PARTICIPATIONS } from '@/domain/events/participation';
 import { LIKES } from '@/domain/likes/like';
 import { PAYOUTS } from '@/domain/money/payout';
 import { PURCHASES } from '@/domain/money/purchase';
@@ -18,6 +21,9 @@ export const EXPORT_SECTIONS: Record<string, (context: ExportContext) => Promise
   posts: async (context) => omitDeleted(await fetchOwnRecords(context, POSTS, 'authorId')),
   comments: async (context) => omitDeleted(await fetchOwnRecords(context, COMMENTS, 'authorId')),
   likes: (context) => fetchOwnRecords(context, LIKES, 'userId'),
+  hostedEvents: (context) => fetchOwnRecords(context, EVENTS, 'hostId'),
+  participations: (context) => fetchOwnRecords(context, PARTICIPATIONS, 'userId'),
+  confirmedTime: (context) => fetchOwnRecords(context, CONFIRMATIONS, 'userId'),
   pointHistory: (context) => fetchOwnRecords(context, LEDGER, 'userId'),
   wallet: (context) => fetchOwnDocument(context, WALLETS),
   purchases: (context) => fetchOwnRecords(context, PURCHASES, 'userId'),
