@@ -15,7 +15,8 @@ import { clearEmulators, readDocument, server, setServerTime } from '../support/
 import { createTestUser } from '../support/users';
 
 /** tests/rules/privacy.test.ts shows that no other member and no moderator reads these. */
-const UNSHARED_PATH = /^(ownStatistics|uploads|uploadFiles|rateLimits)\//;
+const UNSHARED_COLLECTIONS = ['ownStatistics', 'uploads', 'uploadFiles', 'rateLimits'];
+const SUBCOLLECTIONS = ['scores'];
 const PLACE = { label: null, landmark: searchPlaces('渋谷駅')[0], isNearby: false };
 
 let author;
@@ -62,17 +63,19 @@ async function createModel(minutes) {
 }
 
 /** Returns the last write time of each document that another member or a moderator may read. */
-async function readSharedVersions(parent = server.firestore) {
-  const versions = {};
-  for (const collection of await parent.listCollections()) {
-    if (UNSHARED_PATH.test(`${collection.path}/`)) continue;
-    const references = await collection.listDocuments();
-    for (const document of await Promise.all(references.map((reference) => reference.get()))) {
-      if (collection.path === POSTS.path && document.get('status') !== 'visible') continue;
-      versions[document.ref.path] = document.updateTime ?? (await readSharedVersions(document.ref));
-    }
-  }
-  return versions;
+async function readSharedVersions() {
+  const collections = await server.firestore.listCollections();
+  const queries = [
+    ...collections.filter(({ id }) => !UNSHARED_COLLECTIONS.includes(id)),
+    ...SUBCOLLECTIONS.map((id) => server.firestore.collectionGroup(id)),
+  ];
+  const snapshots = await Promise.all(queries.map((query) => query.get()));
+  return snapshots
+    .flatMap(({ docs }) => docs)
+    .filter(
+      (document) => document.ref.parent.id !== POSTS.path || document.get('status') === 'visible',
+    )
+    .map(({ ref, updateTime }) => `${ref.path} ${updateTime.valueOf()}`);
 }
 
 async function expectPrivatePhotos({ id }) {
