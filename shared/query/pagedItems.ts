@@ -63,7 +63,7 @@ export function useVisibleItems<Item extends { id: string }>(
   const needsNextPage = hasNextPage && !error && items?.at(-1)?.id !== visibleItems.at(-1)?.id;
   useEffect(() => {
     if (needsNextPage) loadNextPage();
-  }, [needsNextPage, loadNextPage]);
+  }, [needsNextPage, loadNextPage, items]);
 
   const isLoading = !items || (visibleItems.length === 0 && hasNextPage);
   return { ...source, items: isLoading ? undefined : visibleItems };

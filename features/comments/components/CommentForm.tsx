@@ -8,6 +8,7 @@ import { Avatar } from '@/shared/components/ui/Avatar';
 import { BottomBar } from '@/shared/components/ui/BottomBar';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { InlineError } from '@/shared/components/ui/InlineError';
+import { Typography } from '@/shared/components/ui/Typography';
 import { translateIssue } from '@/shared/i18n/errorMessages';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useCommentDraft } from '../hooks/useCommentDraft';
@@ -27,7 +28,7 @@ export function CommentForm({ postId, fieldRef, onSubmitted }: CommentFormProps)
   const account = useAccount();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
-  const { text, replyTarget } = useCommentDraft(postId);
+  const { text, replyTarget, isTargetRemoved } = useCommentDraft(postId);
   const [wasRejected, setWasRejected] = useState(false);
   const parsedText = commentTextSchema.safeParse(text);
   const errorMessage = isOnline ? translateIssue(parsedText.error?.issues[0]) : t('errors.offline');
@@ -53,6 +54,11 @@ export function CommentForm({ postId, fieldRef, onSubmitted }: CommentFormProps)
           comment={replyTarget}
           onCancel={() => updateCommentDraft(account, postId, { replyTarget: null })}
         />
+      )}
+      {isTargetRemoved && (
+        <Typography variant="caption" color="text-muted">
+          {t('comments.replyTargetRemoved')}
+        </Typography>
       )}
       <InlineError message={wasRejected ? errorMessage : null} />
       <View className="flex-row items-end gap-2">

@@ -17,7 +17,7 @@ interface CommentMenuProps {
   onClose: () => void;
 }
 
-/** Offers deletion for the user's own comment, and report and block for anyone else's. */
+/** Offers deletion to the comment's and the post's author, and report and block to other users. */
 export function CommentMenu({ comment, isVisible, onClose }: CommentMenuProps): ReactNode {
   const { t } = useTranslation();
   const { uid } = useAccount();
@@ -28,6 +28,7 @@ export function CommentMenu({ comment, isVisible, onClose }: CommentMenuProps): 
   );
   if (!comment) return null;
 
+  const canDelete = uid === comment.authorId || uid === comment.postAuthorId;
   const deleteAction: ActionRowProps = {
     icon: 'trash',
     label: t('comments.delete'),
@@ -44,7 +45,7 @@ export function CommentMenu({ comment, isVisible, onClose }: CommentMenuProps): 
     <>
       <ActionSheet
         isVisible={isVisible}
-        actions={comment.authorId === uid ? [deleteAction] : safety.actions}
+        actions={canDelete ? [deleteAction, ...safety.actions] : safety.actions}
         onClose={onClose}
       />
       <Dialog

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Comment } from '@/domain/comments/comment';
-import { getHiddenNotice } from '@/features/posts/services/hiddenNotice';
+import { useHiddenNotice } from '@/features/posts/hooks/useHiddenNotice';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { useAccount } from '@/shared/account/account';
@@ -25,6 +25,8 @@ interface CommentRowProps {
   /** Absent where the user cannot comment. */
   onReply?: () => void;
   onOpenMenu: () => void;
+  /** Called once a failed comment's reason and buttons are laid out. */
+  onFailureShown: () => void;
 }
 
 export function CommentRow({
@@ -32,6 +34,7 @@ export function CommentRow({
   isHighlighted,
   onReply,
   onOpenMenu,
+  onFailureShown,
 }: CommentRowProps): ReactNode {
   const { t } = useTranslation();
   const author = useUserSummary(comment.authorId);
@@ -79,7 +82,9 @@ export function CommentRow({
         <View className="-mt-2.5 gap-2 px-3 pb-2.5">
           <CommentText comment={comment} />
           {comment.status === 'hidden' && <HiddenCommentNotice comment={comment} />}
-          {pending?.state === 'failed' && <FailedCommentNotice pending={pending} />}
+          {pending?.state === 'failed' && (
+            <FailedCommentNotice pending={pending} onLayout={onFailureShown} />
+          )}
         </View>
       </View>
     </View>
@@ -88,7 +93,7 @@ export function CommentRow({
 
 function HiddenCommentNotice({ comment }: { comment: Comment }): ReactNode {
   const { t } = useTranslation();
-  const { name, icon, tone } = getHiddenNotice(comment);
+  const { name, icon, tone } = useHiddenNotice(comment);
   return (
     <Banner
       icon={icon}

@@ -34,7 +34,7 @@ export function CommentThread({ post, PostView }: CommentThreadProps): ReactNode
   const isAuthorBlocked = useBlockedUserIds().has(post.authorId);
   const linkedComment = useLinkedComment(post.id);
   const thread = useThread(post.id, linkedComment.comments);
-  const { listRef, setAnchorId } = useThreadScroll(thread.rows, linkedComment.id);
+  const { listRef, setAnchorId, revealRowEnd } = useThreadScroll(thread.rows, linkedComment.id);
   const fieldRef = useRef<TextInput>(null);
   const [menu, setMenu] = useState<{ comment?: Comment; isVisible: boolean }>({ isVisible: false });
   const canComment = useAcceptsComments(post) && post.status === 'visible' && !isAuthorBlocked;
@@ -64,6 +64,7 @@ export function CommentThread({ post, PostView }: CommentThreadProps): ReactNode
         comment={row.comment}
         isHighlighted={row.id === linkedComment.id}
         onReply={canComment ? () => startReply(row.comment) : undefined}
+        onFailureShown={() => revealRowEnd(row.id)}
         onOpenMenu={() => setMenu({ comment: row.comment, isVisible: true })}
       />
     );
@@ -90,7 +91,11 @@ export function CommentThread({ post, PostView }: CommentThreadProps): ReactNode
           onScrollBeginDrag={() => setAnchorId(null)}
           contentContainerStyle={{ paddingBottom: canComment ? 8 : insets.bottom + 8 }}
           ListHeaderComponent={
-            <ThreadHeader post={post} isLinkUnavailable={linkedComment.isUnavailable}>
+            <ThreadHeader
+              post={post}
+              isLinkUnavailable={linkedComment.isUnavailable}
+              omittedCount={thread.omittedCount}
+            >
               <PostView post={post} onComment={focusField} />
             </ThreadHeader>
           }

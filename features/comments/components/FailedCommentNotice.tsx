@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ApiError, type ErrorCode } from '@/domain/api/errors';
 import { useAccount } from '@/shared/account/account';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
@@ -11,20 +12,32 @@ import {
   type PendingComment,
 } from '../services/pendingComments';
 
-export function FailedCommentNotice({ pending }: { pending: PendingComment }): ReactNode {
+/** The same request would fail again with these. */
+const PERMANENT_ERROR_CODES: ErrorCode[] = ['blocked-term', 'comment-unavailable'];
+
+interface FailedCommentNoticeProps {
+  pending: PendingComment;
+  onLayout: () => void;
+}
+
+export function FailedCommentNotice({ pending, onLayout }: FailedCommentNoticeProps): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
+  const { error } = pending;
+  const isPermanent = error instanceof ApiError && PERMANENT_ERROR_CODES.includes(error.code);
   return (
-    <>
-      <InlineError message={translateError(pending.error)} />
+    <View onLayout={onLayout} className="gap-2">
+      <InlineError message={translateError(error)} />
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          label={t('ui.retry')}
-          variant="soft"
-          isCompact
-          onPress={() => void sendPendingComment(account, pending)}
-          className="grow"
-        />
+        {!isPermanent && (
+          <Button
+            label={t('ui.retry')}
+            variant="soft"
+            isCompact
+            onPress={() => void sendPendingComment(account, pending)}
+            className="grow"
+          />
+        )}
         <Button
           label={t('comments.edit')}
           variant="neutral"
@@ -33,6 +46,6 @@ export function FailedCommentNotice({ pending }: { pending: PendingComment }): R
           className="grow"
         />
       </View>
-    </>
+    </View>
   );
 }

@@ -8,9 +8,15 @@ import { Typography } from '@/shared/components/ui/Typography';
 interface ThreadHeaderProps extends PropsWithChildren {
   post: Post;
   isLinkUnavailable: boolean;
+  omittedCount: number;
 }
 
-export function ThreadHeader({ post, isLinkUnavailable, children }: ThreadHeaderProps): ReactNode {
+export function ThreadHeader({
+  post,
+  isLinkUnavailable,
+  omittedCount,
+  children,
+}: ThreadHeaderProps): ReactNode {
   const { t } = useTranslation();
   const count = post.commentCount;
   return (
@@ -20,6 +26,13 @@ export function ThreadHeader({ post, isLinkUnavailable, children }: ThreadHeader
       <Typography role="heading" variant="heading">
         {count > 0 ? t('comments.count', { count }) : t('comments.title')}
       </Typography>
+      {omittedCount > 0 && (
+        <Banner
+          icon="eye-off"
+          tone="secondary"
+          message={t('comments.omitted', { count: omittedCount })}
+        />
+      )}
     </View>
   );
 }

@@ -24,7 +24,8 @@ export function ThreadPlaceholder({ thread, canComment }: ThreadPlaceholderProps
 
   if (thread.pages.items) {
     const message = canComment ? t('comments.empty') : t('comments.closed');
-    return thread.rows.length === 0 && <ThreadMessage icon="chatbubbles" message={message} />;
+    const isEmpty = thread.rows.length === 0 && thread.omittedCount === 0;
+    return isEmpty && <ThreadMessage icon="chatbubbles" message={message} />;
   }
   if (!isOnline) return <ThreadMessage icon="cloud-offline" message={t('comments.offline')} />;
   if (thread.pages.error) {

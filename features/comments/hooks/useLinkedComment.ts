@@ -2,9 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { Comment } from '@/domain/comments/comment';
 import { idSchema } from '@/domain/documents';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
-import { useAccount } from '@/shared/account/account';
-import { useLiveQuery } from '@/shared/query/useLiveQuery';
-import { buildCommentQuery } from '../services/commentRepository';
+import { useLiveComment } from './useLiveComment';
 
 interface LinkedComment {
   id: string | null;
@@ -28,12 +26,4 @@ export function useLinkedComment(postId: string): LinkedComment {
     return { id, comments: [], isUnavailable: true };
   }
   return { id, comments: parent ? [parent, comment] : [comment], isUnavailable: false };
-}
-
-/** Returns `undefined` while loading, and `null` without a readable comment. */
-function useLiveComment(commentId: string | null): Comment | null | undefined {
-  const { data: comment } = useLiveQuery(buildCommentQuery(useAccount(), commentId ?? ''), {
-    isEnabled: commentId !== null,
-  });
-  return commentId === null || comment?.status === 'deleted' ? null : comment;
 }

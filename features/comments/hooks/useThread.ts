@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Comment } from '@/domain/comments/comment';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useAccount } from '@/shared/account/account';
-import { useLivePages, type PagedItems } from '@/shared/query/pagedItems';
+import { useLivePages, useVisibleItems, type PagedItems } from '@/shared/query/pagedItems';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { buildCommentPagesQuery, buildOwnHiddenCommentsQuery } from '../services/commentRepository';
 import {
@@ -17,6 +17,8 @@ import { buildThreadRows, type ThreadRow } from '../services/threadRows';
 export interface Thread {
   rows: ThreadRow[];
   pages: PagedItems<Comment>;
+  /** The loaded comments that a block keeps from this user. The post's count includes them. */
+  omittedCount: number;
 }
 
 /** Merges a post's loaded pages with `linkedComments` and the user's hidden and pending comments. */
@@ -24,6 +26,9 @@ export function useThread(postId: string, linkedComments: Comment[]): Thread {
   const account = useAccount();
   const blockedUserIds = useBlockedUserIds();
   const pages = useLivePages(buildCommentPagesQuery(account, postId));
+  const loadedComments = pages.items ?? [];
+  const shownComments = loadedComments.filter(({ authorId }) => !blockedUserIds.has(authorId));
+  const shownPages = useVisibleItems(pages, shownComments);
   const { data: hiddenComments = [] } = useLiveQuery(buildOwnHiddenCommentsQuery(account, postId));
   const pendingComments = useStore(
     getPendingCommentStore(account),
@@ -32,11 +37,11 @@ export function useThread(postId: string, linkedComments: Comment[]): Thread {
     ),
   );
 
-  const pageEndKey = (pages.hasNextPage && pages.items?.at(-1)?.sortKey) || null;
+  const pageEndKey = (pages.hasNextPage && loadedComments.at(-1)?.sortKey) || null;
   const storedComments = [
     ...linkedComments,
     ...hiddenComments.filter(({ sortKey }) => pageEndKey === null || sortKey <= pageEndKey),
-    ...(pages.items ?? []),
+    ...loadedComments,
   ];
 
   const deliveredId = pendingComments.find(({ id }) =>
@@ -48,5 +53,9 @@ export function useThread(postId: string, linkedComments: Comment[]): Thread {
   useEffect(() => () => removeSentComments(account, postId), [account, postId]);
 
   const comments = [...pendingComments, ...storedComments];
-  return { rows: buildThreadRows({ comments, pageEndKey, blockedUserIds }), pages };
+  return {
+    rows: buildThreadRows({ comments, pageEndKey, blockedUserIds }),
+    pages: shownPages,
+    omittedCount: loadedComments.length - shownComments.length,
+  };
 }

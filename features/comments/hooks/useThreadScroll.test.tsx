@@ -14,3 +14,14 @@ test('useThreadScroll scrolls to a row that is linked while the thread is open',
 
   expect(scrollToIndex).toHaveBeenCalledWith(expect.objectContaining({ index: 1 }));
 });
+
+test('useThreadScroll reveals the end of a row that has grown only if it is the anchor', () => {
+  const { result } = renderHook(() => useThreadScroll(ROWS, 'second'));
+  const scrollToIndex = jest.fn();
+  result.current.listRef.current = { scrollToIndex };
+
+  result.current.revealRowEnd('first');
+  result.current.revealRowEnd('second');
+
+  expect(scrollToIndex.mock.calls).toMatchObject([[{ index: 1, viewPosition: 1 }]]);
+});

@@ -7,6 +7,8 @@ interface ThreadScroll {
   listRef: RefObject<FlashListRef<ThreadRow> | null>;
   /** `null` releases the anchor. */
   setAnchorId: (rowId: string | null) => void;
+  /** Scrolls to the end of the row if it is the anchor. Call it once that row has grown. */
+  revealRowEnd: (rowId: string) => void;
 }
 
 /** Keeps one row, the anchor, in view while rows arrive above it and when the keyboard opens. */
@@ -33,5 +35,10 @@ export function useThreadScroll(rows: ThreadRow[], linkedRowId: string | null): 
     return () => subscription.remove();
   }, [index]);
 
-  return { listRef, setAnchorId };
+  function revealRowEnd(rowId: string): void {
+    if (rowId !== anchorId) return;
+    void listRef.current?.scrollToIndex({ index, viewPosition: 1, animated: true });
+  }
+
+  return { listRef, setAnchorId, revealRowEnd };
 }

@@ -4,6 +4,7 @@ import { buildNewComment, createCommentContract, type Comment } from '@/domain/c
 import { defineAccountValue, type Account } from '@/shared/account/account';
 import { callFunction } from '@/shared/firebase/callFunction';
 import { confirmOutcome } from '@/shared/outcomes/confirmOutcome';
+import { getNow } from '@/shared/time/clock';
 import {
   EMPTY_COMMENT_DRAFT,
   getCommentDraftStore,
@@ -26,7 +27,7 @@ export const getPendingCommentStore = defineAccountValue(() =>
 /** Moves `draft` into the thread immediately, starts sending it, and returns the comment's id. */
 export function submitComment(account: Account, postId: string, draft: CommentDraft): string {
   const { text, replyTarget } = draft;
-  const fields = { id: randomUUID(), postId, authorId: account.uid, text, createdAt: new Date() };
+  const fields = { id: randomUUID(), postId, authorId: account.uid, text, createdAt: getNow() };
   const comment = buildNewComment(fields, replyTarget);
   const pending: PendingComment = { comment, replyTarget, state: 'sending' };
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Activity } from '@/domain/history/activity';
 import type { Post } from '@/domain/posts/post';
 import { PostThumbnail } from '@/features/posts/components/PostThumbnail';
-import { getHiddenNotice } from '@/features/posts/services/hiddenNotice';
+import { useHiddenNotice } from '@/features/posts/hooks/useHiddenNotice';
 import { openPost } from '@/features/posts/services/openPost';
 import { postCache } from '@/features/posts/services/postRepository';
 import { useAccount } from '@/shared/account/account';
@@ -64,10 +64,10 @@ export function ActivityRow({ activity }: { activity: Activity }): ReactNode {
 
 function StatusTag({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
+  const { name, tone } = useHiddenNotice(post);
   if (post.status === 'private') {
     return <Tag icon="lock-closed" tone="secondary" label={t('history.private')} />;
   }
-  const { name, tone } = getHiddenNotice(post);
   return <Tag tone={tone} label={t(`posts.${name}.title`)} />;
 }
 

@@ -6,13 +6,15 @@ import { Banner } from '@/shared/components/ui/Banner';
 /** Tells the signed-in user that others cannot see them. */
 export function HiddenProfileBanner({ className }: { className?: string }): ReactNode {
   const { t } = useTranslation();
-  const { isUnderReview } = useCurrentUser();
+  const { isUnderReview, isHiddenByModerator } = useCurrentUser();
   if (!isUnderReview) return null;
+  const state = isHiddenByModerator ? 'hidden' : 'review';
   return (
     <Banner
-      icon="eye-off"
-      title={t('accountStatus.hiddenTitle')}
-      message={t('accountStatus.hiddenMessage')}
+      icon={isHiddenByModerator ? 'eye-off' : 'hourglass'}
+      tone={isHiddenByModerator ? 'danger' : 'points'}
+      title={t(`accountStatus.${state}Title`)}
+      message={t(`accountStatus.${state}Message`)}
       className={className}
     />
   );

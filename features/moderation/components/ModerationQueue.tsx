@@ -7,6 +7,7 @@ import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { RowList } from '@/shared/components/ui/RowList';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
 import { joinDetails } from '@/shared/i18n/format';
+import { useCaseReview } from '../hooks/useCaseReview';
 import { useModerationQueue } from '../hooks/useModerationQueue';
 import { useOpenCountLabel } from '../hooks/useOpenCountLabel';
 import { CaseCard } from './CaseCard';
@@ -17,6 +18,7 @@ export function ModerationQueue(): ReactNode {
   const [status, setStatus] = useState<ModerationCase['status']>('open');
   const queue = useModerationQueue(status);
   const openCountLabel = useOpenCountLabel() ?? null;
+  useCaseReview();
 
   return (
     <>

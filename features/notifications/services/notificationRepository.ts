@@ -10,7 +10,7 @@ import {
 } from 'firebase/firestore';
 import { NOTIFICATIONS, type Notification } from '@/domain/notifications/notification';
 import type { Account } from '@/shared/account/account';
-import { fetchDocuments, getCollection, watchDocuments } from '@/shared/firebase/firestoreReads';
+import { fetchDocuments, getCollection } from '@/shared/firebase/firestoreReads';
 import { watchPages, type LivePages } from '@/shared/firebase/watchPages';
 import type { LiveQuery } from '@/shared/query/liveQuery';
 import { createRowPreloader } from './createRowPreloader';
@@ -26,8 +26,8 @@ function buildOwnQuery({ firebase, uid }: Account): Query<Notification> {
   );
 }
 
-function buildUnreadQuery(account: Account, maxCount: number): Query<Notification> {
-  return query(buildOwnQuery(account), where('read', '==', false), limit(maxCount));
+function buildUnreadQuery(account: Account): Query<Notification> {
+  return query(buildOwnQuery(account), where('read', '==', false));
 }
 
 export function buildNotificationPagesQuery(account: Account): LiveQuery<LivePages<Notification>> {
@@ -41,13 +41,14 @@ export function buildNotificationPagesQuery(account: Account): LiveQuery<LivePag
   };
 }
 
-export function buildUnreadNotificationsQuery(
+export function buildUnreadPagesQuery(
   account: Account,
-  maxCount: number,
-): LiveQuery<Notification[]> {
+  pageSize: number,
+): LiveQuery<LivePages<Notification>> {
   return {
-    queryKey: ['unreadNotifications', maxCount],
-    subscribe: (observer) => watchDocuments(buildUnreadQuery(account, maxCount), observer),
+    queryKey: ['unreadNotifications', pageSize],
+    subscribe: (observer) =>
+      watchPages({ orderedQuery: buildUnreadQuery(account), pageSize }, observer),
   };
 }
 
@@ -60,7 +61,7 @@ export function markNotificationsRead({ firebase }: Account, ids: string[]): Pro
 }
 
 export async function markAllNotificationsRead(account: Account): Promise<void> {
-  const unread = await fetchDocuments(buildUnreadQuery(account, WRITE_BATCH_SIZE));
+  const unread = await fetchDocuments(query(buildUnreadQuery(account), limit(WRITE_BATCH_SIZE)));
   const unreadIds = unread.map(({ id }) => id);
   await markNotificationsRead(account, unreadIds);
   if (unreadIds.length === WRITE_BATCH_SIZE) await markAllNotificationsRead(account);

@@ -7,7 +7,7 @@ import { PlaceMap } from '@/features/places/components/PlaceMap';
 import { PostActions } from '@/features/posts/components/PostActions';
 import { PostBody } from '@/features/posts/components/PostBody';
 import { PostHeader } from '@/features/posts/components/PostHeader';
-import { getHiddenNotice } from '@/features/posts/services/hiddenNotice';
+import { useHiddenNotice } from '@/features/posts/hooks/useHiddenNotice';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Card } from '@/shared/components/ui/Card';
 import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
@@ -40,9 +40,9 @@ export function PostDetailCard({
 /** Tells the author why others cannot see the post, or anyone that it may be out of date. */
 function PostStatusBanner({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
+  const { name, ...style } = useHiddenNotice(post);
 
   if (post.status === 'hidden') {
-    const { name, ...style } = getHiddenNotice(post);
     return (
       <Banner {...style} title={t(`posts.${name}.title`)} message={t(`posts.${name}.message`)} />
     );

@@ -1,19 +1,26 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { RemovalDialog } from '@/shared/components/ui/RemovalDialog';
-import { useSetBlock } from '../hooks/useSetBlock';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 
 interface BlockDialogProps {
   userId: string;
   isVisible: boolean;
+  onConfirmed: (choice: { isReporting: boolean }) => void;
   onClose: () => void;
 }
 
-export function BlockDialog({ userId, isVisible, onClose }: BlockDialogProps): ReactNode {
+export function BlockDialog({
+  userId,
+  isVisible,
+  onConfirmed,
+  onClose,
+}: BlockDialogProps): ReactNode {
   const { t } = useTranslation();
   const { displayName } = useUserSummary(userId);
-  const { mutate: setBlock } = useSetBlock();
+  const [isReporting, setIsReporting] = useState(false);
 
   return (
     <RemovalDialog
@@ -21,8 +28,18 @@ export function BlockDialog({ userId, isVisible, onClose }: BlockDialogProps): R
       title={t('safety.blockTitle', { name: displayName })}
       message={t('safety.blockMessage')}
       confirmLabel={t('safety.block')}
-      onConfirmed={() => setBlock({ userId, isBlocked: true })}
+      onConfirmed={() => onConfirmed({ isReporting })}
       onClose={onClose}
-    />
+    >
+      <RowGroup>
+        <SwitchRow
+          icon="flag"
+          tone="danger"
+          label={t('safety.alsoReport')}
+          isOn={isReporting}
+          onChange={setIsReporting}
+        />
+      </RowGroup>
+    </RemovalDialog>
   );
 }

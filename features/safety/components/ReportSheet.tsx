@@ -25,13 +25,13 @@ interface ReportSheetProps {
 /** Keeps its reason and note when it is closed or the report is rejected. */
 export function ReportSheet({ target, isVisible, onClose }: ReportSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { mutate: createReport, error, isPending } = useCreateReport(target);
+  const { mutate: createReport, error, isPending } = useCreateReport(target, onClose);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(reportFormSchema),
     defaultValues: { note: '' },
   });
   const note = useController({ control, name: 'note' });
-  const submitForm = handleSubmit((form) => createReport(form, { onSuccess: onClose }));
+  const submitForm = handleSubmit((form) => createReport(form));
 
   return (
     <Sheet

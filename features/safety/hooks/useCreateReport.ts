@@ -7,10 +7,11 @@ import { useAccount } from '@/shared/account/account';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { submitChange } from '@/shared/outcomes/submitChange';
 
-export function useCreateReport({
-  targetType,
-  targetId,
-}: ReportTarget): UseMutationResult<null, Error, ReportForm> {
+/** `onSent` is called even if the report has hidden its target and so unmounted the caller. */
+export function useCreateReport(
+  { targetType, targetId }: ReportTarget,
+  onSent: () => void,
+): UseMutationResult<null, Error, ReportForm> {
   const { t } = useTranslation();
   const account = useAccount();
   return useMutation({
@@ -23,6 +24,7 @@ export function useCreateReport({
       ),
     onSuccess: () => {
       showToast(t('safety.reportSent'));
+      onSent();
       // This report may have hidden the user. Unlike a post or a comment, a user has no listener.
       if (targetType === 'user') {
         void account.queryClient.invalidateQueries({ queryKey: userCache.getKey(targetId) });

@@ -13,6 +13,9 @@ interface SafetyTarget extends ReportTarget {
   ownerId: string;
 }
 
+/** A report precedes its block, which removes the reported content and this menu from the screen. */
+type OverlayName = 'report' | 'block' | 'report-then-block';
+
 interface SafetyActions {
   /** For an ActionSheet. Empty without a target, and for the user's own content. */
   actions: ActionRowProps[];
@@ -27,10 +30,20 @@ export function useSafetyActions(target: SafetyTarget | null): SafetyActions {
   const { mutate: setBlock } = useSetBlock();
   // A menu may clear its `target` on closing, so the overlays keep their own.
   const [overlayTarget, setOverlayTarget] = useState<SafetyTarget | null>(null);
-  const [visibleOverlay, setVisibleOverlay] = useState<'report' | 'block' | null>(null);
+  const [visibleOverlay, setVisibleOverlay] = useState<OverlayName | null>(null);
+
+  function confirmBlock(userId: string, isReporting: boolean): void {
+    if (isReporting) setVisibleOverlay('report-then-block');
+    else setBlock({ userId, isBlocked: true });
+  }
+
+  function closeReport(userId: string): void {
+    setVisibleOverlay(null);
+    if (visibleOverlay === 'report-then-block') setBlock({ userId, isBlocked: true });
+  }
 
   function buildActions(menuTarget: SafetyTarget): ActionRowProps[] {
-    function openOverlay(overlay: 'report' | 'block'): void {
+    function openOverlay(overlay: OverlayName): void {
       setOverlayTarget(menuTarget);
       setVisibleOverlay(overlay);
     }
@@ -63,12 +76,13 @@ export function useSafetyActions(target: SafetyTarget | null): SafetyActions {
         <ReportSheet
           key={overlayTarget.targetId}
           target={overlayTarget}
-          isVisible={visibleOverlay === 'report'}
-          onClose={() => setVisibleOverlay(null)}
+          isVisible={visibleOverlay === 'report' || visibleOverlay === 'report-then-block'}
+          onClose={() => closeReport(overlayTarget.ownerId)}
         />
         <BlockDialog
           userId={overlayTarget.ownerId}
           isVisible={visibleOverlay === 'block'}
+          onConfirmed={({ isReporting }) => confirmBlock(overlayTarget.ownerId, isReporting)}
           onClose={() => setVisibleOverlay(null)}
         />
       </>

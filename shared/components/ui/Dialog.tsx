@@ -8,7 +8,7 @@ import { PhraseText } from './PhraseText';
 import { UnknownOutcomeNotice } from './UnknownOutcomeNotice';
 import { useCloseGuard } from './useCloseGuard';
 
-interface DialogProps extends Omit<OverlayProps, 'children'> {
+interface DialogProps extends OverlayProps {
   title: string;
   message: string;
   confirmLabel: string;
@@ -30,6 +30,7 @@ export function Dialog(props: DialogProps): ReactNode {
     isDestructive,
     isBusy,
     errorMessage,
+    children,
     ...overlayProps
   } = props;
   const { t } = useTranslation();
@@ -46,6 +47,7 @@ export function Dialog(props: DialogProps): ReactNode {
           <PhraseText color="text-muted" className="mb-2 text-center">
             {message}
           </PhraseText>
+          {children}
           {isBusy && <UnknownOutcomeNotice />}
           <InlineError message={errorMessage} />
           <Button

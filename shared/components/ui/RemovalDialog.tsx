@@ -3,7 +3,7 @@ import { Dialog } from './Dialog';
 
 interface RemovalDialogProps extends Pick<
   ComponentProps<typeof Dialog>,
-  'isVisible' | 'title' | 'message' | 'confirmLabel' | 'onClose'
+  'isVisible' | 'title' | 'message' | 'confirmLabel' | 'onClose' | 'children'
 > {
   /** Called once the dialog is hidden. */
   onConfirmed: () => void;

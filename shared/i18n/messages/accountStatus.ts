@@ -2,8 +2,11 @@ import { defineMessages } from '../defineMessages';
 
 export const accountStatus = defineMessages({
   en: {
-    hiddenTitle: 'Under review',
-    hiddenMessage: 'Others cannot see your profile, posts or comments for now.',
+    reviewTitle: 'Under review',
+    reviewMessage: 'Others cannot see your profile, posts or comments for now.',
+    hiddenTitle: 'Hidden by a moderator',
+    hiddenMessage:
+      'Others cannot see your profile, posts or comments. If you think this is a mistake, contact us from Settings.',
 
     suspendedTitle: 'Your account is suspended',
     suspendedMessage:
@@ -16,8 +19,11 @@ export const accountStatus = defineMessages({
     contact: 'Guidelines and contact',
   },
   ja: {
-    hiddenTitle: '確認中',
-    hiddenMessage: '現在、プロフィール・投稿・コメントはほかの人に表示されません。',
+    reviewTitle: '確認中',
+    reviewMessage: '現在、プロフィール・投稿・コメントはほかの人に表示されません。',
+    hiddenTitle: '運営が非表示にしました',
+    hiddenMessage:
+      'プロフィール・投稿・コメントはほかの人に表示されません。心当たりがない場合は、設定からお問い合わせください。',
 
     suspendedTitle: '利用停止中です',
     suspendedMessage:

@@ -12,6 +12,8 @@ export const comments = defineMessages({
     offline: 'Comments will load when you are back online.',
     showMore: 'Show more comments',
     removed: 'This comment is not available.',
+    omitted_one: '{{count, number}} comment is not shown to you.',
+    omitted_other: '{{count, number}} comments are not shown to you.',
     hidden: 'Only you can see this.',
 
     field: 'Comment',
@@ -21,6 +23,8 @@ export const comments = defineMessages({
     replyTo: 'Reply to {{name, person}}',
     replyingTo: 'Replying to {{name, person}}',
     cancelReply: 'Cancel reply',
+    replyTargetRemoved:
+      'The comment you were replying to is gone. This will be sent as a new comment.',
     sending: 'Sending…',
     failed: 'Not sent',
     edit: 'Edit',
@@ -41,6 +45,7 @@ export const comments = defineMessages({
     offline: '接続が戻るとコメントが表示されます。',
     showMore: 'コメントをもっと見る',
     removed: 'このコメントは表示できません。',
+    omitted_other: '表示できないコメントが{{count, number}}件あります。',
     hidden: 'あなたにだけ表示されています。',
 
     field: 'コメント',
@@ -50,6 +55,7 @@ export const comments = defineMessages({
     replyTo: '{{name, person}}に返信',
     replyingTo: '{{name, person}}への返信',
     cancelReply: '返信をやめる',
+    replyTargetRemoved: '返信先のコメントがなくなったため、新しいコメントとして送信します。',
     sending: '送信中…',
     failed: '未送信',
     edit: '編集',

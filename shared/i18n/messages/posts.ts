@@ -15,6 +15,11 @@ export const posts = defineMessages({
       title: 'Under review',
       message: 'Only you can see this activity for now. You keep its points.',
     },
+    authorHidden: {
+      title: 'Hidden',
+      message:
+        'A moderator hid your profile, so only you can see this activity. You keep its points.',
+    },
     hidden: {
       title: 'Hidden',
       message: 'A moderator hid this activity and took back its points. Only you can see it.',
@@ -46,6 +51,11 @@ export const posts = defineMessages({
     underReview: {
       title: '確認中',
       message: 'この活動は現在あなたにだけ表示されています。ポイントはそのままです。',
+    },
+    authorHidden: {
+      title: '非表示',
+      message:
+        '運営がプロフィールを非表示にしたため、この活動はあなたにだけ表示されています。ポイントはそのままです。',
     },
     hidden: {
       title: '非表示',

@@ -6,7 +6,8 @@ export const safety = defineMessages({
     blockAction: 'Block this user',
     blockTitle: 'Block {{name, person}}?',
     blockMessage:
-      'You will not see each other’s posts or comments, and cannot like, comment on or tip each other. They are not notified.',
+      'You will not see each other’s posts or comments, and cannot like, comment on or tip each other. Their comments on your posts are hidden from everyone. They are not notified.',
+    alsoReport: 'Report too',
     blocked: 'Blocked. You can undo this in Settings.',
     unblock: 'Unblock',
     unblockAction: 'Unblock this user',
@@ -42,7 +43,8 @@ export const safety = defineMessages({
     blockAction: 'このユーザーをブロック',
     blockTitle: '{{name, person}}をブロックしますか？',
     blockMessage:
-      'お互いの投稿とコメントが表示されなくなり、いいね・コメント・応援もできなくなります。相手には通知されません。',
+      'お互いの投稿とコメントが表示されなくなり、いいね・コメント・応援もできなくなります。あなたの投稿への相手のコメントは、誰にも表示されなくなります。相手には通知されません。',
+    alsoReport: '通報もする',
     blocked: 'ブロックしました。\n設定から解除できます。',
     unblock: '解除する',
     unblockAction: 'ブロックを解除',
