@@ -1,5 +1,6 @@
 import { isArchivedCase, type ModerationCase } from '@/domain/moderation/moderationCase';
 import type { Transaction } from 'firebase-admin/firestore';
+import { ZodError } from 'zod';
 import type { ServerServices } from '../runtime/services';
 import { applyCase } from './applyCase';
 import { readTarget } from './readTarget';
@@ -17,7 +18,15 @@ export async function orphanReports(
 ): Promise<void> {
   const orphanedReportIds = [...new Set([...before.orphanedReportIds, ...reportIds])];
   const after = { ...before, orphanedReportIds };
-  const target = isArchivedCase(before) ? null : await readTarget(services, transaction, before);
+  const target = isArchivedCase(before)
+    ? null
+    : await readTarget(services, transaction, before).catch(ignoreUnreadableTarget);
   if (target) await applyCase(services, transaction, { target, before, after });
   saveCase(services, transaction, { before, after });
+}
+
+/** An unreadable target keeps its visibility, and must not stop a deletion or a migration. */
+function ignoreUnreadableTarget(error: unknown): null {
+  if (error instanceof ZodError) return null;
+  throw error;
 }
