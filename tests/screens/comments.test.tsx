@@ -83,6 +83,22 @@ describe('the comment form', () => {
     expect(screen.queryByText('Buy now')).not.toBeOnTheScreen();
   });
 
+  test('sends a new comment once the reply target is deleted', async () => {
+    const { id: commentId } = await createTestComment(author, post);
+    await openThread();
+    await pressButton('Reply to Takeshi');
+    await author.call(deleteComment, { commentId });
+    await screen.findByText(/will be sent as a new comment/);
+
+    await sendComment('Spotless!');
+
+    await waitFor(async () =>
+      expect(await readDocuments(COMMENTS, { authorId: user.id })).toMatchObject([
+        { parentId: null },
+      ]),
+    );
+  });
+
   test('sends a reply', async () => {
     const root = await createTestComment(author, post);
     await openThread();
@@ -182,6 +198,28 @@ describe('the thread', () => {
     await changeTestComment(comment, HIDDEN_BY_REPORTS);
 
     await waitFor(() => expect(screen.queryByTestId('comment')).not.toBeOnTheScreen());
+  });
+
+  test('folds a comment of 299 lines until "More" is pressed', async () => {
+    await createTestComment(author, post, { text: `a${'\n'.repeat(298)}b` });
+    await openThread();
+    expect(await screen.findByText('a b')).toHaveProp('numberOfLines', 6);
+
+    await pressButton('More');
+
+    expect(screen.getByText('a b').props.numberOfLines).toBeUndefined();
+  });
+
+  test("pages past a blocked user's comments, and says how many it omits", async () => {
+    const blockedUser = await createTestUser();
+    for (let index = 0; index < 21; index += 1) await createTestComment(blockedUser, post);
+    await createTestComment(author, post, { text: 'Last comment' });
+    await arrangeBlock(user, blockedUser);
+
+    await openThread();
+
+    expect(await screen.findByText('Last comment')).toBeOnTheScreen();
+    expect(screen.getByText('21 comments are not shown to you.')).toBeOnTheScreen();
   });
 
   test('loads the next page on request', async () => {

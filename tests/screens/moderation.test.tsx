@@ -2,7 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { POSTS } from '@/domain/posts/post';
 import { findAlert, pressButton } from '../support/app/actions';
 import { launchApp } from '../support/app/launchApp';
-import { addReports, buildTarget, createTestModerator, decideCase } from '../support/moderation';
+import {
+  addReports,
+  arrangeBlock,
+  buildTarget,
+  createTestModerator,
+  decideCase,
+} from '../support/moderation';
 import { expectHeroPoints } from '../support/points';
 import { createTestPost } from '../support/posts';
 import { readDocument } from '../support/server';
@@ -61,6 +67,16 @@ describe('Moderation', () => {
     });
   });
 
+  test('opens the post of a user who blocks the moderator', async () => {
+    await arrangeBlock(author, moderator);
+    await launchApp({ user: moderator, path: '/moderation' });
+
+    fireEvent.press(await screen.findByText(/^First reported/));
+    fireEvent.press(await screen.findByText('Open the post'));
+
+    expect(await screen.findByTestId('post-detail')).toHaveTextContent(post.text, { exact: false });
+  });
+
   test('lists a report that arrived since it was last open', async () => {
     await launchApp({ user: moderator, path: '/settings' });
     await pressButton('Moderation, 1');
@@ -106,4 +122,16 @@ describe('a suspended user', () => {
 
     expect(await screen.findByText('Continue anonymously')).toBeOnTheScreen();
   });
+});
+
+test('a user whom a moderator hides is no longer told that they are under review', async () => {
+  const userTarget = buildTarget('user', author);
+  await addReports(userTarget, 3);
+  await launchApp({ user: author });
+  await screen.findByText('Under review');
+
+  await decideCase(moderator, userTarget, 'hide');
+
+  await screen.findByText('Hidden by a moderator');
+  expect(screen.queryByText('Under review')).not.toBeOnTheScreen();
 });

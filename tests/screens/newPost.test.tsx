@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { ScrollView } from 'react-native';
 import { POSTS } from '@/domain/posts/post';
 import { getJstDate, shiftDate } from '@/domain/time/calendar';
@@ -133,6 +134,21 @@ describe('the draft', () => {
     expect(await readDocuments(POSTS)).toMatchObject([
       { text: 'River clean-up', photoUrls: [expect.any(String), expect.any(String)] },
     ]);
+  });
+
+  test('keeps the photos that are being added when the screen is closed', async () => {
+    let resolveSelection;
+    launchImageLibraryAsync.mockReturnValue(new Promise((resolve) => (resolveSelection = resolve)));
+    await composeLitterPickup('River clean-up');
+    await pressButton('Library');
+    await screen.findByRole('button', { name: 'Post', disabled: true });
+    await pressButton('Close');
+    await screen.findByText('Adding your photos…');
+
+    resolveSelection({ assets: [{ uri: 'a.jpg' }, { uri: 'b.jpg' }] });
+    await pressButton('New activity');
+
+    expect(await screen.findByLabelText('Remove photo 2')).toBeOnTheScreen();
   });
 
   test('is removed once the post is queued', async () => {

@@ -105,7 +105,7 @@ describe('Notifications', () => {
     await waitForDocumentCount(NOTIFICATIONS, { read: true }, 22);
   });
 
-  test("pages past a full page of a blocked user's notifications", async () => {
+  test("counts and pages past a full page of a blocked user's notifications", async () => {
     const blockedUser = await createTestUser();
     await addTipNotifications(actor, 1);
     await addTipNotifications(blockedUser, 21);
@@ -116,7 +116,7 @@ describe('Notifications', () => {
     );
 
     await launchApp({ user });
-    await pressButton(/^Notifications/);
+    await pressButton('Notifications, 1 unread');
 
     await waitFor(() =>
       expect(screen.getByTestId('notification')).toHaveTextContent(/Mei sent you 50 points/),

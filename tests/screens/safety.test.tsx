@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { REPORTS } from '@/domain/safety/report';
 import { USERS } from '@/domain/users/user';
 import { createComment } from '@/functions/src/comments/createComment';
@@ -48,6 +48,21 @@ describe('blocking', () => {
 
     await screen.findByText(/No comments yet/);
     expect(screen.queryByText('Buy now')).not.toBeOnTheScreen();
+  });
+
+  test('blocking with "Report too" sends the report and then blocks', async () => {
+    const post = await createTestPost(author);
+    await launchApp({ user, path: `/post/${post.id}` });
+    await pressButton('More options');
+    await pressButton('Block this user');
+    fireEvent(await screen.findByLabelText('Report too'), 'valueChange', true);
+
+    await pressButton('Block');
+    await selectOption('Abuse');
+    await pressButton('Send report');
+
+    await screen.findByText('This activity is no longer available');
+    expect(await readDocuments(REPORTS)).toMatchObject([{ targetId: post.id, reason: 'abuse' }]);
   });
 
   test("a link to the blocker's badges opens as unavailable", async () => {

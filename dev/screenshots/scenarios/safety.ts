@@ -51,6 +51,10 @@ export async function captureAccountStatus(context: ScenarioContext): Promise<vo
   await page.getByTestId('post-card').first().waitFor();
   await capture('account-under-review');
 
+  await reference.update({ isHiddenByModerator: true });
+  await locateText(page, t('accountStatus.hiddenTitle')).waitFor();
+  await capture('account-hidden');
+
   await reference.update({ status: 'suspended' });
   await locateText(page, t('accountStatus.suspendedTitle')).waitFor();
   await capture('account-suspended');

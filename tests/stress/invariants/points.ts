@@ -47,8 +47,13 @@ export const POINT_INVARIANTS = {
     }
   },
 
-  *"each post's rows equal its activity and like points, or 0 if it forfeited them"(database) {
+  *"each post's rows equal its activity and like points, or 0 if it forfeited them"(
+    database,
+    workload,
+  ) {
     for (const post of selectOwnedPosts(database)) {
+      // A deletion that removes a like from a forfeited post writes no row for it.
+      if (hasDeletedLiker(database.users, findDocument(workload.posts, post.id))) continue;
       const isForfeited = post.status === 'deleted' || post.hiddenReason === 'moderator';
       const activityPoints = post.pointsAwarded === 0 ? 0 : calculateActivityPoints(post.minutes);
       for (const month of MONTHS) {
@@ -62,8 +67,7 @@ export const POINT_INVARIANTS = {
 
   *'each like earned one point, in its own month'({ users, likes, ledger }, workload) {
     for (const { id, likerIds } of workload.posts) {
-      // An author keeps the point of a like that an account deletion removes.
-      if (likerIds.some((likerId) => findDocument(users, likerId).status === 'deleted')) continue;
+      if (hasDeletedLiker(users, { likerIds })) continue;
       const postLikes = selectDocuments(likes, { postId: id });
       for (const month of MONTHS) {
         const rows = selectDocuments(ledger, { refId: id, month });
@@ -76,7 +80,7 @@ export const POINT_INVARIANTS = {
   *'the daily cap limits the posts that earn points'(database) {
     const posts = selectOwnedPosts(database).map((post) => ({
       ...post,
-      date: getJstDate(post.createdAt),
+      date: getJstDate(post.composedAt),
     }));
     for (const { authorId, date } of posts) {
       const dayPosts = selectDocuments(posts, { authorId, date });
@@ -85,6 +89,10 @@ export const POINT_INVARIANTS = {
     }
   },
 };
+
+function hasDeletedLiker(users, { likerIds }) {
+  return likerIds.some((likerId) => findDocument(users, likerId).status === 'deleted');
+}
 
 function selectOwnedPosts({ posts }) {
   return posts.filter(({ authorId }) => authorId !== DELETED_AUTHOR_ID);
