@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { GroupEvent } from '@/domain/events/event';
 import { CategoryTag } from '@/shared/components/CategoryTag';
 import { Banner } from '@/shared/components/ui/Banner';
+import { FoldedText } from '@/shared/components/ui/FoldedText';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Typography } from '@/shared/components/ui/Typography';
 import { HostLine } from '../components/HostLine';
@@ -29,15 +30,21 @@ export function EventDetails({ event }: { event: GroupEvent }): ReactNode {
       {event.announcement !== null && (
         <View className="flex-row gap-2 rounded-input bg-points-soft px-3.5 py-2.5">
           <Icon name="megaphone" size={18} color="points" />
-          <Typography variant="caption" color="points" className="flex-1">
-            <Typography variant="label" color="points">
-              {t('events.fromHost')}
-            </Typography>
-            {event.announcement}
-          </Typography>
+          <View className="flex-1">
+            <FoldedText
+              color="points"
+              prefix={
+                <Typography variant="strong" color="points">
+                  {t('events.fromHost')}
+                </Typography>
+              }
+              text={event.announcement}
+              foldedLineCount={6}
+            />
+          </View>
         </View>
       )}
-      <Typography selectable>{event.description}</Typography>
+      <FoldedText text={event.description} foldedLineCount={12} />
     </>
   );
 }

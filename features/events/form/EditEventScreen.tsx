@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
 import { editEventContract } from '@/domain/events/eventInput';
+import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Page } from '@/shared/components/ui/Page';
@@ -32,6 +33,7 @@ export function EditEventScreen(): ReactNode {
 function EventEditor({ event }: { event: GroupEvent }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
+  const isImportingPhotos = useIsImportingPhotos();
   const form = useForm({
     resolver: zodResolver(buildEventFormSchema(event.startsAt)),
     defaultValues: convertToEventForm(event),
@@ -59,7 +61,10 @@ function EventEditor({ event }: { event: GroupEvent }): ReactNode {
           <Banner icon="notifications" tone="secondary" message={t('eventForm.changeNotice')} />
         )}
       </EventForm>
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !submission.isSuccess} />
+      <UnsavedChangesGuard
+        isImportingPhotos={isImportingPhotos}
+        hasChanges={form.formState.isDirty && !submission.isSuccess}
+      />
     </Page>
   );
 }

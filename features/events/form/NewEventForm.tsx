@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
 import { createEventContract } from '@/domain/events/eventInput';
 import { getJstDate } from '@/domain/time/calendar';
+import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
@@ -39,6 +40,7 @@ export function NewEventForm({ draft, source }: NewEventFormProps): ReactNode {
   const isDraftOwner = !source || !draft;
   const [eventId] = useState(randomUUID);
   const [isRestored, setIsRestored] = useState(!source && draft !== null);
+  const isImportingPhotos = useIsImportingPhotos();
   const form = useForm({
     resolver: zodResolver(buildEventFormSchema()),
     defaultValues: source ? buildRepeatForm(source) : (draft ?? buildEmptyEventForm(getNow())),
@@ -86,6 +88,7 @@ export function NewEventForm({ draft, source }: NewEventFormProps): ReactNode {
         {isRestored && <RestoredDraftBanner onDiscard={discardDraft} />}
       </EventForm>
       <UnsavedChangesGuard
+        isImportingPhotos={isImportingPhotos}
         hasChanges={formState.isDirty && !isDraftOwner && !submission.isSuccess}
       />
     </>

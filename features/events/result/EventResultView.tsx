@@ -9,6 +9,7 @@ import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Card } from '@/shared/components/ui/Card';
 import { FigureRow } from '@/shared/components/ui/FigureRow';
+import { FoldedText } from '@/shared/components/ui/FoldedText';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
@@ -58,7 +59,7 @@ export function EventResultView({ event, result, participation }: EventResultVie
       {isHost && <HostLinks eventId={event.id} canCorrect={isCorrectable(event, now)} />}
       <EventPostTiles eventId={event.id} />
       <HostLine event={event} />
-      <Typography>{event.description}</Typography>
+      <FoldedText text={event.description} foldedLineCount={4} />
     </>
   );
 }

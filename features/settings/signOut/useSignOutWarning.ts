@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { useHasUnsentComments } from '@/features/comments/hooks/useHasUnsentComments';
 import { SAVED_DRAFT } from '@/features/composer/newPost/draft';
 import { useUnsentPosts } from '@/features/composer/outbox/useUnsentPosts';
+import { getAttendanceStore } from '@/features/events/checkIn/attendanceStore';
+import { SAVED_EVENT_DRAFT } from '@/features/events/form/eventDraft';
 import { useWallet } from '@/features/payments/wallet/useWallet';
+import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { useStoredValue } from '@/shared/storage/useStoredValue';
 
@@ -39,10 +43,13 @@ function useDeviceWarnings(): string[] {
   const { t } = useTranslation();
   const unsentCount = useUnsentPosts().length;
   const draft = useStoredValue(SAVED_DRAFT);
+  const eventDraft = useStoredValue(SAVED_EVENT_DRAFT);
+  const { ticks } = useStore(getAttendanceStore(useAccount()));
   const hasUnsentComments = useHasUnsentComments();
 
   const warnings: string[] = [];
   if (unsentCount > 0) warnings.push(t('auth.unsentWarning', { count: unsentCount }));
-  if (draft || hasUnsentComments) warnings.push(t('auth.draftWarning'));
+  if (ticks.length > 0) warnings.push(t('checkIn.unsentWarning'));
+  if (draft || eventDraft || hasUnsentComments) warnings.push(t('auth.draftWarning'));
   return warnings;
 }

@@ -33,6 +33,7 @@ export const checkIn = defineMessages({
     removeTitle: 'Remove {{name, person}}?',
     removeMessage: 'They are notified, and cannot join this event again.',
     confirmRemove: 'Remove from event',
+    unsentWarning: 'Attendance that you ticked has not been sent yet, and will be lost.',
   },
   ja: {
     title: 'チェックイン',
@@ -65,5 +66,6 @@ export const checkIn = defineMessages({
     removeTitle: '{{name, person}}の参加を取り消しますか？',
     removeMessage: '本人に通知され、このイベントには参加できなくなります。',
     confirmRemove: '参加を取り消す',
+    unsentWarning: 'イベントの未送信の出席は失われます。',
   },
 });
