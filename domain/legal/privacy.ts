@@ -84,6 +84,7 @@ export const PRIVACY: LegalDocument = {
       heading: 'Deleting and your rights',
       paragraphs: [
         'Deleting your account in Settings removes your profile, e-mail address, posts, photos, comments and likes. Records of points and payments are kept for accounting, without anything that names you. Uploaded photos that were never used are removed after 30 days.',
+        'If you delete your account while it is suspended, we keep the moderators’ decisions and a keyed hash of your e-mail address for a year. That address cannot be used for an account during that time.',
         '“Download my data” in Settings → Privacy gives you your profile, posts, comments, point history, payments and photos. To see or correct other data, stop its use or make a complaint, write to the contact below. Parents and guardians can do so for a child. Our child safety standards are part of the Community Guidelines.',
       ],
     },
@@ -170,6 +171,7 @@ export const PRIVACY: LegalDocument = {
       heading: '削除と利用者の権利',
       paragraphs: [
         '設定からアカウントを削除すると、プロフィール、メールアドレス、投稿、写真、コメント、いいねが削除されます。ポイントと決済の記録は、利用者を示す情報を除いて会計のために保管します。アップロード後に使われなかった写真は30日後に削除します。',
+        '利用停止中にアカウントを削除した場合は、運営の対応記録とメールアドレスの鍵付きハッシュを1年間保管します。その間、同じアドレスでは登録できません。',
         '設定の「プライバシー」にある「データをダウンロード」から、プロフィール、投稿、コメント、ポイント履歴、支払いの記録、写真を保存できます。そのほかの情報の開示、訂正、利用停止のご請求や苦情は、下記の窓口へご連絡ください。お子さまについては保護者の方からも承ります。子どもの安全に関する基準は、コミュニティガイドラインに定めています。',
       ],
     },

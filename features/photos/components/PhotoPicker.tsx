@@ -17,7 +17,7 @@ interface PhotoPickerProps<Photo> {
   onChange: (photos: Photo[]) => void;
   /** Returns the photo's local URI, or its URL if it is already uploaded. */
   getUrl: (photo: Photo) => string;
-  /** Receives each added photo as a resized JPEG in the cache directory. */
+  /** Receives each added photo as a resized WebP in the cache directory. */
   createPhoto: (localUri: string) => Photo | Promise<Photo>;
 }
 

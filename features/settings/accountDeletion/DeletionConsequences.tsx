@@ -8,7 +8,7 @@ import { ConsequenceRow } from './ConsequenceRow';
 
 export function DeletionConsequences({ wallet }: { wallet: Wallet }): ReactNode {
   const { t } = useTranslation();
-  const { totalPoints } = useCurrentUser();
+  const { totalPoints, status } = useCurrentUser();
 
   return (
     <>
@@ -42,6 +42,9 @@ export function DeletionConsequences({ wallet }: { wallet: Wallet }): ReactNode 
       <RowGroup>
         <ConsequenceRow icon="heart" tone="primary" text={t('accountDeletion.keptPoints')} />
         <ConsequenceRow icon="receipt" tone="secondary" text={t('accountDeletion.keptRecords')} />
+        {status === 'suspended' && (
+          <ConsequenceRow icon="ban" tone="danger" text={t('accountDeletion.keptSuspension')} />
+        )}
       </RowGroup>
     </>
   );

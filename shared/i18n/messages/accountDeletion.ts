@@ -11,7 +11,9 @@ export const accountDeletion = defineMessages({
     supportPoints: 'Support points',
     receivedPoints: 'Tips not cashed out',
     keptTitle: 'What stays',
-    keptPoints: 'The points and tips that you gave others',
+    keptPoints: 'The tips that you gave, and the points from your likes older than 30 days',
+    keptSuspension:
+      'The record of your suspension, for a year. Your e-mail address cannot be used until then.',
     keptRecords: 'Records of points and payments, no longer linked to you',
     unconfirmedPurchase:
       'A purchase is not confirmed yet. If you delete now, you forfeit its points too.',
@@ -31,7 +33,8 @@ export const accountDeletion = defineMessages({
     supportPoints: '応援ポイント',
     receivedPoints: '受け取った応援（未出金）',
     keptTitle: '残るもの',
-    keptPoints: 'ほかの人に届けたポイント',
+    keptPoints: '贈った応援ポイントと、30日より前のいいねで届けたポイント',
+    keptSuspension: '利用停止の記録（1年間保管し、その間は同じメールアドレスで登録できません）',
     keptRecords: 'ポイントと支払いの記録（匿名化して保管します）',
     unconfirmedPurchase: '確認中の購入があります。今削除すると、その応援ポイントも失効します。',
     start: 'アカウントを削除する',

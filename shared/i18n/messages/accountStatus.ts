@@ -6,7 +6,7 @@ export const accountStatus = defineMessages({
     reviewMessage: 'Others cannot see your profile, posts or comments for now.',
     hiddenTitle: 'Hidden by a moderator',
     hiddenMessage:
-      'Others cannot see your profile, posts or comments. If you think this is a mistake, contact us from Settings.',
+      'Others cannot see your profile, posts or comments. If you think this is a mistake, contact us from About Ichizen in Settings.',
 
     suspendedTitle: 'Your account is suspended',
     suspendedMessage:
@@ -23,7 +23,7 @@ export const accountStatus = defineMessages({
     reviewMessage: '現在、プロフィール・投稿・コメントはほかの人に表示されません。',
     hiddenTitle: '運営が非表示にしました',
     hiddenMessage:
-      'プロフィール・投稿・コメントはほかの人に表示されません。心当たりがない場合は、設定からお問い合わせください。',
+      'プロフィール・投稿・コメントはほかの人に表示されません。心当たりがない場合は、設定の「Ichizenについて」からお問い合わせください。',
 
     suspendedTitle: '利用停止中です',
     suspendedMessage:

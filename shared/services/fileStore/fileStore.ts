@@ -3,7 +3,7 @@
  * document directory moves with each update of the app.
  */
 export interface FileStore {
-  /** Copies a JPEG into the account's directory, and resolves to its relative name. */
+  /** Copies a photo into the account's directory, and resolves to its relative name. */
   save(uid: string, sourceUri: string): Promise<string>;
   /** Resolves to the names of the account's files, without those in subdirectories. */
   list(uid: string): Promise<string[]>;
