@@ -51,7 +51,11 @@ export function BadgesScreen({ ownHeader }: { ownHeader: ReactNode }): ReactNode
   return (
     <Page>
       <PageHeader
-        title={userId === uid ? t('badges.title') : t('badges.memberTitle', { name: displayName })}
+        title={
+          userId === uid
+            ? t('profile.badgesAndStamps')
+            : t('badges.memberTitle', { name: displayName })
+        }
       />
       <PageBody>
         {userId === uid && ownHeader}
