@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 import { COMMENTS } from '@/domain/comments/comment';
 import { EVENTS } from '@/domain/events/event';
@@ -57,6 +58,18 @@ const ROWS = [
       await fillField('Display name', 'Taro');
       await pressButton('Save');
       await findAlert('Profile updated');
+    },
+  },
+  {
+    callables: ['setPrivacyOption', 'setWebSharing'],
+    async run() {
+      const user = await createTestUser();
+      const post = await createTestPost(user);
+      await launchApp({ user, path: '/privacy' });
+      fireEvent(await screen.findByRole('switch', { name: /on the web/ }), 'valueChange', true);
+      act(() => router.navigate(`/post/${post.id}`));
+      await pressButtons('Share', 'Stop sharing on the web', 'Stop sharing');
+      await findAlert('No longer shared on the web');
     },
   },
   {
