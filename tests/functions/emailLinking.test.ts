@@ -105,7 +105,9 @@ test('a linked account cannot link a second address', async () => {
 describe('a link that stopped before it updated the profile', () => {
   beforeEach(() => server.auth.updateUser(user.id, { email: EMAIL, emailVerified: true }));
 
-  test('is completed by linking again', async () => {
+  test('is completed by linking again in a new session', async () => {
+    user = createCaller({ uid: user.id });
+
     await linkEmail();
 
     expect(await user.readProfile()).toMatchObject({ emailVerified: true });

@@ -12,10 +12,11 @@ export async function captureEmailSignIn(context: ScenarioContext): Promise<void
   await capture('sign-in');
 
   await locateField(page, t('auth.email')).fill('aoi@example.com');
-  await page.route('**/requestSignInCode', (route) => route.abort(), { times: 1 });
+  await page.route('**/requestSignInCode', (route) => route.abort());
   await pressButton(page, t('auth.sendCode'));
-  await locateText(page, t('errors.unreachable')).waitFor();
+  await locateText(page, t('errors.outcome-unknown')).waitFor();
   await capture('sign-in-unreachable');
+  await page.unroute('**/requestSignInCode');
 
   const code = await requestCode(context, buildUnusedEmail());
   await locateField(page, t('auth.code')).fill(code.slice(0, 4));
@@ -32,7 +33,10 @@ export async function captureEmailSignIn(context: ScenarioContext): Promise<void
 export async function captureLinking(context: ScenarioContext): Promise<void> {
   const { page, t, server, openApp, capture } = context;
   const takenEmail = buildUnusedEmail();
-  await server.auth.createUser({ email: takenEmail, emailVerified: true });
+  await server.auth.updateUser(await createMember(server), {
+    email: takenEmail,
+    emailVerified: true,
+  });
 
   await openApp('/link-email', await createMember(server));
   await locateField(page, t('auth.code')).fill(await requestCode(context, takenEmail));

@@ -64,10 +64,6 @@ export async function captureTipConfirmation(context: ScenarioContext): Promise<
   await pressButton(page, t('tips.send', { count: 50 }));
   await capture('tip-confirmation');
 
-  await page.route('**/sendTip', (route) => route.abort(), { times: 1 });
-  await pressButton(page, t('tips.confirm'));
-  await page.getByRole('alert').waitFor();
-  await capture('tip-error');
   await pressButton(page, t('tips.confirm'));
   await locateText(page, t('tips.thanksTitle')).waitFor();
   await capture('tip-sent');
@@ -144,13 +140,15 @@ export async function capturePayoutOnboarding(context: ScenarioContext): Promise
   await locateText(page, t('earnings.accountMessages.verifying')).waitFor();
   await capture('earnings-account-verifying');
 
-  await page.route('**/createPayoutAccountLink', (route) => route.abort(), { times: 1 });
+  await page.route('**/createPayoutAccountLink', (route) => route.abort());
   await pressButton(page, t('earnings.accountActions.verifying'));
+  await locateText(page, t('ui.retry')).waitFor();
   await capture('earnings-onboarding-error');
+  await page.unroute('**/createPayoutAccountLink');
   await pressButton(page, t('ui.retry'));
   await stripePage.getByText('Reject the account').click();
-  await locateText(page, t('earnings.accountMessages.restricted')).waitFor();
-  await capture('earnings-account-restricted');
+  await locateText(page, t('earnings.accountMessages.rejected')).waitFor();
+  await capture('earnings-account-rejected');
 }
 
 export async function capturePayoutStatuses(context: ScenarioContext): Promise<void> {
@@ -164,9 +162,11 @@ export async function capturePayoutStatuses(context: ScenarioContext): Promise<v
   await configureStripe(page, accountId, { status: 'restricted' });
   await cashOutPoints(server, uid, 12_345);
   await locateText(page, t('earnings.payoutFailed')).waitFor();
+  await locateText(page, t('earnings.accountMessages.restricted')).waitFor();
   await capture('earnings-payout-failed');
 
   await configureStripe(page, accountId, { status: 'active', transferFault: 'outage' });
+  await page.reload();
   await pressButton(page, t('earnings.request'));
   await pressButton(page, t('earnings.confirm'));
   await locateText(page, t('earnings.payoutDelayed')).waitFor();

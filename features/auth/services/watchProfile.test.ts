@@ -3,6 +3,8 @@ import { watchDocument } from '@/shared/firebase/firestoreReads';
 import { watchProfile } from './watchProfile';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('@/shared/components/ui/toastStore', () => ({}));
+jest.mock('@/shared/i18n/i18n', () => ({}));
 jest.mock('@/shared/firebase/firestoreReads', () => ({
   getCollection: jest.fn(),
   watchDocument: jest.fn(() => () => {}),
