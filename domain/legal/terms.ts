@@ -12,8 +12,8 @@ export const TERMS: LegalDocument = {
     {
       heading: 'Your account',
       paragraphs: [
-        'An anonymous account can be used only on the phone that created it. If you sign out, remove the app or lose the phone before linking an e-mail address, we cannot restore it. Accounts cannot be merged, sold or shared.',
-        'You can delete your account in Settings once any cash-out has finished. Remaining points are forfeited.',
+        'An anonymous account can be used only on the phone that created it. Signing out deletes it. If you remove the app or lose the phone before linking an e-mail address, we cannot restore it. Accounts cannot be merged, sold or shared.',
+        'You can delete your account in Settings once any cash-out or payment has finished. Remaining points are forfeited.',
       ],
     },
     {
@@ -40,7 +40,7 @@ export const TERMS: LegalDocument = {
     {
       heading: 'Cashing out',
       paragraphs: [
-        'Tips that you receive can be cashed out from 1,000 points, at 1 yen a point, less a 10% fee. You need a verified e-mail address and a Stripe payout account, to which Stripe’s terms apply. Any tax is your responsibility.',
+        'Tips that you receive can be cashed out from 1,000 points, at 1 yen a point, less a 10% fee. You need a verified e-mail address and a Stripe payout account, to which Stripe’s terms apply. The transfer follows a waiting period, whose end is shown before you confirm. If a purchase behind your tips is refunded, we may hold or cancel the cash-out. Any tax is your responsibility.',
       ],
     },
     {
@@ -62,8 +62,8 @@ export const TERMS: LegalDocument = {
     {
       heading: 'アカウント',
       paragraphs: [
-        'メールアドレス未登録のアカウントは、作成した端末でのみ使えます。登録前にログアウト、アプリの削除、端末の紛失があった場合は復元できません。アカウントの統合、売買、共有はできません。',
-        '出金の手続き中でなければ、設定からアカウントを削除できます。残っているポイントは失効します。',
+        'メールアドレス未登録のアカウントは、作成した端末でのみ使えます。ログアウトすると削除されます。登録前にアプリの削除や端末の紛失があった場合は復元できません。アカウントの統合、売買、共有はできません。',
+        '出金や支払いの手続き中でなければ、設定からアカウントを削除できます。残っているポイントは失効します。',
       ],
     },
     {
@@ -90,7 +90,7 @@ export const TERMS: LegalDocument = {
     {
       heading: '出金',
       paragraphs: [
-        '応援で受け取ったポイントは1,000ポイントから、1ポイント1円で出金できます（手数料10%）。メールアドレスの認証とStripeの受け取り口座が必要で、Stripeの規約も適用されます。税金の申告と納付はご自身で行ってください。',
+        '応援で受け取ったポイントは1,000ポイントから、1ポイント1円で出金できます（手数料10%）。メールアドレスの認証とStripeの受け取り口座が必要で、Stripeの規約も適用されます。送金は待機期間のあとに行い、予定日は申請の確定前に表示します。応援に使われたポイントの購入が返金された場合、出金を保留または取り消すことがあります。税金の申告と納付はご自身で行ってください。',
       ],
     },
     {

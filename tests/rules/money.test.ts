@@ -3,6 +3,7 @@ import { arrangeDocuments, findAllowedActors } from '../support/rules';
 const DOCUMENTS = {
   'wallets/owner': { userId: 'owner', supportBalance: 100 },
   'purchases/purchase': { userId: 'owner', status: 'pending' },
+  'deletedBuyers/buyer': { spentPoints: 500 },
   'refunds/purchase': { fraction: 1 },
   'tips/tip': { fromId: 'owner', toId: 'member', amount: 50 },
   'payouts/payout': { userId: 'owner', status: 'requested' },
@@ -26,6 +27,7 @@ describe('with stored documents,', () => {
     ['payoutAccounts/owner', ['owner']],
     ['purchases/purchase', []],
     ['refunds/purchase', []],
+    ['deletedBuyers/buyer', []],
     ['tips/tip', []],
     ['payouts/payout', []],
   ])('a get of %s is allowed for %j', async (path, expected) => {

@@ -8,8 +8,8 @@ export const verifySignInCode = defineCallable({
   contract: verifySignInCodeContract,
   checkAccess: allowSignedOut,
   dailyLimit: 100,
-  async handle({ services, input: { email, code } }) {
-    await consumeEmailCode(services, { email, code, userId: null });
+  async handle({ services, input: { email, code, requestId } }) {
+    await consumeEmailCode(services, { email, code, requestId, userId: null });
 
     const ownerId = await resolveEmailOwner(services, email);
     const uid = ownerId ?? (await services.auth.createUser({ email, emailVerified: true })).uid;
