@@ -4,8 +4,12 @@ import { AccessibilityInfo } from 'react-native';
 import { COMMENTS } from '@/domain/comments/comment';
 import { EVENTS } from '@/domain/events/event';
 import { POSTS } from '@/domain/posts/post';
+import { DEVICE_TOKENS } from '@/domain/push/deviceToken';
 import { REPORTS } from '@/domain/safety/report';
-import { DEVICE_TOKENS } from '@/functions/src/push/deviceTokens';
+import { enqueuePost, updateQueuedPost } from '@/features/composer/outbox/outboxActions';
+import { getOutbox } from '@/features/composer/outbox/outboxStore';
+import { readQueuedPosts } from '@/features/composer/outbox/savedOutbox';
+import { createAccount } from '@/shared/account/account';
 import { errors } from '@/shared/i18n/messages/errors';
 import {
   composeLitterPickup,
@@ -22,6 +26,8 @@ import { createTestComment } from '../support/comments';
 import { createRunningEvent, readEvent } from '../support/events';
 import { addReports, buildTarget, createTestModerator } from '../support/moderation';
 import { createHero, createSupporter, expectBalances } from '../support/money';
+import { buildLocalContent } from '../support/outbox';
+import { uploadTestPhoto } from '../support/photos';
 import { createTestPost } from '../support/posts';
 import { readDocuments } from '../support/server';
 import { createTestUser } from '../support/users';
@@ -102,6 +108,21 @@ const ROWS = [
     },
   },
   {
+    callables: ['cancelPost', 'removePhoto'],
+    async run() {
+      const user = await createTestUser();
+      const account = createAccount(user.id);
+      const photos = [{ fileName: 'beach.jpg', url: await uploadTestPhoto(user) }];
+      await enqueuePost(getOutbox(account), 'post', buildLocalContent({ photos }));
+      await updateQueuedPost(getOutbox(account), 'post', () => ({
+        wasSubmitted: true,
+        isDiscarded: true,
+      }));
+      await launchApp({ user, path: '/about' });
+      await waitFor(async () => expect(await readQueuedPosts(account.storage)).toEqual([]));
+    },
+  },
+  {
     callables: ['uploadPhoto', 'editPost'],
     async run() {
       await openOwnPost('/edit-post');
@@ -145,7 +166,7 @@ const ROWS = [
     callables: ['createReport'],
     async run() {
       await openOtherPost();
-      await pressButtons('More options', 'Report this activity');
+      await pressButtons('More options', 'Report this post');
       await selectOption('Abuse');
       await pressButton('Send report');
       await findAlert('Thank you. A moderator will review it.');
