@@ -42,7 +42,7 @@ export async function arrangeThread(server: ServerServices): Promise<ArrangedThr
     Promise.resolve(savePost(server, transaction, { author, after: post })),
   );
 
-  // The badge for this first post would cover the header.
+  // The badge for this first post would show a banner.
   await getCollection(server, CELEBRATIONS)
     .doc(author.id)
     .set({ shownIds: ['activities-1'] });

@@ -36,7 +36,7 @@ const PHOTOS_BY_CATEGORY: Record<Category, string[]> = {
 
 const COVERS_BY_SUBJECT: [subject: RegExp, photoName: string][] = [
   [/riverbank|河川敷/, 'riverbank-cherry-trees'],
-  [/beach/, 'beach-sunset'],
+  [/Beach/, 'beach-sunset'],
   [/海岸/, 'beach-white-sand'],
   [/shoes|靴/, 'litter-collected-shoes'],
   [/night round|宿場/, 'street-night-lanterns'],

@@ -2,7 +2,7 @@ import { findNearestLandmark } from '@/domain/places/findNearestLandmark';
 import type { Place } from '@/domain/places/place';
 import { PREFECTURES } from '@/domain/places/prefectures';
 import { searchPlaces } from '@/domain/places/searchPlaces';
-import { selectSeedText } from './language';
+import { SEED_LANGUAGE, selectSeedText } from './language';
 import type { Person } from './people';
 
 const PLACES_BY_PERSON: Record<string, [query: string, label?: string][]> = {
@@ -35,7 +35,15 @@ export function listPlaces(person: Person): (Place | null)[] {
         landmark: findNearestLandmark(prefecture),
       }));
   return [
-    ...places.map((place) => ({ ...place, isNearby: Boolean(place.landmark?.station) })),
+    ...places
+      .map(omitUntranslatedStation)
+      .map((place) => ({ ...place, isNearby: Boolean(place.landmark?.station) })),
     null,
   ];
+}
+
+/** Stations have only Japanese names, so the English seed shows their municipality. */
+function omitUntranslatedStation(place: Omit<Place, 'isNearby'>): Omit<Place, 'isNearby'> {
+  if (SEED_LANGUAGE === 'ja' || place.label !== null || !place.landmark) return place;
+  return { ...place, landmark: { ...place.landmark, station: null } };
 }

@@ -17,8 +17,9 @@ export function WelcomePicture(): ReactNode {
 
   return (
     <View
-      className="grow-[2] overflow-hidden"
+      className="overflow-hidden"
       style={{
+        flexGrow: 3,
         minHeight: insets.top + width * MIN_HEIGHT_RATIO,
         backgroundColor: WELCOME_SKY_COLOR,
       }}

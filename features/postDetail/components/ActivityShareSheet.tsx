@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { buildPostLink } from '@/domain/web/links';
 import { formatFullDate } from '@/features/history/services/periodLabels';
+import { Scene } from '@/shared/components/illustrations/Scene';
 import { CardText } from '@/shared/components/shareCard/CardText';
 import { ShareCardSheet, type ShareSheetProps } from '@/shared/components/shareCard/ShareCardSheet';
-import { Icon } from '@/shared/components/ui/Icon';
 import { formatDuration, joinDetails } from '@/shared/i18n/format';
 import { useServices } from '@/shared/services/appServices';
 import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
@@ -21,7 +21,6 @@ export function ActivityShareSheet({
   const { mediaStore, webOrigin } = useServices();
   const [coverUrl] = post.photoUrls;
   const [settledUrl, setSettledUrl] = useState<string>();
-  const { icon, light: colors } = CATEGORY_STYLES[post.category];
 
   return (
     <ShareCardSheet
@@ -33,10 +32,10 @@ export function ActivityShareSheet({
       <View className="flex-1 overflow-hidden rounded-button bg-white">
         <View
           className="flex-1 items-center justify-center"
-          style={{ backgroundColor: colors.background }}
+          style={{ backgroundColor: CATEGORY_STYLES[post.category].light.background }}
         >
-          {/* The icon shows without a photo, and when the photo fails to load. */}
-          <Icon name={icon} size={76} color={colors.foreground} />
+          {/* The scene shows without a photo, and when the photo fails to load. */}
+          <Scene name={post.category} width={208} />
           {coverUrl !== undefined && (
             <Image
               source={mediaStore.resolveUri(coverUrl, 'card')}

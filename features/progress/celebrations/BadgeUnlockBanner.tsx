@@ -13,7 +13,7 @@ import { MAX_BAR_FONT_SCALE, MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import { Medallion } from '../badges/Medallion';
 
 const DISPLAY_DURATION_MS = 6_000;
-const MAX_MEDALLION_COUNT = 3;
+const MAX_MEDALLION_COUNT = 2;
 
 interface BadgeUnlockBannerProps {
   badges: BadgeDefinition[];
@@ -74,10 +74,10 @@ export function BadgeUnlockBanner({ badges, onClose }: BadgeUnlockBannerProps): 
 function MedallionStack({ badges }: { badges: BadgeDefinition[] }): ReactNode {
   return (
     <Animated.View entering={ZoomIn.delay(MOTION_DURATION_MS).duration(MOTION_DURATION_MS)}>
-      <View className="flex-row pl-9">
+      <View className="flex-row pl-3">
         {badges.map((badge) => (
-          <View key={badge.id} className="-ml-9">
-            <Medallion badge={badge} size={60} />
+          <View key={badge.id} className="-ml-3">
+            <Medallion badge={badge} size={56} />
           </View>
         ))}
       </View>

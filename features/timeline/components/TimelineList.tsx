@@ -31,7 +31,7 @@ export function TimelineList({ category }: { category: Category | null }): React
   );
 
   const header = (
-    <>
+    <View className="pt-3">
       <HiddenProfileBanner className="mx-4 mb-3" />
       {!category && <TodayCard />}
       <PushPrompt />
@@ -40,7 +40,7 @@ export function TimelineList({ category }: { category: Category | null }): React
           <QueuedPostCard post={post} />
         </View>
       ))}
-    </>
+    </View>
   );
 
   const emptyView = queuedPosts.length === 0 && (

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SceneName } from '@/domain/illustrations/scenes';
 import { Scene } from '@/shared/components/illustrations/Scene';
+import { useTheme } from '@/shared/theme/useTheme';
 import { PhraseText } from './PhraseText';
 
 const SCENE_WIDTH = 240;
@@ -15,9 +16,10 @@ interface EmptyViewProps extends PropsWithChildren {
 
 /** An illustrated message in place of content. `children` is the next action. */
 export function EmptyView({ scene, title, message, children }: EmptyViewProps): ReactNode {
+  const panelClass = useTheme().scheme === 'light' ? 'bg-primary-soft' : 'bg-surface-muted';
   return (
     <View className="items-center gap-2 px-5 py-10">
-      <View className="mb-3 rounded-[40px] bg-surface-muted px-1 pb-2 pt-1">
+      <View className={`mb-3 rounded-[40px] px-1 pb-2 pt-1 ${panelClass}`}>
         <Scene name={scene} width={SCENE_WIDTH} />
       </View>
       <View className="w-full max-w-[280px]">

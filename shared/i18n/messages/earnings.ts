@@ -79,9 +79,9 @@ export const earnings = defineMessages({
     confirmNotice: 'Stripeの入金スケジュールに沿って、銀行口座に振り込まれます。',
     transferDate: '送金予定日は{{date}}です。',
     transferAfterReview:
-      '応援に使われた応援ポイントの返金があったため、運営の確認後、{{date}}以降に送金します。',
+      '届いた応援ポイントに返金があったため、運営の確認後、{{date}}以降に送金します。',
     confirm: '出金を確定',
-    requestArrived: '出金の申請は届いています。状況は「収益」で確認できます。',
+    requestArrived: '出金の申請は届いています。状況は「受け取った応援」で確認できます。',
     offline: '出金には接続が必要です。',
     payoutTitles: {
       requested: '¥{{yen, number}}の出金を申請しました',
@@ -92,7 +92,7 @@ export const earnings = defineMessages({
     },
     payoutScheduled: '送金予定日は{{date}}です。完了すると、次の出金を申請できます。',
     payoutUnderReview:
-      '応援に使われた応援ポイントの返金があったため、運営が確認しています。お手続きは不要です。',
+      '届いた応援ポイントに返金があったため、運営が確認しています。お手続きは不要です。',
     payoutCancelled: '応援ポイントは返還されました。ご不明な点はお問い合わせください。',
     payoutPending: '完了すると、次の出金を申請できます。',
     payoutDelayed: '送金が遅れています。自動で再試行しますので、そのままお待ちください。',

@@ -31,7 +31,8 @@ export const ideas = defineMessages({
     detailTitle: 'ヒント',
     today: '今日の一善',
     didIt: 'やった！',
-    introduction: '活動を公開すると{{points}}pt以上。{{threshold, number}}ptでBランクになります。',
+    introduction:
+      '活動を公開すると{{points}} pt以上。{{threshold, number}} ptでBランクになります。',
     weekSummary_other: '今週は{{count}}日活動しました',
     streak: '{{count}}週連続',
     streakLabel: '{{count}}週連続',

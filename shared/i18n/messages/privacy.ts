@@ -93,7 +93,7 @@ export const privacy = defineMessages({
       title: 'データをダウンロード',
       recordsTitle: '記録',
       recordsMessage:
-        'プロフィール、設定、活動、コメント、ポイント履歴、支払いを1つのJSONファイルにまとめます。',
+        'プロフィール、設定、活動、コメント、ポイントの記録、支払いを1つのJSONファイルにまとめます。',
       recordsAction: '記録をダウンロード',
       recordsProgress: '{{count, number}}件を取得しました',
       photosTitle: '写真',

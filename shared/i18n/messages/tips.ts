@@ -57,7 +57,7 @@ export const tips = defineMessages({
     earlierUnknown: '二重に送らないよう、届いたかどうかを確認しています。',
     earlierSent_other: '{{count, number}}応援ポイントを贈りました。',
     earlierNotSent: '先ほどの応援は送信されませんでした。応援ポイントは減っていません。',
-    sendAnother: '新しく応援する',
+    sendAnother: '新しく応援を贈る',
     done: '完了',
   },
 });
