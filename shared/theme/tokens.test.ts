@@ -1,4 +1,4 @@
-import { CATEGORY_STYLES } from './categoryStyles';
+import { CATEGORY_COLORS } from './categoryColors';
 import { DARK_COLORS, LIGHT_COLORS } from './tokens';
 
 const TONES = ['primary', 'secondary', 'points', 'success', 'danger'];
@@ -31,13 +31,13 @@ function getContrastRatio(...hexColors) {
 describe.each([
   ['light', LIGHT_COLORS],
   ['dark', DARK_COLORS],
-])('the %s scheme', (scheme, colors) => {
+])('the %s scheme', (_scheme, colors) => {
   test.each(TEXT_PAIRS)('%s on %s has a contrast of 4.5', (foreground, background) => {
     expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
   });
+});
 
-  test.each(Object.keys(CATEGORY_STYLES))('category %s has a contrast of 4.5', (category) => {
-    const { foreground, background } = CATEGORY_STYLES[category][scheme];
-    expect(getContrastRatio(foreground, background)).toBeGreaterThanOrEqual(4.5);
-  });
+test.each(Object.keys(CATEGORY_COLORS))('category %s has a contrast of 4.5', (category) => {
+  const { foreground, background } = CATEGORY_COLORS[category];
+  expect(getContrastRatio(foreground, background)).toBeGreaterThanOrEqual(4.5);
 });

@@ -1,5 +1,5 @@
 import type { Category } from '@/domain/posts/categories';
-import { CATEGORY_STYLES } from './categoryStyles';
+import { CATEGORY_COLORS } from './categoryColors';
 import type { ColorPair } from './tokens';
 import { useTheme } from './useTheme';
 
@@ -7,6 +7,6 @@ import { useTheme } from './useTheme';
 export function useCategoryColors(category: Category): ColorPair {
   const { scheme, colors } = useTheme();
   return scheme === 'light'
-    ? CATEGORY_STYLES[category].light
+    ? CATEGORY_COLORS[category]
     : { foreground: colors.text, background: colors['surface-muted'] };
 }

@@ -6,7 +6,7 @@ import { measureText } from '@/domain/text/userText';
 import { renderQrCodeSvg } from '@/domain/web/qrCode';
 import { i18n } from '@/shared/i18n/i18n';
 import { A4_PAGE } from '@/shared/services/fileSharer/fileSharer';
-import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
+import { CATEGORY_COLORS } from '@/shared/theme/categoryColors';
 import { LIGHT_COLORS } from '@/shared/theme/tokens';
 import { formatEventAddress, formatEventDate, formatEventHours } from '../services/eventLabels';
 
@@ -55,7 +55,7 @@ export function renderPosterHtml({ event, hostName, url }: Poster): string {
 
 /** Sizes are relative to the page's width, because the platforms' printers differ in scale. */
 function renderStylesheet({ category, title }: GroupEvent): string {
-  const { foreground, background } = CATEGORY_STYLES[category].light;
+  const { foreground, background } = CATEGORY_COLORS[category];
   return `
     @page { size: A4; margin: ${A4_PAGE.margin}pt; }
     * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }

@@ -8,7 +8,7 @@ import type { Period } from '@/domain/history/period';
 import { CategorySymbol } from '@/shared/components/CategorySymbol';
 import { CardText } from '@/shared/components/shareCard/CardText';
 import { ShareCardSheet, type ShareSheetProps } from '@/shared/components/shareCard/ShareCardSheet';
-import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
+import { CATEGORY_COLORS } from '@/shared/theme/categoryColors';
 import { formatPeriod } from '../services/periodLabels';
 import { formatTotals } from '../services/totalsLabels';
 
@@ -48,14 +48,14 @@ export function MonthShareSheet({
 }
 
 function DayTile({ dayOfMonth, isInMonth, activities: [latest] }: CalendarDay): ReactNode {
-  const style = latest && CATEGORY_STYLES[latest.category];
+  const colors = latest && CATEGORY_COLORS[latest.category];
   return (
     <View
       className="flex-1 items-center justify-center rounded-lg"
-      style={{ backgroundColor: style?.light.background }}
+      style={{ backgroundColor: colors?.background }}
     >
       {latest && <CategorySymbol category={latest.category} size={20} />}
-      {!style && isInMonth && (
+      {!colors && isInMonth && (
         <CardText variant="tiny" color="text-muted">
           {dayOfMonth}
         </CardText>

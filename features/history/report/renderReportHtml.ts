@@ -6,7 +6,7 @@ import { formatPlaceName } from '@/domain/places/place';
 import { escapeHtml } from '@/domain/text/escapeHtml';
 import { formatDuration, formatNumber, joinDetails } from '@/shared/i18n/format';
 import { i18n } from '@/shared/i18n/i18n';
-import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
+import { CATEGORY_COLORS } from '@/shared/theme/categoryColors';
 import {
   renderDocument,
   renderFields,
@@ -66,7 +66,7 @@ function renderCategoryBar({
   minutes,
   barFraction,
 }: CategoryTotals): string {
-  const color = CATEGORY_STYLES[category].light.foreground;
+  const color = CATEGORY_COLORS[category].foreground;
   const count = i18n.t('history.activityCount', { count: activityCount });
   return `<div>${renderSvg(CATEGORY_SYMBOLS[category], 26)}<div>
     ${i18n.t(`categories.${category}.short`)}

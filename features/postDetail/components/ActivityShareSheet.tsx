@@ -10,7 +10,7 @@ import { CardText } from '@/shared/components/shareCard/CardText';
 import { ShareCardSheet, type ShareSheetProps } from '@/shared/components/shareCard/ShareCardSheet';
 import { formatDuration, joinDetails } from '@/shared/i18n/format';
 import { useServices } from '@/shared/services/appServices';
-import { CATEGORY_STYLES } from '@/shared/theme/categoryStyles';
+import { CATEGORY_COLORS } from '@/shared/theme/categoryColors';
 
 /** The card of one's own post. It omits the place, because the image leaves the app. */
 export function ActivityShareSheet({
@@ -32,7 +32,7 @@ export function ActivityShareSheet({
       <View className="flex-1 overflow-hidden rounded-button bg-white">
         <View
           className="flex-1 items-center justify-center"
-          style={{ backgroundColor: CATEGORY_STYLES[post.category].light.background }}
+          style={{ backgroundColor: CATEGORY_COLORS[post.category].background }}
         >
           {/* The scene shows without a photo, and when the photo fails to load. */}
           <Scene name={post.category} width={208} />
