@@ -54,6 +54,8 @@ export function usePostFeed(descriptor: FeedDescriptor): PostFeed {
 
   return {
     ...feed,
+    // Placeholder entries are not the end of the feed.
+    ...(!entries.items && { hasNextPage: true, isLoadingNextPage: entries.isRestarting }),
     firstFallbackId: feed.items?.find(({ id }) => fallbackIds.has(id))?.id,
     hasNewerPost,
     showNewerPosts() {
