@@ -5,7 +5,7 @@ import { createTestModerator } from '../support/moderation';
 import { uploadTestPhoto } from '../support/photos';
 import { changeTestPost } from '../support/posts';
 import { PHOTO_RESULT, publishPhoto, requestPhoto } from '../support/publishedPhotos';
-import { writeDocument } from '../support/server';
+import { server, writeDocument } from '../support/server';
 import { createTestUser } from '../support/users';
 
 const HIDDEN = { status: 'hidden', hiddenReason: 'reports' };
@@ -31,6 +31,30 @@ describe('servePhoto', () => {
 
     await changeTestPost(author, post, { status: 'visible', hiddenReason: null });
     expect((await requestPhoto(url)).status).toBe(200);
+  });
+
+  test('reads one document for a photo that it has served recently', async () => {
+    const { url } = await publishPhoto();
+    await requestPhoto(url);
+    const getAll = jest.spyOn(server.firestore, 'getAll');
+
+    const { status } = await requestPhoto(url);
+
+    expect({ status, readCount: getAll.mock.calls.length }).toEqual({ status: 200, readCount: 1 });
+    getAll.mockRestore();
+  });
+
+  test.each([
+    ['is hidden', HIDDEN],
+    ['is made private', { audience: 'private' }],
+    ['drops it', { photoUrls: [] }],
+  ])('stops serving a recent photo whose post %s', async (_, fields) => {
+    const { author, post, url } = await publishPhoto();
+    await requestPhoto(url);
+
+    await changeTestPost(author, post, fields);
+
+    expect((await requestPhoto(url)).status).toBe(404);
   });
 
   test('returns 404 for an upload that nothing uses', async () => {
