@@ -174,10 +174,12 @@ service cloud.firestore {
           && getProfile(block.blockedId).status != 'deleted';
       }
 
-      // No limit: a truncated list would let blocked content through.
-      allow list: if isSignedIn() && request.auth.uid in resource.data.userIds;
       allow create, update: if isActiveOwner(request.resource.data.blockerId) && isValidBlock(request.resource.data);
       allow delete: if isActiveOwner(blockId.split('_')[0]);
+    }
+
+    match /blockLists/{userId} {
+      allow get: if isOwner(userId);
     }
 
     // A moderator never reads the reports on themself, because those name the reporters.

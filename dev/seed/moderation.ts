@@ -11,6 +11,7 @@ import { setCaseDecision } from '@/functions/src/moderation/setCaseDecision';
 import { createPost } from '@/functions/src/posts/createPost';
 import { getCollection } from '@/functions/src/runtime/database';
 import type { ServerServices } from '@/functions/src/runtime/services';
+import { syncBlockLists } from '@/functions/src/safety/blockLists';
 import { subMinutes } from 'date-fns/subMinutes';
 import { callAsUser } from '../server/callAsUser';
 import { selectSeedText } from './language';
@@ -35,7 +36,9 @@ export async function seedModeration(services: ServerServices): Promise<void> {
 
   for (const blockedId of ['oliver', 'tsubasa']) {
     const reference = getCollection(services, BLOCKS).doc(getBlockId('haruka', blockedId));
-    await reference.set(buildBlock('haruka', blockedId));
+    const block = buildBlock('haruka', blockedId);
+    await reference.set(block);
+    await syncBlockLists(services, block);
   }
 }
 

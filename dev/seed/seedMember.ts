@@ -86,6 +86,9 @@ function addScores(writer: SeedWriter, user: User, rows: HeroRow[]): void {
       points: sumAmounts(periodRows),
       reachedAt: new Date(Math.max(...periodRows.map((row) => row.createdAt.getTime()))),
       ...getScoreListing(user),
+      isCounted: false,
+      countedKey: null,
+      countedPrefecture: null,
     });
   }
 }

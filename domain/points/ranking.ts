@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { prefectureCodeSchema } from '../places/prefectures';
-import { ALL_TIME_PERIOD } from './scores';
+import { ALL_TIME_PERIOD, type Score } from './scores';
 
 export const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 
@@ -20,6 +20,13 @@ export function getRankingFilters({ prefecture }: RankingScope): ScoreFilter[] {
     ['points', '>', 0],
   ];
   return prefecture === null ? filters : [...filters, ['prefecture', '==', prefecture]];
+}
+
+/** Tells whether `score` matches getRankingFilters. */
+export function isRanked(score: Score, prefecture: string | null): boolean {
+  return (
+    score.isListed && score.points > 0 && (prefecture === null || prefecture === score.prefecture)
+  );
 }
 
 /** Firestore breaks a remaining tie by ascending document id, which is the user's id. */

@@ -12,6 +12,11 @@ const scoreSchema = z.object({
   reachedAt: instantSchema,
   prefecture: z.string().nullable(),
   isListed: z.boolean(),
+  /** Every write sets this to false, until the score histograms count the new values. */
+  isCounted: z.boolean().default(false),
+  /** The sort key and the prefecture under which the histograms count the score. */
+  countedKey: z.string().nullable().default(null),
+  countedPrefecture: z.string().nullable().default(null),
 });
 export type Score = z.infer<typeof scoreSchema>;
 

@@ -11,6 +11,16 @@ export type Block = z.infer<typeof blockSchema>;
 
 export const BLOCKS: CollectionDefinition<Block> = { path: 'blocks', schema: blockSchema };
 
+const blockListSchema = z.object({
+  /** The users whom the owner blocks. */
+  blockedIds: z.array(z.string()).default([]),
+  /** The users who block the owner. */
+  blockerIds: z.array(z.string()).default([]),
+});
+
+/** The server's copy of each user's blocks, by uid, so that any number of them costs one read. */
+export const BLOCK_LISTS = { path: 'blockLists', schema: blockListSchema };
+
 export function getBlockId(blockerId: string, blockedId: string): string {
   return `${blockerId}_${blockedId}`;
 }

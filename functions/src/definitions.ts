@@ -56,6 +56,7 @@ import { unregisterDeviceToken } from './push/unregisterDeviceToken';
 import { ensureLikeHistogram } from './radar/ensureLikeHistogram';
 import { refreshLikeHistogram } from './radar/refreshLikeHistogram';
 import { getOwnPosition } from './ranking/getOwnPosition';
+import { refreshScoreHistograms } from './ranking/refreshScoreHistograms';
 import type { CallableDefinition } from './runtime/callable';
 import type { FunctionDefinition } from './runtime/definition';
 import { onBlockWritten } from './safety/onBlockWritten';
@@ -104,6 +105,7 @@ export const FUNCTION_DEFINITIONS: (CallableDefinition<unknown> | FunctionDefini
   receiveAppStoreNotification,
   receiveStripeEvent,
   refreshLikeHistogram,
+  refreshScoreHistograms,
   refreshPayoutAccount,
   registerDeviceToken,
   removePhoto,

@@ -46,11 +46,27 @@ describe('blocks', () => {
     ).toEqual(['moderator']);
   });
 
-  test('a user lists only the blocks that involve them', async () => {
+  test('nobody lists blocks', async () => {
     const listBlocks = (database) =>
       database.collection('blocks').where('userIds', 'array-contains', 'owner').get();
 
-    expect(await findAllowedActors(listBlocks)).toEqual(['owner']);
+    expect(await findAllowedActors(listBlocks)).toEqual([]);
+  });
+});
+
+describe('blockLists', () => {
+  test('only the owner reads their list', async () => {
+    expect(await findAllowedActors((database) => database.doc('blockLists/owner').get())).toEqual([
+      'owner',
+    ]);
+  });
+
+  test('nobody writes a list', async () => {
+    expect(
+      await findAllowedActors((database) =>
+        database.doc('blockLists/owner').set({ blockerIds: [] }),
+      ),
+    ).toEqual([]);
   });
 });
 

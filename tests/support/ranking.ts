@@ -22,7 +22,13 @@ export async function writeTiedUsers(userIds, { points }) {
       emailVerified: false,
       createdAt: now,
     });
-    const score = { userId: id, points, reachedAt: now, ...getScoreListing(user) };
+    const score = {
+      userId: id,
+      points,
+      reachedAt: now,
+      isCounted: false,
+      ...getScoreListing(user),
+    };
     batch.set(getCollection(server, USERS).doc(id), { ...user, totalPoints: points });
     batch.set(getCollection(server, defineScores(ALL_TIME_PERIOD)).doc(id), score);
   }

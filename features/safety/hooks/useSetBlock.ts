@@ -13,9 +13,10 @@ interface BlockChange {
 /** Blocks or unblocks a user, and reports the outcome in a toast. */
 export function useSetBlock(): UseMutationResult<void, Error, BlockChange> {
   const { t } = useTranslation();
-  const { firebase, uid } = useAccount();
+  const account = useAccount();
   return useMutation({
-    mutationFn: ({ userId, isBlocked }) => writeBlock(firebase, buildBlock(uid, userId), isBlocked),
+    mutationFn: ({ userId, isBlocked }) =>
+      writeBlock(account, buildBlock(account.uid, userId), isBlocked),
     onSuccess: (_, { isBlocked }) =>
       showToast(t(isBlocked ? 'safety.blocked' : 'safety.unblocked')),
     onError: (error) => showErrorToast(error),

@@ -1,9 +1,8 @@
-import { doc, query, runTransaction, where } from 'firebase/firestore';
+import { doc, runTransaction } from 'firebase/firestore';
 import { z } from 'zod';
-import { BLOCKS, getBlockId, type Block } from '@/domain/safety/block';
+import { BLOCK_LISTS, BLOCKS, buildBlock, getBlockId, type Block } from '@/domain/safety/block';
 import type { Account } from '@/shared/account/account';
-import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
-import { getCollection, watchDocuments } from '@/shared/firebase/firestoreReads';
+import { getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
 import { assertOnline } from '@/shared/network/connectivity';
 import type { LiveQuery } from '@/shared/query/liveQuery';
 import type { PersistedQuery } from '@/shared/query/queryPersistence';
@@ -21,17 +20,21 @@ export const PERSISTED_BLOCKS: PersistedQuery = {
 export function buildBlocksQuery({ firebase, uid }: Account): LiveQuery<Block[]> {
   return {
     queryKey: BLOCKS_KEY,
-    subscribe: (observer) =>
-      watchDocuments(
-        query(getCollection(firebase, BLOCKS), where('userIds', 'array-contains', uid)),
-        observer,
-      ),
+    subscribe: ({ onValue, onError }) =>
+      watchDocument(getCollection(firebase, BLOCK_LISTS), uid, {
+        onValue: (list) =>
+          onValue([
+            ...(list?.blockedIds ?? []).map((blockedId) => buildBlock(uid, blockedId)),
+            ...(list?.blockerIds ?? []).map((blockerId) => buildBlock(blockerId, uid)),
+          ]),
+        onError,
+      }),
   };
 }
 
 /** Uses a transaction, which rejects when the server is unreachable; a plain write would hang. */
 export async function writeBlock(
-  firebase: FirebaseClients,
+  { firebase, queryClient }: Account,
   block: Block,
   isBlocked: boolean,
 ): Promise<void> {
@@ -41,4 +44,10 @@ export async function writeBlock(
   await runTransaction(firebase.firestore, (transaction) =>
     Promise.resolve(isBlocked ? transaction.set(reference, block) : transaction.delete(reference)),
   );
+
+  // The block list changes only after a trigger has run.
+  queryClient.setQueryData<Block[]>(BLOCKS_KEY, (blocks = []) => [
+    ...blocks.filter(({ blockerId, blockedId }) => getBlockId(blockerId, blockedId) !== blockId),
+    ...(isBlocked ? [block] : []),
+  ]);
 }

@@ -7,17 +7,18 @@ import { WALLETS } from '@/domain/money/wallet';
 import { getHiddenRecipientId, NOTIFICATIONS } from '@/domain/notifications/notification';
 import { DAILY_POST_COUNTS } from '@/domain/posts/dailyPostCounts';
 import { DEVICE_TOKENS } from '@/domain/push/deviceToken';
-import { BLOCKS } from '@/domain/safety/block';
+import { BLOCK_LISTS, BLOCKS } from '@/domain/safety/block';
 import { REPORTS } from '@/domain/safety/report';
 import { OWN_STATISTICS } from '@/domain/users/ownStatistics';
 import { SETTINGS } from '@/domain/users/settings';
 import { STATISTICS } from '@/domain/users/statistics';
-import { listScoreReferences } from '../ranking/listScoreReferences';
+import { deleteScores } from '../ranking/deleteScores';
 import { processInBatches } from '../runtime/processInBatches';
 import type { ServerServices } from '../runtime/services';
 import type { DeletionJob } from './deletionJobs';
 
 const COLLECTIONS_KEYED_BY_USER = [
+  BLOCK_LISTS,
   CELEBRATIONS,
   DAILY_POST_COUNTS,
   OWN_STATISTICS,
@@ -56,6 +57,6 @@ export async function deleteOwnedRecords(
   for (const { path } of COLLECTIONS_KEYED_BY_USER) {
     batch.delete(firestore.collection(path).doc(userId));
   }
-  for (const reference of await listScoreReferences(services, userId)) batch.delete(reference);
   await batch.commit();
+  await deleteScores(services, userId);
 }

@@ -36,7 +36,7 @@ export function addHeroRow(
   for (const period of [ALL_TIME_PERIOD, entry.month]) {
     writer.set(
       getCollection(services, defineScores(period)).doc(user.id),
-      { userId: user.id, points: increment, reachedAt: now, ...scoreListing },
+      { userId: user.id, points: increment, reachedAt: now, isCounted: false, ...scoreListing },
       { merge: true },
     );
   }

@@ -1,46 +1,69 @@
 import {
   getOwnPositionContract,
   getRankingFilters,
+  isRanked,
   RANKING_ORDER,
+  type OwnPosition,
   type RankingScope,
 } from '@/domain/points/ranking';
 import { defineScores, type Score } from '@/domain/points/scores';
-import type { Query } from 'firebase-admin/firestore';
+import type { Query, Transaction } from 'firebase-admin/firestore';
 import { requireProfile } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
+import { buildCountedQuery, readBins } from './countedScores';
+import { getSortKey, locateKey } from './scoreHistogram';
 
-/** Counts the scores ahead of the caller's, which costs one read per 1,000 of them. */
 export const getOwnPosition = defineCallable({
   contract: getOwnPositionContract,
   checkAccess: requireProfile,
   dailyLimit: 1_000,
-  handle: async ({ services, caller, input: scope }) => {
-    const ownSnapshot = await getCollection(services, defineScores(scope.period))
-      .doc(caller.id)
-      .get();
-    const ownScore = ownSnapshot.data();
-    if (!ownScore || !isRanked(ownScore, scope)) return null;
-
-    const precedingQuery = buildRankingQuery(services, scope).endBefore(ownSnapshot);
-    const [countSnapshot, previousSnapshot] = await Promise.all([
-      precedingQuery.count().get(),
-      precedingQuery.limitToLast(1).get(),
-    ]);
-    const previousScore = previousSnapshot.docs[0]?.data();
-    return {
-      position: countSnapshot.data().count + 1,
-      points: ownScore.points,
-      pointsBehind: previousScore ? previousScore.points - ownScore.points : null,
-    };
-  },
+  // A read-only transaction reads one instant, and takes no lock.
+  handle: ({ services, caller, input: scope }) =>
+    services.firestore.runTransaction(
+      (transaction) => readPosition(services, transaction, scope, caller.id),
+      { readOnly: true },
+    ),
 });
 
-function isRanked(score: Score, { prefecture }: RankingScope): boolean {
-  return (
-    score.isListed && score.points > 0 && (prefecture === null || prefecture === score.prefecture)
-  );
+/** Takes the count ahead from the histogram, and corrects it for the scores that changed since. */
+async function readPosition(
+  services: ServerServices,
+  transaction: Transaction,
+  scope: RankingScope,
+  userId: string,
+): Promise<OwnPosition | null> {
+  const [ownSnapshot, bins] = await Promise.all([
+    transaction.get(getCollection(services, defineScores(scope.period)).doc(userId)),
+    readBins(services, transaction, scope),
+  ]);
+  const ownScore = ownSnapshot.data();
+  if (!ownScore || !isRanked(ownScore, scope.prefecture)) return null;
+
+  async function readCount(query: Query<Score>): Promise<number> {
+    return (await transaction.get(query.count())).data().count;
+  }
+
+  const sortKey = getSortKey(ownScore);
+  const { startKey, precedingCount } = locateKey(bins, sortKey);
+  const rankedScores = buildRankingQuery(services, scope);
+  const [binCount, outdatedCount, changedCount, previousSnapshot] = await Promise.all([
+    readCount(buildCountedQuery(services, scope, startKey).where('countedKey', '<', sortKey)),
+    readCount(
+      buildCountedQuery(services, scope, '')
+        .where('countedKey', '<', sortKey)
+        .where('isCounted', '==', false),
+    ),
+    readCount(rankedScores.where('isCounted', '==', false).endBefore(ownSnapshot)),
+    transaction.get(rankedScores.endBefore(ownSnapshot).limitToLast(1)),
+  ]);
+  const previousScore = previousSnapshot.docs[0]?.data();
+  return {
+    position: precedingCount + binCount - outdatedCount + changedCount + 1,
+    points: ownScore.points,
+    pointsBehind: previousScore ? previousScore.points - ownScore.points : null,
+  };
 }
 
 function buildRankingQuery(services: ServerServices, scope: RankingScope): Query<Score> {

@@ -1,6 +1,6 @@
-import { getScoreListing } from '@/domain/points/scores';
+import { defineScores, getScoreListing } from '@/domain/points/scores';
 import { USERS } from '@/domain/users/user';
-import { listScoreReferences } from '../ranking/listScoreReferences';
+import { listPeriods } from '../ranking/listPeriods';
 import { getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 
@@ -11,10 +11,12 @@ export function syncScoreListing(services: ServerServices, userId: string): Prom
     const user = (await transaction.get(userReference)).data();
     if (!user) return;
     const scoreListing = getScoreListing(user);
-    const references = await listScoreReferences(services, userId);
+    const references = (await listPeriods(services)).map((period) =>
+      getCollection(services, defineScores(period)).doc(userId),
+    );
     const scores = await Promise.all(references.map((reference) => transaction.get(reference)));
     for (const score of scores) {
-      if (score.exists) transaction.update(score.ref, scoreListing);
+      if (score.exists) transaction.update(score.ref, { ...scoreListing, isCounted: false });
     }
     if (user.scoreListing) transaction.update(userReference, { scoreListing });
   });
