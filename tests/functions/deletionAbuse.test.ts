@@ -22,7 +22,7 @@ test('five accounts that like 50 posts and are deleted leave no points and no li
   const posts = await createTestPosts(user, { postCount: 50 });
 
   for (const liker of await createTestUsers(5)) {
-    for (const post of posts) await likePost(liker, post);
+    await Promise.all(posts.map((post) => likePost(liker, post)));
     await runDeletion(liker);
   }
 

@@ -79,7 +79,7 @@ describe('the comment form', () => {
 
     await arrangeBlock(user, commenter);
 
-    await screen.findByText(/No comments yet/);
+    await screen.findByText('1 comment is not shown to you.');
     expect(screen.queryByText('Buy now')).not.toBeOnTheScreen();
   });
 

@@ -71,7 +71,7 @@ describe('Moderation', () => {
     await arrangeBlock(author, moderator);
     await launchApp({ user: moderator, path: '/moderation' });
 
-    fireEvent.press(await screen.findByText(/^First reported/));
+    fireEvent.press(await screen.findByRole('button', { name: new RegExp(post.text) }));
     fireEvent.press(await screen.findByText('Open the post'));
 
     expect(await screen.findByTestId('post-detail')).toHaveTextContent(post.text, { exact: false });
