@@ -129,7 +129,7 @@ describe('the migration of format 1 into areas', () => {
   beforeEach(loadFormat1Fixture);
 
   test('counts each visible post in its areas and month', async () => {
-    await runMigrations(server);
+    await runMigrations(server, [POST_AREAS_MIGRATION]);
 
     expect(await readTotals()).toEqual(JANUARY_TOTALS);
     expect(await readTotals('2026-12')).toEqual({
@@ -151,7 +151,7 @@ describe('the migration of format 1 into areas', () => {
   test('counts a post that was edited before it once', async () => {
     await editStoredPost('special-ward', { minutes: 120 });
 
-    await runMigrations(server);
+    await runMigrations(server, [POST_AREAS_MIGRATION]);
 
     expect(await readTotals()).toEqual({ ...JANUARY_TOTALS, 13: [120, 1], 13113: [120, 1] });
   });
@@ -159,7 +159,7 @@ describe('the migration of format 1 into areas', () => {
   test('subtracts nothing for a post that was deleted before it', async () => {
     await createCaller({ uid: 'naomi' }).call(deletePost, { postId: 'prefecture' });
 
-    await runMigrations(server);
+    await runMigrations(server, [POST_AREAS_MIGRATION]);
 
     expect(await readTotals()).toEqual({ ...JANUARY_TOTALS, 20: [60, 1] });
   });
