@@ -27,7 +27,6 @@ import { createRunningEvent, readEvent } from '../support/events';
 import { addReports, buildTarget, createTestModerator } from '../support/moderation';
 import { createHero, createSupporter, expectBalances } from '../support/money';
 import { buildLocalContent } from '../support/outbox';
-import { uploadTestPhoto } from '../support/photos';
 import { createTestPost } from '../support/posts';
 import { readDocuments } from '../support/server';
 import { createTestUser } from '../support/users';
@@ -112,7 +111,7 @@ const ROWS = [
     async run() {
       const user = await createTestUser();
       const account = createAccount(user.id);
-      const photos = [{ fileName: 'beach.jpg', url: await uploadTestPhoto(user) }];
+      const photos = [{ fileName: 'beach.jpg', url: 'media://beach' }];
       await enqueuePost(getOutbox(account), 'post', buildLocalContent({ photos }));
       await updateQueuedPost(getOutbox(account), 'post', () => ({
         wasSubmitted: true,

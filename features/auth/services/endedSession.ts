@@ -8,7 +8,7 @@ type EndReason = 'deleted' | 'linked' | 'expired';
 
 /**
  * Finds out why Firebase ended the device's last session, and removes a deleted account's data.
- * Resolves to `null` after a sign-out.
+ * Resolves to `null` after a sign-out, and for an account that has no address to sign in with.
  */
 export async function resolveEndedSession(services: AppServices): Promise<EndReason | null> {
   const profile = await readLastProfile();
@@ -21,5 +21,6 @@ export async function resolveEndedSession(services: AppServices): Promise<EndRea
     await clearDeviceData(services, profile.id);
     return 'deleted';
   }
-  return status === 'linked' && !profile.emailVerified ? 'linked' : 'expired';
+  if (status === 'unlinked') return null;
+  return profile.emailVerified ? 'expired' : 'linked';
 }
