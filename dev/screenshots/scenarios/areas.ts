@@ -34,6 +34,7 @@ export async function captureLocalAndMap(context: ScenarioContext): Promise<void
 export async function captureFirstTown(context: ScenarioContext): Promise<void> {
   const { page, t, server, openApp, capture } = context;
   const searchField = locateField(page, t('places.areaPicker.search'));
+  const townRow = page.getByRole('button', { name: /^(Hayama|葉山町), / });
 
   await openApp('/', await createMember(server));
   await openLocal(context);
@@ -41,8 +42,9 @@ export async function captureFirstTown(context: ScenarioContext): Promise<void> 
   await capture('local-no-town');
   await pressButton(page, t('areas.chooseTown'));
   await searchField.fill('はやま');
+  await townRow.waitFor();
   await capture('local-search');
-  await pressButton(page, /^(Hayama|葉山町), /);
+  await townRow.click();
   await waitForAreaPosts(context);
   await capture('local-empty');
 

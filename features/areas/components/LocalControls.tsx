@@ -21,10 +21,10 @@ export function LocalControls({ areaCode, onOpenPicker }: LocalControlsProps): R
       <Touchable
         aria-label={t('areas.changeArea', { area })}
         onPress={onOpenPicker}
-        className="min-h-11 shrink flex-row items-center gap-1"
+        className="min-h-11 shrink flex-row items-center gap-1 py-1.5"
       >
         <Icon name="location" size={18} color="on-media" />
-        <Typography variant="heading" color="on-media" className="shrink">
+        <Typography variant="button" color="on-media" className="shrink">
           {area}
         </Typography>
         <Icon name="chevron-down" size={16} color="on-media" />

@@ -16,7 +16,7 @@ export const areas = defineMessages({
     heroes: '{{area}}’s heroes of the month',
     divider: 'More from {{area}}',
     emptyTitle: 'Be the first in {{area}}',
-    emptyMessage: 'Nobody has posted here yet. Even five minutes counts.',
+    emptyMessage: 'No posts here yet. Even five minutes counts.',
     emptyCategoryMessage: 'Nobody has posted “{{category}}” here yet.',
     postHere: 'Post an activity here',
 
