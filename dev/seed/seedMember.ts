@@ -7,6 +7,7 @@ import { ALL_TIME_PERIOD, defineScores, getScoreListing } from '@/domain/points/
 import { DAILY_POST_COUNTS } from '@/domain/posts/dailyPostCounts';
 import { POSTS } from '@/domain/posts/post';
 import { getJstDate, getJstMonth } from '@/domain/time/calendar';
+import { buildOwnStatistics, OWN_STATISTICS } from '@/domain/users/ownStatistics';
 import { STATISTICS } from '@/domain/users/statistics';
 import { buildNewUser, USERS, type User } from '@/domain/users/user';
 import type { ServerServices } from '@/functions/src/runtime/services';
@@ -45,6 +46,7 @@ export async function seedMember(
 
   await services.auth.createUser({ uid: id });
   writer.addDocument(USERS, id, user);
+  writer.addDocument(OWN_STATISTICS, id, buildOwnStatistics(posts));
   writer.addDocument(STATISTICS, id, buildStatistics(posts, now));
   writer.addDocument(DAILY_POST_COUNTS, id, { date: today, postCount, earlierCounts: {} });
   for (const post of posts) writer.addDocument(POSTS, post.id, post);

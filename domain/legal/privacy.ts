@@ -44,7 +44,7 @@ export const PRIVACY: LegalDocument = {
       heading: 'What stays private',
       paragraphs: [
         'Your e-mail address, if you give one, is kept by our sign-in service. Members and moderators never see it.',
-        'We also store your notifications and their settings, your language, whom you block, your phone’s push token, and records of your points, purchases, tips and cash-outs. We never receive card or bank details.',
+        'We also store your notifications and their settings, your language, your routines, whom you block, your phone’s push token, and records of your points, purchases, tips and cash-outs. We never receive card or bank details.',
         'Moderators see reports, with a copy of what was reported. A reported photo stays visible to them for 90 days after you remove it, unless you delete your account. The reported member never learns who sent one. Blocking sends no notice, but the other person may notice that your content is gone.',
       ],
     },
@@ -132,7 +132,7 @@ export const PRIVACY: LegalDocument = {
       heading: '公開されない情報',
       paragraphs: [
         '登録したメールアドレスは認証サービスに保管され、ほかのユーザーや運営スタッフには表示されません。',
-        'このほか、通知とその設定、言語、ブロックした相手、端末のプッシュ通知トークン、ポイント・購入・応援・出金の記録を保存します。カード情報や銀行口座の情報は受け取りません。',
+        'このほか、通知とその設定、言語、いつもの活動、ブロックした相手、端末のプッシュ通知トークン、ポイント・購入・応援・出金の記録を保存します。カード情報や銀行口座の情報は受け取りません。',
         '通報の内容と対象の写しは運営スタッフが確認します。通報された写真は、削除後も90日間は運営スタッフが確認できます（アカウントを削除した場合を除きます）。誰が通報したかは相手に伝わりません。ブロックは通知されませんが、投稿が見えなくなることで相手が気づく場合があります。',
       ],
     },

@@ -43,7 +43,7 @@ export function IdeaFilterBar({ filter, onChange }: IdeaFilterBarProps): ReactNo
   return (
     <View className="pb-2 pt-2">
       <View className="flex-row items-center justify-between gap-2 px-4">
-        <PhraseText role="heading" variant="heading" className="shrink">
+        <PhraseText role="heading" variant="heading" className="flex-1">
           {t('ideas.listTitle')}
         </PhraseText>
         <CategoryFilter

@@ -10,6 +10,7 @@ import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
+import { useTheme } from '@/shared/theme/useTheme';
 import { formatChallengeName, formatChallengeProgress } from './challengeLabels';
 import { Stamp } from './Stamp';
 import { useCurrentChallenge } from './useCurrentChallenge';
@@ -21,6 +22,7 @@ export function ChallengeCard(): ReactNode {
   const challenge = useCurrentChallenge();
   const { category, dayCount, isCompleted } = challenge;
   const { foreground, background } = useCategoryColors(category);
+  const accentColor = useTheme().scheme === 'dark' ? 'primary' : foreground;
   const name = formatChallengeName(challenge);
   const title = t(`challenges.themes.${challenge.name}.title`);
 
@@ -33,7 +35,7 @@ export function ChallengeCard(): ReactNode {
     >
       <View className="flex-row items-center gap-1">
         <View className="flex-1 gap-0.5">
-          <Typography variant="label" color={foreground}>
+          <Typography variant="label" color={accentColor}>
             {name}
           </Typography>
           <PhraseText variant={isNarrow ? 'heading' : 'subtitle'}>{title}</PhraseText>
@@ -54,7 +56,7 @@ export function ChallengeCard(): ReactNode {
           <ProgressBar
             fraction={dayCount / CHALLENGE_DAY_COUNT}
             label={name}
-            color={foreground}
+            color={accentColor}
             trackColor="surface"
           />
         </View>

@@ -13,7 +13,7 @@ export function Stamp({ challenge, size }: { challenge: Challenge; size: number 
     [name, isCompleted],
   );
   return (
-    <View className={isCompleted ? 'opacity-100' : 'opacity-35'}>
+    <View className={isCompleted ? 'opacity-100' : 'opacity-50'}>
       <IllustrationImage illustration={illustration} width={size} />
     </View>
   );

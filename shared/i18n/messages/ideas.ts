@@ -36,7 +36,7 @@ export const ideas = defineMessages({
     weekSummary_other: '今週は{{count}}日活動しました',
     streak: '{{count}}週連続',
     streakLabel: '{{count}}週連続',
-    listTitle: '新しいことをやってみよう',
+    listTitle: 'ヒントを探す',
     inSeason: '今の季節',
     fiveMinutes: '5分で',
     quarterHour: '15分以内',
