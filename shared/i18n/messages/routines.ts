@@ -59,7 +59,7 @@ export const routines = defineMessages({
     postedLabel: '「{{text}}」、今日は投稿済み',
     monthCount_other: '今月{{count}}回',
     private: '自分のみ',
-    posting: 'いつもの活動を投稿します',
+    posting: 'まもなく投稿します',
     undoHint: 'いつもの活動を投稿します。5秒以内なら取り消せます。',
     undo: '取り消す',
     repeatTitle: 'もう一度投稿しますか？',
