@@ -1,4 +1,6 @@
-import { getJstMonth, shiftMonth } from '@/domain/time/calendar';
+import { getJstMonth } from '@/domain/time/calendar';
+import { OWN_STATISTICS } from '@/domain/users/ownStatistics';
+import { getCollection } from '@/functions/src/runtime/database';
 import { seedRoutines } from '../../seed/routines';
 import { createMember } from '../createMember';
 import { openTimeline } from '../openTimeline';
@@ -65,9 +67,12 @@ export async function captureStampCard(context: ScenarioContext): Promise<void> 
 }
 
 export async function captureStampEarned(context: ScenarioContext): Promise<void> {
-  const { page, t, openApp, capture } = context;
-  const month = shiftMonth(getJstMonth(new Date()), -1);
-  await openApp(`/stamp-earned?month=${month}`, 'takeshi');
+  const { page, t, server, openApp, capture } = context;
+  const uid = await createMember(server);
+  const month = getJstMonth(new Date());
+  const postCountByDay = Object.fromEntries([1, 2, 3, 4, 5].map((day) => [`${month}-0${day}`, 1]));
+  await getCollection(server, OWN_STATISTICS).doc(uid).set({ postCountByDay }, { merge: true });
+  await openApp('/', uid);
   await locateText(page, t('challenges.openStampCard')).waitFor();
   await capture('stamp-earned');
 }
