@@ -41,6 +41,7 @@ const COMPUTED_QUERIES = {
   'runMigrations.ts#migrateNextBatch': [],
   // These have equality filters only.
   'anonymizeRecords.ts#anonymizeRecords': [],
+  'exportRepository.ts#fetchOwnRecords': [],
   'syncAuthorVisibility.ts#buildBatchQuery': [],
 };
 
