@@ -43,7 +43,7 @@ export function WelcomeScreen(): ReactNode {
           <Typography variant="subtitle" className="text-center">
             {t('auth.tagline')}
           </Typography>
-          <PhraseText color="text-muted" className="max-w-[280px] text-center">
+          <PhraseText color="text-muted" className="text-center">
             {t('auth.introduction')}
           </PhraseText>
         </View>

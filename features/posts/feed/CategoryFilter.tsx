@@ -9,6 +9,7 @@ import { Sheet } from '@/shared/components/ui/Sheet';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 
 interface CategoryFilterProps {
   selectedCategory: Category | null;
@@ -19,6 +20,8 @@ interface CategoryFilterProps {
 export function CategoryFilter({ selectedCategory, onSelect }: CategoryFilterProps): ReactNode {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // A narrow row has room for a category's symbol, but not for its name.
+  const hasName = !useIsNarrow() || selectedCategory === null;
 
   function getName(length: 'short' | 'full'): string {
     return t(
@@ -46,15 +49,17 @@ export function CategoryFilter({ selectedCategory, onSelect }: CategoryFilterPro
           ) : (
             <Icon name="options-outline" size={16} />
           )}
-          <Typography
-            variant="label"
-            color={selectedCategory ? 'primary' : 'text'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            className="shrink"
-          >
-            {getName('short')}
-          </Typography>
+          {hasName && (
+            <Typography
+              variant="label"
+              color={selectedCategory ? 'primary' : 'text'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              className="shrink"
+            >
+              {getName('short')}
+            </Typography>
+          )}
         </View>
       </Touchable>
       <Sheet

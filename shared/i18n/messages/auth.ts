@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const auth = defineMessages({
   en: {
     tagline: 'One good deed a day',
-    introduction: 'Share what you did for your town, and cheer on the heroes next door.',
+    introduction: 'Share what you did for your town,\nand cheer on the heroes next door.',
     continueAnonymously: 'Continue anonymously',
     signInWithEmail: 'Sign in with e-mail',
 
