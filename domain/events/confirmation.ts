@@ -42,14 +42,3 @@ export function deriveConfirmedMark(
     post.activityDate === activityDate && post.category === category && post.minutes <= minutes;
   return isCovered ? { eventTitle, hostName } : null;
 }
-
-/** Returns the confirmations whose time none of `posts` records, so that totals count it once. */
-export function listUnpostedConfirmations(
-  confirmations: Confirmation[],
-  posts: { eventId: string | null; activityDate: string }[],
-): Confirmation[] {
-  return confirmations.filter(
-    ({ eventId, activityDate }) =>
-      !posts.some((post) => post.eventId === eventId && post.activityDate === activityDate),
-  );
-}

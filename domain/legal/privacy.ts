@@ -12,7 +12,7 @@ export const PRIVACY: LegalDocument = {
     {
       heading: 'What other members see',
       paragraphs: [
-        'Your display name, avatar, prefecture, rank, points and activity statistics; when you joined, your account’s status and whether it is verified; your comments; and your posts for “Everyone”, with their photos, place, date and minutes.',
+        'Your display name, bio, avatar, prefecture, rank, points and activity statistics; when you joined, your account’s status and whether it is verified; your comments; and your posts for “Everyone”, with their photos, place, date and minutes.',
         'A post for “Everyone” is in the feed and the totals of its place’s town and prefecture. Without a place, it is in the prefecture that your profile had when you published it. The town that you choose for Local is stored with your account, and no other member can see it.',
         'A member sees who liked their post or tipped them. Others see only how many likes and tips there were. Anyone who has the web address of a public photo can open it.',
       ],
@@ -100,7 +100,7 @@ export const PRIVACY: LegalDocument = {
     {
       heading: '公開される情報',
       paragraphs: [
-        '表示名、アイコン、都道府県、ランク、ポイント、活動の統計、登録日、アカウントの状態と認証の有無、コメント、「みんなに公開」の投稿（写真、場所、日付、活動時間を含む）が公開されます。',
+        '表示名、自己紹介、アイコン、都道府県、ランク、ポイント、活動の統計、登録日、アカウントの状態と認証の有無、コメント、「みんなに公開」の投稿（写真、場所、日付、活動時間を含む）が公開されます。',
         '「みんなに公開」の投稿は、その場所の市区町村と都道府県のタイムラインや合計に含まれます。場所がない投稿は、公開した時点のプロフィールの都道府県に含まれます。「地元」で選んだまちはアカウントに保存され、ほかのユーザーには表示されません。',
         '誰がいいねや応援を送ったかは、受け取った本人にだけ伝わり、ほかの人には件数のみ表示されます。公開した写真は、そのURLを知っている人なら誰でも開けます。',
       ],

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CELEBRATIONS } from '@/domain/celebrations/celebrations';
+import { LEDGER } from '@/domain/points/ledger';
 import { STATISTICS } from '@/domain/users/statistics';
 import { USERS } from '@/domain/users/user';
 import { composeLitterPickup, findAlert, pressButton } from '../support/app/actions';
@@ -8,7 +9,7 @@ import { launchApp, quitApp } from '../support/app/launchApp';
 import { addReports, buildTarget, createTestModerator, decideCase } from '../support/moderation';
 import { changeTestPost, createTestPost, likePost } from '../support/posts';
 import { createRankedUser } from '../support/ranking';
-import { readDocument, writeDocument } from '../support/server';
+import { readDocument, readDocuments, writeDocument } from '../support/server';
 import { createTestUser } from '../support/users';
 
 async function openOwnProfile(user) {
@@ -94,6 +95,19 @@ test('the points pill leads to Point History, which explains each ledger row', a
   expect(deletion).toHaveTextContent(/You deleted an activity.*−17/);
   expect(like).toHaveTextContent(/You received a like.*\+1/);
   expect(publication).toHaveTextContent(/You posted an activity.*\+16/);
+});
+
+test("Point History merges a day's likes across its pages", async () => {
+  const user = await createTestUser();
+  const post = await createTestPost(user);
+  await likePost(await createTestUser(), post);
+  const [likeRow] = await readDocuments(LEDGER, { reason: 'like-added' });
+  const rowIds = Array.from({ length: 44 }, (_, index) => `like-${index}`);
+  await Promise.all(rowIds.map((id) => writeDocument(LEDGER, id, { ...likeRow, id })));
+
+  await launchApp({ user, path: '/point-history' });
+
+  expect(await screen.findByText('You received 45 likes')).toBeOnTheScreen();
 });
 
 describe('Badges', () => {

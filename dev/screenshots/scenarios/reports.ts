@@ -41,3 +41,11 @@ export async function captureEmptyReport(context: ScenarioContext): Promise<void
   await page.getByRole('radio', { name: t('activityReport.allTime') }).click();
   await capture('activity-report-loading');
 }
+
+export async function captureHostReport(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
+  await openApp('/host-report', 'takeshi');
+  await locateText(page, t('hostReport.people')).waitFor();
+  await capture('host-report');
+  await exportReport(context, 'host-report');
+}

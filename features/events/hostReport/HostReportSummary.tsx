@@ -9,10 +9,12 @@ import { Card } from '@/shared/components/ui/Card';
 import { FigureRow } from '@/shared/components/ui/FigureRow';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { formatHostTotals, formatQuantities, type HostReport } from './hostReport';
 
 export function HostReportSummary({ report }: { report: HostReport }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { rows, months, range } = report;
   const onlyEvent = rows.length === 1 ? rows[0]?.event : undefined;
   const category = onlyEvent?.category ?? 'community';
@@ -39,7 +41,7 @@ export function HostReportSummary({ report }: { report: HostReport }): ReactNode
             </Typography>
           )}
         </View>
-        <Scene name={category} width={116} />
+        <Scene name={category} width={isNarrow ? 92 : 116} />
       </View>
       <FigureRow figures={formatHostTotals(report)} />
       {months.length > 1 && <HoursChart months={months} />}

@@ -48,8 +48,8 @@ export function renderHostReportHtml(report: HostReport, details: HostReportDeta
       renderFields('totals', formatHostTotals(report).concat(quantities.value ? quantities : [])),
       `<p>${i18n.t('hostReport.note')}</p>`,
       renderMonthChart(i18n.t('history.hoursByMonth'), report.months),
-      renderTable(i18n.t('hostReport.events'), listColumns(report, details), rows),
       renderSealBox(i18n.t('hostReport.sealTitle')),
+      renderTable(i18n.t('hostReport.events'), listColumns(report, details), rows),
       renderPhotos(rows, details.photoUris),
     ],
   });

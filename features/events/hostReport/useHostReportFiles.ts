@@ -11,8 +11,8 @@ import { fetchLatestEventPosts, fetchParticipantNames } from './hostReportReposi
 import { renderHostReportCsv } from './renderHostReportCsv';
 import { renderHostReportHtml } from './renderHostReportHtml';
 
-/** Bounds the size of the PDF. The latest events share these equally. */
-export const MAX_HOST_PHOTO_COUNT = 12;
+/** Shared by the latest events. Each adds about 1.5 MB to a PDF that must fit in an e-mail. */
+export const MAX_HOST_PHOTO_COUNT = 6;
 
 export interface HostReportOptions {
   hasPhotos: boolean;

@@ -87,9 +87,16 @@ function ConfirmationLine({ activity }: { activity: Activity }): ReactNode {
   return (
     <View className="flex-row gap-1">
       <Icon name="shield-checkmark" size={14} color="success" />
-      <Typography variant="small" color="success" numberOfLines={2} className="flex-1">
-        {joinDetails(statement, text !== confirmation.eventTitle && confirmation.eventTitle)}
-      </Typography>
+      <View className="flex-1">
+        <Typography variant="small" color="success">
+          {statement}
+        </Typography>
+        {text !== confirmation.eventTitle && (
+          <Typography variant="caption" color="success" numberOfLines={1}>
+            {confirmation.eventTitle}
+          </Typography>
+        )}
+      </View>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { isCountedForOwner } from '@/domain/users/ownStatistics';
 import { useCachedPost } from '@/features/posts/hooks/useCachedPost';
 import { openPost } from '@/features/posts/services/openPost';
 import { IconTile } from '@/shared/components/ui/IconTile';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
@@ -39,10 +40,14 @@ export function PointHistoryRow({ entry }: { entry: PointEntry }): ReactNode {
     >
       <IconTile {...REASON_TILES[entry.reason]} size={40} />
       <View className="flex-1">
-        <Typography variant="strong">
+        <PhraseText variant="strong">
           {t(`pointHistory.reasons.${entry.reason}`, { count: entry.rowCount })}
-        </Typography>
-        <Typography variant="caption" color="text-muted" numberOfLines={1}>
+        </PhraseText>
+        <Typography
+          variant="caption"
+          color="text-muted"
+          numberOfLines={post?.status === 'deleted' ? 2 : 1}
+        >
           {describePost(post, entry)}
         </Typography>
         {entry.reason === 'post-deleted' && post && (

@@ -5,7 +5,7 @@ export const ranking = defineMessages({
     allTime: 'All-time',
     thisMonth: 'This month',
     pastMonths: 'Past months',
-    finalStandings: 'Final standings',
+    finalStandings: 'Final',
     finalPosition: 'You finished {{position}}',
     finalUnranked: 'You were not ranked that month',
     finalEmptyTitle: 'Nobody was ranked',
