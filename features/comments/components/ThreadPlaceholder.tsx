@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { SceneName } from '@/domain/illustrations/scenes';
+import { Scene } from '@/shared/components/illustrations/Scene';
 import { Button } from '@/shared/components/ui/Button';
-import type { IconName } from '@/shared/components/ui/Icon';
-import { IconTile } from '@/shared/components/ui/IconTile';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { translateError } from '@/shared/i18n/errorMessages';
@@ -25,12 +25,12 @@ export function ThreadPlaceholder({ thread, canComment }: ThreadPlaceholderProps
   if (thread.pages.items) {
     const message = canComment ? t('comments.empty') : t('comments.closed');
     const isEmpty = thread.rows.length === 0 && thread.omittedCount === 0;
-    return isEmpty && <ThreadMessage icon="chatbubbles" message={message} />;
+    return isEmpty && <ThreadMessage scene="tea" message={message} />;
   }
-  if (!isOnline) return <ThreadMessage icon="cloud-offline" message={t('comments.offline')} />;
+  if (!isOnline) return <ThreadMessage scene="offline" message={t('comments.offline')} />;
   if (thread.pages.error) {
     return (
-      <ThreadMessage icon="alert-circle" message={translateError(thread.pages.error)}>
+      <ThreadMessage scene="roadworks" message={translateError(thread.pages.error)}>
         <Button
           label={t('ui.retry')}
           variant="soft"
@@ -53,13 +53,13 @@ export function ThreadPlaceholder({ thread, canComment }: ThreadPlaceholderProps
 }
 
 function ThreadMessage({
-  icon,
+  scene,
   message,
   children,
-}: PropsWithChildren<{ icon: IconName; message: string }>): ReactNode {
+}: PropsWithChildren<{ scene: SceneName; message: string }>): ReactNode {
   return (
     <View className="items-center gap-2.5 px-10 py-4">
-      <IconTile icon={icon} size={52} />
+      <Scene name={scene} width={140} />
       <PhraseText color="text-muted" className="text-center">
         {message}
       </PhraseText>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/shared/account/account';
 import { Card } from '@/shared/components/ui/Card';
-import { IconHeading } from '@/shared/components/ui/IconHeading';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { RowList } from '@/shared/components/ui/RowList';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
 import { useLivePages } from '@/shared/query/pagedItems';
@@ -16,11 +16,11 @@ import {
   type WalletRecord,
 } from './walletRepository';
 
-const EMPTY_ICONS = {
-  purchases: 'bag-handle',
-  tipsSent: 'gift',
-  tipsReceived: 'gift',
-  payouts: 'wallet',
+const EMPTY_SCENES = {
+  purchases: 'box',
+  tipsSent: 'helping',
+  tipsReceived: 'postbox',
+  payouts: 'tea',
 } as const;
 
 interface WalletRecordListProps extends PropsWithChildren {
@@ -47,9 +47,8 @@ export function WalletRecordList({ listNames, children }: WalletRecordListProps)
       }
       emptyView={
         <Card className="mx-4 p-4">
-          <IconHeading
-            icon={EMPTY_ICONS[listName]}
-            tone="secondary"
+          <EmptyView
+            scene={EMPTY_SCENES[listName]}
             title={t(`wallet.emptyTitles.${listName}`)}
             message={t(`wallet.emptyMessages.${listName}`)}
           />
