@@ -27,7 +27,7 @@ export async function captureUnconfirmedTip(context: ScenarioContext): Promise<v
   await locateText(page, t('outcomes.waitingMessage')).waitFor();
   await capture('tip-waiting');
 
-  await page.mouse.click(20, 80);
+  await page.mouse.click(20, 8);
   await pressButton(page, t('tips.profileAction'));
   await locateText(page, t('tips.earlierUnknown')).waitFor();
   await capture('tip-earlier-unknown');
