@@ -35,7 +35,7 @@ test('a draft survives a restart, and is published with its cover photo', async 
 
   await launchApp({ path: '/new-event' });
   await selectOption('Litter pickup');
-  await pressButton(new RegExp(places.en.add));
+  await pressButton(/Choose a place/);
   await fillField(places.en.search, '藤沢市');
   await pressButton(/^Fujisawa/);
   await pressButton(places.en.done);

@@ -15,7 +15,7 @@ import { goBack } from '@/shared/navigation/goBack';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 
 const BAR_HEIGHT = 56;
-const PICTURE_HEIGHT = 190;
+const PICTURE_HEIGHT = 204;
 const SCENE_WIDTH = 230;
 const SOLID_BAR_OFFSET = 24;
 

@@ -15,8 +15,10 @@ import { FullScreenModal } from '@/shared/components/ui/FullScreenModal';
 import { Icon } from '@/shared/components/ui/Icon';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
 import { translateError } from '@/shared/i18n/errorMessages';
+import { useIsOnline } from '@/shared/network/connectivity';
 import { submitChange } from '@/shared/outcomes/submitChange';
 import { useNow } from '@/shared/time/useNow';
 import { ParticipantCheckInScreen } from '../checkIn/ParticipantCheckInScreen';
@@ -32,6 +34,7 @@ export function ParticipantBar({ event, participation }: ParticipantBarProps): R
   const { t } = useTranslation();
   const account = useAccount();
   const now = useNow();
+  const isOnline = useIsOnline();
   const { code: linkedCode } = useLocalSearchParams<{ code?: string }>();
   const [overlay, setOverlay] = useState<'checkIn' | 'leave' | null>(null);
   const change = useMutation({
@@ -45,6 +48,15 @@ export function ParticipantBar({ event, participation }: ParticipantBarProps): R
     onSuccess: () => setOverlay(null),
   });
   if (event.state === 'cancelled') return null;
+  if (participation === undefined && isOnline) {
+    return (
+      <BottomBar>
+        <Skeleton>
+          <SkeletonBlock className="mb-[26px] h-[52px] rounded-button" />
+        </Skeleton>
+      </BottomBar>
+    );
+  }
 
   const isGoing = participation?.status === 'going';
   const isCheckedIn = Boolean(participation?.checkIn);

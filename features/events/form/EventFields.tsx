@@ -91,6 +91,7 @@ export function LandmarkField({ form }: { form: EventFormApi }): ReactNode {
       <SectionLabel>{t('eventForm.labels.landmark')}</SectionLabel>
       <RowGroup>
         <PlaceRow
+          emptyLabel={t('eventForm.choosePlace')}
           place={field.value && { landmark: field.value, label: null, isNearby: false }}
           onChange={selectPlace}
         />

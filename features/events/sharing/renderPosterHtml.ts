@@ -69,7 +69,7 @@ function renderStylesheet({ category, title }: GroupEvent): string {
     dd { font-size: 3.6vw; font-weight: 700; line-height: 1.3; }
     dd.when { color: ${LIGHT_COLORS.primary}; font-size: 4.4vw; }
     small { display: block; color: ${LIGHT_COLORS['text-muted']}; font-size: 2.6vw; font-weight: 400; }
-    .description { flex: 1; min-height: 0; margin: 3vw 0; overflow: hidden; white-space: pre-line; columns: 100vw; column-fill: auto; }
+    .description { flex: 1; font-size: 3.3vw; min-height: 0; margin: 3vw 0; overflow: hidden; white-space: pre-line; columns: 100vw; column-fill: auto; }
     footer { display: flex; align-items: center; gap: 3vw; padding: 1.5vw 3vw 1.5vw 1.5vw; border: 0.4vw solid ${LIGHT_COLORS.primary}; border-radius: 4vw; word-break: auto-phrase; }
     footer h2 { color: ${LIGHT_COLORS.primary}; font-size: 4vw; }
     footer small { margin-top: 1vw; font-size: 1.8vw; }

@@ -12,12 +12,14 @@ import { PlacePickerScreen } from '../screens/PlacePickerScreen';
 
 interface PlaceRowProps {
   place: Place | null;
+  /** Defaults to a label that calls the place optional. */
+  emptyLabel?: string;
   /** Receives only values that placeInputSchema accepts. */
   onChange: (place: Place | null) => void;
 }
 
 /** A form's row, for a RowGroup. Every way out of its picker keeps the selection. */
-export function PlaceRow({ place, onChange }: PlaceRowProps): ReactNode {
+export function PlaceRow({ place, emptyLabel, onChange }: PlaceRowProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { recentPlaces, addRecentPlace } = useRecentPlaces();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
@@ -44,7 +46,7 @@ export function PlaceRow({ place, onChange }: PlaceRowProps): ReactNode {
       <LinkRow
         icon="location"
         fieldName={t('places.title')}
-        label={place ? formatPlaceName(place, i18n.language) : t('places.add')}
+        label={place ? formatPlaceName(place, i18n.language) : (emptyLabel ?? t('places.add'))}
         onPress={openPicker}
       />
       <FullScreenModal isVisible={isPickerVisible} onClose={closePicker}>

@@ -39,13 +39,14 @@ export const eventForm = defineMessages({
     published: 'Your event is published',
     save: 'Save changes',
     saved: 'Your event is updated',
+    choosePlace: 'Choose a place',
   },
   ja: {
     newTitle: 'イベントを主催する',
     editTitle: 'イベントを編集',
     labels: {
       title: 'イベント名',
-      category: 'カテゴリ',
+      category: 'カテゴリー',
       description: '内容',
       start: '開始日時（日本時間）',
       date: '日付',
@@ -79,5 +80,6 @@ export const eventForm = defineMessages({
     published: 'イベントを公開しました',
     save: '変更を保存',
     saved: 'イベントを更新しました',
+    choosePlace: '場所を選ぶ',
   },
 });
