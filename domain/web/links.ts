@@ -1,4 +1,4 @@
-// Each path equals the app's route, so that a universal link opens the same screen.
+// Each page's path equals the app's route, so that a universal link opens the same screen.
 
 export function buildPostLink(webOrigin: string, postId: string): string {
   return `${webOrigin}/post/${postId}`;
@@ -8,9 +8,11 @@ export function buildEventLink(webOrigin: string, eventId: string): string {
   return `${webOrigin}/event/${eventId}`;
 }
 
-/** Served below an event's link. */
-export const CALENDAR_FILE_NAME = 'event.ics';
-
 export function buildUserLink(webOrigin: string, userId: string): string {
   return `${webOrigin}/user/${userId}`;
+}
+
+/** Outside APP_LINK_SEGMENTS, because Android opens those in the app, also when the app opens them. */
+export function buildCalendarLink(webOrigin: string, eventId: string): string {
+  return `${webOrigin}/calendar/${eventId}.ics`;
 }

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { EVENTS } from '@/domain/events/event';
 import { CATEGORIES } from '@/domain/posts/categories';
 import { USERS } from '@/domain/users/user';
+import { buildCalendarLink } from '@/domain/web/links';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { serveWeb } from '@/functions/src/web/serveWeb';
 import { addParticipant, createTestEvent } from '../support/events';
@@ -228,6 +229,7 @@ test('the Android association file names the app and its certificate', async () 
 
 describe("an event's page", () => {
   const path = '/event/river';
+  const calendarPath = buildCalendarLink('', 'river');
 
   test('has the place and the host, and neither a participant nor the code', async () => {
     const event = await createTestEvent({ eventId: 'river' });
@@ -252,14 +254,14 @@ describe("an event's page", () => {
     expect(await fetchHtml(path)).toContain('This event is cancelled.');
   });
 
-  test.each(['', '/event.ics'])(
+  test.each([path, calendarPath])(
     '%s of a hidden event equals that of a missing one',
-    async (file) => {
-      const expected = await fetchHtml(path + file);
+    async (filePath) => {
+      const expected = await fetchHtml(filePath);
       await createTestEvent({ eventId: 'river' });
       await writeDocument(EVENTS, 'river', { status: 'hidden' });
 
-      expect(await fetchHtml(path + file)).toBe(expected);
+      expect(await fetchHtml(filePath)).toBe(expected);
     },
   );
 
@@ -267,7 +269,7 @@ describe("an event's page", () => {
     await createTestEvent({ eventId: 'river', description: 'Gloves, hat\r\nEND:VEVENT' });
     await writeDocument(EVENTS, 'river', { startsAt: new Date('2027-03-28T09:00:00+09:00') });
 
-    expect((await fetchHtml(`${path}/event.ics`)).split('\r\n')).toEqual(
+    expect((await fetchHtml(calendarPath)).split('\r\n')).toEqual(
       expect.arrayContaining([
         'DTSTART:20270328T000000Z',
         'DTEND:20270328T020000Z',

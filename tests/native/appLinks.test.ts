@@ -1,4 +1,5 @@
 import { APP_LINK_SEGMENTS } from '@/domain/web/appLinks';
+import { buildCalendarLink } from '@/domain/web/links';
 
 let configuration;
 
@@ -18,4 +19,10 @@ test('the Android app verifies the paths of the Apple association file', () => {
   }));
 
   expect(configuration.android.intentFilters).toMatchObject([{ autoVerify: true, data }]);
+});
+
+test('a calendar link is not an app link', () => {
+  const [, segment] = buildCalendarLink('', 'river').split('/');
+
+  expect(APP_LINK_SEGMENTS).not.toContain(segment);
 });

@@ -5,7 +5,7 @@ import { Platform, View } from 'react-native';
 import type { GroupEvent } from '@/domain/events/event';
 import { isUpcoming } from '@/domain/events/schedule';
 import { listLandmarkNames } from '@/domain/places/place';
-import { buildEventLink, CALENDAR_FILE_NAME } from '@/domain/web/links';
+import { buildCalendarLink } from '@/domain/web/links';
 import { Icon, type IconName } from '@/shared/components/ui/Icon';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
@@ -16,8 +16,7 @@ import { useServices } from '@/shared/services/appServices';
 import { useNow } from '@/shared/time/useNow';
 import {
   formatEventAddress,
-  formatEventDate,
-  formatEventHours,
+  formatEventSchedule,
   formatFreePlaces,
   formatGoingCount,
 } from '../services/eventLabels';
@@ -36,17 +35,10 @@ export function EventSummaryRows({ event }: { event: GroupEvent }): ReactNode {
     <RowGroup>
       <SummaryRow
         icon="calendar"
-        title={t('events.dateAndHours', {
-          date: formatEventDate(event.date),
-          hours: formatEventHours(event),
-        })}
+        title={formatEventSchedule(event)}
         caption={isOpen ? t('events.addToCalendar') : undefined}
         // iOS imports a calendar file from the browser, and not from the share sheet.
-        onPress={
-          isOpen
-            ? () => openLink(`${buildEventLink(webOrigin, event.id)}/${CALENDAR_FILE_NAME}`)
-            : undefined
-        }
+        onPress={isOpen ? () => openLink(buildCalendarLink(webOrigin, event.id)) : undefined}
       />
       <SummaryRow
         icon="location"

@@ -19,6 +19,13 @@ export function formatEventDate(date: string): string {
   return i18n.t('events.date', { weekday, day: formatDay(date, getNow()) });
 }
 
+export function formatEventSchedule(event: GroupEvent): string {
+  return i18n.t('events.dateAndHours', {
+    date: formatEventDate(event.date),
+    hours: formatEventHours(event),
+  });
+}
+
 /** Returns the station, municipality and prefecture, in the language's order. */
 export function formatEventAddress({ place }: GroupEvent): string {
   const names = listLandmarkNames(place.landmark, i18n.language);

@@ -8,7 +8,7 @@ import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { useServices } from '@/shared/services/appServices';
 import { useNow } from '@/shared/time/useNow';
-import { formatEventDate, formatEventHours } from '../services/eventLabels';
+import { formatEventSchedule } from '../services/eventLabels';
 import { renderPosterHtml } from './renderPosterHtml';
 
 /** Returns the ways to share `event`. A hidden event has no web page, and so has none. */
@@ -21,11 +21,8 @@ export function useShareActions(event: GroupEvent): ActionRowProps[] {
   if (event.status !== 'visible') return [];
 
   function shareLink(): void {
-    const when = t('events.dateAndHours', {
-      date: formatEventDate(event.date),
-      hours: formatEventHours(event),
-    });
-    Share.share({ message: [event.title, when, url].join('\n') }).catch(showErrorToast);
+    const message = [event.title, formatEventSchedule(event), url].join('\n');
+    Share.share({ message }).catch(showErrorToast);
   }
 
   function sharePoster(): void {

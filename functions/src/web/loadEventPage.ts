@@ -10,7 +10,7 @@ import { formatPlaceName } from '@/domain/places/place';
 import { escapeHtml } from '@/domain/text/escapeHtml';
 import type { Language } from '@/domain/users/settings';
 import { USERS } from '@/domain/users/user';
-import { CALENDAR_FILE_NAME } from '@/domain/web/links';
+import { buildCalendarLink } from '@/domain/web/links';
 import { fetchDocument } from '../runtime/database';
 import { EVENT_PAGE_TEXTS } from './eventPageTexts';
 import { formatWebDuration } from './formatWebValues';
@@ -30,7 +30,7 @@ export const loadEventPage: PageLoader = async (services, { id, language, pageUr
   const status = formatStatus(event, language, now);
   const isOpen = isUpcoming(event, now);
   const hostName = [event.groupName, host.displayName].filter(Boolean).join(' / ');
-  const calendarLink = `<p><a href="${pageUrl}/${CALENDAR_FILE_NAME}"><b>${texts.addToCalendar}</b></a></p>`;
+  const calendarLink = `<p><a href="${buildCalendarLink(services.getWebOrigin(), id)}"><b>${texts.addToCalendar}</b></a></p>`;
   return {
     title: event.title,
     description: `${isOpen ? when : status} · ${where}`,

@@ -1,7 +1,6 @@
 import { idSchema } from '@/domain/documents';
 import type { PhotoVariant } from '@/domain/media/photos';
 import { APP_LINK_SEGMENTS, type AppLinkSegment } from '@/domain/web/appLinks';
-import { CALENDAR_FILE_NAME } from '@/domain/web/links';
 import { WEB_FUNCTION_NAME } from '@/domain/web/webOrigin';
 import { z } from 'zod';
 import { fetchPhotoBytes, fetchUpload, PHOTO_CONTENT_TYPE } from '../media/uploads';
@@ -29,8 +28,9 @@ const RESPONSE_HEADERS = {
 
 const targetSchema = z.object({ segment: z.enum(APP_LINK_SEGMENTS), id: idSchema });
 const PHOTO_PATH = /\/(\d)\.webp$/;
+const CALENDAR_PATH = /^\/calendar\/([^/]+)\.ics$/;
 
-/** Serves `/<segment>/<id>` with its pictures and calendar file, and the association files. */
+/** Serves `/<segment>/<id>` with its pictures, events' calendar files, and the association files. */
 export const serveWeb = defineHttpEndpoint({
   name: WEB_FUNCTION_NAME,
   handle: async (services, request, response) => {
@@ -38,7 +38,7 @@ export const serveWeb = defineHttpEndpoint({
     const buildFile = ASSOCIATION_FILE_BUILDERS.get(path);
     if (buildFile) return void response.json(buildFile(services.getAppLinkConfiguration()));
 
-    const [, segment, id] = path.split('/');
+    const [, segment, id] = path.replace(CALENDAR_PATH, '/event/$1').split('/');
     const target = targetSchema.safeParse({ segment, id }).data;
     const route = target ? `${target.segment}/${target.id}` : '';
     const language = request.acceptsLanguages('ja', 'en') === 'ja' ? 'ja' : 'en';
@@ -55,7 +55,7 @@ export const serveWeb = defineHttpEndpoint({
       const photo = await fetchPhoto(services, page?.photoUrls[Number(photoIndex)], 'card');
       if (photo) response.type(PHOTO_CONTENT_TYPE).send(photo);
       else response.sendStatus(404);
-    } else if (page?.calendarFile && path.endsWith(`/${CALENDAR_FILE_NAME}`)) {
+    } else if (page?.calendarFile && CALENDAR_PATH.test(path)) {
       response.type('ics').send(page.calendarFile);
     } else if (page) {
       response.type('html').send(renderSharedPage(services, page, { route, language }));
