@@ -1,13 +1,15 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 import { A4_PAGE, type FileSharer } from './fileSharer';
 
-// Files stay in the cache directory: on Android the receiving app reads them after shareAsync ends.
+/** In the cache. Files stay, because on Android the receiving app reads them after shareAsync ends. */
+export const EXPORT_DIRECTORY = 'exports';
+
 export const NATIVE_FILE_SHARER: FileSharer = {
   async shareFile({ fileName, mimeType, content }) {
-    const file = new File(Paths.cache, fileName);
+    const file = prepareExportFile(fileName);
     file.create({ overwrite: true });
     const chunks = typeof content === 'string' ? [new TextEncoder().encode(content)] : content;
     for await (const chunk of chunks) file.write(chunk, { append: true });
@@ -15,7 +17,7 @@ export const NATIVE_FILE_SHARER: FileSharer = {
   },
 
   async shareCsv(fileName, text) {
-    const file = new File(Paths.cache, fileName);
+    const file = prepareExportFile(fileName);
     file.create({ overwrite: true });
     // Bytes, because the conversion to a native string can drop a leading byte order mark.
     file.write(new TextEncoder().encode(text));
@@ -27,7 +29,7 @@ export const NATIVE_FILE_SHARER: FileSharer = {
     // iOS reads `margins`; Android reads the `@page` rule in `html`.
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
     const { uri } = await printToFileAsync({ html, width, height, margins });
-    const file = new File(Paths.cache, fileName);
+    const file = prepareExportFile(fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
@@ -37,3 +39,9 @@ export const NATIVE_FILE_SHARER: FileSharer = {
     await shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' });
   },
 };
+
+function prepareExportFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY);
+  directory.create({ idempotent: true, intermediates: true });
+  return new File(directory, fileName);
+}

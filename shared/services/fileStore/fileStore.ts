@@ -15,6 +15,6 @@ export interface FileStore {
   writeText(name: string, text: string): Promise<void>;
   /** Does nothing if the file is missing. */
   remove(name: string): Promise<void>;
-  /** Removes every file of the account. */
+  /** Removes every file of the account, and the cached photos and exports. */
   clear(uid: string): Promise<void>;
 }

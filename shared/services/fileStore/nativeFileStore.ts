@@ -1,9 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ApiError } from '@/domain/api/errors';
+import { EXPORT_DIRECTORY } from '../fileSharer/nativeFileSharer';
 import type { FileStore } from './fileStore';
 
 const ROOT_DIRECTORY = 'photos';
+// Expo's camera, picker and manipulator leave a copy of each photo in the cache.
+const CACHE_DIRECTORIES = [EXPORT_DIRECTORY, 'Camera', 'ImagePicker', 'ImageManipulator'];
 
 export const NATIVE_FILE_STORE: FileStore = {
   async save(uid, sourceUri) {
@@ -40,7 +44,15 @@ export const NATIVE_FILE_STORE: FileStore = {
   resolveUri: (name) => getFile(name).uri,
   readBase64: async (uri) => new File(uri).base64(),
   remove: (name) => deleteIfPresent(getFile(name)),
-  clear: (uid) => deleteIfPresent(getAccountDirectory(uid)),
+
+  async clear(uid) {
+    await deleteIfPresent(getAccountDirectory(uid));
+    // A cache that cannot be cleared must not fail the sign-out.
+    await Promise.allSettled([
+      ...CACHE_DIRECTORIES.map((name) => deleteIfPresent(new Directory(Paths.cache, name))),
+      Image.clearDiskCache(),
+    ]);
+  },
 };
 
 function getAccountDirectory(uid: string): Directory {
