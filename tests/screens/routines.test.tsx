@@ -110,6 +110,20 @@ test('New Post is filled from a routine, with its audience', async () => {
   await waitFor(async () => expect(await readDocuments(POSTS)).toMatchObject([CAT_FEEDING]));
 });
 
+test('a private New Post stays private when a public routine fills it', async () => {
+  await writeDocument(SETTINGS, user.id, { defaultAudience: 'private' });
+  await launchApp({ user, path: '/new-post' });
+
+  await pressButton('Routines');
+  await pressButton('Flag duty');
+  await screen.findByDisplayValue('Flag duty');
+  await pressButton('Post');
+
+  await waitFor(async () =>
+    expect(await readDocuments(POSTS)).toMatchObject([{ ...FLAG_DUTY, audience: 'private' }]),
+  );
+});
+
 describe('Routines', () => {
   beforeEach(() => launchApp({ user, path: '/routines' }));
 

@@ -23,7 +23,10 @@ export function RoutinePickerButton({ form }: { form: PostFormApi }): ReactNode 
   if (!routines) return null;
 
   function fillForm(routine: Routine): void {
-    form.reset(applyRoutine(form.getValues(), routine), { keepDefaultValues: true });
+    const values = form.getValues();
+    // The photos stay and the audience's row is out of view, so a private form never turns public.
+    const audience = values.audience === 'private' ? 'private' : routine.audience;
+    form.reset(applyRoutine(values, { ...routine, audience }), { keepDefaultValues: true });
     setUnconfirmedRoutine(null);
   }
 
