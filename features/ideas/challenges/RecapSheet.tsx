@@ -12,7 +12,6 @@ import { CategorySymbol } from '@/shared/components/CategorySymbol';
 import { CardText } from '@/shared/components/shareCard/CardText';
 import { ShareCardSheet, type ShareSheetProps } from '@/shared/components/shareCard/ShareCardSheet';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
-import { Sheet } from '@/shared/components/ui/Sheet';
 import { formatDuration, formatNumber } from '@/shared/i18n/format';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
@@ -39,15 +38,9 @@ export function RecapSheet({
   const recap = posts && buildRecap(posts);
   const title = t('challenges.recapTitle', { month: formatChallengeMonth(challenge) });
 
-  if (!recap && (error || !isOnline)) {
-    return (
-      <Sheet {...sheetProps} title={title}>
-        <ErrorView error={error} onRetry={retry} />
-      </Sheet>
-    );
-  }
+  const errorView = !recap && (error || !isOnline) && <ErrorView error={error} onRetry={retry} />;
   return (
-    <ShareCardSheet {...sheetProps} title={title} isLoading={!recap}>
+    <ShareCardSheet {...sheetProps} title={title} isLoading={!recap} errorView={errorView}>
       <View className="h-[92px] flex-row items-center pb-2">
         <View className="flex-1">
           <CardText variant="strong" color="highlight">

@@ -29,12 +29,15 @@ interface ShareCardSheetProps extends ShareSheetProps, PropsWithChildren {
   isLoading?: boolean;
   /** The target of the QR code. It defaults to the member's profile. */
   link?: string;
+  /** Replaces the card in the same sheet: iOS cannot present a modal while it dismisses another. */
+  errorView?: ReactNode;
 }
 
 /** Previews `children` in the branded frame, and shares that view as an image. */
 export function ShareCardSheet({
   isLoading,
   link,
+  errorView,
   children,
   ...sheetProps
 }: ShareCardSheetProps): ReactNode {
@@ -43,6 +46,8 @@ export function ShareCardSheet({
   const { id, displayName } = useCurrentUser();
   const cardRef = useRef<View>(null);
   const sharing = useMutation({ mutationFn: () => fileSharer.shareViewImage(cardRef) });
+
+  if (errorView) return <Sheet {...sheetProps}>{errorView}</Sheet>;
 
   return (
     <Sheet {...sheetProps} onHidden={sharing.reset}>
