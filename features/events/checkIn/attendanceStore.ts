@@ -47,6 +47,8 @@ export function addTick(account: Account, tick: Tick): void {
 }
 
 export function removeTick(account: Account, tick: Tick): void {
+  // The response can arrive after a sign-out, whose cleared storage must stay empty.
+  if (account.firebase.auth.currentUser?.uid !== account.uid) return;
   updateAttendance(account, ({ ticks }) => ({ ticks: ticks.filter((other) => other !== tick) }));
 }
 
@@ -63,8 +65,6 @@ function updateAttendance(
 ): void {
   const store = getAttendanceStore(account);
   store.setState(update);
-  // A sign-out has cleared the account's storage, which must stay empty.
-  if (account.firebase.auth.currentUser?.uid !== account.uid) return;
   account.storage.write(SAVED_ATTENDANCE, store.getState()).catch(showErrorToast);
 }
 
