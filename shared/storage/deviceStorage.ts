@@ -63,7 +63,7 @@ export function createDeviceStorage(namespace: string, backend = AsyncStorage): 
       keysToBackUp.add(getKey(entry));
       throw new ApiError('storage-failed', `reading failed: ${String(error)}`);
     }
-    if (json === null) return migrate(entry);
+    if (json === null) return migrateEntry(entry);
 
     try {
       return schema.parse(JSON.parse(json));
@@ -76,7 +76,7 @@ export function createDeviceStorage(namespace: string, backend = AsyncStorage): 
     }
   }
 
-  async function migrate<Value>(entry: StorageEntry<Value>): Promise<Value | null> {
+  async function migrateEntry<Value>(entry: StorageEntry<Value>): Promise<Value | null> {
     if (!entry.migration) return null;
     const value = await entry.migration.buildValue({ read });
     try {

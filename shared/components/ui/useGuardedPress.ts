@@ -35,12 +35,12 @@ function registerTap(controlId: string, event?: GestureResponderEvent): boolean 
   const { pageX, pageY, timestamp } = event.nativeEvent;
   // The native time is preferred, because the first tap's render delays the second tap's handler.
   const tap = { controlId, pageX, pageY, timeStamp: timestamp || event.timeStamp };
-  if (previousTap && isStrayTap(previousTap, tap)) return false;
+  if (previousTap && isCrossControlDoubleTap(previousTap, tap)) return false;
   previousTap = tap;
   return true;
 }
 
-function isStrayTap(first: Tap, second: Tap): boolean {
+function isCrossControlDoubleTap(first: Tap, second: Tap): boolean {
   return (
     first.controlId !== second.controlId &&
     Math.abs(second.timeStamp - first.timeStamp) < DOUBLE_TAP_INTERVAL_MS &&
