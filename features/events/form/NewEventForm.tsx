@@ -16,7 +16,7 @@ import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
 import { submitChange } from '@/shared/outcomes/submitChange';
 import { getNow } from '@/shared/time/clock';
-import { SAVED_EVENT_DRAFT } from './eventDraft';
+import { removePublishedDraft, SAVED_EVENT_DRAFT } from './eventDraft';
 import {
   buildEmptyEventForm,
   buildEventFormSchema,
@@ -57,7 +57,7 @@ export function NewEventForm({ draft, source }: NewEventFormProps): ReactNode {
       t('eventForm.published'),
     );
     // loadEventDraft ignores a published draft that could not be removed.
-    if (isDraftOwner) await Promise.allSettled([storage.remove(SAVED_EVENT_DRAFT)]);
+    if (isDraftOwner) await Promise.allSettled([removePublishedDraft(account, eventId)]);
     showToast(t('eventForm.published'));
   });
 

@@ -22,6 +22,12 @@ export async function loadEventDraft(account: Account): Promise<EventFormValues 
   return event ? null : draft.values;
 }
 
+/** Keeps a draft that the member has typed since submitting `eventId`, whose response can be late. */
+export async function removePublishedDraft({ storage }: Account, eventId: string): Promise<void> {
+  const draft = await storage.read(SAVED_EVENT_DRAFT);
+  if (draft?.submittedId === eventId) await storage.remove(SAVED_EVENT_DRAFT);
+}
+
 export async function listEventDraftFiles({ storage }: Account): Promise<string[]> {
   const fileName = (await storage.read(SAVED_EVENT_DRAFT))?.values.cover?.fileName;
   return fileName ? [fileName] : [];
