@@ -8,7 +8,7 @@ import { i18n } from '@/shared/i18n/i18n';
 import { A4_PAGE } from '@/shared/services/fileSharer/fileSharer';
 import { CATEGORY_COLORS } from '@/shared/theme/categoryColors';
 import { LIGHT_COLORS } from '@/shared/theme/tokens';
-import { formatEventAddress, formatEventDate, formatEventHours } from '../services/eventLabels';
+import { formatEventAddress, formatEventSchedule } from '../services/eventLabels';
 
 // A longer title needs smaller type to stay within three lines.
 const MAX_LARGE_TITLE_LENGTH = 24;
@@ -38,7 +38,7 @@ export function renderPosterHtml({ event, hostName, url }: Poster): string {
     <h1>${escapeHtml(title)}</h1>
     <dl>
       <dt>${t('events.poster.when')}</dt>
-      <dd class="when">${t('events.dateAndHours', { date: formatEventDate(event.date), hours: formatEventHours(event) })}</dd>
+      <dd class="when">${formatEventSchedule(event)}</dd>
       <dt>${t('events.poster.where')}</dt>
       <dd>${escapeHtml(event.place.label)}<small>${escapeHtml(formatEventAddress(event))}</small></dd>
       <dt>${t('events.hostRole')}</dt>
