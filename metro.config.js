@@ -1,7 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
+const { createMetroConfig } = require('./createMetroConfig');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: './global.css',
-  inlineRem: 16,
-});
+module.exports = createMetroConfig(__dirname);

@@ -8,8 +8,21 @@ function getLocale(): string {
   return getAppLanguage() === 'ja' ? 'ja-JP' : 'en-GB';
 }
 
+// Building a formatter costs far more than using it, and toLocaleString builds one for each call.
+const numberFormats: Record<string, Intl.NumberFormat> = {};
+const dateTimeFormats: Record<string, Intl.DateTimeFormat> = {};
+
+function formatInstant(instant: Date, options: Intl.DateTimeFormatOptions): string {
+  const locale = getLocale();
+  const key = JSON.stringify([locale, options]);
+  dateTimeFormats[key] ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'Asia/Tokyo' });
+  return dateTimeFormats[key].format(instant);
+}
+
 export function formatNumber(value: number): string {
-  return value.toLocaleString(getLocale());
+  const locale = getLocale();
+  numberFormats[locale] ??= new Intl.NumberFormat(locale);
+  return numberFormats[locale].format(value);
 }
 
 /** Formats `totalMinutes` as "45 min", "2 h" or "10 h 30 min". */
@@ -22,10 +35,7 @@ export function formatDuration(totalMinutes: number): string {
 
 /** Formats a `YYYY-MM-DD` date. */
 export function formatDate(date: string, options: Intl.DateTimeFormatOptions): string {
-  return getJstDayStart(date).toLocaleDateString(getLocale(), {
-    ...options,
-    timeZone: 'Asia/Tokyo',
-  });
+  return formatInstant(getJstDayStart(date), options);
 }
 
 /** Formats a `YYYY-MM-DD` date as "3 April", with the year unless it is the year of `now`. */
@@ -40,11 +50,7 @@ export function formatDay(date: string, now: Date): string {
 
 /** Formats the time of day of `instant` in Asia/Tokyo. */
 export function formatTime(instant: Date): string {
-  return instant.toLocaleTimeString(getLocale(), {
-    hour: '2-digit',
-    minute: '2-digit',
-    timeZone: 'Asia/Tokyo',
-  });
+  return formatInstant(instant, { hour: '2-digit', minute: '2-digit' });
 }
 
 /** Formats `instant` as "12 min ago" within a day of `now`, and as its date after that. */
