@@ -14,7 +14,7 @@ export async function captureFoldedComment(context: ScenarioContext): Promise<vo
   await locateText(page, t('ui.more')).scrollIntoViewIfNeeded();
   await capture('comments-folded');
 
-  await addComment('naomi', '👏\n'.repeat(5));
+  await addComment('naomi', '8888\n'.repeat(5));
   await pressButton(page, t('comments.replyTo', { name: getSeedName('kenji') }));
   await locateField(page, t('comments.field')).fill('死ね');
   await changeStatus(commentId, { status: 'deleted', hiddenReason: null });

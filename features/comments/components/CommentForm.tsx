@@ -8,7 +8,7 @@ import { Avatar } from '@/shared/components/ui/Avatar';
 import { BottomBar } from '@/shared/components/ui/BottomBar';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { InlineError } from '@/shared/components/ui/InlineError';
-import { Typography } from '@/shared/components/ui/Typography';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { translateIssue } from '@/shared/i18n/errorMessages';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useCommentDraft } from '../hooks/useCommentDraft';
@@ -56,9 +56,9 @@ export function CommentForm({ postId, fieldRef, onSubmitted }: CommentFormProps)
         />
       )}
       {isTargetRemoved && (
-        <Typography variant="caption" color="text-muted">
+        <PhraseText variant="caption" color="text-muted">
           {t('comments.replyTargetRemoved')}
-        </Typography>
+        </PhraseText>
       )}
       <InlineError message={wasRejected ? errorMessage : null} />
       <View className="flex-row items-end gap-2">

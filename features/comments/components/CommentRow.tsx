@@ -25,8 +25,6 @@ interface CommentRowProps {
   /** Absent where the user cannot comment. */
   onReply?: () => void;
   onOpenMenu: () => void;
-  /** Called once a failed comment's reason and buttons are laid out. */
-  onFailureShown: () => void;
 }
 
 export function CommentRow({
@@ -34,7 +32,6 @@ export function CommentRow({
   isHighlighted,
   onReply,
   onOpenMenu,
-  onFailureShown,
 }: CommentRowProps): ReactNode {
   const { t } = useTranslation();
   const author = useUserSummary(comment.authorId);
@@ -82,9 +79,7 @@ export function CommentRow({
         <View className="-mt-2.5 gap-2 px-3 pb-2.5">
           <CommentText comment={comment} />
           {comment.status === 'hidden' && <HiddenCommentNotice comment={comment} />}
-          {pending?.state === 'failed' && (
-            <FailedCommentNotice pending={pending} onLayout={onFailureShown} />
-          )}
+          {pending?.state === 'failed' && <FailedCommentNotice pending={pending} />}
         </View>
       </View>
     </View>

@@ -64,7 +64,6 @@ export function CommentThread({ post, PostView }: CommentThreadProps): ReactNode
         comment={row.comment}
         isHighlighted={row.id === linkedComment.id}
         onReply={canComment ? () => startReply(row.comment) : undefined}
-        onFailureShown={() => revealRowEnd(row.id)}
         onOpenMenu={() => setMenu({ comment: row.comment, isVisible: true })}
       />
     );
@@ -88,6 +87,7 @@ export function CommentThread({ post, PostView }: CommentThreadProps): ReactNode
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
+          onContentSizeChange={() => thread.failedIds.forEach(revealRowEnd)}
           onScrollBeginDrag={() => setAnchorId(null)}
           contentContainerStyle={{ paddingBottom: canComment ? 8 : insets.bottom + 8 }}
           ListHeaderComponent={

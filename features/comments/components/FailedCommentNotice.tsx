@@ -15,18 +15,13 @@ import {
 /** The same request would fail again with these. */
 const PERMANENT_ERROR_CODES: ErrorCode[] = ['blocked-term', 'comment-unavailable'];
 
-interface FailedCommentNoticeProps {
-  pending: PendingComment;
-  onLayout: () => void;
-}
-
-export function FailedCommentNotice({ pending, onLayout }: FailedCommentNoticeProps): ReactNode {
+export function FailedCommentNotice({ pending }: { pending: PendingComment }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const { error } = pending;
   const isPermanent = error instanceof ApiError && PERMANENT_ERROR_CODES.includes(error.code);
   return (
-    <View onLayout={onLayout} className="gap-2">
+    <>
       <InlineError message={translateError(error)} />
       <View className="flex-row flex-wrap gap-2">
         {!isPermanent && (
@@ -46,6 +41,6 @@ export function FailedCommentNotice({ pending, onLayout }: FailedCommentNoticePr
           className="grow"
         />
       </View>
-    </View>
+    </>
   );
 }

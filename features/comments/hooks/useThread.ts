@@ -19,6 +19,8 @@ export interface Thread {
   pages: PagedItems<Comment>;
   /** The loaded comments that a block keeps from this user. The post's count includes them. */
   omittedCount: number;
+  /** The user's comments that were not sent. */
+  failedIds: string[];
 }
 
 /** Merges a post's loaded pages with `linkedComments` and the user's hidden and pending comments. */
@@ -34,6 +36,12 @@ export function useThread(postId: string, linkedComments: Comment[]): Thread {
     getPendingCommentStore(account),
     useShallow(({ entries }) =>
       entries.map(({ comment }) => comment).filter((comment) => comment.postId === postId),
+    ),
+  );
+  const failedIds = useStore(
+    getPendingCommentStore(account),
+    useShallow(({ entries }) =>
+      entries.filter(({ state }) => state === 'failed').map(({ comment }) => comment.id),
     ),
   );
 
@@ -56,6 +64,7 @@ export function useThread(postId: string, linkedComments: Comment[]): Thread {
   return {
     rows: buildThreadRows({ comments, pageEndKey, blockedUserIds }),
     pages: shownPages,
+    failedIds,
     omittedCount: loadedComments.length - shownComments.length,
   };
 }
