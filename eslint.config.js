@@ -66,7 +66,7 @@ module.exports = defineConfig([
   {
     // The rule traverses the whole import graph again for each file that no other file imports.
     // Such a file cannot be in a cycle.
-    files: ['**/*.{test,benchmark}.{ts,tsx}'],
+    files: ['**/*.{test,benchmark}.{ts,tsx}', 'app/**', 'dev/screenshots/scenarios/*'],
     rules: { 'import/no-cycle': 'off' },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
