@@ -1,13 +1,7 @@
-const { withEntitlementsPlist } = require('expo/config-plugins');
 const productionConfig = require('../app.config');
 
 // Apple registers a bundle identifier to one team, so each personal team needs its own.
 const APPLICATION_ID = process.env.ICHIZEN_DEV_APPLICATION_ID ?? 'jp.ichizen.dev';
-
-/** A free Apple team cannot sign push or App Attest, and development uses stand-ins for both. */
-function removeEntitlements(config) {
-  return withEntitlementsPlist(config, (modConfig) => ({ ...modConfig, modResults: {} }));
-}
 
 module.exports = {
   ...productionConfig,
@@ -17,5 +11,5 @@ module.exports = {
   android: { ...productionConfig.android, package: APPLICATION_ID },
   web: { output: 'single', favicon: productionConfig.icon },
   // Mods run in reverse order, so the first plugin writes last.
-  plugins: [removeEntitlements, ...productionConfig.plugins],
+  plugins: [require.resolve('./removeEntitlements'), ...productionConfig.plugins],
 };

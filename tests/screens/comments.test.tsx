@@ -36,10 +36,13 @@ async function sendComment(text) {
   await pressButton('Send comment');
 }
 
-/** Sends a comment while the Functions SDK's requests fail. */
+/** Sends a comment that the server rejects as rate-limited. */
 async function sendFailingComment(text) {
   await screen.findByText(/No comments yet/);
-  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('connection reset'));
+  const error = { status: 'RESOURCE_EXHAUSTED', details: { code: 'rate-limited', values: {} } };
+  const fetchSpy = jest
+    .spyOn(globalThis, 'fetch')
+    .mockResolvedValue({ status: 429, json: async () => ({ error }) });
   await sendComment(text);
   await screen.findByText('Not sent').finally(() => fetchSpy.mockRestore());
 }

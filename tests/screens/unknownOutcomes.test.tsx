@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { POSTS } from '@/domain/posts/post';
 import { USERS } from '@/domain/users/user';
@@ -14,6 +15,14 @@ import { createHero, createSupporter, expectBalances } from '../support/money';
 import { createTestPost } from '../support/posts';
 import { readDocuments, server, writeDocument } from '../support/server';
 import { createTestUser } from '../support/users';
+
+/** quitApp rejects the requests in flight, whose handlers a killed process would never run. */
+async function killApp() {
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  await quitApp();
+  await new Promise(setImmediate);
+  await AsyncStorage.multiSet(entries);
+}
 
 function disconnectDevice() {
   return setAirplaneMode(true);
@@ -43,6 +52,7 @@ describe('a tip without a response', () => {
     void dropNextResponse('sendTip', () => new Promise(() => {}));
     await tipPost();
     await waitFor(() => expectBalances(supporter, { supportBalance: 50 }));
+    await killApp();
     let failRequest;
     void dropNextRequest('sendTip', () => new Promise((resolve) => (failRequest = resolve)));
     await launchApp({ path: `/user/${hero.id}` });
