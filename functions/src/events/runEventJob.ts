@@ -56,7 +56,8 @@ async function processNextBatch(
   }
 
   const isDone = docs.length < MAX_SYNC_COUNT;
-  const lastUserId: unknown = docs.at(-1)?.get('userId') ?? job.lastUserId;
+  // A finished job outlives a participant's account, so it keeps no user id.
+  const lastUserId: unknown = isDone ? '' : docs.at(-1)?.get('userId');
   transaction.update(getCollection(services, EVENT_JOBS).doc(jobId), { lastUserId, isDone });
   return isDone;
 }

@@ -2,7 +2,7 @@ import { EVENTS } from '@/domain/events/event';
 import { isUpcoming } from '@/domain/events/schedule';
 import { resolveVisibility } from '@/domain/moderation/visibility';
 import { USERS } from '@/domain/users/user';
-import { getCollection, readDocument } from '../runtime/database';
+import { getCollection } from '../runtime/database';
 import { parseOrReport } from '../runtime/parseOrReport';
 import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
@@ -17,7 +17,7 @@ export async function syncHostedEvents(services: ServerServices, hostId: string)
   const events = await getCollection(services, EVENTS).where('hostId', '==', hostId).get();
   for (const { id, ref } of events.docs.filter(parseOrReport)) {
     await runEventTransaction(services, id, async (transaction, event) => {
-      const host = await readDocument(services, transaction, USERS, hostId);
+      const host = parseOrReport(await transaction.get(getCollection(services, USERS).doc(hostId)));
       if (!host || !event) return;
       if (event.status === 'visible' || event.hiddenReason === 'author') {
         const after = { ...event, ...resolveVisibility(host) };
