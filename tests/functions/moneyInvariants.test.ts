@@ -106,6 +106,8 @@ test('no sequence of purchases, refunds, tips, cash-outs and faults creates or l
 
       const paidPoints = await runOperations(users, operations);
       for (const user of users) await configureStripe(user, { transferFault: null });
+      for (const { id } of await readDocuments(PAYOUTS, { status: 'requested' }))
+        await releasePayout(server, [id]);
       await OPERATIONS.retry({ hours: 25 });
 
       expect((await countHeldPoints(users[0])) + (await countHeldPoints(users[1]))).toBe(

@@ -62,7 +62,7 @@ test("New Post counts the day's earlier posts after an offline restart", async (
   await composeLitterPickup('River clean-up');
   await pressButton('Post');
   await findAlert('+16 points');
-  await waitUntilSaved(user, '"postCount":5');
+  await waitUntilSaved(user, '"postCount":5,"earlierCounts"');
   await setAirplaneMode(true);
 
   await launchApp({ path: '/new-post' });

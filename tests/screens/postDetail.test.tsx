@@ -116,7 +116,7 @@ describe('Post Detail', () => {
     });
   });
 
-  test('shares a deep link', async () => {
+  test("shares the web link of another member's post", async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await openDeepLink(member);
 
@@ -124,7 +124,7 @@ describe('Post Detail', () => {
 
     await waitFor(() =>
       expect(share).toHaveBeenCalledWith({
-        message: expect.stringContaining(`ichizen://post/${post.id}`),
+        message: expect.stringContaining(`/serveWeb/post/${post.id}`),
       }),
     );
   });
