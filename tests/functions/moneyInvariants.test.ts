@@ -4,6 +4,7 @@ import { cashOutPoints, refundPurchase, tipUser } from '@/dev/billing/moneyActio
 import { ApiError } from '@/domain/api/errors';
 import { POINT_PACKS } from '@/domain/money/packs';
 import { PAYOUTS } from '@/domain/money/payout';
+import { releasePayout } from '@/functions/src/operator/payoutCommands';
 import { verifyReceipt } from '@/functions/src/purchases/verifyReceipt';
 import {
   buildReceiptInput,
