@@ -12,6 +12,8 @@ import {
 import { createTestPost } from '../support/posts';
 import { createTestUser } from '../support/users';
 
+jest.mock('firebase-functions/logger');
+
 const CALLABLES = FUNCTION_DEFINITIONS.filter(({ execute }) => execute);
 
 const LONGEST_ID = 'a'.repeat(200);
@@ -118,7 +120,7 @@ describe.each(CALLABLES)('$name', (callable) => {
     // Otherwise the rejections could have another cause, or leave a field out.
     expect(callable.inputSchema.safeParse(validInput).error).toBeUndefined();
     expect(Object.keys(validInput ?? {}).sort()).toEqual(
-      Object.keys(callable.inputSchema.shape ?? {}).sort(),
+      Object.keys((callable.inputSchema.unwrap?.() ?? callable.inputSchema).shape ?? {}).sort(),
     );
     expect(results.filter(({ outcome }) => !INPUT_ERROR_CODES.includes(outcome))).toEqual([]);
   });

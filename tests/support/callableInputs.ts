@@ -34,7 +34,7 @@ export const CALL_ARRANGERS = {
   ),
   createPayoutAccountLink: arrangeHeroCall(() => null),
   createPost: arrangeMemberCall(async (member) =>
-    buildPostInput({ ...(await arrangeAttachments(member)), outboxRevision: 1 }),
+    buildPostInput({ ...(await arrangeAttachments(member)), outboxRevision: 1, eventId: 'event' }),
   ),
   createProfile: arrangeCall(createCaller, arrangeProfileInput),
   createReport: arrangeMemberCall(async () => ({
@@ -164,5 +164,10 @@ async function arrangeAttachments(author) {
 }
 
 async function arrangeProfileInput(user) {
-  return { displayName: 'Aoi', prefecture: '13', avatarUrl: await uploadTestPhoto(user) };
+  return {
+    bio: 'Flag duty.',
+    displayName: 'Aoi',
+    prefecture: '13',
+    avatarUrl: await uploadTestPhoto(user),
+  };
 }
