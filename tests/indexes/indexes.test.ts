@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getRankingFilters, RANKING_ORDER } from '@/domain/points/ranking';
 import { fieldOverrides, indexes } from '@/firestore.indexes.json';
+import { RETAINED_RECORDS } from '@/functions/src/accountDeletion/anonymizeRecords';
 import { deriveIndex } from './deriveIndex';
 import { readQueries } from './readQueries';
 
@@ -39,10 +40,14 @@ const COMPUTED_QUERIES = {
   ],
   // This orders by document id only.
   'runMigrations.ts#migrateNextBatch': [],
-  // These have equality filters only.
-  'anonymizeRecords.ts#anonymizeRecords': [],
+  'anonymizeRecords.ts#anonymizeRecords': RETAINED_RECORDS.map(({ path, userField }) =>
+    buildEqualityQuery(path, [userField]),
+  ),
+  'syncAuthorVisibility.ts#buildBatchQuery': ['posts', 'comments'].map((collection) =>
+    buildEqualityQuery(collection, ['authorId', 'status', 'hiddenReason']),
+  ),
+  // Account deletion has the same equality filters.
   'exportRepository.ts#fetchOwnRecords': [],
-  'syncAuthorVisibility.ts#buildBatchQuery': [],
 };
 
 function buildRankingQueries(order) {
@@ -58,6 +63,10 @@ function buildScoresQuery(clauses) {
 
 function buildOwnRecordsQuery(collection, userField) {
   return { collection, clauses: parseClauses(`${userField} ==, createdAt desc`) };
+}
+
+function buildEqualityQuery(collection, fields) {
+  return { collection, clauses: fields.map((field) => [field, '==']) };
 }
 
 function parseClauses(text) {

@@ -8,7 +8,7 @@ import { processInBatches } from '../runtime/processInBatches';
 import type { ServerServices } from '../runtime/services';
 
 /** Records that stay for accounting or for other members. `userField` holds the user's id. */
-const RETAINED_RECORDS = [
+export const RETAINED_RECORDS = [
   { path: PURCHASES.path, userField: 'userId' },
   { path: TIPS.path, userField: 'fromId' },
   { path: TIPS.path, userField: 'toId' },
