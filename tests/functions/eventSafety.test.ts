@@ -28,6 +28,7 @@ import {
   decideCase,
   readCase,
 } from '../support/moderation';
+import { createTestPost } from '../support/posts';
 import { readDocument, readDocuments, server } from '../support/server';
 
 async function blockUser(blocker, blocked) {
@@ -35,8 +36,11 @@ async function blockUser(blocker, blocked) {
   await onBlockWritten.handle(server, { after: buildBlock(blocker.id, blocked.id) });
 }
 
-async function decideEventCase(event, decision) {
-  const target = buildTarget('event', event);
+function decideEventCase(event, decision) {
+  return decideCaseWithTrigger(buildTarget('event', event), decision);
+}
+
+async function decideCaseWithTrigger(target, decision) {
   const before = await readCase(target);
   await decideCase(await createTestModerator(), target, decision);
   await onModerationCaseWritten.handle(server, { before, after: await readCase(target) });
@@ -83,6 +87,15 @@ test.each([
     minutes: 120,
     hostName: 'Takeshi',
   });
+});
+
+test("a post after the host's deletion is linked to its confirmation", async () => {
+  const { event, participant } = await arrangeConfirmedParticipant();
+  await deleteUser(event.host);
+
+  const post = await createTestPost(participant, { eventId: event.id, activityDate: event.date });
+
+  expect(post).toMatchObject({ eventId: event.id, confirmedMark: { hostName: 'Takeshi' } });
 });
 
 test('sendAnnouncement rejects a blocked term', async () => {
@@ -151,6 +164,18 @@ describe('suspending a host', () => {
 
     expect(await readEvent(event)).toMatchObject({ status: 'visible', state: 'cancelled' });
   });
+});
+
+test('suspending a host who is already under review cancels their upcoming event', async () => {
+  const event = await createTestEvent();
+  const participant = await addParticipant(event);
+  const target = buildTarget('user', event.host);
+  await addReports(target, 3);
+
+  await decideCaseWithTrigger(target, 'suspend');
+
+  expect((await readEvent(event)).state).toBe('cancelled');
+  expect(await readNotices(participant)).toEqual(['cancelled']);
 });
 
 test('deleting a host notifies the participants, and erases the event', async () => {

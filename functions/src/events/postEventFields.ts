@@ -1,4 +1,4 @@
-import { CONFIRMATIONS, deriveConfirmedMark } from '@/domain/events/confirmation';
+import { CONFIRMATIONS, deriveConfirmedMark, type Confirmation } from '@/domain/events/confirmation';
 import { getParticipationId } from '@/domain/events/participation';
 import { POSTS, type Post } from '@/domain/posts/post';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -22,14 +22,17 @@ export async function readEventLink(
   if (eventId === null) return noLink;
 
   const participation = await readParticipation(services, transaction, eventId, authorId);
+  const confirmation = await readConfirmation(services, transaction, post);
   const earlierPosts = await transaction.get(
     getCollection(services, POSTS)
       .where('eventId', '==', eventId)
       .where('authorId', '==', authorId)
       .limit(1),
   );
-  if (!participation?.checkIn || !earlierPosts.empty) return noLink;
-  return { eventId, confirmedMark: await readConfirmedMark(services, transaction, post) };
+  // Deleting the host's account deletes the participation, but not the confirmation.
+  const hasAttended = Boolean(participation?.checkIn ?? confirmation);
+  if (!hasAttended || !earlierPosts.empty) return noLink;
+  return { eventId, confirmedMark: deriveConfirmedMark(post, confirmation) };
 }
 
 export async function readConfirmedMark(
@@ -37,7 +40,14 @@ export async function readConfirmedMark(
   transaction: Transaction,
   post: EventPost,
 ): Promise<Post['confirmedMark']> {
-  if (post.eventId === null) return null;
-  const id = getParticipationId(post.eventId, post.authorId);
-  return deriveConfirmedMark(post, await readDocument(services, transaction, CONFIRMATIONS, id));
+  return deriveConfirmedMark(post, await readConfirmation(services, transaction, post));
+}
+
+async function readConfirmation(
+  services: ServerServices,
+  transaction: Transaction,
+  { eventId, authorId }: EventPost,
+): Promise<Confirmation | undefined> {
+  if (eventId === null) return undefined;
+  return readDocument(services, transaction, CONFIRMATIONS, getParticipationId(eventId, authorId));
 }

@@ -9,17 +9,17 @@ export const onModerationCaseWritten = defineTrigger({
   collection: MODERATION_CASES,
   options: { timeoutSeconds: 540 },
   handle: async (services, { before, after }) => {
-    if (before && after && isHidingOwner(before) !== isHidingOwner(after)) {
+    if (before && after && getOwnerState(before) !== getOwnerState(after)) {
       await syncHostedEvents(services, after.ownerId);
       await syncAuthorVisibility(services, after.ownerId);
     }
   },
 });
 
-function isHidingOwner(moderationCase: ModerationCase): boolean {
+/** `suspended` differs from `hidden`, because only a suspension cancels the owner's events. */
+function getOwnerState(moderationCase: ModerationCase): 'suspended' | 'hidden' | 'visible' {
   const { decision, targetType } = moderationCase;
-  return (
-    decision === 'suspend' ||
-    (targetType === 'user' && getCaseHiddenReason(moderationCase) !== null)
-  );
+  if (decision === 'suspend') return 'suspended';
+  const isHidden = targetType === 'user' && getCaseHiddenReason(moderationCase) !== null;
+  return isHidden ? 'hidden' : 'visible';
 }
