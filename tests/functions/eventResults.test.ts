@@ -1,5 +1,6 @@
 import { CONFIRMATIONS } from '@/domain/events/confirmation';
 import { calculateEventTotals } from '@/domain/events/event';
+import { NOTIFICATIONS } from '@/domain/notifications/notification';
 import { POSTS } from '@/domain/posts/post';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { editPost } from '@/functions/src/posts/editPost';
@@ -16,7 +17,7 @@ import {
 } from '../support/events';
 import { createTestPost } from '../support/posts';
 import { readDocument, readDocuments, server, setServerTime } from '../support/server';
-import { createTestUser, createTestUsers } from '../support/users';
+import { createTestUsers } from '../support/users';
 
 const MARK = { eventTitle: 'Hikiji River clean-up', hostName: 'Takeshi' };
 
@@ -104,6 +105,17 @@ test('a repeated tick after finishing confirms and counts the participant once',
 
   expect(await readConfirmation(event, absentee)).toMatchObject({ minutes: 120 });
   expect((await readEvent(event)).result.checkedInCount).toBe(3);
+});
+
+test('an untick hides the confirmation notice, and a new tick restores the same one', async () => {
+  const { event, participant } = await arrangeFinishedEvent();
+  const expected = await readDocuments(NOTIFICATIONS, { userId: participant.id });
+
+  await setTestAttendance(event, participant, 'absent');
+  expect(await readNotices(participant)).toEqual([]);
+
+  await setTestAttendance(event, participant, 'present');
+  expect(await readDocuments(NOTIFICATIONS, { userId: participant.id })).toEqual(expected);
 });
 
 describe("a participant's post", () => {

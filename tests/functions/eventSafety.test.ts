@@ -19,6 +19,7 @@ import {
   readConfirmation,
   readEvent,
   readNotices,
+  runEventJobs,
 } from '../support/events';
 import {
   addReports,
@@ -142,6 +143,24 @@ describe('an event with three reports', () => {
     expect(await readEvent(event)).toMatchObject({ status: 'visible', state: 'scheduled' });
   });
 });
+
+test.each(['event', 'user'])(
+  'hiding the %s hides the announcements until it is undone',
+  async (targetType) => {
+    const event = await createTestEvent();
+    const participant = await addParticipant(event);
+    await event.host.call(sendAnnouncement, { eventId: event.id, id: 'key', text: 'Bring cash.' });
+    await runEventJobs();
+    const target = buildTarget(targetType, targetType === 'event' ? event : event.host);
+    await addReports(target, 1);
+
+    await decideCaseWithTrigger(target, 'hide');
+    expect(await readNotices(participant)).toEqual([]);
+
+    await decideCaseWithTrigger(target, null);
+    expect(await readNotices(participant)).toEqual(['announcement']);
+  },
+);
 
 describe('suspending a host', () => {
   let event;

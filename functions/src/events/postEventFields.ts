@@ -1,4 +1,8 @@
-import { CONFIRMATIONS, deriveConfirmedMark, type Confirmation } from '@/domain/events/confirmation';
+import {
+  CONFIRMATIONS,
+  deriveConfirmedMark,
+  type Confirmation,
+} from '@/domain/events/confirmation';
 import { getParticipationId } from '@/domain/events/participation';
 import { POSTS, type Post } from '@/domain/posts/post';
 import type { Transaction } from 'firebase-admin/firestore';

@@ -5,6 +5,7 @@ import {
 } from '@/domain/events/confirmation';
 import type { GroupEvent } from '@/domain/events/event';
 import { getParticipationId, type Participation } from '@/domain/events/participation';
+import { getHiddenRecipientId, NOTIFICATIONS } from '@/domain/notifications/notification';
 import { POSTS } from '@/domain/posts/post';
 import type { Transaction } from 'firebase-admin/firestore';
 import { addNotification } from '../notifications/addNotification';
@@ -23,7 +24,10 @@ interface Attendance {
   participations: Participation[];
 }
 
-/** Derives each participant's confirmation, and the mark on their post. It reads and then writes. */
+/**
+ * Derives each participant's confirmation, its notification and the mark on their post. It reads
+ * and then writes.
+ */
 export async function syncConfirmations(
   services: ServerServices,
   transaction: Transaction,
@@ -43,6 +47,11 @@ export async function syncConfirmations(
       .where('authorId', 'in', userIds),
   );
   const posts = storedPosts.docs.flatMap((document) => parseOrReport(document) ?? []);
+  const notifications = await transaction.getAll(
+    ...participations.map((participation) =>
+      getCollection(services, NOTIFICATIONS).doc(getNotificationId(participation)),
+    ),
+  );
 
   for (const participation of participations) {
     const { userId } = participation;
@@ -53,8 +62,13 @@ export async function syncConfirmations(
     if (after) saveChanges(transaction, reference, { before, after });
     else if (before) transaction.delete(reference);
 
-    if (after && !before) {
-      const fields = { userId, targetId: event.id, eventTitle: event.title };
+    const notificationId = getNotificationId(participation);
+    const notification = notifications.find((document) => document.id === notificationId);
+    if (notification?.exists) {
+      const recipientId = after ? userId : getHiddenRecipientId(userId);
+      transaction.update(notification.ref, { userId: recipientId });
+    } else if (after) {
+      const fields = { id: notificationId, userId, targetId: event.id, eventTitle: event.title };
       addNotification(services, transaction, { ...fields, type: 'event', notice: 'confirmed' });
     }
     for (const post of posts.filter(({ authorId }) => authorId === userId)) {
@@ -64,6 +78,10 @@ export async function syncConfirmations(
       });
     }
   }
+}
+
+function getNotificationId({ eventId, userId }: Participation): string {
+  return `confirmed_${getParticipationId(eventId, userId)}`;
 }
 
 /** A host's own time stays self-reported. */

@@ -8,6 +8,7 @@ import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
 import { saveCancellation } from './cancelEvent';
 import { runEventTransaction } from './runEventTransaction';
+import { syncAnnouncementNotifications } from './syncAnnouncementNotifications';
 
 /**
  * Hides or restores a user's events to match their profile, and cancels the upcoming ones of a
@@ -27,5 +28,6 @@ export async function syncHostedEvents(services: ServerServices, hostId: string)
         saveCancellation(services, transaction, id);
       }
     });
+    await syncAnnouncementNotifications(services, id);
   }
 }
