@@ -81,9 +81,11 @@ describe('runMigrations', () => {
 
 test('migrate changes no document that the current functions have written', async () => {
   await createFullAccount();
-  const expected = await scanDatabase();
+  // Own statistics are rebuilt from the posts, without their counts of 0.
+  const documents = (await scanDatabase()).filter((text) => !text.startsWith('ownStatistics/'));
 
   await runOperatorCommand(server, ['migrate']);
 
-  expect(await scanDatabase()).toEqual(expect.arrayContaining(expected));
+  const migratedDocuments = await scanDatabase();
+  expect(documents.filter((text) => !migratedDocuments.includes(text))).toEqual([]);
 });

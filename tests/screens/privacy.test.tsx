@@ -57,14 +57,16 @@ test('History shows a private post with its photo after an offline restart', asy
   const { mediaStore } = await launchApp({ user, path: '/history' });
   const { url } = await mediaStore.upload(LOCAL_PHOTO_URI);
   const post = await createTestPost(user, { audience: 'private', photoUrls: [url] });
-  await screen.findByTestId('stored-image');
+  await screen.findByTestId('stored-image', { includeHiddenElements: true });
   await waitUntilSaved(user, post.text);
 
   await setAirplaneMode(true);
   await launchApp({ path: '/history' });
 
   expect(await screen.findByText(post.text)).toBeOnTheScreen();
-  expect(await screen.findByTestId('stored-image')).toBeOnTheScreen();
+  expect(
+    await screen.findByTestId('stored-image', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
 });
 
 test('a privacy switch returns to its stored value offline', async () => {

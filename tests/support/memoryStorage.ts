@@ -22,7 +22,9 @@ export function createMemoryStorage() {
   const backend = createMemoryBackend();
 
   function editJson(name, transformJson) {
-    const key = [...backend.items.keys()].find((other) => other.split('/').at(-2) === name);
+    const key =
+      [...backend.items.keys()].find((other) => other.split('/').at(-2) === name) ??
+      `ichizen/user/${name}/v1`;
     backend.items.set(key, transformJson(backend.items.get(key)));
   }
 
