@@ -1,7 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-import { addMinutes } from 'date-fns/addMinutes';
-import { min } from 'date-fns/min';
-import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { CHECK_IN_CODES } from '@/domain/events/checkInCode';
@@ -21,6 +17,10 @@ import { uploadPhoto } from '@/functions/src/media/uploadPhoto';
 import { createPost } from '@/functions/src/posts/createPost';
 import { fetchDocument, getCollection } from '@/functions/src/runtime/database';
 import type { ServerServices } from '@/functions/src/runtime/services';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { min } from 'date-fns/min';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { callAsUser } from '../server/callAsUser';
 import { EVENT_PLANS, type EventPlan } from './eventPlans';
 import { selectSeedText } from './language';

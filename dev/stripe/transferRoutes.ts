@@ -1,5 +1,5 @@
-import { Router } from 'express';
 import { randomUUID } from 'node:crypto';
+import { Router } from 'express';
 import { z } from 'zod';
 import type { AccountStore } from './accountSettings';
 

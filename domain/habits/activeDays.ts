@@ -1,7 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
 import { getWeekStart, shiftDate } from '../time/calendar';
-import { calculateCurrentStreak } from '../users/streak';
 import type { OwnStatistics } from '../users/ownStatistics';
+import { calculateCurrentStreak } from '../users/streak';
 
 /** Returns each date that has a deed once, in ascending order. `unsentDates` are the outbox's. */
 export function listActiveDates(

@@ -57,7 +57,7 @@ export function isBundledLandmark(candidate: Landmark): boolean {
 }
 
 function loadEncodedLandmarks(): EncodedLandmarks {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import is evaluated at launch.
+  // An import is evaluated at launch.
   return require('./data/landmarks.json') as EncodedLandmarks;
 }
 

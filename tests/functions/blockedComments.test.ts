@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { COMMENTS } from '@/domain/comments/comment';
 import { NOTIFICATIONS } from '@/domain/notifications/notification';
 import { POSTS } from '@/domain/posts/post';
@@ -7,7 +8,6 @@ import { COMMENT_BLOCKS_MIGRATION } from '@/functions/src/migrations/commentBloc
 import { runMigrations } from '@/functions/src/migrations/runMigrations';
 import { getCollection } from '@/functions/src/runtime/database';
 import { onBlockWritten } from '@/functions/src/safety/onBlockWritten';
-import { FieldValue } from 'firebase-admin/firestore';
 import { changeTestComment, createTestComment, HIDDEN_BY_REPORTS } from '../support/comments';
 import { arrangeBlock, buildTarget, readCase, reportTarget } from '../support/moderation';
 import { createTestPost } from '../support/posts';

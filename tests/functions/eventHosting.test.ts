@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EVENTS } from '@/domain/events/event';
-import { NOTIFICATIONS } from '@/domain/notifications/notification';
 import { getParticipationId, PARTICIPATIONS } from '@/domain/events/participation';
+import { NOTIFICATIONS } from '@/domain/notifications/notification';
 import { cancelEvent } from '@/functions/src/events/cancelEvent';
 import { createEvent } from '@/functions/src/events/createEvent';
 import { editEvent } from '@/functions/src/events/editEvent';

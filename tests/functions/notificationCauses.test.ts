@@ -1,7 +1,7 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { getLikeId, LIKES } from '@/domain/likes/like';
 import { NOTIFICATIONS } from '@/domain/notifications/notification';
 import { onLikeWritten } from '@/functions/src/likes/onLikeWritten';
-import { addMinutes } from 'date-fns/addMinutes';
 import { createTestComment } from '../support/comments';
 import {
   addReports,

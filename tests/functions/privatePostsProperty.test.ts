@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import { searchPlaces } from '@/domain/places/searchPlaces';
 import { calculateActivityPoints } from '@/domain/points/activityPoints';
 import { POSTS } from '@/domain/posts/post';
-import { searchPlaces } from '@/domain/places/searchPlaces';
 import { OWN_STATISTICS } from '@/domain/users/ownStatistics';
 import { getHiddenPhoto } from '@/functions/src/media/getHiddenPhoto';
 import { deletePost } from '@/functions/src/posts/deletePost';

@@ -19,11 +19,6 @@ describe('the Tip Sheet', () => {
     await pressButton('Tip');
   });
 
-  async function confirmTip(amount) {
-    await pressButton(`Send ${amount} points`);
-    await pressButton('Confirm and send');
-  }
-
   describe('after a purchase of the missing points', () => {
     beforeEach(async () => {
       await fillField('Other amount (1–10,000)', '３００');

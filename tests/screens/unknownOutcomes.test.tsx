@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { PLAIN_SECURE_STORE } from '@/dev/standIns/plainSecureStore';
 import { POSTS } from '@/domain/posts/post';
 import { USERS } from '@/domain/users/user';
 import { buildIdempotencyKey } from '@/features/payments/tips/idempotencyKey';
-import { PLAIN_SECURE_STORE } from '@/dev/standIns/plainSecureStore';
 import { sendTip } from '@/functions/src/tips/sendTip';
 import { createDeviceStorage } from '@/shared/storage/deviceStorage';
 import { composeLitterPickup, findAlert, pressButton } from '../support/app/actions';

@@ -1,5 +1,4 @@
 import type { Page } from 'playwright-core';
-import { getSeedName } from '../../seed/people';
 import { FAKE_BILLING_MODE_KEY, type FakeBillingMode } from '../../billing/fakeBillingMode';
 import {
   grantBalance,
@@ -9,6 +8,7 @@ import {
   enablePayoutAccount,
   cashOutPoints,
 } from '../../billing/moneyActions';
+import { getSeedName } from '../../seed/people';
 import { configureStripeAccount, type AccountSettings } from '../../stripe/accountSettings';
 import { createMember } from '../createMember';
 import { getPageEndpoints, locateField, locateText, pressButton } from '../pageActions';

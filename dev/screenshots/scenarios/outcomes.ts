@@ -1,7 +1,7 @@
-import { addDays } from 'date-fns/addDays';
 import { getJstDate } from '@/domain/time/calendar';
 import { startAccountDeletion } from '@/functions/src/accountDeletion/deletionJobs';
 import { cancelPayout } from '@/functions/src/operator/payoutCommands';
+import { addDays } from 'date-fns/addDays';
 import {
   cashOutPoints,
   enablePayoutAccount,

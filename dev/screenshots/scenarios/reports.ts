@@ -1,8 +1,8 @@
+import { selectSeedText } from '../../seed/language';
 import { exportReport } from '../exportReport';
 import { locateField, locateText, pressButton } from '../pageActions';
 import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
-import { selectSeedText } from '../../seed/language';
 
 export async function captureActivityReport(context: ScenarioContext): Promise<void> {
   const { page, t, openApp, capture } = context;

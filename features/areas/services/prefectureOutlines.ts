@@ -7,6 +7,6 @@ type PrefectureOutlines = typeof import('@/domain/places/data/prefectureOutlines
 
 /** Returns each prefecture's code and SVG path. */
 export function loadPrefectureOutlines(): PrefectureOutlines {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import is evaluated at launch.
+  // An import is evaluated at launch.
   return require('@/domain/places/data/prefectureOutlines.json') as PrefectureOutlines;
 }

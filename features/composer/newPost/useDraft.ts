@@ -40,7 +40,7 @@ export function useDraft(
 
     if (isSubmitted || !isDraftOwner) return undefined;
     return subscribe({ formState: { values: true }, callback: saveValues });
-  }, [account, postId, getValues, subscribe, isSubmitted]);
+  }, [account, postId, getValues, subscribe, isSubmitted, isDraftOwner]);
 
   return submission;
 }

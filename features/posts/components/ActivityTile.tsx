@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Post } from '@/domain/posts/post';
-import { openPost } from '../services/openPost';
 import { Scene } from '@/shared/components/illustrations/Scene';
 import { StoredImage } from '@/shared/components/StoredImage';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
+import { openPost } from '../services/openPost';
 
 /** A square of the post's cover photo, over its category's scene. */
 export function ActivityTile({ post, size }: { post: Post; size: number }): ReactNode {

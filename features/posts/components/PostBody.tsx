@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Post } from '@/domain/posts/post';
 import { PhotoCarousel } from '@/features/photos/components/PhotoCarousel';
 import { PostMetadata } from './PostMetadata';
 import { PostText, type PostTextProps } from './PostText';

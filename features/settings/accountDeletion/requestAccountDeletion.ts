@@ -1,7 +1,7 @@
 import { ApiError } from '@/domain/api/errors';
 import { deleteAccountContract } from '@/domain/users/deletion';
-import { callFunction } from '@/shared/firebase/callFunction';
 import type { Account } from '@/shared/account/account';
+import { callFunction } from '@/shared/firebase/callFunction';
 import { confirmOutcomeBriefly } from '@/shared/outcomes/confirmOutcome';
 
 export async function requestAccountDeletion(

@@ -1,7 +1,7 @@
 import { PERSISTED_AREA_QUERIES } from '@/features/areas/services/persistedAreas';
 import { PERSISTED_DAILY_POST_COUNT } from '@/features/composer/newPost/dailyPostCount';
-import { PERSISTED_HISTORY } from '@/features/history/services/historyRepository';
 import { PERSISTED_EVENT_QUERIES } from '@/features/events/services/persistedEvents';
+import { PERSISTED_HISTORY } from '@/features/history/services/historyRepository';
 import { PERSISTED_FEED_QUERIES } from '@/features/posts/feed/persistedFeeds';
 import { PERSISTED_BLOCKS } from '@/features/safety/services/blockRepository';
 import { PERSISTED_OWN_STATISTICS } from '@/features/users/services/ownStatisticsRepository';

@@ -1,11 +1,11 @@
+import { randomInt } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@/domain/api/errors';
 import { CODE_LENGTH } from '@/domain/auth/emailCode';
 import { CHECK_IN_CODES } from '@/domain/events/checkInCode';
 import type { GroupEvent } from '@/domain/events/event';
 import { createEventContract } from '@/domain/events/eventInput';
 import type { Transaction } from 'firebase-admin/firestore';
-import { randomInt } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import { readAuthorVisibility } from '../moderation/readAuthorVisibility';
 import { requireVerifiedUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';

@@ -1,5 +1,5 @@
-import { editEventContract } from '@/domain/events/eventInput';
 import { isDeepStrictEqual } from 'node:util';
+import { editEventContract } from '@/domain/events/eventInput';
 import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { assertHost } from './eventAssertions';

@@ -1,10 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@/domain/api/errors';
 import { listAreaCodes } from '@/domain/areas/areas';
 import { EVENTS, type GroupEvent } from '@/domain/events/event';
 import type { EventContent } from '@/domain/events/eventInput';
 import { getJstDate } from '@/domain/time/calendar';
 import type { Transaction } from 'firebase-admin/firestore';
-import { isDeepStrictEqual } from 'node:util';
 import { attachUploads } from '../media/attachUploads';
 import { getCollection } from '../runtime/database';
 import { saveChanges } from '../runtime/saveChanges';

@@ -1,10 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@/domain/api/errors';
 import { EVENTS, type GroupEvent } from '@/domain/events/event';
 import { finishEventContract } from '@/domain/events/eventInput';
 import { PARTICIPATIONS } from '@/domain/events/participation';
 import { isCorrectable } from '@/domain/events/schedule';
 import type { Transaction } from 'firebase-admin/firestore';
-import { isDeepStrictEqual } from 'node:util';
 import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getCollection } from '../runtime/database';

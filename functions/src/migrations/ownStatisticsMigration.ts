@@ -21,6 +21,7 @@ export const OWN_STATISTICS_MIGRATION: Migration = {
     );
     for (const { userId, snapshot } of results) {
       if (snapshot.empty) continue;
+      // eslint-disable-next-line no-restricted-syntax -- Every field is derived from the posts.
       transaction.set(
         getCollection(services, OWN_STATISTICS).doc(userId),
         buildOwnStatistics(snapshot.docs.flatMap((document) => parseOrReport(document) ?? [])),

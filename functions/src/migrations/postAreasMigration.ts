@@ -1,6 +1,6 @@
 import { assignAreas } from '@/domain/areas/assignAreas';
-import { postSchema, type Post } from '@/domain/posts/post';
 import { prefectureCodeSchema } from '@/domain/places/prefectures';
+import { postSchema, type Post } from '@/domain/posts/post';
 import { USERS } from '@/domain/users/user';
 import * as logger from 'firebase-functions/logger';
 import { updateAreaTotals } from '../areas/updateAreaTotals';

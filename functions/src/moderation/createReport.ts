@@ -1,6 +1,6 @@
-import { buildReportedContent } from '@/domain/events/buildReportedContent';
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@/domain/api/errors';
+import { buildReportedContent } from '@/domain/events/buildReportedContent';
 import { addReportsToCase, getCaseId, MODERATION_CASES } from '@/domain/moderation/moderationCase';
 import { isUserHidden } from '@/domain/moderation/visibility';
 import {

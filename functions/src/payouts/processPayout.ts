@@ -1,9 +1,9 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import { ApiError } from '@/domain/api/errors';
 import { PAYOUTS, type Payout } from '@/domain/money/payout';
 import { PAYOUT_ACCOUNTS } from '@/domain/money/payoutAccount';
 import { WALLETS } from '@/domain/money/wallet';
 import { USERS } from '@/domain/users/user';
+import type { Transaction } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { addPayoutRow } from '../ledger/supportRows';
 import { fetchDocument, getCollection, readDocument, runTransaction } from '../runtime/database';

@@ -1,8 +1,8 @@
-import { min } from 'date-fns/min';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { PURCHASES, type Purchase } from '@/domain/money/purchase';
 import { TIPS, type Tip } from '@/domain/money/tip';
 import { WALLETS } from '@/domain/money/wallet';
+import { min } from 'date-fns/min';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { readDeletedBuyer, type Buyer } from '../purchases/deletedBuyers';
 import { getCollection, readDocument } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';

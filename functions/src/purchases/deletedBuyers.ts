@@ -1,8 +1,8 @@
-import type { Query, Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
 import { getCreditedPoints, PURCHASES, type Purchase } from '@/domain/money/purchase';
 import { TIPS, type Tip } from '@/domain/money/tip';
 import { WALLETS } from '@/domain/money/wallet';
+import type { Query, Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
 import { getCollection, readDocument, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 

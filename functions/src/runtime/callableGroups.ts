@@ -1,9 +1,9 @@
-import * as logger from 'firebase-functions/logger';
 import { basename } from 'node:path';
 import type { CallableGroup } from '@/domain/api/contract';
 import { ApiError } from '@/domain/api/errors';
 import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { onCall, type CallableOptions, type CallableRequest } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 import { SMTP_PASSWORD_SECRET } from '../mail/smtpMailer';
 import { STRIPE_SECRETS } from '../payouts/provider/stripeConfiguration';
 import type { Identity } from './access';
