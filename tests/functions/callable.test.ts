@@ -6,12 +6,9 @@ import { requestPayout } from '@/functions/src/payouts/requestPayout';
 import { createPost } from '@/functions/src/posts/createPost';
 import { defineCallable } from '@/functions/src/runtime/callable';
 import { sendTip } from '@/functions/src/tips/sendTip';
-import { createProfile } from '@/functions/src/users/createProfile';
 import { buildPostInput } from '../support/posts';
 import { server, setServerTime, writeDocument } from '../support/server';
 import { createCaller, createTestUser } from '../support/users';
-
-const profileInput = { displayName: 'Aoi', prefecture: null };
 
 test('a callable rejects a signed-out request', async () => {
   const request = { identity: null, data: buildPostInput(), headers: {} };
