@@ -1,9 +1,13 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { endpoints, server } from '@/tests/support/server';
+import { createDevServerServices } from '../server/createDevServerServices';
+import { getStackEndpoints } from '../stacks';
 import { restoreSessions } from './restoreSessions';
 
+// Other tests keep their accounts in tenants, which `npm run dev` does not use.
+const endpoints = { ...getStackEndpoints('test'), projectId: 'demo-restore-sessions' };
+const server = createDevServerServices(endpoints);
 const importDirectory = mkdtempSync(path.join(tmpdir(), 'ichizen-export-'));
 
 async function importAccount(account) {

@@ -120,7 +120,7 @@ describe('renderReportCsv', () => {
     'marks %j as text',
     (text) => {
       expect(parseCsv({ posts: [{ text, place: { label: text } }] })).toMatchObject([
-        { Description: `'${text}`, Place: `'${text}` },
+        { Description: `'${text}`, Place: `'${text.replace('\n', ' ')}` },
       ]);
     },
   );
