@@ -16,19 +16,18 @@ import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
 import { submitChange } from '@/shared/outcomes/submitChange';
 import { getNow } from '@/shared/time/clock';
-import { removePublishedDraft, SAVED_EVENT_DRAFT } from './eventDraft';
+import { removePublishedDraft, SAVED_EVENT_DRAFT, type EventDraft } from './eventDraft';
 import {
   buildEmptyEventForm,
   buildEventFormSchema,
   convertToEventForm,
   getRepeatDate,
-  type EventFormValues,
 } from './eventForm';
 import { EventForm } from './EventForm';
 import { useSaveEvent } from './useSaveEvent';
 
 interface NewEventFormProps {
-  draft: EventFormValues | null;
+  draft: EventDraft | null;
   /** The event to repeat. It takes precedence over `draft`, which then stays saved. */
   source?: GroupEvent;
 }
@@ -38,12 +37,15 @@ export function NewEventForm({ draft, source }: NewEventFormProps): ReactNode {
   const account = useAccount();
   const { storage } = account;
   const isDraftOwner = !source || !draft;
-  const [eventId] = useState(randomUUID);
+  // A draft whose submission got no response keeps its id, so that it is published once.
+  const [eventId, setEventId] = useState(() => (!source && draft?.submittedId) || randomUUID());
   const [isRestored, setIsRestored] = useState(!source && draft !== null);
   const isImportingPhotos = useIsImportingPhotos();
   const form = useForm({
     resolver: zodResolver(buildEventFormSchema()),
-    defaultValues: source ? buildRepeatForm(source) : (draft ?? buildEmptyEventForm(getNow())),
+    defaultValues: source
+      ? buildRepeatForm(source)
+      : (draft?.values ?? buildEmptyEventForm(getNow())),
   });
   const { getValues, subscribe, formState } = form;
 
@@ -79,6 +81,7 @@ export function NewEventForm({ draft, source }: NewEventFormProps): ReactNode {
   function discardDraft(): void {
     form.reset(buildEmptyEventForm(getNow()));
     setIsRestored(false);
+    setEventId(randomUUID());
     storage.remove(SAVED_EVENT_DRAFT).catch(showErrorToast);
   }
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Account } from '@/shared/account/account';
 import { waitForChanges } from '@/shared/outcomes/submitChange';
 import { eventCache } from '../services/eventRepository';
-import { eventFormValuesSchema, type EventFormValues } from './eventForm';
+import { eventFormValuesSchema } from './eventForm';
 
 const draftSchema = z.object({
   values: eventFormValuesSchema,
@@ -11,15 +11,17 @@ const draftSchema = z.object({
   submittedId: z.string().nullable(),
 });
 
+export type EventDraft = z.infer<typeof draftSchema>;
+
 export const SAVED_EVENT_DRAFT = { name: 'eventDraft', version: 1, schema: draftSchema };
 
 /** Resolves to `null` without a draft, or if the draft has been published. */
-export async function loadEventDraft(account: Account): Promise<EventFormValues | null> {
+export async function loadEventDraft(account: Account): Promise<EventDraft | null> {
   const draft = await account.storage.read(SAVED_EVENT_DRAFT);
-  if (!draft?.submittedId || !onlineManager.isOnline()) return draft?.values ?? null;
+  if (!draft?.submittedId || !onlineManager.isOnline()) return draft;
   await waitForChanges(account);
   const [event] = await eventCache.refetchValues(account, [draft.submittedId]);
-  return event ? null : draft.values;
+  return event ? null : draft;
 }
 
 /** Keeps a draft that the member has typed since submitting `eventId`, whose response can be late. */
