@@ -39,7 +39,7 @@ export interface DeviceStorage {
   hasUnreadableValue(entry: StorageEntry<unknown>): Promise<boolean>;
   /** Lists the names of the stored entries that start with `namePrefix`. */
   listNames(namePrefix: string): Promise<string[]>;
-  /** Removes every value of the namespace, backups included. */
+  /** Removes every value of the namespace, backups included, and ignores every later write. */
   clear(): Promise<void>;
 }
 
@@ -47,6 +47,7 @@ export interface DeviceStorage {
 export function createDeviceStorage(namespace: string, backend = AsyncStorage): DeviceStorage {
   const prefix = `ichizen/${namespace}/`;
   const keysToBackUp = new Set<string>();
+  let isCleared = false;
 
   function getKey({ name, version }: StorageEntry<unknown>): string {
     return `${prefix}${name}/v${version}`;
@@ -104,6 +105,7 @@ export function createDeviceStorage(namespace: string, backend = AsyncStorage): 
   }
 
   async function replaceItem(key: string, json: string | null): Promise<void> {
+    if (isCleared) return;
     try {
       if (keysToBackUp.has(key)) await backUpItem(key);
       await (json === null ? backend.removeItem(key) : backend.setItem(key, json));
@@ -131,6 +133,7 @@ export function createDeviceStorage(namespace: string, backend = AsyncStorage): 
   }
 
   async function clear(): Promise<void> {
+    isCleared = true;
     await backend.multiRemove(await listKeys(prefix));
   }
 

@@ -128,3 +128,11 @@ describe('a migration', () => {
     expect(await storage.read(MIGRATED)).toBeNull();
   });
 });
+
+test('a cleared storage ignores a late write', async () => {
+  await storage.clear();
+
+  await storage.write(CACHE, { text: 'Late' });
+
+  expect(storage.backend.items.size).toBe(0);
+});

@@ -3,7 +3,7 @@ import { userSchema, type User } from '@/domain/users/user';
 import type { Account } from '@/shared/account/account';
 import { reportError } from '@/shared/errors/reportError';
 import type { AppServices } from '@/shared/services/appServices';
-import { createDeviceStorage } from '@/shared/storage/deviceStorage';
+import { createDeviceStorage, type DeviceStorage } from '@/shared/storage/deviceStorage';
 
 const SESSION_UID = { name: 'session-uid', version: 1, schema: z.string().nullable() };
 /** Unlike SESSION_UID, this outlasts the session. */
@@ -35,11 +35,16 @@ export async function endSession(services: AppServices, account: Account): Promi
     .remove(SAVED_PROFILE)
     .catch((error: unknown) => reportError(error, 'endSession'));
   await services.firebase.auth.signOut();
-  await clearDeviceData(services, account.uid);
+  // The account's own storage, because its screens can still write while they unmount.
+  await clearDeviceData(services, account.uid, account.storage);
 }
 
-export async function clearDeviceData(services: AppServices, uid: string): Promise<void> {
-  await createDeviceStorage(uid).clear();
+export async function clearDeviceData(
+  services: AppServices,
+  uid: string,
+  storage: DeviceStorage = createDeviceStorage(uid),
+): Promise<void> {
+  await storage.clear();
   await services.fileStore.clear(uid);
   await services.reminders.replaceReminders([]);
 }
