@@ -22,9 +22,10 @@ export const updateProfile = defineCallable({
         throw new ApiError('account-deleted', `uid (${caller.id}) was deleted during the request`);
       }
 
-      if (isDeepStrictEqual({ ...user, ...input }, user)) markAsRetry();
+      const fields = { ...input, bio: input.bio ?? user.bio };
+      if (isDeepStrictEqual({ ...user, ...fields }, user)) markAsRetry();
       await attachAvatar(services, transaction, user, input.avatarUrl);
-      transaction.update(userReference, input);
+      transaction.update(userReference, fields);
       return null;
     });
   },
