@@ -22,6 +22,7 @@ import {
   buildEventFormSchema,
   convertToEventForm,
   getRepeatDate,
+  type EventFormValues,
 } from './eventForm';
 import { EventForm } from './EventForm';
 import { useSaveEvent } from './useSaveEvent';
