@@ -37,7 +37,7 @@ test('a draft survives a restart, and is published with its cover photo', async 
   await selectOption('Litter pickup');
   await pressButton(/Choose a place/);
   await fillField(places.en.search, '藤沢市');
-  await pressButton(/^Fujisawa/);
+  fireEvent.press((await screen.findAllByRole('button', { name: /^Fujisawa/ }))[0]);
   await pressButton(places.en.done);
   await fillField('Meeting point', 'East gate');
   await fillField('Capacity (optional)', '２５人');

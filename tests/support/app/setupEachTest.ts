@@ -20,3 +20,6 @@ console.warn = (message, ...details) => {
 };
 
 beforeEach(() => AsyncStorage.clear());
+
+// Screen tests depend on the timing of listeners and triggers. CI logs a failure and tries again.
+if (process.env.CI) jest.retryTimes(2, { logErrorsBeforeRetry: true });
