@@ -60,10 +60,16 @@ export function watchDocument<Document>(
     observer.onValue(null);
     return () => undefined;
   }
+  // A merge that precedes the first read appears as a document with only the merged fields.
+  let isComplete = false;
   return onSnapshot(
     doc(source, id),
     { includeMetadataChanges: true },
-    (snapshot) => reportSnapshot(observer, snapshot.metadata, () => snapshot.data() ?? null),
+    (snapshot) => {
+      const { metadata } = snapshot;
+      isComplete ||= !metadata.fromCache && !metadata.hasPendingWrites;
+      if (isComplete) reportSnapshot(observer, metadata, () => snapshot.data() ?? null);
+    },
     observer.onError,
   );
 }
