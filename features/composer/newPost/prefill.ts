@@ -7,9 +7,7 @@ import type { PostFormValues } from '../form/postForm';
 export type PostPrefill = Partial<PostFormValues>;
 
 // The values stay out of the URL, so that a link from outside the app cannot fill in a post.
-const getPrefillStore = defineAccountValue(() =>
-  createStore<{ values?: PostPrefill }>(() => ({})),
-);
+const getPrefillStore = defineAccountValue(() => createStore<{ values?: PostPrefill }>(() => ({})));
 
 /** Opens New Post with `values` filled in. A saved draft stays as it is. */
 export function openPrefilledPost(account: Account, values: PostPrefill): void {

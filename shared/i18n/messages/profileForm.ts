@@ -16,7 +16,8 @@ export const profileForm = defineMessages({
     removePhoto: 'Remove photo',
     start: 'Get started',
     editTitle: 'Edit profile',
-    visibility: 'Everyone on Ichizen can see your photo, name, prefecture and what you write about yourself.',
+    visibility:
+      'Everyone on Ichizen can see your photo, name, prefecture and what you write about yourself.',
     save: 'Save',
     saved: 'Profile updated',
   },
