@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { languageSchema } from '@/domain/users/settings';
 import { useSession } from '@/features/auth/hooks/useSession';
-import { saveSettings } from '@/features/users/services/settingsRepository';
+import { fetchSettings, saveSettings } from '@/features/users/services/settingsRepository';
 import type { Account } from '@/shared/account/account';
 import { getAppLanguage } from '@/shared/i18n/i18n';
 import { useIsOnline } from '@/shared/network/connectivity';
@@ -26,6 +26,8 @@ export function useLanguageSync(): void {
 async function syncLanguage(account: Account): Promise<void> {
   const language = getAppLanguage();
   if ((await account.storage.read(SYNCED_LANGUAGE)) === language) return;
+  // A pending write would delay the first value of the settings' listener.
+  await fetchSettings(account);
   // Until the write is confirmed, the server's value is unknown.
   await account.storage.remove(SYNCED_LANGUAGE);
   await saveSettings(account, { language });

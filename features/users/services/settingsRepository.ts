@@ -1,7 +1,12 @@
 import { doc, setDoc, type PartialWithFieldValue } from 'firebase/firestore';
 import { DEFAULT_SETTINGS, SETTINGS, settingsSchema, type Settings } from '@/domain/users/settings';
 import type { Account } from '@/shared/account/account';
-import { applyDefault, getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
+import {
+  applyDefault,
+  fetchDocument,
+  getCollection,
+  watchDocument,
+} from '@/shared/firebase/firestoreReads';
 import { assertOnline } from '@/shared/network/connectivity';
 import type { LiveQuery } from '@/shared/query/liveQuery';
 import type { PersistedQuery } from '@/shared/query/queryPersistence';
@@ -24,6 +29,10 @@ export function buildSettingsQuery({ firebase, uid }: Account): LiveQuery<Settin
         applyDefault(observer, DEFAULT_SETTINGS),
       ),
   };
+}
+
+export async function fetchSettings({ firebase, uid }: Account): Promise<Settings> {
+  return (await fetchDocument(getCollection(firebase, SETTINGS), uid)) ?? DEFAULT_SETTINGS;
 }
 
 export async function saveSettings(
