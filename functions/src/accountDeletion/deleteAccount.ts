@@ -20,7 +20,6 @@ export const deleteAccount = defineCallable({
     }
     await assertNoPendingPurchase(services, caller.id);
     await startAccountDeletion(services, caller.id);
-    return null;
   },
 });
 

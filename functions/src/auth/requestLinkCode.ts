@@ -8,8 +8,6 @@ export const requestLinkCode = defineCallable({
   contract: requestLinkCodeContract,
   checkAccess: requireUnlinkedUser,
   dailyLimit: 20,
-  async handle({ services, caller, input, headers }) {
-    await sendEmailCode(services, { ...input, userId: caller.id, clientIp: getClientIp(headers) });
-    return null;
-  },
+  handle: ({ services, caller, input, headers }) =>
+    sendEmailCode(services, { ...input, userId: caller.id, clientIp: getClientIp(headers) }),
 });

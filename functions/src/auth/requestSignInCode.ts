@@ -8,8 +8,6 @@ export const requestSignInCode = defineCallable({
   contract: requestSignInCodeContract,
   checkAccess: allowSignedOut,
   dailyLimit: 20,
-  async handle({ services, input, headers }) {
-    await sendEmailCode(services, { ...input, userId: null, clientIp: getClientIp(headers) });
-    return null;
-  },
+  handle: ({ services, input, headers }) =>
+    sendEmailCode(services, { ...input, userId: null, clientIp: getClientIp(headers) }),
 });

@@ -23,6 +23,5 @@ export const deleteComment = defineCallable({
       }
       if (comment.status === 'deleted') markAsRetry();
       await saveComments(services, transaction, [comment], () => ({ status: 'deleted' }));
-      return null;
     }),
 });

@@ -26,6 +26,5 @@ export const logErrorReport = defineCallable({
       message: `the app reported ${report.name} from source (${report.source})`,
       report,
     });
-    return null;
   },
 });

@@ -15,13 +15,9 @@ export const cancelEvent = defineCallable({
   handle: ({ services, caller, input: { eventId }, markAsRetry }) =>
     runEventTransaction(services, eventId, (transaction, event) => {
       assertHost(event, caller.id);
-      if (event.state === 'cancelled') {
-        markAsRetry();
-        return null;
-      }
+      if (event.state === 'cancelled') return markAsRetry();
       assertScheduled(event);
       saveCancellation(services, transaction, eventId);
-      return null;
     }),
 });
 

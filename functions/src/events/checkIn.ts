@@ -53,7 +53,7 @@ export const checkIn = defineCallable({
     });
 
     // Throwing inside the transaction would roll back the wrong attempt.
-    if (saved.checkIn) return null;
+    if (saved.checkIn) return;
     assertAttemptsRemain(saved);
     throw new ApiError('check-in-code-incorrect', `code is not that of eventId (${eventId})`, {
       remainingCount: MAX_WRONG_CODE_COUNT - saved.wrongCodes.length,

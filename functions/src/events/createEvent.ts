@@ -33,7 +33,7 @@ export const createEvent = defineCallable({
           result: null,
           createdAt: services.getNow(),
         });
-        return null;
+        return;
       }
       if (before.hostId !== caller.id) {
         throw new ApiError('id-conflict', `eventId (${eventId}) has another host`);
@@ -42,7 +42,6 @@ export const createEvent = defineCallable({
       const after = { ...before, ...buildContentFields(content) };
       if (isDeepStrictEqual(before, after)) markAsRetry();
       else await saveEventContent(services, transaction, { before, after });
-      return null;
     }),
 });
 

@@ -16,6 +16,5 @@ export const editEvent = defineCallable({
       const after = { ...before, ...buildContentFields(content) };
       if (isDeepStrictEqual(before, after)) markAsRetry();
       else await saveEventContent(services, transaction, { before, after });
-      return null;
     }),
 });

@@ -21,10 +21,7 @@ export const finishEvent = defineCallable({
   handle: ({ services, caller, input: { eventId, ...figures }, markAsRetry }) =>
     runEventTransaction(services, eventId, async (transaction, event) => {
       assertHost(event, caller.id);
-      if (isDeepStrictEqual(event.result, { ...event.result, ...figures })) {
-        markAsRetry();
-        return null;
-      }
+      if (isDeepStrictEqual(event.result, { ...event.result, ...figures })) return markAsRetry();
       const now = services.getNow();
       assertCanFinish(event, now);
       await assertNoBlockedTerm(services, figures.quantity?.unit);
@@ -41,7 +38,6 @@ export const finishEvent = defineCallable({
         const change = { kind: 'finished', hostName: caller.displayName } as const;
         addEventJob(services, transaction, { eventId, change });
       }
-      return null;
     }),
 });
 

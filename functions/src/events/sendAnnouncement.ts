@@ -16,10 +16,7 @@ export const sendAnnouncement = defineCallable({
     runEventTransaction(services, eventId, async (transaction, event) => {
       assertHost(event, caller.id);
       const jobId = `announcement_${caller.id}_${id}`;
-      if (await readDocument(services, transaction, EVENT_JOBS, jobId)) {
-        markAsRetry();
-        return null;
-      }
+      if (await readDocument(services, transaction, EVENT_JOBS, jobId)) return markAsRetry();
       assertNotHidden(event);
       assertScheduled(event);
       await assertNoBlockedTerm(services, text);
@@ -27,6 +24,5 @@ export const sendAnnouncement = defineCallable({
       transaction.update(getCollection(services, EVENTS).doc(eventId), { announcement: text });
       const change = { kind: 'announcement', text } as const;
       addEventJob(services, transaction, { id: jobId, eventId, change });
-      return null;
     }),
 });

@@ -33,7 +33,6 @@ export const setAttendance = defineCallable({
       } else {
         await toggleCheckIn(services, transaction, { event, hostName: caller.displayName }, before);
       }
-      return null;
     }),
 });
 

@@ -21,10 +21,7 @@ export const setParticipation = defineCallable({
   handle: ({ services, caller, input: { eventId, isGoing }, markAsRetry }) =>
     runEventTransaction(services, eventId, async (transaction, event) => {
       const before = await readParticipation(services, transaction, eventId, caller.id);
-      if (isGoing === (before?.status === 'going')) {
-        markAsRetry();
-        return null;
-      }
+      if (isGoing === (before?.status === 'going')) return markAsRetry();
       if (before && !isGoing) {
         if (before.hostId === caller.id) {
           throw new ApiError('permission-denied', `uid (${caller.id}) hosts eventId (${eventId})`);
@@ -33,8 +30,7 @@ export const setParticipation = defineCallable({
         if (event?.result && before.checkIn) {
           throw new ApiError('event-closed', `eventId (${eventId}) is finished`);
         }
-        endParticipation(services, transaction, before);
-        return null;
+        return endParticipation(services, transaction, before);
       }
 
       const now = services.getNow();
@@ -46,6 +42,5 @@ export const setParticipation = defineCallable({
         throw new ApiError('event-full', `eventId (${eventId}) is at capacity (${event.capacity})`);
       }
       saveParticipation(services, transaction, { before, after });
-      return null;
     }),
 });

@@ -12,7 +12,7 @@ export const removePhoto = defineCallable({
   dailyLimit: 300,
   handle: async ({ services, caller, input: { url }, markAsRetry }) => {
     const uploadId = parseUploadId(url);
-    if (uploadId === null) return null;
+    if (uploadId === null) return;
 
     return runTransaction(services, async (transaction) => {
       const upload = await readDocument(services, transaction, UPLOADS, uploadId);
@@ -20,7 +20,6 @@ export const removePhoto = defineCallable({
       if (upload?.ownerId === caller.uid && upload.target === null) {
         deleteUpload(services, transaction, uploadId);
       }
-      return null;
     });
   },
 });

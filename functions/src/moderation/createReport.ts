@@ -27,10 +27,7 @@ export const createReport = defineCallable({
       const reports = getCollection(services, REPORTS);
       const { id = reports.doc().id, targetType, targetId, note } = input;
       const existingReport = await readDocument(services, transaction, REPORTS, id);
-      if (existingReport?.reporterId === caller.id) {
-        markAsRetry();
-        return null;
-      }
+      if (existingReport?.reporterId === caller.id) return markAsRetry();
       if (existingReport) throw new ApiError('id-conflict', `id (${id}) has another reporter`);
 
       const before = await readDocument(services, transaction, MODERATION_CASES, getCaseId(input));
@@ -78,7 +75,6 @@ export const createReport = defineCallable({
       await applyCase(services, transaction, { target, before, after });
       saveCase(services, transaction, { before, after });
       transaction.create(reports.doc(id), report);
-      return null;
     }),
 });
 

@@ -12,6 +12,5 @@ export const refreshPayoutAccount = defineCallable({
   handle: async ({ services, caller }) => {
     const account = await fetchDocument(services, PAYOUT_ACCOUNTS, caller.id);
     if (account) await syncPayoutAccount(services, account);
-    return null;
   },
 });

@@ -18,13 +18,9 @@ export const deletePost = defineCallable({
       if (post.authorId !== author.id) {
         throw new ApiError('permission-denied', `postId (${postId}) has another author`);
       }
-      if (post.status === 'deleted') {
-        markAsRetry();
-        return null;
-      }
+      if (post.status === 'deleted') return markAsRetry();
 
       await releaseUploads(services, transaction, { type: 'post', id: postId }, post.photoUrls);
       savePost(services, transaction, { author, before: post, after: buildPostTombstone(post) });
-      return null;
     }),
 });

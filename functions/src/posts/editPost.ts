@@ -20,6 +20,5 @@ export const editPost = defineCallable({
       const content = { ...fields, audience: fields.audience ?? post.audience };
       if (hasSameContent(post, content)) markAsRetry();
       await applyPostEdit(services, transaction, { author, post, content });
-      return null;
     }),
 });

@@ -16,14 +16,10 @@ export const setWebSharing = defineCallable({
       if (post?.authorId !== caller.id) {
         throw new ApiError('permission-denied', `postId (${postId}) is not a post of the caller`);
       }
-      if (post.isSharedOnWeb === isShared) {
-        markAsRetry();
-        return null;
-      }
+      if (post.isSharedOnWeb === isShared) return markAsRetry();
       if (isShared && post.status !== 'visible') {
         throw new ApiError('post-unavailable', `postId (${postId}) is not a visible post`);
       }
       transaction.update(reference, { isSharedOnWeb: isShared });
-      return null;
     }),
 });

@@ -15,6 +15,5 @@ export const registerDeviceToken = defineCallable({
     const reference = getDeviceTokenReference(services, input.token);
     if ((await reference.get()).get('userId') === uid) markAsRetry();
     await reference.set(deviceToken);
-    return null;
   },
 });

@@ -13,6 +13,5 @@ export const unregisterDeviceToken = defineCallable({
       const snapshot = await transaction.get(getDeviceTokenReference(services, token));
       if (!snapshot.exists) markAsRetry();
       if (snapshot.data()?.userId === caller.id) transaction.delete(snapshot.ref);
-      return null;
     }),
 });

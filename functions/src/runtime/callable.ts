@@ -21,12 +21,15 @@ interface CallContext<Caller, Input> {
   markAsRetry: () => void;
 }
 
+/** A handler returns nothing if its contract's output is `null`, which is how onCall sends that. */
+type HandlerResult<Output extends z.ZodType> = Output extends z.ZodNull ? void : z.input<Output>;
+
 interface CallableSpecification<Input extends z.ZodType, Output extends z.ZodType, Caller> {
   contract: Contract<Input, Output>;
   checkAccess: AccessCheck<Caller>;
   /** Calls per signed-in user and JST day. Retries and server failures are not counted. */
   dailyLimit: number;
-  handle: (context: CallContext<Caller, z.output<Input>>) => Promise<z.input<Output>>;
+  handle: (context: CallContext<Caller, z.output<Input>>) => Promise<HandlerResult<Output>>;
 }
 
 export interface CallableDefinition<Result> {
@@ -40,13 +43,13 @@ export interface CallableDefinition<Result> {
 /** Gives a handler an access check, parsed input and a rate limit. Its group adds App Check. */
 export function defineCallable<Input extends z.ZodType, Output extends z.ZodType, Caller>(
   specification: CallableSpecification<Input, Output, Caller>,
-): CallableDefinition<z.input<Output>> {
+): CallableDefinition<HandlerResult<Output>> {
   const { contract, checkAccess, dailyLimit, handle } = specification;
 
   async function execute(
     services: ServerServices,
     { identity, data, headers }: CallRequest,
-  ): Promise<z.input<Output>> {
+  ): Promise<HandlerResult<Output>> {
     const caller = await checkAccess(identity, services);
     const input = parseInput(contract.input, data);
     const context = { services, caller, input, headers };

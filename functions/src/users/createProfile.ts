@@ -14,16 +14,12 @@ export const createProfile = defineCallable({
   handle: ({ services, caller: { uid, emailVerified }, input, markAsRetry }) =>
     runTransaction(services, async (transaction) => {
       const userReference = getCollection(services, USERS).doc(uid);
-      if ((await transaction.get(userReference)).exists) {
-        markAsRetry();
-        return null;
-      }
+      if ((await transaction.get(userReference)).exists) return markAsRetry();
       await assertNoBlockedTerm(services, input.displayName, input.bio);
       await attachAvatar(services, transaction, { id: uid, avatarUrl: null }, input.avatarUrl);
 
       const user = buildNewUser({ ...input, id: uid, emailVerified, createdAt: services.getNow() });
       transaction.create(userReference, { ...user, avatarUrl: input.avatarUrl });
       transaction.create(getCollection(services, STATISTICS).doc(uid), statisticsSchema.parse({}));
-      return null;
     }),
 });

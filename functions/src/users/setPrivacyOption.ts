@@ -19,6 +19,5 @@ export const setPrivacyOption = defineCallable({
       }
       if (user[option] === isEnabled) markAsRetry();
       else transaction.update(reference, { [option]: isEnabled });
-      return null;
     }),
 });

@@ -26,7 +26,6 @@ export const updateProfile = defineCallable({
       if (isDeepStrictEqual({ ...user, ...fields }, user)) markAsRetry();
       await attachAvatar(services, transaction, user, input.avatarUrl);
       transaction.update(userReference, fields);
-      return null;
     });
   },
 });
