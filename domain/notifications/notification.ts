@@ -72,8 +72,10 @@ export function getHiddenRecipientId(userId: string): string {
   return `${HIDDEN_RECIPIENT_PREFIX}${userId}`;
 }
 
-export function getRecipientId({ userId }: Notification): string {
-  return userId.replace(HIDDEN_RECIPIENT_PREFIX, '');
+/** Returns the `userId` that shows `notification` to its recipient, or that hides it. */
+export function resolveRecipientId(notification: Notification, isVisible: boolean): string {
+  const userId = notification.userId.replace(HIDDEN_RECIPIENT_PREFIX, '');
+  return isVisible ? userId : getHiddenRecipientId(userId);
 }
 
 /** Returns the users whose action caused `notification`, newest first. */
@@ -86,7 +88,7 @@ export function isOwnAction(notification: NotificationContent): boolean {
   return getActorIds(notification).includes(notification.userId);
 }
 
-/** Identifies the event that `notification` reports. A like row reports each new liker anew. */
+/** Identifies the event that `notification` reports. A like row has one for each new liker. */
 export function getEventId({ id, createdAt }: Notification): string {
   return `${id}_${createdAt.getTime()}`;
 }

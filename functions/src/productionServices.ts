@@ -1,8 +1,9 @@
+import { webOriginSchema } from '@/domain/web/webOrigin';
 import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
 import { createAttestationGateway } from './attestation/attestationGateway';
-import { readOperatorEmail, readOperatorName } from './legal/operatorConfiguration';
 import { createSmtpMailer, readSmtpConfiguration } from './mail/smtpMailer';
 import { readPayoutDelayDays } from './payouts/payoutDelay';
 import { readStripeConfiguration } from './payouts/provider/stripeConfiguration';
@@ -10,8 +11,8 @@ import { createStripeProvider } from './payouts/provider/stripeProvider';
 import { createProductionStores } from './purchases/stores/productionStores';
 import { createApnsSender, readApnsConfiguration } from './push/apnsSender';
 import { createFcmSender } from './push/fcmSender';
-import { readHashKey } from './runtime/keyedHash';
-import { readWebOrigin } from './runtime/readWebOrigin';
+import { HASH_KEY_SECRET } from './runtime/keyedHash';
+import { readVariable } from './runtime/providerConfiguration';
 import type { ServerServices } from './runtime/services';
 import { readAppLinkConfiguration } from './web/appLinkConfiguration';
 
@@ -21,12 +22,13 @@ export function createProductionServices(app: App): ServerServices {
     auth: getAuth(app),
     firestore: getFirestore(app),
     getAppLinkConfiguration: readAppLinkConfiguration,
-    getHashKey: readHashKey,
+    getHashKey: () => readVariable(HASH_KEY_SECRET, z.string().min(32)),
     getNow: () => new Date(),
-    getOperatorEmail: readOperatorEmail,
-    getOperatorName: readOperatorName,
+    // A valid address has no character that HTML would need escaped.
+    getOperatorEmail: () => readVariable('OPERATOR_EMAIL', z.email()),
+    getOperatorName: () => readVariable('OPERATOR_NAME', z.string().min(1)),
     getPayoutDelayDays: readPayoutDelayDays,
-    getWebOrigin: readWebOrigin,
+    getWebOrigin: () => readVariable('WEB_ORIGIN', webOriginSchema),
     mailer: createSmtpMailer(readSmtpConfiguration),
     payoutProvider: createStripeProvider(readStripeConfiguration),
     pushSenders: { ios: createApnsSender(readApnsConfiguration), android: createFcmSender(app) },

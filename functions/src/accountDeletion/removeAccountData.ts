@@ -1,7 +1,11 @@
+import { MODERATION_LOG } from '@/domain/moderation/moderationLog';
 import { buildUserTombstone } from '@/domain/users/deletion';
 import { USERS } from '@/domain/users/user';
+import { addYears } from 'date-fns/addYears';
+import { banAddress } from '../auth/bannedAddresses';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
+import { fetchAuthUser } from '../runtime/sessions';
 import { anonymizeRecords } from './anonymizeRecords';
 import { anonymizeReports } from './anonymizeReports';
 import { deleteOwnedRecords } from './deleteOwnedRecords';
@@ -9,7 +13,6 @@ import type { DeletionJob } from './deletionJobs';
 import { removeComments, removePosts, removeUploads } from './removeContent';
 import { removeHostedEvents, removeParticipations } from './removeEvents';
 import { removeFromLikeNotifications, removeLikes } from './removeLikes';
-import { retainSuspension } from './retainSuspension';
 
 /** Each step queries for what is left, so a repeated run resumes. What others see goes first. */
 export async function removeAccountData(services: ServerServices, job: DeletionJob): Promise<void> {
@@ -32,4 +35,20 @@ export async function removeAccountData(services: ServerServices, job: DeletionJ
   await deleteOwnedRecords(services, job);
   // Clears any points from a like that was in flight.
   await getCollection(services, USERS).doc(userId).set(buildUserTombstone(userId, requestedAt));
+}
+
+/** Keeps the decision log and bans the address for a year, so that a deletion ends no suspension. */
+async function retainSuspension(
+  services: ServerServices,
+  { userId, requestedAt }: DeletionJob,
+): Promise<void> {
+  const expiresAt = addYears(requestedAt, 1);
+  const authUser = await fetchAuthUser(services, userId);
+  // An unverified address can be anyone's.
+  if (authUser?.email && authUser.emailVerified) {
+    await banAddress(services, authUser.email, expiresAt);
+  }
+
+  const log = await getCollection(services, MODERATION_LOG).where('ownerId', '==', userId).get();
+  await Promise.all(log.docs.map(({ ref }) => ref.update({ expiresAt })));
 }

@@ -7,7 +7,6 @@ import { z } from 'zod';
 import { getCollection, runTransaction } from '../runtime/database';
 import { readProviderConfiguration } from '../runtime/providerConfiguration';
 import type { ServerServices } from '../runtime/services';
-import { verifyKeyAttestation, type KeyAttestation } from './verifyKeyAttestation';
 
 const UNUSED_KEY_LIFETIME_DAYS = 180;
 
@@ -95,4 +94,33 @@ function readAppleAppId(): string {
 function getKeyReference(services: ServerServices, keyId: string): DocumentReference<AttestedKey> {
   // Base64 can contain a slash, which a document id cannot.
   return getCollection(services, ATTESTED_KEYS).doc(Buffer.from(keyId, 'base64').toString('hex'));
+}
+
+interface KeyAttestation {
+  keyId: string;
+  attestation: string;
+}
+
+/** Verifies Apple's attestation of a key, and resolves to the key and its environment. */
+async function verifyKeyAttestation(
+  appId: string,
+  challenge: string,
+  { keyId, attestation }: KeyAttestation,
+): Promise<{ publicKeyPem: string; isDevelopment: boolean }> {
+  const { verifyAttestation } = await import('appattest-checker-node');
+
+  // Development comes first: the library's production check compares only the AAGUID's first 9
+  // bytes, so it also accepts `appattestdevelop`.
+  let failure: string | undefined;
+  for (const isDevelopment of [true, false]) {
+    const result = await verifyAttestation(
+      { appId, developmentEnv: isDevelopment },
+      keyId,
+      Buffer.from(challenge),
+      Buffer.from(attestation, 'base64'),
+    ).catch((error: unknown) => ({ verifyError: String(error) }));
+    if (!('verifyError' in result)) return { publicKeyPem: result.publicKeyPem, isDevelopment };
+    failure = result.verifyError;
+  }
+  throw new ApiError('device-rejected', `attestation is invalid (${failure})`);
 }

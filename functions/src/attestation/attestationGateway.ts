@@ -3,12 +3,11 @@ import type { IssuedToken } from '@/domain/auth/attestation';
 import type { playintegrity_v1 } from '@googleapis/playintegrity';
 import type { App } from 'firebase-admin/app';
 import { z } from 'zod';
-import { readProviderConfiguration } from '../runtime/providerConfiguration';
+import { readVariable } from '../runtime/providerConfiguration';
 
 const PLAY_INTEGRITY_SCOPE = 'https://www.googleapis.com/auth/playintegrity';
 const DECODE_TIMEOUT_MS = 10_000;
 
-const environmentSchema = z.object({ APP_CHECK_APP_ID: z.string().min(1) });
 const httpErrorSchema = z.object({ status: z.number() });
 
 /** The two Google APIs behind the genuine-app check. */
@@ -24,9 +23,9 @@ export function createAttestationGateway(
 ): AttestationGateway {
   return {
     async createAppCheckToken(ttlMillis) {
-      const { APP_CHECK_APP_ID } = readProviderConfiguration(environmentSchema);
+      const appId = readVariable('APP_CHECK_APP_ID', z.string().min(1));
       const { getAppCheck } = await import('firebase-admin/app-check');
-      return getAppCheck(app).createToken(APP_CHECK_APP_ID, { ttlMillis });
+      return getAppCheck(app).createToken(appId, { ttlMillis });
     },
 
     async decodeIntegrityToken(packageName, integrityToken) {

@@ -1,18 +1,16 @@
 import { ApiError } from '@/domain/api/errors';
 import { subMinutes } from 'date-fns/subMinutes';
 import { z } from 'zod';
-import { readProviderConfiguration } from '../runtime/providerConfiguration';
+import { readVariable } from '../runtime/providerConfiguration';
 import type { ServerServices } from '../runtime/services';
 import { CHALLENGE_LIFETIME_MINUTES } from './challenges';
-
-const environmentSchema = z.object({ ANDROID_PACKAGE_NAME: z.string().min(1) });
 
 export async function verifyIntegrityToken(
   { attestationGateway, getNow }: ServerServices,
   challenge: string,
   integrityToken: string,
 ): Promise<void> {
-  const packageName = readProviderConfiguration(environmentSchema).ANDROID_PACKAGE_NAME;
+  const packageName = readVariable('ANDROID_PACKAGE_NAME', z.string().min(1));
   const acceptedVerdictSchema = z.object({
     requestDetails: z.object({
       requestPackageName: z.literal(packageName),

@@ -1,8 +1,4 @@
-import {
-  getHiddenRecipientId,
-  getRecipientId,
-  NOTIFICATIONS,
-} from '@/domain/notifications/notification';
+import { NOTIFICATIONS, resolveRecipientId } from '@/domain/notifications/notification';
 import { getCollection } from '../runtime/database';
 import { parseOrReport } from '../runtime/parseOrReport';
 import { saveChanges } from '../runtime/saveChanges';
@@ -26,9 +22,7 @@ export async function syncAnnouncementNotifications(
       for (const document of docs) {
         const before = parseOrReport(document);
         if (!before) continue;
-        const recipientId = getRecipientId(before);
-        const isVisible = event?.status === 'visible';
-        const userId = isVisible ? recipientId : getHiddenRecipientId(recipientId);
+        const userId = resolveRecipientId(before, event?.status === 'visible');
         saveChanges(transaction, document.ref, { before, after: { ...before, userId } });
       }
       return docs;

@@ -1,10 +1,15 @@
 import { ApiError } from '@/domain/api/errors';
 import { getHiddenPhotoContract } from '@/domain/media/photos';
+import { parseUploadId } from '@/domain/media/uploadUrl';
 import { isActiveModerator } from '@/domain/moderation/visibility';
+import { POSTS } from '@/domain/posts/post';
+import { listSnapshotPhotoUrls, REPORTS } from '@/domain/safety/report';
 import { requireProfile } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
-import { isPrivateUpload } from './isPrivateUpload';
-import { fetchPhotoBytes, fetchUpload, PHOTO_CONTENT_TYPE } from './uploads';
+import { fetchDocument, getCollection } from '../runtime/database';
+import { parseOrReport } from '../runtime/parseOrReport';
+import type { ServerServices } from '../runtime/services';
+import { fetchPhotoBytes, fetchUpload, PHOTO_CONTENT_TYPE, type Upload } from './uploads';
 
 /** Returns a photo to a moderator or to its owner, also while servePhoto returns 404 for it. */
 export const getHiddenPhoto = defineCallable({
@@ -25,3 +30,18 @@ export const getHiddenPhoto = defineCallable({
     return { dataUri: `data:${PHOTO_CONTENT_TYPE};base64,${bytes.toString('base64')}`, isOwn };
   },
 });
+
+/** An upload is private until it is attached, and in a private post unless a report shows it. */
+async function isPrivateUpload(services: ServerServices, { id, target }: Upload): Promise<boolean> {
+  if (target?.type !== 'post') return target === null;
+  if ((await fetchDocument(services, POSTS, target.id))?.audience === 'public') return false;
+
+  const { docs } = await getCollection(services, REPORTS)
+    .where('targetType', '==', target.type)
+    .where('targetId', '==', target.id)
+    .get();
+  return docs
+    .flatMap((document) => parseOrReport(document) ?? [])
+    .flatMap((report) => listSnapshotPhotoUrls(report.snapshot))
+    .every((url) => parseUploadId(url) !== id);
+}

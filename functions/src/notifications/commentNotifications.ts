@@ -1,8 +1,7 @@
 import type { Comment } from '@/domain/comments/comment';
 import {
-  getHiddenRecipientId,
-  getRecipientId,
   NOTIFICATIONS,
+  resolveRecipientId,
   type NotificationContent,
 } from '@/domain/notifications/notification';
 import type { Post } from '@/domain/posts/post';
@@ -56,8 +55,7 @@ export async function syncCommentNotifications(
     if (!notification || status === 'deleted') {
       transaction.delete(document.ref);
     } else {
-      const recipientId = getRecipientId(notification);
-      const userId = status === 'visible' ? recipientId : getHiddenRecipientId(recipientId);
+      const userId = resolveRecipientId(notification, status === 'visible');
       transaction.update(document.ref, { userId });
     }
   }

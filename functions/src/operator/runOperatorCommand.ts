@@ -1,4 +1,3 @@
-import type { User } from '@/domain/users/user';
 import { startAccountDeletion } from '../accountDeletion/deletionJobs';
 import { runMigrations } from '../migrations/runMigrations';
 import type { ServerServices } from '../runtime/services';
@@ -31,9 +30,9 @@ export async function runOperatorCommand(
 ): Promise<string> {
   switch (command) {
     case 'grant-moderator':
-      return changeRole(services, operands, 'moderator');
+      return setRole(services, operands, 'moderator');
     case 'revoke-moderator':
-      return changeRole(services, operands, 'member');
+      return setRole(services, operands, 'member');
     case 'delete-account':
       return requestDeletion(services, operands);
     case 'list-payouts':
@@ -55,15 +54,6 @@ export async function runOperatorCommand(
     default:
       throw new Error(`command (${command}) is unknown\n\n${USAGE}`);
   }
-}
-
-async function changeRole(
-  services: ServerServices,
-  operands: string[],
-  role: User['role'],
-): Promise<string> {
-  const user = await setRole(services, await findUser(services, operands), role);
-  return `${user.displayName} (${user.id}) is now a ${user.role}.`;
 }
 
 async function requestDeletion(services: ServerServices, operands: string[]): Promise<string> {

@@ -1,16 +1,17 @@
 import { USERS, type User } from '@/domain/users/user';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
+import { findUser } from './findUser';
 
-/** Resolves to the updated user. */
 export async function setRole(
   services: ServerServices,
-  user: User,
+  operands: string[],
   role: User['role'],
-): Promise<User> {
+): Promise<string> {
+  const user = await findUser(services, operands);
   if (role === 'moderator' && !user.emailVerified) {
     throw new Error(`uid (${user.id}) needs a verified e-mail address to be a moderator`);
   }
   await getCollection(services, USERS).doc(user.id).update({ role });
-  return { ...user, role };
+  return `${user.displayName} (${user.id}) is now a ${role}.`;
 }

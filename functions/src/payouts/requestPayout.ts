@@ -1,5 +1,5 @@
 import { ApiError } from '@/domain/api/errors';
-import { buildNewPayout, PAYOUTS, requestPayoutContract, type Payout } from '@/domain/money/payout';
+import { buildNewPayout, PAYOUTS, requestPayoutContract } from '@/domain/money/payout';
 import { PAYOUT_ACCOUNTS } from '@/domain/money/payoutAccount';
 import type { Wallet } from '@/domain/money/wallet';
 import { addPayoutRow } from '../ledger/supportRows';
@@ -16,40 +16,29 @@ export const requestPayout = defineCallable({
   contract: requestPayoutContract,
   checkAccess: requireVerifiedUser,
   dailyLimit: 20,
-  handle: async ({ services, caller, input, markAsRetry }) => {
-    const { status, yenAmount } = await createPayout(services, caller.id, input, markAsRetry);
-    return { status, yenAmount };
-  },
+  handle: ({ services, caller: { id: userId }, input: { id, points }, markAsRetry }) =>
+    runTransaction(services, async (transaction) => {
+      const reference = getCollection(services, PAYOUTS).doc(id);
+      const existingPayout = (await transaction.get(reference)).data();
+      if (existingPayout?.userId === userId && existingPayout.points === points) {
+        markAsRetry();
+        return { status: existingPayout.status, yenAmount: existingPayout.yenAmount };
+      }
+      if (existingPayout) throw new ApiError('id-conflict', `id (${id}) belongs to another payout`);
+
+      const wallet = await requireActiveWallet(services, transaction, userId);
+      await assertNoPendingPayout(services, transaction, userId);
+      await assertPayable(services, wallet, points);
+
+      const payout = buildNewPayout({ id, userId, points, createdAt: services.getNow() });
+      transaction.create(reference, {
+        ...payout,
+        nextAttemptAt: calculateTransferAt(services, payout.createdAt),
+      });
+      addPayoutRow(services, transaction, payout, 'cashout');
+      return { status: payout.status, yenAmount: payout.yenAmount };
+    }),
 });
-
-function createPayout(
-  services: ServerServices,
-  userId: string,
-  { id, points }: Pick<Payout, 'id' | 'points'>,
-  markAsRetry: () => void,
-): Promise<Payout> {
-  const reference = getCollection(services, PAYOUTS).doc(id);
-  return runTransaction(services, async (transaction) => {
-    const existingPayout = (await transaction.get(reference)).data();
-    if (existingPayout?.userId === userId && existingPayout.points === points) {
-      markAsRetry();
-      return existingPayout;
-    }
-    if (existingPayout) throw new ApiError('id-conflict', `id (${id}) belongs to another payout`);
-
-    const wallet = await requireActiveWallet(services, transaction, userId);
-    await assertNoPendingPayout(services, transaction, userId);
-    await assertPayable(services, wallet, points);
-
-    const payout = buildNewPayout({ id, userId, points, createdAt: services.getNow() });
-    transaction.create(reference, {
-      ...payout,
-      nextAttemptAt: calculateTransferAt(services, payout.createdAt),
-    });
-    addPayoutRow(services, transaction, payout, 'cashout');
-    return payout;
-  });
-}
 
 async function assertPayable(
   services: ServerServices,

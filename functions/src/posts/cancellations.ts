@@ -8,7 +8,7 @@ const cancellationSchema = z.object({ userId: z.string(), expiresAt: instantSche
 
 export const POST_CANCELLATIONS = { path: 'postCancellations', schema: cancellationSchema };
 
-/** While this document exists, createPost rejects to publish `postId` for `userId`. */
+/** While this document exists, createPost does not publish `postId` for `userId`. */
 export function getCancellationReference(
   services: ServerServices,
   userId: string,

@@ -1,14 +1,8 @@
 import { createHmac } from 'node:crypto';
-import { z } from 'zod';
-import { readProviderConfiguration } from './providerConfiguration';
 import type { ServerServices } from './services';
 
 /** A function that computes a keyed hash lists this in its `secrets`. */
 export const HASH_KEY_SECRET = 'HASH_KEY';
-
-export function readHashKey(): string {
-  return readProviderConfiguration(z.object({ [HASH_KEY_SECRET]: z.string().min(32) })).HASH_KEY;
-}
 
 /** Hashes values with too few possibilities for a plain digest to hide, such as a code. */
 export function computeKeyedHash(services: ServerServices, values: (string | null)[]): string {

@@ -1,5 +1,5 @@
 import { ApiError } from '@/domain/api/errors';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 /**
  * Parses a provider's environment variables. An adapter calls this on use, not at start-up, so that
@@ -15,4 +15,10 @@ export function readProviderConfiguration<Configuration>(
     'provider-unavailable',
     `environment variables are missing or invalid: ${names}`,
   );
+}
+
+/** readProviderConfiguration for one variable. */
+export function readVariable<Value>(name: string, schema: z.ZodType<Value>): Value {
+  // The type of a computed key does not say that the schema requires it.
+  return readProviderConfiguration(z.object({ [name]: schema }))[name] as Value;
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readProviderConfiguration } from '../../runtime/providerConfiguration';
+import { readProviderConfiguration, readVariable } from '../../runtime/providerConfiguration';
 import { createAppStore, type AppStoreConfiguration } from './appStore';
 import { createGooglePlay, type GooglePlayConnection } from './googlePlay';
 import type { Stores } from './stores';
@@ -11,8 +11,6 @@ const appStoreEnvironmentSchema = z.object({
   APP_STORE_APP_ID: z.coerce.number().int().positive(),
   APP_STORE_ROOT_CERTIFICATES: z.string().transform(splitList).pipe(z.array(z.base64()).min(1)),
 });
-
-const googlePlayEnvironmentSchema = z.object({ ANDROID_PACKAGE_NAME: z.string().min(1) });
 
 export function createProductionStores(): Stores {
   return {
@@ -35,14 +33,14 @@ function readAppStoreConfiguration(): AppStoreConfiguration {
 }
 
 async function connectGooglePlay(): Promise<GooglePlayConnection> {
-  const { ANDROID_PACKAGE_NAME } = readProviderConfiguration(googlePlayEnvironmentSchema);
+  const packageName = readVariable('ANDROID_PACKAGE_NAME', z.string().min(1));
   const { androidpublisher, auth } = await import('@googleapis/androidpublisher');
   const { purchases } = androidpublisher({
     version: 'v3',
     auth: new auth.GoogleAuth({ scopes: 'https://www.googleapis.com/auth/androidpublisher' }),
     timeout: GOOGLE_PLAY_TIMEOUT_MS,
   });
-  return { packageName: ANDROID_PACKAGE_NAME, purchases };
+  return { packageName, purchases };
 }
 
 function splitList(text: string): string[] {
