@@ -8,7 +8,7 @@ import { saveComments } from '../comments/saveComments';
 import { deleteMatchingUploads } from '../media/deleteMatchingUploads';
 import { UPLOADS } from '../media/uploads';
 import { getCollection } from '../runtime/database';
-import { parseOrReport } from '../runtime/parseOrReport';
+import { parseRows } from '../runtime/parseOrReport';
 import { processInBatches } from '../runtime/processInBatches';
 import type { ServerServices } from '../runtime/services';
 
@@ -40,7 +40,7 @@ export function removeComments(services: ServerServices, userId: string): Promis
   const query = getCollection(services, COMMENTS).where('authorId', '==', userId);
   return processInBatches(services, query, async (transaction, documents) => {
     const visibility = { status: 'deleted', hiddenReason: null } as const;
-    const comments = documents.flatMap((document) => parseOrReport(document) ?? []);
+    const comments = parseRows(documents);
     await saveComments(services, transaction, comments, () => visibility);
     for (const { ref } of documents) {
       transaction.update(ref, { ...visibility, text: '', authorId: DELETED_AUTHOR_ID });

@@ -1,7 +1,7 @@
 import { PARTICIPATIONS } from '@/domain/events/participation';
 import type { Block } from '@/domain/safety/block';
 import { getCollection } from '../runtime/database';
-import { parseOrReport } from '../runtime/parseOrReport';
+import { parseRows } from '../runtime/parseOrReport';
 import type { ServerServices } from '../runtime/services';
 import { hasBlockBetween } from '../safety/assertNotBlocked';
 import { endParticipation, readParticipation } from './participations';
@@ -19,7 +19,7 @@ export async function endBlockedParticipations(
     .where('hostId', 'in', userIds)
     .where('status', '==', 'going')
     .get();
-  const participations = docs.flatMap((document) => parseOrReport(document) ?? []);
+  const participations = parseRows(docs);
 
   for (const { eventId, userId, hostId } of participations) {
     if (userId === hostId) continue;

@@ -3,63 +3,51 @@ import { PARTICIPATIONS, type Participation } from '@/domain/events/participatio
 import { getCheckInStart, getEventEnd } from '@/domain/events/schedule';
 import type { NotificationContent } from '@/domain/notifications/notification';
 import { getJstDate } from '@/domain/time/calendar';
-import type { Transaction } from 'firebase-admin/firestore';
 import { addNotification } from '../notifications/addNotification';
-import { getCollection, readDocument, runTransaction } from '../runtime/database';
-import { parseOrReport } from '../runtime/parseOrReport';
+import { getCollection, readDocument, repeatTransaction } from '../runtime/database';
+import { parseRows } from '../runtime/parseOrReport';
 import type { ServerServices } from '../runtime/services';
 import { EVENT_JOBS, type EventJob } from './eventJobs';
 import { saveParticipation } from './participations';
 import { MAX_SYNC_COUNT, syncConfirmations } from './syncConfirmations';
 
 /** Each batch commits with the job's cursor, so a repeated or resumed run notifies nobody twice. */
-export async function runEventJob(services: ServerServices, jobId: string): Promise<void> {
-  let isDone: boolean;
-  do {
-    isDone = await runTransaction(services, (transaction) =>
-      processNextBatch(services, transaction, jobId),
+export function runEventJob(services: ServerServices, jobId: string): Promise<void> {
+  return repeatTransaction(services, async (transaction) => {
+    const job = await readDocument(services, transaction, EVENT_JOBS, jobId);
+    if (!job || job.isDone) return { isDone: true };
+    const event = await readDocument(services, transaction, EVENTS, job.eventId);
+    if (!event) return { isDone: true };
+    const { docs } = await transaction.get(
+      getCollection(services, PARTICIPATIONS)
+        .where('eventId', '==', event.id)
+        .where('status', '==', 'going')
+        .orderBy('userId')
+        .startAfter(job.lastUserId)
+        .limit(MAX_SYNC_COUNT),
     );
-  } while (!isDone);
-}
+    const participations = parseRows(docs);
 
-async function processNextBatch(
-  services: ServerServices,
-  transaction: Transaction,
-  jobId: string,
-): Promise<boolean> {
-  const job = await readDocument(services, transaction, EVENT_JOBS, jobId);
-  if (!job || job.isDone) return true;
-  const event = await readDocument(services, transaction, EVENTS, job.eventId);
-  if (!event) return true;
-  const { docs } = await transaction.get(
-    getCollection(services, PARTICIPATIONS)
-      .where('eventId', '==', event.id)
-      .where('status', '==', 'going')
-      .orderBy('userId')
-      .startAfter(job.lastUserId)
-      .limit(MAX_SYNC_COUNT),
-  );
-  const participations = docs.flatMap((document) => parseOrReport(document) ?? []);
-
-  const { change } = job;
-  if (change.kind === 'finished') {
-    const { hostName } = change;
-    await syncConfirmations(services, transaction, { event, hostName, participations });
-  } else {
-    for (const before of participations) {
-      const after = applySchedule(before, event);
-      saveParticipation(services, transaction, { before, after });
-      if (before.joinedAt > job.createdAt) continue;
-      if (before.userId === event.hostId && change.kind !== 'reminder') continue;
-      addNotification(services, transaction, buildNotification(event, change, before.userId));
+    const { change } = job;
+    if (change.kind === 'finished') {
+      const { hostName } = change;
+      await syncConfirmations(services, transaction, { event, hostName, participations });
+    } else {
+      for (const before of participations) {
+        const after = applySchedule(before, event);
+        saveParticipation(services, transaction, { before, after });
+        if (before.joinedAt > job.createdAt) continue;
+        if (before.userId === event.hostId && change.kind !== 'reminder') continue;
+        addNotification(services, transaction, buildNotification(event, change, before.userId));
+      }
     }
-  }
 
-  const isDone = docs.length < MAX_SYNC_COUNT;
-  // A finished job outlives a participant's account, so it keeps no user id.
-  const lastUserId: unknown = isDone ? '' : docs.at(-1)?.get('userId');
-  transaction.update(getCollection(services, EVENT_JOBS).doc(jobId), { lastUserId, isDone });
-  return isDone;
+    const isDone = docs.length < MAX_SYNC_COUNT;
+    // A finished job outlives a participant's account, so it keeps no user id.
+    const lastUserId: unknown = isDone ? '' : docs.at(-1)?.get('userId');
+    transaction.update(getCollection(services, EVENT_JOBS).doc(jobId), { lastUserId, isDone });
+    return { isDone };
+  });
 }
 
 /** Copies the event's end. Postponing it to a later day discards its participants' check-ins. */

@@ -10,7 +10,7 @@ import { POSTS } from '@/domain/posts/post';
 import type { Transaction } from 'firebase-admin/firestore';
 import { addNotification } from '../notifications/addNotification';
 import { getCollection } from '../runtime/database';
-import { parseOrReport } from '../runtime/parseOrReport';
+import { parseRows } from '../runtime/parseOrReport';
 import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
 
@@ -46,7 +46,7 @@ export async function syncConfirmations(
       .where('eventId', '==', event.id)
       .where('authorId', 'in', userIds),
   );
-  const posts = storedPosts.docs.flatMap((document) => parseOrReport(document) ?? []);
+  const posts = parseRows(storedPosts.docs);
   const notifications = await transaction.getAll(
     ...participations.map((participation) =>
       getCollection(services, NOTIFICATIONS).doc(getNotificationId(participation)),

@@ -7,7 +7,7 @@ import { listSnapshotPhotoUrls, REPORTS } from '@/domain/safety/report';
 import { requireProfile } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { fetchDocument, getCollection } from '../runtime/database';
-import { parseOrReport } from '../runtime/parseOrReport';
+import { parseRows } from '../runtime/parseOrReport';
 import type { ServerServices } from '../runtime/services';
 import { fetchPhotoBytes, fetchUpload, PHOTO_CONTENT_TYPE, type Upload } from './uploads';
 
@@ -40,8 +40,7 @@ async function isPrivateUpload(services: ServerServices, { id, target }: Upload)
     .where('targetType', '==', target.type)
     .where('targetId', '==', target.id)
     .get();
-  return docs
-    .flatMap((document) => parseOrReport(document) ?? [])
+  return parseRows(docs)
     .flatMap((report) => listSnapshotPhotoUrls(report.snapshot))
     .every((url) => parseUploadId(url) !== id);
 }

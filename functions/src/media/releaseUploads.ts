@@ -3,7 +3,7 @@ import { listSnapshotPhotoUrls, REPORTS } from '@/domain/safety/report';
 import { addDays } from 'date-fns/addDays';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/database';
-import { parseOrReport } from '../runtime/parseOrReport';
+import { parseRows } from '../runtime/parseOrReport';
 import type { ServerServices } from '../runtime/services';
 import { deleteUpload, UPLOADS, type UploadTarget } from './uploads';
 
@@ -26,7 +26,7 @@ export async function releaseUploads(
       .where('targetType', '==', target.type)
       .where('targetId', '==', target.id),
   );
-  const reports = docs.flatMap((document) => parseOrReport(document) ?? []);
+  const reports = parseRows(docs);
   // An unreadable report may show any of the photos.
   const hasUnreadableReport = reports.length < docs.length;
   const reportedIds = reports

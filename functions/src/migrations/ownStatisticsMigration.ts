@@ -2,7 +2,7 @@ import { POSTS } from '@/domain/posts/post';
 import { buildOwnStatistics, OWN_STATISTICS } from '@/domain/users/ownStatistics';
 import { USERS } from '@/domain/users/user';
 import { getCollection } from '../runtime/database';
-import { parseOrReport } from '../runtime/parseOrReport';
+import { parseRows } from '../runtime/parseOrReport';
 import type { Migration } from './migration';
 
 /** Calculates each user's own statistics from their posts, replacing any earlier increments. */
@@ -24,7 +24,7 @@ export const OWN_STATISTICS_MIGRATION: Migration = {
       // eslint-disable-next-line no-restricted-syntax -- Every field is derived from the posts.
       transaction.set(
         getCollection(services, OWN_STATISTICS).doc(userId),
-        buildOwnStatistics(snapshot.docs.flatMap((document) => parseOrReport(document) ?? [])),
+        buildOwnStatistics(parseRows(snapshot.docs)),
       );
     }
   },

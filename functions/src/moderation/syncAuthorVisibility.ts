@@ -5,8 +5,8 @@ import { USERS, type User } from '@/domain/users/user';
 import type { Query } from 'firebase-admin/firestore';
 import { saveComments } from '../comments/saveComments';
 import { savePost } from '../posts/savePost';
-import { getCollection, readDocument, runTransaction } from '../runtime/database';
-import { parseOrReport } from '../runtime/parseOrReport';
+import { getCollection, readDocument, repeatTransaction } from '../runtime/database';
+import { parseOrReport, parseRows } from '../runtime/parseOrReport';
 import type { ServerServices } from '../runtime/services';
 
 // A commit allows 500 increments on one document, and each post makes 9 on the statistics.
@@ -17,27 +17,17 @@ const BATCH_SIZE = 40;
  * profile and queries for what still differs, so an interrupted run resumes and concurrent runs
  * converge. An unreadable document changes its visibility only, without the counts that follow it.
  */
-export async function syncAuthorVisibility(
-  services: ServerServices,
-  authorId: string,
-): Promise<void> {
-  let changedCount: number;
-  do {
-    changedCount = await syncBatch(services, authorId);
-  } while (changedCount > 0);
-}
-
-function syncBatch(services: ServerServices, authorId: string): Promise<number> {
-  return runTransaction(services, async (transaction) => {
+export function syncAuthorVisibility(services: ServerServices, authorId: string): Promise<void> {
+  return repeatTransaction(services, async (transaction) => {
     const author = await readDocument(services, transaction, USERS, authorId);
-    if (!author || author.status === 'deleted') return 0;
+    if (!author || author.status === 'deleted') return { isDone: true };
 
     const posts = await transaction.get(buildBatchQuery(getCollection(services, POSTS), author));
     const comments = await transaction.get(
       buildBatchQuery(getCollection(services, COMMENTS), author),
     );
     const visibility = resolveVisibility(author);
-    const parsedComments = comments.docs.flatMap((document) => parseOrReport(document) ?? []);
+    const parsedComments = parseRows(comments.docs);
     await saveComments(services, transaction, parsedComments, () => visibility);
     for (const { id, ref } of comments.docs) {
       if (!parsedComments.some((comment) => comment.id === id)) transaction.update(ref, visibility);
@@ -52,7 +42,7 @@ function syncBatch(services: ServerServices, authorId: string): Promise<number> 
         transaction.update(document.ref, visibility);
       }
     }
-    return posts.size + comments.size;
+    return { isDone: posts.empty && comments.empty };
   });
 }
 

@@ -1,9 +1,9 @@
 import type { Counts } from '@/domain/counts';
 import { HISTOGRAMS, LIKE_HISTOGRAM_ID, type LikeHistogram } from '@/domain/users/likeHistogram';
-import { STATISTICS, sumRecentDays, type Statistics } from '@/domain/users/statistics';
+import { STATISTICS, sumRecentDays } from '@/domain/users/statistics';
 import { USERS } from '@/domain/users/user';
-import { GrpcStatus, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { getCollection, hasGrpcStatus } from '../runtime/database';
+import { GrpcStatus } from 'firebase-admin/firestore';
+import { fetchPages, getCollection, hasGrpcStatus } from '../runtime/database';
 import { parseOrReport } from '../runtime/parseOrReport';
 import type { ServerServices } from '../runtime/services';
 
@@ -15,7 +15,7 @@ export async function rebuildLikeHistogram(services: ServerServices): Promise<Li
   const suspendedIds = await fetchSuspendedUserIds(services);
   const userCountByLikeCount: Counts = {};
 
-  for await (const snapshots of readStatisticsPages(services)) {
+  for await (const snapshots of fetchPages(getCollection(services, STATISTICS), PAGE_SIZE)) {
     const writer = services.firestore.bulkWriter();
     const updates: Promise<unknown>[] = [];
     for (const snapshot of snapshots) {
@@ -48,15 +48,4 @@ function ignoreNotFound(error: unknown): void {
 async function fetchSuspendedUserIds(services: ServerServices): Promise<Set<string>> {
   const { docs } = await getCollection(services, USERS).where('status', '==', 'suspended').get();
   return new Set(docs.map(({ id }) => id));
-}
-
-async function* readStatisticsPages(
-  services: ServerServices,
-): AsyncGenerator<QueryDocumentSnapshot<Statistics>[]> {
-  const pageQuery = getCollection(services, STATISTICS).limit(PAGE_SIZE);
-  let page = await pageQuery.get();
-  while (!page.empty) {
-    yield page.docs;
-    page = await pageQuery.startAfter(page.docs.at(-1)).get();
-  }
 }

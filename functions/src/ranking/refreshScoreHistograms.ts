@@ -1,6 +1,6 @@
 import { defineScores } from '@/domain/points/scores';
-import { getCollection, runTransaction } from '../runtime/database';
-import { parseOrReport } from '../runtime/parseOrReport';
+import { getCollection, repeatTransaction } from '../runtime/database';
+import { parseRows } from '../runtime/parseOrReport';
 import { defineSchedule } from '../runtime/schedule';
 import type { ServerServices } from '../runtime/services';
 import { getCountedPosition, updateHistograms } from './countedScores';
@@ -21,32 +21,29 @@ export const refreshScoreHistograms = defineSchedule({
   },
 });
 
-export async function countChangedScores(
+export function countChangedScores(
   services: ServerServices,
   period: string,
   targetBinSize?: number,
 ): Promise<void> {
   const collection = getCollection(services, defineScores(period));
-  let scoreCount: number;
-  do {
-    scoreCount = await runTransaction(services, async (transaction) => {
-      const { docs } = await transaction.get(
-        collection.where('isCounted', '==', false).limit(BATCH_SIZE),
-      );
-      const scores = docs.flatMap((document) => parseOrReport(document) ?? []);
-      await updateHistograms(services, transaction, {
-        period,
-        removedPositions: scores,
-        addedPositions: scores.map(getCountedPosition),
-        targetBinSize,
-      });
-      for (const score of scores) {
-        transaction.update(collection.doc(score.userId), {
-          ...getCountedPosition(score),
-          isCounted: true,
-        });
-      }
-      return scores.length;
+  return repeatTransaction(services, async (transaction) => {
+    const { docs } = await transaction.get(
+      collection.where('isCounted', '==', false).limit(BATCH_SIZE),
+    );
+    const scores = parseRows(docs);
+    await updateHistograms(services, transaction, {
+      period,
+      removedPositions: scores,
+      addedPositions: scores.map(getCountedPosition),
+      targetBinSize,
     });
-  } while (scoreCount === BATCH_SIZE);
+    for (const score of scores) {
+      transaction.update(collection.doc(score.userId), {
+        ...getCountedPosition(score),
+        isCounted: true,
+      });
+    }
+    return { isDone: scores.length < BATCH_SIZE };
+  });
 }

@@ -4,6 +4,7 @@ import type {
   DocumentData,
   DocumentReference,
   PartialWithFieldValue,
+  Query,
   QueryDocumentSnapshot,
   SetOptions,
   Transaction,
@@ -60,6 +61,31 @@ export function runTransaction<Result>(
   update: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return firestore.runTransaction(update, { maxAttempts: MAX_TRANSACTION_ATTEMPTS });
+}
+
+/** Runs `processBatch` in one transaction after another, until it resolves to `{ isDone: true }`. */
+export async function repeatTransaction(
+  services: ServerServices,
+  processBatch: (transaction: Transaction) => Promise<{ isDone: boolean }>,
+): Promise<void> {
+  for (;;) {
+    const { isDone } = await runTransaction(services, processBatch);
+    if (isDone) return;
+  }
+}
+
+/** Pages `query` with a cursor, without a transaction. */
+export async function* fetchPages<Document>(
+  query: Query<Document>,
+  pageSize: number,
+): AsyncGenerator<QueryDocumentSnapshot<Document>[]> {
+  let pageQuery = query.limit(pageSize);
+  for (;;) {
+    const { docs } = await pageQuery.get();
+    yield docs;
+    if (docs.length < pageSize) return;
+    pageQuery = pageQuery.startAfter(docs.at(-1));
+  }
 }
 
 /** `status` is a GrpcStatus. */

@@ -18,3 +18,8 @@ export function parseOrReport<Document>(
     return undefined;
   }
 }
+
+/** Omits the documents that are missing, or that parseOrReport cannot read. */
+export function parseRows<Document>(snapshots: DocumentSnapshot<Document>[]): Document[] {
+  return snapshots.flatMap((snapshot) => parseOrReport(snapshot) ?? []);
+}

@@ -2,8 +2,8 @@ import { COMMENTS } from '@/domain/comments/comment';
 import { resolveVisibility } from '@/domain/moderation/visibility';
 import { USERS } from '@/domain/users/user';
 import { saveComments } from '../comments/saveComments';
-import { getCollection, readDocument, runTransaction } from '../runtime/database';
-import { parseOrReport } from '../runtime/parseOrReport';
+import { getCollection, readDocument, repeatTransaction } from '../runtime/database';
+import { parseRows } from '../runtime/parseOrReport';
 import type { ServerServices } from '../runtime/services';
 import { hasBlockBetween } from './assertNotBlocked';
 
@@ -18,21 +18,11 @@ interface CommentParties {
  * Hides the comments of `authorId` on the posts of `postAuthorId` while either blocks the other, and
  * restores them afterwards. Each batch reads the blocks again, so unordered events converge.
  */
-export async function syncBlockedComments(
-  services: ServerServices,
-  parties: CommentParties,
-): Promise<void> {
-  let changedCount: number;
-  do {
-    changedCount = await syncBatch(services, parties);
-  } while (changedCount > 0);
-}
-
-function syncBatch(
+export function syncBlockedComments(
   services: ServerServices,
   { authorId, postAuthorId }: CommentParties,
-): Promise<number> {
-  return runTransaction(services, async (transaction) => {
+): Promise<void> {
+  return repeatTransaction(services, async (transaction) => {
     const isBlocked = await hasBlockBetween(services, authorId, postAuthorId, transaction);
     const { docs } = await transaction.get(
       getCollection(services, COMMENTS)
@@ -41,8 +31,8 @@ function syncBatch(
         .where('isBlocked', '==', !isBlocked)
         .limit(BATCH_SIZE),
     );
-    const comments = docs.flatMap((document) => parseOrReport(document) ?? []);
-    if (comments.length === 0) return 0;
+    const comments = parseRows(docs);
+    if (comments.length === 0) return { isDone: true };
 
     // syncAuthorVisibility skips hidden comments, so the author may have been hidden meanwhile.
     const author = await readDocument(services, transaction, USERS, authorId);
@@ -50,6 +40,6 @@ function syncBatch(
       isBlocked,
       ...(author && hiddenReason === null && resolveVisibility(author)),
     }));
-    return comments.length;
+    return { isDone: false };
   });
 }
