@@ -1,13 +1,13 @@
+import { Typography } from '@/shared/components/ui/Typography';
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import { Typography } from '@/shared/components/ui/Typography';
 
 export function ConsentNotice(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Typography variant="caption" color="text-muted" className="py-1 text-center">
+    <Typography variant="caption" className="py-1 text-center">
       <Trans
         t={t}
         i18nKey="about.consent"

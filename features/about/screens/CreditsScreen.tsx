@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PLACE_ATTRIBUTIONS, PLACE_LICENCES } from '@/domain/places/attribution';
 import { Card } from '@/shared/components/ui/Card';
 import { Page } from '@/shared/components/ui/Page';
@@ -8,6 +6,8 @@ import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useServices } from '@/shared/services/appServices';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 export function CreditsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -29,9 +29,7 @@ export function CreditsScreen(): ReactNode {
             <Typography role="heading" variant="strong">
               {title}
             </Typography>
-            <Typography variant="caption" color="text-muted">
-              {unwrapLines(text)}
-            </Typography>
+            <Typography variant="caption">{unwrapLines(text)}</Typography>
           </Card>
         ))}
       </PageBody>

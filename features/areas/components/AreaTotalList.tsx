@@ -1,6 +1,3 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { getAreaName, listEnclosingCodes } from '@/domain/areas/areas';
 import type { AreaTotal } from '@/domain/areas/areaTotals';
 import { useSettings } from '@/features/users/hooks/useSettings';
@@ -11,6 +8,9 @@ import { RowList } from '@/shared/components/ui/RowList';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import type { PagedItems } from '@/shared/query/pagedItems';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatTotalTime } from '../services/areaFormat';
 
 type AreaTime = Pick<AreaTotal, 'areaCode' | 'minutes'>;
@@ -75,12 +75,7 @@ function AreaTotalRow(props: AreaTotalRowProps): ReactNode {
       <View aria-hidden className="flex-1 gap-1.5">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Typography variant="strong">{name}</Typography>
-          <Typography
-            variant={isActive ? 'strong' : 'caption'}
-            color={isActive ? 'text' : 'text-muted'}
-          >
-            {time}
-          </Typography>
+          <Typography variant={isActive ? 'strong' : 'caption'}>{time}</Typography>
         </View>
         {isActive && <ProgressBar fraction={total.minutes / maxMinutes} label={name} />}
       </View>

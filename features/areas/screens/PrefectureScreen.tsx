@@ -1,8 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
-import { Redirect, router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { getPrefectureCode } from '@/domain/areas/areaCode';
 import { getPrefectureName } from '@/domain/places/prefectures';
 import { PostActivityButton } from '@/features/progress/points/PostActivityButton';
@@ -14,6 +9,11 @@ import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
+import { useQuery } from '@tanstack/react-query';
+import { Redirect, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AreaFigureRow } from '../components/AreaFigureRow';
 import { AreaTotalList } from '../components/AreaTotalList';
 import { MonthSelect } from '../components/MonthSelect';
@@ -66,9 +66,7 @@ function MunicipalityList(props: { prefectureCode: string; month: string }): Rea
       {Boolean(totals.items?.length) && (
         <View className="gap-0.5">
           <SectionLabel>{t('areas.byTown')}</SectionLabel>
-          <PhraseText variant="caption" color="text-muted">
-            {t('areas.byTownNote')}
-          </PhraseText>
+          <PhraseText variant="caption">{t('areas.byTownNote')}</PhraseText>
         </View>
       )}
     </View>

@@ -1,8 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ApiError } from '@/domain/api/errors';
 import {
   CODE_LENGTH,
@@ -16,6 +11,11 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { translateError, translateIssue } from '@/shared/i18n/errorMessages';
 import { useNow } from '@/shared/time/useNow';
+import { useMutation } from '@tanstack/react-query';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { PendingCode } from '../services/pendingCode';
 import { CodeField } from './CodeField';
 
@@ -82,7 +82,7 @@ export function CodeStep({
           onPress={onChangeAddress}
         />
       </View>
-      <PhraseText variant="caption" color="text-muted" className="px-2 text-center">
+      <PhraseText variant="caption" className="px-2 text-center">
         {t('auth.deliveryHint')}
       </PhraseText>
     </View>

@@ -1,6 +1,3 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
 import { commentTextSchema } from '@/domain/comments/comment';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
@@ -11,6 +8,9 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { translateIssue } from '@/shared/i18n/errorMessages';
 import { useIsOnline } from '@/shared/network/connectivity';
+import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
 import { useCommentDraft } from '../hooks/useCommentDraft';
 import { updateCommentDraft } from '../services/commentDrafts';
 import { submitComment } from '../services/pendingComments';
@@ -56,9 +56,7 @@ export function CommentForm({ postId, fieldRef, onSubmitted }: CommentFormProps)
         />
       )}
       {isTargetRemoved && (
-        <PhraseText variant="caption" color="text-muted">
-          {t('comments.replyTargetRemoved')}
-        </PhraseText>
+        <PhraseText variant="caption">{t('comments.replyTargetRemoved')}</PhraseText>
       )}
       <InlineError message={wasRejected ? errorMessage : null} />
       <View className="flex-row items-end gap-2">

@@ -1,8 +1,8 @@
+import { Icon } from '@/shared/components/ui/Icon';
+import { Typography } from '@/shared/components/ui/Typography';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '@/shared/components/ui/Icon';
-import { Typography } from '@/shared/components/ui/Typography';
 
 /** The placeholder of a deleted, hidden or blocked root comment that has replies. */
 export function RemovedParentRow(): ReactNode {
@@ -13,9 +13,7 @@ export function RemovedParentRow(): ReactNode {
         <Icon name="eye-off" size={16} color="text-muted" />
       </View>
       <View className="flex-1 rounded-button bg-surface-muted px-3 py-2.5">
-        <Typography variant="caption" color="text-muted">
-          {t('comments.removed')}
-        </Typography>
+        <Typography variant="caption">{t('comments.removed')}</Typography>
       </View>
     </View>
   );

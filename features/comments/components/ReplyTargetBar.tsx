@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Comment } from '@/domain/comments/comment';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { Icon } from '@/shared/components/ui/Icon';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { Typography } from '@/shared/components/ui/Typography';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 interface ReplyTargetBarProps {
   comment: Comment;
@@ -24,7 +24,7 @@ export function ReplyTargetBar({ comment, onCancel }: ReplyTargetBarProps): Reac
         <Typography variant="label" color="primary" numberOfLines={1}>
           {t('comments.replyingTo', { name: displayName })}
         </Typography>
-        <Typography variant="caption" color="text-muted" numberOfLines={1}>
+        <Typography variant="caption" numberOfLines={1}>
           {comment.text}
         </Typography>
       </View>

@@ -1,6 +1,6 @@
+import { Typography } from '@/shared/components/ui/Typography';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Typography } from '@/shared/components/ui/Typography';
 
 export function PointsSummary({ title, caption }: { title: string; caption?: string }): ReactNode {
   return (
@@ -8,11 +8,7 @@ export function PointsSummary({ title, caption }: { title: string; caption?: str
       <Typography variant="heading" color="points">
         {title}
       </Typography>
-      {caption !== undefined && (
-        <Typography variant="caption" color="text-muted">
-          {caption}
-        </Typography>
-      )}
+      {caption !== undefined && <Typography variant="caption">{caption}</Typography>}
     </View>
   );
 }

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ErrorCode } from '@/domain/api/errors';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Tag } from '@/shared/components/ui/Tag';
 import { translateError } from '@/shared/i18n/errorMessages';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { isDamaged, type QueuedPost } from './queuedPost';
 import { QueuedPostActions } from './QueuedPostActions';
 import { QueuedPostSummary } from './QueuedPostSummary';
@@ -36,7 +36,7 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
       {phase === 'uploading' && <UploadProgress photos={post.content.photos} />}
       {phase === 'rejected' && <InlineError message={translateError(error)} />}
       {phase === 'waiting' && error && (
-        <PhraseText variant="caption" color="text-muted">
+        <PhraseText variant="caption">
           {t(`outbox.${RETRY_MESSAGE_KEYS[error.code] ?? 'willRetry'}`)}
         </PhraseText>
       )}

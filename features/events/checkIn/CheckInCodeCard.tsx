@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { buildCheckInLink } from '@/domain/events/checkInCode';
 import { useAccount } from '@/shared/account/account';
 import { QrCode } from '@/shared/components/QrCode';
@@ -10,6 +8,8 @@ import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { buildCheckInCodeQuery } from './checkInRepository';
 
 export function CheckInCodeCard({ eventId }: { eventId: string }): ReactNode {
@@ -32,7 +32,7 @@ export function CheckInCodeCard({ eventId }: { eventId: string }): ReactNode {
       <Typography variant="title" aria-label={[...code].join(' ')} className="tracking-[4px]">
         {`${code.slice(0, 3)} ${code.slice(3)}`}
       </Typography>
-      <PhraseText variant="caption" color="text-muted" className="text-center">
+      <PhraseText variant="caption" className="text-center">
         {t('checkIn.codeHint')}
       </PhraseText>
     </Card>

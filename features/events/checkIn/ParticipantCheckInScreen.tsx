@@ -1,7 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { codeSchema } from '@/domain/auth/emailCode';
 import type { GroupEvent } from '@/domain/events/event';
 import { checkInContract } from '@/domain/events/eventInput';
@@ -19,6 +15,10 @@ import { showToast } from '@/shared/components/ui/toastStore';
 import { Typography } from '@/shared/components/ui/Typography';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { submitChange } from '@/shared/outcomes/submitChange';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CodeScanner } from './CodeScanner';
 
 interface ParticipantCheckInScreenProps {
@@ -108,7 +108,7 @@ export function ParticipantCheckInScreen({
         ) : (
           <CodeField text={text} onChangeText={changeText} errorMessage={errorMessage} />
         )}
-        <PhraseText variant="caption" color="text-muted" className="text-center">
+        <PhraseText variant="caption" className="text-center">
           {t('checkIn.noSignalHint')}
         </PhraseText>
       </PageBody>

@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { GroupEvent } from '@/domain/events/event';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
@@ -8,6 +5,9 @@ import { Avatar } from '@/shared/components/ui/Avatar';
 import { Typography } from '@/shared/components/ui/Typography';
 import { UserName } from '@/shared/components/ui/UserName';
 import { joinDetails } from '@/shared/i18n/format';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 export function HostLine({ event }: { event: GroupEvent }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function HostLine({ event }: { event: GroupEvent }): ReactNode {
       <Avatar user={host} />
       <View className="flex-1">
         <UserName user={host} />
-        <Typography variant="caption" color="text-muted">
+        <Typography variant="caption">
           {joinDetails(t('events.hostRole'), event.groupName)}
         </Typography>
       </View>

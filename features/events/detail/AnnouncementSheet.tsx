@@ -1,9 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { MAX_EVENT_TEXT_LENGTHS, sendAnnouncementContract } from '@/domain/events/eventInput';
 import { useAccount } from '@/shared/account/account';
 import { Button } from '@/shared/components/ui/Button';
@@ -13,6 +7,12 @@ import { Sheet } from '@/shared/components/ui/Sheet';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { submitChange } from '@/shared/outcomes/submitChange';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../components/FormTextField';
 
 const formSchema = sendAnnouncementContract.input.pick({ text: true });
@@ -54,9 +54,7 @@ export function AnnouncementSheet({ eventId, ...sheetProps }: AnnouncementSheetP
         editable={!isPending}
         lengthLimit={MAX_EVENT_TEXT_LENGTHS.announcement}
       />
-      <PhraseText variant="caption" color="text-muted">
-        {t('events.announcementNote')}
-      </PhraseText>
+      <PhraseText variant="caption">{t('events.announcementNote')}</PhraseText>
       <InlineError message={error && translateError(error)} />
       <Button
         icon="megaphone"

@@ -1,7 +1,3 @@
-import { openURL } from 'expo-linking';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
 import type { GroupEvent } from '@/domain/events/event';
 import { isUpcoming } from '@/domain/events/schedule';
 import { listLandmarkNames } from '@/domain/places/place';
@@ -14,6 +10,10 @@ import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useServices } from '@/shared/services/appServices';
 import { useNow } from '@/shared/time/useNow';
+import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
 import {
   formatEventAddress,
   formatEventSchedule,
@@ -77,11 +77,7 @@ function SummaryRow({ icon, title, caption, onPress }: SummaryRowProps): ReactNo
       <IconTile icon={icon} />
       <View className="flex-1">
         <Typography variant="strong">{title}</Typography>
-        {caption !== undefined && (
-          <Typography variant="caption" color="text-muted">
-            {caption}
-          </Typography>
-        )}
+        {caption !== undefined && <Typography variant="caption">{caption}</Typography>}
       </View>
       {onPress && <Icon name="chevron-forward" size={18} color="text-muted" />}
     </View>

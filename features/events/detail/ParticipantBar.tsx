@@ -1,8 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { countFreePlaces, type GroupEvent } from '@/domain/events/event';
 import { setParticipationContract } from '@/domain/events/eventInput';
 import type { Participation } from '@/domain/events/participation';
@@ -21,6 +16,11 @@ import { translateError } from '@/shared/i18n/errorMessages';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { submitChange } from '@/shared/outcomes/submitChange';
 import { useNow } from '@/shared/time/useNow';
+import { useMutation } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ParticipantCheckInScreen } from '../checkIn/ParticipantCheckInScreen';
 
 interface ParticipantBarProps {
@@ -114,7 +114,7 @@ export function ParticipantBar({ event, participation }: ParticipantBarProps): R
             onPress={() => change.mutate(true)}
           />
         )}
-        <PhraseText variant="caption" color="text-muted" className="text-center">
+        <PhraseText variant="caption" className="text-center">
           {getCaption()}
         </PhraseText>
       </BottomBar>

@@ -1,9 +1,3 @@
-import type { UseMutationResult } from '@tanstack/react-query';
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
-import type { FieldErrors } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { MAX_EVENT_TEXT_LENGTHS } from '@/domain/events/eventInput';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { Button } from '@/shared/components/ui/Button';
@@ -11,6 +5,12 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { translateError } from '@/shared/i18n/errorMessages';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { FormTextField } from '../components/FormTextField';
 import { CoverField } from './CoverField';
 import { AdultField, EventCategoryField, LandmarkField, StartField } from './EventFields';
@@ -114,9 +114,7 @@ export function EventForm({ form, isNew, submission, children }: EventFormProps)
           {renderTextField('groupName')}
           <CoverField control={control} />
           {isNew && <AdultField control={control} />}
-          <PhraseText variant="caption" color="text-muted">
-            {t('eventForm.publicNote')}
-          </PhraseText>
+          <PhraseText variant="caption">{t('eventForm.publicNote')}</PhraseText>
         </View>
       </View>
     </PageBody>

@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { HoursChart } from '@/features/history/components/HoursChart';
 import { EmptySummary } from '@/features/history/export/SummaryPlaceholder';
 import { formatShortRange } from '@/features/history/services/periodLabels';
@@ -10,6 +7,9 @@ import { FigureRow } from '@/shared/components/ui/FigureRow';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatHostTotals, formatQuantities, type HostReport } from './hostReport';
 
 export function HostReportSummary({ report }: { report: HostReport }): ReactNode {
@@ -32,9 +32,7 @@ export function HostReportSummary({ report }: { report: HostReport }): ReactNode
           <Typography variant="heading">
             {onlyEvent?.title ?? t('hostReport.documentTitle')}
           </Typography>
-          <Typography variant="caption" color="text-muted">
-            {formatShortRange(range)}
-          </Typography>
+          <Typography variant="caption">{formatShortRange(range)}</Typography>
           {quantities !== '' && (
             <Typography variant="label" color={foreground}>
               {quantities}

@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { GroupEvent } from '@/domain/events/event';
 import { calculatePostAward } from '@/domain/points/activityPoints';
 import { getActivityDateRange, isDateInRange } from '@/domain/posts/activityDate';
@@ -17,6 +14,9 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { formatDuration, joinDetails } from '@/shared/i18n/format';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { useNow } from '@/shared/time/useNow';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { buildOwnConfirmationQuery, buildOwnEventPostQuery } from './resultRepository';
 
 /** A checked-in member's time, and the offer of their one prefilled post. */
@@ -39,7 +39,7 @@ export function OwnTimeCard({ event, minutes }: { event: GroupEvent; minutes: nu
               ? t('eventResult.confirmedTitle', { duration })
               : t('eventResult.hostTitle')}
           </PhraseText>
-          <Typography variant="caption" color="text-muted">
+          <Typography variant="caption">
             {confirmation
               ? t('eventResult.confirmedMessage', { name: confirmation.hostName })
               : t('eventResult.hostMessage')}

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Progress } from './mapWithProgress';
 
 export function ProgressLine({
@@ -13,9 +13,7 @@ export function ProgressLine({
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap justify-between gap-x-2">
-        <Typography variant="caption" color="text-muted">
-          {label}
-        </Typography>
+        <Typography variant="caption">{label}</Typography>
         {totalCount > 0 && (
           <Typography variant="label">{`${formatNumber(doneCount)} / ${formatNumber(totalCount)}`}</Typography>
         )}

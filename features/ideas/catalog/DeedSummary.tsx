@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Category } from '@/domain/posts/categories';
 import { CategorySymbolTile } from '@/shared/components/CategorySymbol';
 import { Typography } from '@/shared/components/ui/Typography';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 interface DeedSummaryProps {
   category: Category;
@@ -26,9 +26,7 @@ export function DeedSummary({
         <Typography variant="strong" numberOfLines={maxLineCount}>
           {title}
         </Typography>
-        <Typography variant="caption" color="text-muted">
-          {caption}
-        </Typography>
+        <Typography variant="caption">{caption}</Typography>
       </View>
     </View>
   );

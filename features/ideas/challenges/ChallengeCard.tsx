@@ -1,7 +1,3 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { CHALLENGE_DAY_COUNT } from '@/domain/habits/challenges';
 import { Scene } from '@/shared/components/illustrations/Scene';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
@@ -11,6 +7,10 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useTheme } from '@/shared/theme/useTheme';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatChallengeName, formatChallengeProgress } from './challengeLabels';
 import { Stamp } from './Stamp';
 import { useCurrentChallenge } from './useCurrentChallenge';
@@ -39,7 +39,7 @@ export function ChallengeCard(): ReactNode {
             {name}
           </Typography>
           <PhraseText variant={isNarrow ? 'heading' : 'subtitle'}>{title}</PhraseText>
-          <PhraseText variant="caption" color="text-muted">
+          <PhraseText variant="caption">
             {isCompleted
               ? t('challenges.completed')
               : t('challenges.goal', { count: CHALLENGE_DAY_COUNT })}

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { CHALLENGE_DAY_COUNT } from '@/domain/habits/challenges';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Typography } from '@/shared/components/ui/Typography';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { formatChallengeName, formatChallengeProgress } from './challengeLabels';
 import { useCurrentChallenge } from './useCurrentChallenge';
 
@@ -14,12 +14,8 @@ export function ChallengeProgress(): ReactNode {
     <View className="gap-2">
       <ProgressBar fraction={challenge.dayCount / CHALLENGE_DAY_COUNT} label={name} />
       <View className="flex-row flex-wrap justify-between gap-x-2">
-        <Typography variant="caption" color="text-muted">
-          {name}
-        </Typography>
-        <Typography variant="caption" color="text-muted">
-          {formatChallengeProgress(challenge)}
-        </Typography>
+        <Typography variant="caption">{name}</Typography>
+        <Typography variant="caption">{formatChallengeProgress(challenge)}</Typography>
       </View>
     </View>
   );

@@ -1,6 +1,3 @@
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { CHALLENGE_DAY_COUNT, listChallenges, type Challenge } from '@/domain/habits/challenges';
 import { listMonthlyCelebrations } from '@/domain/habits/monthlyCelebrations';
 import { getMonthOfDate, getYearNumber } from '@/domain/time/calendar';
@@ -12,6 +9,9 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { MAX_TILE_FONT_SCALE } from '@/shared/theme/tokens';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useOwnActivity } from '../today/useOwnActivity';
 import { formatChallengeMonth, formatChallengeProgress } from './challengeLabels';
 import { RecapSheet } from './RecapSheet';
@@ -47,7 +47,7 @@ export function StampCard(): ReactNode {
           ))}
         </FontScaleLimit>
       </View>
-      <PhraseText variant="caption" color="text-muted" className="px-1.5 pt-1 text-center">
+      <PhraseText variant="caption" className="px-1.5 pt-1 text-center">
         {t('challenges.stampCardHint', { count: CHALLENGE_DAY_COUNT })}
       </PhraseText>
       {recap && <RecapButton challenge={recap.challenge} />}

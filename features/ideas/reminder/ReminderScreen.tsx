@@ -1,6 +1,3 @@
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { REMINDER_DAY_COUNT, type ReminderSettings } from '@/domain/habits/reminderSchedule';
 import { Scene } from '@/shared/components/illustrations/Scene';
 import { Banner } from '@/shared/components/ui/Banner';
@@ -16,6 +13,9 @@ import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { useServices } from '@/shared/services/appServices';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useReminderPermission } from './useReminderPermission';
 import { useReminderSettings } from './useReminderSettings';
 import { WeekdayPicker } from './WeekdayPicker';
@@ -32,14 +32,12 @@ export function ReminderScreen(): ReactNode {
         <View className="flex-row items-center gap-2 rounded-card bg-secondary-soft p-4 pr-2">
           <View className="flex-1 gap-1">
             <PhraseText variant="heading">{t('reminder.introTitle')}</PhraseText>
-            <PhraseText variant="caption" color="text-muted">
-              {t('reminder.introMessage')}
-            </PhraseText>
+            <PhraseText variant="caption">{t('reminder.introMessage')}</PhraseText>
           </View>
           <Scene name="calendar" width={isNarrow ? 96 : 130} />
         </View>
         {settings && <ReminderFields settings={settings} onChange={saveSettings} />}
-        <PhraseText variant="caption" color="text-muted">
+        <PhraseText variant="caption">
           {t('reminder.footnote', { count: REMINDER_DAY_COUNT })}
         </PhraseText>
       </PageBody>

@@ -1,7 +1,3 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { MAX_ROUTINE_COUNT, type Routine } from '@/domain/habits/routines';
 import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
@@ -17,6 +13,10 @@ import { RowsSkeleton } from '@/shared/components/ui/RowsSkeleton';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { useIsOnline } from '@/shared/network/connectivity';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EmptyRoutinesView } from './EmptyRoutinesView';
 import { moveRoutine } from './routineRepository';
 import { RoutineSummary } from './RoutineSummary';
@@ -64,9 +64,7 @@ function RoutineList({ routines }: { routines: Routine[] }): ReactNode {
 
   return (
     <>
-      <PhraseText variant="caption" color="text-muted">
-        {t('routines.listHint')}
-      </PhraseText>
+      <PhraseText variant="caption">{t('routines.listHint')}</PhraseText>
       <RowGroup>
         {routines.map((routine, index) => (
           <EditableRow

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getDailyIdea } from '@/domain/ideas/dailyIdea';
 import { calculateActivityPoints } from '@/domain/points/activityPoints';
 import { RANK_THRESHOLDS } from '@/domain/points/ranks';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Card } from '@/shared/components/ui/Card';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RoutineChips } from '../routines/RoutineChips';
 import { DailyIdea } from './DailyIdea';
 import { useOwnActivity } from './useOwnActivity';
@@ -23,7 +23,7 @@ export function TodayCard(): ReactNode {
     <Card testID="today-card" className="mx-4 mb-3">
       {!activeDates.includes(today) && <DailyIdea idea={getDailyIdea(user.id, today)} />}
       {isNewUser && (
-        <PhraseText variant="caption" color="text-muted" className="px-3.5 pt-1">
+        <PhraseText variant="caption" className="px-3.5 pt-1">
           {t('ideas.introduction', {
             points: calculateActivityPoints(0),
             threshold: RANK_THRESHOLDS.B,

@@ -1,7 +1,3 @@
-import { router } from 'expo-router';
-import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { getCaseHiddenReason } from '@/domain/moderation/visibility';
 import type { Report } from '@/domain/safety/report';
 import { PhotoCarousel } from '@/features/photos/components/PhotoCarousel';
@@ -11,8 +7,12 @@ import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { Typography } from '@/shared/components/ui/Typography';
-import { formatAge, joinDetails, formatDuration } from '@/shared/i18n/format';
+import { formatAge, formatDuration, joinDetails } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
+import { router } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { QueueItem } from '../services/moderationRepository';
 import { SnapshotPreview } from './SnapshotPreview';
 
@@ -102,9 +102,7 @@ function ReportRow({ report }: { report: Report }): ReactNode {
         <Typography variant="label">
           {joinDetails(t(`safety.reasons.${report.reason}`), formatAge(report.createdAt, now))}
         </Typography>
-        <Typography variant="caption" color="text-muted">
-          {report.note ?? t('moderation.noNote')}
-        </Typography>
+        <Typography variant="caption">{report.note ?? t('moderation.noNote')}</Typography>
       </View>
     </View>
   );

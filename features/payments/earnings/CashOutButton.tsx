@@ -1,13 +1,13 @@
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Payout } from '@/domain/money/payout';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { translateError } from '@/shared/i18n/errorMessages';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { FeeBreakdown } from './FeeBreakdown';
 import { TransferDateNotice } from './TransferDateNotice';
 import { useRequestPayout } from './useRequestPayout';
@@ -64,7 +64,7 @@ export function CashOutButton({
           <FeeBreakdown points={request.points} />
         </View>
         <TransferDateNotice transferDate={transferDate} isUnderReview={isUnderReview} />
-        <PhraseText variant="caption" color="text-muted" className="text-center">
+        <PhraseText variant="caption" className="text-center">
           {t('earnings.confirmNotice')}
         </PhraseText>
         <InlineError message={error && translateError(error)} />

@@ -1,7 +1,3 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { PayoutAccount } from '@/domain/money/payoutAccount';
 import { ContactRow } from '@/features/about/components/ContactRow';
 import { Button } from '@/shared/components/ui/Button';
@@ -11,6 +7,10 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 const STATE_STYLES = {
   missing: { tone: 'secondary' },
@@ -42,18 +42,14 @@ export function PayoutAccountCard({
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
           <View>
             <Typography variant="strong">{t('earnings.account')}</Typography>
-            <Typography variant="caption" color="text-muted">
-              {t('earnings.provider')}
-            </Typography>
+            <Typography variant="caption">{t('earnings.provider')}</Typography>
           </View>
           <Tag {...STATE_STYLES[state]} label={stateLabel} />
         </View>
       </Touchable>
       {state !== 'enabled' && (
         <View className="gap-3 px-3.5 pb-3.5">
-          <PhraseText variant="caption" color="text-muted">
-            {t(`earnings.accountMessages.${state}`)}
-          </PhraseText>
+          <PhraseText variant="caption">{t(`earnings.accountMessages.${state}`)}</PhraseText>
           {state !== 'rejected' && (
             <Button
               label={t(`earnings.accountActions.${state}`)}

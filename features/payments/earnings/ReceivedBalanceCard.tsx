@@ -1,6 +1,3 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { MIN_PAYOUT_POINTS, PLATFORM_FEE_PERCENT } from '@/domain/money/payout';
 import type { Wallet } from '@/domain/money/wallet';
 import { BrandBackdrop } from '@/shared/components/brand/BrandBackdrop';
@@ -12,6 +9,9 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
 import { useIsOnline } from '@/shared/network/connectivity';
 import type { LiveResult } from '@/shared/query/useLiveQuery';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { FeeBreakdown } from './FeeBreakdown';
 
 /** The received balance, with its fee or its progress toward the minimum. `children` is the action. */
@@ -71,7 +71,7 @@ function MinimumProgress({ balance }: { balance: number }): ReactNode {
 function PayoutTerms(): ReactNode {
   const { t } = useTranslation();
   return (
-    <PhraseText variant="caption" color="text-muted">
+    <PhraseText variant="caption">
       {t('earnings.terms', { minimum: MIN_PAYOUT_POINTS, percent: PLATFORM_FEE_PERCENT })}
     </PhraseText>
   );

@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
 import { POINT_PACKS, type PointPack } from '@/domain/money/packs';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { Tag } from '@/shared/components/ui/Tag';
@@ -10,6 +7,9 @@ import { joinDetails } from '@/shared/i18n/format';
 import { CARD_SHADOW } from '@/shared/theme/tokens';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useColor } from '@/shared/theme/useTheme';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
 import { getTierIcon } from '../wallet/tierIcons';
 
 interface PackCardProps {
@@ -61,9 +61,7 @@ export function PackCard({
           {bonusPoints > 0 ? (
             <Tag label={joinDetails(bonus, isBestValue && t('shop.bestValue'))} tone="success" />
           ) : (
-            <Typography variant="caption" color="text-muted">
-              {bonus}
-            </Typography>
+            <Typography variant="caption">{bonus}</Typography>
           )}
         </View>
         <View

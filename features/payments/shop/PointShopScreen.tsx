@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { VerifyEmailPrompt } from '@/features/auth/components/VerifyEmailPrompt';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Banner } from '@/shared/components/ui/Banner';
@@ -10,6 +8,8 @@ import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useServices } from '@/shared/services/appServices';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '../wallet/ConnectionBanner';
 import { useWallet } from '../wallet/useWallet';
 import { WalletRecordList } from '../wallet/WalletRecordList';
@@ -58,7 +58,7 @@ function VerifiedShop(): ReactNode {
         {t('shop.choosePack')}
       </Typography>
       {billing ? <PackList billing={billing} /> : <PacksUnavailableCard />}
-      <PhraseText variant="caption" color="text-muted" className="mb-2 px-4 text-center">
+      <PhraseText variant="caption" className="mb-2 px-4 text-center">
         {t('shop.notice')}
       </PhraseText>
     </WalletRecordList>

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { User } from '@/domain/users/user';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 export type TipRecipient = Pick<User, 'displayName' | 'avatarUrl'>;
 
@@ -21,7 +21,7 @@ export function TipHeading({
       <PhraseText role="heading" variant="subtitle" className="text-center">
         {title}
       </PhraseText>
-      <PhraseText variant="caption" color="text-muted" className="text-center">
+      <PhraseText variant="caption" className="text-center">
         {t('tips.notice')}
       </PhraseText>
     </View>

@@ -1,10 +1,10 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatAge } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 interface RecordRowProps extends PropsWithChildren {
   image: ReactNode;
@@ -39,10 +39,10 @@ export function RecordRow({
         </Typography>
         {isTruncated && detail ? (
           <View className="flex-row">
-            <Typography variant="caption" color="text-muted" numberOfLines={1} className="shrink">
+            <Typography variant="caption" numberOfLines={1} className="shrink">
               {detail}
             </Typography>
-            <Typography variant="caption" color="text-muted" className="max-w-[70%] shrink-0">
+            <Typography variant="caption" className="max-w-[70%] shrink-0">
               {t('ui.separator') + age}
             </Typography>
           </View>

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { MAX_PHOTO_COUNT } from '@/domain/media/photos';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Typography } from '@/shared/components/ui/Typography';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { usePhotoSources } from '../hooks/usePhotoSources';
 import { preparePhoto } from '../services/preparePhoto';
 import { PhotoTile } from './PhotoTile';
@@ -68,11 +68,7 @@ export function PhotoPicker<Photo>(props: PhotoPickerProps<Photo>): ReactNode {
           ))}
           <SourceTiles freeCount={freeCount} isBusy={isBusy} onSelect={openSource} />
         </View>
-        {photos.length > 1 && (
-          <Typography variant="caption" color="text-muted">
-            {t('photos.coverHint')}
-          </Typography>
-        )}
+        {photos.length > 1 && <Typography variant="caption">{t('photos.coverHint')}</Typography>}
         <InlineError message={errorMessage} />
       </View>
       {modals}

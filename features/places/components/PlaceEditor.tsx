@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatPlaceName, type Place } from '@/domain/places/place';
 import { MAX_PLACE_LABEL_LENGTH } from '@/domain/places/placeInput';
 import { Card } from '@/shared/components/ui/Card';
@@ -9,6 +6,9 @@ import { IconTile } from '@/shared/components/ui/IconTile';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { TextField } from '@/shared/components/ui/TextField';
 import { Typography } from '@/shared/components/ui/Typography';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { PlaceMap } from './PlaceMap';
 
 interface PlaceEditorProps {
@@ -30,7 +30,7 @@ export function PlaceEditor({ place, errorMessage, onChange }: PlaceEditorProps)
             {formatPlaceName({ ...place, label: null }, i18n.language)}
           </Typography>
         ) : (
-          <PhraseText variant="caption" color="text-muted" className="flex-1">
+          <PhraseText variant="caption" className="flex-1">
             {t('places.labelOnlyHint')}
           </PhraseText>
         )}

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { joinDetails } from '@/shared/i18n/format';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 const KIND_TILES = {
   area: { icon: 'business', tone: 'success' },
@@ -30,11 +30,7 @@ export function PlaceResultRow({ kind, names, onPress }: PlaceResultRowProps): R
       <IconTile {...KIND_TILES[kind]} />
       <View className="flex-1">
         <Typography variant="strong">{title}</Typography>
-        {details.length > 0 && (
-          <Typography variant="caption" color="text-muted">
-            {joinDetails(...details)}
-          </Typography>
-        )}
+        {details.length > 0 && <Typography variant="caption">{joinDetails(...details)}</Typography>}
       </View>
     </Touchable>
   );

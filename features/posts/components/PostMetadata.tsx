@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatPlaceName } from '@/domain/places/place';
 import type { Post } from '@/domain/posts/post';
 import { getJstDate } from '@/domain/time/calendar';
@@ -9,6 +6,9 @@ import { Icon, type IconName } from '@/shared/components/ui/Icon';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDay, formatDuration } from '@/shared/i18n/format';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { PostEventLine } from './PostEventLine';
 
 interface PostMetadataProps {
@@ -38,7 +38,7 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <View className="max-w-full flex-row items-center gap-1">
       <Icon name={icon} size={14} color="text-muted" />
-      <Typography variant="caption" color="text-muted" className="shrink">
+      <Typography variant="caption" className="shrink">
         {text}
       </Typography>
     </View>

@@ -1,8 +1,3 @@
-import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { Polygon, Svg } from 'react-native-svg';
 import {
   MAX_RADAR_SCORE,
   RADAR_AXES,
@@ -12,6 +7,11 @@ import {
 import { Logo } from '@/shared/components/brand/Logo';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useTheme } from '@/shared/theme/useTheme';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Polygon, Svg } from 'react-native-svg';
 
 // The origin is the chart's centre.
 const VIEW_BOX = '-108 -108 216 216';
@@ -63,7 +63,7 @@ function AxisLabel({ axis, scores }: { axis: RadarAxis; scores: RadarScores }): 
       aria-label={t('radar.score', { name, score: scores[axis], maxScore: MAX_RADAR_SCORE })}
       className={`flex-row flex-wrap items-baseline gap-x-1 px-1 ${LABEL_CLASSES[axis]}`}
     >
-      <Typography variant="caption" color="text-muted" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      <Typography variant="caption" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {name}
       </Typography>
       <Typography variant="strong" maxFontSizeMultiplier={MAX_LABEL_SCALE}>

@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CONTINUITY_WEEK_COUNT, RADAR_AXES, type RadarScores } from '@/domain/users/radar';
 import { WINDOW_DAY_COUNT } from '@/domain/users/statistics';
 import { ExplanationRow } from '@/features/progress/points/ExplanationRow';
@@ -7,6 +5,8 @@ import { IconTile } from '@/shared/components/ui/IconTile';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Sheet } from '@/shared/components/ui/Sheet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 const AXIS_TILES = {
   contribution: { icon: 'time', tone: 'success' },
@@ -37,7 +37,7 @@ export function RadarSheet({ scores, ...sheetProps }: RadarSheetProps): ReactNod
           />
         ))}
       </RowGroup>
-      <PhraseText variant="caption" color="text-muted" className="text-center">
+      <PhraseText variant="caption" className="text-center">
         {t('radar.footnote')}
       </PhraseText>
     </Sheet>

@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
@@ -13,6 +11,8 @@ import { showToast } from '@/shared/components/ui/toastStore';
 import { UnknownOutcomeNotice } from '@/shared/components/ui/UnknownOutcomeNotice';
 import { goBack } from '@/shared/navigation/goBack';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { updateProfile } from '../services/profileRepository';
 import { BioField } from './BioField';
 import { ProfileFields } from './ProfileFields';
@@ -51,9 +51,7 @@ export function EditProfileScreen(): ReactNode {
       <PageBody footer={footer}>
         <ProfileFields control={form.control} />
         <BioField control={form.control} />
-        <PhraseText variant="caption" color="text-muted">
-          {t('profileForm.visibility')}
-        </PhraseText>
+        <PhraseText variant="caption">{t('profileForm.visibility')}</PhraseText>
       </PageBody>
       <UnsavedChangesGuard hasChanges={form.isDirty && !form.isSaving} />
     </Page>

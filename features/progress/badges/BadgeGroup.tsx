@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { BadgeMetric, BadgeProgress } from '@/domain/badges/badges';
 import { Card } from '@/shared/components/ui/Card';
 import { FontScaleLimit } from '@/shared/components/ui/FontScaleLimit';
@@ -9,6 +6,9 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Typography } from '@/shared/components/ui/Typography';
 import { MAX_TILE_FONT_SCALE } from '@/shared/theme/tokens';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Medallion } from './Medallion';
 
 interface BadgeGroupProps {
@@ -25,9 +25,7 @@ export function BadgeGroup({ metric, entries }: BadgeGroupProps): ReactNode {
         <Typography role="heading" variant="heading">
           {t(`badges.metrics.${metric}.title`)}
         </Typography>
-        <PhraseText variant="caption" color="text-muted">
-          {t(`badges.metrics.${metric}.description`)}
-        </PhraseText>
+        <PhraseText variant="caption">{t(`badges.metrics.${metric}.description`)}</PhraseText>
       </View>
       <View className="flex-row gap-2">
         <FontScaleLimit value={MAX_TILE_FONT_SCALE}>

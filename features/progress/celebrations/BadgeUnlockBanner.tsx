@@ -1,8 +1,3 @@
-import { router } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeIn, ZoomIn } from 'react-native-reanimated';
 import type { BadgeDefinition } from '@/domain/badges/badges';
 import { FontScaleLimit } from '@/shared/components/ui/FontScaleLimit';
 import { IconButton } from '@/shared/components/ui/IconButton';
@@ -10,6 +5,11 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { joinDetails } from '@/shared/i18n/format';
 import { MAX_BAR_FONT_SCALE, MOTION_DURATION_MS } from '@/shared/theme/tokens';
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeIn, ZoomIn } from 'react-native-reanimated';
 import { Medallion } from '../badges/Medallion';
 
 const DISPLAY_DURATION_MS = 6_000;
@@ -61,7 +61,11 @@ export function BadgeUnlockBanner({ badges, onClose }: BadgeUnlockBannerProps): 
               <PhraseText variant="heading" numberOfLines={2}>
                 {names}
               </PhraseText>
-              {goal !== null && <PhraseText variant="caption">{goal}</PhraseText>}
+              {goal !== null && (
+                <PhraseText variant="caption" color="text">
+                  {goal}
+                </PhraseText>
+              )}
             </FontScaleLimit>
           </View>
         </Touchable>

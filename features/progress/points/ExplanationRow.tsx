@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 interface ExplanationRowProps {
   icon: ReactNode;
@@ -27,9 +27,7 @@ export function ExplanationRow({
             {value}
           </Typography>
         </View>
-        <PhraseText variant="caption" color="text-muted">
-          {description}
-        </PhraseText>
+        <PhraseText variant="caption">{description}</PhraseText>
       </View>
     </View>
   );

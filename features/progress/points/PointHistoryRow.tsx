@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { getJstMonth } from '@/domain/time/calendar';
 import { isCountedForOwner } from '@/domain/users/ownStatistics';
@@ -13,6 +10,9 @@ import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDate, formatDay, formatNumber } from '@/shared/i18n/format';
 import { i18n } from '@/shared/i18n/i18n';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { splitReversal, type PointEntry } from './pointEntries';
 
 const REASON_TILES = {
@@ -43,17 +43,11 @@ export function PointHistoryRow({ entry }: { entry: PointEntry }): ReactNode {
         <PhraseText variant="strong">
           {t(`pointHistory.reasons.${entry.reason}`, { count: entry.rowCount })}
         </PhraseText>
-        <Typography
-          variant="caption"
-          color="text-muted"
-          numberOfLines={post?.status === 'deleted' ? 2 : 1}
-        >
+        <Typography variant="caption" numberOfLines={post?.status === 'deleted' ? 2 : 1}>
           {describePost(post, entry)}
         </Typography>
         {entry.reason === 'post-deleted' && post && (
-          <Typography variant="caption" color="text-muted">
-            {describeReversal(post, entry)}
-          </Typography>
+          <Typography variant="caption">{describeReversal(post, entry)}</Typography>
         )}
         {entry.month !== getJstMonth(entry.createdAt) && (
           <Typography variant="caption" color="points">

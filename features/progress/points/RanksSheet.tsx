@@ -1,7 +1,3 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   BASE_POINTS,
   EARNING_POSTS_PER_DAY,
@@ -19,6 +15,10 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { HEADER_GRADIENT } from '@/shared/theme/tokens';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ExplanationRow } from './ExplanationRow';
 import { RankProgress } from './RankProgress';
 
@@ -87,7 +87,7 @@ export function RanksSheet({ isVisible, onClose }: RanksSheetProps): ReactNode {
           />
         ))}
       </RowGroup>
-      <PhraseText variant="caption" color="text-muted" className="text-center">
+      <PhraseText variant="caption" className="text-center">
         {t('ranks.footnote')}
       </PhraseText>
     </Sheet>

@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
 import { useAccount } from '@/shared/account/account';
 import { Avatar } from '@/shared/components/ui/Avatar';
@@ -7,6 +5,8 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { UserName } from '@/shared/components/ui/UserName';
 import { formatNumber } from '@/shared/i18n/format';
 import { MAX_FONT_SCALE } from '@/shared/theme/tokens';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useRankedUser } from '../hooks/useRankedUser';
 import type { RankingEntry } from '../services/rankingEntries';
 
@@ -35,11 +35,7 @@ export function RankingRow({ entry }: { entry: RankingEntry }): ReactNode {
           style={{ minWidth: MIN_NAME_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }}
         >
           <UserName user={user} color={isMasked ? 'text-muted' : 'text'} />
-          {prefectureName !== null && (
-            <Typography variant="caption" color="text-muted">
-              {prefectureName}
-            </Typography>
-          )}
+          {prefectureName !== null && <Typography variant="caption">{prefectureName}</Typography>}
         </View>
         <Typography variant="strong">{formatNumber(entry.points)}</Typography>
       </View>

@@ -1,7 +1,3 @@
-import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { REPORT_REASONS, type ReportForm } from '@/domain/safety/report';
 import { Icon } from '@/shared/components/ui/Icon';
 import { InlineError } from '@/shared/components/ui/InlineError';
@@ -10,6 +6,10 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { translateIssue } from '@/shared/i18n/errorMessages';
+import type { ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 export function ReportReasonField({ control }: { control: Control<ReportForm> }): ReactNode {
   const { t } = useTranslation();
@@ -32,9 +32,7 @@ export function ReportReasonField({ control }: { control: Control<ReportForm> })
             >
               <View className="flex-1">
                 <Typography variant="strong">{t(`safety.reasons.${reason}`)}</Typography>
-                <PhraseText variant="caption" color="text-muted">
-                  {t(`safety.reasonHints.${reason}`)}
-                </PhraseText>
+                <PhraseText variant="caption">{t(`safety.reasonHints.${reason}`)}</PhraseText>
               </View>
               <Icon
                 name={isSelected ? 'radio-button-on' : 'radio-button-off'}

@@ -1,7 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   MAX_REPORT_NOTE_LENGTH,
   reportFormSchema,
@@ -13,6 +9,10 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { TextField } from '@/shared/components/ui/TextField';
 import { translateError, translateIssue } from '@/shared/i18n/errorMessages';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { useCreateReport } from '../hooks/useCreateReport';
 import { ReportReasonField } from './ReportReasonField';
 
@@ -40,7 +40,7 @@ export function ReportSheet({ target, isVisible, onClose }: ReportSheetProps): R
       title={t(`safety.report.${target.targetType}`)}
       onClose={onClose}
     >
-      <PhraseText variant="caption" color="text-muted" className="text-center">
+      <PhraseText variant="caption" className="text-center">
         {t('safety.reportPrivacy')}
       </PhraseText>
       <ReportReasonField control={control} />

@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
@@ -9,6 +6,9 @@ import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowList } from '@/shared/components/ui/RowList';
 import { Typography } from '@/shared/components/ui/Typography';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { UnblockButton } from '../components/UnblockButton';
 import { useBlockedUsers } from '../hooks/useBlockedUsers';
 
@@ -16,7 +16,7 @@ export function BlockedUsersScreen(): ReactNode {
   const { t } = useTranslation();
   const users = useBlockedUsers();
   const explanation = (
-    <PhraseText variant="caption" color="text-muted" className="px-4 pb-3">
+    <PhraseText variant="caption" className="px-4 pb-3">
       {t('safety.blockMessage')}
     </PhraseText>
   );

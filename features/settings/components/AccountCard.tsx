@@ -1,7 +1,3 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { User } from '@/domain/users/user';
 import { useLinkedEmail } from '@/features/auth/hooks/useLinkedEmail';
 import { useCurrentUser } from '@/shared/account/currentUser';
@@ -12,6 +8,10 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { UserName } from '@/shared/components/ui/UserName';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 /** Shows the linked address, or invites an anonymous member to link one. */
 export function AccountCard(): ReactNode {
@@ -31,9 +31,7 @@ function LinkedAccountCard({ user }: { user: User }): ReactNode {
       <Avatar user={user} size={48} />
       <View className="flex-1">
         <UserName user={user} />
-        <Typography variant="caption" color="text-muted">
-          {email}
-        </Typography>
+        <Typography variant="caption">{email}</Typography>
       </View>
       <View accessible role="img" aria-label={t('settings.verified')}>
         <Icon name="shield-checkmark" size={24} color="success" />
@@ -54,9 +52,7 @@ function LinkInvitationCard({ user: { totalPoints } }: { user: User }): ReactNod
               ? t('settings.protectPoints', { count: totalPoints })
               : t('settings.protectAccount')}
           </PhraseText>
-          <PhraseText variant="caption" color="text-muted">
-            {t('settings.linkBenefit')}
-          </PhraseText>
+          <PhraseText variant="caption">{t('settings.linkBenefit')}</PhraseText>
         </View>
       </View>
       <Button

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Scene } from '@/shared/components/illustrations/Scene';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 export function PrivacyIntroduction(): ReactNode {
   const { t } = useTranslation();
@@ -16,9 +16,7 @@ export function PrivacyIntroduction(): ReactNode {
     >
       <View className="flex-1 gap-0.5">
         <PhraseText variant="heading">{t('privacy.introductionTitle')}</PhraseText>
-        <PhraseText variant="caption" color="text-muted">
-          {t('privacy.introduction')}
-        </PhraseText>
+        <PhraseText variant="caption">{t('privacy.introduction')}</PhraseText>
       </View>
       <Scene name="elderly" width={useIsNarrow() ? 84 : 132} />
     </View>

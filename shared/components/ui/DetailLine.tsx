@@ -1,7 +1,7 @@
+import { joinDetails, type Detail } from '@/shared/i18n/format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { joinDetails, type Detail } from '@/shared/i18n/format';
 import { Typography } from './Typography';
 
 interface DetailLineProps {
@@ -17,7 +17,7 @@ export function DetailLine({ details, accessibilityLabel }: DetailLineProps): Re
   return (
     <View aria-label={accessibilityLabel ?? joinDetails(...details)} className="flex-row flex-wrap">
       {texts.map((text, index) => (
-        <Typography key={index} variant="caption" color="text-muted" className="max-w-full">
+        <Typography key={index} variant="caption" className="max-w-full">
           {text}
           {index < texts.length - 1 && t('ui.separator')}
         </Typography>

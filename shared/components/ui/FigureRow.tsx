@@ -15,9 +15,7 @@ export function FigureRow({ figures }: { figures: { label: string; value: string
           className="grow items-center"
         >
           <Typography variant="subtitle">{value}</Typography>
-          <Typography variant="caption" color="text-muted">
-            {label}
-          </Typography>
+          <Typography variant="caption">{label}</Typography>
         </View>
       ))}
     </View>

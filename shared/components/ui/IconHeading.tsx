@@ -1,6 +1,6 @@
+import type { Tone } from '@/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Tone } from '@/shared/theme/tokens';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { PhraseText } from './PhraseText';
@@ -11,7 +11,7 @@ interface IconHeadingProps {
   tone?: Tone;
   title: string;
   message: string;
-  /** Subscribes to the message in bold, such as an e-mail address. */
+  /** Shown in bold below the message, such as an e-mail address. */
   value?: string;
 }
 

@@ -1,6 +1,6 @@
+import type { Tone } from '@/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Tone } from '@/shared/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { RowLabel } from './RowLabel';
@@ -30,11 +30,7 @@ export function LinkRow(props: LinkRowProps): ReactNode {
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <RowLabel label={label} description={description} className="max-w-full" />
-        {value !== undefined && (
-          <Typography variant="caption" color="text-muted">
-            {value}
-          </Typography>
-        )}
+        {value !== undefined && <Typography variant="caption">{value}</Typography>}
       </View>
       <Icon name="chevron-forward" size={18} color="text-muted" />
     </Touchable>

@@ -46,9 +46,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactNode {
                   {label}
                 </Typography>
                 {description !== undefined && (
-                  <Typography variant="caption" color="text-muted">
-                    {description}
-                  </Typography>
+                  <Typography variant="caption">{description}</Typography>
                 )}
               </View>
               {isSelected && <Icon name="checkmark" color="primary" />}

@@ -1,8 +1,8 @@
+import { translateError } from '@/shared/i18n/errorMessages';
+import { useColor } from '@/shared/theme/useTheme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { translateError } from '@/shared/i18n/errorMessages';
-import { useColor } from '@/shared/theme/useTheme';
 import { Button } from './Button';
 import { PhraseText } from './PhraseText';
 
@@ -31,7 +31,7 @@ export function PagingFooter({
   return (
     <View className="items-center gap-2 px-6 pb-6 pt-2">
       {message !== undefined && (
-        <PhraseText variant="caption" color="text-muted" className="text-center">
+        <PhraseText variant="caption" className="text-center">
           {message}
         </PhraseText>
       )}

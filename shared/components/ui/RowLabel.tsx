@@ -12,11 +12,7 @@ export function RowLabel({ label, description, className }: RowLabelProps): Reac
   return (
     <View className={className}>
       <PhraseText>{label}</PhraseText>
-      {description !== undefined && (
-        <PhraseText variant="caption" color="text-muted">
-          {description}
-        </PhraseText>
-      )}
+      {description !== undefined && <PhraseText variant="caption">{description}</PhraseText>}
     </View>
   );
 }

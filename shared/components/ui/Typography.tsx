@@ -1,8 +1,8 @@
-import { use, type ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
 import { limitCombiningMarks } from '@/domain/text/userText';
 import type { Color } from '@/shared/theme/tokens';
 import { useColor } from '@/shared/theme/useTheme';
+import { use, type ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
 import { FontScaleLimit } from './FontScaleLimit';
 
 const VARIANT_CLASSES = {
@@ -31,12 +31,13 @@ const MAX_VARIANT_SCALES: Partial<Record<Variant, number>> = {
 
 interface TypographyProps extends TextProps {
   variant?: Variant;
+  /** Defaults to `text-muted` for a caption, and to `text` otherwise. */
   color?: Color;
 }
 
 export function Typography({
   variant = 'body',
-  color = 'text',
+  color = variant === 'caption' ? 'text-muted' : 'text',
   className = '',
   style,
   children,
