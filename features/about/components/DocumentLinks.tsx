@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { documentNameSchema, type DocumentName } from '@/domain/legal/legalDocuments';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 const DOCUMENT_STYLES = {
   guidelines: { icon: 'heart', tone: 'primary' },
@@ -21,7 +20,7 @@ export function DocumentLinks({ excludedName }: { excludedName?: DocumentName })
           key={name}
           {...DOCUMENT_STYLES[name]}
           label={t(`about.documents.${name}`)}
-          onPress={() => router.navigate(`/legal/${name}`)}
+          href={`/legal/${name}`}
         />
       ))}
     </RowGroup>

@@ -1,8 +1,6 @@
 import { PLACE_ATTRIBUTIONS, PLACE_LICENCES } from '@/domain/places/attribution';
 import { Card } from '@/shared/components/ui/Card';
-import { Page } from '@/shared/components/ui/Page';
-import { PageBody } from '@/shared/components/ui/PageBody';
-import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useServices } from '@/shared/services/appServices';
@@ -13,27 +11,24 @@ export function CreditsScreen(): ReactNode {
   const { t } = useTranslation();
   const { name } = useServices().operator;
   return (
-    <Page>
-      <PageHeader title={t('about.credits')} />
-      <PageBody>
-        <SectionLabel>{t('about.placeCredits', { name })}</SectionLabel>
-        <Card className="gap-3 p-4">
-          {PLACE_ATTRIBUTIONS.map((attribution) => (
-            <Typography key={attribution} selectable>
-              {attribution}
-            </Typography>
-          ))}
-        </Card>
-        {PLACE_LICENCES.map(({ title, text }) => (
-          <Card key={title} className="gap-2 p-4">
-            <Typography role="heading" variant="strong">
-              {title}
-            </Typography>
-            <Typography variant="caption">{unwrapLines(text)}</Typography>
-          </Card>
+    <ScrollPage title={t('about.credits')}>
+      <SectionLabel>{t('about.placeCredits', { name })}</SectionLabel>
+      <Card className="gap-3 p-4">
+        {PLACE_ATTRIBUTIONS.map((attribution) => (
+          <Typography key={attribution} selectable>
+            {attribution}
+          </Typography>
         ))}
-      </PageBody>
-    </Page>
+      </Card>
+      {PLACE_LICENCES.map(({ title, text }) => (
+        <Card key={title} className="gap-2 p-4">
+          <Typography role="heading" variant="strong">
+            {title}
+          </Typography>
+          <Typography variant="caption">{unwrapLines(text)}</Typography>
+        </Card>
+      ))}
+    </ScrollPage>
   );
 }
 

@@ -1,15 +1,13 @@
+import { documentNameSchema, LEGAL_DOCUMENTS } from '@/domain/legal/legalDocuments';
+import { languageSchema } from '@/domain/users/settings';
+import { Card } from '@/shared/components/ui/Card';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { ScrollPage } from '@/shared/components/ui/ScrollPage';
+import { Typography } from '@/shared/components/ui/Typography';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { documentNameSchema, LEGAL_DOCUMENTS } from '@/domain/legal/legalDocuments';
-import { languageSchema } from '@/domain/users/settings';
-import { Card } from '@/shared/components/ui/Card';
-import { Page } from '@/shared/components/ui/Page';
-import { PageBody } from '@/shared/components/ui/PageBody';
-import { PageHeader } from '@/shared/components/ui/PageHeader';
-import { PhraseText } from '@/shared/components/ui/PhraseText';
-import { Typography } from '@/shared/components/ui/Typography';
 import { DocumentLinks } from '../components/DocumentLinks';
 import { OperatorSection } from '../components/OperatorSection';
 
@@ -21,29 +19,26 @@ export function LegalDocumentScreen({ homePath }: { homePath: string }): ReactNo
 
   const sections = LEGAL_DOCUMENTS[name][languageSchema.parse(i18n.language)];
   return (
-    <Page>
-      <PageHeader
-        title={t(`about.documents.${name}`)}
-        onExit={() => (router.canGoBack() ? router.back() : router.replace(homePath))}
-      />
-      <PageBody>
-        <Card className="gap-6 p-4">
-          {sections.map(({ heading, paragraphs }) => (
-            <View key={heading} className="gap-2">
-              <PhraseText role="heading" variant="heading" color="primary">
-                {heading}
-              </PhraseText>
-              {paragraphs.map((paragraph) => (
-                <Typography key={paragraph} selectable>
-                  {paragraph}
-                </Typography>
-              ))}
-            </View>
-          ))}
-        </Card>
-        <OperatorSection />
-        <DocumentLinks excludedName={name} />
-      </PageBody>
-    </Page>
+    <ScrollPage
+      title={t(`about.documents.${name}`)}
+      onExit={() => (router.canGoBack() ? router.back() : router.replace(homePath))}
+    >
+      <Card className="gap-6 p-4">
+        {sections.map(({ heading, paragraphs }) => (
+          <View key={heading} className="gap-2">
+            <PhraseText role="heading" variant="heading" color="primary">
+              {heading}
+            </PhraseText>
+            {paragraphs.map((paragraph) => (
+              <Typography key={paragraph} selectable>
+                {paragraph}
+              </Typography>
+            ))}
+          </View>
+        ))}
+      </Card>
+      <OperatorSection />
+      <DocumentLinks excludedName={name} />
+    </ScrollPage>
   );
 }

@@ -1,12 +1,10 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
-import { Page } from '@/shared/components/ui/Page';
-import { PageBody } from '@/shared/components/ui/PageBody';
-import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { goBack } from '@/shared/navigation/goBack';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { LinkEmailFlow } from '../components/LinkEmailFlow';
 
 export function LinkEmailScreen(): ReactNode {
@@ -14,21 +12,14 @@ export function LinkEmailScreen(): ReactNode {
   const { emailVerified } = useCurrentUser();
 
   return (
-    <Page>
-      <PageHeader title={t('auth.linkEmail')} />
-      <PageBody>
-        {emailVerified ? (
-          <EmptyView
-            scene="postbox"
-            title={t('auth.linkedTitle')}
-            message={t('auth.linkedMessage')}
-          >
-            <Button label={t('auth.done')} icon="checkmark" onPress={goBack} />
-          </EmptyView>
-        ) : (
-          <LinkEmailFlow />
-        )}
-      </PageBody>
-    </Page>
+    <ScrollPage title={t('auth.linkEmail')}>
+      {emailVerified ? (
+        <EmptyView scene="postbox" title={t('auth.linkedTitle')} message={t('auth.linkedMessage')}>
+          <Button label={t('auth.done')} icon="checkmark" onPress={goBack} />
+        </EmptyView>
+      ) : (
+        <LinkEmailFlow />
+      )}
+    </ScrollPage>
   );
 }

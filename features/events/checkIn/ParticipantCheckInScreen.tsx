@@ -6,10 +6,8 @@ import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
-import { Page } from '@/shared/components/ui/Page';
-import { PageBody } from '@/shared/components/ui/PageBody';
-import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { Typography } from '@/shared/components/ui/Typography';
@@ -72,46 +70,43 @@ export function ParticipantCheckInScreen({
   );
 
   return (
-    <Page>
-      <PageHeader title={t('checkIn.title')} exit="close" onExit={onClose} />
-      <PageBody footer={footer}>
-        {hasCamera ? (
-          <SegmentedControl
-            options={[
-              { value: 'scan', label: t('checkIn.scan') },
-              { value: 'type', label: t('checkIn.type') },
-            ]}
-            selectedValue={method}
-            onSelect={setMethod}
-          />
-        ) : (
-          <Banner icon="camera" message={t('checkIn.noCamera')} />
-        )}
-        <View className="gap-1 py-2">
-          <Typography variant="subtitle" className="text-center">
-            {event.title}
-          </Typography>
-          <PhraseText color="text-muted" className="text-center">
-            {isScanning ? t('checkIn.scanHint') : t('checkIn.typeHint')}
-          </PhraseText>
-        </View>
-        {isScanning ? (
-          <>
-            {/* The camera reports a code on every frame. */}
-            <CodeScanner
-              eventId={event.id}
-              onScan={(code) => code !== sentCode && mutate(code)}
-              onUnavailable={() => setHasCamera(false)}
-            />
-            <InlineError message={errorMessage} />
-          </>
-        ) : (
-          <CodeField text={text} onChangeText={changeText} errorMessage={errorMessage} />
-        )}
-        <PhraseText variant="caption" className="text-center">
-          {t('checkIn.noSignalHint')}
+    <ScrollPage title={t('checkIn.title')} exit="close" onExit={onClose} footer={footer}>
+      {hasCamera ? (
+        <SegmentedControl
+          options={[
+            { value: 'scan', label: t('checkIn.scan') },
+            { value: 'type', label: t('checkIn.type') },
+          ]}
+          selectedValue={method}
+          onSelect={setMethod}
+        />
+      ) : (
+        <Banner icon="camera" message={t('checkIn.noCamera')} />
+      )}
+      <View className="gap-1 py-2">
+        <Typography variant="subtitle" className="text-center">
+          {event.title}
+        </Typography>
+        <PhraseText color="text-muted" className="text-center">
+          {isScanning ? t('checkIn.scanHint') : t('checkIn.typeHint')}
         </PhraseText>
-      </PageBody>
-    </Page>
+      </View>
+      {isScanning ? (
+        <>
+          {/* The camera reports a code on every frame. */}
+          <CodeScanner
+            eventId={event.id}
+            onScan={(code) => code !== sentCode && mutate(code)}
+            onUnavailable={() => setHasCamera(false)}
+          />
+          <InlineError message={errorMessage} />
+        </>
+      ) : (
+        <CodeField text={text} onChangeText={changeText} errorMessage={errorMessage} />
+      )}
+      <PhraseText variant="caption" className="text-center">
+        {t('checkIn.noSignalHint')}
+      </PhraseText>
+    </ScrollPage>
   );
 }

@@ -1,17 +1,15 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useAccount } from '@/shared/account/account';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
-import { Page } from '@/shared/components/ui/Page';
-import { PageBody } from '@/shared/components/ui/PageBody';
-import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { SkeletonRow } from '@/shared/components/ui/RowsSkeleton';
+import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { buildLiveEventQuery } from '../services/eventRepository';
 import { FindEventsButton } from './FindEventsButton';
 
@@ -56,10 +54,5 @@ export function EventLoader({ eventId, isHostOnly, renderEvent }: EventLoaderPro
     );
   }
 
-  return (
-    <Page>
-      <PageHeader title={t('events.event')} />
-      <PageBody>{renderPlaceholder()}</PageBody>
-    </Page>
-  );
+  return <ScrollPage title={t('events.event')}>{renderPlaceholder()}</ScrollPage>;
 }

@@ -1,19 +1,17 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getPeriodAt, getPeriodRange } from '@/domain/history/period';
 import { DateRangeRows } from '@/features/history/export/DateRangeRows';
 import { ExportButtons } from '@/features/history/export/ExportButtons';
 import { LoadingSummary } from '@/features/history/export/SummaryPlaceholder';
 import { useAllPages } from '@/features/history/export/useAllPages';
 import { useAccount } from '@/shared/account/account';
-import { Page } from '@/shared/components/ui/Page';
-import { PageBody } from '@/shared/components/ui/PageBody';
-import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import { getNow } from '@/shared/time/clock';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { buildHostReport } from './hostReport';
 import { buildHostedEventsQuery } from './hostReportRepository';
 import { HostReportSummary } from './HostReportSummary';
@@ -40,39 +38,36 @@ export function HostReportScreen(): ReactNode {
   const files = useHostReportFiles(report, options);
 
   return (
-    <Page>
-      <PageHeader title={t('hostReport.title')} />
-      <PageBody footer={<ExportButtons files={files} />}>
-        {report ? (
-          <HostReportSummary report={report} />
-        ) : (
-          <LoadingSummary error={events.error} onRetry={events.retry} />
-        )}
-        {!eventId && (
-          <RowGroup>
-            <DateRangeRows range={range} onChange={setRange} />
-          </RowGroup>
-        )}
-        <SectionLabel>{t('activityReport.contentSection')}</SectionLabel>
+    <ScrollPage title={t('hostReport.title')} footer={<ExportButtons files={files} />}>
+      {report ? (
+        <HostReportSummary report={report} />
+      ) : (
+        <LoadingSummary error={events.error} onRetry={events.retry} />
+      )}
+      {!eventId && (
         <RowGroup>
-          <SwitchRow
-            icon="images"
-            tone="secondary"
-            label={t('activityReport.photos')}
-            description={t('hostReport.photosHint', { count: MAX_HOST_PHOTO_COUNT })}
-            isOn={options.hasPhotos}
-            onChange={(hasPhotos) => setOptions({ ...options, hasPhotos })}
-          />
-          <SwitchRow
-            icon="people"
-            tone="secondary"
-            label={t('hostReport.names')}
-            description={t('hostReport.namesHint')}
-            isOn={options.hasNames}
-            onChange={(hasNames) => setOptions({ ...options, hasNames })}
-          />
+          <DateRangeRows range={range} onChange={setRange} />
         </RowGroup>
-      </PageBody>
-    </Page>
+      )}
+      <SectionLabel>{t('activityReport.contentSection')}</SectionLabel>
+      <RowGroup>
+        <SwitchRow
+          icon="images"
+          tone="secondary"
+          label={t('activityReport.photos')}
+          description={t('hostReport.photosHint', { count: MAX_HOST_PHOTO_COUNT })}
+          isOn={options.hasPhotos}
+          onChange={(hasPhotos) => setOptions({ ...options, hasPhotos })}
+        />
+        <SwitchRow
+          icon="people"
+          tone="secondary"
+          label={t('hostReport.names')}
+          description={t('hostReport.namesHint')}
+          isOn={options.hasNames}
+          onChange={(hasNames) => setOptions({ ...options, hasNames })}
+        />
+      </RowGroup>
+    </ScrollPage>
   );
 }

@@ -1,7 +1,3 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { calculateEventTotals, type EventResult, type GroupEvent } from '@/domain/events/event';
 import type { Participation } from '@/domain/events/participation';
 import { isCorrectable } from '@/domain/events/schedule';
@@ -16,6 +12,9 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDay, formatDuration, formatNumber, joinDetails } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { HostLine } from '../components/HostLine';
 import { EventPostTiles } from './EventPostTiles';
 import { OwnTimeCard } from './OwnTimeCard';
@@ -71,19 +70,15 @@ function HostLinks({ eventId, canCorrect }: { eventId: string; canCorrect: boole
       <LinkRow
         icon="document-text"
         label={t('hostReport.title')}
-        onPress={() => router.navigate(`/host-report?eventId=${eventId}`)}
+        href={`/host-report?eventId=${eventId}`}
       />
       <LinkRow
         icon="repeat"
         label={t('events.hostAgain')}
-        onPress={() => router.navigate(`/new-event?sourceId=${eventId}`)}
+        href={`/new-event?sourceId=${eventId}`}
       />
       {canCorrect && (
-        <LinkRow
-          icon="create"
-          label={t('eventResult.correct')}
-          onPress={() => router.navigate(`/check-in/${eventId}`)}
-        />
+        <LinkRow icon="create" label={t('eventResult.correct')} href={`/check-in/${eventId}`} />
       )}
     </RowGroup>
   );

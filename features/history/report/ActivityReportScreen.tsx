@@ -1,22 +1,20 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { getPeriodAt, getPeriodRange } from '@/domain/history/period';
 import { getJstDate } from '@/domain/time/calendar';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Card } from '@/shared/components/ui/Card';
 import { FigureRow } from '@/shared/components/ui/FigureRow';
-import { Page } from '@/shared/components/ui/Page';
-import { PageBody } from '@/shared/components/ui/PageBody';
-import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import { useServices } from '@/shared/services/appServices';
 import type { MediaStore } from '@/shared/services/mediaStore/mediaStore';
 import { useStoredValue } from '@/shared/storage/useStoredValue';
 import { getNow } from '@/shared/time/clock';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { HoursChart } from '../components/HoursChart';
 import { DateRangeRows } from '../export/DateRangeRows';
 import { ExportButtons, type ReportFiles } from '../export/ExportButtons';
@@ -63,60 +61,57 @@ export function ActivityReportScreen(): ReactNode {
   }
 
   return (
-    <Page>
-      <PageHeader title={t('activityReport.title')} />
-      <PageBody footer={<ExportButtons files={files} />}>
-        {report ? (
-          <ReportSummary report={report} />
-        ) : (
-          <LoadingSummary progress={progress} error={error} onRetry={retry} />
-        )}
-        {hiddenPostCount > 0 && (
-          <Banner
-            icon="eye-off"
-            message={t('activityReport.hiddenCount', { count: hiddenPostCount })}
-          />
-        )}
-        <SectionLabel>{t('activityReport.scopeSection')}</SectionLabel>
-        <RowGroup>
-          <DateRangeRows range={options.range} onChange={(range) => changeOptions({ range })} />
-          <CategoriesRow
-            categories={options.categories}
-            onChange={(categories) => changeOptions({ categories })}
-          />
-        </RowGroup>
-        <SectionLabel>{t('activityReport.contentSection')}</SectionLabel>
-        <RowGroup>
-          <IdentityRow identity={identity} onSaved={setEditedIdentity} />
-          <SwitchRow
-            icon="lock-closed"
-            tone="secondary"
-            label={t('activityReport.privatePosts')}
-            isOn={options.hasPrivatePosts}
-            onChange={(hasPrivatePosts) => changeOptions({ hasPrivatePosts })}
-          />
-          <SwitchRow
-            icon="images"
-            tone="secondary"
-            label={t('activityReport.photos')}
-            description={
-              exceedsPhotoLimit
-                ? t('activityReport.photoLimit', { count: MAX_REPORT_PHOTO_COUNT })
-                : undefined
-            }
-            isOn={options.hasPhotos}
-            onChange={(hasPhotos) => changeOptions({ hasPhotos })}
-          />
-          <SwitchRow
-            icon="sparkles"
-            tone="secondary"
-            label={t('history.points')}
-            isOn={options.hasPoints}
-            onChange={(hasPoints) => changeOptions({ hasPoints })}
-          />
-        </RowGroup>
-      </PageBody>
-    </Page>
+    <ScrollPage title={t('activityReport.title')} footer={<ExportButtons files={files} />}>
+      {report ? (
+        <ReportSummary report={report} />
+      ) : (
+        <LoadingSummary progress={progress} error={error} onRetry={retry} />
+      )}
+      {hiddenPostCount > 0 && (
+        <Banner
+          icon="eye-off"
+          message={t('activityReport.hiddenCount', { count: hiddenPostCount })}
+        />
+      )}
+      <SectionLabel>{t('activityReport.scopeSection')}</SectionLabel>
+      <RowGroup>
+        <DateRangeRows range={options.range} onChange={(range) => changeOptions({ range })} />
+        <CategoriesRow
+          categories={options.categories}
+          onChange={(categories) => changeOptions({ categories })}
+        />
+      </RowGroup>
+      <SectionLabel>{t('activityReport.contentSection')}</SectionLabel>
+      <RowGroup>
+        <IdentityRow identity={identity} onSaved={setEditedIdentity} />
+        <SwitchRow
+          icon="lock-closed"
+          tone="secondary"
+          label={t('activityReport.privatePosts')}
+          isOn={options.hasPrivatePosts}
+          onChange={(hasPrivatePosts) => changeOptions({ hasPrivatePosts })}
+        />
+        <SwitchRow
+          icon="images"
+          tone="secondary"
+          label={t('activityReport.photos')}
+          description={
+            exceedsPhotoLimit
+              ? t('activityReport.photoLimit', { count: MAX_REPORT_PHOTO_COUNT })
+              : undefined
+          }
+          isOn={options.hasPhotos}
+          onChange={(hasPhotos) => changeOptions({ hasPhotos })}
+        />
+        <SwitchRow
+          icon="sparkles"
+          tone="secondary"
+          label={t('history.points')}
+          isOn={options.hasPoints}
+          onChange={(hasPoints) => changeOptions({ hasPoints })}
+        />
+      </RowGroup>
+    </ScrollPage>
   );
 }
 

@@ -3,11 +3,9 @@ import { Scene } from '@/shared/components/illustrations/Scene';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
-import { Page } from '@/shared/components/ui/Page';
-import { PageBody } from '@/shared/components/ui/PageBody';
-import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
@@ -26,22 +24,19 @@ export function ReminderScreen(): ReactNode {
   const { settings, saveSettings } = useReminderSettings();
 
   return (
-    <Page>
-      <PageHeader title={t('reminder.title')} />
-      <PageBody>
-        <View className="flex-row items-center gap-2 rounded-card bg-secondary-soft p-4 pr-2">
-          <View className="flex-1 gap-1">
-            <PhraseText variant="heading">{t('reminder.introTitle')}</PhraseText>
-            <PhraseText variant="caption">{t('reminder.introMessage')}</PhraseText>
-          </View>
-          <Scene name="calendar" width={isNarrow ? 96 : 130} />
+    <ScrollPage title={t('reminder.title')}>
+      <View className="flex-row items-center gap-2 rounded-card bg-secondary-soft p-4 pr-2">
+        <View className="flex-1 gap-1">
+          <PhraseText variant="heading">{t('reminder.introTitle')}</PhraseText>
+          <PhraseText variant="caption">{t('reminder.introMessage')}</PhraseText>
         </View>
-        {settings && <ReminderFields settings={settings} onChange={saveSettings} />}
-        <PhraseText variant="caption">
-          {t('reminder.footnote', { count: REMINDER_DAY_COUNT })}
-        </PhraseText>
-      </PageBody>
-    </Page>
+        <Scene name="calendar" width={isNarrow ? 96 : 130} />
+      </View>
+      {settings && <ReminderFields settings={settings} onChange={saveSettings} />}
+      <PhraseText variant="caption">
+        {t('reminder.footnote', { count: REMINDER_DAY_COUNT })}
+      </PhraseText>
+    </ScrollPage>
   );
 }
 

@@ -1,7 +1,3 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { isSameDeed, type Routine } from '@/domain/habits/routines';
 import { getPeriodAt } from '@/domain/history/period';
 import { isCountedForOwner } from '@/domain/users/ownStatistics';
@@ -11,6 +7,10 @@ import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useNow } from '@/shared/time/useNow';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { RoutineSummary } from './RoutineSummary';
 import { useRoutinePosting } from './useRoutinePosting';
 import { useRoutines } from './useRoutines';
@@ -46,7 +46,7 @@ export function RoutineSection(): ReactNode {
             tone="secondary"
             label={t('routines.add')}
             value={t('routines.addHint')}
-            onPress={() => router.navigate('/edit-routine')}
+            href="/edit-routine"
           />
         </RowGroup>
       )}

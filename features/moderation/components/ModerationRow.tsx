@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
+import { LinkRow } from '@/shared/components/ui/LinkRow';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { useOpenCountLabel } from '../hooks/useOpenCountLabel';
 
 export function ModerationRow(): ReactNode {
@@ -12,7 +11,7 @@ export function ModerationRow(): ReactNode {
       tone="secondary"
       label={t('moderation.title')}
       value={useOpenCountLabel()}
-      onPress={() => router.navigate('/moderation')}
+      href="/moderation"
     />
   );
 }

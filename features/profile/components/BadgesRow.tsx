@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getEarnedBadges } from '@/domain/badges/badges';
 import { useStatistics } from '@/features/users/hooks/useStatistics';
 import { useAccount } from '@/shared/account/account';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 export function BadgesRow({ userId }: { userId: string }): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +15,7 @@ export function BadgesRow({ userId }: { userId: string }): ReactNode {
       tone="points"
       label={t(isOwnProfile ? 'profile.badgesAndStamps' : 'badges.title')}
       value={statistics && t('badges.earnedCount', { count: getEarnedBadges(statistics).length })}
-      onPress={() => router.navigate({ pathname: '/badges', params: { userId } })}
+      href={{ pathname: '/badges', params: { userId } }}
     />
   );
 }

@@ -1,11 +1,11 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HiddenProfileBanner } from '@/features/moderation/components/HiddenProfileBanner';
 import { useOwnStatistics } from '@/features/users/hooks/useOwnStatistics';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BadgesRow } from '../components/BadgesRow';
 import { HeaderButton } from '../components/HeaderButton';
 import { ProfileView } from '../components/ProfileView';
@@ -38,30 +38,16 @@ export function OwnProfileScreen({ isStacked = false }: { isStacked?: boolean })
           icon="receipt"
           tone="points"
           label={t('pointHistory.title')}
-          onPress={() => router.navigate('/point-history')}
+          href="/point-history"
         />
         <ShareRankRow />
       </RowGroup>
       <RowGroup>
-        <LinkRow
-          icon="wallet"
-          tone="success"
-          label={t('earnings.title')}
-          onPress={() => router.navigate('/earnings')}
-        />
-        <LinkRow
-          icon="gift"
-          tone="secondary"
-          label={t('shop.title')}
-          onPress={() => router.navigate('/shop')}
-        />
+        <LinkRow icon="wallet" tone="success" label={t('earnings.title')} href="/earnings" />
+        <LinkRow icon="gift" tone="secondary" label={t('shop.title')} href="/shop" />
       </RowGroup>
       <RowGroup>
-        <LinkRow
-          icon="pencil"
-          label={t('profile.edit')}
-          onPress={() => router.navigate('/edit-profile')}
-        />
+        <LinkRow icon="pencil" label={t('profile.edit')} href="/edit-profile" />
       </RowGroup>
     </ProfileView>
   );

@@ -1,6 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isUserHidden } from '@/domain/moderation/visibility';
 import type { User } from '@/domain/users/user';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
@@ -10,11 +7,12 @@ import { useCurrentUser } from '@/shared/account/currentUser';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
-import { Page } from '@/shared/components/ui/Page';
-import { PageBody } from '@/shared/components/ui/PageBody';
-import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { goBack } from '@/shared/navigation/goBack';
 import { useIsOnline } from '@/shared/network/connectivity';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { MemberProfile } from '../components/MemberProfile';
 import { StatisticsSkeleton } from '../components/StatisticsSkeleton';
 import { OwnProfileScreen } from './OwnProfileScreen';
@@ -47,12 +45,7 @@ export function UserProfileScreen(): ReactNode {
     );
   }
 
-  return (
-    <Page>
-      <PageHeader title={t('shell.tabs.profile')} />
-      <PageBody>{renderPlaceholder()}</PageBody>
-    </Page>
-  );
+  return <ScrollPage title={t('shell.tabs.profile')}>{renderPlaceholder()}</ScrollPage>;
 }
 
 /** Only moderators see a user who is suspended or under review. */

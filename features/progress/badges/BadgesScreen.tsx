@@ -1,7 +1,3 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BADGES, getBadgeProgress, type BadgeProgress } from '@/domain/badges/badges';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useStatistics } from '@/features/users/hooks/useStatistics';
@@ -10,13 +6,15 @@ import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { useAccount } from '@/shared/account/account';
 import { Card } from '@/shared/components/ui/Card';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
-import { Page } from '@/shared/components/ui/Page';
-import { PageBody } from '@/shared/components/ui/PageBody';
-import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
+import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useIsOnline } from '@/shared/network/connectivity';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BadgeGroup } from './BadgeGroup';
 
 const METRICS = [...new Set(BADGES.map(({ metric }) => metric))];
@@ -49,19 +47,16 @@ export function BadgesScreen({ ownHeader }: { ownHeader: ReactNode }): ReactNode
   }
 
   return (
-    <Page>
-      <PageHeader
-        title={
-          userId === uid
-            ? t('profile.badgesAndStamps')
-            : t('badges.memberTitle', { name: displayName })
-        }
-      />
-      <PageBody>
-        {userId === uid && ownHeader}
-        {renderContent()}
-      </PageBody>
-    </Page>
+    <ScrollPage
+      title={
+        userId === uid
+          ? t('profile.badgesAndStamps')
+          : t('badges.memberTitle', { name: displayName })
+      }
+    >
+      {userId === uid && ownHeader}
+      {renderContent()}
+    </ScrollPage>
   );
 }
 

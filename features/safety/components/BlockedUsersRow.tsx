@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { formatNumber } from '@/shared/i18n/format';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useOutgoingBlockIds } from '../hooks/useBlockedUserIds';
 
 export function BlockedUsersRow(): ReactNode {
@@ -14,7 +13,7 @@ export function BlockedUsersRow(): ReactNode {
       tone="secondary"
       label={t('safety.blockedUsers')}
       value={blockCount > 0 ? formatNumber(blockCount) : undefined}
-      onPress={() => router.navigate('/blocked-users')}
+      href="/blocked-users"
     />
   );
 }

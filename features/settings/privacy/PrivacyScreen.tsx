@@ -1,19 +1,16 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { audienceSchema } from '@/domain/posts/audience';
 import { BlockedUsersRow } from '@/features/safety/components/BlockedUsersRow';
 import { useSettings } from '@/features/users/hooks/useSettings';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
-import { Page } from '@/shared/components/ui/Page';
-import { PageBody } from '@/shared/components/ui/PageBody';
-import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
 import { SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { UnknownOutcomeNotice } from '@/shared/components/ui/UnknownOutcomeNotice';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { PrivacyIntroduction } from './PrivacyIntroduction';
 import { PrivacyOptionRow } from './PrivacyOptionRow';
 
@@ -22,57 +19,54 @@ export function PrivacyScreen(): ReactNode {
   const { data: settings, error, retry, changeSettings } = useSettings();
 
   return (
-    <Page>
-      <PageHeader title={t('privacy.title')} />
-      <PageBody>
-        <PrivacyIntroduction />
-        <LoadErrorBanner error={error} onRetry={retry} offlineMessage={t('privacy.offline')} />
+    <ScrollPage title={t('privacy.title')}>
+      <PrivacyIntroduction />
+      <LoadErrorBanner error={error} onRetry={retry} offlineMessage={t('privacy.offline')} />
 
-        <SectionLabel>{t('privacy.defaultAudience')}</SectionLabel>
-        {settings ? (
-          <SegmentedControl
-            options={audienceSchema.options.map((value) => ({
-              value,
-              label: t(`privacy.audience.${value}.label`),
-            }))}
-            selectedValue={settings.defaultAudience}
-            onSelect={(defaultAudience) => changeSettings({ defaultAudience })}
-          />
-        ) : (
-          <SkeletonBlock className="h-11 rounded-input" />
-        )}
+      <SectionLabel>{t('privacy.defaultAudience')}</SectionLabel>
+      {settings ? (
+        <SegmentedControl
+          options={audienceSchema.options.map((value) => ({
+            value,
+            label: t(`privacy.audience.${value}.label`),
+          }))}
+          selectedValue={settings.defaultAudience}
+          onSelect={(defaultAudience) => changeSettings({ defaultAudience })}
+        />
+      ) : (
+        <SkeletonBlock className="h-11 rounded-input" />
+      )}
 
-        <SectionLabel>{t('privacy.optionsTitle')}</SectionLabel>
-        <UnknownOutcomeNotice />
-        <RowGroup>
-          <PrivacyOptionRow option="isRanked" icon="podium" tone="points" />
-          <PrivacyOptionRow option="acceptsComments" icon="chatbubble" tone="success" />
-          <PrivacyOptionRow option="acceptsTips" icon="gift" tone="secondary" />
-          <PrivacyOptionRow
-            option="allowsWebSharing"
-            icon="link"
-            tone="primary"
-            description={t('privacy.withoutPlace')}
-          />
-        </RowGroup>
+      <SectionLabel>{t('privacy.optionsTitle')}</SectionLabel>
+      <UnknownOutcomeNotice />
+      <RowGroup>
+        <PrivacyOptionRow option="isRanked" icon="podium" tone="points" />
+        <PrivacyOptionRow option="acceptsComments" icon="chatbubble" tone="success" />
+        <PrivacyOptionRow option="acceptsTips" icon="gift" tone="secondary" />
+        <PrivacyOptionRow
+          option="allowsWebSharing"
+          icon="link"
+          tone="primary"
+          description={t('privacy.withoutPlace')}
+        />
+      </RowGroup>
 
-        <SectionLabel>{t('privacy.dataTitle')}</SectionLabel>
-        <RowGroup>
-          <LinkRow
-            icon="eye"
-            tone="secondary"
-            label={t('privacy.previewProfile')}
-            onPress={() => router.navigate('/profile-preview')}
-          />
-          <LinkRow
-            icon="download"
-            tone="secondary"
-            label={t('privacy.download.title')}
-            onPress={() => router.navigate('/download-data')}
-          />
-          <BlockedUsersRow />
-        </RowGroup>
-      </PageBody>
-    </Page>
+      <SectionLabel>{t('privacy.dataTitle')}</SectionLabel>
+      <RowGroup>
+        <LinkRow
+          icon="eye"
+          tone="secondary"
+          label={t('privacy.previewProfile')}
+          href="/profile-preview"
+        />
+        <LinkRow
+          icon="download"
+          tone="secondary"
+          label={t('privacy.download.title')}
+          href="/download-data"
+        />
+        <BlockedUsersRow />
+      </RowGroup>
+    </ScrollPage>
   );
 }

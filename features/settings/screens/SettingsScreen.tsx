@@ -1,16 +1,13 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReminderRow } from '@/features/ideas/reminder/ReminderLinks';
 import { ModerationRow } from '@/features/moderation/components/ModerationRow';
 import { BlockedUsersRow } from '@/features/safety/components/BlockedUsersRow';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
-import { Page } from '@/shared/components/ui/Page';
-import { PageBody } from '@/shared/components/ui/PageBody';
-import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { DeleteAccountRow } from '../accountDeletion/DeleteAccountRow';
 import { AccountCard } from '../components/AccountCard';
 import { AppearanceRow, LanguageRow } from '../components/PreferenceRows';
@@ -21,48 +18,35 @@ export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   return (
-    <Page>
-      <PageHeader title={t('settings.title')} />
-      <PageBody>
-        <AccountCard />
-        <PushSection />
+    <ScrollPage title={t('settings.title')}>
+      <AccountCard />
+      <PushSection />
 
-        <SectionLabel>{t('settings.accountTitle')}</SectionLabel>
-        <RowGroup>
-          <LinkRow
-            icon="person"
-            tone="secondary"
-            label={t('profile.edit')}
-            onPress={() => router.navigate('/edit-profile')}
-          />
-          <LinkRow
-            icon="lock-closed"
-            tone="secondary"
-            label={t('privacy.title')}
-            onPress={() => router.navigate('/privacy')}
-          />
-          <BlockedUsersRow />
-          {role === 'moderator' && <ModerationRow />}
-        </RowGroup>
+      <SectionLabel>{t('settings.accountTitle')}</SectionLabel>
+      <RowGroup>
+        <LinkRow icon="person" tone="secondary" label={t('profile.edit')} href="/edit-profile" />
+        <LinkRow icon="lock-closed" tone="secondary" label={t('privacy.title')} href="/privacy" />
+        <BlockedUsersRow />
+        {role === 'moderator' && <ModerationRow />}
+      </RowGroup>
 
-        <SectionLabel>{t('settings.appTitle')}</SectionLabel>
-        <RowGroup>
-          <ReminderRow />
-          <LanguageRow />
-          <AppearanceRow />
-          <LinkRow
-            icon="information-circle"
-            tone="secondary"
-            label={t('about.title')}
-            onPress={() => router.navigate('/about')}
-          />
-        </RowGroup>
+      <SectionLabel>{t('settings.appTitle')}</SectionLabel>
+      <RowGroup>
+        <ReminderRow />
+        <LanguageRow />
+        <AppearanceRow />
+        <LinkRow
+          icon="information-circle"
+          tone="secondary"
+          label={t('about.title')}
+          href="/about"
+        />
+      </RowGroup>
 
-        <RowGroup>
-          <SignOutRow />
-          <DeleteAccountRow />
-        </RowGroup>
-      </PageBody>
-    </Page>
+      <RowGroup>
+        <SignOutRow />
+        <DeleteAccountRow />
+      </RowGroup>
+    </ScrollPage>
   );
 }

@@ -1,7 +1,3 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '@/shared/components/ui/Card';
 import { Icon } from '@/shared/components/ui/Icon';
 import { IconHeading } from '@/shared/components/ui/IconHeading';
@@ -10,6 +6,9 @@ import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { DeleteAccountRow } from '../accountDeletion/DeleteAccountRow';
 import { SignOutRow } from '../signOut/SignOutRow';
 
@@ -43,12 +42,7 @@ export function SuspendedScreen(): ReactNode {
         </Card>
 
         <RowGroup>
-          <LinkRow
-            icon="mail"
-            tone="secondary"
-            label={t('accountStatus.contact')}
-            onPress={() => router.navigate('/about')}
-          />
+          <LinkRow icon="mail" tone="secondary" label={t('accountStatus.contact')} href="/about" />
           <SignOutRow />
           <DeleteAccountRow />
         </RowGroup>

@@ -1,4 +1,5 @@
 import type { Tone } from '@/shared/theme/tokens';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
@@ -11,7 +12,6 @@ interface LinkRowProps {
   icon: IconName;
   label: string;
   description?: string;
-  onPress: () => void;
   /** Names the field for screen readers, where `label` shows only its value. */
   fieldName?: string;
   value?: string;
@@ -19,12 +19,14 @@ interface LinkRowProps {
 }
 
 /** A row that opens a screen or a picker. */
-export function LinkRow(props: LinkRowProps): ReactNode {
-  const { icon, label, description, onPress, fieldName, value, tone } = props;
+export function LinkRow(
+  props: LinkRowProps & ({ href: Href } | { onPress: () => void }),
+): ReactNode {
+  const { icon, label, description, fieldName, value, tone } = props;
   return (
     <Touchable
       aria-label={[fieldName, label, description, value].filter(Boolean).join(', ')}
-      onPress={() => onPress()}
+      onPress={() => ('href' in props ? router.navigate(props.href) : props.onPress())}
       className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2"
     >
       <IconTile icon={icon} tone={tone} />
