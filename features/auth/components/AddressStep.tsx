@@ -1,3 +1,10 @@
+import { emailSchema } from '@/domain/auth/emailCode';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Button } from '@/shared/components/ui/Button';
+import { IconHeading } from '@/shared/components/ui/IconHeading';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { TextField } from '@/shared/components/ui/TextField';
+import { translateIssue } from '@/shared/i18n/errorMessages';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -5,13 +12,6 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { emailSchema } from '@/domain/auth/emailCode';
-import { Banner } from '@/shared/components/ui/Banner';
-import { Button } from '@/shared/components/ui/Button';
-import { IconHeading } from '@/shared/components/ui/IconHeading';
-import { InlineError } from '@/shared/components/ui/InlineError';
-import { TextField } from '@/shared/components/ui/TextField';
-import { translateError, translateIssue } from '@/shared/i18n/errorMessages';
 
 const addressFormSchema = z.object({ email: emailSchema });
 
@@ -50,7 +50,7 @@ export function AddressStep({ message, initialEmail, onSend }: AddressStepProps)
         onSubmitEditing={() => void submitForm()}
         errorMessage={translateIssue(fieldState.error)}
       />
-      <InlineError message={sending.error && translateError(sending.error)} />
+      <InlineError error={sending.error} />
       <Button
         label={t('auth.sendCode')}
         isBusy={sending.isPending}

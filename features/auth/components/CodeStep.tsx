@@ -103,7 +103,7 @@ function ResendButton({ sentAt, onResend }: Pick<CodeStepProps, 'sentAt' | 'onRe
   }
   return (
     <>
-      <InlineError message={error && translateError(error)} />
+      <InlineError error={error} />
       <Button
         label={t('auth.resendCode')}
         variant="text"

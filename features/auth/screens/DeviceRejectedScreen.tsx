@@ -1,7 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ContactRow } from '@/features/about/components/ContactRow';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
@@ -11,8 +7,11 @@ import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
-import { translateError } from '@/shared/i18n/errorMessages';
 import { useServices } from '@/shared/services/appServices';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 const RECOVERY_STEPS = [
   { name: 'store', icon: 'storefront' },
@@ -31,7 +30,7 @@ export function DeviceRejectedScreen(): ReactNode {
 
   const footer = (
     <>
-      <InlineError message={error && translateError(error)} />
+      <InlineError error={error} />
       <Button label={t('ui.retry')} icon="refresh" isBusy={isPending} onPress={renewToken} />
     </>
   );

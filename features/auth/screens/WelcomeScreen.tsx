@@ -1,8 +1,3 @@
-import { router } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConsentNotice } from '@/features/about/components/ConsentNotice';
 import { Logo } from '@/shared/components/brand/Logo';
 import { Wordmark } from '@/shared/components/brand/Wordmark';
@@ -10,7 +5,11 @@ import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
-import { translateError } from '@/shared/i18n/errorMessages';
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EndedSessionNotice } from '../components/EndedSessionNotice';
 import { WelcomePicture } from '../components/WelcomePicture';
 import { useAnonymousSignIn } from '../hooks/useAnonymousSignIn';
@@ -49,7 +48,7 @@ export function WelcomeScreen(): ReactNode {
         </View>
         <View className="gap-3">
           <EndedSessionNotice />
-          <InlineError message={signIn.error && translateError(signIn.error)} />
+          <InlineError error={signIn.error} />
           <Button
             label={t('auth.continueAnonymously')}
             isBusy={signIn.isPending}

@@ -1,5 +1,3 @@
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Comment } from '@/domain/comments/comment';
 import { useSafetyActions } from '@/features/safety/hooks/useSafetyActions';
 import { useAccount } from '@/shared/account/account';
@@ -7,7 +5,8 @@ import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { showToast } from '@/shared/components/ui/toastStore';
-import { translateError } from '@/shared/i18n/errorMessages';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDeleteComment } from '../hooks/useDeleteComment';
 
 interface CommentMenuProps {
@@ -55,7 +54,7 @@ export function CommentMenu({ comment, isVisible, onClose }: CommentMenuProps): 
         confirmLabel={t('comments.deleteConfirm')}
         isDestructive
         isBusy={deletion.isPending}
-        errorMessage={deletion.error && translateError(deletion.error)}
+        error={deletion.error}
         onConfirm={() => deletion.mutate(comment.id, { onSuccess: handleDeleted })}
         onClose={() => setIsConfirming(deletion.isPending)}
         onHidden={deletion.reset}

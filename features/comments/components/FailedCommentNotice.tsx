@@ -1,11 +1,10 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ApiError, type ErrorCode } from '@/domain/api/errors';
 import { useAccount } from '@/shared/account/account';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
-import { translateError } from '@/shared/i18n/errorMessages';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   editPendingComment,
   sendPendingComment,
@@ -22,7 +21,7 @@ export function FailedCommentNotice({ pending }: { pending: PendingComment }): R
   const isPermanent = error instanceof ApiError && PERMANENT_ERROR_CODES.includes(error.code);
   return (
     <>
-      <InlineError message={translateError(error)} />
+      <InlineError error={error} />
       <View className="flex-row flex-wrap gap-2">
         {!isPermanent && (
           <Button

@@ -1,12 +1,11 @@
-import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Post } from '@/domain/posts/post';
 import { Banner } from '@/shared/components/ui/Banner';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { UnknownOutcomeNotice } from '@/shared/components/ui/UnknownOutcomeNotice';
-import { translateError } from '@/shared/i18n/errorMessages';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { convertToFormValues } from '../form/postForm';
 import { PostForm } from '../form/PostForm';
 import { usePostForm } from '../form/usePostForm';
@@ -38,7 +37,7 @@ export function PublishedPostForm({ post }: { post: Post }): ReactNode {
               <UnknownOutcomeNotice />
             </>
           ) : (
-            <InlineError message={submission.error && translateError(submission.error)} />
+            <InlineError error={submission.error} />
           )
         }
         summary={<PointsDifference control={control} post={post} />}

@@ -2,7 +2,6 @@ import type { ErrorCode } from '@/domain/api/errors';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Tag } from '@/shared/components/ui/Tag';
-import { translateError } from '@/shared/i18n/errorMessages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,7 +33,7 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
     >
       <QueuedPostSummary post={post} />
       {phase === 'uploading' && <UploadProgress photos={post.content.photos} />}
-      {phase === 'rejected' && <InlineError message={translateError(error)} />}
+      {phase === 'rejected' && <InlineError error={error} />}
       {phase === 'waiting' && error && (
         <PhraseText variant="caption">
           {t(`outbox.${RETRY_MESSAGE_KEYS[error.code] ?? 'willRetry'}`)}

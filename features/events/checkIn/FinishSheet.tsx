@@ -1,3 +1,12 @@
+import { calculateEventTotals, type GroupEvent } from '@/domain/events/event';
+import { finishEventContract } from '@/domain/events/eventInput';
+import { useAccount } from '@/shared/account/account';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Button } from '@/shared/components/ui/Button';
+import { InlineError } from '@/shared/components/ui/InlineError';
+import { Sheet } from '@/shared/components/ui/Sheet';
+import { formatDuration } from '@/shared/i18n/format';
+import { submitChange } from '@/shared/outcomes/submitChange';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -6,16 +15,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { calculateEventTotals, type GroupEvent } from '@/domain/events/event';
-import { finishEventContract } from '@/domain/events/eventInput';
-import { useAccount } from '@/shared/account/account';
-import { Banner } from '@/shared/components/ui/Banner';
-import { Button } from '@/shared/components/ui/Button';
-import { InlineError } from '@/shared/components/ui/InlineError';
-import { Sheet } from '@/shared/components/ui/Sheet';
-import { translateError } from '@/shared/i18n/errorMessages';
-import { formatDuration } from '@/shared/i18n/format';
-import { submitChange } from '@/shared/outcomes/submitChange';
 import { FormTextField } from '../components/FormTextField';
 import { setGuestCount } from './attendanceStore';
 import { convertToResultForm, resultFormSchema } from './resultForm';
@@ -110,7 +109,7 @@ export function FinishSheet({
           message={t('eventResult.finishNote')}
         />
       )}
-      <InlineError message={error && translateError(error)} />
+      <InlineError error={error} />
       <Button
         label={t('eventResult.confirm')}
         isBusy={isPending}

@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { setAttendanceContract } from '@/domain/events/eventInput';
 import { useAccount } from '@/shared/account/account';
 import { Dialog } from '@/shared/components/ui/Dialog';
-import { translateError } from '@/shared/i18n/errorMessages';
 import { submitChange } from '@/shared/outcomes/submitChange';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 export interface RemovalTarget {
   userId: string;
@@ -41,7 +40,7 @@ export function useParticipantRemoval(eventId: string): {
         confirmLabel={t('checkIn.confirmRemove')}
         isDestructive
         isBusy={isPending}
-        errorMessage={error && translateError(error)}
+        error={error}
         onConfirm={mutate}
         onClose={() => setIsVisible(false)}
       />

@@ -5,7 +5,6 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { showToast } from '@/shared/components/ui/toastStore';
-import { translateError } from '@/shared/i18n/errorMessages';
 import { submitChange } from '@/shared/outcomes/submitChange';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
@@ -55,7 +54,7 @@ export function AnnouncementSheet({ eventId, ...sheetProps }: AnnouncementSheetP
         lengthLimit={MAX_EVENT_TEXT_LENGTHS.announcement}
       />
       <PhraseText variant="caption">{t('events.announcementNote')}</PhraseText>
-      <InlineError message={error && translateError(error)} />
+      <InlineError error={error} />
       <Button
         icon="megaphone"
         label={t('events.sendAnnouncement')}

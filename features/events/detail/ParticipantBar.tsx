@@ -12,7 +12,6 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
-import { translateError } from '@/shared/i18n/errorMessages';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { submitChange } from '@/shared/outcomes/submitChange';
 import { useNow } from '@/shared/time/useNow';
@@ -64,7 +63,6 @@ export function ParticipantBar({ event, participation }: ParticipantBarProps): R
   const isFull = countFreePlaces(event) === 0;
   const canJoin = !isGoing && !isRemoved && isUpcoming(event, now);
   const canCheckIn = !isCheckedIn && !isRemoved && isCheckInOpen(event, now);
-  const errorMessage = change.error && translateError(change.error);
 
   function getCaption(): string {
     if (isRemoved) return t('errors.participant-removed');
@@ -83,7 +81,7 @@ export function ParticipantBar({ event, participation }: ParticipantBarProps): R
   return (
     <>
       <BottomBar>
-        {overlay === null && <InlineError message={errorMessage} />}
+        {overlay === null && <InlineError error={change.error} />}
         {isGoing && (
           <View className="min-h-[52px] flex-row items-center gap-2 rounded-button bg-success-soft pl-4 pr-1">
             <Icon name="checkmark-circle" color="success" />
@@ -126,7 +124,7 @@ export function ParticipantBar({ event, participation }: ParticipantBarProps): R
         cancelLabel={t('events.stay')}
         isDestructive
         isBusy={change.isPending}
-        errorMessage={errorMessage}
+        error={change.error}
         onConfirm={() => change.mutate(false)}
         onClose={closeOverlay}
       />

@@ -1,7 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
 import { cancelEventContract } from '@/domain/events/eventInput';
 import { isUpcoming } from '@/domain/events/schedule';
@@ -10,9 +6,12 @@ import { useAccount } from '@/shared/account/account';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { Dialog } from '@/shared/components/ui/Dialog';
-import { translateError } from '@/shared/i18n/errorMessages';
 import { submitChange } from '@/shared/outcomes/submitChange';
 import { useNow } from '@/shared/time/useNow';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { BarAction } from '../components/EventPage';
 import { useShareActions } from '../sharing/useShareActions';
 
@@ -95,7 +94,7 @@ export function useEventMenus(event: GroupEvent): { actions: BarAction[]; overla
         cancelLabel={t('events.keep')}
         isDestructive
         isBusy={cancellation.isPending}
-        errorMessage={cancellation.error && translateError(cancellation.error)}
+        error={cancellation.error}
         onConfirm={cancellation.mutate}
         onClose={closeOverlay}
       />

@@ -4,7 +4,6 @@ import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
-import { translateError } from '@/shared/i18n/errorMessages';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
@@ -70,7 +69,7 @@ export function EventForm({ form, isNew, submission, children }: EventFormProps)
 
   const footer = (
     <>
-      <InlineError message={submission.error && translateError(submission.error)} />
+      <InlineError error={submission.error} />
       <Button
         label={isNew ? t('eventForm.publish') : t('eventForm.save')}
         isBusy={isSubmitting}

@@ -1,8 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
-import { useController, useForm, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
@@ -10,7 +5,12 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { TextField } from '@/shared/components/ui/TextField';
-import { translateError, translateIssue } from '@/shared/i18n/errorMessages';
+import { translateIssue } from '@/shared/i18n/errorMessages';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import {
   MAX_IDENTITY_LENGTH,
   reportIdentityFormSchema,
@@ -59,7 +59,7 @@ export function IdentityRow({ identity, onSaved }: IdentityRowProps): ReactNode 
         <IdentityField control={control} name="fullName" />
         <IdentityField control={control} name="affiliation" />
         <Banner icon="lock-closed" tone="secondary" message={t('activityReport.identityNote')} />
-        <InlineError message={error && translateError(error)} />
+        <InlineError error={error} />
         <Button label={t('profileForm.save')} onPress={() => void submitForm()} />
       </Sheet>
     </>

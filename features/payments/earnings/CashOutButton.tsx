@@ -3,7 +3,6 @@ import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
-import { translateError } from '@/shared/i18n/errorMessages';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -67,7 +66,7 @@ export function CashOutButton({
         <PhraseText variant="caption" className="text-center">
           {t('earnings.confirmNotice')}
         </PhraseText>
-        <InlineError message={error && translateError(error)} />
+        <InlineError error={error} />
         <Button
           label={t('earnings.confirm')}
           isBusy={isPending}

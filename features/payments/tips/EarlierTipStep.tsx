@@ -1,10 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/ui/Button';
 import { IconHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
-import { translateError } from '@/shared/i18n/errorMessages';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 interface EarlierTipStepProps {
   outcomes: UseQueryResult<string[]>;
@@ -34,7 +33,7 @@ export function EarlierTipStep({ outcomes, onContinue, onClose }: EarlierTipStep
         title={t('tips.earlierTitle')}
         message={t('tips.earlierUnknown')}
       />
-      <InlineError message={error && translateError(error)} />
+      <InlineError error={error} />
       <Button
         label={isFetching ? t('outcomes.checking') : t('ui.retry')}
         variant="soft"

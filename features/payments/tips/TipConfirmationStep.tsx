@@ -1,9 +1,8 @@
+import { Button } from '@/shared/components/ui/Button';
+import { InlineError } from '@/shared/components/ui/InlineError';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/shared/components/ui/Button';
-import { InlineError } from '@/shared/components/ui/InlineError';
-import { translateError } from '@/shared/i18n/errorMessages';
 import { AmountBreakdown } from '../wallet/AmountBreakdown';
 import { TipHeading, type TipRecipient } from './TipHeading';
 
@@ -43,7 +42,7 @@ export function TipConfirmationStep(props: TipConfirmationStepProps): ReactNode 
           }}
         />
       </View>
-      <InlineError message={error && translateError(error)} />
+      <InlineError error={error} />
       <Button label={t('tips.confirm')} icon="gift" isBusy={isSending} onPress={onConfirm} />
       <Button
         label={t('tips.changeAmount')}

@@ -1,11 +1,10 @@
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { sumCreditedPoints } from '@/domain/posts/deletion';
 import type { Post } from '@/domain/posts/post';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { showToast } from '@/shared/components/ui/toastStore';
-import { translateError } from '@/shared/i18n/errorMessages';
 import { goBack } from '@/shared/navigation/goBack';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDeletePost } from '../hooks/useDeletePost';
 
 interface DeletePostDialogProps {
@@ -36,7 +35,7 @@ export function DeletePostDialog({ post, onCancel }: DeletePostDialogProps): Rea
       confirmLabel={t('posts.deleteConfirm')}
       isDestructive
       isBusy={deletion.isPending}
-      errorMessage={deletion.error && translateError(deletion.error)}
+      error={deletion.error}
       onConfirm={deletion.mutate}
       onClose={() => setIsCancelled(true)}
       onHidden={handleHidden}

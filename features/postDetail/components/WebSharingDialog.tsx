@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { setWebSharingContract } from '@/domain/posts/webSharing';
 import { useAccount } from '@/shared/account/account';
 import { Dialog } from '@/shared/components/ui/Dialog';
-import { translateError } from '@/shared/i18n/errorMessages';
 import { submitChange } from '@/shared/outcomes/submitChange';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 interface WebSharingDialogProps {
   postId: string;
@@ -34,7 +33,7 @@ export function WebSharingDialog({ postId, isShared, onHidden }: WebSharingDialo
       message={t(`privacy.webLink.${action}Message`)}
       confirmLabel={t(isShared ? 'posts.shareLink' : 'privacy.webLink.stopConfirm')}
       isBusy={change.isPending}
-      errorMessage={change.error && translateError(change.error)}
+      error={change.error}
       onConfirm={change.mutate}
       onClose={() => setIsCancelled(true)}
       onHidden={() => onHidden(change.isSuccess)}

@@ -8,7 +8,7 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { TextField } from '@/shared/components/ui/TextField';
-import { translateError, translateIssue } from '@/shared/i18n/errorMessages';
+import { translateIssue } from '@/shared/i18n/errorMessages';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -53,7 +53,7 @@ export function ReportSheet({ target, isVisible, onClose }: ReportSheetProps): R
         onChangeText={note.field.onChange}
         errorMessage={translateIssue(note.fieldState.error)}
       />
-      <InlineError message={error && translateError(error)} />
+      <InlineError error={error} />
       <Button label={t('safety.sendReport')} isBusy={isPending} onPress={() => void submitForm()} />
     </Sheet>
   );

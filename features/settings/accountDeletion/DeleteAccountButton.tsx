@@ -1,8 +1,7 @@
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/ui/Button';
 import { Dialog } from '@/shared/components/ui/Dialog';
-import { translateError } from '@/shared/i18n/errorMessages';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDeleteAccount } from './useDeleteAccount';
 
 export function DeleteAccountButton(): ReactNode {
@@ -31,7 +30,7 @@ export function DeleteAccountButton(): ReactNode {
         confirmLabel={t('accountDeletion.confirm')}
         isDestructive
         isBusy={deletion.isPending || deletion.isSuccess}
-        errorMessage={deletion.error && translateError(deletion.error)}
+        error={deletion.error}
         onConfirm={deletion.mutate}
         onClose={() => setIsDialogVisible(false)}
       />

@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
 import type { IconName } from '@/shared/components/ui/Icon';
@@ -9,7 +6,9 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Typography } from '@/shared/components/ui/Typography';
-import { translateError } from '@/shared/i18n/errorMessages';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useDataExport, type ExportKind } from './useDataExport';
 
 export function ExportCard({ kind, icon }: { kind: ExportKind; icon: IconName }): ReactNode {
@@ -34,7 +33,7 @@ export function ExportCard({ kind, icon }: { kind: ExportKind; icon: IconName })
       <PhraseText color="text-muted">{t(`privacy.download.${kind}Message`)}</PhraseText>
       {isRunning && <ProgressBar fraction={progress?.fraction ?? 0} label={title} />}
       {(isRunning || progress) && <Typography variant="label">{describeProgress()}</Typography>}
-      <InlineError message={error && translateError(error)} />
+      <InlineError error={error} />
       <Button
         label={t(`privacy.download.${kind}Action`)}
         icon="download-outline"

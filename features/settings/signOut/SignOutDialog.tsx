@@ -1,12 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import type { OverlayProps } from '@/shared/components/ui/Overlay';
-import { translateError } from '@/shared/i18n/errorMessages';
 import { useServices } from '@/shared/services/appServices';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { signOut } from './signOut';
 import { useSignOutWarning } from './useSignOutWarning';
 
@@ -28,7 +27,7 @@ export function SignOutDialog(props: Pick<OverlayProps, 'isVisible' | 'onClose'>
       confirmLabel={isDataLost ? t('auth.confirmDataLoss') : t('auth.confirmSignOut')}
       isDestructive={isDataLost}
       isBusy={isPending}
-      errorMessage={error && translateError(error)}
+      error={error}
       onConfirm={mutate}
     />
   );

@@ -1,7 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { TakenAddressProps } from '@/features/auth/components/LinkEmailFlow';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
@@ -9,8 +5,11 @@ import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { IconHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
-import { translateError } from '@/shared/i18n/errorMessages';
 import { useServices } from '@/shared/services/appServices';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { switchAccount } from './switchAccount';
 import { useSignOutWarning } from './useSignOutWarning';
 
@@ -38,7 +37,7 @@ export function TakenAddressStep({
         value={email}
       />
       <Banner icon="warning" title={t('auth.switchWarningTitle')} message={warning.message} />
-      <InlineError message={switching.error && translateError(switching.error)} />
+      <InlineError error={switching.error} />
       <Button
         label={t('auth.changeAddress')}
         isDisabled={switching.isPending}

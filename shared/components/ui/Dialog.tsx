@@ -16,7 +16,7 @@ interface DialogProps extends OverlayProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isBusy?: boolean;
-  errorMessage?: string | null;
+  error?: unknown;
 }
 
 /** Asks for a confirmation. It cannot be cancelled while `isBusy`. */
@@ -29,7 +29,7 @@ export function Dialog(props: DialogProps): ReactNode {
     cancelLabel,
     isDestructive,
     isBusy,
-    errorMessage,
+    error,
     children,
     ...overlayProps
   } = props;
@@ -49,7 +49,7 @@ export function Dialog(props: DialogProps): ReactNode {
           </PhraseText>
           {children}
           {isBusy && <UnknownOutcomeNotice />}
-          <InlineError message={errorMessage} />
+          <InlineError error={error} />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}

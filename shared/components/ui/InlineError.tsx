@@ -1,13 +1,21 @@
+import { translateError } from '@/shared/i18n/errorMessages';
+import { useIsOnline } from '@/shared/network/connectivity';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
-import { useIsOnline } from '@/shared/network/connectivity';
 import { Icon } from './Icon';
 import { PhraseText } from './PhraseText';
 
-/** An error beside its field or button. Renders nothing without a `message`. */
-export function InlineError({ message }: { message?: string | null }): ReactNode {
+interface InlineErrorProps {
+  message?: string | null;
+  /** A thrown error, whose translation is the message. */
+  error?: unknown;
+}
+
+/** An error beside its field or button. Renders nothing without one. */
+export function InlineError(props: InlineErrorProps): ReactNode {
   const { t } = useTranslation();
+  const message = props.error ? translateError(props.error) : props.message;
   const isOutdated = useIsOnline() && message === t('errors.offline');
 
   useEffect(() => {
