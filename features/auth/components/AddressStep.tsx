@@ -1,14 +1,13 @@
 import { emailSchema } from '@/domain/auth/emailCode';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
+import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { IconHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
-import { TextField } from '@/shared/components/ui/TextField';
-import { translateIssue } from '@/shared/i18n/errorMessages';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -28,7 +27,6 @@ export function AddressStep({ message, initialEmail, onSend }: AddressStepProps)
     resolver: zodResolver(addressFormSchema),
     defaultValues: { email: initialEmail },
   });
-  const { field, fieldState } = useController({ control, name: 'email' });
   const submitForm = handleSubmit(({ email }) => {
     if (!sending.isPending) sending.mutate(email);
   });
@@ -36,7 +34,9 @@ export function AddressStep({ message, initialEmail, onSend }: AddressStepProps)
   return (
     <View className="gap-4">
       <IconHeading icon="mail" title={t('auth.addressTitle')} message={message} />
-      <TextField
+      <FormTextField
+        control={control}
+        name="email"
         label={t('auth.email')}
         placeholder="name@example.com"
         inputMode="email"
@@ -45,10 +45,7 @@ export function AddressStep({ message, initialEmail, onSend }: AddressStepProps)
         autoCorrect={false}
         autoFocus
         returnKeyType="send"
-        value={field.value}
-        onChangeText={field.onChange}
         onSubmitEditing={() => void submitForm()}
-        errorMessage={translateIssue(fieldState.error)}
       />
       <InlineError error={sending.error} />
       <Button

@@ -1,17 +1,19 @@
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { useController, type FieldErrors } from 'react-hook-form';
-import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { MAX_POST_TEXT_LENGTH } from '@/domain/posts/postInput';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { PlaceRow } from '@/features/places/components/PlaceRow';
 import { Button } from '@/shared/components/ui/Button';
+import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useController, type FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { LocalContent } from '../outbox/queuedPost';
 import { AudienceField } from './AudienceField';
 import { CategoryField } from './CategoryField';
 import { DateField } from './DateField';
-import { DescriptionField } from './DescriptionField';
 import { MinutesField } from './MinutesField';
 import { PhotosField } from './PhotosField';
 import type { PostFieldProps, PostFormApi, PostFormValues } from './postForm';
@@ -39,6 +41,7 @@ interface PostFormProps extends PropsWithChildren {
 export function PostForm(props: PostFormProps): ReactNode {
   const { form, composedAt, status, summary, submitLabel, isSubmitting, onSubmit, children } =
     props;
+  const { t } = useTranslation();
   const { control } = form;
   const isImportingPhotos = useIsImportingPhotos();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -83,7 +86,15 @@ export function PostForm(props: PostFormProps): ReactNode {
           <CategoryField control={control} />
         </View>
         <View onLayout={(event) => recordOffset('text', event)}>
-          <DescriptionField control={control} />
+          <FormTextField
+            control={control}
+            name="text"
+            label={t('composer.description')}
+            isLabelHidden
+            multiline
+            placeholder={t('composer.descriptionPlaceholder')}
+            lengthLimit={MAX_POST_TEXT_LENGTH}
+          />
         </View>
         {!props.isTemplate && <PhotosField control={control} />}
         <View onLayout={(event) => recordOffset('minutes', event)}>

@@ -4,5 +4,7 @@ import { buildPostFormSchema, type PostFormApi, type PostFormValues } from './po
 
 /** `composedAt` is `null` for a post whose date window is set when it is submitted. */
 export function usePostForm(defaultValues: PostFormValues, composedAt: Date | null): PostFormApi {
-  return useForm({ resolver: zodResolver(buildPostFormSchema(composedAt)), defaultValues });
+  const resolver = zodResolver(buildPostFormSchema(composedAt));
+  // PostForm scrolls to the first error, which the keyboard would cover.
+  return useForm({ resolver, defaultValues, shouldFocusError: false });
 }

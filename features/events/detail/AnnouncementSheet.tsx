@@ -1,6 +1,7 @@
 import { MAX_EVENT_TEXT_LENGTHS, sendAnnouncementContract } from '@/domain/events/eventInput';
 import { useAccount } from '@/shared/account/account';
 import { Button } from '@/shared/components/ui/Button';
+import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
@@ -12,7 +13,6 @@ import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../components/FormTextField';
 
 const formSchema = sendAnnouncementContract.input.pick({ text: true });
 

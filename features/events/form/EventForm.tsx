@@ -1,6 +1,7 @@
 import { MAX_EVENT_TEXT_LENGTHS } from '@/domain/events/eventInput';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { Button } from '@/shared/components/ui/Button';
+import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
@@ -10,7 +11,6 @@ import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { FormTextField } from '../components/FormTextField';
 import { CoverField } from './CoverField';
 import { AdultField, EventCategoryField, LandmarkField, StartField } from './EventFields';
 import type { EventFormApi, EventFormValues, ValidEventForm } from './eventForm';

@@ -1,15 +1,14 @@
 import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
+import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { Sheet } from '@/shared/components/ui/Sheet';
-import { TextField } from '@/shared/components/ui/TextField';
-import { translateIssue } from '@/shared/i18n/errorMessages';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { useController, useForm, type Control } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   MAX_IDENTITY_LENGTH,
@@ -56,33 +55,21 @@ export function IdentityRow({ identity, onSaved }: IdentityRowProps): ReactNode 
         title={t('activityReport.identity')}
         onClose={() => setIsSheetVisible(false)}
       >
-        <IdentityField control={control} name="fullName" />
-        <IdentityField control={control} name="affiliation" />
+        {(['fullName', 'affiliation'] as const).map((name) => (
+          <FormTextField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`activityReport.${name}`)}
+            autoComplete={name === 'fullName' ? 'name' : 'organization'}
+            returnKeyType="done"
+            lengthLimit={MAX_IDENTITY_LENGTH}
+          />
+        ))}
         <Banner icon="lock-closed" tone="secondary" message={t('activityReport.identityNote')} />
         <InlineError error={error} />
         <Button label={t('profileForm.save')} onPress={() => void submitForm()} />
       </Sheet>
     </>
-  );
-}
-
-interface IdentityFieldProps {
-  control: Control<ReportIdentity>;
-  name: keyof ReportIdentity;
-}
-
-function IdentityField({ control, name }: IdentityFieldProps): ReactNode {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <TextField
-      label={t(`activityReport.${name}`)}
-      autoComplete={name === 'fullName' ? 'name' : 'organization'}
-      returnKeyType="done"
-      lengthLimit={MAX_IDENTITY_LENGTH}
-      value={field.value}
-      onChangeText={field.onChange}
-      errorMessage={translateIssue(fieldState.error)}
-    />
   );
 }

@@ -1,7 +1,9 @@
+import { MAX_BIO_LENGTH } from '@/domain/users/profile';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Button } from '@/shared/components/ui/Button';
+import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
@@ -13,8 +15,8 @@ import { goBack } from '@/shared/navigation/goBack';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { updateProfile } from '../services/profileRepository';
-import { BioField } from './BioField';
 import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';
 
@@ -50,7 +52,16 @@ export function EditProfileScreen(): ReactNode {
       <PageHeader title={t('profileForm.editTitle')} />
       <PageBody footer={footer}>
         <ProfileFields control={form.control} />
-        <BioField control={form.control} />
+        <View className="pt-2">
+          <FormTextField
+            control={form.control}
+            name="bio"
+            multiline
+            label={t('profileForm.bio')}
+            placeholder={t('profileForm.bioPlaceholder')}
+            lengthLimit={MAX_BIO_LENGTH}
+          />
+        </View>
         <PhraseText variant="caption">{t('profileForm.visibility')}</PhraseText>
       </PageBody>
       <UnsavedChangesGuard hasChanges={form.isDirty && !form.isSaving} />

@@ -1,15 +1,14 @@
+import { getPrefectureName } from '@/domain/places/prefectures';
+import { MAX_DISPLAY_NAME_LENGTH, type ProfileInput } from '@/domain/users/profile';
+import { PrefectureSheet } from '@/shared/components/PrefectureSheet';
+import { FormTextField } from '@/shared/components/ui/FormTextField';
+import { LinkRow } from '@/shared/components/ui/LinkRow';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getPrefectureName } from '@/domain/places/prefectures';
-import { MAX_DISPLAY_NAME_LENGTH, type ProfileInput } from '@/domain/users/profile';
-import { PrefectureSheet } from '@/shared/components/PrefectureSheet';
-import { LinkRow } from '@/shared/components/ui/LinkRow';
-import { RowGroup } from '@/shared/components/ui/RowGroup';
-import { SectionLabel } from '@/shared/components/ui/SectionLabel';
-import { TextField } from '@/shared/components/ui/TextField';
-import { translateIssue } from '@/shared/i18n/errorMessages';
 import { AvatarField } from './AvatarField';
 
 interface FieldProps {
@@ -17,29 +16,22 @@ interface FieldProps {
 }
 
 export function ProfileFields({ control }: FieldProps): ReactNode {
+  const { t } = useTranslation();
+
   return (
     <View className="gap-5 pt-2">
       <AvatarField control={control} />
-      <DisplayNameField control={control} />
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('profileForm.displayName')}
+        placeholder={t('profileForm.displayNamePlaceholder')}
+        autoComplete="nickname"
+        returnKeyType="done"
+        lengthLimit={MAX_DISPLAY_NAME_LENGTH}
+      />
       <PrefectureField control={control} />
     </View>
-  );
-}
-
-function DisplayNameField({ control }: FieldProps): ReactNode {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'displayName' });
-  return (
-    <TextField
-      label={t('profileForm.displayName')}
-      placeholder={t('profileForm.displayNamePlaceholder')}
-      autoComplete="nickname"
-      returnKeyType="done"
-      lengthLimit={MAX_DISPLAY_NAME_LENGTH}
-      value={field.value}
-      onChangeText={field.onChange}
-      errorMessage={translateIssue(fieldState.error)}
-    />
   );
 }
 

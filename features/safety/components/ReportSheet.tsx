@@ -4,14 +4,13 @@ import {
   type ReportTarget,
 } from '@/domain/safety/report';
 import { Button } from '@/shared/components/ui/Button';
+import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
-import { TextField } from '@/shared/components/ui/TextField';
-import { translateIssue } from '@/shared/i18n/errorMessages';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateReport } from '../hooks/useCreateReport';
 import { ReportReasonField } from './ReportReasonField';
@@ -30,7 +29,6 @@ export function ReportSheet({ target, isVisible, onClose }: ReportSheetProps): R
     resolver: zodResolver(reportFormSchema),
     defaultValues: { note: '' },
   });
-  const note = useController({ control, name: 'note' });
   const submitForm = handleSubmit((form) => createReport(form));
 
   return (
@@ -44,14 +42,13 @@ export function ReportSheet({ target, isVisible, onClose }: ReportSheetProps): R
         {t('safety.reportPrivacy')}
       </PhraseText>
       <ReportReasonField control={control} />
-      <TextField
+      <FormTextField
+        control={control}
+        name="note"
         label={t('safety.note')}
         placeholder={t('safety.notePlaceholder')}
         multiline
         lengthLimit={MAX_REPORT_NOTE_LENGTH}
-        value={note.field.value}
-        onChangeText={note.field.onChange}
-        errorMessage={translateIssue(note.fieldState.error)}
       />
       <InlineError error={error} />
       <Button label={t('safety.sendReport')} isBusy={isPending} onPress={() => void submitForm()} />

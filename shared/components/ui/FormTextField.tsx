@@ -1,3 +1,4 @@
+import { translateIssue } from '@/shared/i18n/errorMessages';
 import type { ComponentProps, ReactNode } from 'react';
 import {
   useController,
@@ -5,8 +6,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { TextField } from '@/shared/components/ui/TextField';
-import { translateIssue } from '@/shared/i18n/errorMessages';
+import { TextField } from './TextField';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   ComponentProps<typeof TextField>,
