@@ -1,13 +1,14 @@
-import type { Comment } from '@/domain/comments/comment';
+import { deleteCommentContract, type Comment } from '@/domain/comments/comment';
 import { useSafetyActions } from '@/features/safety/hooks/useSafetyActions';
 import { useAccount } from '@/shared/account/account';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { showToast } from '@/shared/components/ui/toastStore';
+import { useChange } from '@/shared/outcomes/useChange';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeleteComment } from '../hooks/useDeleteComment';
+import { removePendingComment } from '../services/pendingComments';
 
 interface CommentMenuProps {
   /** The comment whose menu was opened last. */
@@ -19,15 +20,17 @@ interface CommentMenuProps {
 /** Offers deletion to the comment's and the post's author, and report and block to other users. */
 export function CommentMenu({ comment, isVisible, onClose }: CommentMenuProps): ReactNode {
   const { t } = useTranslation();
-  const { uid } = useAccount();
-  const deletion = useDeleteComment();
+  const account = useAccount();
+  const deletion = useChange(deleteCommentContract, {
+    onSuccess: (_, { commentId }) => removePendingComment(account, commentId),
+  });
   const [isConfirming, setIsConfirming] = useState(false);
   const safety = useSafetyActions(
     comment ? { targetType: 'comment', targetId: comment.id, ownerId: comment.authorId } : null,
   );
   if (!comment) return null;
 
-  const canDelete = uid === comment.authorId || uid === comment.postAuthorId;
+  const canDelete = account.uid === comment.authorId || account.uid === comment.postAuthorId;
   const deleteAction: ActionRowProps = {
     icon: 'trash',
     label: t('comments.delete'),
@@ -55,7 +58,7 @@ export function CommentMenu({ comment, isVisible, onClose }: CommentMenuProps): 
         isDestructive
         isBusy={deletion.isPending}
         error={deletion.error}
-        onConfirm={() => deletion.mutate(comment.id, { onSuccess: handleDeleted })}
+        onConfirm={() => deletion.mutate({ commentId: comment.id }, { onSuccess: handleDeleted })}
         onClose={() => setIsConfirming(deletion.isPending)}
         onHidden={deletion.reset}
       />

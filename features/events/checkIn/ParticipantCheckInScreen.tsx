@@ -2,7 +2,6 @@ import { codeSchema } from '@/domain/auth/emailCode';
 import type { GroupEvent } from '@/domain/events/event';
 import { checkInContract } from '@/domain/events/eventInput';
 import { CodeField } from '@/features/auth/components/CodeField';
-import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
@@ -12,8 +11,7 @@ import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { Typography } from '@/shared/components/ui/Typography';
 import { translateError } from '@/shared/i18n/errorMessages';
-import { submitChange } from '@/shared/outcomes/submitChange';
-import { useMutation } from '@tanstack/react-query';
+import { useChange } from '@/shared/outcomes/useChange';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -32,26 +30,19 @@ export function ParticipantCheckInScreen({
   onClose,
 }: ParticipantCheckInScreenProps): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
   const [method, setMethod] = useState<'scan' | 'type'>(initialCode ? 'type' : 'scan');
   const [hasCamera, setHasCamera] = useState(true);
   const [text, setText] = useState(initialCode);
   const typedCode = codeSchema.safeParse(text).data;
-  const {
-    mutate,
-    reset,
-    isPending,
-    error,
-    variables: sentCode,
-  } = useMutation({
-    mutationFn: (code: string) =>
-      submitChange(account, checkInContract, { eventId: event.id, code }, t('checkIn.welcome')),
+  const { mutate, reset, isPending, error, variables } = useChange(checkInContract, {
+    successMessage: t('checkIn.welcome'),
     onSuccess() {
       onClose();
       showToast(t('checkIn.welcome'));
     },
   });
   const errorMessage = error && translateError(error);
+  const sentCode = variables?.code;
   const isScanning = hasCamera && method === 'scan';
   const submittableCode = isScanning ? sentCode : typedCode;
 
@@ -65,7 +56,7 @@ export function ParticipantCheckInScreen({
       label={t('checkIn.action')}
       isBusy={isPending}
       isDisabled={!submittableCode}
-      onPress={() => submittableCode && mutate(submittableCode)}
+      onPress={() => submittableCode && mutate({ eventId: event.id, code: submittableCode })}
     />
   );
 
@@ -96,7 +87,7 @@ export function ParticipantCheckInScreen({
           {/* The camera reports a code on every frame. */}
           <CodeScanner
             eventId={event.id}
-            onScan={(code) => code !== sentCode && mutate(code)}
+            onScan={(code) => code !== sentCode && mutate({ eventId: event.id, code })}
             onUnavailable={() => setHasCamera(false)}
           />
           <InlineError message={errorMessage} />

@@ -1,8 +1,6 @@
 import { setAttendanceContract } from '@/domain/events/eventInput';
-import { useAccount } from '@/shared/account/account';
 import { Dialog } from '@/shared/components/ui/Dialog';
-import { submitChange } from '@/shared/outcomes/submitChange';
-import { useMutation } from '@tanstack/react-query';
+import { useChange } from '@/shared/outcomes/useChange';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,12 +15,9 @@ export function useParticipantRemoval(eventId: string): {
   dialog: ReactNode;
 } {
   const { t } = useTranslation();
-  const account = useAccount();
   const [{ userId, name }, setTarget] = useState({ userId: '', name: '' });
   const [isVisible, setIsVisible] = useState(false);
-  const { mutate, reset, isPending, error } = useMutation({
-    mutationFn: () =>
-      submitChange(account, setAttendanceContract, { eventId, userId, attendance: 'removed' }),
+  const { mutate, reset, isPending, error } = useChange(setAttendanceContract, {
     onSuccess: () => setIsVisible(false),
   });
 
@@ -41,7 +36,7 @@ export function useParticipantRemoval(eventId: string): {
         isDestructive
         isBusy={isPending}
         error={error}
-        onConfirm={mutate}
+        onConfirm={() => mutate({ eventId, userId, attendance: 'removed' })}
         onClose={() => setIsVisible(false)}
       />
     ),

@@ -2,7 +2,6 @@ import { countFreePlaces, type GroupEvent } from '@/domain/events/event';
 import { setParticipationContract } from '@/domain/events/eventInput';
 import type { Participation } from '@/domain/events/participation';
 import { isCheckInOpen, isUpcoming } from '@/domain/events/schedule';
-import { useAccount } from '@/shared/account/account';
 import { BottomBar } from '@/shared/components/ui/BottomBar';
 import { Button } from '@/shared/components/ui/Button';
 import { Dialog } from '@/shared/components/ui/Dialog';
@@ -13,9 +12,8 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useIsOnline } from '@/shared/network/connectivity';
-import { submitChange } from '@/shared/outcomes/submitChange';
+import { useChange } from '@/shared/outcomes/useChange';
 import { useNow } from '@/shared/time/useNow';
-import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,19 +29,13 @@ interface ParticipantBarProps {
 /** Joins, leaves and checks in. A `code` in the route comes from a QR code that a camera app read. */
 export function ParticipantBar({ event, participation }: ParticipantBarProps): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
   const now = useNow();
   const isOnline = useIsOnline();
   const { code: linkedCode } = useLocalSearchParams<{ code?: string }>();
   const [overlay, setOverlay] = useState<'checkIn' | 'leave' | null>(null);
-  const change = useMutation({
-    mutationFn: (isGoing: boolean) =>
-      submitChange(
-        account,
-        setParticipationContract,
-        { eventId: event.id, isGoing },
-        isGoing ? t('events.joined') : t('events.left'),
-      ),
+  const isGoing = participation?.status === 'going';
+  const change = useChange(setParticipationContract, {
+    successMessage: isGoing ? t('events.left') : t('events.joined'),
     onSuccess: () => setOverlay(null),
   });
   if (event.state === 'cancelled') return null;
@@ -57,7 +49,6 @@ export function ParticipantBar({ event, participation }: ParticipantBarProps): R
     );
   }
 
-  const isGoing = participation?.status === 'going';
   const isCheckedIn = Boolean(participation?.checkIn);
   const isRemoved = participation?.status === 'removed';
   const isFull = countFreePlaces(event) === 0;
@@ -109,7 +100,7 @@ export function ParticipantBar({ event, participation }: ParticipantBarProps): R
             variant={canCheckIn ? 'soft' : 'primary'}
             isBusy={change.isPending}
             isDisabled={isFull}
-            onPress={() => change.mutate(true)}
+            onPress={() => change.mutate({ eventId: event.id, isGoing: true })}
           />
         )}
         <PhraseText variant="caption" className="text-center">
@@ -125,7 +116,7 @@ export function ParticipantBar({ event, participation }: ParticipantBarProps): R
         isDestructive
         isBusy={change.isPending}
         error={change.error}
-        onConfirm={() => change.mutate(false)}
+        onConfirm={() => change.mutate({ eventId: event.id, isGoing: false })}
         onClose={closeOverlay}
       />
       <FullScreenModal

@@ -6,9 +6,8 @@ import { useAccount } from '@/shared/account/account';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { Dialog } from '@/shared/components/ui/Dialog';
-import { submitChange } from '@/shared/outcomes/submitChange';
+import { useChange } from '@/shared/outcomes/useChange';
 import { useNow } from '@/shared/time/useNow';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,14 +27,8 @@ export function useEventMenus(event: GroupEvent): { actions: BarAction[]; overla
     targetId: event.id,
     ownerId: event.hostId,
   });
-  const cancellation = useMutation({
-    mutationFn: () =>
-      submitChange(
-        account,
-        cancelEventContract,
-        { eventId: event.id },
-        t('events.cancelledNotice'),
-      ),
+  const cancellation = useChange(cancelEventContract, {
+    successMessage: t('events.cancelledNotice'),
     onSuccess: closeOverlay,
   });
 
@@ -95,7 +88,7 @@ export function useEventMenus(event: GroupEvent): { actions: BarAction[]; overla
         isDestructive
         isBusy={cancellation.isPending}
         error={cancellation.error}
-        onConfirm={cancellation.mutate}
+        onConfirm={() => cancellation.mutate({ eventId: event.id })}
         onClose={closeOverlay}
       />
       {safety.overlays}

@@ -1,11 +1,14 @@
-import { sumCreditedPoints } from '@/domain/posts/deletion';
+import { deletePostContract, sumCreditedPoints } from '@/domain/posts/deletion';
 import type { Post } from '@/domain/posts/post';
+import { postCache } from '@/features/posts/services/postRepository';
+import { useAccount } from '@/shared/account/account';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { goBack } from '@/shared/navigation/goBack';
+import { useChange } from '@/shared/outcomes/useChange';
+import { useServices } from '@/shared/services/appServices';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeletePost } from '../hooks/useDeletePost';
 
 interface DeletePostDialogProps {
   post: Post;
@@ -15,7 +18,15 @@ interface DeletePostDialogProps {
 /** Opens when mounted. After a deletion it closes the screen. */
 export function DeletePostDialog({ post, onCancel }: DeletePostDialogProps): ReactNode {
   const { t } = useTranslation();
-  const deletion = useDeletePost(post);
+  const account = useAccount();
+  const { mediaStore } = useServices();
+  const deletion = useChange(deletePostContract, {
+    successMessage: t('posts.deleted'),
+    onSuccess() {
+      postCache.setValue(account, post.id, null);
+      void mediaStore.removeCopies(post.photoUrls);
+    },
+  });
   const [isCancelled, setIsCancelled] = useState(false);
   const points = sumCreditedPoints(post);
 
@@ -36,7 +47,7 @@ export function DeletePostDialog({ post, onCancel }: DeletePostDialogProps): Rea
       isDestructive
       isBusy={deletion.isPending}
       error={deletion.error}
-      onConfirm={deletion.mutate}
+      onConfirm={() => deletion.mutate({ postId: post.id })}
       onClose={() => setIsCancelled(true)}
       onHidden={handleHidden}
     />

@@ -1,8 +1,6 @@
 import { setWebSharingContract } from '@/domain/posts/webSharing';
-import { useAccount } from '@/shared/account/account';
 import { Dialog } from '@/shared/components/ui/Dialog';
-import { submitChange } from '@/shared/outcomes/submitChange';
-import { useMutation } from '@tanstack/react-query';
+import { useChange } from '@/shared/outcomes/useChange';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,13 +15,10 @@ interface WebSharingDialogProps {
 /** Opens when mounted, and asks before it gives a post a web page or removes it. */
 export function WebSharingDialog({ postId, isShared, onHidden }: WebSharingDialogProps): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
   const [isCancelled, setIsCancelled] = useState(false);
   const action = isShared ? 'share' : 'stop';
-  const successMessage = t(isShared ? 'privacy.webLink.shared' : 'privacy.webLink.stopped');
-  const change = useMutation({
-    mutationFn: () =>
-      submitChange(account, setWebSharingContract, { postId, isShared }, successMessage),
+  const change = useChange(setWebSharingContract, {
+    successMessage: t(isShared ? 'privacy.webLink.shared' : 'privacy.webLink.stopped'),
   });
 
   return (
@@ -34,7 +29,7 @@ export function WebSharingDialog({ postId, isShared, onHidden }: WebSharingDialo
       confirmLabel={t(isShared ? 'posts.shareLink' : 'privacy.webLink.stopConfirm')}
       isBusy={change.isPending}
       error={change.error}
-      onConfirm={change.mutate}
+      onConfirm={() => change.mutate({ postId, isShared })}
       onClose={() => setIsCancelled(true)}
       onHidden={() => onHidden(change.isSuccess)}
     />

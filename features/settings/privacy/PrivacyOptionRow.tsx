@@ -1,15 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { setPrivacyOptionContract, type PrivacyOption } from '@/domain/users/privacy';
-import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import type { IconName } from '@/shared/components/ui/Icon';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { useCheckPhase } from '@/shared/outcomes/confirmOutcome';
-import { submitChange } from '@/shared/outcomes/submitChange';
+import { useChange } from '@/shared/outcomes/useChange';
 import type { Tone } from '@/shared/theme/tokens';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 interface PrivacyOptionRowProps {
   option: PrivacyOption;
@@ -21,18 +19,16 @@ interface PrivacyOptionRowProps {
 export function PrivacyOptionRow(props: PrivacyOptionRowProps): ReactNode {
   const { option, icon, tone, description } = props;
   const { t } = useTranslation();
-  const account = useAccount();
   const checkPhase = useCheckPhase();
   const storedValue = useCurrentUser()[option];
-  const { mutate, reset, variables, isPending, isSuccess } = useMutation({
-    mutationFn: (isEnabled: boolean) =>
-      submitChange(account, setPrivacyOptionContract, { option, isEnabled }, t('privacy.saved')),
+  const { mutate, reset, variables, isPending, isSuccess } = useChange(setPrivacyOptionContract, {
+    successMessage: t('privacy.saved'),
     onError: showErrorToast,
   });
 
   // The requested value stays until the profile's listener, which can follow the response, has it.
   useEffect(() => {
-    if (isSuccess && variables === storedValue) reset();
+    if (isSuccess && variables.isEnabled === storedValue) reset();
   }, [isSuccess, variables, storedValue, reset]);
 
   return (
@@ -41,8 +37,8 @@ export function PrivacyOptionRow(props: PrivacyOptionRowProps): ReactNode {
       tone={tone}
       label={t(`privacy.options.${option}`)}
       description={isPending && checkPhase ? t(`outcomes.${checkPhase}`) : description}
-      isOn={isPending || isSuccess ? variables : storedValue}
-      onChange={mutate}
+      isOn={isPending || isSuccess ? variables.isEnabled : storedValue}
+      onChange={(isEnabled) => mutate({ option, isEnabled })}
     />
   );
 }
