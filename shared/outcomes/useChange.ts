@@ -1,11 +1,11 @@
-import type { Contract } from '@/domain/api/contract';
-import { useAccount } from '@/shared/account/account';
 import {
   useMutation,
   type UseMutationOptions,
   type UseMutationResult,
 } from '@tanstack/react-query';
 import type { z } from 'zod';
+import type { Contract } from '@/domain/api/contract';
+import { useAccount } from '@/shared/account/account';
 import { submitChange } from './submitChange';
 
 interface ChangeOptions<Result, Input> extends UseMutationOptions<Result, Error, Input> {

@@ -1,8 +1,8 @@
-import { Typography } from '@/shared/components/ui/Typography';
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
+import { Typography } from '@/shared/components/ui/Typography';
 
 export function ConsentNotice(): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,6 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { getAreaName, listEnclosingCodes } from '@/domain/areas/areas';
 import type { AreaTotal } from '@/domain/areas/areaTotals';
 import { useSettings } from '@/features/users/hooks/useSettings';
@@ -8,9 +11,6 @@ import { RowList } from '@/shared/components/ui/RowList';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import type { PagedItems } from '@/shared/query/pagedItems';
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatTotalTime } from '../services/areaFormat';
 
 type AreaTime = Pick<AreaTotal, 'areaCode' | 'minutes'>;

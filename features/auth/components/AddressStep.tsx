@@ -1,9 +1,3 @@
-import { emailSchema } from '@/domain/auth/emailCode';
-import { Banner } from '@/shared/components/ui/Banner';
-import { Button } from '@/shared/components/ui/Button';
-import { FormTextField } from '@/shared/components/ui/FormTextField';
-import { IconHeading } from '@/shared/components/ui/IconHeading';
-import { InlineError } from '@/shared/components/ui/InlineError';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -11,6 +5,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
+import { emailSchema } from '@/domain/auth/emailCode';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Button } from '@/shared/components/ui/Button';
+import { FormTextField } from '@/shared/components/ui/FormTextField';
+import { IconHeading } from '@/shared/components/ui/IconHeading';
+import { InlineError } from '@/shared/components/ui/InlineError';
 
 const addressFormSchema = z.object({ email: emailSchema });
 

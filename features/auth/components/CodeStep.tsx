@@ -1,3 +1,8 @@
+import { useMutation } from '@tanstack/react-query';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ApiError } from '@/domain/api/errors';
 import {
   CODE_LENGTH,
@@ -11,11 +16,6 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { translateError, translateIssue } from '@/shared/i18n/errorMessages';
 import { useNow } from '@/shared/time/useNow';
-import { useMutation } from '@tanstack/react-query';
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { PendingCode } from '../services/pendingCode';
 import { CodeField } from './CodeField';
 

@@ -1,3 +1,7 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ContactRow } from '@/features/about/components/ContactRow';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
@@ -8,10 +12,6 @@ import { PageBody } from '@/shared/components/ui/PageBody';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { useServices } from '@/shared/services/appServices';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 const RECOVERY_STEPS = [
   { name: 'store', icon: 'storefront' },

@@ -1,10 +1,10 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { goBack } from '@/shared/navigation/goBack';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LinkEmailFlow } from '../components/LinkEmailFlow';
 
 export function LinkEmailScreen(): ReactNode {

@@ -1,3 +1,6 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
 import { commentTextSchema } from '@/domain/comments/comment';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
@@ -8,9 +11,6 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { translateIssue } from '@/shared/i18n/errorMessages';
 import { useIsOnline } from '@/shared/network/connectivity';
-import { useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
 import { useCommentDraft } from '../hooks/useCommentDraft';
 import { updateCommentDraft } from '../services/commentDrafts';
 import { submitComment } from '../services/pendingComments';

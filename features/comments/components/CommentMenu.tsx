@@ -1,3 +1,5 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { deleteCommentContract, type Comment } from '@/domain/comments/comment';
 import { useSafetyActions } from '@/features/safety/hooks/useSafetyActions';
 import { useAccount } from '@/shared/account/account';
@@ -6,8 +8,6 @@ import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { useChange } from '@/shared/outcomes/useChange';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { removePendingComment } from '../services/pendingComments';
 
 interface CommentMenuProps {

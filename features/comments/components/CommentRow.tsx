@@ -1,3 +1,7 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
 import type { Comment } from '@/domain/comments/comment';
 import { useHiddenNotice } from '@/features/posts/hooks/useHiddenNotice';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
@@ -10,10 +14,6 @@ import { UserName } from '@/shared/components/ui/UserName';
 import { formatAge } from '@/shared/i18n/format';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useNow } from '@/shared/time/useNow';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { getPendingCommentStore, type PendingComment } from '../services/pendingComments';
 import { CommentActions } from './CommentActions';
 import { CommentText } from './CommentText';

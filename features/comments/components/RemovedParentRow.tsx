@@ -1,8 +1,8 @@
-import { Icon } from '@/shared/components/ui/Icon';
-import { Typography } from '@/shared/components/ui/Typography';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Icon } from '@/shared/components/ui/Icon';
+import { Typography } from '@/shared/components/ui/Typography';
 
 /** The placeholder of a deleted, hidden or blocked root comment that has replies. */
 export function RemovedParentRow(): ReactNode {

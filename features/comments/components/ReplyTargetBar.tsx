@@ -1,11 +1,11 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Comment } from '@/domain/comments/comment';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
 import { Icon } from '@/shared/components/ui/Icon';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { Typography } from '@/shared/components/ui/Typography';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 interface ReplyTargetBarProps {
   comment: Comment;

@@ -1,11 +1,11 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { Post } from '@/domain/posts/post';
 import { Banner } from '@/shared/components/ui/Banner';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { UnknownOutcomeNotice } from '@/shared/components/ui/UnknownOutcomeNotice';
-import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { convertToFormValues } from '../form/postForm';
 import { PostForm } from '../form/PostForm';
 import { usePostForm } from '../form/usePostForm';

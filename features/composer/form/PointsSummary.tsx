@@ -1,6 +1,6 @@
-import { Typography } from '@/shared/components/ui/Typography';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Typography } from '@/shared/components/ui/Typography';
 
 export function PointsSummary({ title, caption }: { title: string; caption?: string }): ReactNode {
   return (

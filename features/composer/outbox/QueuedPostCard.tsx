@@ -1,10 +1,10 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { ErrorCode } from '@/domain/api/errors';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Tag } from '@/shared/components/ui/Tag';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { isDamaged, type QueuedPost } from './queuedPost';
 import { QueuedPostActions } from './QueuedPostActions';
 import { QueuedPostSummary } from './QueuedPostSummary';

@@ -1,9 +1,9 @@
-import { ProgressBar } from '@/shared/components/ui/ProgressBar';
-import { Typography } from '@/shared/components/ui/Typography';
-import type { LocalPhoto } from '@/shared/services/mediaStore/photoUploader';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ProgressBar } from '@/shared/components/ui/ProgressBar';
+import { Typography } from '@/shared/components/ui/Typography';
+import type { LocalPhoto } from '@/shared/services/mediaStore/photoUploader';
 import { listPhotoUrls } from './queuedPost';
 
 /** Shows one step for each photo and a last one for the post. The current step counts as half. */

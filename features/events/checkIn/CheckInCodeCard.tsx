@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { buildCheckInLink } from '@/domain/events/checkInCode';
 import { useAccount } from '@/shared/account/account';
 import { QrCode } from '@/shared/components/QrCode';
@@ -8,8 +10,6 @@ import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { buildCheckInCodeQuery } from './checkInRepository';
 
 export function CheckInCodeCard({ eventId }: { eventId: string }): ReactNode {

@@ -1,3 +1,6 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { codeSchema } from '@/domain/auth/emailCode';
 import type { GroupEvent } from '@/domain/events/event';
 import { checkInContract } from '@/domain/events/eventInput';
@@ -12,9 +15,6 @@ import { showToast } from '@/shared/components/ui/toastStore';
 import { Typography } from '@/shared/components/ui/Typography';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { useChange } from '@/shared/outcomes/useChange';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { CodeScanner } from './CodeScanner';
 
 interface ParticipantCheckInScreenProps {

@@ -1,8 +1,8 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { setAttendanceContract } from '@/domain/events/eventInput';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { useChange } from '@/shared/outcomes/useChange';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export interface RemovalTarget {
   userId: string;

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useAccount } from '@/shared/account/account';
@@ -8,8 +10,6 @@ import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { buildLiveEventQuery } from '../services/eventRepository';
 import { FindEventsButton } from './FindEventsButton';
 

@@ -1,3 +1,6 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { GroupEvent } from '@/domain/events/event';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
 import { useUserSummary } from '@/features/users/hooks/useUserSummary';
@@ -5,9 +8,6 @@ import { Avatar } from '@/shared/components/ui/Avatar';
 import { Typography } from '@/shared/components/ui/Typography';
 import { UserName } from '@/shared/components/ui/UserName';
 import { joinDetails } from '@/shared/i18n/format';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 export function HostLine({ event }: { event: GroupEvent }): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,8 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { MAX_EVENT_TEXT_LENGTHS, sendAnnouncementContract } from '@/domain/events/eventInput';
 import { Button } from '@/shared/components/ui/Button';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
@@ -6,11 +11,6 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { useChange } from '@/shared/outcomes/useChange';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
-import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 const formSchema = sendAnnouncementContract.input.pick({ text: true });
 

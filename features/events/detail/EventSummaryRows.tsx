@@ -1,3 +1,7 @@
+import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
 import type { GroupEvent } from '@/domain/events/event';
 import { isUpcoming } from '@/domain/events/schedule';
 import { listLandmarkNames } from '@/domain/places/place';
@@ -10,10 +14,6 @@ import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useServices } from '@/shared/services/appServices';
 import { useNow } from '@/shared/time/useNow';
-import { openURL } from 'expo-linking';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
 import {
   formatEventAddress,
   formatEventSchedule,

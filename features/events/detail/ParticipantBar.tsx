@@ -1,3 +1,7 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { countFreePlaces, type GroupEvent } from '@/domain/events/event';
 import { setParticipationContract } from '@/domain/events/eventInput';
 import type { Participation } from '@/domain/events/participation';
@@ -14,10 +18,6 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useChange } from '@/shared/outcomes/useChange';
 import { useNow } from '@/shared/time/useNow';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ParticipantCheckInScreen } from '../checkIn/ParticipantCheckInScreen';
 
 interface ParticipantBarProps {

@@ -1,3 +1,6 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
 import { cancelEventContract } from '@/domain/events/eventInput';
 import { isUpcoming } from '@/domain/events/schedule';
@@ -8,9 +11,6 @@ import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { useChange } from '@/shared/outcomes/useChange';
 import { useNow } from '@/shared/time/useNow';
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { BarAction } from '../components/EventPage';
 import { useShareActions } from '../sharing/useShareActions';
 

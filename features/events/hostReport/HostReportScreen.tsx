@@ -1,3 +1,6 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { getPeriodAt, getPeriodRange } from '@/domain/history/period';
 import { DateRangeRows } from '@/features/history/export/DateRangeRows';
 import { ExportButtons } from '@/features/history/export/ExportButtons';
@@ -9,9 +12,6 @@ import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import { getNow } from '@/shared/time/clock';
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { buildHostReport } from './hostReport';
 import { buildHostedEventsQuery } from './hostReportRepository';
 import { HostReportSummary } from './HostReportSummary';

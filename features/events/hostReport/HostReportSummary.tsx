@@ -1,3 +1,6 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { HoursChart } from '@/features/history/components/HoursChart';
 import { EmptySummary } from '@/features/history/export/SummaryPlaceholder';
 import { formatShortRange } from '@/features/history/services/periodLabels';
@@ -7,9 +10,6 @@ import { FigureRow } from '@/shared/components/ui/FigureRow';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatHostTotals, formatQuantities, type HostReport } from './hostReport';
 
 export function HostReportSummary({ report }: { report: HostReport }): ReactNode {

@@ -1,3 +1,6 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { calculateEventTotals, type EventResult, type GroupEvent } from '@/domain/events/event';
 import type { Participation } from '@/domain/events/participation';
 import { isCorrectable } from '@/domain/events/schedule';
@@ -12,9 +15,6 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDay, formatDuration, formatNumber, joinDetails } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { HostLine } from '../components/HostLine';
 import { EventPostTiles } from './EventPostTiles';
 import { OwnTimeCard } from './OwnTimeCard';

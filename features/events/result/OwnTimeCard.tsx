@@ -1,3 +1,6 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { GroupEvent } from '@/domain/events/event';
 import { calculatePostAward } from '@/domain/points/activityPoints';
 import { getActivityDateRange, isDateInRange } from '@/domain/posts/activityDate';
@@ -14,9 +17,6 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { formatDuration, joinDetails } from '@/shared/i18n/format';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { useNow } from '@/shared/time/useNow';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { buildOwnConfirmationQuery, buildOwnEventPostQuery } from './resultRepository';
 
 /** A checked-in member's time, and the offer of their one prefilled post. */

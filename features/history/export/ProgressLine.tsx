@@ -1,8 +1,8 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Progress } from './mapWithProgress';
 
 export function ProgressLine({

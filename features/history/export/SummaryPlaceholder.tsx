@@ -1,12 +1,12 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Scene } from '@/shared/components/illustrations/Scene';
 import { Card } from '@/shared/components/ui/Card';
 import { FigureRowSkeleton } from '@/shared/components/ui/FigureRow';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Progress } from './mapWithProgress';
 import { ProgressLine } from './ProgressLine';
 

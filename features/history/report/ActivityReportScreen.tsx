@@ -1,3 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { getPeriodAt, getPeriodRange } from '@/domain/history/period';
 import { getJstDate } from '@/domain/time/calendar';
 import { Banner } from '@/shared/components/ui/Banner';
@@ -11,10 +15,6 @@ import { useServices } from '@/shared/services/appServices';
 import type { MediaStore } from '@/shared/services/mediaStore/mediaStore';
 import { useStoredValue } from '@/shared/storage/useStoredValue';
 import { getNow } from '@/shared/time/clock';
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { HoursChart } from '../components/HoursChart';
 import { DateRangeRows } from '../export/DateRangeRows';
 import { ExportButtons, type ReportFiles } from '../export/ExportButtons';

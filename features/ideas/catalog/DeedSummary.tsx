@@ -1,8 +1,8 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Category } from '@/domain/posts/categories';
 import { CategorySymbolTile } from '@/shared/components/CategorySymbol';
 import { Typography } from '@/shared/components/ui/Typography';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 interface DeedSummaryProps {
   category: Category;

@@ -1,3 +1,7 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IDEAS } from '@/domain/ideas/catalog';
 import type { Idea } from '@/domain/ideas/idea';
 import { useAccount } from '@/shared/account/account';
@@ -13,10 +17,6 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { formatDuration } from '@/shared/i18n/format';
 import { getAppLanguage } from '@/shared/i18n/i18n';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { openIdeaPost } from './ideaNavigation';
 
 export function IdeaScreen(): ReactNode {

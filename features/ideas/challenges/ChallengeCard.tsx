@@ -1,3 +1,7 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CHALLENGE_DAY_COUNT } from '@/domain/habits/challenges';
 import { Scene } from '@/shared/components/illustrations/Scene';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
@@ -7,10 +11,6 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useTheme } from '@/shared/theme/useTheme';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatChallengeName, formatChallengeProgress } from './challengeLabels';
 import { Stamp } from './Stamp';
 import { useCurrentChallenge } from './useCurrentChallenge';

@@ -1,8 +1,8 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { CHALLENGE_DAY_COUNT } from '@/domain/habits/challenges';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Typography } from '@/shared/components/ui/Typography';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { formatChallengeName, formatChallengeProgress } from './challengeLabels';
 import { useCurrentChallenge } from './useCurrentChallenge';
 

@@ -1,3 +1,6 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CHALLENGE_DAY_COUNT, listChallenges, type Challenge } from '@/domain/habits/challenges';
 import { listMonthlyCelebrations } from '@/domain/habits/monthlyCelebrations';
 import { getMonthOfDate, getYearNumber } from '@/domain/time/calendar';
@@ -9,9 +12,6 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { MAX_TILE_FONT_SCALE } from '@/shared/theme/tokens';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useOwnActivity } from '../today/useOwnActivity';
 import { formatChallengeMonth, formatChallengeProgress } from './challengeLabels';
 import { RecapSheet } from './RecapSheet';

@@ -1,3 +1,6 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { REMINDER_DAY_COUNT, type ReminderSettings } from '@/domain/habits/reminderSchedule';
 import { Scene } from '@/shared/components/illustrations/Scene';
 import { Banner } from '@/shared/components/ui/Banner';
@@ -11,9 +14,6 @@ import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { useServices } from '@/shared/services/appServices';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useReminderPermission } from './useReminderPermission';
 import { useReminderSettings } from './useReminderSettings';
 import { WeekdayPicker } from './WeekdayPicker';

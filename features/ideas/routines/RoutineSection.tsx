@@ -1,3 +1,7 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { isSameDeed, type Routine } from '@/domain/habits/routines';
 import { getPeriodAt } from '@/domain/history/period';
 import { isCountedForOwner } from '@/domain/users/ownStatistics';
@@ -7,10 +11,6 @@ import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useNow } from '@/shared/time/useNow';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { RoutineSummary } from './RoutineSummary';
 import { useRoutinePosting } from './useRoutinePosting';
 import { useRoutines } from './useRoutines';

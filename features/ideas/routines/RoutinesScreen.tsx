@@ -1,3 +1,7 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { MAX_ROUTINE_COUNT, type Routine } from '@/domain/habits/routines';
 import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
@@ -13,10 +17,6 @@ import { RowsSkeleton } from '@/shared/components/ui/RowsSkeleton';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { useIsOnline } from '@/shared/network/connectivity';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { EmptyRoutinesView } from './EmptyRoutinesView';
 import { moveRoutine } from './routineRepository';
 import { RoutineSummary } from './RoutineSummary';

@@ -1,10 +1,10 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatAge } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { QueueItem } from '../services/moderationRepository';
 import { CaseHeader } from './CaseHeader';
 import { CaseSheet } from './CaseSheet';

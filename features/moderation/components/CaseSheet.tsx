@@ -1,3 +1,7 @@
+import { router } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { getCaseHiddenReason } from '@/domain/moderation/visibility';
 import type { Report } from '@/domain/safety/report';
 import { PhotoCarousel } from '@/features/photos/components/PhotoCarousel';
@@ -9,10 +13,6 @@ import { Sheet } from '@/shared/components/ui/Sheet';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatAge, formatDuration, joinDetails } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
-import { router } from 'expo-router';
-import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { QueueItem } from '../services/moderationRepository';
 import { SnapshotPreview } from './SnapshotPreview';
 

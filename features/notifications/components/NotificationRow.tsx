@@ -1,3 +1,6 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Notification } from '@/domain/notifications/notification';
 import { getNotificationTarget, getRelatedPostId } from '@/domain/notifications/target';
 import { getJstDate } from '@/domain/time/calendar';
@@ -8,9 +11,6 @@ import { useAccount } from '@/shared/account/account';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatAge, formatTime } from '@/shared/i18n/format';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { openNotification } from '../services/openNotification';
 import { NotificationIcon } from './NotificationIcon';
 import { NotificationMessage } from './NotificationMessage';

@@ -1,12 +1,12 @@
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Payout } from '@/domain/money/payout';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { FeeBreakdown } from './FeeBreakdown';
 import { TransferDateNotice } from './TransferDateNotice';
 import { useRequestPayout } from './useRequestPayout';

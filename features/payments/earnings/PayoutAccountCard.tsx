@@ -1,3 +1,7 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { PayoutAccount } from '@/domain/money/payoutAccount';
 import { ContactRow } from '@/features/about/components/ContactRow';
 import { Button } from '@/shared/components/ui/Button';
@@ -7,10 +11,6 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 const STATE_STYLES = {
   missing: { tone: 'secondary' },

@@ -1,3 +1,7 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ApiError } from '@/domain/api/errors';
 import { BottomBar } from '@/shared/components/ui/BottomBar';
 import { Button } from '@/shared/components/ui/Button';
@@ -8,10 +12,6 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowsSkeleton } from '@/shared/components/ui/RowsSkeleton';
 import { goBack } from '@/shared/navigation/goBack';
 import { useServices } from '@/shared/services/appServices';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { usePayoutAccountLink } from './usePayoutAccountLink';
 
 /** Stripe's hosted pages. Stripe does not support them in web views, so the browser is always offered. */

@@ -1,3 +1,6 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { MIN_PAYOUT_POINTS, PLATFORM_FEE_PERCENT } from '@/domain/money/payout';
 import type { Wallet } from '@/domain/money/wallet';
 import { BrandBackdrop } from '@/shared/components/brand/BrandBackdrop';
@@ -9,9 +12,6 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
 import { useIsOnline } from '@/shared/network/connectivity';
 import type { LiveResult } from '@/shared/query/useLiveQuery';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { FeeBreakdown } from './FeeBreakdown';
 
 /** The received balance, with its fee or its progress toward the minimum. `children` is the action. */

@@ -1,3 +1,6 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
 import { POINT_PACKS, type PointPack } from '@/domain/money/packs';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { Tag } from '@/shared/components/ui/Tag';
@@ -7,9 +10,6 @@ import { joinDetails } from '@/shared/i18n/format';
 import { CARD_SHADOW } from '@/shared/theme/tokens';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useColor } from '@/shared/theme/useTheme';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
 import { getTierIcon } from '../wallet/tierIcons';
 
 interface PackCardProps {

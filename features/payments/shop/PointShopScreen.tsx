@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { VerifyEmailPrompt } from '@/features/auth/components/VerifyEmailPrompt';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Banner } from '@/shared/components/ui/Banner';
@@ -8,8 +10,6 @@ import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useServices } from '@/shared/services/appServices';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '../wallet/ConnectionBanner';
 import { useWallet } from '../wallet/useWallet';
 import { WalletRecordList } from '../wallet/WalletRecordList';

@@ -1,9 +1,9 @@
-import { Button } from '@/shared/components/ui/Button';
-import { IconHeading } from '@/shared/components/ui/IconHeading';
-import { InlineError } from '@/shared/components/ui/InlineError';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/shared/components/ui/Button';
+import { IconHeading } from '@/shared/components/ui/IconHeading';
+import { InlineError } from '@/shared/components/ui/InlineError';
 
 interface EarlierTipStepProps {
   outcomes: UseQueryResult<string[]>;

@@ -1,9 +1,9 @@
-import type { User } from '@/domain/users/user';
-import { Avatar } from '@/shared/components/ui/Avatar';
-import { PhraseText } from '@/shared/components/ui/PhraseText';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { User } from '@/domain/users/user';
+import { Avatar } from '@/shared/components/ui/Avatar';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 
 export type TipRecipient = Pick<User, 'displayName' | 'avatarUrl'>;
 

@@ -1,10 +1,10 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatAge } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 interface RecordRowProps extends PropsWithChildren {
   image: ReactNode;

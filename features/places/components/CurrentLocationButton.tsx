@@ -1,12 +1,12 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Landmark } from '@/domain/places/place';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { useServices } from '@/shared/services/appServices';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { locateNearestLandmark } from '../services/locateNearestLandmark';
 
 interface CurrentLocationButtonProps {

@@ -1,3 +1,6 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatPlaceName, type Place } from '@/domain/places/place';
 import { MAX_PLACE_LABEL_LENGTH } from '@/domain/places/placeInput';
 import { Card } from '@/shared/components/ui/Card';
@@ -6,9 +9,6 @@ import { IconTile } from '@/shared/components/ui/IconTile';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { TextField } from '@/shared/components/ui/TextField';
 import { Typography } from '@/shared/components/ui/Typography';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { PlaceMap } from './PlaceMap';
 
 interface PlaceEditorProps {

@@ -1,9 +1,9 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { joinDetails } from '@/shared/i18n/format';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 const KIND_TILES = {
   area: { icon: 'business', tone: 'success' },

@@ -1,3 +1,5 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { deletePostContract, sumCreditedPoints } from '@/domain/posts/deletion';
 import type { Post } from '@/domain/posts/post';
 import { postCache } from '@/features/posts/services/postRepository';
@@ -7,8 +9,6 @@ import { showToast } from '@/shared/components/ui/toastStore';
 import { goBack } from '@/shared/navigation/goBack';
 import { useChange } from '@/shared/outcomes/useChange';
 import { useServices } from '@/shared/services/appServices';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface DeletePostDialogProps {
   post: Post;

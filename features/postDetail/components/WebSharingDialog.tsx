@@ -1,8 +1,8 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { setWebSharingContract } from '@/domain/posts/webSharing';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { useChange } from '@/shared/outcomes/useChange';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface WebSharingDialogProps {
   postId: string;

@@ -1,3 +1,6 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatPlaceName } from '@/domain/places/place';
 import type { Post } from '@/domain/posts/post';
 import { getJstDate } from '@/domain/time/calendar';
@@ -6,9 +9,6 @@ import { Icon, type IconName } from '@/shared/components/ui/Icon';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDay, formatDuration } from '@/shared/i18n/format';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { PostEventLine } from './PostEventLine';
 
 interface PostMetadataProps {

@@ -1,12 +1,12 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { OwnStatistics } from '@/domain/users/ownStatistics';
 import { PostActivityButton } from '@/features/progress/points/PostActivityButton';
 import { Scene } from '@/shared/components/illustrations/Scene';
 import { Card } from '@/shared/components/ui/Card';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 /** Replaces the tiles of a profile without a public post. `ownStatistics` marks the member's own. */
 export function NoActivitiesCard({ ownStatistics }: { ownStatistics?: OwnStatistics }): ReactNode {

@@ -1,3 +1,8 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Polygon, Svg } from 'react-native-svg';
 import {
   MAX_RADAR_SCORE,
   RADAR_AXES,
@@ -7,11 +12,6 @@ import {
 import { Logo } from '@/shared/components/brand/Logo';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useTheme } from '@/shared/theme/useTheme';
-import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { Polygon, Svg } from 'react-native-svg';
 
 // The origin is the chart's centre.
 const VIEW_BOX = '-108 -108 216 216';

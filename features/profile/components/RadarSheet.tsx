@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CONTINUITY_WEEK_COUNT, RADAR_AXES, type RadarScores } from '@/domain/users/radar';
 import { WINDOW_DAY_COUNT } from '@/domain/users/statistics';
 import { ExplanationRow } from '@/features/progress/points/ExplanationRow';
@@ -5,8 +7,6 @@ import { IconTile } from '@/shared/components/ui/IconTile';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Sheet } from '@/shared/components/ui/Sheet';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 const AXIS_TILES = {
   contribution: { icon: 'time', tone: 'success' },

@@ -1,3 +1,6 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { MAX_BIO_LENGTH } from '@/domain/users/profile';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { useAccount } from '@/shared/account/account';
@@ -13,9 +16,6 @@ import { showToast } from '@/shared/components/ui/toastStore';
 import { UnknownOutcomeNotice } from '@/shared/components/ui/UnknownOutcomeNotice';
 import { goBack } from '@/shared/navigation/goBack';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { updateProfile } from '../services/profileRepository';
 import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';

@@ -1,3 +1,7 @@
+import { useState, type ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { getPrefectureName } from '@/domain/places/prefectures';
 import { MAX_DISPLAY_NAME_LENGTH, type ProfileInput } from '@/domain/users/profile';
 import { PrefectureSheet } from '@/shared/components/PrefectureSheet';
@@ -5,10 +9,6 @@ import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
-import { useState, type ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AvatarField } from './AvatarField';
 
 interface FieldProps {

@@ -1,11 +1,11 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { HiddenProfileBanner } from '@/features/moderation/components/HiddenProfileBanner';
 import { useOwnStatistics } from '@/features/users/hooks/useOwnStatistics';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BadgesRow } from '../components/BadgesRow';
 import { HeaderButton } from '../components/HeaderButton';
 import { ProfileView } from '../components/ProfileView';

@@ -1,3 +1,6 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { isUserHidden } from '@/domain/moderation/visibility';
 import type { User } from '@/domain/users/user';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
@@ -10,9 +13,6 @@ import { ErrorView } from '@/shared/components/ui/ErrorView';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { goBack } from '@/shared/navigation/goBack';
 import { useIsOnline } from '@/shared/network/connectivity';
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MemberProfile } from '../components/MemberProfile';
 import { StatisticsSkeleton } from '../components/StatisticsSkeleton';
 import { OwnProfileScreen } from './OwnProfileScreen';

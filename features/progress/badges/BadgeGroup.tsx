@@ -1,3 +1,6 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { BadgeMetric, BadgeProgress } from '@/domain/badges/badges';
 import { Card } from '@/shared/components/ui/Card';
 import { FontScaleLimit } from '@/shared/components/ui/FontScaleLimit';
@@ -6,9 +9,6 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Typography } from '@/shared/components/ui/Typography';
 import { MAX_TILE_FONT_SCALE } from '@/shared/theme/tokens';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Medallion } from './Medallion';
 
 interface BadgeGroupProps {

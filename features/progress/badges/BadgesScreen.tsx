@@ -1,3 +1,7 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BADGES, getBadgeProgress, type BadgeProgress } from '@/domain/badges/badges';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useStatistics } from '@/features/users/hooks/useStatistics';
@@ -11,10 +15,6 @@ import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useIsOnline } from '@/shared/network/connectivity';
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BadgeGroup } from './BadgeGroup';
 
 const METRICS = [...new Set(BADGES.map(({ metric }) => metric))];

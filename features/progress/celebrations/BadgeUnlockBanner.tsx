@@ -1,3 +1,8 @@
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeIn, ZoomIn } from 'react-native-reanimated';
 import type { BadgeDefinition } from '@/domain/badges/badges';
 import { FontScaleLimit } from '@/shared/components/ui/FontScaleLimit';
 import { IconButton } from '@/shared/components/ui/IconButton';
@@ -5,11 +10,6 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { joinDetails } from '@/shared/i18n/format';
 import { MAX_BAR_FONT_SCALE, MOTION_DURATION_MS } from '@/shared/theme/tokens';
-import { router } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeIn, ZoomIn } from 'react-native-reanimated';
 import { Medallion } from '../badges/Medallion';
 
 const DISPLAY_DURATION_MS = 6_000;

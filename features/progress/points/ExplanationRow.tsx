@@ -1,7 +1,7 @@
-import { PhraseText } from '@/shared/components/ui/PhraseText';
-import { Typography } from '@/shared/components/ui/Typography';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { Typography } from '@/shared/components/ui/Typography';
 
 interface ExplanationRowProps {
   icon: ReactNode;

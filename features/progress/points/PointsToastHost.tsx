@@ -1,14 +1,14 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { useAccount } from '@/shared/account/account';
 import { FontScaleLimit } from '@/shared/components/ui/FontScaleLimit';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { useToastStore } from '@/shared/components/ui/toastStore';
 import { FLOATING_SHADOW, MAX_BAR_FONT_SCALE, MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import { HanamaruStamp } from './HanamaruStamp';
 import { formatAward, getAwardStore, type Award } from './showPointsToast';
 

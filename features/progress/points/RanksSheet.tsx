@@ -1,3 +1,7 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   BASE_POINTS,
   EARNING_POSTS_PER_DAY,
@@ -15,10 +19,6 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { HEADER_GRADIENT } from '@/shared/theme/tokens';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ExplanationRow } from './ExplanationRow';
 import { RankProgress } from './RankProgress';
 

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
 import { useAccount } from '@/shared/account/account';
 import { Avatar } from '@/shared/components/ui/Avatar';
@@ -5,8 +7,6 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { UserName } from '@/shared/components/ui/UserName';
 import { formatNumber } from '@/shared/i18n/format';
 import { MAX_FONT_SCALE } from '@/shared/theme/tokens';
-import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 import { useRankedUser } from '../hooks/useRankedUser';
 import type { RankingEntry } from '../services/rankingEntries';
 

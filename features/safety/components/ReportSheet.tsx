@@ -1,3 +1,8 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import {
   createReportContract,
   MAX_REPORT_NOTE_LENGTH,
@@ -13,11 +18,6 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { useChange } from '@/shared/outcomes/useChange';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
-import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ReportReasonField } from './ReportReasonField';
 
 interface ReportSheetProps {

@@ -1,7 +1,7 @@
-import { Button } from '@/shared/components/ui/Button';
-import { Dialog } from '@/shared/components/ui/Dialog';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/shared/components/ui/Button';
+import { Dialog } from '@/shared/components/ui/Dialog';
 import { useDeleteAccount } from './useDeleteAccount';
 
 export function DeleteAccountButton(): ReactNode {

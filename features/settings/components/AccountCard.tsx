@@ -1,3 +1,7 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { User } from '@/domain/users/user';
 import { useLinkedEmail } from '@/features/auth/hooks/useLinkedEmail';
 import { useCurrentUser } from '@/shared/account/currentUser';
@@ -8,10 +12,6 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { UserName } from '@/shared/components/ui/UserName';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 /** Shows the linked address, or invites an anonymous member to link one. */
 export function AccountCard(): ReactNode {

@@ -1,7 +1,7 @@
-import { Banner } from '@/shared/components/ui/Banner';
-import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/shared/components/ui/Banner';
+import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { ExportCard } from './ExportCard';
 
 export function DataExportScreen(): ReactNode {

@@ -1,10 +1,10 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Scene } from '@/shared/components/illustrations/Scene';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 export function PrivacyIntroduction(): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,5 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { setPrivacyOptionContract, type PrivacyOption } from '@/domain/users/privacy';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import type { IconName } from '@/shared/components/ui/Icon';
@@ -6,8 +8,6 @@ import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { useCheckPhase } from '@/shared/outcomes/confirmOutcome';
 import { useChange } from '@/shared/outcomes/useChange';
 import type { Tone } from '@/shared/theme/tokens';
-import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface PrivacyOptionRowProps {
   option: PrivacyOption;

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { audienceSchema } from '@/domain/posts/audience';
 import { BlockedUsersRow } from '@/features/safety/components/BlockedUsersRow';
 import { useSettings } from '@/features/users/hooks/useSettings';
@@ -9,8 +11,6 @@ import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
 import { SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { UnknownOutcomeNotice } from '@/shared/components/ui/UnknownOutcomeNotice';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PrivacyIntroduction } from './PrivacyIntroduction';
 import { PrivacyOptionRow } from './PrivacyOptionRow';
 

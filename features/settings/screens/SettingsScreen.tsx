@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ReminderRow } from '@/features/ideas/reminder/ReminderLinks';
 import { ModerationRow } from '@/features/moderation/components/ModerationRow';
 import { BlockedUsersRow } from '@/features/safety/components/BlockedUsersRow';
@@ -6,8 +8,6 @@ import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DeleteAccountRow } from '../accountDeletion/DeleteAccountRow';
 import { AccountCard } from '../components/AccountCard';
 import { AppearanceRow, LanguageRow } from '../components/PreferenceRows';

@@ -1,3 +1,6 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card } from '@/shared/components/ui/Card';
 import { Icon } from '@/shared/components/ui/Icon';
 import { IconHeading } from '@/shared/components/ui/IconHeading';
@@ -6,9 +9,6 @@ import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { DeleteAccountRow } from '../accountDeletion/DeleteAccountRow';
 import { SignOutRow } from '../signOut/SignOutRow';
 

@@ -1,11 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import type { OverlayProps } from '@/shared/components/ui/Overlay';
 import { useServices } from '@/shared/services/appServices';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { signOut } from './signOut';
 import { useSignOutWarning } from './useSignOutWarning';
 

@@ -1,4 +1,3 @@
-import { translateIssue } from '@/shared/i18n/errorMessages';
 import type { ComponentProps, ReactNode } from 'react';
 import {
   useController,
@@ -6,6 +5,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
+import { translateIssue } from '@/shared/i18n/errorMessages';
 import { TextField } from './TextField';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<

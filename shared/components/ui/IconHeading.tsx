@@ -1,6 +1,6 @@
-import type { Tone } from '@/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { Tone } from '@/shared/theme/tokens';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { PhraseText } from './PhraseText';

@@ -1,8 +1,8 @@
-import { translateError } from '@/shared/i18n/errorMessages';
-import { useIsOnline } from '@/shared/network/connectivity';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { useIsOnline } from '@/shared/network/connectivity';
 import { Icon } from './Icon';
 import { PhraseText } from './PhraseText';
 

@@ -1,7 +1,7 @@
-import type { Tone } from '@/shared/theme/tokens';
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { Tone } from '@/shared/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { RowLabel } from './RowLabel';

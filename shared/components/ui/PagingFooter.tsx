@@ -1,8 +1,8 @@
-import { translateError } from '@/shared/i18n/errorMessages';
-import { useColor } from '@/shared/theme/useTheme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { useColor } from '@/shared/theme/useTheme';
 import { Button } from './Button';
 import { PhraseText } from './PhraseText';
 

@@ -1,8 +1,8 @@
+import { use, type ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
 import { limitCombiningMarks } from '@/domain/text/userText';
 import type { Color } from '@/shared/theme/tokens';
 import { useColor } from '@/shared/theme/useTheme';
-import { use, type ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
 import { FontScaleLimit } from './FontScaleLimit';
 
 const VARIANT_CLASSES = {
