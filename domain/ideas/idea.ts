@@ -8,14 +8,17 @@ interface IdeaText {
   tip: string;
 }
 
-/** A suggested good deed. */
-export interface Idea extends Record<Language, IdeaText> {
+export interface IdeaContent extends Record<Language, IdeaText> {
   /** Scheduled reminders refer to it. */
   id: string;
-  category: Category;
   minutes: number;
   /** The months (1–12) that it fits. Without them it fits the whole year. */
   months?: number[];
   isAtHome?: boolean;
   isChildFriendly?: boolean;
+}
+
+/** A suggested good deed. */
+export interface Idea extends IdeaContent {
+  category: Category;
 }

@@ -1,9 +1,8 @@
-import type { Idea } from '../idea';
+import type { IdeaContent } from '../idea';
 
-export const ANIMALS_IDEAS: Idea[] = [
+export const ANIMALS_IDEAS: IdeaContent[] = [
   {
     id: 'shelter-towels',
-    category: 'animals',
     minutes: 20,
     isAtHome: true,
     isChildFriendly: true,
@@ -20,7 +19,6 @@ export const ANIMALS_IDEAS: Idea[] = [
   },
   {
     id: 'adoption-notice',
-    category: 'animals',
     minutes: 5,
     isAtHome: true,
     en: {
@@ -36,7 +34,6 @@ export const ANIMALS_IDEAS: Idea[] = [
   },
   {
     id: 'lost-pet',
-    category: 'animals',
     minutes: 15,
     en: {
       title: 'Look out for a lost pet on your walk',
@@ -51,7 +48,6 @@ export const ANIMALS_IDEAS: Idea[] = [
   },
   {
     id: 'pet-kit',
-    category: 'animals',
     minutes: 20,
     isAtHome: true,
     isChildFriendly: true,
@@ -68,7 +64,6 @@ export const ANIMALS_IDEAS: Idea[] = [
   },
   {
     id: 'walk-dog',
-    category: 'animals',
     minutes: 30,
     en: {
       title: 'Walk the dog of a busy friend',
@@ -83,7 +78,6 @@ export const ANIMALS_IDEAS: Idea[] = [
   },
   {
     id: 'community-cats',
-    category: 'animals',
     minutes: 45,
     en: {
       title: 'Help the community cat volunteers',
@@ -98,7 +92,6 @@ export const ANIMALS_IDEAS: Idea[] = [
   },
   {
     id: 'knock-bonnet',
-    category: 'animals',
     minutes: 5,
     months: [11, 12, 1, 2, 3],
     isAtHome: true,
@@ -116,7 +109,6 @@ export const ANIMALS_IDEAS: Idea[] = [
   },
   {
     id: 'swallow-nest',
-    category: 'animals',
     minutes: 15,
     months: [4, 5, 6, 7],
     isChildFriendly: true,

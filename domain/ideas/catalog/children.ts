@@ -1,9 +1,8 @@
-import type { Idea } from '../idea';
+import type { IdeaContent } from '../idea';
 
-export const CHILDREN_IDEAS: Idea[] = [
+export const CHILDREN_IDEAS: IdeaContent[] = [
   {
     id: 'read-aloud',
-    category: 'children',
     minutes: 15,
     isAtHome: true,
     isChildFriendly: true,
@@ -20,7 +19,6 @@ export const CHILDREN_IDEAS: Idea[] = [
   },
   {
     id: 'food-drive',
-    category: 'children',
     minutes: 15,
     isChildFriendly: true,
     en: {
@@ -36,7 +34,6 @@ export const CHILDREN_IDEAS: Idea[] = [
   },
   {
     id: 'bellmarks',
-    category: 'children',
     minutes: 15,
     isAtHome: true,
     isChildFriendly: true,
@@ -53,7 +50,6 @@ export const CHILDREN_IDEAS: Idea[] = [
   },
   {
     id: 'outgrown-things',
-    category: 'children',
     minutes: 30,
     isAtHome: true,
     isChildFriendly: true,
@@ -70,7 +66,6 @@ export const CHILDREN_IDEAS: Idea[] = [
   },
   {
     id: 'listen-to-parent',
-    category: 'children',
     minutes: 15,
     isAtHome: true,
     en: {
@@ -86,7 +81,6 @@ export const CHILDREN_IDEAS: Idea[] = [
   },
   {
     id: 'childproof-room',
-    category: 'children',
     minutes: 15,
     isAtHome: true,
     en: {
@@ -102,7 +96,6 @@ export const CHILDREN_IDEAS: Idea[] = [
   },
   {
     id: 'sew-cloths',
-    category: 'children',
     minutes: 30,
     months: [3, 4, 8],
     isAtHome: true,
@@ -120,7 +113,6 @@ export const CHILDREN_IDEAS: Idea[] = [
   },
   {
     id: 'holiday-book',
-    category: 'children',
     minutes: 20,
     months: [11, 12],
     en: {

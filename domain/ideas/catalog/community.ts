@@ -1,9 +1,8 @@
-import type { Idea } from '../idea';
+import type { IdeaContent } from '../idea';
 
-export const COMMUNITY_IDEAS: Idea[] = [
+export const COMMUNITY_IDEAS: IdeaContent[] = [
   {
     id: 'kairanban',
-    category: 'community',
     minutes: 5,
     isChildFriendly: true,
     en: {
@@ -19,7 +18,6 @@ export const COMMUNITY_IDEAS: Idea[] = [
   },
   {
     id: 'new-neighbour',
-    category: 'community',
     minutes: 5,
     isChildFriendly: true,
     en: {
@@ -35,7 +33,6 @@ export const COMMUNITY_IDEAS: Idea[] = [
   },
   {
     id: 'local-shop',
-    category: 'community',
     minutes: 15,
     isChildFriendly: true,
     en: {
@@ -51,7 +48,6 @@ export const COMMUNITY_IDEAS: Idea[] = [
   },
   {
     id: 'thank-worker',
-    category: 'community',
     minutes: 5,
     isChildFriendly: true,
     en: {
@@ -67,7 +63,6 @@ export const COMMUNITY_IDEAS: Idea[] = [
   },
   {
     id: 'share-event',
-    category: 'community',
     minutes: 5,
     isAtHome: true,
     en: {
@@ -83,7 +78,6 @@ export const COMMUNITY_IDEAS: Idea[] = [
   },
   {
     id: 'shared-space',
-    category: 'community',
     minutes: 15,
     en: {
       title: 'Tidy a space that your neighbours share',
@@ -98,7 +92,6 @@ export const COMMUNITY_IDEAS: Idea[] = [
   },
   {
     id: 'festival-help',
-    category: 'community',
     minutes: 120,
     months: [7, 8, 9, 10],
     en: {
@@ -114,7 +107,6 @@ export const COMMUNITY_IDEAS: Idea[] = [
   },
   {
     id: 'year-end-cleaning',
-    category: 'community',
     minutes: 60,
     months: [12],
     isChildFriendly: true,

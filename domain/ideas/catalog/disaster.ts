@@ -1,9 +1,8 @@
-import type { Idea } from '../idea';
+import type { IdeaContent } from '../idea';
 
-export const DISASTER_IDEAS: Idea[] = [
+export const DISASTER_IDEAS: IdeaContent[] = [
   {
     id: 'shelter-route',
-    category: 'disaster',
     minutes: 30,
     isChildFriendly: true,
     en: {
@@ -19,7 +18,6 @@ export const DISASTER_IDEAS: Idea[] = [
   },
   {
     id: 'hazard-map',
-    category: 'disaster',
     minutes: 15,
     isAtHome: true,
     isChildFriendly: true,
@@ -36,7 +34,6 @@ export const DISASTER_IDEAS: Idea[] = [
   },
   {
     id: 'rolling-stock',
-    category: 'disaster',
     minutes: 15,
     isAtHome: true,
     isChildFriendly: true,
@@ -53,7 +50,6 @@ export const DISASTER_IDEAS: Idea[] = [
   },
   {
     id: 'secure-furniture',
-    category: 'disaster',
     minutes: 45,
     isAtHome: true,
     en: {
@@ -69,7 +65,6 @@ export const DISASTER_IDEAS: Idea[] = [
   },
   {
     id: 'message-dial',
-    category: 'disaster',
     minutes: 10,
     isAtHome: true,
     isChildFriendly: true,
@@ -86,7 +81,6 @@ export const DISASTER_IDEAS: Idea[] = [
   },
   {
     id: 'relief-fund',
-    category: 'disaster',
     minutes: 5,
     isAtHome: true,
     en: {
@@ -102,7 +96,6 @@ export const DISASTER_IDEAS: Idea[] = [
   },
   {
     id: 'typhoon-balcony',
-    category: 'disaster',
     minutes: 15,
     months: [7, 8, 9, 10],
     isAtHome: true,
@@ -119,7 +112,6 @@ export const DISASTER_IDEAS: Idea[] = [
   },
   {
     id: 'smoke-alarm',
-    category: 'disaster',
     minutes: 5,
     months: [11, 12, 1, 2, 3],
     isAtHome: true,

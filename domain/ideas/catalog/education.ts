@@ -1,9 +1,8 @@
-import type { Idea } from '../idea';
+import type { IdeaContent } from '../idea';
 
-export const EDUCATION_IDEAS: Idea[] = [
+export const EDUCATION_IDEAS: IdeaContent[] = [
   {
     id: 'help-homework',
-    category: 'education',
     minutes: 30,
     isAtHome: true,
     isChildFriendly: true,
@@ -20,7 +19,6 @@ export const EDUCATION_IDEAS: Idea[] = [
   },
   {
     id: 'donate-books',
-    category: 'education',
     minutes: 20,
     isAtHome: true,
     en: {
@@ -36,7 +34,6 @@ export const EDUCATION_IDEAS: Idea[] = [
   },
   {
     id: 'easy-japanese',
-    category: 'education',
     minutes: 15,
     en: {
       title: 'Explain a notice in easy Japanese',
@@ -51,7 +48,6 @@ export const EDUCATION_IDEAS: Idea[] = [
   },
   {
     id: 'teach-skill',
-    category: 'education',
     minutes: 30,
     isChildFriendly: true,
     en: {
@@ -67,7 +63,6 @@ export const EDUCATION_IDEAS: Idea[] = [
   },
   {
     id: 'write-guide',
-    category: 'education',
     minutes: 15,
     isAtHome: true,
     en: {
@@ -83,7 +78,6 @@ export const EDUCATION_IDEAS: Idea[] = [
   },
   {
     id: 'language-partner',
-    category: 'education',
     minutes: 30,
     isAtHome: true,
     en: {
@@ -99,7 +93,6 @@ export const EDUCATION_IDEAS: Idea[] = [
   },
   {
     id: 'summer-project',
-    category: 'education',
     minutes: 60,
     months: [7, 8],
     isAtHome: true,
@@ -117,7 +110,6 @@ export const EDUCATION_IDEAS: Idea[] = [
   },
   {
     id: 'exam-message',
-    category: 'education',
     minutes: 5,
     months: [12, 1, 2],
     isAtHome: true,

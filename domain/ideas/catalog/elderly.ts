@@ -1,9 +1,8 @@
-import type { Idea } from '../idea';
+import type { IdeaContent } from '../idea';
 
-export const ELDERLY_IDEAS: Idea[] = [
+export const ELDERLY_IDEAS: IdeaContent[] = [
   {
     id: 'phone-call',
-    category: 'elderly',
     minutes: 10,
     isAtHome: true,
     isChildFriendly: true,
@@ -20,7 +19,6 @@ export const ELDERLY_IDEAS: Idea[] = [
   },
   {
     id: 'heavy-shopping',
-    category: 'elderly',
     minutes: 30,
     en: {
       title: 'Fetch heavy shopping for an older neighbour',
@@ -35,7 +33,6 @@ export const ELDERLY_IDEAS: Idea[] = [
   },
   {
     id: 'phone-lesson',
-    category: 'elderly',
     minutes: 30,
     en: {
       title: 'Help an older relative with their phone',
@@ -50,7 +47,6 @@ export const ELDERLY_IDEAS: Idea[] = [
   },
   {
     id: 'small-job',
-    category: 'elderly',
     minutes: 15,
     en: {
       title: 'Do a small job for an older neighbour',
@@ -65,7 +61,6 @@ export const ELDERLY_IDEAS: Idea[] = [
   },
   {
     id: 'send-postcard',
-    category: 'elderly',
     minutes: 15,
     isAtHome: true,
     isChildFriendly: true,
@@ -82,7 +77,6 @@ export const ELDERLY_IDEAS: Idea[] = [
   },
   {
     id: 'heatwave-check',
-    category: 'elderly',
     minutes: 10,
     months: [6, 7, 8, 9],
     isAtHome: true,
@@ -99,7 +93,6 @@ export const ELDERLY_IDEAS: Idea[] = [
   },
   {
     id: 'old-stories',
-    category: 'elderly',
     minutes: 30,
     months: [9, 10],
     isAtHome: true,
@@ -117,7 +110,6 @@ export const ELDERLY_IDEAS: Idea[] = [
   },
   {
     id: 'warm-bathroom',
-    category: 'elderly',
     minutes: 10,
     months: [11, 12, 1, 2],
     isAtHome: true,

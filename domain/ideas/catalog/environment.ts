@@ -1,9 +1,8 @@
-import type { Idea } from '../idea';
+import type { IdeaContent } from '../idea';
 
-export const ENVIRONMENT_IDEAS: Idea[] = [
+export const ENVIRONMENT_IDEAS: IdeaContent[] = [
   {
     id: 'weed-flower-bed',
-    category: 'environment',
     minutes: 20,
     months: [3, 4, 5, 6, 9, 10],
     isChildFriendly: true,
@@ -20,7 +19,6 @@ export const ENVIRONMENT_IDEAS: Idea[] = [
   },
   {
     id: 'uchimizu',
-    category: 'environment',
     minutes: 10,
     months: [7, 8],
     isAtHome: true,
@@ -38,7 +36,6 @@ export const ENVIRONMENT_IDEAS: Idea[] = [
   },
   {
     id: 'recycle-cartons',
-    category: 'environment',
     minutes: 10,
     isChildFriendly: true,
     en: {
@@ -54,7 +51,6 @@ export const ENVIRONMENT_IDEAS: Idea[] = [
   },
   {
     id: 'front-of-shelf',
-    category: 'environment',
     minutes: 5,
     isChildFriendly: true,
     en: {
@@ -70,7 +66,6 @@ export const ENVIRONMENT_IDEAS: Idea[] = [
   },
   {
     id: 'use-leftovers',
-    category: 'environment',
     minutes: 30,
     isAtHome: true,
     isChildFriendly: true,
@@ -87,7 +82,6 @@ export const ENVIRONMENT_IDEAS: Idea[] = [
   },
   {
     id: 'pass-on-clothes',
-    category: 'environment',
     minutes: 30,
     isAtHome: true,
     en: {
@@ -103,7 +97,6 @@ export const ENVIRONMENT_IDEAS: Idea[] = [
   },
   {
     id: 'green-curtain',
-    category: 'environment',
     minutes: 30,
     months: [4, 5, 6],
     isAtHome: true,
@@ -121,7 +114,6 @@ export const ENVIRONMENT_IDEAS: Idea[] = [
   },
   {
     id: 'stop-draughts',
-    category: 'environment',
     minutes: 20,
     months: [11, 12, 1, 2],
     isAtHome: true,

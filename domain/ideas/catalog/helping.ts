@@ -1,9 +1,8 @@
-import type { Idea } from '../idea';
+import type { IdeaContent } from '../idea';
 
-export const HELPING_IDEAS: Idea[] = [
+export const HELPING_IDEAS: IdeaContent[] = [
   {
     id: 'offer-seat',
-    category: 'helping',
     minutes: 5,
     en: {
       title: 'Offer your seat on the train or bus',
@@ -18,7 +17,6 @@ export const HELPING_IDEAS: Idea[] = [
   },
   {
     id: 'give-directions',
-    category: 'helping',
     minutes: 5,
     en: {
       title: 'Help someone find their way',
@@ -33,7 +31,6 @@ export const HELPING_IDEAS: Idea[] = [
   },
   {
     id: 'hold-door',
-    category: 'helping',
     minutes: 5,
     isChildFriendly: true,
     en: {
@@ -49,7 +46,6 @@ export const HELPING_IDEAS: Idea[] = [
   },
   {
     id: 'thank-you-note',
-    category: 'helping',
     minutes: 10,
     isAtHome: true,
     isChildFriendly: true,
@@ -66,7 +62,6 @@ export const HELPING_IDEAS: Idea[] = [
   },
   {
     id: 'take-chore',
-    category: 'helping',
     minutes: 15,
     isAtHome: true,
     isChildFriendly: true,
@@ -83,7 +78,6 @@ export const HELPING_IDEAS: Idea[] = [
   },
   {
     id: 'give-blood',
-    category: 'helping',
     minutes: 60,
     en: {
       title: 'Give blood',
@@ -98,7 +92,6 @@ export const HELPING_IDEAS: Idea[] = [
   },
   {
     id: 'lend-umbrella',
-    category: 'helping',
     minutes: 5,
     months: [6, 7, 9],
     en: {
@@ -114,7 +107,6 @@ export const HELPING_IDEAS: Idea[] = [
   },
   {
     id: 'shovel-snow',
-    category: 'helping',
     minutes: 30,
     months: [12, 1, 2],
     en: {

@@ -1,3 +1,4 @@
+import { CATEGORIES } from '../../posts/categories';
 import type { Idea } from '../idea';
 import { ANIMALS_IDEAS } from './animals';
 import { CHILDREN_IDEAS } from './children';
@@ -11,17 +12,21 @@ import { LITTER_IDEAS } from './litter';
 import { PATROL_IDEAS } from './patrol';
 import { TRAFFIC_IDEAS } from './traffic';
 
+const IDEAS_BY_CATEGORY = {
+  litter: LITTER_IDEAS,
+  patrol: PATROL_IDEAS,
+  helping: HELPING_IDEAS,
+  environment: ENVIRONMENT_IDEAS,
+  children: CHILDREN_IDEAS,
+  elderly: ELDERLY_IDEAS,
+  animals: ANIMALS_IDEAS,
+  disaster: DISASTER_IDEAS,
+  traffic: TRAFFIC_IDEAS,
+  education: EDUCATION_IDEAS,
+  community: COMMUNITY_IDEAS,
+};
+
 /** No idea may send anyone into danger, to a disaster area or toward children they do not know. */
-export const IDEAS: Idea[] = [
-  ...LITTER_IDEAS,
-  ...PATROL_IDEAS,
-  ...HELPING_IDEAS,
-  ...ENVIRONMENT_IDEAS,
-  ...CHILDREN_IDEAS,
-  ...ELDERLY_IDEAS,
-  ...ANIMALS_IDEAS,
-  ...DISASTER_IDEAS,
-  ...TRAFFIC_IDEAS,
-  ...EDUCATION_IDEAS,
-  ...COMMUNITY_IDEAS,
-];
+export const IDEAS: Idea[] = CATEGORIES.flatMap((category) =>
+  IDEAS_BY_CATEGORY[category].map((idea) => ({ ...idea, category })),
+);

@@ -1,9 +1,8 @@
-import type { Idea } from '../idea';
+import type { IdeaContent } from '../idea';
 
-export const LITTER_IDEAS: Idea[] = [
+export const LITTER_IDEAS: IdeaContent[] = [
   {
     id: 'five-pieces',
-    category: 'litter',
     minutes: 5,
     isChildFriendly: true,
     en: {
@@ -19,7 +18,6 @@ export const LITTER_IDEAS: Idea[] = [
   },
   {
     id: 'sweep-street',
-    category: 'litter',
     minutes: 15,
     isChildFriendly: true,
     en: {
@@ -35,7 +33,6 @@ export const LITTER_IDEAS: Idea[] = [
   },
   {
     id: 'collection-point',
-    category: 'litter',
     minutes: 10,
     en: {
       title: 'Tidy the rubbish collection point',
@@ -50,7 +47,6 @@ export const LITTER_IDEAS: Idea[] = [
   },
   {
     id: 'park-benches',
-    category: 'litter',
     minutes: 15,
     isChildFriendly: true,
     en: {
@@ -66,7 +62,6 @@ export const LITTER_IDEAS: Idea[] = [
   },
   {
     id: 'litter-walk',
-    category: 'litter',
     minutes: 30,
     isChildFriendly: true,
     en: {
@@ -82,7 +77,6 @@ export const LITTER_IDEAS: Idea[] = [
   },
   {
     id: 'after-hanami',
-    category: 'litter',
     minutes: 30,
     months: [3, 4, 5],
     isChildFriendly: true,
@@ -99,7 +93,6 @@ export const LITTER_IDEAS: Idea[] = [
   },
   {
     id: 'beach-plastic',
-    category: 'litter',
     minutes: 60,
     months: [5, 6, 7, 8, 9, 10],
     isChildFriendly: true,
@@ -116,7 +109,6 @@ export const LITTER_IDEAS: Idea[] = [
   },
   {
     id: 'drain-leaves',
-    category: 'litter',
     minutes: 15,
     months: [10, 11, 12],
     en: {

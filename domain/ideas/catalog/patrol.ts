@@ -1,9 +1,8 @@
-import type { Idea } from '../idea';
+import type { IdeaContent } from '../idea';
 
-export const PATROL_IDEAS: Idea[] = [
+export const PATROL_IDEAS: IdeaContent[] = [
   {
     id: 'watchful-walk',
-    category: 'patrol',
     minutes: 15,
     en: {
       title: 'Keep an eye on the street as you walk',
@@ -18,7 +17,6 @@ export const PATROL_IDEAS: Idea[] = [
   },
   {
     id: 'street-light',
-    category: 'patrol',
     minutes: 5,
     isAtHome: true,
     en: {
@@ -34,7 +32,6 @@ export const PATROL_IDEAS: Idea[] = [
   },
   {
     id: 'greet-neighbours',
-    category: 'patrol',
     minutes: 5,
     isChildFriendly: true,
     en: {
@@ -50,7 +47,6 @@ export const PATROL_IDEAS: Idea[] = [
   },
   {
     id: 'scam-password',
-    category: 'patrol',
     minutes: 10,
     isAtHome: true,
     en: {
@@ -66,7 +62,6 @@ export const PATROL_IDEAS: Idea[] = [
   },
   {
     id: 'police-alerts',
-    category: 'patrol',
     minutes: 5,
     isAtHome: true,
     en: {
@@ -82,7 +77,6 @@ export const PATROL_IDEAS: Idea[] = [
   },
   {
     id: 'park-check',
-    category: 'patrol',
     minutes: 15,
     en: {
       title: 'Check a park for broken equipment',
@@ -97,7 +91,6 @@ export const PATROL_IDEAS: Idea[] = [
   },
   {
     id: 'fire-watch',
-    category: 'patrol',
     minutes: 60,
     months: [12, 1, 2],
     en: {
@@ -113,7 +106,6 @@ export const PATROL_IDEAS: Idea[] = [
   },
   {
     id: 'holiday-watch',
-    category: 'patrol',
     minutes: 5,
     months: [1, 5, 8, 12],
     en: {

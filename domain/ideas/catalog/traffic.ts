@@ -1,9 +1,8 @@
-import type { Idea } from '../idea';
+import type { IdeaContent } from '../idea';
 
-export const TRAFFIC_IDEAS: Idea[] = [
+export const TRAFFIC_IDEAS: IdeaContent[] = [
   {
     id: 'stop-at-crossing',
-    category: 'traffic',
     minutes: 5,
     en: {
       title: 'Stop for people at a zebra crossing',
@@ -18,7 +17,6 @@ export const TRAFFIC_IDEAS: Idea[] = [
   },
   {
     id: 'bicycle-check',
-    category: 'traffic',
     minutes: 15,
     isAtHome: true,
     isChildFriendly: true,
@@ -35,7 +33,6 @@ export const TRAFFIC_IDEAS: Idea[] = [
   },
   {
     id: 'tactile-paving',
-    category: 'traffic',
     minutes: 5,
     en: {
       title: 'Check that the tactile paving is clear',
@@ -50,7 +47,6 @@ export const TRAFFIC_IDEAS: Idea[] = [
   },
   {
     id: 'report-road',
-    category: 'traffic',
     minutes: 5,
     isAtHome: true,
     en: {
@@ -66,7 +62,6 @@ export const TRAFFIC_IDEAS: Idea[] = [
   },
   {
     id: 'safety-map',
-    category: 'traffic',
     minutes: 20,
     isAtHome: true,
     isChildFriendly: true,
@@ -83,7 +78,6 @@ export const TRAFFIC_IDEAS: Idea[] = [
   },
   {
     id: 'give-lift',
-    category: 'traffic',
     minutes: 45,
     en: {
       title: 'Give a lift to someone who no longer drives',
@@ -98,7 +92,6 @@ export const TRAFFIC_IDEAS: Idea[] = [
   },
   {
     id: 'school-route',
-    category: 'traffic',
     minutes: 30,
     months: [3, 4, 8, 9],
     isChildFriendly: true,
@@ -115,7 +108,6 @@ export const TRAFFIC_IDEAS: Idea[] = [
   },
   {
     id: 'give-reflector',
-    category: 'traffic',
     minutes: 5,
     months: [10, 11, 12, 1],
     isAtHome: true,
