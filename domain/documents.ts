@@ -6,6 +6,13 @@ export interface CollectionDefinition<Document> {
   schema: z.ZodType<Document>;
 }
 
+export function defineCollection<Document>(
+  path: string,
+  schema: z.ZodType<Document>,
+): CollectionDefinition<Document> {
+  return { path, schema };
+}
+
 /** One path segment. Firestore reserves ids that start and end with two underscores. */
 export const idSchema = z
   .string()

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CollectionDefinition } from '../documents';
+import { defineCollection } from '../documents';
 
 export const platformSchema = z.enum(['ios', 'android']);
 
@@ -10,10 +10,7 @@ const minimumVersionSchema = z.object({
 export type MinimumVersion = z.infer<typeof minimumVersionSchema>;
 
 /** Keyed by platform. Outdated apps read it, so its fields must never change. */
-export const MINIMUM_VERSIONS: CollectionDefinition<MinimumVersion> = {
-  path: 'minimumVersions',
-  schema: minimumVersionSchema,
-};
+export const MINIMUM_VERSIONS = defineCollection('minimumVersions', minimumVersionSchema);
 
 export function isVersionBelow(version: string, minimumVersion: string): boolean {
   const minimumParts = minimumVersion.split('.');

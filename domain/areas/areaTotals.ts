@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CollectionDefinition } from '../documents';
+import { defineCollection } from '../documents';
 import { postSchema } from '../posts/post';
 import { getMonthOfDate } from '../time/calendar';
 import { areaCodeSchema } from './areaCode';
@@ -15,10 +15,7 @@ export const areaTotalSchema = z.object({
 });
 export type AreaTotal = z.infer<typeof areaTotalSchema>;
 
-export const AREA_TOTALS: CollectionDefinition<AreaTotal> = {
-  path: 'areaTotals',
-  schema: areaTotalSchema,
-};
+export const AREA_TOTALS = defineCollection('areaTotals', areaTotalSchema);
 
 /** The fields of a post that its areas' totals depend on. */
 export const countedPostSchema = postSchema.pick({

@@ -1,16 +1,13 @@
 import { z } from 'zod';
 import { getEarnedBadges, type BadgeDefinition } from '../badges/badges';
-import type { CollectionDefinition } from '../documents';
+import { defineCollection } from '../documents';
 import { isHigherRank, RANKS, type Rank } from '../points/ranks';
 import type { Statistics } from '../users/statistics';
 
 /** The celebrations that an account has seen on any device. The document's id is the uid. */
 const celebrationRecordSchema = z.object({ shownIds: z.array(z.string()) });
 
-export const CELEBRATIONS: CollectionDefinition<z.infer<typeof celebrationRecordSchema>> = {
-  path: 'celebrations',
-  schema: celebrationRecordSchema,
-};
+export const CELEBRATIONS = defineCollection('celebrations', celebrationRecordSchema);
 
 export type Celebration =
   { id: string; type: 'rank' } | { id: string; type: 'badge'; badge: BadgeDefinition };

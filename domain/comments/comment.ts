@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, type CollectionDefinition } from '../documents';
+import { defineCollection, idSchema, instantSchema } from '../documents';
 import { visibilitySchema } from '../moderation/visibilitySchema';
 import { buildTextSchema } from '../text/userText';
 
@@ -26,7 +26,7 @@ export const commentSchema = z.object({
 });
 export type Comment = z.infer<typeof commentSchema>;
 
-export const COMMENTS: CollectionDefinition<Comment> = { path: 'comments', schema: commentSchema };
+export const COMMENTS = defineCollection('comments', commentSchema);
 
 type NewCommentFields = Pick<Comment, 'id' | 'postId' | 'authorId' | 'text' | 'createdAt'> &
   Partial<Pick<Comment, 'postAuthorId'>>;

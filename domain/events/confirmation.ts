@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CollectionDefinition } from '../documents';
+import { defineCollection } from '../documents';
 import { placeSchema } from '../places/place';
 import { categorySchema } from '../posts/categories';
 
@@ -20,10 +20,7 @@ export const confirmationSchema = z.object({
 });
 export type Confirmation = z.infer<typeof confirmationSchema>;
 
-export const CONFIRMATIONS: CollectionDefinition<Confirmation> = {
-  path: 'confirmations',
-  schema: confirmationSchema,
-};
+export const CONFIRMATIONS = defineCollection('confirmations', confirmationSchema);
 
 /** What a post shows of its confirmation. */
 export const confirmedMarkSchema = confirmationSchema.pick({ eventTitle: true, hostName: true });

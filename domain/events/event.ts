@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, type CollectionDefinition } from '../documents';
+import { defineCollection, instantSchema } from '../documents';
 import { visibilitySchema } from '../moderation/visibilitySchema';
 import { placeSchema } from '../places/place';
 import { categorySchema } from '../posts/categories';
@@ -47,7 +47,7 @@ export const eventSchema = z.object({
 /** Not `Event`, which is a global type. */
 export type GroupEvent = z.infer<typeof eventSchema>;
 
-export const EVENTS: CollectionDefinition<GroupEvent> = { path: 'events', schema: eventSchema };
+export const EVENTS = defineCollection('events', eventSchema);
 
 /** Returns 延べ人数 and 延べ時間. */
 export function calculateEventTotals(

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, type CollectionDefinition } from '../documents';
+import { defineCollection, instantSchema } from '../documents';
 
 /** One member's relation to one event. The host has one too. */
 export const participationSchema = z.object({
@@ -17,10 +17,7 @@ export const participationSchema = z.object({
 });
 export type Participation = z.infer<typeof participationSchema>;
 
-export const PARTICIPATIONS: CollectionDefinition<Participation> = {
-  path: 'participations',
-  schema: participationSchema,
-};
+export const PARTICIPATIONS = defineCollection('participations', participationSchema);
 
 /** Also the id of the member's confirmation. */
 export function getParticipationId(eventId: string, userId: string): string {

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, type CollectionDefinition } from '../documents';
+import { defineCollection, idSchema, instantSchema } from '../documents';
 
 const likeSchema = z.object({ postId: z.string(), userId: z.string(), createdAt: instantSchema });
 export type Like = z.infer<typeof likeSchema>;
 
-export const LIKES: CollectionDefinition<Like> = { path: 'likes', schema: likeSchema };
+export const LIKES = defineCollection('likes', likeSchema);
 
 /** The id makes a like unique on its pair of post and user. */
 export function getLikeId(postId: string, userId: string): string {

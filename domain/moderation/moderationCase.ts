@@ -1,6 +1,6 @@
 import { min } from 'date-fns/min';
 import { z } from 'zod';
-import { idSchema, instantSchema, type CollectionDefinition } from '../documents';
+import { defineCollection, idSchema, instantSchema } from '../documents';
 import { reportTargetSchema, type ReportTarget } from '../safety/report';
 
 const decisionSchema = z.enum(['dismiss', 'hide', 'suspend']);
@@ -26,10 +26,7 @@ const moderationCaseSchema = reportTargetSchema.extend({
 });
 export type ModerationCase = z.infer<typeof moderationCaseSchema>;
 
-export const MODERATION_CASES: CollectionDefinition<ModerationCase> = {
-  path: 'moderationCases',
-  schema: moderationCaseSchema,
-};
+export const MODERATION_CASES = defineCollection('moderationCases', moderationCaseSchema);
 
 const ARCHIVED_ID_PREFIX = 'archived';
 

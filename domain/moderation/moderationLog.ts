@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, type CollectionDefinition } from '../documents';
+import { defineCollection, instantSchema } from '../documents';
 
 const logEntrySchema = z.object({
   caseId: z.string(),
@@ -12,7 +12,4 @@ const logEntrySchema = z.object({
   expiresAt: instantSchema.optional(),
 });
 
-export const MODERATION_LOG: CollectionDefinition<z.infer<typeof logEntrySchema>> = {
-  path: 'moderationLog',
-  schema: logEntrySchema,
-};
+export const MODERATION_LOG = defineCollection('moderationLog', logEntrySchema);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, type CollectionDefinition } from '../documents';
+import { defineCollection, idSchema, instantSchema } from '../documents';
 
 export const MIN_PAYOUT_POINTS = 1_000;
 export const PLATFORM_FEE_PERCENT = 10;
@@ -37,7 +37,7 @@ const payoutSchema = z.object({
 });
 export type Payout = z.infer<typeof payoutSchema>;
 
-export const PAYOUTS: CollectionDefinition<Payout> = { path: 'payouts', schema: payoutSchema };
+export const PAYOUTS = defineCollection('payouts', payoutSchema);
 
 export const PENDING_PAYOUT_STATUSES: Payout['status'][] = ['requested', 'processing'];
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, type CollectionDefinition } from '../documents';
+import { defineCollection, instantSchema } from '../documents';
 
 const payoutAccountSchema = z.object({
   userId: z.string(),
@@ -16,10 +16,7 @@ const payoutAccountSchema = z.object({
 export type PayoutAccount = z.infer<typeof payoutAccountSchema>;
 
 /** Keyed by uid. */
-export const PAYOUT_ACCOUNTS: CollectionDefinition<PayoutAccount> = {
-  path: 'payoutAccounts',
-  schema: payoutAccountSchema,
-};
+export const PAYOUT_ACCOUNTS = defineCollection('payoutAccounts', payoutAccountSchema);
 
 export const createPayoutAccountLinkContract = {
   name: 'createPayoutAccountLink',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, type CollectionDefinition } from '../documents';
+import { defineCollection, instantSchema } from '../documents';
 import { WELL_FORMED_TEXT } from '../text/userText';
 
 const MAX_RECEIPT_LENGTH = 20_000;
@@ -26,10 +26,7 @@ const purchaseSchema = z.object({
 });
 export type Purchase = z.infer<typeof purchaseSchema>;
 
-export const PURCHASES: CollectionDefinition<Purchase> = {
-  path: 'purchases',
-  schema: purchaseSchema,
-};
+export const PURCHASES = defineCollection('purchases', purchaseSchema);
 
 /** Returns the sum of the purchase's ledger rows. */
 export function getCreditedPoints(purchase: Purchase): number {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, type CollectionDefinition } from '../documents';
+import { defineCollection, idSchema, instantSchema } from '../documents';
 
 export const tipAmountSchema = z
   .int('tipAmountNotInteger')
@@ -18,7 +18,7 @@ const tipSchema = z.object({
 });
 export type Tip = z.infer<typeof tipSchema>;
 
-export const TIPS: CollectionDefinition<Tip> = { path: 'tips', schema: tipSchema };
+export const TIPS = defineCollection('tips', tipSchema);
 
 export const sendTipContract = {
   name: 'sendTip',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CollectionDefinition } from '../documents';
+import { defineCollection } from '../documents';
 
 // Each field is created by the first ledger row that changes it.
 const walletSchema = z.object({
@@ -16,7 +16,7 @@ const walletSchema = z.object({
 export type Wallet = z.infer<typeof walletSchema>;
 
 /** Keyed by uid. */
-export const WALLETS: CollectionDefinition<Wallet> = { path: 'wallets', schema: walletSchema };
+export const WALLETS = defineCollection('wallets', walletSchema);
 
 /** Builds the wallet of a user who has no wallet document yet. */
 export function buildEmptyWallet(userId: string): Wallet {

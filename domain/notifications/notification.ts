@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, type CollectionDefinition } from '../documents';
+import { defineCollection, instantSchema } from '../documents';
 import { rankSchema } from '../points/ranks';
 
 const baseSchema = z.object({ userId: z.string(), targetId: z.string() });
@@ -57,10 +57,7 @@ const notificationSchema = contentSchema.and(
 );
 export type Notification = z.infer<typeof notificationSchema>;
 
-export const NOTIFICATIONS: CollectionDefinition<Notification> = {
-  path: 'notifications',
-  schema: notificationSchema,
-};
+export const NOTIFICATIONS = defineCollection('notifications', notificationSchema);
 
 const HIDDEN_RECIPIENT_PREFIX = 'hidden:';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, type CollectionDefinition } from '../documents';
+import { defineCollection, instantSchema } from '../documents';
 
 const baseRowSchema = z.object({
   id: z.string(),
@@ -53,4 +53,4 @@ export type SupportRow = z.infer<typeof supportRowSchema>;
 const ledgerRowSchema = z.discriminatedUnion('wallet', [heroRowSchema, supportRowSchema]);
 export type LedgerRow = z.infer<typeof ledgerRowSchema>;
 
-export const LEDGER: CollectionDefinition<LedgerRow> = { path: 'ledger', schema: ledgerRowSchema };
+export const LEDGER = defineCollection('ledger', ledgerRowSchema);

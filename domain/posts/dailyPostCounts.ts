@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CollectionDefinition } from '../documents';
+import { defineCollection } from '../documents';
 import { getJstDayStart } from '../time/calendar';
 import { isQueuedTooLong } from './activityDate';
 
@@ -13,10 +13,7 @@ const dailyPostCountSchema = z.object({
 });
 export type DailyPostCount = z.infer<typeof dailyPostCountSchema>;
 
-export const DAILY_POST_COUNTS: CollectionDefinition<DailyPostCount> = {
-  path: 'dailyPostCounts',
-  schema: dailyPostCountSchema,
-};
+export const DAILY_POST_COUNTS = defineCollection('dailyPostCounts', dailyPostCountSchema);
 
 export function getPostCount(counts: DailyPostCount | undefined, date: string): number {
   return getCountsByDate(counts)[date] ?? 0;

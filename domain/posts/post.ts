@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { areaCodeSchema } from '../areas/areaCode';
 import { countsSchema } from '../counts';
-import { instantSchema, type CollectionDefinition } from '../documents';
+import { defineCollection, instantSchema } from '../documents';
 import { confirmedMarkSchema } from '../events/confirmation';
 import { visibilitySchema } from '../moderation/visibilitySchema';
 import { buildPlaceFields, placeSchema } from '../places/place';
@@ -61,7 +61,7 @@ export const postSchema = z.object({
 });
 export type Post = z.infer<typeof postSchema>;
 
-export const POSTS: CollectionDefinition<Post> = { path: 'posts', schema: postSchema };
+export const POSTS = defineCollection('posts', postSchema);
 
 type NewPostFields = Pick<
   Post,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema } from '../documents';
+import { defineCollection, instantSchema } from '../documents';
 
 const pushTokenSchema = z.object({
   /** `ios` is an APNs token, and `android` an FCM token. */
@@ -17,7 +17,7 @@ const deviceTokenSchema = pushTokenSchema.extend({
 });
 export type DeviceToken = z.infer<typeof deviceTokenSchema>;
 
-export const DEVICE_TOKENS = { path: 'deviceTokens', schema: deviceTokenSchema };
+export const DEVICE_TOKENS = defineCollection('deviceTokens', deviceTokenSchema);
 
 export const registerDeviceTokenContract = {
   name: 'registerDeviceToken',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CollectionDefinition } from '../documents';
+import { defineCollection } from '../documents';
 
 export const blockSchema = z.object({
   blockerId: z.string(),
@@ -9,7 +9,7 @@ export const blockSchema = z.object({
 });
 export type Block = z.infer<typeof blockSchema>;
 
-export const BLOCKS: CollectionDefinition<Block> = { path: 'blocks', schema: blockSchema };
+export const BLOCKS = defineCollection('blocks', blockSchema);
 
 const blockListSchema = z.object({
   /** The users whom the owner blocks. */
@@ -19,7 +19,7 @@ const blockListSchema = z.object({
 });
 
 /** The server's copy of each user's blocks, by uid, so that any number of them costs one read. */
-export const BLOCK_LISTS = { path: 'blockLists', schema: blockListSchema };
+export const BLOCK_LISTS = defineCollection('blockLists', blockListSchema);
 
 export function getBlockId(blockerId: string, blockedId: string): string {
   return `${blockerId}_${blockedId}`;

@@ -1,11 +1,8 @@
 import { toHiragana } from 'wanakana';
 import { z } from 'zod';
-import type { CollectionDefinition } from '../documents';
+import { defineCollection } from '../documents';
 
-export const TERM_LISTS: CollectionDefinition<{ terms: string[] }> = {
-  path: 'termLists',
-  schema: z.object({ terms: z.array(z.string()) }),
-};
+export const TERM_LISTS = defineCollection('termLists', z.object({ terms: z.array(z.string()) }));
 export const BLOCKED_TERM_LIST_ID = 'blocked';
 
 const LATIN_PAIR = /^\p{Script=Latin}{2}$/u;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, type CollectionDefinition } from '../documents';
+import { defineCollection, idSchema, instantSchema } from '../documents';
 import { postSchema } from '../posts/post';
 import { buildTextSchema } from '../text/userText';
 import { userSchema } from '../users/user';
@@ -45,7 +45,7 @@ const reportSchema = reportTargetSchema.extend({
 });
 export type Report = z.infer<typeof reportSchema>;
 
-export const REPORTS: CollectionDefinition<Report> = { path: 'reports', schema: reportSchema };
+export const REPORTS = defineCollection('reports', reportSchema);
 
 /** What the reporter fills in. */
 export const reportFormSchema = z.object({

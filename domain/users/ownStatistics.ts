@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { countsSchema, type Counts } from '../counts';
-import type { CollectionDefinition } from '../documents';
+import { defineCollection } from '../documents';
 import type { Post } from '../posts/post';
 import { getWeekStart } from '../time/calendar';
 
@@ -26,10 +26,7 @@ export const ownStatisticsSchema = z.object({
 export type OwnStatistics = z.infer<typeof ownStatisticsSchema>;
 
 /** The document id is the uid. */
-export const OWN_STATISTICS: CollectionDefinition<OwnStatistics> = {
-  path: 'ownStatistics',
-  schema: ownStatisticsSchema,
-};
+export const OWN_STATISTICS = defineCollection('ownStatistics', ownStatisticsSchema);
 
 export function isCountedForOwner({ status }: Pick<Post, 'status'>): boolean {
   return status === 'visible' || status === 'private';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { areaCodeSchema } from '../areas/areaCode';
-import type { CollectionDefinition } from '../documents';
+import { defineCollection } from '../documents';
 import { savedRoutinesSchema } from '../habits/routines';
 import { audienceSchema } from '../posts/audience';
 
@@ -29,7 +29,4 @@ export type PushToggle = Extract<keyof Settings, `push${string}`>;
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
 /** The document id is the uid. */
-export const SETTINGS: CollectionDefinition<Settings> = {
-  path: 'settings',
-  schema: settingsSchema,
-};
+export const SETTINGS = defineCollection('settings', settingsSchema);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { countsSchema } from '../counts';
-import type { CollectionDefinition } from '../documents';
+import { defineCollection } from '../documents';
 import { getJstDate, shiftDate } from '../time/calendar';
 
 export const WINDOW_DAY_COUNT = 90;
@@ -32,10 +32,7 @@ export const statisticsSchema = z.object({
 });
 export type Statistics = z.infer<typeof statisticsSchema>;
 
-export const STATISTICS: CollectionDefinition<Statistics> = {
-  path: 'statistics',
-  schema: statisticsSchema,
-};
+export const STATISTICS = defineCollection('statistics', statisticsSchema);
 
 /** Returns the first of the 90 JST dates that end with `now`. */
 export function getWindowStart(now: Date): string {

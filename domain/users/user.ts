@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, type CollectionDefinition } from '../documents';
+import { defineCollection, instantSchema } from '../documents';
 import { rankSchema } from '../points/ranks';
 import { privacyOptionsSchema } from './privacy';
 
@@ -30,7 +30,7 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const USERS: CollectionDefinition<User> = { path: 'users', schema: userSchema };
+export const USERS = defineCollection('users', userSchema);
 
 type NewUserFields = Pick<
   User,

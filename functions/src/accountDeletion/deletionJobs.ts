@@ -1,4 +1,4 @@
-import { instantSchema } from '@/domain/documents';
+import { defineCollection, instantSchema } from '@/domain/documents';
 import { buildUserTombstone } from '@/domain/users/deletion';
 import { USERS } from '@/domain/users/user';
 import { z } from 'zod';
@@ -13,7 +13,7 @@ const deletionJobSchema = z.object({
 });
 export type DeletionJob = z.infer<typeof deletionJobSchema>;
 
-export const DELETION_JOBS = { path: 'deletionJobs', schema: deletionJobSchema };
+export const DELETION_JOBS = defineCollection('deletionJobs', deletionJobSchema);
 
 /** Closes the account immediately, and queues the removal of its data. */
 export function startAccountDeletion(services: ServerServices, userId: string): Promise<void> {

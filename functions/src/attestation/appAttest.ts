@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { ApiError } from '@/domain/api/errors';
-import { instantSchema } from '@/domain/documents';
+import { defineCollection, instantSchema } from '@/domain/documents';
 import { addDays } from 'date-fns/addDays';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
@@ -26,7 +26,7 @@ const attestedKeySchema = z.object({
 type AttestedKey = z.infer<typeof attestedKeySchema>;
 
 /** One per installation. It names no account. */
-export const ATTESTED_KEYS = { path: 'attestedKeys', schema: attestedKeySchema };
+export const ATTESTED_KEYS = defineCollection('attestedKeys', attestedKeySchema);
 
 /** Verifies Apple's certificate for a new key, and stores the key for later assertions. */
 export async function registerAttestedKey(

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { ApiError } from '@/domain/api/errors';
-import { instantSchema } from '@/domain/documents';
+import { defineCollection, instantSchema } from '@/domain/documents';
 import { addMinutes } from 'date-fns/addMinutes';
 import { z } from 'zod';
 import { getCollection, runTransaction } from '../runtime/database';
@@ -8,10 +8,10 @@ import type { ServerServices } from '../runtime/services';
 
 export const CHALLENGE_LIFETIME_MINUTES = 5;
 
-export const CHALLENGES = {
-  path: 'attestationChallenges',
-  schema: z.object({ expiresAt: instantSchema }),
-};
+export const CHALLENGES = defineCollection(
+  'attestationChallenges',
+  z.object({ expiresAt: instantSchema }),
+);
 
 export async function createChallenge(services: ServerServices): Promise<string> {
   const challenge = randomBytes(32).toString('hex');

@@ -1,15 +1,15 @@
 import { ApiError } from '@/domain/api/errors';
-import { instantSchema } from '@/domain/documents';
+import { defineCollection, instantSchema } from '@/domain/documents';
 import { z } from 'zod';
 import { fetchDocument, getCollection } from '../runtime/database';
 import { computeKeyedHash } from '../runtime/keyedHash';
 import type { ServerServices } from '../runtime/services';
 
 /** The addresses of accounts that were deleted while suspended. The id is a keyed hash. */
-const BANNED_ADDRESSES = {
-  path: 'bannedAddresses',
-  schema: z.object({ expiresAt: instantSchema }),
-};
+const BANNED_ADDRESSES = defineCollection(
+  'bannedAddresses',
+  z.object({ expiresAt: instantSchema }),
+);
 
 export async function banAddress(
   services: ServerServices,

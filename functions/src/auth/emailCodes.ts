@@ -6,7 +6,7 @@ import {
   RESEND_INTERVAL_SECONDS,
   type CodeAttempt,
 } from '@/domain/auth/emailCode';
-import { instantSchema } from '@/domain/documents';
+import { defineCollection, instantSchema } from '@/domain/documents';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
@@ -24,7 +24,7 @@ const codeRecordSchema = z.object({
 });
 type CodeRecord = z.infer<typeof codeRecordSchema>;
 
-export const EMAIL_CODES = { path: 'emailCodes', schema: codeRecordSchema };
+export const EMAIL_CODES = defineCollection('emailCodes', codeRecordSchema);
 
 interface BoundCode extends CodeAttempt {
   /** The one account that the code can link to; `null` for a code that signs in. */

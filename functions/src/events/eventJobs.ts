@@ -1,4 +1,4 @@
-import { instantSchema } from '@/domain/documents';
+import { defineCollection, instantSchema } from '@/domain/documents';
 import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 import { getCollection, type Writer } from '../runtime/database';
@@ -26,7 +26,7 @@ const eventJobSchema = z.object({
 });
 export type EventJob = z.infer<typeof eventJobSchema>;
 
-export const EVENT_JOBS = { path: 'eventJobs', schema: eventJobSchema };
+export const EVENT_JOBS = defineCollection('eventJobs', eventJobSchema);
 
 /** Adds a job in the same commit as its change. `id` defaults to a random one. */
 export function addEventJob(

@@ -1,4 +1,4 @@
-import { instantSchema, type CollectionDefinition } from '@/domain/documents';
+import { defineCollection, instantSchema } from '@/domain/documents';
 import { photoVariantSchema, type PhotoVariant } from '@/domain/media/photos';
 import { parseUploadId } from '@/domain/media/uploadUrl';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
@@ -25,16 +25,13 @@ const uploadSchema = z.object({
 });
 export type Upload = z.infer<typeof uploadSchema>;
 
-export const UPLOADS: CollectionDefinition<Upload> = { path: 'uploads', schema: uploadSchema };
+export const UPLOADS = defineCollection('uploads', uploadSchema);
 
 const uploadFileSchema = z.object({ bytes: z.custom<Buffer>((value) => Buffer.isBuffer(value)) });
 type UploadFile = z.infer<typeof uploadFileSchema>;
 
 /** One document for each variant of an upload. */
-export const UPLOAD_FILES: CollectionDefinition<UploadFile> = {
-  path: 'uploadFiles',
-  schema: uploadFileSchema,
-};
+export const UPLOAD_FILES = defineCollection('uploadFiles', uploadFileSchema);
 
 function getFileReference(
   services: ServerServices,

@@ -1,3 +1,4 @@
+import { defineCollection } from '@/domain/documents';
 import { FieldPath } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { getCollection, runTransaction } from '../runtime/database';
@@ -17,7 +18,7 @@ const progressSchema = z.object({
 type Progress = z.infer<typeof progressSchema>;
 
 /** Keyed by migration id. */
-const MIGRATION_PROGRESS = { path: 'migrations', schema: progressSchema };
+const MIGRATION_PROGRESS = defineCollection('migrations', progressSchema);
 
 /** Runs what is left of each migration, in order, and resolves to a summary for the operator. */
 export async function runMigrations(

@@ -1,4 +1,4 @@
-import { instantSchema } from '@/domain/documents';
+import { defineCollection, instantSchema } from '@/domain/documents';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { getCollection } from '../runtime/database';
@@ -6,7 +6,7 @@ import type { ServerServices } from '../runtime/services';
 
 const cancellationSchema = z.object({ userId: z.string(), expiresAt: instantSchema });
 
-export const POST_CANCELLATIONS = { path: 'postCancellations', schema: cancellationSchema };
+export const POST_CANCELLATIONS = defineCollection('postCancellations', cancellationSchema);
 
 /** While this document exists, createPost does not publish `postId` for `userId`. */
 export function getCancellationReference(

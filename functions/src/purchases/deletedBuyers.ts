@@ -1,3 +1,4 @@
+import { defineCollection } from '@/domain/documents';
 import { getCreditedPoints, PURCHASES, type Purchase } from '@/domain/money/purchase';
 import { TIPS, type Tip } from '@/domain/money/tip';
 import { WALLETS } from '@/domain/money/wallet';
@@ -14,7 +15,7 @@ const deletedBuyerSchema = z.object({
 });
 
 /** Links a deleted account's purchases to its tips, for a later refund. It names no account. */
-const DELETED_BUYERS = { path: 'deletedBuyers', schema: deletedBuyerSchema };
+const DELETED_BUYERS = defineCollection('deletedBuyers', deletedBuyerSchema);
 
 export interface Buyer {
   supportBalance: number;

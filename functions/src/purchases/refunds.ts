@@ -1,4 +1,4 @@
-import { instantSchema } from '@/domain/documents';
+import { defineCollection, instantSchema } from '@/domain/documents';
 import { PURCHASES, type Purchase, type Store } from '@/domain/money/purchase';
 import { z } from 'zod';
 import { addRefundRow } from '../ledger/supportRows';
@@ -13,10 +13,10 @@ import type { StoreRefund } from './stores/stores';
  * Keyed by purchase id. It is separate from the purchase because a refund can arrive first, while
  * the buyer still holds a validly signed receipt from before it.
  */
-export const REFUNDS = {
-  path: 'refunds',
-  schema: z.object({ fraction: z.number(), decidedAt: instantSchema }),
-};
+export const REFUNDS = defineCollection(
+  'refunds',
+  z.object({ fraction: z.number(), decidedAt: instantSchema }),
+);
 type Refund = z.infer<typeof REFUNDS.schema>;
 
 /** Stores a refund and applies it to its purchase. A repeated or outdated one changes nothing. */

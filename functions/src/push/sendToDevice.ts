@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { instantSchema } from '@/domain/documents';
+import { defineCollection, instantSchema } from '@/domain/documents';
 import type { PushToken } from '@/domain/push/deviceToken';
 import { addDays } from 'date-fns/addDays';
 import { GrpcStatus } from 'firebase-admin/firestore';
@@ -13,10 +13,10 @@ import { TransientPushError, type PushMessage } from './pushSender';
 // Longer than the period in which Cloud Functions redelivers an event.
 const RETENTION_DAY_COUNT = 8;
 
-export const PUSH_ATTEMPTS = {
-  path: 'pushAttempts',
-  schema: z.object({ expiresAt: instantSchema }),
-};
+export const PUSH_ATTEMPTS = defineCollection(
+  'pushAttempts',
+  z.object({ expiresAt: instantSchema }),
+);
 
 /** Sends once per `eventId` and device. It rejects only if a repeated call may succeed. */
 export async function sendToDevice(

@@ -1,3 +1,4 @@
+import { defineCollection } from '@/domain/documents';
 import type { RankingScope } from '@/domain/points/ranking';
 import type { Score } from '@/domain/points/scores';
 import { z } from 'zod';
@@ -11,10 +12,10 @@ const binSchema = z.object({ startKey: z.string(), count: z.int() });
 export type Bin = z.infer<typeof binSchema>;
 
 /** One document for each ranking. Bins divide by sort key, not by points, so ties cannot fill one. */
-export const SCORE_HISTOGRAMS = {
-  path: 'scoreHistograms',
-  schema: z.object({ bins: z.array(binSchema) }),
-};
+export const SCORE_HISTOGRAMS = defineCollection(
+  'scoreHistograms',
+  z.object({ bins: z.array(binSchema) }),
+);
 
 export const EMPTY_BINS: Bin[] = [{ startKey: '', count: 0 }];
 

@@ -1,5 +1,5 @@
 import { ApiError, type ErrorCode } from '@/domain/api/errors';
-import { instantSchema } from '@/domain/documents';
+import { defineCollection, instantSchema } from '@/domain/documents';
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { FieldValue, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
@@ -12,7 +12,7 @@ import type { ServerServices } from './services';
 const usageSchema = z.object({ usedCount: z.int(), expiresAt: instantSchema });
 type Usage = z.infer<typeof usageSchema>;
 
-export const QUOTAS = { path: 'quotas', schema: usageSchema };
+export const QUOTAS = defineCollection('quotas', usageSchema);
 
 /**
  * A limit for requests that have no uid to count by. Unlike enforceDailyLimit, it takes a lock, so

@@ -1,10 +1,11 @@
+import { defineCollection } from '@/domain/documents';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import { defineTrigger } from './trigger';
 
 jest.mock('firebase-functions/logger');
 
-const COUNTERS = { path: 'counters', schema: z.object({ count: z.int() }) };
+const COUNTERS = defineCollection('counters', z.object({ count: z.int() }));
 
 function deliverCreation(document, handle) {
   const { createFunction } = defineTrigger({
