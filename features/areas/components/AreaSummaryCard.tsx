@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPrefectureCode } from '@/domain/areas/areaCode';
 import { getPrefectureName } from '@/domain/places/prefectures';
-import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { useUserSummary } from '@/features/users/hooks/useUser';
 import { BrandBackdrop } from '@/shared/components/brand/BrandBackdrop';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { Button } from '@/shared/components/ui/Button';

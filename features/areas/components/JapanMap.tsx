@@ -8,15 +8,14 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { MAP_SCALE_COLORS, MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import { formatTotalTime } from '../services/areaFormat';
-import {
-  INSET_FRAME_PATH,
-  loadPrefectureOutlines,
-  MAP_HEIGHT,
-  MAP_WIDTH,
-} from '../services/prefectureOutlines';
 
 // It borders no prefecture, and a border line would cover its small islands.
 const OKINAWA_CODE = '47';
+
+const MAP_WIDTH = 370;
+const MAP_HEIGHT = 348;
+/** Separates Okinawa and the Amami Islands, which are drawn at the top left. */
+const INSET_FRAME_PATH = 'M8 140H110L160 90V14';
 
 /** Colours each prefecture by its time. Most are too small to press, so the list beside it navigates. */
 export function JapanMap({ totals }: { totals: AreaTotal[] }): ReactNode {
@@ -77,4 +76,12 @@ function MapLegend(props: { scaleColors: readonly string[]; maxMinutes: number }
       </FontScaleLimit>
     </View>
   );
+}
+
+type PrefectureOutlines = typeof import('@/domain/places/data/prefectureOutlines.json');
+
+/** Returns each prefecture's code and SVG path. */
+function loadPrefectureOutlines(): PrefectureOutlines {
+  // An import is evaluated at launch.
+  return require('@/domain/places/data/prefectureOutlines.json') as PrefectureOutlines;
 }

@@ -1,8 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { createQueryClient } from '@/shared/network/createQueryClient';
 import { useServices } from '@/shared/services/appServices';
-import { useIsDeviceRejected } from '../hooks/useIsDeviceRejected';
 import { SessionContext } from '../hooks/useSession';
 import type { Session } from '../services/session';
 import { watchSession } from '../services/watchSession';
@@ -30,4 +30,14 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </SessionContext>
   );
+}
+
+/** Starts the genuine-app check ahead of the first request, and returns whether it was rejected. */
+function useIsDeviceRejected(): boolean {
+  const { deviceCheck } = useServices();
+  useEffect(() => {
+    // A rejection shows in the store. Any other failure is reported by the next request.
+    deviceCheck.getToken().catch(() => undefined);
+  }, [deviceCheck]);
+  return useStore(deviceCheck.store, ({ isRejected }) => isRejected);
 }

@@ -1,20 +1,25 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { WELCOME, WELCOME_SKY_COLOR } from '@/domain/illustrations/welcome';
 import { ConsentNotice } from '@/features/about/components/ConsentNotice';
 import { Logo } from '@/shared/components/brand/Logo';
 import { Wordmark } from '@/shared/components/brand/Wordmark';
+import { IllustrationImage } from '@/shared/components/illustrations/IllustrationImage';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { EndedSessionNotice } from '../components/EndedSessionNotice';
-import { WelcomePicture } from '../components/WelcomePicture';
 import { useAnonymousSignIn } from '../hooks/useAnonymousSignIn';
 import { signInStorage } from '../services/deviceData';
 import { loadPendingCode } from '../services/pendingCode';
+
+/** The height from the mountain's peak to the bottom edge, as a fraction of the width. */
+const MIN_HEIGHT_RATIO = 0.72;
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -65,5 +70,29 @@ export function WelcomeScreen(): ReactNode {
         </View>
       </View>
     </ScrollView>
+  );
+}
+
+/** Takes the free height: a short screen crops the sky, and a tall one extends it. */
+function WelcomePicture(): ReactNode {
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  return (
+    <View
+      className="overflow-hidden"
+      style={{
+        flexGrow: 3,
+        minHeight: insets.top + width * MIN_HEIGHT_RATIO,
+        backgroundColor: WELCOME_SKY_COLOR,
+      }}
+    >
+      {/* The sky is light in both schemes. */}
+      {isFocused && <StatusBar style="dark" />}
+      <View className="absolute bottom-0">
+        <IllustrationImage illustration={WELCOME} width={width} />
+      </View>
+    </View>
   );
 }

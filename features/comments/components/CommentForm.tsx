@@ -1,21 +1,30 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
-import { commentTextSchema } from '@/domain/comments/comment';
+import { useStore } from 'zustand';
+import { commentTextSchema, type Comment } from '@/domain/comments/comment';
+import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
+import { useUserSummary } from '@/features/users/hooks/useUser';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { BottomBar } from '@/shared/components/ui/BottomBar';
+import { Icon } from '@/shared/components/ui/Icon';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { Typography } from '@/shared/components/ui/Typography';
 import { translateIssue } from '@/shared/i18n/errorMessages';
 import { useIsOnline } from '@/shared/network/connectivity';
-import { useCommentDraft } from '../hooks/useCommentDraft';
-import { updateCommentDraft } from '../services/commentDrafts';
+import { useLiveComment } from '../hooks/useLiveComment';
+import {
+  EMPTY_COMMENT_DRAFT,
+  getCommentDraftStore,
+  updateCommentDraft,
+  type CommentDraft,
+} from '../services/commentDrafts';
 import { submitComment } from '../services/pendingComments';
 import { CommentField } from './CommentField';
-import { ReplyTargetBar } from './ReplyTargetBar';
 
 interface CommentFormProps {
   postId: string;
@@ -73,5 +82,50 @@ export function CommentForm({ postId, fieldRef, onSubmitted }: CommentFormProps)
         />
       </View>
     </BottomBar>
+  );
+}
+
+/** Returns the draft for `postId`. It keeps its `text` when its `replyTarget` is removed or blocked. */
+function useCommentDraft(postId: string): CommentDraft & { isTargetRemoved: boolean } {
+  const blockedUserIds = useBlockedUserIds();
+  const draft = useStore(
+    getCommentDraftStore(useAccount()),
+    (drafts) => drafts[postId] ?? EMPTY_COMMENT_DRAFT,
+  );
+  const { text, replyTarget } = draft;
+  const liveTarget = useLiveComment(replyTarget?.id ?? null);
+  const isTargetRemoved =
+    replyTarget !== null && (liveTarget === null || blockedUserIds.has(replyTarget.authorId));
+  return { text, replyTarget: isTargetRemoved ? null : replyTarget, isTargetRemoved };
+}
+
+interface ReplyTargetBarProps {
+  comment: Comment;
+  onCancel: () => void;
+}
+
+function ReplyTargetBar({ comment, onCancel }: ReplyTargetBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { displayName } = useUserSummary(comment.authorId);
+  return (
+    <View className="-my-1 flex-row items-center gap-2">
+      <View className="w-[34px] items-center">
+        <Icon name="arrow-undo" size={18} color="primary" />
+      </View>
+      <View className="flex-1">
+        <Typography variant="label" color="primary" numberOfLines={1}>
+          {t('comments.replyingTo', { name: displayName })}
+        </Typography>
+        <Typography variant="caption" numberOfLines={1}>
+          {comment.text}
+        </Typography>
+      </View>
+      <IconButton
+        icon="close"
+        label={t('comments.cancelReply')}
+        color="text-muted"
+        onPress={onCancel}
+      />
+    </View>
   );
 }

@@ -3,21 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Comment } from '@/domain/comments/comment';
+import { formatPersonName } from '@/domain/users/personName';
 import { useHiddenNotice } from '@/features/posts/hooks/useHiddenNotice';
+import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
-import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { useUserSummary } from '@/features/users/hooks/useUser';
 import { useAccount } from '@/shared/account/account';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { Banner } from '@/shared/components/ui/Banner';
+import { FoldedText } from '@/shared/components/ui/FoldedText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { UserName } from '@/shared/components/ui/UserName';
 import { formatAge } from '@/shared/i18n/format';
+import { getAppLanguage } from '@/shared/i18n/i18n';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useNow } from '@/shared/time/useNow';
 import { getPendingCommentStore, type PendingComment } from '../services/pendingComments';
 import { CommentActions } from './CommentActions';
-import { CommentText } from './CommentText';
 import { FailedCommentNotice } from './FailedCommentNotice';
+
+const FOLDED_LINE_COUNT = 6;
 
 interface CommentRowProps {
   comment: Comment;
@@ -103,4 +108,23 @@ function usePendingComment(commentId: string): PendingComment | undefined {
   return useStore(getPendingCommentStore(useAccount()), ({ entries }) =>
     entries.find(({ comment }) => comment.id === commentId),
   );
+}
+
+/** A comment's text. A reply to another reply starts with the name of the person addressed. */
+function CommentText({ comment: { addresseeId, text } }: { comment: Comment }): ReactNode {
+  const blockedUserIds = useBlockedUserIds();
+  return (
+    <FoldedText
+      text={text}
+      foldedLineCount={FOLDED_LINE_COUNT}
+      prefix={
+        addresseeId !== null && !blockedUserIds.has(addresseeId) && <Mention userId={addresseeId} />
+      }
+    />
+  );
+}
+
+function Mention({ userId }: { userId: string }): ReactNode {
+  const name = formatPersonName(useUserSummary(userId).displayName, getAppLanguage());
+  return <Typography color="primary" className="font-bold">{`@${name} `}</Typography>;
 }

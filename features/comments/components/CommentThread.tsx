@@ -1,5 +1,6 @@
 import { useRef, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Comment } from '@/domain/comments/comment';
@@ -7,7 +8,11 @@ import type { Post } from '@/domain/posts/post';
 import { useAcceptsComments } from '@/features/posts/hooks/useAcceptsComments';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useAccount } from '@/shared/account/account';
+import { Button } from '@/shared/components/ui/Button';
+import { Icon } from '@/shared/components/ui/Icon';
+import { Typography } from '@/shared/components/ui/Typography';
 import { VirtualList } from '@/shared/components/ui/VirtualList';
+import { useIsOnline } from '@/shared/network/connectivity';
 import { useLinkedComment } from '../hooks/useLinkedComment';
 import { useThread } from '../hooks/useThread';
 import { useThreadScroll } from '../hooks/useThreadScroll';
@@ -16,8 +21,6 @@ import type { ThreadRow } from '../services/threadRows';
 import { CommentForm } from './CommentForm';
 import { CommentMenu } from './CommentMenu';
 import { CommentRow } from './CommentRow';
-import { NextPageRow } from './NextPageRow';
-import { RemovedParentRow } from './RemovedParentRow';
 import { ThreadHeader } from './ThreadHeader';
 import { ThreadPlaceholder } from './ThreadPlaceholder';
 
@@ -107,5 +110,42 @@ export function CommentThread({ post, PostView }: CommentThreadProps): ReactNode
       </KeyboardAvoidingView>
       <CommentMenu {...menu} onClose={() => setMenu({ ...menu, isVisible: false })} />
     </>
+  );
+}
+
+interface NextPageRowProps {
+  isLoading?: boolean;
+  onPress: () => void;
+}
+
+function NextPageRow({ isLoading, onPress }: NextPageRowProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <Button
+      label={t('comments.showMore')}
+      variant="soft"
+      icon={isOnline ? 'chevron-down' : 'cloud-offline'}
+      isCompact
+      isBusy={isOnline && isLoading}
+      isDisabled={!isOnline}
+      onPress={onPress}
+      className="mx-4 mb-2"
+    />
+  );
+}
+
+/** The placeholder of a deleted, hidden or blocked root comment that has replies. */
+function RemovedParentRow(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2 px-4 pb-2">
+      <View className="h-[34px] w-[34px] items-center justify-center rounded-full bg-surface-muted">
+        <Icon name="eye-off" size={16} color="text-muted" />
+      </View>
+      <View className="flex-1 rounded-button bg-surface-muted px-3 py-2.5">
+        <Typography variant="caption">{t('comments.removed')}</Typography>
+      </View>
+    </View>
   );
 }

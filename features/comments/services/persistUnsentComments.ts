@@ -1,9 +1,16 @@
+import { useEffect } from 'react';
 import { ApiError } from '@/domain/api/errors';
-import type { Account } from '@/shared/account/account';
+import { useAccount, type Account } from '@/shared/account/account';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { getCommentDraftStore } from './commentDrafts';
 import { getPendingCommentStore } from './pendingComments';
 import { SAVED_COMMENTS, type UnsentComments } from './savedComments';
+
+/** Keeps the account's unsent comments on the device for as long as it is mounted. */
+export function useCommentPersistence(): void {
+  const account = useAccount();
+  useEffect(() => persistUnsentComments(account), [account]);
+}
 
 /** Restores the typed and the unconfirmed comments, then saves each change. Returns a stop function. */
 export function persistUnsentComments(account: Account): () => void {

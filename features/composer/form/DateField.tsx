@@ -1,14 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { getActivityDateRange, isDateInRange } from '@/domain/posts/activityDate';
 import { getJstDate, shiftDate } from '@/domain/time/calendar';
+import { Button } from '@/shared/components/ui/Button';
+import { InlineError } from '@/shared/components/ui/InlineError';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { formatDay } from '@/shared/i18n/format';
 import { useServices } from '@/shared/services/appServices';
 import { getNow } from '@/shared/time/clock';
 import { useNow } from '@/shared/time/useNow';
-import { StaleDateNotice } from '../newPost/StaleDateNotice';
 import type { PostFieldProps } from './postForm';
 
 export function DateField({
@@ -54,5 +57,29 @@ export function DateField({
         onClose={() => setIsPickerVisible(false)}
       />
     </>
+  );
+}
+
+interface StaleDateNoticeProps {
+  isOutOfRange: boolean;
+  onUseToday: () => void;
+}
+
+/** Points out a date that was set on an earlier day. Only the user changes it. */
+function StaleDateNotice({ isOutOfRange, onUseToday }: StaleDateNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap items-center gap-3 px-3.5 pb-3">
+      <View className="min-w-36 flex-1">
+        {isOutOfRange ? (
+          <InlineError message={t('composer.dateOutOfRange')} />
+        ) : (
+          <PhraseText variant="caption" color="points">
+            {t('composer.dateCarriedOver')}
+          </PhraseText>
+        )}
+      </View>
+      <Button label={t('composer.useToday')} variant="soft" isCompact onPress={onUseToday} />
+    </View>
   );
 }

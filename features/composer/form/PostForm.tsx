@@ -4,15 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { MAX_POST_TEXT_LENGTH } from '@/domain/posts/postInput';
+import { PrivacyReminder } from '@/features/photos/components/PrivacyReminder';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { PlaceRow } from '@/features/places/components/PlaceRow';
+import { CategoryGrid } from '@/shared/components/CategoryGrid';
 import { Button } from '@/shared/components/ui/Button';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
+import { InlineError } from '@/shared/components/ui/InlineError';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { translateIssue } from '@/shared/i18n/errorMessages';
 import type { LocalContent } from '../outbox/queuedPost';
 import { AudienceField } from './AudienceField';
-import { CategoryField } from './CategoryField';
 import { DateField } from './DateField';
 import { MinutesField } from './MinutesField';
 import { PhotosField } from './PhotosField';
@@ -115,4 +118,21 @@ export function PostForm(props: PostFormProps): ReactNode {
 function PlaceField({ control }: PostFieldProps): ReactNode {
   const { field } = useController({ control, name: 'place' });
   return <PlaceRow place={field.value} onChange={field.onChange} />;
+}
+
+function CategoryField({ control }: PostFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'category' });
+
+  return (
+    <View className="gap-2">
+      <CategoryGrid
+        label={t('composer.category')}
+        selectedCategory={field.value}
+        onSelect={field.onChange}
+      />
+      <InlineError message={translateIssue(fieldState.error)} />
+      <PrivacyReminder category={field.value} />
+    </View>
+  );
 }

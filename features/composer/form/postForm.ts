@@ -1,4 +1,5 @@
-import type { Control, UseFormReturn } from 'react-hook-form';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { placeSchema } from '@/domain/places/place';
 import { getActivityDateRange, isDateInRange } from '@/domain/posts/activityDate';
@@ -67,15 +68,12 @@ export function buildEmptyPostForm(now: Date, audience: Audience): PostFormValue
 }
 
 export function convertToFormValues(content: LocalContent): PostFormValues {
-  const { category, text, photos, minutes, place, activityDate, audience, eventId } = content;
-  return {
-    category,
-    text,
-    photos,
-    minutes: String(minutes),
-    place,
-    activityDate,
-    audience,
-    eventId,
-  };
+  return postFormValuesSchema.parse({ ...content, minutes: String(content.minutes) });
+}
+
+/** `composedAt` is `null` for a post whose date window is set when it is submitted. */
+export function usePostForm(defaultValues: PostFormValues, composedAt: Date | null): PostFormApi {
+  const resolver = zodResolver(buildPostFormSchema(composedAt));
+  // PostForm scrolls to the first error, which the keyboard would cover.
+  return useForm({ resolver, defaultValues, shouldFocusError: false });
 }

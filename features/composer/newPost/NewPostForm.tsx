@@ -3,16 +3,20 @@ import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { openTimelineTop } from '@/features/posts/feed/timelineView';
-import { useDefaultAudience } from '@/features/users/hooks/useDefaultAudience';
+import { useDefaultAudience } from '@/features/users/hooks/useSettings';
 import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
 import { getNow } from '@/shared/time/clock';
-import { buildEmptyPostForm, type PostFormApi, type PostFormValues } from '../form/postForm';
+import {
+  buildEmptyPostForm,
+  usePostForm,
+  type PostFormApi,
+  type PostFormValues,
+} from '../form/postForm';
 import { PostForm } from '../form/PostForm';
-import { usePostForm } from '../form/usePostForm';
 import { DraftBanner } from './DraftBanner';
 import { PointsPreview } from './PointsPreview';
 import type { PostPrefill } from './prefill';

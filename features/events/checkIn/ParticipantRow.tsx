@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Participation } from '@/domain/events/participation';
 import { getJstDate } from '@/domain/time/calendar';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
-import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { useUserSummary } from '@/features/users/hooks/useUser';
 import { useAccount } from '@/shared/account/account';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { DetailLine } from '@/shared/components/ui/DetailLine';

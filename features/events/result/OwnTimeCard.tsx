@@ -8,7 +8,7 @@ import { openPrefilledPost } from '@/features/composer/newPost/prefill';
 import { usePublishedTodayCount } from '@/features/composer/newPost/usePublishedTodayCount';
 import { useUnsentPosts } from '@/features/composer/outbox/useUnsentPosts';
 import { openPost } from '@/features/posts/services/openPost';
-import { useDefaultAudience } from '@/features/users/hooks/useDefaultAudience';
+import { useDefaultAudience } from '@/features/users/hooks/useSettings';
 import { useAccount } from '@/shared/account/account';
 import { Button } from '@/shared/components/ui/Button';
 import { Icon } from '@/shared/components/ui/Icon';

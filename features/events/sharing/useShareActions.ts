@@ -3,7 +3,7 @@ import { Share } from 'react-native';
 import type { GroupEvent } from '@/domain/events/event';
 import { isUpcoming } from '@/domain/events/schedule';
 import { buildEventLink } from '@/domain/web/links';
-import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { useUserSummary } from '@/features/users/hooks/useUser';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { useServices } from '@/shared/services/appServices';

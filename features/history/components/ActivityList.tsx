@@ -3,13 +3,17 @@ import { View } from 'react-native';
 import type { Activity } from '@/domain/history/activity';
 import { getPeriodRange, splitIntoMonths, type Period } from '@/domain/history/period';
 import { isDateInRange } from '@/domain/posts/activityDate';
+import { Card } from '@/shared/components/ui/Card';
+import { FigureRowSkeleton } from '@/shared/components/ui/FigureRow';
 import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { RowList } from '@/shared/components/ui/RowList';
+import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { useIsOnline } from '@/shared/network/connectivity';
 import type { PagedItems } from '@/shared/query/pagedItems';
 import { formatPeriod } from '../services/periodLabels';
 import { ActivityRow } from './ActivityRow';
-import { SummarySkeleton } from './SummarySkeleton';
+
+const TILE_COUNT = 12;
 
 interface ActivityListProps {
   period: Period;
@@ -49,5 +53,22 @@ export function ActivityList({ period, source, summary, emptyView }: ActivityLis
       getSectionTitle={period.kind === 'month' ? undefined : getMonthTitle}
       renderRow={(activity) => <ActivityRow activity={activity} />}
     />
+  );
+}
+
+function SummarySkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Card>
+        <FigureRowSkeleton />
+        <View className="flex-row flex-wrap px-2.5 pb-2.5">
+          {Array.from({ length: TILE_COUNT }, (_, index) => (
+            <View key={index} className="w-1/4 p-[3px]">
+              <SkeletonBlock className="h-14 rounded-input" />
+            </View>
+          ))}
+        </View>
+      </Card>
+    </Skeleton>
   );
 }

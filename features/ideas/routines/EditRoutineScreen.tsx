@@ -10,18 +10,18 @@ import {
   type RoutineContent,
 } from '@/domain/habits/routines';
 import { EditorExit } from '@/features/composer/editPost/EditorExit';
-import { buildEmptyPostForm } from '@/features/composer/form/postForm';
+import { buildEmptyPostForm, usePostForm } from '@/features/composer/form/postForm';
 import { PostForm } from '@/features/composer/form/PostForm';
-import { usePostForm } from '@/features/composer/form/usePostForm';
-import { useDefaultAudience } from '@/features/users/hooks/useDefaultAudience';
+import { useDefaultAudience } from '@/features/users/hooks/useSettings';
 import { useAccount } from '@/shared/account/account';
+import { IconButton } from '@/shared/components/ui/IconButton';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { RemovalDialog } from '@/shared/components/ui/RemovalDialog';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { getNow } from '@/shared/time/clock';
 import { applyRoutine } from './applyRoutine';
-import { RemoveRoutineButton } from './RemoveRoutineButton';
 import { removeRoutine, saveRoutine } from './routineRepository';
 import { useRoutines } from './useRoutines';
 
@@ -74,5 +74,29 @@ function RoutineEditor({ routines }: { routines: Routine[] }): ReactNode {
       />
       <EditorExit control={form.control} isSaved={saving.isSuccess || removal.isSuccess} />
     </Page>
+  );
+}
+
+function RemoveRoutineButton({ onConfirmed }: { onConfirmed: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="trash-outline"
+        color="danger"
+        label={t('routines.remove')}
+        onPress={() => setIsDialogVisible(true)}
+        className="-mr-2.5"
+      />
+      <RemovalDialog
+        isVisible={isDialogVisible}
+        title={t('routines.removeTitle')}
+        message={t('routines.removeMessage')}
+        confirmLabel={t('routines.removeConfirm')}
+        onConfirmed={onConfirmed}
+        onClose={() => setIsDialogVisible(false)}
+      />
+    </>
   );
 }

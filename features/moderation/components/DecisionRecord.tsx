@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Decision, ModerationCase } from '@/domain/moderation/moderationCase';
-import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { useUserSummary } from '@/features/users/hooks/useUser';
 import { Button } from '@/shared/components/ui/Button';
 import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { IconTile } from '@/shared/components/ui/IconTile';

@@ -1,17 +1,20 @@
-import { useState, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ModerationCase } from '@/domain/moderation/moderationCase';
+import { getCaseReviewStore } from '@/features/safety/services/caseReview';
+import { useAccount } from '@/shared/account/account';
+import { Card } from '@/shared/components/ui/Card';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { RowList } from '@/shared/components/ui/RowList';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
+import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { joinDetails } from '@/shared/i18n/format';
-import { useCaseReview } from '../hooks/useCaseReview';
 import { useModerationQueue } from '../hooks/useModerationQueue';
 import { useOpenCountLabel } from '../hooks/useOpenCountLabel';
 import { CaseCard } from './CaseCard';
-import { QueueSkeleton } from './QueueSkeleton';
 
 export function ModerationQueue(): ReactNode {
   const { t } = useTranslation();
@@ -51,4 +54,38 @@ export function ModerationQueue(): ReactNode {
       />
     </>
   );
+}
+
+function QueueSkeleton(): ReactNode {
+  return (
+    <Skeleton className="gap-3 px-4">
+      <CaseCardSkeleton />
+      <CaseCardSkeleton />
+    </Skeleton>
+  );
+}
+
+function CaseCardSkeleton(): ReactNode {
+  return (
+    <Card className="gap-3 p-3.5">
+      <View className="flex-row items-center justify-between">
+        <SkeletonBlock className="h-4 w-16 rounded-full" />
+        <SkeletonBlock className="h-6 w-24 rounded-full" />
+      </View>
+      <SkeletonBlock className="h-20 rounded-input" />
+      <SkeletonBlock className="h-3 w-3/5 rounded-full" />
+      <SkeletonBlock className="h-11 rounded-input" />
+    </Card>
+  );
+}
+
+/** Lifts blocks on the screens above the queue, so that nobody can block a moderator out of a case. */
+function useCaseReview(): void {
+  const store = getCaseReviewStore(useAccount());
+  const isFocused = useIsFocused();
+  // A layout effect, so that the opened screen never paints as unavailable.
+  useLayoutEffect(() => {
+    store.setState({ isReviewing: !isFocused });
+    return () => store.setState({ isReviewing: false });
+  }, [store, isFocused]);
 }

@@ -10,7 +10,7 @@ import { userCache } from '@/features/users/services/userRepository';
 import { useAccount } from '@/shared/account/account';
 import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
 import { submitChange } from '@/shared/outcomes/submitChange';
-import { moderationKeys } from '../queryKeys';
+import { moderationKeys } from '../services/moderationRepository';
 
 /** Decides the case, or undoes its decision with `null`. It is pending until the queue has reloaded. */
 export function useCaseDecision({

@@ -4,8 +4,7 @@ import type { PageCursor } from '@/shared/firebase/fetchPage';
 import type { PagedItems } from '@/shared/query/pagedItems';
 import { usePagedQuery } from '@/shared/query/usePagedQuery';
 import { useRefetchOnFocus } from '@/shared/query/useRefetchOnFocus';
-import { moderationKeys } from '../queryKeys';
-import { fetchQueuePage, type QueueItem } from '../services/moderationRepository';
+import { fetchQueuePage, moderationKeys, type QueueItem } from '../services/moderationRepository';
 
 export function useModerationQueue(status: ModerationCase['status']): PagedItems<QueueItem> {
   const account = useAccount();

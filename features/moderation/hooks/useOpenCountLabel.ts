@@ -1,7 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/shared/account/account';
-import { moderationKeys } from '../queryKeys';
-import { countOpenCases, MAX_COUNTED_CASES } from '../services/moderationRepository';
+import {
+  countOpenCases,
+  MAX_COUNTED_CASES,
+  moderationKeys,
+} from '../services/moderationRepository';
 
 /** Returns the number of open cases as text; `undefined` while it is unknown or 0. */
 export function useOpenCountLabel(): string | undefined {

@@ -8,6 +8,12 @@ import { fetchPage, type PageCursor, type ResultPage } from '@/shared/firebase/f
 import { getCollection } from '@/shared/firebase/firestoreReads';
 import { assertOnline } from '@/shared/network/connectivity';
 
+export const moderationKeys = {
+  all: ['moderation'] as const,
+  queue: (status: ModerationCase['status']) => ['moderation', 'queue', status] as const,
+  openCount: ['moderation', 'openCount'] as const,
+};
+
 /** The rules cap every query of cases at this size, counts included. */
 export const MAX_COUNTED_CASES = 100;
 

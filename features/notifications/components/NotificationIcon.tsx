@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getActorIds, type Notification } from '@/domain/notifications/notification';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
-import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { useUserSummary } from '@/features/users/hooks/useUser';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { Icon } from '@/shared/components/ui/Icon';
 import { IconTile } from '@/shared/components/ui/IconTile';

@@ -5,7 +5,7 @@ import { buildExcerpt } from '@/domain/notifications/excerpt';
 import type { Notification } from '@/domain/notifications/notification';
 import { formatPersonName } from '@/domain/users/personName';
 import { useCachedPost } from '@/features/posts/hooks/useCachedPost';
-import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { useUserSummary } from '@/features/users/hooks/useUser';
 import { getAppLanguage } from '@/shared/i18n/i18n';
 
 // Trans parses and interpolates its `values` again, so users' text enters only as component props.

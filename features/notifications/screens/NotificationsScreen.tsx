@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,13 +12,16 @@ import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowList } from '@/shared/components/ui/RowList';
+import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { formatDay } from '@/shared/i18n/format';
 import { useLivePages, useVisibleItems, type PagedItems } from '@/shared/query/pagedItems';
 import { useNow } from '@/shared/time/useNow';
-import { MarkAllReadButton } from '../components/MarkAllReadButton';
 import { NotificationRow } from '../components/NotificationRow';
 import { useUnreadCount } from '../hooks/useUnreadCount';
-import { buildNotificationPagesQuery } from '../services/notificationRepository';
+import {
+  buildNotificationPagesQuery,
+  markAllNotificationsRead,
+} from '../services/notificationRepository';
 import { omitBlockedActors } from '../services/omitBlockedActors';
 
 export function NotificationsScreen(): ReactNode {
@@ -65,4 +69,23 @@ export function NotificationsScreen(): ReactNode {
 function useNotifications(): PagedItems<Notification> {
   const pages = useLivePages(buildNotificationPagesQuery(useAccount()));
   return useVisibleItems(pages, omitBlockedActors(pages.items ?? [], useBlockedUserIds()));
+}
+
+function MarkAllReadButton(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { mutate: markAllRead, isPending } = useMutation({
+    mutationFn: () => markAllNotificationsRead(account),
+    onError: showErrorToast,
+  });
+  return (
+    <Button
+      label={t('notifications.markAllRead')}
+      variant="text"
+      isCompact
+      isBusy={isPending}
+      onPress={markAllRead}
+      className="-mr-3"
+    />
+  );
 }

@@ -1,22 +1,28 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { VerifyEmailPrompt } from '@/features/auth/components/VerifyEmailPrompt';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Card } from '@/shared/components/ui/Card';
+import { Icon } from '@/shared/components/ui/Icon';
+import { IconButton } from '@/shared/components/ui/IconButton';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
+import { formatNumber } from '@/shared/i18n/format';
 import { useServices } from '@/shared/services/appServices';
+import { SUPPORT_GRADIENT } from '@/shared/theme/tokens';
 import { ConnectionBanner } from '../wallet/ConnectionBanner';
 import { useWallet } from '../wallet/useWallet';
 import { WalletRecordList } from '../wallet/WalletRecordList';
 import { PackList } from './PackList';
 import { PacksUnavailableCard } from './PacksUnavailableCard';
-import { SupportBalanceCard } from './SupportBalanceCard';
-import { UnfinishedPurchaseBanner } from './UnfinishedPurchaseBanner';
+import { hasUnconfirmedPurchase } from './purchaseFlow';
+import { usePurchaseRecovery } from './usePurchaseRecovery';
 
 export function PointShopScreen(): ReactNode {
   const { t } = useTranslation();
@@ -62,5 +68,54 @@ function VerifiedShop(): ReactNode {
         {t('shop.notice')}
       </PhraseText>
     </WalletRecordList>
+  );
+}
+
+function SupportBalanceCard({ balance }: { balance: number | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const balanceText = balance === undefined ? '–' : formatNumber(balance);
+
+  return (
+    <View
+      accessible
+      aria-label={`${t('shop.balance')}, ${balanceText}`}
+      className="flex-row items-center gap-3 overflow-hidden rounded-card p-5"
+    >
+      <LinearGradient
+        colors={SUPPORT_GRADIENT}
+        start={{ x: 0.2, y: 0 }}
+        end={{ x: 0.8, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+      <View className="absolute -right-8 h-[152px] w-[152px] rounded-full bg-white/15" />
+      <View className="flex-1">
+        <Typography color="on-media">{t('shop.balance')}</Typography>
+        <Typography variant="display" color="on-media">
+          {balanceText}
+        </Typography>
+        <PhraseText color="on-media">{t('shop.balancePurpose')}</PhraseText>
+      </View>
+      <Icon name="gift" size={54} color="on-media" />
+    </View>
+  );
+}
+
+function UnfinishedPurchaseBanner(): ReactNode {
+  const { t } = useTranslation();
+  const { data: recovery, refetch } = usePurchaseRecovery();
+  if (!recovery?.unfinishedPurchases.length) return null;
+
+  return (
+    <Banner
+      icon="time"
+      message={t(hasUnconfirmedPurchase(recovery) ? 'shop.unconfirmed' : 'shop.pending')}
+    >
+      <IconButton
+        icon="refresh"
+        color="points"
+        label={t('ui.retry')}
+        onPress={() => void refetch()}
+      />
+    </Banner>
   );
 }

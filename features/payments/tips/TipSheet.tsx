@@ -4,7 +4,7 @@ import { usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { VerifyEmailPrompt } from '@/features/auth/components/VerifyEmailPrompt';
-import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { useUserSummary } from '@/features/users/hooks/useUser';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { useWallet } from '../wallet/useWallet';

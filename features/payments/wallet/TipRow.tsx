@@ -5,7 +5,7 @@ import type { User } from '@/domain/users/user';
 import { useCachedPost } from '@/features/posts/hooks/useCachedPost';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
-import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { useUserSummary } from '@/features/users/hooks/useUser';
 import { useAccount } from '@/shared/account/account';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { Typography } from '@/shared/components/ui/Typography';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { getActivityPoints } from '@/domain/posts/reconciliation';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
-import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { useUserSummary } from '@/features/users/hooks/useUser';
 import { CategoryTag } from '@/shared/components/CategoryTag';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { DetailLine } from '@/shared/components/ui/DetailLine';

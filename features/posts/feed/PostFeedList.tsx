@@ -2,18 +2,22 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
 import type { Post } from '@/domain/posts/post';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
+import { Icon } from '@/shared/components/ui/Icon';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { PagingFooter } from '@/shared/components/ui/PagingFooter';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
+import { Touchable } from '@/shared/components/ui/Touchable';
+import { Typography } from '@/shared/components/ui/Typography';
 import { useRefreshControl } from '@/shared/components/ui/useRefreshControl';
 import { VirtualList } from '@/shared/components/ui/VirtualList';
 import { useIsOnline } from '@/shared/network/connectivity';
+import { FLOATING_SHADOW, MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import type { PostActionsProps } from '../components/PostActions';
 import { PostCard } from '../components/PostCard';
 import { PostCardSkeleton } from '../components/PostCardSkeleton';
-import { NewActivitiesPill } from './NewActivitiesPill';
 import type { PostFeed } from './usePostFeed';
 import { usePostListeners } from './usePostListeners';
 import { useScrollReset } from './useScrollReset';
@@ -120,5 +124,28 @@ export function PostFeedList({
       />
       {feed.hasNewerPost && <NewActivitiesPill onPress={showNewerPosts} />}
     </View>
+  );
+}
+
+function NewActivitiesPill({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const label = t('timeline.newActivities');
+  return (
+    <Animated.View
+      entering={FadeInUp.duration(MOTION_DURATION_MS)}
+      style={{ position: 'absolute', top: 8, alignSelf: 'center' }}
+    >
+      <Touchable
+        aria-label={label}
+        onPress={onPress}
+        className="min-h-11 flex-row items-center gap-1.5 rounded-full bg-primary px-4"
+        style={FLOATING_SHADOW}
+      >
+        <Icon name="arrow-up" size={17} color="on-primary" />
+        <Typography variant="strong" color="on-primary">
+          {label}
+        </Typography>
+      </Touchable>
+    </Animated.View>
   );
 }

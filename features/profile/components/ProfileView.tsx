@@ -1,14 +1,16 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { OwnStatistics } from '@/domain/users/ownStatistics';
 import type { User } from '@/domain/users/user';
+import { getFeedKey } from '@/features/posts/feed/feedRepository';
+import { usePostFeed, type PostFeed } from '@/features/posts/feed/usePostFeed';
 import { useStatistics } from '@/features/users/hooks/useStatistics';
+import { useAccount } from '@/shared/account/account';
 import { BrandBackdrop } from '@/shared/components/brand/BrandBackdrop';
 import { LightStatusBar } from '@/shared/components/ui/LightStatusBar';
 import { useRefreshControl } from '@/shared/components/ui/useRefreshControl';
 import { HEADER_GRADIENT } from '@/shared/theme/tokens';
-import { useRecentPosts } from '../hooks/useRecentPosts';
 import { PROFILE_BAR_HEIGHT, ProfileBar } from './ProfileBar';
 import { ProfileHeader } from './ProfileHeader';
 import { RecentActivities } from './RecentActivities';
@@ -75,4 +77,19 @@ export function ProfileView(props: ProfileViewProps): ReactNode {
       </ScrollView>
     </View>
   );
+}
+
+/** `postCount` is the author's live total. A change refetches the feed, so the two never disagree. */
+function useRecentPosts(authorId: string, postCount: number | undefined): PostFeed {
+  const { queryClient } = useAccount();
+  const previousCountRef = useRef(postCount);
+
+  useEffect(() => {
+    if (previousCountRef.current !== undefined && previousCountRef.current !== postCount) {
+      void queryClient.invalidateQueries({ queryKey: getFeedKey({ scope: 'author', authorId }) });
+    }
+    previousCountRef.current = postCount;
+  }, [queryClient, authorId, postCount]);
+
+  return usePostFeed({ scope: 'author', authorId });
 }

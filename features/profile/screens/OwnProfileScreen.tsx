@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HiddenProfileBanner } from '@/features/moderation/components/HiddenProfileBanner';
+import { RankShareSheet } from '@/features/progress/points/RankShareSheet';
 import { useOwnStatistics } from '@/features/users/hooks/useOwnStatistics';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
@@ -9,7 +10,6 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { BadgesRow } from '../components/BadgesRow';
 import { HeaderButton } from '../components/HeaderButton';
 import { ProfileView } from '../components/ProfileView';
-import { ShareRankRow } from '../components/ShareRankRow';
 
 /** The Profile tab. `isStacked` is set when the user opens their own name from another screen. */
 export function OwnProfileScreen({ isStacked = false }: { isStacked?: boolean }): ReactNode {
@@ -50,5 +50,21 @@ export function OwnProfileScreen({ isStacked = false }: { isStacked?: boolean })
         <LinkRow icon="pencil" label={t('profile.edit')} href="/edit-profile" />
       </RowGroup>
     </ProfileView>
+  );
+}
+
+function ShareRankRow(): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <LinkRow
+        icon="share"
+        tone="points"
+        label={t('shareCards.rankTitle')}
+        onPress={() => setIsOpen(true)}
+      />
+      <RankShareSheet isVisible={isOpen} onClose={() => setIsOpen(false)} />
+    </>
   );
 }

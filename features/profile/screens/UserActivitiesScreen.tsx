@@ -7,7 +7,7 @@ import { usePostFeed } from '@/features/posts/feed/usePostFeed';
 import { usePostListeners } from '@/features/posts/feed/usePostListeners';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { BlockedProfileScreen } from '@/features/safety/screens/BlockedProfileScreen';
-import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { useUserSummary } from '@/features/users/hooks/useUser';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';

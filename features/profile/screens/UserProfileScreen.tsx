@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isUserHidden } from '@/domain/moderation/visibility';
 import type { User } from '@/domain/users/user';
+import { ProfileTipButton } from '@/features/payments/tips/ProfileTipButton';
+import { UserMenu } from '@/features/safety/components/UserMenu';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { BlockedProfileScreen } from '@/features/safety/screens/BlockedProfileScreen';
 import { useLiveUser } from '@/features/users/hooks/useUser';
@@ -10,10 +12,13 @@ import { useCurrentUser } from '@/shared/account/currentUser';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { goBack } from '@/shared/navigation/goBack';
 import { useIsOnline } from '@/shared/network/connectivity';
-import { MemberProfile } from '../components/MemberProfile';
+import { BadgesRow } from '../components/BadgesRow';
+import { HeaderButton } from '../components/HeaderButton';
+import { ProfileView } from '../components/ProfileView';
 import { StatisticsSkeleton } from '../components/StatisticsSkeleton';
 import { OwnProfileScreen } from './OwnProfileScreen';
 
@@ -52,4 +57,20 @@ export function UserProfileScreen(): ReactNode {
 function canViewProfile(viewer: User, user: User): boolean {
   if (user.status === 'deleted') return false;
   return viewer.role === 'moderator' || !isUserHidden(user);
+}
+
+/** The profile of anyone but the signed-in user. */
+function MemberProfile({ user }: { user: User }): ReactNode {
+  return (
+    <ProfileView
+      user={user}
+      isStacked
+      headerActions={<UserMenu userId={user.id} MenuButton={HeaderButton} />}
+    >
+      <ProfileTipButton user={user} />
+      <RowGroup>
+        <BadgesRow userId={user.id} />
+      </RowGroup>
+    </ProfileView>
+  );
 }

@@ -2,13 +2,20 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import type { BadgeDefinition } from '@/domain/badges/badges';
+import { getPendingCelebrations } from '@/domain/celebrations/celebrations';
+import { useStatistics } from '@/features/users/hooks/useStatistics';
+import { useCurrentUser } from '@/shared/account/currentUser';
 import { useInterruption } from '../interruptions/useInterruption';
 import { BadgeUnlockBanner } from './BadgeUnlockBanner';
-import { usePendingCelebrations } from './usePendingCelebrations';
+import { useShownCelebrations } from './useShownCelebrations';
 
 /** Queues a new rank's screen, and one banner for all new badges. */
 export function CelebrationHost(): ReactNode {
-  const { celebrations, markShown } = usePendingCelebrations();
+  const user = useCurrentUser();
+  const { data: statistics } = useStatistics(user.id);
+  const { shownIds, markShown } = useShownCelebrations();
+  const celebrations =
+    statistics && shownIds ? getPendingCelebrations(user.rank, statistics, shownIds) : [];
   const [visibleBadges, setVisibleBadges] = useState<BadgeDefinition[]>([]);
   const ranks = celebrations.filter((celebration) => celebration.type === 'rank');
   const badges = celebrations.filter((celebration) => celebration.type === 'badge');

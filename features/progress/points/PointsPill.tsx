@@ -1,6 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import {
+  useAnimatedReaction,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
@@ -12,7 +19,8 @@ import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { AWARD_ANIMATION_DURATION_MS, AwardAnimation } from './AwardAnimation';
 import { RanksSheet } from './RanksSheet';
 import { getAwardStore } from './showPointsToast';
-import { useAnimatedCount } from './useAnimatedCount';
+
+const COUNT_DURATION_MS = 350;
 
 /** The signed-in user's rank and total, in the timeline's header. It opens RanksSheet. */
 export function PointsPill(): ReactNode {
@@ -42,4 +50,20 @@ export function PointsPill(): ReactNode {
       <RanksSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
     </View>
   );
+}
+
+/** Returns an integer that counts to `target`, starting `delayMs` after each change. */
+function useAnimatedCount(target: number, delayMs: number): number {
+  const [count, setCount] = useState(target);
+  const animatedValue = useSharedValue(target);
+
+  useEffect(() => {
+    animatedValue.set(withDelay(delayMs, withTiming(target, { duration: COUNT_DURATION_MS })));
+  }, [animatedValue, target, delayMs]);
+
+  useAnimatedReaction(
+    () => Math.round(animatedValue.get()),
+    (value) => scheduleOnRN(setCount, value),
+  );
+  return count;
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { getPrefectureName } from '@/domain/places/prefectures';
 import { getRankForPoints, isHigherRank, type Rank } from '@/domain/points/ranks';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
-import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { useUserSummary } from '@/features/users/hooks/useUser';
 import { formatPosition } from '../services/formatPosition';
 import type { RankingEntry } from '../services/rankingEntries';
 

@@ -2,13 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ALL_TIME_PERIOD } from '@/domain/points/scores';
-import { getJstMonth } from '@/domain/time/calendar';
+import { getJstMonth, shiftMonth } from '@/domain/time/calendar';
 import { Page } from '@/shared/components/ui/Page';
+import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
 import { TabHeader } from '@/shared/components/ui/TabHeader';
+import { Tag } from '@/shared/components/ui/Tag';
+import { Typography } from '@/shared/components/ui/Typography';
+import { formatDate } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
 import { AreaSelect } from '../components/AreaSelect';
-import { MonthStepper } from '../components/MonthStepper';
 import { OwnPositionBar } from '../components/OwnPositionBar';
 import { RankingList } from '../components/RankingList';
 import { useRanking } from '../hooks/useRanking';
@@ -69,5 +72,29 @@ function Ranking({ view, onChange }: RankingProps): ReactNode {
         />
       )}
     </>
+  );
+}
+
+interface MonthStepperProps {
+  /** `YYYY-MM`. */
+  month: string;
+  isFinal: boolean;
+  onSelect: (month: string) => void;
+}
+
+function MonthStepper({ month, isFinal, onSelect }: MonthStepperProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PeriodStepper
+      unit="month"
+      hasPrevious
+      hasNext={isFinal}
+      onStep={(offset) => onSelect(shiftMonth(month, offset))}
+    >
+      <Typography role="heading" variant="strong">
+        {formatDate(`${month}-01`, { year: 'numeric', month: 'long' })}
+      </Typography>
+      {isFinal && <Tag tone="points" label={t('ranking.finalStandings')} />}
+    </PeriodStepper>
   );
 }

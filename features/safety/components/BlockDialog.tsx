@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUserSummary } from '@/features/users/hooks/useUserSummary';
+import { useUserSummary } from '@/features/users/hooks/useUser';
 import { RemovalDialog } from '@/shared/components/ui/RemovalDialog';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';

@@ -1,15 +1,21 @@
-import type { ReactNode } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasUnconfirmedPurchase } from '@/features/payments/shop/purchaseFlow';
+import { usePurchaseRecovery } from '@/features/payments/shop/usePurchaseRecovery';
 import { useWallet } from '@/features/payments/wallet/useWallet';
+import { useAccount } from '@/shared/account/account';
+import { Banner } from '@/shared/components/ui/Banner';
+import { Button } from '@/shared/components/ui/Button';
+import { Dialog } from '@/shared/components/ui/Dialog';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowsSkeleton } from '@/shared/components/ui/RowsSkeleton';
 import { useIsOnline } from '@/shared/network/connectivity';
-import { DeleteAccountButton } from './DeleteAccountButton';
 import { DeletionConsequences } from './DeletionConsequences';
-import { UnfinishedPurchaseWarning } from './UnfinishedPurchaseWarning';
+import { requestAccountDeletion } from './requestAccountDeletion';
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
@@ -39,5 +45,55 @@ function DeleteAccountBody(): ReactNode {
     <PageBody>
       <ErrorView error={error} onRetry={retry} />
     </PageBody>
+  );
+}
+
+/** Its recovery also tells the server of a pending purchase, which then rejects the deletion. */
+function UnfinishedPurchaseWarning(): ReactNode {
+  const { t } = useTranslation();
+  const { data: recovery } = usePurchaseRecovery();
+  if (!recovery?.unfinishedPurchases.length) return null;
+
+  const message = hasUnconfirmedPurchase(recovery)
+    ? t('accountDeletion.unconfirmedPurchase')
+    : t('errors.purchase-pending');
+  return <Banner icon="warning" message={message} />;
+}
+
+function DeleteAccountButton(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  // The profile listener reports the deletion and signs out, on this device and on every other.
+  const deletion = useMutation({
+    mutationFn: () => requestAccountDeletion(account, { isUnlinkedOnly: false }),
+  });
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+
+  function openDialog(): void {
+    deletion.reset();
+    setIsDialogVisible(true);
+  }
+
+  return (
+    <>
+      <Button
+        label={t('accountDeletion.start')}
+        variant="danger"
+        icon="trash"
+        isBusy={deletion.isPending}
+        onPress={openDialog}
+      />
+      <Dialog
+        isVisible={isDialogVisible}
+        title={t('accountDeletion.confirmTitle')}
+        message={t('accountDeletion.confirmMessage')}
+        confirmLabel={t('accountDeletion.confirm')}
+        isDestructive
+        isBusy={deletion.isPending || deletion.isSuccess}
+        error={deletion.error}
+        onConfirm={deletion.mutate}
+        onClose={() => setIsDialogVisible(false)}
+      />
+    </>
   );
 }

@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Wallet } from '@/domain/money/wallet';
 import { useCurrentUser } from '@/shared/account/currentUser';
+import type { IconName } from '@/shared/components/ui/Icon';
+import { IconTile } from '@/shared/components/ui/IconTile';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
-import { ConsequenceRow } from './ConsequenceRow';
+import { Typography } from '@/shared/components/ui/Typography';
+import { formatNumber } from '@/shared/i18n/format';
+import type { Tone } from '@/shared/theme/tokens';
 
 export function DeletionConsequences({ wallet }: { wallet: Wallet }): ReactNode {
   const { t } = useTranslation();
@@ -47,5 +53,26 @@ export function DeletionConsequences({ wallet }: { wallet: Wallet }): ReactNode 
         )}
       </RowGroup>
     </>
+  );
+}
+
+interface ConsequenceRowProps {
+  icon: IconName;
+  tone: Tone;
+  text: string;
+  amount?: number;
+}
+
+function ConsequenceRow({ icon, tone, text, amount }: ConsequenceRowProps): ReactNode {
+  return (
+    <View accessible className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2">
+      <IconTile icon={icon} tone={tone} />
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className="min-w-32 flex-1">
+          <PhraseText>{text}</PhraseText>
+        </View>
+        {amount !== undefined && <Typography variant="heading">{formatNumber(amount)}</Typography>}
+      </View>
+    </View>
   );
 }

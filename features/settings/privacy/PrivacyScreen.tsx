@@ -1,17 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { audienceSchema } from '@/domain/posts/audience';
 import { BlockedUsersRow } from '@/features/safety/components/BlockedUsersRow';
 import { useSettings } from '@/features/users/hooks/useSettings';
+import { Scene } from '@/shared/components/illustrations/Scene';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
 import { SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { UnknownOutcomeNotice } from '@/shared/components/ui/UnknownOutcomeNotice';
-import { PrivacyIntroduction } from './PrivacyIntroduction';
+import { useCategoryColors } from '@/shared/theme/useCategoryColors';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { PrivacyOptionRow } from './PrivacyOptionRow';
 
 export function PrivacyScreen(): ReactNode {
@@ -68,5 +72,22 @@ export function PrivacyScreen(): ReactNode {
         <BlockedUsersRow />
       </RowGroup>
     </ScrollPage>
+  );
+}
+
+function PrivacyIntroduction(): ReactNode {
+  const { t } = useTranslation();
+  const { background } = useCategoryColors('elderly');
+  return (
+    <View
+      className="flex-row items-center gap-2 rounded-card py-3 pl-4 pr-2"
+      style={{ backgroundColor: background }}
+    >
+      <View className="flex-1 gap-0.5">
+        <PhraseText variant="heading">{t('privacy.introductionTitle')}</PhraseText>
+        <PhraseText variant="caption">{t('privacy.introduction')}</PhraseText>
+      </View>
+      <Scene name="elderly" width={useIsNarrow() ? 84 : 132} />
+    </View>
   );
 }

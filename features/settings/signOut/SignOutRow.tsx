@@ -1,10 +1,23 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '@/shared/account/account';
+import { useCurrentUser } from '@/shared/account/currentUser';
 import { ActionRow } from '@/shared/components/ui/ActionRow';
-import { SignOutDialog } from './SignOutDialog';
+import { Dialog } from '@/shared/components/ui/Dialog';
+import { useServices } from '@/shared/services/appServices';
+import { signOut } from './signOut';
+import { useSignOutWarning } from './useSignOutWarning';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
+  const services = useServices();
+  const account = useAccount();
+  const user = useCurrentUser();
+  const { message, isDataLost } = useSignOutWarning();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => signOut(services, account, user),
+  });
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   return (
     <>
@@ -13,7 +26,17 @@ export function SignOutRow(): ReactNode {
         label={t('auth.signOut')}
         onPress={() => setIsDialogVisible(true)}
       />
-      <SignOutDialog isVisible={isDialogVisible} onClose={() => setIsDialogVisible(false)} />
+      <Dialog
+        isVisible={isDialogVisible}
+        title={t('auth.signOutTitle')}
+        message={message}
+        confirmLabel={isDataLost ? t('auth.confirmDataLoss') : t('auth.confirmSignOut')}
+        isDestructive={isDataLost}
+        isBusy={isPending}
+        error={error}
+        onConfirm={mutate}
+        onClose={() => setIsDialogVisible(false)}
+      />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { IconHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { useServices } from '@/shared/services/appServices';
-import { switchAccount } from './switchAccount';
+import { switchAccount } from './signOut';
 import { useSignOutWarning } from './useSignOutWarning';
 
 export function TakenAddressStep({

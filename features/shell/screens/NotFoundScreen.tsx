@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHomePath } from '@/features/auth/hooks/useHomePath';
+import { useHomePath } from '@/features/auth/hooks/useSession';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { Page } from '@/shared/components/ui/Page';

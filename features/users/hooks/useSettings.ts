@@ -1,3 +1,4 @@
+import type { Audience } from '@/domain/posts/audience';
 import type { Settings } from '@/domain/users/settings';
 import { useAccount } from '@/shared/account/account';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
@@ -16,4 +17,9 @@ export function useSettings(): SettingsResult {
     ...useLiveQuery(buildSettingsQuery(account)),
     changeSettings: (changes) => void saveSettings(account, changes).catch(showErrorToast),
   };
+}
+
+/** Returns the audience of a new post: `private` while the member's choice is unknown. */
+export function useDefaultAudience(): Audience {
+  return useSettings().data?.defaultAudience ?? 'private';
 }
