@@ -107,14 +107,6 @@ export function parseRows<Document>({ docs }: QuerySnapshot<Document>): Document
   });
 }
 
-/** Returns an observer that passes `defaultValue` to `observer` for a missing document. */
-export function applyDefault<Value>(
-  { onValue, onError }: Observer<Value>,
-  defaultValue: Value,
-): Observer<Value | null> {
-  return { onValue: (value) => onValue(value ?? defaultValue), onError };
-}
-
 /** A deep link can carry any text as `id`. An invalid one reads as a missing document. */
 function isValidId(id: string): boolean {
   return idSchema.safeParse(id).success;

@@ -1,7 +1,8 @@
 import { hashKey, type QueryKey } from '@tanstack/react-query';
+import type { CollectionReference } from 'firebase/firestore';
 import { defineAccountValue, type Account } from '@/shared/account/account';
 import { convertToApiError } from '@/shared/firebase/convertToApiError';
-import type { Observer } from '@/shared/firebase/firestoreReads';
+import { watchDocument, type Observer } from '@/shared/firebase/firestoreReads';
 import { watchWithRetry } from '@/shared/firebase/watchWithRetry';
 
 /** A query whose data a Firestore listener writes. Repositories build these. */
@@ -13,6 +14,20 @@ export interface LiveQuery<Data> {
   queryFn?: () => Promise<Data>;
   /** The data while the rules deny the read. Without it, a denial is an error. */
   deniedData?: Data;
+}
+
+/** Builds the query of one document. Its data is `missingData` while the document does not exist. */
+export function buildDocumentQuery<Document, Missing>(
+  queryKey: QueryKey,
+  source: CollectionReference<Document>,
+  id: string,
+  missingData: Missing,
+): LiveQuery<Document | Missing> {
+  return {
+    queryKey,
+    subscribe: ({ onValue, onError }) =>
+      watchDocument(source, id, { onValue: (data) => onValue(data ?? missingData), onError }),
+  };
 }
 
 interface Listener {

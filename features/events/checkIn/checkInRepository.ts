@@ -1,10 +1,11 @@
-import { query, where } from 'firebase/firestore';
+import { compareAsc } from 'date-fns/compareAsc';
+import { query, where, type Query } from 'firebase/firestore';
 import { CHECK_IN_CODES, type CheckInCode } from '@/domain/events/checkInCode';
 import { PARTICIPATIONS, type Participation } from '@/domain/events/participation';
 import { userCache } from '@/features/users/services/userRepository';
 import type { Account } from '@/shared/account/account';
-import { getCollection, watchDocument, watchDocuments } from '@/shared/firebase/firestoreReads';
-import type { LiveQuery } from '@/shared/query/liveQuery';
+import { getCollection, watchDocuments } from '@/shared/firebase/firestoreReads';
+import { buildDocumentQuery, type LiveQuery } from '@/shared/query/liveQuery';
 
 export const CHECK_IN_CODE_KEY = ['checkInCode'];
 export const PARTICIPANTS_KEY = ['participants'];
@@ -15,11 +16,8 @@ export function buildCheckInCodeQuery(
   { firebase }: Account,
   eventId: string,
 ): LiveQuery<CheckInCode | null> {
-  return {
-    queryKey: [...CHECK_IN_CODE_KEY, eventId],
-    subscribe: (observer) =>
-      watchDocument(getCollection(firebase, CHECK_IN_CODES), eventId, observer),
-  };
+  const codes = getCollection(firebase, CHECK_IN_CODES);
+  return buildDocumentQuery([...CHECK_IN_CODE_KEY, eventId], codes, eventId, null);
 }
 
 /** Everyone who is going, the host included. It caches every name, for ticking offline. */
@@ -30,29 +28,24 @@ export function buildParticipantsQuery(
   return {
     queryKey: [...PARTICIPANTS_KEY, eventId],
     subscribe: ({ onValue, onError }) =>
-      watchDocuments(
-        query(
-          getCollection(account.firebase, PARTICIPATIONS),
-          where('eventId', '==', eventId),
-          where('hostId', '==', account.uid),
-          where('status', '==', 'going'),
-        ),
-        {
-          onValue(participants) {
-            userCache
-              .preloadValues(
-                account,
-                participants.map(({ userId }) => userId),
-              )
-              .catch(onError);
-            onValue(
-              participants.sort(
-                (first, second) => first.joinedAt.getTime() - second.joinedAt.getTime(),
-              ),
-            );
-          },
-          onError,
+      watchDocuments(buildGoingQuery(account, eventId), {
+        onValue(participants) {
+          const userIds = participants.map(({ userId }) => userId);
+          userCache.preloadValues(account, userIds).catch(onError);
+          onValue(
+            participants.sort((first, second) => compareAsc(first.joinedAt, second.joinedAt)),
+          );
         },
-      ),
+        onError,
+      }),
   };
+}
+
+export function buildGoingQuery({ firebase, uid }: Account, eventId: string): Query<Participation> {
+  return query(
+    getCollection(firebase, PARTICIPATIONS),
+    where('eventId', '==', eventId),
+    where('hostId', '==', uid),
+    where('status', '==', 'going'),
+  );
 }

@@ -1,13 +1,14 @@
 import { limit, orderBy, query, where } from 'firebase/firestore';
 import { EVENTS, type GroupEvent } from '@/domain/events/event';
-import { PARTICIPATIONS } from '@/domain/events/participation';
 import type { DateRange } from '@/domain/posts/activityDate';
-import { POSTS, type Post } from '@/domain/posts/post';
+import type { Post } from '@/domain/posts/post';
+import { buildPostsQuery } from '@/features/posts/feed/feedDescriptor';
 import { userCache } from '@/features/users/services/userRepository';
 import type { Account } from '@/shared/account/account';
 import { DEFAULT_PAGE_SIZE, fetchPage } from '@/shared/firebase/fetchPage';
 import { fetchDocuments, getCollection } from '@/shared/firebase/firestoreReads';
 import type { PagedQuery } from '@/shared/query/usePagedQuery';
+import { buildGoingQuery } from '../checkIn/checkInRepository';
 
 // The largest list that the security rules allow.
 const MAX_PAGE_SIZE = 100;
@@ -35,27 +36,13 @@ export function buildHostedEventsQuery(
 
 /** Resolves to the display names of the checked-in members whose profiles are still visible. */
 export async function fetchParticipantNames(account: Account, eventId: string): Promise<string[]> {
-  const participations = await fetchDocuments(
-    query(
-      getCollection(account.firebase, PARTICIPATIONS),
-      where('eventId', '==', eventId),
-      where('hostId', '==', account.uid),
-      where('status', '==', 'going'),
-    ),
-  );
+  const participations = await fetchDocuments(buildGoingQuery(account, eventId));
   const userIds = participations.flatMap(({ checkIn, userId }) => (checkIn ? userId : []));
   const users = await userCache.preloadValues(account, userIds);
   return users.flatMap((user) => (user && user.status !== 'deleted' ? user.displayName : []));
 }
 
 export function fetchLatestEventPosts({ firebase }: Account, eventId: string): Promise<Post[]> {
-  return fetchDocuments(
-    query(
-      getCollection(firebase, POSTS),
-      where('eventId', '==', eventId),
-      where('status', '==', 'visible'),
-      orderBy('createdAt', 'desc'),
-      limit(DEFAULT_PAGE_SIZE),
-    ),
-  );
+  const eventPosts = buildPostsQuery(firebase, { scope: 'event', eventId });
+  return fetchDocuments(query(eventPosts, limit(DEFAULT_PAGE_SIZE)));
 }

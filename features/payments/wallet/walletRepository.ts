@@ -8,15 +8,9 @@ import { buildEmptyWallet, WALLETS, type Wallet } from '@/domain/money/wallet';
 import { postCache } from '@/features/posts/services/postRepository';
 import { userCache } from '@/features/users/services/userRepository';
 import type { Account } from '@/shared/account/account';
-import {
-  applyDefault,
-  fetchDocuments,
-  getCollection,
-  watchDocument,
-  watchDocuments,
-} from '@/shared/firebase/firestoreReads';
+import { fetchDocuments, getCollection, watchDocuments } from '@/shared/firebase/firestoreReads';
 import { watchPages, type LivePages } from '@/shared/firebase/watchPages';
-import type { LiveQuery } from '@/shared/query/liveQuery';
+import { buildDocumentQuery, type LiveQuery } from '@/shared/query/liveQuery';
 
 export type WalletListName = 'purchases' | 'tipsSent' | 'tipsReceived' | 'payouts';
 export type WalletRecord = Purchase | Tip | Payout;
@@ -29,25 +23,15 @@ const RECORD_QUERIES: Record<WalletListName, (account: Account) => Query<WalletR
 };
 
 export function buildWalletQuery({ firebase, uid }: Account): LiveQuery<Wallet> {
-  return {
-    queryKey: ['wallet'],
-    subscribe: (observer) =>
-      watchDocument(
-        getCollection(firebase, WALLETS),
-        uid,
-        applyDefault(observer, buildEmptyWallet(uid)),
-      ),
-  };
+  const wallets = getCollection(firebase, WALLETS);
+  return buildDocumentQuery(['wallet'], wallets, uid, buildEmptyWallet(uid));
 }
 
 export function buildPayoutAccountQuery({
   firebase,
   uid,
 }: Account): LiveQuery<PayoutAccount | null> {
-  return {
-    queryKey: ['payoutAccount'],
-    subscribe: (observer) => watchDocument(getCollection(firebase, PAYOUT_ACCOUNTS), uid, observer),
-  };
+  return buildDocumentQuery(['payoutAccount'], getCollection(firebase, PAYOUT_ACCOUNTS), uid, null);
 }
 
 /** The newest payout is the only one that can be pending. */

@@ -1,20 +1,15 @@
 import { arrayUnion, doc, setDoc } from 'firebase/firestore';
 import { CELEBRATIONS } from '@/domain/celebrations/celebrations';
 import type { Account } from '@/shared/account/account';
-import { applyDefault, getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
-import type { LiveQuery } from '@/shared/query/liveQuery';
-
-const NONE_SHOWN: { shownIds: string[] } = { shownIds: [] };
+import { getCollection } from '@/shared/firebase/firestoreReads';
+import { buildDocumentQuery, type LiveQuery } from '@/shared/query/liveQuery';
 
 export function buildCelebrationsQuery({
   firebase,
   uid,
 }: Account): LiveQuery<{ shownIds: string[] }> {
-  return {
-    queryKey: ['celebrations'],
-    subscribe: (observer) =>
-      watchDocument(getCollection(firebase, CELEBRATIONS), uid, applyDefault(observer, NONE_SHOWN)),
-  };
+  const records = getCollection(firebase, CELEBRATIONS);
+  return buildDocumentQuery(['celebrations'], records, uid, { shownIds: [] });
 }
 
 export function saveShownIds({ firebase, uid }: Account, celebrationIds: string[]): Promise<void> {

@@ -5,7 +5,7 @@ import {
   type TakenAddressProps,
 } from '@/features/auth/components/LinkEmailFlow';
 import { useSession } from '@/features/auth/hooks/useSession';
-import { useCommentPersistence } from '@/features/comments/services/persistUnsentComments';
+import { useCommentPersistence } from '@/features/comments/hooks/useCommentPersistence';
 import { useDraftCleanup } from '@/features/composer/newPost/useDraftCleanup';
 import { UndoBar } from '@/features/composer/outbox/UndoBar';
 import { useOutboxSender } from '@/features/composer/outbox/useOutboxSender';

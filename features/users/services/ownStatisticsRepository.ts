@@ -4,8 +4,8 @@ import {
   type OwnStatistics,
 } from '@/domain/users/ownStatistics';
 import type { Account } from '@/shared/account/account';
-import { applyDefault, getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
-import type { LiveQuery } from '@/shared/query/liveQuery';
+import { getCollection } from '@/shared/firebase/firestoreReads';
+import { buildDocumentQuery, type LiveQuery } from '@/shared/query/liveQuery';
 import type { PersistedQuery } from '@/shared/query/queryPersistence';
 
 const OWN_STATISTICS_KEY = ['ownStatistics'];
@@ -17,13 +17,6 @@ export const PERSISTED_OWN_STATISTICS: PersistedQuery = {
 };
 
 export function buildOwnStatisticsQuery({ firebase, uid }: Account): LiveQuery<OwnStatistics> {
-  return {
-    queryKey: OWN_STATISTICS_KEY,
-    subscribe: (observer) =>
-      watchDocument(
-        getCollection(firebase, OWN_STATISTICS),
-        uid,
-        applyDefault(observer, ownStatisticsSchema.parse({})),
-      ),
-  };
+  const statistics = getCollection(firebase, OWN_STATISTICS);
+  return buildDocumentQuery(OWN_STATISTICS_KEY, statistics, uid, ownStatisticsSchema.parse({}));
 }

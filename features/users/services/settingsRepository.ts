@@ -1,14 +1,9 @@
 import { doc, setDoc, type PartialWithFieldValue } from 'firebase/firestore';
 import { DEFAULT_SETTINGS, SETTINGS, settingsSchema, type Settings } from '@/domain/users/settings';
 import type { Account } from '@/shared/account/account';
-import {
-  applyDefault,
-  fetchDocument,
-  getCollection,
-  watchDocument,
-} from '@/shared/firebase/firestoreReads';
+import { fetchDocument, getCollection } from '@/shared/firebase/firestoreReads';
 import { assertOnline } from '@/shared/network/connectivity';
-import type { LiveQuery } from '@/shared/query/liveQuery';
+import { buildDocumentQuery, type LiveQuery } from '@/shared/query/liveQuery';
 import type { PersistedQuery } from '@/shared/query/queryPersistence';
 
 const SETTINGS_KEY = ['settings'];
@@ -20,15 +15,7 @@ export const PERSISTED_SETTINGS: PersistedQuery = {
 };
 
 export function buildSettingsQuery({ firebase, uid }: Account): LiveQuery<Settings> {
-  return {
-    queryKey: SETTINGS_KEY,
-    subscribe: (observer) =>
-      watchDocument(
-        getCollection(firebase, SETTINGS),
-        uid,
-        applyDefault(observer, DEFAULT_SETTINGS),
-      ),
-  };
+  return buildDocumentQuery(SETTINGS_KEY, getCollection(firebase, SETTINGS), uid, DEFAULT_SETTINGS);
 }
 
 export async function fetchSettings({ firebase, uid }: Account): Promise<Settings> {

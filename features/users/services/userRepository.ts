@@ -4,9 +4,9 @@ import { STATISTICS, statisticsSchema, type Statistics } from '@/domain/users/st
 import { USERS, type User } from '@/domain/users/user';
 import type { Account } from '@/shared/account/account';
 import { fetchInBatches } from '@/shared/firebase/fetchInBatches';
-import { applyDefault, getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
+import { getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
 import { defineEntityCache, type EntityCache } from '@/shared/query/entityCache';
-import type { LiveQuery } from '@/shared/query/liveQuery';
+import { buildDocumentQuery, type LiveQuery } from '@/shared/query/liveQuery';
 
 /** Holds `null` for a user who is missing, or whom the rules hide from the account. */
 export const userCache: EntityCache<User | null> = defineEntityCache('user', fetchUsers);
@@ -40,13 +40,6 @@ export function buildLiveUserQuery(account: Account, userId: string): LiveQuery<
 
 /** Has zeros for a user without a statistics document. */
 export function buildStatisticsQuery({ firebase }: Account, userId: string): LiveQuery<Statistics> {
-  return {
-    queryKey: ['statistics', userId],
-    subscribe: (observer) =>
-      watchDocument(
-        getCollection(firebase, STATISTICS),
-        userId,
-        applyDefault(observer, statisticsSchema.parse({})),
-      ),
-  };
+  const statistics = getCollection(firebase, STATISTICS);
+  return buildDocumentQuery(['statistics', userId], statistics, userId, statisticsSchema.parse({}));
 }

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { ApiError } from '@/domain/api/errors';
 import { useAccount, type Account } from '@/shared/account/account';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
-import { getCommentDraftStore } from './commentDrafts';
-import { getPendingCommentStore } from './pendingComments';
-import { SAVED_COMMENTS, type UnsentComments } from './savedComments';
+import { getCommentDraftStore } from '../services/commentDrafts';
+import { getPendingCommentStore } from '../services/pendingComments';
+import { SAVED_COMMENTS, type UnsentComments } from '../services/savedComments';
 
 /** Keeps the account's unsent comments on the device for as long as it is mounted. */
 export function useCommentPersistence(): void {
@@ -13,7 +13,7 @@ export function useCommentPersistence(): void {
 }
 
 /** Restores the typed and the unconfirmed comments, then saves each change. Returns a stop function. */
-export function persistUnsentComments(account: Account): () => void {
+function persistUnsentComments(account: Account): () => void {
   let isStopped = false;
   let unsubscribeFunctions: (() => void)[] = [];
 
