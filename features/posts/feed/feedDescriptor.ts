@@ -1,11 +1,4 @@
-import {
-  documentId,
-  orderBy,
-  query,
-  where,
-  type Query,
-  type QueryConstraint,
-} from 'firebase/firestore';
+import { documentId, orderBy, query, where, type Query } from 'firebase/firestore';
 import { getPrefectureCode, isPrefectureCode } from '@/domain/areas/areaCode';
 import type { Category } from '@/domain/posts/categories';
 import { POSTS, type Post } from '@/domain/posts/post';
@@ -24,24 +17,31 @@ export function buildPostsQuery(
   firebase: FirebaseClients,
   descriptor: FeedDescriptor,
 ): Query<Post> {
-  return query(
-    getCollection(firebase, POSTS),
-    where('status', '==', 'visible'),
-    ...listScopeConstraints(descriptor),
-    orderBy('createdAt', 'desc'),
-    orderBy(documentId(), 'desc'),
-  );
-}
-
-function listScopeConstraints(descriptor: FeedDescriptor): QueryConstraint[] {
-  if (descriptor.scope === 'event') return [where('eventId', '==', descriptor.eventId)];
+  const visiblePosts = query(getCollection(firebase, POSTS), where('status', '==', 'visible'));
   if (descriptor.scope === 'author') {
-    return [where('authorId', '==', descriptor.authorId), orderBy('activityDate', 'desc')];
+    return query(
+      visiblePosts,
+      where('authorId', '==', descriptor.authorId),
+      orderBy('activityDate', 'desc'),
+      orderBy('createdAt', 'desc'),
+      orderBy(documentId(), 'desc'),
+    );
   }
-  const categoryFilters = descriptor.category ? [where('category', '==', descriptor.category)] : [];
-  return descriptor.scope === 'area'
-    ? [where('areaCodes', 'array-contains', descriptor.areaCode), ...categoryFilters]
-    : categoryFilters;
+  if (descriptor.scope === 'event') {
+    return query(
+      visiblePosts,
+      where('eventId', '==', descriptor.eventId),
+      orderBy('createdAt', 'desc'),
+      orderBy(documentId(), 'desc'),
+    );
+  }
+  const { category } = descriptor;
+  const areaPosts =
+    descriptor.scope === 'area'
+      ? query(visiblePosts, where('areaCodes', 'array-contains', descriptor.areaCode))
+      : visiblePosts;
+  const matchingPosts = category ? query(areaPosts, where('category', '==', category)) : areaPosts;
+  return query(matchingPosts, orderBy('createdAt', 'desc'), orderBy(documentId(), 'desc'));
 }
 
 /** Tells whether the feed's query selects `post`. */
