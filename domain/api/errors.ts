@@ -12,6 +12,7 @@ const errorCodeSchema = z.enum([
   'invalid-input',
   'rate-limited',
   'id-conflict',
+  'change-superseded',
   'provider-unavailable',
   'update-required',
 

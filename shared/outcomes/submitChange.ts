@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { getCallableGroup, type Contract } from '@/domain/api/contract';
 import { ApiError } from '@/domain/api/errors';
+import type { Submission } from '@/domain/api/submission';
 import { defineAccountValue, type Account } from '@/shared/account/account';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { callFunction } from '@/shared/firebase/callFunction';
@@ -8,6 +9,7 @@ import { convertToApiError } from '@/shared/firebase/convertToApiError';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { i18n } from '@/shared/i18n/i18n';
 import { assertOnline } from '@/shared/network/connectivity';
+import { getNow } from '@/shared/time/clock';
 import { confirmOutcome } from './confirmOutcome';
 import {
   addChange,
@@ -16,15 +18,18 @@ import {
   type UnconfirmedChange,
 } from './unconfirmedChanges';
 
+export type ChangeSchema = z.ZodType<unknown, object>;
+
 /** Changes are sent in order, so that a repeated request never overwrites a later one. */
 const getQueue = defineAccountValue((account) => ({ tail: sendRestoredChanges(account) }));
 
 /**
  * Calls an idempotent callable that changes data, and settles only with its real outcome: after a
  * lost response it repeats the call, also after a reconnection or a restart. A late outcome is
- * reported in a toast, with `successMessage`, because the screen may have closed.
+ * reported in a toast, with `successMessage`, because the screen may have closed. An `input` that has
+ * waited in another queue has its own `submittedAt`.
  */
-export async function submitChange<Input extends z.ZodType, Output extends z.ZodType>(
+export async function submitChange<Input extends ChangeSchema, Output extends z.ZodType>(
   account: Account,
   contract: Contract<Input, Output>,
   input: z.input<Input>,
@@ -33,7 +38,13 @@ export async function submitChange<Input extends z.ZodType, Output extends z.Zod
   assertOnline();
   const queue = getQueue(account);
   await Promise.all([restoreChanges(account), account.firebase.auth.authStateReady()]);
-  const change = { name: contract.name, group: getCallableGroup(contract), input, successMessage };
+  const submission: Submission = { submittedAt: getNow().toISOString() };
+  const change = {
+    name: contract.name,
+    group: getCallableGroup(contract),
+    input: { ...submission, ...input },
+    successMessage,
+  };
   addChange(account, change);
 
   const result = queue.tail.then(() => sendChange(account, change, contract.output, false));
@@ -72,9 +83,16 @@ async function sendChange<Output extends z.ZodType>(
     const isSignedOut = account.firebase.auth.currentUser?.uid !== account.uid;
     if (isSignedOut || convertToApiError(error).code === 'unreachable') throw error;
     removeChange(account, change);
-    if (isLate) showToast(i18n.t('outcomes.rejected', { reason: translateError(error) }), 'error');
+    if (isLate) showToast(describeRejection(error), 'error');
     throw error;
   }
+}
+
+/** A superseded change may have been applied before the later one, so it is not called a failure. */
+function describeRejection(error: unknown): string {
+  const reason = translateError(error);
+  const isSuperseded = convertToApiError(error).code === 'change-superseded';
+  return isSuperseded ? reason : i18n.t('outcomes.rejected', { reason });
 }
 
 async function callAsAccount<Output extends z.ZodType>(

@@ -6,7 +6,7 @@ import {
 import type { z } from 'zod';
 import type { Contract } from '@/domain/api/contract';
 import { useAccount } from '@/shared/account/account';
-import { submitChange } from './submitChange';
+import { submitChange, type ChangeSchema } from './submitChange';
 
 interface ChangeOptions<Result, Input> extends UseMutationOptions<Result, Error, Input> {
   /** The toast for a success that arrives late. */
@@ -14,7 +14,7 @@ interface ChangeOptions<Result, Input> extends UseMutationOptions<Result, Error,
 }
 
 /** Returns a mutation that passes its variables to submitChange, as the input of `contract`. */
-export function useChange<Input extends z.ZodType, Output extends z.ZodType>(
+export function useChange<Input extends ChangeSchema, Output extends z.ZodType>(
   contract: Contract<Input, Output>,
   { successMessage, ...options }: ChangeOptions<z.output<Output>, z.input<Input>>,
 ): UseMutationResult<z.output<Output>, Error, z.input<Input>> {

@@ -15,7 +15,13 @@ import { clearEmulators, readDocument, server, setServerTime } from '../support/
 import { createTestUser } from '../support/users';
 
 /** tests/rules/privacy.test.ts shows that no other member and no moderator reads these. */
-const UNSHARED_COLLECTIONS = ['ownStatistics', 'uploads', 'uploadFiles', 'rateLimits'];
+const UNSHARED_COLLECTIONS = [
+  'ownStatistics',
+  'uploads',
+  'uploadFiles',
+  'rateLimits',
+  'latestChanges',
+];
 const SUBCOLLECTIONS = ['scores'];
 const PLACE = { label: null, landmark: searchPlaces('渋谷駅')[0], isNearby: false };
 

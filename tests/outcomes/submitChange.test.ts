@@ -11,7 +11,8 @@ jest.mock('@/shared/firebase/callFunction', () => ({ callFunction: jest.fn() }))
 jest.mock('@/shared/i18n/i18n', () => ({ i18n: { t: (key) => key } }));
 jest.useFakeTimers();
 
-const CONTRACT = { name: 'setName', input: z.string(), output: z.string() };
+const CONTRACT = { name: 'setName', input: z.object({ name: z.string() }), output: z.string() };
+const FIRST_INPUT = { name: 'first' };
 const NO_RESPONSE = new ApiError('unreachable', 'no response');
 
 let savedChanges;
@@ -37,30 +38,34 @@ function restartApp() {
 }
 
 /** Submits a change that gets no response for a minute. The server responds from then on. */
-async function submitDuringOutage(input = 'first') {
+async function submitDuringOutage() {
   const onSettled = jest.fn();
   callFunction.mockRejectedValue(NO_RESPONSE);
-  submitChange(account, CONTRACT, input, 'Saved').then(onSettled, onSettled);
+  submitChange(account, CONTRACT, FIRST_INPUT, 'Saved').then(onSettled, onSettled);
   await jest.advanceTimersByTimeAsync(60_000);
   callFunction.mockReset().mockResolvedValue('result');
   return onSettled;
 }
 
-function listSentInputs() {
-  return callFunction.mock.calls.map(([, , input]) => input);
+function listSentNames() {
+  return callFunction.mock.calls.map(([, , input]) => input.name);
 }
 
 test('submitChange rejects offline, and saves nothing', async () => {
   onlineManager.setOnline(false);
 
-  await expect(submitChange(account, CONTRACT, 'first')).rejects.toMatchObject({ code: 'offline' });
+  await expect(submitChange(account, CONTRACT, FIRST_INPUT)).rejects.toMatchObject({
+    code: 'offline',
+  });
   expect(savedChanges).toBeNull();
 });
 
 test('submitChange does not repeat a rejected call', async () => {
   callFunction.mockRejectedValue(new ApiError('blocked', 'rejected'));
 
-  await expect(submitChange(account, CONTRACT, 'first')).rejects.toMatchObject({ code: 'blocked' });
+  await expect(submitChange(account, CONTRACT, FIRST_INPUT)).rejects.toMatchObject({
+    code: 'blocked',
+  });
   expect(savedChanges).toEqual([]);
 });
 
@@ -91,10 +96,10 @@ test('submitChange reports a late rejection', async () => {
 test('submitChange sends a later change after an unconfirmed one', async () => {
   await submitDuringOutage();
 
-  void submitChange(account, CONTRACT, 'second');
+  void submitChange(account, CONTRACT, { name: 'second' });
   await jest.advanceTimersByTimeAsync(60_000);
 
-  expect(listSentInputs()).toEqual(['first', 'second']);
+  expect(listSentNames()).toEqual(['first', 'second']);
 });
 
 test('submitChange never repeats a change as another account', async () => {
@@ -103,7 +108,7 @@ test('submitChange never repeats a change as another account', async () => {
   auth.currentUser = { uid: 'ben' };
   await jest.advanceTimersByTimeAsync(60_000);
 
-  expect(listSentInputs()).toEqual([]);
+  expect(listSentNames()).toEqual([]);
 });
 
 test('waitForChanges resolves the change of an earlier run once', async () => {
@@ -117,6 +122,16 @@ test('waitForChanges resolves the change of an earlier run once', async () => {
   expect(showToast.mock.calls).toEqual([['Saved']]);
 });
 
+test('waitForChanges sends the time at which the change was submitted', async () => {
+  const submittedAt = new Date().toISOString();
+  await submitDuringOutage();
+  restartApp();
+
+  await waitForChanges(account);
+
+  expect(callFunction.mock.calls[0][2]).toEqual({ ...FIRST_INPUT, submittedAt });
+});
+
 test('waitForChanges waits until Auth has restored the session', async () => {
   await submitDuringOutage();
   auth = { authStateReady: async () => (auth.currentUser = { uid: 'aoi' }) };
@@ -124,7 +139,7 @@ test('waitForChanges waits until Auth has restored the session', async () => {
 
   await waitForChanges(account);
 
-  expect(listSentInputs()).toEqual(['first']);
+  expect(listSentNames()).toEqual(['first']);
 });
 
 test('confirmOutcomeBriefly rejects with outcome-unknown instead of waiting', async () => {

@@ -8,6 +8,7 @@ beforeEach(() =>
     'uploads/photo': { ownerId: 'owner' },
     'uploadFiles/photo_card': {},
     'rateLimits/counter': { userId: 'owner' },
+    'latestChanges/change': { userId: 'owner' },
   }),
 );
 
@@ -25,6 +26,7 @@ test.each([
   ['uploads/photo', []],
   ['uploadFiles/photo_card', []],
   ['rateLimits/counter', []],
+  ['latestChanges/change', []],
 ])('%s is readable by id for %j', async (path, expected) => {
   expect(await findAllowedActors((database) => database.doc(path).get())).toEqual(expected);
 });

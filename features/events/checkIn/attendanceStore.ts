@@ -7,7 +7,12 @@ import { showErrorToast } from '@/shared/components/ui/toastStore';
 import type { StorageEntry } from '@/shared/storage/deviceStorage';
 import { getNow } from '@/shared/time/clock';
 
-const tickSchema = z.object({ eventId: z.string(), userId: z.string(), isPresent: z.boolean() });
+const tickSchema = z.object({
+  eventId: z.string(),
+  userId: z.string(),
+  isPresent: z.boolean(),
+  submittedAt: z.string().optional(),
+});
 /** A host's tick or untick that the server has not confirmed. */
 export type Tick = z.infer<typeof tickSchema>;
 
@@ -41,7 +46,7 @@ export function addTick(account: Account, tick: Tick): void {
   updateAttendance(account, ({ ticks }) => ({
     ticks: [
       ...ticks.filter(({ eventId, userId }) => eventId !== tick.eventId || userId !== tick.userId),
-      tick,
+      { ...tick, submittedAt: getNow().toISOString() },
     ],
   }));
 }

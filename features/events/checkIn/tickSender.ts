@@ -14,6 +14,7 @@ const RETRY_INTERVAL_MS = 30_000;
 
 /** The server will never accept a tick that it rejects with one of these. */
 const PERMANENT_ERROR_CODES: ErrorCode[] = [
+  'change-superseded',
   'participant-unavailable',
   'check-in-closed',
   'event-hidden',
@@ -34,13 +35,13 @@ async function drainQueue(account: Account): Promise<void> {
   const [tick] = getAttendanceStore(account).getState().ticks;
   if (!tick) return;
 
-  const { eventId, userId, isPresent } = tick;
+  const { isPresent, ...fields } = tick;
   try {
     const attendance = isPresent ? 'present' : 'absent';
-    await submitChange(account, setAttendanceContract, { eventId, userId, attendance });
+    await submitChange(account, setAttendanceContract, { ...fields, attendance });
     // The response can precede the listener's snapshot.
     account.queryClient.setQueryData<Participation[]>(
-      buildParticipantsQuery(account, eventId).queryKey,
+      buildParticipantsQuery(account, tick.eventId).queryKey,
       (participants) => participants && applyTicks(participants, [tick]),
     );
   } catch (error) {

@@ -13,6 +13,7 @@ import { OWN_STATISTICS } from '@/domain/users/ownStatistics';
 import { SETTINGS } from '@/domain/users/settings';
 import { STATISTICS } from '@/domain/users/statistics';
 import { deleteScores } from '../ranking/deleteScores';
+import { LATEST_CHANGES } from '../runtime/enforceChangeOrder';
 import { processInBatches } from '../runtime/processInBatches';
 import type { ServerServices } from '../runtime/services';
 import type { DeletionJob } from './deletionJobs';
@@ -38,6 +39,7 @@ export async function deleteOwnedRecords(
     firestore.collection(BLOCKS.path).where('userIds', 'array-contains', userId),
     firestore.collection(CONFIRMATIONS.path).where('userId', '==', userId),
     firestore.collection(DEVICE_TOKENS.path).where('userId', '==', userId),
+    firestore.collection(LATEST_CHANGES.path).where('userId', '==', userId),
     firestore.collection(MODERATION_CASES.path).where('ownerId', '==', userId),
     firestore.collection(NOTIFICATIONS.path).where('actorId', '==', userId),
     firestore.collection(NOTIFICATIONS.path).where('userId', '==', userId),

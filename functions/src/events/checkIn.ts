@@ -20,6 +20,7 @@ export const checkIn = defineCallable({
   contract: checkInContract,
   checkAccess: requireActiveUser,
   dailyLimit: 100,
+  getConflictKey: ({ eventId }) => `participation/${eventId}`,
   handle: async ({ services, caller, input: { eventId, code }, markAsRetry }) => {
     const isCorrect = (await fetchDocument(services, CHECK_IN_CODES, eventId))?.code === code;
 

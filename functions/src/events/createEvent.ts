@@ -19,6 +19,7 @@ export const createEvent = defineCallable({
   contract: createEventContract,
   checkAccess: requireVerifiedUser,
   dailyLimit: 10,
+  getConflictKey: ({ eventId }) => `event/${eventId}`,
   handle: ({ services, caller, input: { eventId, isAdult: _, ...content }, markAsRetry }) =>
     runEventTransaction(services, eventId, async (transaction, before) => {
       if (!before) {

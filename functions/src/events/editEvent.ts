@@ -10,6 +10,7 @@ export const editEvent = defineCallable({
   contract: editEventContract,
   checkAccess: requireActiveUser,
   dailyLimit: 50,
+  getConflictKey: ({ eventId }) => `event/${eventId}`,
   handle: ({ services, caller, input: { eventId, ...content }, markAsRetry }) =>
     runEventTransaction(services, eventId, async (transaction, before) => {
       assertHost(before, caller.id);

@@ -18,6 +18,7 @@ export const finishEvent = defineCallable({
   contract: finishEventContract,
   checkAccess: requireActiveUser,
   dailyLimit: 50,
+  getConflictKey: ({ eventId }) => `result/${eventId}`,
   handle: ({ services, caller, input: { eventId, ...figures }, markAsRetry }) =>
     runEventTransaction(services, eventId, async (transaction, event) => {
       assertHost(event, caller.id);

@@ -12,6 +12,7 @@ export const sendAnnouncement = defineCallable({
   contract: sendAnnouncementContract,
   checkAccess: requireActiveUser,
   dailyLimit: 10,
+  getConflictKey: ({ eventId }) => `announcement/${eventId}`,
   handle: ({ services, caller, input: { eventId, id, text }, markAsRetry }) =>
     runEventTransaction(services, eventId, async (transaction, event) => {
       assertHost(event, caller.id);

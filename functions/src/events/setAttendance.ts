@@ -19,6 +19,7 @@ export const setAttendance = defineCallable({
   contract: setAttendanceContract,
   checkAccess: requireActiveUser,
   dailyLimit: 3_000,
+  getConflictKey: ({ eventId, userId }) => `attendance/${eventId}/${userId}`,
   handle: ({ services, caller, input: { eventId, userId, attendance }, markAsRetry }) =>
     runEventTransaction(services, eventId, async (transaction, event) => {
       assertHost(event, caller.id);

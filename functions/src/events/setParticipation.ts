@@ -18,6 +18,7 @@ export const setParticipation = defineCallable({
   contract: setParticipationContract,
   checkAccess: requireActiveUser,
   dailyLimit: 200,
+  getConflictKey: ({ eventId }) => `participation/${eventId}`,
   handle: ({ services, caller, input: { eventId, isGoing }, markAsRetry }) =>
     runEventTransaction(services, eventId, async (transaction, event) => {
       const before = await readParticipation(services, transaction, eventId, caller.id);

@@ -11,6 +11,7 @@ export const editPost = defineCallable({
   contract: editPostContract,
   checkAccess: requireActiveUser,
   dailyLimit: 200,
+  getConflictKey: ({ postId }) => `post/${postId}`,
   handle: ({ services, caller: author, input: { postId, ...fields }, markAsRetry }) =>
     runTransaction(services, async (transaction) => {
       const post = await readDocument(services, transaction, POSTS, postId);

@@ -9,6 +9,7 @@ export const setWebSharing = defineCallable({
   contract: setWebSharingContract,
   checkAccess: requireActiveUser,
   dailyLimit: 500,
+  getConflictKey: ({ postId }) => `webSharing/${postId}`,
   handle: ({ services, caller, input: { postId, isShared }, markAsRetry }) =>
     runTransaction(services, async (transaction) => {
       const reference = getCollection(services, POSTS).doc(postId);

@@ -1,7 +1,9 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { getCallableGroup, type CallableGroup, type Contract } from '@/domain/api/contract';
+import { submissionSchema } from '@/domain/api/submission';
 import type { z } from 'zod';
 import type { AccessCheck, Identity } from './access';
+import { enforceChangeOrder } from './enforceChangeOrder';
 import { enforceDailyLimit } from './enforceDailyLimit';
 import { parseInput } from './parseInput';
 import type { ServerServices } from './services';
@@ -29,6 +31,8 @@ interface CallableSpecification<Input extends z.ZodType, Output extends z.ZodTyp
   checkAccess: AccessCheck<Caller>;
   /** Calls per signed-in user and JST day. Retries and server failures are not counted. */
   dailyLimit: number;
+  /** Names the value that the call replaces, so that a delayed call cannot undo a later one. */
+  getConflictKey?: (input: z.output<Input>) => string;
   handle: (context: CallContext<Caller, z.output<Input>>) => Promise<HandlerResult<Output>>;
 }
 
@@ -44,7 +48,7 @@ export interface CallableDefinition<Result> {
 export function defineCallable<Input extends z.ZodType, Output extends z.ZodType, Caller>(
   specification: CallableSpecification<Input, Output, Caller>,
 ): CallableDefinition<HandlerResult<Output>> {
-  const { contract, checkAccess, dailyLimit, handle } = specification;
+  const { contract, checkAccess, dailyLimit, getConflictKey, handle } = specification;
 
   async function execute(
     services: ServerServices,
@@ -55,8 +59,14 @@ export function defineCallable<Input extends z.ZodType, Output extends z.ZodType
     const context = { services, caller, input, headers };
     if (!identity) return handle({ ...context, markAsRetry: () => undefined });
 
-    const limit = { userId: identity.uid, callableName: contract.name, dailyLimit, input };
-    return enforceDailyLimit(services, limit, (markAsRetry) => handle({ ...context, markAsRetry }));
+    const userId = identity.uid;
+    const limit = { userId, callableName: contract.name, dailyLimit, input };
+    return enforceDailyLimit(services, limit, (markAsRetry) => {
+      if (!getConflictKey) return handle({ ...context, markAsRetry });
+      const { submittedAt } = parseInput(submissionSchema, data);
+      const change = { userId, conflictKey: getConflictKey(input), submittedAt };
+      return enforceChangeOrder(services, change, () => handle({ ...context, markAsRetry }));
+    });
   }
 
   return {

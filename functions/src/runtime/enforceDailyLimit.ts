@@ -22,12 +22,13 @@ export const RATE_LIMITS = {
 
 const RETRIABLE_CALL_COUNT = 10;
 
-/** A provider's failure, an exceeded limit and a repeated report. Other rejections are counted. */
+/** A provider's failure, an exceeded limit and a repeated request. Other rejections are counted. */
 const REFUNDED_ERROR_CODES: ErrorCode[] = [
   'provider-unavailable',
   'mail-not-sent',
   'rate-limited',
   'already-reported',
+  'change-superseded',
 ];
 
 interface DailyLimit {

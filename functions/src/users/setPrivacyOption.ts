@@ -10,6 +10,7 @@ export const setPrivacyOption = defineCallable({
   contract: setPrivacyOptionContract,
   checkAccess: requireActiveUser,
   dailyLimit: 100,
+  getConflictKey: ({ option }) => `privacy/${option}`,
   handle: ({ services, caller, input: { option, isEnabled }, markAsRetry }) =>
     runTransaction(services, async (transaction) => {
       const reference = getCollection(services, USERS).doc(caller.id);

@@ -12,6 +12,7 @@ export const updateProfile = defineCallable({
   contract: updateProfileContract,
   checkAccess: requireActiveUser,
   dailyLimit: 50,
+  getConflictKey: () => 'profile',
   handle: async ({ services, caller, input, markAsRetry }) => {
     await assertNoBlockedTerm(services, input.displayName, input.bio);
 

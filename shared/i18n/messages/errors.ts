@@ -17,6 +17,7 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'invalid-input': 'Some of the details are not valid. Check them and try again.',
     'rate-limited': 'You have reached the limit for now. Please try again later.',
     'id-conflict': 'This could not be saved. Please start again.',
+    'change-superseded': 'You changed this again later, so we kept the newer change.',
     'provider-unavailable': 'This service is unavailable right now. Please try again later.',
 
     unauthenticated: 'We could not confirm your sign-in. Restart the app and try again.',
@@ -99,6 +100,7 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'invalid-input': '入力内容に誤りがあります。確認してもう一度お試しください。',
     'rate-limited': '操作回数の上限に達しました。時間をおいてお試しください。',
     'id-conflict': '保存できませんでした。最初からやり直してください。',
+    'change-superseded': 'あとから同じ項目を変更しているため、新しいほうの内容を残しました。',
     'provider-unavailable': '現在この機能はご利用いただけません。時間をおいてお試しください。',
 
     unauthenticated: 'ログイン状態を確認できませんでした。アプリを再起動してください。',
