@@ -90,8 +90,9 @@ function combineVariants(queries, parts) {
 
 /** `node` is a CollectionDefinition or the name of one. */
 function readDefinitionPath(node) {
-  const { properties } = ts.isIdentifier(node) ? findConstantValue(node, nodes) : node;
-  return readPath(properties?.find(({ name }) => name?.text === 'path')?.initializer);
+  const definition = ts.isIdentifier(node) ? findConstantValue(node, nodes) : node;
+  if (getCalleeName(definition) === 'defineCollection') return readPath(definition.arguments[0]);
+  return readPath(definition.properties?.find(({ name }) => name?.text === 'path')?.initializer);
 }
 
 /** `node` is a string, or an expression such as `POSTS.path`. */
