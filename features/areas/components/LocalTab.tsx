@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ComponentType, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { isPrefectureCode } from '@/domain/areas/areaCode';
@@ -12,6 +12,7 @@ import { useViewedArea } from '@/features/users/hooks/useViewedArea';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useNow } from '@/shared/time/useNow';
 import { AreaFeed } from './AreaFeed';
@@ -29,8 +30,8 @@ export function LocalTab({ category, AreaEvents }: LocalTabProps): ReactNode {
   const { changeSettings } = useSettings();
   const isOnline = useIsOnline();
   const month = getJstMonth(useNow());
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const openPicker = (): void => setIsPickerVisible(true);
+  const picker = useOverlay();
+  const openPicker = (): void => picker.open();
 
   /** The first town that the member picks becomes theirs. */
   function selectArea(selectedCode: string): void {
@@ -63,12 +64,7 @@ export function LocalTab({ category, AreaEvents }: LocalTabProps): ReactNode {
           <AreaEvents areaCode={areaCode} />
         </AreaFeed>
       )}
-      <AreaPicker
-        isVisible={isPickerVisible}
-        townCode={townCode}
-        onSelect={selectArea}
-        onClose={() => setIsPickerVisible(false)}
-      />
+      <AreaPicker {...picker.props} townCode={townCode} onSelect={selectArea} />
     </>
   );
 }

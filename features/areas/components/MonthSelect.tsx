@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getJstMonth, shiftMonth } from '@/domain/time/calendar';
 import { OptionSheet } from '@/shared/components/ui/OptionSheet';
 import { SelectButton } from '@/shared/components/ui/SelectButton';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { formatDate } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
 import { formatMonth } from '../services/areaFormat';
@@ -16,7 +17,7 @@ interface MonthSelectProps {
 
 export function MonthSelect({ month, onSelect }: MonthSelectProps): ReactNode {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useOverlay();
   const currentMonth = getJstMonth(useNow());
   const options = Array.from({ length: MONTH_COUNT }, (_, index) => {
     const value = shiftMonth(currentMonth, -index);
@@ -25,18 +26,13 @@ export function MonthSelect({ month, onSelect }: MonthSelectProps): ReactNode {
 
   return (
     <>
-      <SelectButton
-        fieldName={t('areas.month')}
-        value={formatMonth(month)}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      <SelectButton fieldName={t('areas.month')} value={formatMonth(month)} onPress={sheet.open} />
       <OptionSheet
-        isVisible={isSheetOpen}
+        {...sheet.props}
         title={t('areas.month')}
         options={options}
         selectedValue={month}
         onSelect={onSelect}
-        onClose={() => setIsSheetOpen(false)}
       />
     </>
   );

@@ -7,14 +7,13 @@ import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { showToast } from '@/shared/components/ui/toastStore';
+import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { useChange } from '@/shared/outcomes/useChange';
 import { removePendingComment } from '../services/pendingComments';
 
-interface CommentMenuProps {
+interface CommentMenuProps extends VisibilityProps {
   /** The comment whose menu was opened last. */
   comment?: Comment;
-  isVisible: boolean;
-  onClose: () => void;
 }
 
 /** Offers deletion to the comment's and the post's author, and report and block to other users. */

@@ -1,15 +1,16 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { audienceSchema } from '@/domain/posts/audience';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { OptionSheet } from '@/shared/components/ui/OptionSheet';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import type { PostFieldProps } from './postForm';
 
 export function AudienceField({ control }: PostFieldProps): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'audience' });
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
 
   return (
     <>
@@ -19,10 +20,10 @@ export function AudienceField({ control }: PostFieldProps): ReactNode {
         fieldName={t('privacy.audience.title')}
         label={t(`privacy.audience.${field.value}.label`)}
         description={t(`privacy.audience.${field.value}.description`)}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={sheet.open}
       />
       <OptionSheet
-        isVisible={isSheetVisible}
+        {...sheet.props}
         title={t('privacy.audience.title')}
         options={audienceSchema.options.map((value) => ({
           value,
@@ -31,7 +32,6 @@ export function AudienceField({ control }: PostFieldProps): ReactNode {
         }))}
         selectedValue={field.value}
         onSelect={field.onChange}
-        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

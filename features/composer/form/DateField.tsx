@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { formatDay } from '@/shared/i18n/format';
 import { useServices } from '@/shared/services/appServices';
 import { getNow } from '@/shared/time/clock';
@@ -21,7 +22,7 @@ export function DateField({
   const { t } = useTranslation();
   const { DatePicker } = useServices();
   const { field, fieldState } = useController({ control, name: 'activityDate' });
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const picker = useOverlay();
   const now = useNow();
   const today = getJstDate(now);
   const range = getActivityDateRange(composedAt ?? now);
@@ -40,7 +41,7 @@ export function DateField({
         icon="calendar"
         fieldName={t('composer.date')}
         label={formatLabel()}
-        onPress={() => setIsPickerVisible(true)}
+        onPress={picker.open}
       />
       {(isStaleDraftDate || isOutOfRange) && (
         <StaleDateNotice
@@ -49,12 +50,11 @@ export function DateField({
         />
       )}
       <DatePicker
-        isVisible={isPickerVisible}
+        {...picker.props}
         title={t('composer.date')}
         date={field.value}
         range={range}
         onSelect={field.onChange}
-        onClose={() => setIsPickerVisible(false)}
       />
     </>
   );

@@ -14,19 +14,18 @@ import { Button } from '@/shared/components/ui/Button';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Sheet } from '@/shared/components/ui/Sheet';
+import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { formatDuration } from '@/shared/i18n/format';
 import { submitChange } from '@/shared/outcomes/submitChange';
 import { setGuestCount } from './attendanceStore';
 import { convertToResultForm, resultFormSchema } from './resultForm';
 import { sendTicks } from './tickSender';
 
-interface FinishSheetProps {
+interface FinishSheetProps extends VisibilityProps {
   event: GroupEvent;
   /** Checked-in members, with the host's queued ticks. */
   presentCount: number;
   guestCount: number;
-  isVisible: boolean;
-  onClose: () => void;
 }
 
 /** Records or corrects an event's result, and then returns to the event. */

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -13,6 +13,7 @@ import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowList } from '@/shared/components/ui/RowList';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { buildSinglePage } from '@/shared/query/pagedItems';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { useNow } from '@/shared/time/useNow';
@@ -43,7 +44,7 @@ function HostCheckIn({ event }: { event: GroupEvent }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const now = useNow();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
   const removal = useParticipantRemoval(event.id);
   const { ticks, guestCounts } = useStore(getAttendanceStore(account));
   const savedList = useLiveQuery(buildParticipantsQuery(account, event.id));
@@ -101,7 +102,7 @@ function HostCheckIn({ event }: { event: GroupEvent }): ReactNode {
           <Button
             label={event.result ? t('eventResult.editFigures') : t('eventResult.finish')}
             isDisabled={!participants || now < event.startsAt}
-            onPress={() => setIsSheetVisible(true)}
+            onPress={sheet.open}
           />
         </BottomBar>
       )}
@@ -109,8 +110,7 @@ function HostCheckIn({ event }: { event: GroupEvent }): ReactNode {
         event={event}
         presentCount={presentCount}
         guestCount={guestCount}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
+        {...sheet.props}
       />
       {removal.dialog}
     </Page>

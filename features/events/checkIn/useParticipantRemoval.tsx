@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setAttendanceContract } from '@/domain/events/eventInput';
 import { Dialog } from '@/shared/components/ui/Dialog';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { useChange } from '@/shared/outcomes/useChange';
 
 export interface RemovalTarget {
@@ -16,20 +17,20 @@ export function useParticipantRemoval(eventId: string): {
 } {
   const { t } = useTranslation();
   const [{ userId, name }, setTarget] = useState({ userId: '', name: '' });
-  const [isVisible, setIsVisible] = useState(false);
+  const sheet = useOverlay();
   const { mutate, reset, isPending, error } = useChange(setAttendanceContract, {
-    onSuccess: () => setIsVisible(false),
+    onSuccess: sheet.close,
   });
 
   return {
     openDialog(target) {
       reset();
       setTarget(target);
-      setIsVisible(true);
+      sheet.open();
     },
     dialog: (
       <Dialog
-        isVisible={isVisible}
+        {...sheet.props}
         title={t('checkIn.removeTitle', { name })}
         message={t('checkIn.removeMessage')}
         confirmLabel={t('checkIn.confirmRemove')}
@@ -37,7 +38,6 @@ export function useParticipantRemoval(eventId: string): {
         isBusy={isPending}
         error={error}
         onConfirm={() => mutate({ eventId, userId, attendance: 'removed' })}
-        onClose={() => setIsVisible(false)}
       />
     ),
   };

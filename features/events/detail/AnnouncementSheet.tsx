@@ -10,14 +10,13 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { showToast } from '@/shared/components/ui/toastStore';
+import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { useChange } from '@/shared/outcomes/useChange';
 
 const formSchema = sendAnnouncementContract.input.pick({ text: true });
 
-interface AnnouncementSheetProps {
+interface AnnouncementSheetProps extends VisibilityProps {
   eventId: string;
-  isVisible: boolean;
-  onClose: () => void;
 }
 
 /** Closing the sheet keeps the typed text. */

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
 import { canRecordAttendance } from '@/domain/events/schedule';
 import { useAccount } from '@/shared/account/account';
 import { BottomBar } from '@/shared/components/ui/BottomBar';
 import { Button } from '@/shared/components/ui/Button';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { useListeners } from '@/shared/query/useLiveQuery';
 import { useNow } from '@/shared/time/useNow';
 import { buildCheckInCodeQuery } from '../checkIn/checkInRepository';
@@ -15,7 +16,7 @@ export function HostBar({ event }: { event: GroupEvent }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const isTakingAttendance = canRecordAttendance(event, useNow());
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
   // Saves the code on the device, for a meeting point without a signal.
   useListeners([buildCheckInCodeQuery(account, event.id)]);
 
@@ -33,12 +34,7 @@ export function HostBar({ event }: { event: GroupEvent }): ReactNode {
   return (
     <>
       <BottomBar className="flex-row flex-wrap">
-        <Button
-          label={t('events.announce')}
-          variant="soft"
-          onPress={() => setIsSheetVisible(true)}
-          className="grow"
-        />
+        <Button label={t('events.announce')} variant="soft" onPress={sheet.open} className="grow" />
         <Button
           icon={isTakingAttendance ? 'qr-code' : 'people'}
           label={isTakingAttendance ? t('checkIn.title') : t('checkIn.participants')}
@@ -46,11 +42,7 @@ export function HostBar({ event }: { event: GroupEvent }): ReactNode {
           className="grow-[3]"
         />
       </BottomBar>
-      <AnnouncementSheet
-        eventId={event.id}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      <AnnouncementSheet eventId={event.id} {...sheet.props} />
     </>
   );
 }

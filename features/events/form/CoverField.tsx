@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -13,6 +13,7 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { useServices } from '@/shared/services/appServices';
 import { useColor } from '@/shared/theme/useTheme';
 import type { EventFieldProps } from './eventForm';
@@ -25,7 +26,7 @@ export function CoverField({ control }: EventFieldProps): ReactNode {
   const {
     field: { value: cover, onChange },
   } = useController({ control, name: 'cover' });
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
   const { openSource, isBusy, errorMessage, modals } = usePhotoSources({}, async ([sourceUri]) => {
     if (sourceUri === undefined) return;
     onChange({ fileName: await fileStore.save(uid, await preparePhoto(sourceUri)), url: null });
@@ -45,7 +46,7 @@ export function CoverField({ control }: EventFieldProps): ReactNode {
           aria-label={cover ? t('eventForm.changeCover') : t('eventForm.addCover')}
           aria-busy={isBusy}
           disabled={isBusy}
-          onPress={() => setIsSheetVisible(true)}
+          onPress={sheet.open}
           className={`items-center justify-center gap-1 overflow-hidden rounded-input border border-border bg-surface ${cover ? 'min-h-40' : 'min-h-20'}`}
         >
           {isBusy ? (
@@ -66,10 +67,9 @@ export function CoverField({ control }: EventFieldProps): ReactNode {
         <InlineError message={errorMessage} />
       </View>
       <PhotoSourceSheet
-        isVisible={isSheetVisible}
+        {...sheet.props}
         extraActions={cover ? [removeAction] : []}
         onSelect={openSource}
-        onClose={() => setIsSheetVisible(false)}
       />
       {modals}
     </View>

@@ -13,6 +13,7 @@ import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { RemovalDialog } from '@/shared/components/ui/RemovalDialog';
 import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
 import { submitChange } from '@/shared/outcomes/submitChange';
 import { getNow } from '@/shared/time/clock';
@@ -107,23 +108,22 @@ function buildRepeatForm(source: GroupEvent): EventFormValues {
 
 function RestoredDraftBanner({ onDiscard }: { onDiscard: () => void }): ReactNode {
   const { t } = useTranslation();
-  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const dialog = useOverlay();
   return (
     <Banner icon="document-text" tone="secondary" message={t('eventForm.draftRestored')}>
       <Button
         label={t('eventForm.startOver')}
         variant="text"
         isCompact
-        onPress={() => setIsDialogVisible(true)}
+        onPress={dialog.open}
         className="-mr-3"
       />
       <RemovalDialog
-        isVisible={isDialogVisible}
+        {...dialog.props}
         title={t('eventForm.discardTitle')}
         message={t('eventForm.discardMessage')}
         confirmLabel={t('unsavedChanges.discard')}
         onConfirmed={onDiscard}
-        onClose={() => setIsDialogVisible(false)}
       />
     </Banner>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPrefectureCode } from '@/domain/areas/areaCode';
 import { getAreaName } from '@/domain/areas/areas';
@@ -8,6 +8,7 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { OptionSheet } from '@/shared/components/ui/OptionSheet';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 
 interface EventAreaSelectProps {
   /** `null` is all of Japan. */
@@ -19,7 +20,7 @@ interface EventAreaSelectProps {
 export function EventAreaSelect({ areaCode, onChange }: EventAreaSelectProps): ReactNode {
   const { t, i18n } = useTranslation();
   const localCode = useViewedArea().areaCode;
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
   const codes = new Set([
     localCode,
     localCode && getPrefectureCode(localCode),
@@ -29,10 +30,7 @@ export function EventAreaSelect({ areaCode, onChange }: EventAreaSelectProps): R
 
   return (
     <>
-      <Touchable
-        onPress={() => setIsSheetVisible(true)}
-        className="min-h-11 shrink flex-row items-center gap-1"
-      >
+      <Touchable onPress={sheet.open} className="min-h-11 shrink flex-row items-center gap-1">
         <Typography variant="heading" className="shrink">
           {areaCode
             ? t('events.inArea', { area: getAreaName(areaCode, i18n.language) })
@@ -41,7 +39,7 @@ export function EventAreaSelect({ areaCode, onChange }: EventAreaSelectProps): R
         <Icon name="chevron-down" size={16} />
       </Touchable>
       <OptionSheet
-        isVisible={isSheetVisible}
+        {...sheet.props}
         title={t('events.area')}
         options={[...codes].map((value) => ({
           value,
@@ -49,7 +47,6 @@ export function EventAreaSelect({ areaCode, onChange }: EventAreaSelectProps): R
         }))}
         selectedValue={areaCode}
         onSelect={onChange}
-        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

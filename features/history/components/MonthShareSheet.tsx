@@ -7,12 +7,13 @@ import { buildCalendarWeeks, type CalendarDay } from '@/domain/history/calendarW
 import type { Period } from '@/domain/history/period';
 import { CategorySymbol } from '@/shared/components/CategorySymbol';
 import { CardText } from '@/shared/components/shareCard/CardText';
-import { ShareCardSheet, type ShareSheetProps } from '@/shared/components/shareCard/ShareCardSheet';
+import { ShareCardSheet } from '@/shared/components/shareCard/ShareCardSheet';
+import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { CATEGORY_COLORS } from '@/shared/theme/categoryColors';
 import { formatPeriod } from '../services/periodLabels';
 import { formatTotals } from '../services/totalsLabels';
 
-interface MonthShareSheetProps extends ShareSheetProps {
+interface MonthShareSheetProps extends VisibilityProps {
   month: Period;
   activities: Activity[];
 }

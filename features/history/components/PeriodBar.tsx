@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -13,6 +13,7 @@ import { useCurrentUser } from '@/shared/account/currentUser';
 import { OptionSheet, type OptionSheetProps } from '@/shared/components/ui/OptionSheet';
 import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
 import { SelectButton } from '@/shared/components/ui/SelectButton';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { useNow } from '@/shared/time/useNow';
 import { formatMonthName } from '../services/periodLabels';
 
@@ -72,15 +73,11 @@ function OptionPicker<Value>({
   selectedLabel,
   ...sheetProps
 }: OptionPickerProps<Value>): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   return (
     <>
-      <SelectButton
-        fieldName={sheetProps.title}
-        value={selectedLabel}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet {...sheetProps} isVisible={isOpen} onClose={() => setIsOpen(false)} />
+      <SelectButton fieldName={sheetProps.title} value={selectedLabel} onPress={sheet.open} />
+      <OptionSheet {...sheetProps} {...sheet.props} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { getJstDate } from '@/domain/time/calendar';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { OptionSheet } from '@/shared/components/ui/OptionSheet';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { i18n } from '@/shared/i18n/i18n';
 import { useServices } from '@/shared/services/appServices';
 import { useNow } from '@/shared/time/useNow';
@@ -23,7 +24,7 @@ interface DateRangeRowsProps {
 export function DateRangeRows({ range, onChange }: DateRangeRowsProps): ReactNode {
   const { t } = useTranslation();
   const presets = listPresets(useCurrentUser().createdAt, useNow());
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
   const [isCustom, setIsCustom] = useState(false);
   const matchingPreset = presets.find(
     ({ value }) => value.firstDate === range.firstDate && value.lastDate === range.lastDate,
@@ -40,17 +41,16 @@ export function DateRangeRows({ range, onChange }: DateRangeRowsProps): ReactNod
         icon="calendar"
         label={t('activityReport.period')}
         value={formatShortRange(range)}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={sheet.open}
       />
       {isCustom && <DateRow field="firstDate" range={range} onChange={onChange} />}
       {isCustom && <DateRow field="lastDate" range={range} onChange={onChange} />}
       <OptionSheet
-        isVisible={isSheetVisible}
+        {...sheet.props}
         title={t('activityReport.period')}
         options={[...presets, { value: null, label: t('activityReport.customRange') }]}
         selectedValue={isCustom ? null : (matchingPreset?.value ?? null)}
         onSelect={selectPreset}
-        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );
@@ -63,7 +63,7 @@ function DateRow({
 }: DateRangeRowsProps & { field: keyof DateRange }): ReactNode {
   const { t } = useTranslation();
   const { DatePicker } = useServices();
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const picker = useOverlay();
   const firstYear = getPeriodAt(useCurrentUser().createdAt).year - YEARS_BEFORE_ACCOUNT;
   const lastYear = getPeriodAt(useNow()).year + 1;
 
@@ -81,15 +81,14 @@ function DateRow({
         icon={field === 'firstDate' ? 'play' : 'flag'}
         label={t(`activityReport.${field}`)}
         value={formatFullDate(range[field])}
-        onPress={() => setIsPickerVisible(true)}
+        onPress={picker.open}
       />
       <DatePicker
-        isVisible={isPickerVisible}
+        {...picker.props}
         title={t(`activityReport.${field}`)}
         date={range[field]}
         range={{ firstDate: `${firstYear}-01-01`, lastDate: `${lastYear}-12-31` }}
         onSelect={selectDate}
-        onClose={() => setIsPickerVisible(false)}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CATEGORIES, type Category } from '@/domain/posts/categories';
@@ -9,6 +9,7 @@ import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { joinDetails } from '@/shared/i18n/format';
 
 const SYMBOL_SIZE = 26;
@@ -22,7 +23,7 @@ interface CategoriesRowProps {
 /** A multiple choice among all categories. */
 export function CategoriesRow({ categories, onChange }: CategoriesRowProps): ReactNode {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
   const names = categories.map((category) => t(`categories.${category}.short`));
 
   function toggleCategory(category: Category): void {
@@ -39,13 +40,9 @@ export function CategoriesRow({ categories, onChange }: CategoriesRowProps): Rea
         icon="options"
         label={t('activityReport.categories')}
         value={joinDetails(...names) || t('categories.filter.all')}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={sheet.open}
       />
-      <Sheet
-        isVisible={isSheetVisible}
-        title={t('activityReport.categories')}
-        onClose={() => setIsSheetVisible(false)}
-      >
+      <Sheet {...sheet.props} title={t('activityReport.categories')}>
         <View className="flex-row flex-wrap gap-2 pb-1">
           <CheckChip
             label={t('categories.filter.all')}
@@ -65,7 +62,7 @@ export function CategoriesRow({ categories, onChange }: CategoriesRowProps): Rea
             </CheckChip>
           ))}
         </View>
-        <Button label={t('activityReport.done')} onPress={() => setIsSheetVisible(false)} />
+        <Button label={t('activityReport.done')} onPress={sheet.close} />
       </Sheet>
     </>
   );

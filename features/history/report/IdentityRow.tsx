@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/shared/account/account';
@@ -10,6 +10,7 @@ import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { Sheet } from '@/shared/components/ui/Sheet';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import {
   MAX_IDENTITY_LENGTH,
   reportIdentityFormSchema,
@@ -26,7 +27,7 @@ interface IdentityRowProps {
 export function IdentityRow({ identity, onSaved }: IdentityRowProps): ReactNode {
   const { t } = useTranslation();
   const { storage } = useAccount();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(reportIdentityFormSchema),
     values: identity,
@@ -35,7 +36,7 @@ export function IdentityRow({ identity, onSaved }: IdentityRowProps): ReactNode 
     mutationFn: (values: ReportIdentity) => storage.write(SAVED_IDENTITY, values),
     onSuccess: (_result, values) => {
       onSaved(values);
-      setIsSheetVisible(false);
+      sheet.close();
     },
   });
   const submitForm = handleSubmit((values) => mutate(values));
@@ -48,13 +49,9 @@ export function IdentityRow({ identity, onSaved }: IdentityRowProps): ReactNode 
         label={t('activityReport.identity')}
         description={t('activityReport.identityHint')}
         value={identity.fullName || undefined}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={sheet.open}
       />
-      <Sheet
-        isVisible={isSheetVisible}
-        title={t('activityReport.identity')}
-        onClose={() => setIsSheetVisible(false)}
-      >
+      <Sheet {...sheet.props} title={t('activityReport.identity')}>
         {(['fullName', 'affiliation'] as const).map((name) => (
           <FormTextField
             key={name}

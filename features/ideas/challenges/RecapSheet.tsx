@@ -10,8 +10,9 @@ import { formatPeriod } from '@/features/history/services/periodLabels';
 import { useAccount } from '@/shared/account/account';
 import { CategorySymbol } from '@/shared/components/CategorySymbol';
 import { CardText } from '@/shared/components/shareCard/CardText';
-import { ShareCardSheet, type ShareSheetProps } from '@/shared/components/shareCard/ShareCardSheet';
+import { ShareCardSheet } from '@/shared/components/shareCard/ShareCardSheet';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
+import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { formatDuration, formatNumber } from '@/shared/i18n/format';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
@@ -24,7 +25,7 @@ const MAX_CATEGORY_ROW_COUNT = 3;
 export function RecapSheet({
   challenge,
   ...sheetProps
-}: ShareSheetProps & { challenge: Challenge }): ReactNode {
+}: VisibilityProps & { challenge: Challenge }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const period = getPeriodAt(getJstDayStart(`${challenge.month}-01`));

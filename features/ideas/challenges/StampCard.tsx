@@ -10,6 +10,7 @@ import { FontScaleLimit } from '@/shared/components/ui/FontScaleLimit';
 import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { MAX_TILE_FONT_SCALE } from '@/shared/theme/tokens';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useOwnActivity } from '../today/useOwnActivity';
@@ -90,17 +91,17 @@ function StampTile({
 
 function RecapButton({ challenge }: { challenge: Challenge }): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   return (
     <>
       <Button
         label={t('challenges.recapRow', { month: formatChallengeMonth(challenge) })}
         variant="soft"
         isCompact
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.open}
         className="mx-1.5"
       />
-      <RecapSheet challenge={challenge} isVisible={isOpen} onClose={() => setIsOpen(false)} />
+      <RecapSheet challenge={challenge} {...sheet.props} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { REMINDER_DAY_COUNT, type ReminderSettings } from '@/domain/habits/reminderSchedule';
@@ -12,6 +12,7 @@ import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { useServices } from '@/shared/services/appServices';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useReminderPermission } from './useReminderPermission';
@@ -49,14 +50,14 @@ function ReminderFields({ settings, onChange }: ReminderFieldsProps): ReactNode 
   const { t } = useTranslation();
   const { TimePicker, openSystemSettings } = useServices();
   const { permission, isRequesting, requestPermission } = useReminderPermission();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const picker = useOverlay();
   const { isEnabled, time, weekdays } = settings;
   const isDenied = permission === 'denied';
   const isPermissionMissing = isDenied || (permission === 'undetermined' && !isRequesting);
 
   /** The reminder turns on only when the user has picked a time. */
   function toggleReminder(isOn: boolean): void {
-    if (isOn) setIsPickerOpen(true);
+    if (isOn) picker.open();
     else onChange({ ...settings, isEnabled: false });
   }
 
@@ -72,16 +73,11 @@ function ReminderFields({ settings, onChange }: ReminderFieldsProps): ReactNode 
           icon="alarm"
           tone="primary"
           label={t('reminder.toggle')}
-          isOn={isEnabled || isPickerOpen}
+          isOn={isEnabled || picker.props.isVisible}
           onChange={toggleReminder}
         />
         {isEnabled && (
-          <LinkRow
-            icon="time"
-            label={t('reminder.time')}
-            value={time}
-            onPress={() => setIsPickerOpen(true)}
-          />
+          <LinkRow icon="time" label={t('reminder.time')} value={time} onPress={picker.open} />
         )}
       </RowGroup>
       {isEnabled && isPermissionMissing && (
@@ -105,13 +101,7 @@ function ReminderFields({ settings, onChange }: ReminderFieldsProps): ReactNode 
           />
         </>
       )}
-      <TimePicker
-        isVisible={isPickerOpen}
-        title={t('reminder.time')}
-        time={time}
-        onSelect={selectTime}
-        onClose={() => setIsPickerOpen(false)}
-      />
+      <TimePicker {...picker.props} title={t('reminder.time')} time={time} onSelect={selectTime} />
     </>
   );
 }

@@ -19,6 +19,7 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RemovalDialog } from '@/shared/components/ui/RemovalDialog';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { getNow } from '@/shared/time/clock';
 import { applyRoutine } from './applyRoutine';
@@ -79,23 +80,22 @@ function RoutineEditor({ routines }: { routines: Routine[] }): ReactNode {
 
 function RemoveRoutineButton({ onConfirmed }: { onConfirmed: () => void }): ReactNode {
   const { t } = useTranslation();
-  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const dialog = useOverlay();
   return (
     <>
       <IconButton
         icon="trash-outline"
         color="danger"
         label={t('routines.remove')}
-        onPress={() => setIsDialogVisible(true)}
+        onPress={dialog.open}
         className="-mr-2.5"
       />
       <RemovalDialog
-        isVisible={isDialogVisible}
+        {...dialog.props}
         title={t('routines.removeTitle')}
         message={t('routines.removeMessage')}
         confirmLabel={t('routines.removeConfirm')}
         onConfirmed={onConfirmed}
-        onClose={() => setIsDialogVisible(false)}
       />
     </>
   );

@@ -9,6 +9,7 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
+import { useOverlay, type VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { applyRoutine } from './applyRoutine';
 import { EmptyRoutinesView } from './EmptyRoutinesView';
 import { RoutineSummary } from './RoutineSummary';
@@ -18,7 +19,7 @@ import { useRoutines } from './useRoutines';
 export function RoutinePickerButton({ form }: { form: PostFormApi }): ReactNode {
   const { t } = useTranslation();
   const { data: routines } = useRoutines();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useOverlay();
   const [unconfirmedRoutine, setUnconfirmedRoutine] = useState<Routine | null>(null);
   if (!routines) return null;
 
@@ -40,17 +41,12 @@ export function RoutinePickerButton({ form }: { form: PostFormApi }): ReactNode 
     <>
       <Touchable
         aria-label={t('routines.title')}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={sheet.open}
         className="min-h-11 max-w-[50%] justify-center"
       >
         <Tag icon="repeat" tone="secondary" label={t('routines.title')} />
       </Touchable>
-      <RoutineSheet
-        isVisible={isSheetOpen}
-        routines={routines}
-        onSelect={selectRoutine}
-        onClose={() => setIsSheetOpen(false)}
-      />
+      <RoutineSheet {...sheet.props} routines={routines} onSelect={selectRoutine} />
       <Dialog
         isVisible={unconfirmedRoutine !== null}
         title={t('routines.replaceTitle')}
@@ -63,12 +59,10 @@ export function RoutinePickerButton({ form }: { form: PostFormApi }): ReactNode 
   );
 }
 
-interface RoutineSheetProps {
-  isVisible: boolean;
+interface RoutineSheetProps extends VisibilityProps {
   routines: Routine[];
   /** Called once the sheet is hidden, so that it can open a dialog on iOS. */
   onSelect: (routine: Routine) => void;
-  onClose: () => void;
 }
 
 function RoutineSheet({ routines, onSelect, ...sheetProps }: RoutineSheetProps): ReactNode {

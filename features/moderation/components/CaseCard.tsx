@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getCaseHiddenReason } from '@/domain/moderation/visibility';
@@ -7,6 +7,7 @@ import { useUser } from '@/features/users/hooks/useUser';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { formatAge } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
 import type { QueueItem } from '../services/moderationRepository';
@@ -18,7 +19,7 @@ import { SnapshotPreview } from './SnapshotPreview';
 export function CaseCard({ item }: { item: QueueItem }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
   const [latestReport] = item.reports;
   const note = item.reports.find((report) => report.note !== null)?.note;
 
@@ -27,7 +28,7 @@ export function CaseCard({ item }: { item: QueueItem }): ReactNode {
       <CaseHeader item={item} />
       <Touchable
         accessibilityHint={t('moderation.detailsHint')}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={sheet.open}
         className="gap-2.5"
       >
         {latestReport && <SnapshotPreview report={latestReport} />}
@@ -45,7 +46,7 @@ export function CaseCard({ item }: { item: QueueItem }): ReactNode {
       ) : (
         <DecisionButtons item={item} />
       )}
-      <CaseSheet item={item} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      <CaseSheet item={item} {...sheet.props} />
     </View>
   );
 }

@@ -11,15 +11,14 @@ import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { Typography } from '@/shared/components/ui/Typography';
+import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { formatAge, formatDuration, joinDetails } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
 import type { QueueItem } from '../services/moderationRepository';
 import { SnapshotPreview } from './SnapshotPreview';
 
-interface CaseSheetProps {
+interface CaseSheetProps extends VisibilityProps {
   item: QueueItem;
-  isVisible: boolean;
-  onClose: () => void;
 }
 
 /** Every report of a case, under the version of the content that its reporter saw. */

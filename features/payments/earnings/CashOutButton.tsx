@@ -7,6 +7,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { FeeBreakdown } from './FeeBreakdown';
 import { TransferDateNotice } from './TransferDateNotice';
 import { useRequestPayout } from './useRequestPayout';
@@ -27,7 +28,7 @@ export function CashOutButton({
   isDisabled,
 }: CashOutButtonProps): ReactNode {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const sheet = useOverlay();
   // Fixed when the sheet opens: a retry reuses the id, and a new tip does not change the points.
   const [request, setRequest] = useState({ id: '', points: 0 });
 
@@ -38,11 +39,7 @@ export function CashOutButton({
     reset();
     if (transferDate.isError) void transferDate.refetch();
     setRequest({ id: randomUUID(), points: balance });
-    setIsConfirming(true);
-  }
-
-  function closeSheet(): void {
-    setIsConfirming(false);
+    sheet.open();
   }
 
   return (
@@ -54,10 +51,9 @@ export function CashOutButton({
         onPress={openSheet}
       />
       <Sheet
-        isVisible={isConfirming}
+        {...sheet.props}
         title={t('earnings.confirmTitle', { count: request.points })}
         isBusy={isPending}
-        onClose={closeSheet}
       >
         <View className="rounded-card bg-canvas p-4">
           <FeeBreakdown points={request.points} />
@@ -71,13 +67,13 @@ export function CashOutButton({
           label={t('earnings.confirm')}
           isBusy={isPending}
           isDisabled={!transferDate.data}
-          onPress={() => mutate(undefined, { onSuccess: closeSheet })}
+          onPress={() => mutate(undefined, { onSuccess: sheet.close })}
         />
         <Button
           label={t('ui.cancel')}
           variant="neutral"
           isDisabled={isPending}
-          onPress={closeSheet}
+          onPress={sheet.close}
         />
       </Sheet>
     </>

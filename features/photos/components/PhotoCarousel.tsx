@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FullScreenModal } from '@/shared/components/ui/FullScreenModal';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { PhotoCounter } from './PhotoCounter';
 import { PhotoFrame } from './PhotoFrame';
 import { PhotoPager } from './PhotoPager';
@@ -24,11 +25,7 @@ export function PhotoCarousel(props: PhotoCarouselProps): ReactNode {
 function CarouselPages({ photoUrls, isHidden }: PhotoCarouselProps): ReactNode {
   const { t } = useTranslation();
   const [index, setIndex] = useState(0);
-  const [isViewerVisible, setIsViewerVisible] = useState(false);
-
-  function closeViewer(): void {
-    setIsViewerVisible(false);
-  }
+  const viewer = useOverlay();
 
   return (
     <View className="aspect-[3/2] w-full bg-surface-muted">
@@ -41,19 +38,19 @@ function CarouselPages({ photoUrls, isHidden }: PhotoCarouselProps): ReactNode {
             url={url}
             isHidden={isHidden}
             label={t('photos.position', { number: photoIndex + 1, total: photoUrls.length })}
-            onPress={() => setIsViewerVisible(true)}
+            onPress={viewer.open}
           />
         )}
       />
       <View className="pointer-events-none absolute right-2.5 top-2.5">
         <PhotoCounter index={index} count={photoUrls.length} />
       </View>
-      <FullScreenModal isBlack isVisible={isViewerVisible} onClose={closeViewer}>
+      <FullScreenModal isBlack {...viewer.props}>
         <PhotoViewer
           photoUrls={photoUrls}
           isHidden={isHidden}
           initialIndex={index}
-          onClose={closeViewer}
+          onClose={viewer.close}
         />
       </FullScreenModal>
     </View>

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
+import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import type { PhotoSource } from '../hooks/usePhotoSources';
 
-interface PhotoSourceSheetProps {
-  isVisible: boolean;
+interface PhotoSourceSheetProps extends VisibilityProps {
   onSelect: (source: PhotoSource) => void;
-  onClose: () => void;
   extraActions?: ActionRowProps[];
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { MAX_PHOTO_COUNT } from '@/domain/media/photos';
@@ -6,6 +6,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { Icon, type IconName } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { MAX_TILE_FONT_SCALE } from '@/shared/theme/tokens';
 import { useColor } from '@/shared/theme/useTheme';
 import type { PhotoSource } from '../hooks/usePhotoSources';
@@ -20,7 +21,7 @@ interface SourceTilesProps {
 /** Camera and Library: buttons without photos, tiles beside photos, and a menu in the last slot. */
 export function SourceTiles({ freeCount, isBusy, onSelect }: SourceTilesProps): ReactNode {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
 
   if (freeCount === 0) return null;
   if (freeCount === MAX_PHOTO_COUNT) return <SourceButtons isBusy={isBusy} onSelect={onSelect} />;
@@ -36,12 +37,8 @@ export function SourceTiles({ freeCount, isBusy, onSelect }: SourceTilesProps): 
 
   return (
     <>
-      <SourceTile icon="add" label={t('photos.add')} onPress={() => setIsSheetVisible(true)} />
-      <PhotoSourceSheet
-        isVisible={isSheetVisible}
-        onSelect={onSelect}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      <SourceTile icon="add" label={t('photos.add')} onPress={sheet.open} />
+      <PhotoSourceSheet {...sheet.props} onSelect={onSelect} />
     </>
   );
 }

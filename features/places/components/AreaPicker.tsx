@@ -11,17 +11,16 @@ import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
+import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { AreaSearchResults } from './AreaSearchResults';
 import { CurrentLocationButton } from './CurrentLocationButton';
 import { PlaceResultRow } from './PlaceResultRow';
 import { PlaceSearchField } from './PlaceSearchField';
 
-interface AreaPickerProps {
-  isVisible: boolean;
+interface AreaPickerProps extends VisibilityProps {
   /** The member's own town. It and its prefecture are offered without a search. */
   townCode: string | null;
   onSelect: (areaCode: string) => void;
-  onClose: () => void;
 }
 
 /** Picks a municipality, ward or prefecture by search or by location. It closes on a choice. */

@@ -7,7 +7,8 @@ import { buildPostLink } from '@/domain/web/links';
 import { formatFullDate } from '@/features/history/services/periodLabels';
 import { Scene } from '@/shared/components/illustrations/Scene';
 import { CardText } from '@/shared/components/shareCard/CardText';
-import { ShareCardSheet, type ShareSheetProps } from '@/shared/components/shareCard/ShareCardSheet';
+import { ShareCardSheet } from '@/shared/components/shareCard/ShareCardSheet';
+import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { formatDuration, joinDetails } from '@/shared/i18n/format';
 import { useServices } from '@/shared/services/appServices';
 import { CATEGORY_COLORS } from '@/shared/theme/categoryColors';
@@ -16,7 +17,7 @@ import { CATEGORY_COLORS } from '@/shared/theme/categoryColors';
 export function ActivityShareSheet({
   post,
   ...sheetProps
-}: ShareSheetProps & { post: Post }): ReactNode {
+}: VisibilityProps & { post: Post }): ReactNode {
   const { t } = useTranslation();
   const { mediaStore, webOrigin } = useServices();
   const [coverUrl] = post.photoUrls;

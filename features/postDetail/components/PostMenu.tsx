@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@/domain/posts/post';
 import { useRoutineAction } from '@/features/ideas/routines/useRoutineAction';
@@ -8,6 +8,7 @@ import { useAccount } from '@/shared/account/account';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { IconButton } from '@/shared/components/ui/IconButton';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 
 interface PostMenuProps {
   post: Post;
@@ -17,7 +18,7 @@ interface PostMenuProps {
 /** The overflow button of Post Detail, with its menu. */
 export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   const isOwn = post.authorId === useAccount().uid;
   const routineAction = useRoutineAction(post);
   const safety = useSafetyActions({
@@ -50,10 +51,10 @@ export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
       <IconButton
         icon="ellipsis-horizontal"
         label={t('posts.menu')}
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.open}
         className="-mr-2.5"
       />
-      <ActionSheet isVisible={isOpen} actions={actions} onClose={() => setIsOpen(false)} />
+      <ActionSheet {...sheet.props} actions={actions} />
       {safety.overlays}
     </>
   );

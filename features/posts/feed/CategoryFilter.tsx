@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Category } from '@/domain/posts/categories';
@@ -8,6 +8,7 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 
@@ -19,7 +20,7 @@ interface CategoryFilterProps {
 /** A chip that shows the active filter and opens a sheet of all categories. It shrinks in a row. */
 export function CategoryFilter({ selectedCategory, onSelect }: CategoryFilterProps): ReactNode {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useOverlay();
   // A narrow row has room for a category's symbol, but not for its name.
   const hasName = !useIsNarrow() || selectedCategory === null;
 
@@ -30,7 +31,7 @@ export function CategoryFilter({ selectedCategory, onSelect }: CategoryFilterPro
   }
 
   function selectCategory(category: Category | null): void {
-    setIsSheetOpen(false);
+    sheet.close();
     onSelect(category);
   }
 
@@ -38,7 +39,7 @@ export function CategoryFilter({ selectedCategory, onSelect }: CategoryFilterPro
     <>
       <Touchable
         aria-label={t('categories.filter.button', { category: getName('full') })}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={sheet.open}
         className="min-h-11 shrink justify-center"
       >
         <View
@@ -62,11 +63,7 @@ export function CategoryFilter({ selectedCategory, onSelect }: CategoryFilterPro
           )}
         </View>
       </Touchable>
-      <Sheet
-        isVisible={isSheetOpen}
-        title={t('categories.filter.title')}
-        onClose={() => setIsSheetOpen(false)}
-      >
+      <Sheet {...sheet.props} title={t('categories.filter.title')}>
         <CategoryGrid
           selectedCategory={selectedCategory}
           onSelect={selectCategory}

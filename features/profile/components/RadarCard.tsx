@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LikeHistogram } from '@/domain/users/likeHistogram';
@@ -11,6 +11,7 @@ import { IconButton } from '@/shared/components/ui/IconButton';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { useNow } from '@/shared/time/useNow';
 import { fetchLikeHistogram } from '../services/profileRepository';
 import { RadarChart } from './RadarChart';
@@ -22,7 +23,7 @@ const MAX_BEGINNER_POST_COUNT = 4;
 export function RadarCard({ statistics }: { statistics: Statistics }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
   const { data: histogram, error, refetch } = useLikeHistogram();
   const scores = histogram && calculateRadarScores(statistics, histogram, now);
 
@@ -49,13 +50,9 @@ export function RadarCard({ statistics }: { statistics: Statistics }): ReactNode
         label={t('radar.explanationTitle')}
         color="text-muted"
         className="absolute right-0.5 top-0.5"
-        onPress={() => setIsSheetVisible(true)}
+        onPress={sheet.open}
       />
-      <RadarSheet
-        scores={scores}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      <RadarSheet scores={scores} {...sheet.props} />
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { IconTile } from '@/shared/components/ui/IconTile';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Sheet } from '@/shared/components/ui/Sheet';
+import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 
 const AXIS_TILES = {
   contribution: { icon: 'time', tone: 'success' },
@@ -15,10 +16,8 @@ const AXIS_TILES = {
   speed: { icon: 'flash', tone: 'secondary' },
 } as const;
 
-interface RadarSheetProps {
+interface RadarSheetProps extends VisibilityProps {
   scores: RadarScores | undefined;
-  isVisible: boolean;
-  onClose: () => void;
 }
 
 export function RadarSheet({ scores, ...sheetProps }: RadarSheetProps): ReactNode {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -12,6 +12,7 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { useColor } from '@/shared/theme/useTheme';
 
 export function AvatarField({ control }: { control: Control<ProfileInput> }): ReactNode {
@@ -19,7 +20,7 @@ export function AvatarField({ control }: { control: Control<ProfileInput> }): Re
   const iconColor = useColor('on-primary');
   const { field } = useController({ control, name: 'avatarUrl' });
   const displayName = useWatch({ control, name: 'displayName' }).trim();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
   const { openSource, isBusy, errorMessage, modals } = usePhotoSources(
     { allowsEditing: true, aspect: [1, 1] },
     async ([sourceUri]) => {
@@ -41,7 +42,7 @@ export function AvatarField({ control }: { control: Control<ProfileInput> }): Re
         aria-label={label}
         aria-busy={isBusy}
         disabled={isBusy}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={sheet.open}
         className="items-center gap-2 self-center pb-1"
       >
         <View>
@@ -60,10 +61,9 @@ export function AvatarField({ control }: { control: Control<ProfileInput> }): Re
       </Touchable>
       <InlineError message={errorMessage} />
       <PhotoSourceSheet
-        isVisible={isSheetVisible}
+        {...sheet.props}
         extraActions={field.value ? [removeAction] : []}
         onSelect={openSource}
-        onClose={() => setIsSheetVisible(false)}
       />
       {modals}
     </View>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +9,7 @@ import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { AvatarField } from './AvatarField';
 
 interface FieldProps {
@@ -38,7 +39,7 @@ export function ProfileFields({ control }: FieldProps): ReactNode {
 function PrefectureField({ control }: FieldProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { field } = useController({ control, name: 'prefecture' });
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
   const noneLabel = t('profileForm.noPrefecture');
 
   return (
@@ -49,16 +50,15 @@ function PrefectureField({ control }: FieldProps): ReactNode {
           icon="location"
           fieldName={t('profileForm.prefecture')}
           label={field.value ? getPrefectureName(field.value, i18n.language) : noneLabel}
-          onPress={() => setIsSheetVisible(true)}
+          onPress={sheet.open}
         />
       </RowGroup>
       <PrefectureSheet
-        isVisible={isSheetVisible}
+        {...sheet.props}
         title={t('profileForm.prefecture')}
         noneLabel={noneLabel}
         selectedValue={field.value}
         onSelect={field.onChange}
-        onClose={() => setIsSheetVisible(false)}
       />
     </View>
   );

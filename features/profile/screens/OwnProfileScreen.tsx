@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HiddenProfileBanner } from '@/features/moderation/components/HiddenProfileBanner';
 import { RankShareSheet } from '@/features/progress/points/RankShareSheet';
@@ -7,6 +7,7 @@ import { useOwnStatistics } from '@/features/users/hooks/useOwnStatistics';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { BadgesRow } from '../components/BadgesRow';
 import { HeaderButton } from '../components/HeaderButton';
 import { ProfileView } from '../components/ProfileView';
@@ -55,16 +56,11 @@ export function OwnProfileScreen({ isStacked = false }: { isStacked?: boolean })
 
 function ShareRankRow(): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   return (
     <>
-      <LinkRow
-        icon="share"
-        tone="points"
-        label={t('shareCards.rankTitle')}
-        onPress={() => setIsOpen(true)}
-      />
-      <RankShareSheet isVisible={isOpen} onClose={() => setIsOpen(false)} />
+      <LinkRow icon="share" tone="points" label={t('shareCards.rankTitle')} onPress={sheet.open} />
+      <RankShareSheet {...sheet.props} />
     </>
   );
 }

@@ -13,6 +13,7 @@ import { LightStatusBar } from '@/shared/components/ui/LightStatusBar';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { goBack } from '@/shared/navigation/goBack';
 import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
@@ -26,7 +27,7 @@ export function RankUpScreen(): ReactNode {
   const isNarrow = useIsNarrow();
   // A snapshot, so that an unlike at the threshold does not change the rank on screen.
   const [user] = useState(useCurrentUser());
-  const [isShareCardOpen, setIsShareCardOpen] = useState(false);
+  const shareCard = useOverlay();
   if (user.rank === 'C') return <Redirect href="/profile" />;
 
   return (
@@ -50,14 +51,10 @@ export function RankUpScreen(): ReactNode {
           </Typography>
           <RankUpSummary user={user} />
         </View>
-        <Button
-          label={t('shareCards.share')}
-          icon="share-outline"
-          onPress={() => setIsShareCardOpen(true)}
-        />
+        <Button label={t('shareCards.share')} icon="share-outline" onPress={shareCard.open} />
         <Button label={t('celebrations.continue')} variant="onMedia" onPress={goBack} />
       </ScrollView>
-      <RankShareSheet isVisible={isShareCardOpen} onClose={() => setIsShareCardOpen(false)} />
+      <RankShareSheet {...shareCard.props} />
     </View>
   );
 }

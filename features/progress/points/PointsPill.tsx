@@ -14,6 +14,7 @@ import { useCurrentUser } from '@/shared/account/currentUser';
 import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { formatNumber } from '@/shared/i18n/format';
 import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { AWARD_ANIMATION_DURATION_MS, AwardAnimation } from './AwardAnimation';
@@ -28,13 +29,13 @@ export function PointsPill(): ReactNode {
   const { rank, totalPoints } = useCurrentUser();
   const { award } = useStore(getAwardStore(useAccount()));
   const displayedPoints = useAnimatedCount(totalPoints, AWARD_ANIMATION_DURATION_MS);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
 
   return (
     <View>
       <Touchable
         aria-label={t('ranks.summary', { rank, count: totalPoints })}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={sheet.open}
         className="min-h-11 justify-center"
       >
         <View className="min-h-9 flex-row items-center gap-1.5 rounded-full border border-border bg-surface pl-2 pr-3">
@@ -47,7 +48,7 @@ export function PointsPill(): ReactNode {
       {award && award.pointsAwarded > 0 && (
         <AwardAnimation key={award.postId} points={award.pointsAwarded} />
       )}
-      <RanksSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      <RanksSheet {...sheet.props} />
     </View>
   );
 }

@@ -6,13 +6,14 @@ import { getRankForPoints } from '@/domain/points/ranks';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { IllustrationImage } from '@/shared/components/illustrations/IllustrationImage';
 import { CardText } from '@/shared/components/shareCard/CardText';
-import { ShareCardSheet, type ShareSheetProps } from '@/shared/components/shareCard/ShareCardSheet';
+import { ShareCardSheet } from '@/shared/components/shareCard/ShareCardSheet';
 import { RankBadge } from '@/shared/components/ui/RankBadge';
+import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { joinDetails } from '@/shared/i18n/format';
 
 const PICTURE_WIDTH = 256;
 
-export function RankShareSheet(sheetProps: ShareSheetProps): ReactNode {
+export function RankShareSheet(sheetProps: VisibilityProps): ReactNode {
   const { t } = useTranslation();
   const { totalPoints } = useCurrentUser();
   const rank = getRankForPoints(totalPoints);

@@ -18,6 +18,7 @@ import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { Sheet } from '@/shared/components/ui/Sheet';
+import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { HEADER_GRADIENT } from '@/shared/theme/tokens';
 import { ExplanationRow } from './ExplanationRow';
 import { RankProgress } from './RankProgress';
@@ -34,12 +35,7 @@ const RULE_VALUES = {
   maxPoints: MAX_DURATION_POINTS,
 };
 
-interface RanksSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
-}
-
-export function RanksSheet({ isVisible, onClose }: RanksSheetProps): ReactNode {
+export function RanksSheet({ isVisible, onClose }: VisibilityProps): ReactNode {
   const { t } = useTranslation();
   const { totalPoints } = useCurrentUser();
 

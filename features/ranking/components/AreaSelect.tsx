@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPrefectureName, PREFECTURES } from '@/domain/places/prefectures';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { OptionSheet } from '@/shared/components/ui/OptionSheet';
 import { SelectButton } from '@/shared/components/ui/SelectButton';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 
 interface AreaSelectProps {
   /** `null` means nationwide. */
@@ -15,7 +16,7 @@ interface AreaSelectProps {
 export function AreaSelect({ prefecture, onSelect }: AreaSelectProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { prefecture: homePrefecture } = useCurrentUser();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
   const areas = [...new Set([null, homePrefecture, ...PREFECTURES.map(({ code }) => code)])];
 
   function getAreaName(code: string | null): string {
@@ -28,15 +29,14 @@ export function AreaSelect({ prefecture, onSelect }: AreaSelectProps): ReactNode
         icon="location"
         fieldName={t('ranking.area')}
         value={getAreaName(prefecture)}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={sheet.open}
       />
       <OptionSheet
-        isVisible={isSheetVisible}
+        {...sheet.props}
         title={t('ranking.area')}
         options={areas.map((value) => ({ value, label: getAreaName(value) }))}
         selectedValue={prefecture}
         onSelect={onSelect}
-        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

@@ -4,12 +4,11 @@ import { useUserSummary } from '@/features/users/hooks/useUser';
 import { RemovalDialog } from '@/shared/components/ui/RemovalDialog';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
+import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 
-interface BlockDialogProps {
+interface BlockDialogProps extends VisibilityProps {
   userId: string;
-  isVisible: boolean;
   onConfirmed: (choice: { isReporting: boolean }) => void;
-  onClose: () => void;
 }
 
 export function BlockDialog({

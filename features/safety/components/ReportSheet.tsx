@@ -17,13 +17,12 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { showToast } from '@/shared/components/ui/toastStore';
+import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { useChange } from '@/shared/outcomes/useChange';
 import { ReportReasonField } from './ReportReasonField';
 
-interface ReportSheetProps {
+interface ReportSheetProps extends VisibilityProps {
   target: ReportTarget;
-  isVisible: boolean;
-  onClose: () => void;
 }
 
 /** Keeps its reason and note when it is closed or the report is rejected. */

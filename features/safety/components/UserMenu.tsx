@@ -1,7 +1,8 @@
-import { useState, type ComponentProps, type ComponentType, type ReactNode } from 'react';
+import type { ComponentProps, ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { IconButton } from '@/shared/components/ui/IconButton';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { useSafetyActions } from '../hooks/useSafetyActions';
 
 interface UserMenuProps {
@@ -12,7 +13,7 @@ interface UserMenuProps {
 /** The overflow button of another member's profile, with its report and block actions. */
 export function UserMenu({ userId, MenuButton = IconButton }: UserMenuProps): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   const { actions, overlays } = useSafetyActions({
     targetType: 'user',
     targetId: userId,
@@ -21,12 +22,8 @@ export function UserMenu({ userId, MenuButton = IconButton }: UserMenuProps): Re
 
   return (
     <>
-      <MenuButton
-        icon="ellipsis-horizontal"
-        label={t('safety.userMenu')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet isVisible={isOpen} actions={actions} onClose={() => setIsOpen(false)} />
+      <MenuButton icon="ellipsis-horizontal" label={t('safety.userMenu')} onPress={sheet.open} />
+      <ActionSheet {...sheet.props} actions={actions} />
       {overlays}
     </>
   );

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasUnconfirmedPurchase } from '@/features/payments/shop/purchaseFlow';
 import { usePurchaseRecovery } from '@/features/payments/shop/usePurchaseRecovery';
@@ -13,6 +13,7 @@ import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowsSkeleton } from '@/shared/components/ui/RowsSkeleton';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { DeletionConsequences } from './DeletionConsequences';
 import { requestAccountDeletion } from './requestAccountDeletion';
@@ -67,11 +68,11 @@ function DeleteAccountButton(): ReactNode {
   const deletion = useMutation({
     mutationFn: () => requestAccountDeletion(account, { isUnlinkedOnly: false }),
   });
-  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const dialog = useOverlay();
 
   function openDialog(): void {
     deletion.reset();
-    setIsDialogVisible(true);
+    dialog.open();
   }
 
   return (
@@ -84,7 +85,7 @@ function DeleteAccountButton(): ReactNode {
         onPress={openDialog}
       />
       <Dialog
-        isVisible={isDialogVisible}
+        {...dialog.props}
         title={t('accountDeletion.confirmTitle')}
         message={t('accountDeletion.confirmMessage')}
         confirmLabel={t('accountDeletion.confirm')}
@@ -92,7 +93,6 @@ function DeleteAccountButton(): ReactNode {
         isBusy={deletion.isPending || deletion.isSuccess}
         error={deletion.error}
         onConfirm={deletion.mutate}
-        onClose={() => setIsDialogVisible(false)}
       />
     </>
   );

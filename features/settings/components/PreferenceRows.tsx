@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/shared/components/ui/Icon';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { OptionSheet } from '@/shared/components/ui/OptionSheet';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import {
   savePreferences,
   usePreferences,
@@ -57,7 +58,7 @@ function PreferenceRow<Name extends keyof Preferences>({
   options,
 }: PreferenceRowProps<Name>): ReactNode {
   const selectedValue = usePreferences((preferences) => preferences[name]);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
 
   return (
     <>
@@ -66,15 +67,14 @@ function PreferenceRow<Name extends keyof Preferences>({
         tone="secondary"
         label={title}
         value={options.find(({ value }) => value === selectedValue)?.label}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={sheet.open}
       />
       <OptionSheet
-        isVisible={isSheetVisible}
+        {...sheet.props}
         title={title}
         options={options}
         selectedValue={selectedValue}
         onSelect={(value) => void savePreferences({ [name]: value }).catch(showErrorToast)}
-        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

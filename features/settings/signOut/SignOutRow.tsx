@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { ActionRow } from '@/shared/components/ui/ActionRow';
 import { Dialog } from '@/shared/components/ui/Dialog';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { useServices } from '@/shared/services/appServices';
 import { signOut } from './signOut';
 import { useSignOutWarning } from './useSignOutWarning';
@@ -18,16 +19,12 @@ export function SignOutRow(): ReactNode {
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => signOut(services, account, user),
   });
-  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const dialog = useOverlay();
   return (
     <>
-      <ActionRow
-        icon="log-out"
-        label={t('auth.signOut')}
-        onPress={() => setIsDialogVisible(true)}
-      />
+      <ActionRow icon="log-out" label={t('auth.signOut')} onPress={dialog.open} />
       <Dialog
-        isVisible={isDialogVisible}
+        {...dialog.props}
         title={t('auth.signOutTitle')}
         message={message}
         confirmLabel={isDataLost ? t('auth.confirmDataLoss') : t('auth.confirmSignOut')}
@@ -35,7 +32,6 @@ export function SignOutRow(): ReactNode {
         isBusy={isPending}
         error={error}
         onConfirm={mutate}
-        onClose={() => setIsDialogVisible(false)}
       />
     </>
   );

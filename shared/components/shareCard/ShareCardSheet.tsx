@@ -12,18 +12,14 @@ import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { useServices } from '@/shared/services/appServices';
+import type { VisibilityProps } from '../ui/useOverlay';
 import { CardText } from './CardText';
 
 // Narrow enough to preview on a screen that is 320 wide.
 const CARD_SIZE = { width: 288, height: 400 };
 const QR_CODE_SIZE = 64;
 
-export interface ShareSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
-}
-
-interface ShareCardSheetProps extends ShareSheetProps, PropsWithChildren {
+interface ShareCardSheetProps extends VisibilityProps, PropsWithChildren {
   title: string;
   /** Blocks sharing while a photo on the card loads. */
   isLoading?: boolean;

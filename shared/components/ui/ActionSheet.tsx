@@ -2,12 +2,11 @@ import { useRef, type ReactNode } from 'react';
 import { ActionRow, type ActionRowProps } from './ActionRow';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
+import type { VisibilityProps } from './useOverlay';
 
-interface ActionSheetProps {
-  isVisible: boolean;
+interface ActionSheetProps extends VisibilityProps {
   title?: string;
   actions: ActionRowProps[];
-  onClose: () => void;
 }
 
 /** A menu. An action runs once the sheet is hidden, so that it can open another modal on iOS. */

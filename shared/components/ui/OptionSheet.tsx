@@ -4,14 +4,13 @@ import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import type { VisibilityProps } from './useOverlay';
 
-export interface OptionSheetProps<Value> {
-  isVisible: boolean;
+export interface OptionSheetProps<Value> extends VisibilityProps {
   title: string;
   options: { value: Value; label: string; description?: string }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
-  onClose: () => void;
 }
 
 /** A sheet for choosing one value from a list. It closes on a choice. */
