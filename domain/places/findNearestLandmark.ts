@@ -13,8 +13,9 @@ export function findNearestLandmark({ lat, lng }: Coordinates): Landmark | null 
 
   for (const { landmark, rowType } of loadLandmarkRecords()) {
     if (rowType === ROW_TYPES.prefecture || rowType === ROW_TYPES.designatedCity) continue;
-    const distanceKm =
-      Math.hypot(landmark.lat - lat, (landmark.lng - lng) * lngScale) * KM_PER_DEGREE;
+    const northKm = (landmark.lat - lat) * KM_PER_DEGREE;
+    const eastKm = (landmark.lng - lng) * lngScale * KM_PER_DEGREE;
+    const distanceKm = Math.sqrt(northKm * northKm + eastKm * eastKm);
     if (distanceKm < nearestDistanceKm) {
       nearestLandmark = landmark;
       nearestDistanceKm = distanceKm;

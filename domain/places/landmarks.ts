@@ -25,6 +25,7 @@ export interface LandmarkRecord {
 type EncodedLandmarks = typeof import('./data/landmarks.json');
 
 const recordsByPrefecture = new Map<string, LandmarkRecord[]>();
+let allRecords: LandmarkRecord[] | undefined;
 
 /** Decodes one prefecture's part of the bundled list on the first call. */
 export function loadPrefectureRecords(prefectureCode: string): LandmarkRecord[] {
@@ -38,7 +39,8 @@ export function loadPrefectureRecords(prefectureCode: string): LandmarkRecord[] 
 }
 
 export function loadLandmarkRecords(): LandmarkRecord[] {
-  return PREFECTURES.flatMap(({ code }) => loadPrefectureRecords(code));
+  allRecords ??= PREFECTURES.flatMap(({ code }) => loadPrefectureRecords(code));
+  return allRecords;
 }
 
 export function findLandmarkRecord(candidate: Landmark): LandmarkRecord | undefined {

@@ -1,7 +1,9 @@
 import { toHiragana, toRomaji } from 'wanakana';
 import { replaceKanjiVariants } from './kanjiVariants';
 
-const NAME_SUFFIX = /([都府県市区町村]|to|fu|ken|shi|ku|machi|cho|mura|son|eki)$/;
+const NAME_SUFFIXES = '都 府 県 市 区 町 村 to fu ken shi ku machi cho mura son eki'.split(' ');
+const NAME_SUFFIX = new RegExp(`(${NAME_SUFFIXES.join('|')})$`);
+const MAX_SUFFIX_LENGTH = Math.max(...NAME_SUFFIXES.map(({ length }) => length));
 
 /**
  * Reduces the spellings of one name to one key: kanji stay, and kana and romaji become Hepburn
@@ -30,4 +32,10 @@ export function buildSearchKey(text: string): string {
 /** Returns the key of 渋谷 for that of 渋谷区 or 渋谷駅. */
 export function removeNameSuffix(key: string): string {
   return key.replace(NAME_SUFFIX, '');
+}
+
+/** Tells whether nothing but a name's suffix follows the first `length` characters of `key`. */
+export function isWholeName(key: string, length: number): boolean {
+  if (key.length - length > MAX_SUFFIX_LENGTH) return false;
+  return key.length === length || NAME_SUFFIXES.includes(key.slice(length));
 }

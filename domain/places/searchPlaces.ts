@@ -1,7 +1,7 @@
 import { findNamedLandmarks } from './findNamedLandmarks';
 import { loadLandmarkRecords, ROW_TYPES, type LandmarkRecord } from './landmarks';
 import type { Landmark } from './place';
-import { buildSearchKey, removeNameSuffix } from './searchKey';
+import { buildSearchKey, isWholeName } from './searchKey';
 
 const MAX_RESULT_COUNT = 30;
 const MAX_QUERY_LENGTH = 100;
@@ -75,7 +75,7 @@ function findMatches(
     for (const term of terms) keyScore += scoreMatch(searchKeys, term);
     // The stations 中島 and 中之島 share a key, so the spelling decides between them.
     const isPreferred = keyScore > 0 && (!landmark.station || landmark.station === stationName);
-    const score = keyScore * 2 + Number(isPreferred);
+    const score = keyScore * 2 + (isPreferred ? 1 : 0);
     const matches = (matchesByScore[score] ??= []);
     if (matches.length < MAX_RESULT_COUNT) matches.push(landmark);
   }
@@ -87,7 +87,7 @@ function scoreMatch(searchKeys: string[], term: string): number {
   let score = 0;
   for (const key of searchKeys) {
     const index = key.indexOf(term);
-    if (index === 0 && removeNameSuffix(key.slice(term.length)) === '') return 3;
+    if (index === 0 && isWholeName(key, term.length)) return 3;
     if (index >= 0) score = Math.max(score, index === 0 ? 2 : 1);
   }
   return score;
