@@ -6,15 +6,15 @@ import { getJstMonth } from '@/domain/time/calendar';
 import { USERS } from '@/domain/users/user';
 import { subDays } from 'date-fns/subDays';
 import { FieldValue, type CollectionReference, type Transaction } from 'firebase-admin/firestore';
-import { savePost } from '../posts/savePost';
+import { savePostPoints } from '../posts/savePost';
 import { getCollection } from '../runtime/database';
 import { parseOrReport } from '../runtime/parseOrReport';
 import { processInBatches } from '../runtime/processInBatches';
 import type { ServerServices } from '../runtime/services';
 import type { DeletionJob } from './deletionJobs';
 
-// A commit allows 500 increments on one document, and each like makes 20 on its author's statistics.
-const LIKE_BATCH_SIZE = 20;
+// A commit allows 500 increments on one document, and a like makes up to 4 on its author's statistics.
+const LIKE_BATCH_SIZE = 100;
 const LIKE_REVERSAL_DAYS = 30;
 
 /** Lowers the count of each post that the user liked. Its author keeps the point of an old like. */
@@ -37,7 +37,7 @@ export function removeLikes(
         const author = authors.find(({ id }) => id === before?.authorId);
         if (!before || !author) continue;
         const after = subtractLike(before, like, requestedAt);
-        savePost(services, transaction, { author, before, after });
+        savePostPoints(services, transaction, { author, before, after });
       }
       for (const { ref } of documents) transaction.delete(ref);
     },

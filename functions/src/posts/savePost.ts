@@ -29,6 +29,20 @@ export function savePost(
   transaction: Transaction,
   change: PostChange,
 ): void {
+  const { before } = change;
+  const post = savePostPoints(services, transaction, change);
+  if (before) incrementOwnStatistics(services, transaction, before, -1);
+  incrementOwnStatistics(services, transaction, post, 1);
+  if (before?.status === 'visible') incrementPostStatistics(services, transaction, before, -1);
+  if (post.status === 'visible') incrementPostStatistics(services, transaction, post, 1);
+}
+
+/** savePost without the counts of posts and minutes, which likes do not change. Returns the post. */
+export function savePostPoints(
+  services: ServerServices,
+  transaction: Transaction,
+  change: PostChange,
+): Post {
   const { author, before, after } = change;
   const post = {
     ...assignAreas(reconcilePostPoints(after), author.prefecture),
@@ -43,10 +57,6 @@ export function savePost(
     addHeroRow(services, transaction, { id, user: author, reason, amount, month, refId: post.id });
   }
 
-  if (before) incrementOwnStatistics(services, transaction, before, -1);
-  incrementOwnStatistics(services, transaction, post, 1);
-  if (before?.status === 'visible') incrementPostStatistics(services, transaction, before, -1);
-  if (post.status === 'visible') incrementPostStatistics(services, transaction, post, 1);
   for (const [activityDate, difference] of diffCounts(after.countedLikes, post.countedLikes)) {
     incrementLikeStatistics(services, transaction, {
       authorId: author.id,
@@ -54,6 +64,7 @@ export function savePost(
       difference,
     });
   }
+  return post;
 }
 
 function getLedgerReason({ before, after }: PostChange): HeroRow['reason'] {
