@@ -13,7 +13,7 @@ import { Tag } from '@/shared/components/ui/Tag';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { useNow } from '@/shared/time/useNow';
 import { SectionHeading } from '../components/SectionHeading';
-import { useUpcomingEvents } from '../hooks/useUpcomingEvents';
+import { useNextEvents } from '../hooks/useUpcomingEvents';
 import { EventRow } from './EventRow';
 
 // Today's finished events and cancelled ones can precede the next one.
@@ -23,7 +23,7 @@ const CANDIDATE_COUNT = 4;
 export function NextEventCard(): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const event = useUpcomingEvents(CANDIDATE_COUNT).data?.find(({ state }) => state === 'scheduled');
+  const event = useNextEvents(CANDIDATE_COUNT)?.find(({ state }) => state === 'scheduled');
 
   if (!event) {
     return (

@@ -2,11 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ActivityTile } from '@/features/posts/components/ActivityTile';
-import { usePostFeed } from '@/features/posts/feed/usePostFeed';
+import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
+import { useAccount } from '@/shared/account/account';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
+import { useIsScreenActive } from '@/shared/navigation/useIsScreenActive';
+import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { SectionHeading } from '../components/SectionHeading';
+import { buildLatestEventPostsQuery } from './resultRepository';
 
 const COLUMN_COUNT = 3;
 const MAX_TILE_COUNT = 6;
@@ -16,12 +20,17 @@ const ROW_SPACING = 44;
 /** The latest public posts about an event. */
 export function EventPostTiles({ eventId }: { eventId: string }): ReactNode {
   const { t } = useTranslation();
-  const { items: posts, error, retryRequest } = usePostFeed({ scope: 'event', eventId });
+  const blockedIds = useBlockedUserIds();
+  const { data, error, retry } = useLiveQuery(
+    buildLatestEventPostsQuery(useAccount(), eventId, MAX_TILE_COUNT),
+    { isEnabled: useIsScreenActive() },
+  );
+  const posts = data?.filter(({ authorId }) => !blockedIds.has(authorId));
   const tileSize = Math.floor((useWindowDimensions().width - ROW_SPACING) / COLUMN_COUNT);
   const link = { label: t('eventResult.seeAll'), path: `/event-posts/${eventId}` };
 
   function renderTiles(): ReactNode {
-    if (!posts && error) return <LoadErrorBanner error={error} onRetry={retryRequest} />;
+    if (!posts && error) return <LoadErrorBanner error={error} onRetry={retry} />;
     if (!posts)
       return (
         <Skeleton>
@@ -41,7 +50,7 @@ export function EventPostTiles({ eventId }: { eventId: string }): ReactNode {
 
   return (
     <View className="-mt-1 mb-1">
-      <SectionHeading title={t('eventResult.posts')} link={posts?.length ? link : undefined} />
+      <SectionHeading title={t('eventResult.posts')} link={data?.length ? link : undefined} />
       {renderTiles()}
     </View>
   );

@@ -1,6 +1,7 @@
 import { limit, query, where } from 'firebase/firestore';
 import { CONFIRMATIONS, type Confirmation } from '@/domain/events/confirmation';
 import { POSTS, type Post } from '@/domain/posts/post';
+import { buildPostsQuery } from '@/features/posts/feed/feedDescriptor';
 import type { Account } from '@/shared/account/account';
 import { getCollection, watchDocuments } from '@/shared/firebase/firestoreReads';
 import type { LiveQuery } from '@/shared/query/liveQuery';
@@ -40,6 +41,21 @@ export function buildOwnEventPostQuery(
           where('eventId', '==', eventId),
           limit(1),
         ),
+        observer,
+      ),
+  };
+}
+
+export function buildLatestEventPostsQuery(
+  { firebase }: Account,
+  eventId: string,
+  maxCount: number,
+): LiveQuery<Post[]> {
+  return {
+    queryKey: ['latestEventPosts', eventId, maxCount],
+    subscribe: (observer) =>
+      watchDocuments(
+        query(buildPostsQuery(firebase, { scope: 'event', eventId }), limit(maxCount)),
         observer,
       ),
   };

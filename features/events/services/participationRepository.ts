@@ -1,8 +1,8 @@
-import { limit, orderBy, query, where } from 'firebase/firestore';
+import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
 import { PARTICIPATIONS, type Participation } from '@/domain/events/participation';
 import { getJstDate, getJstDayStart } from '@/domain/time/calendar';
 import type { Account } from '@/shared/account/account';
-import { fetchPage } from '@/shared/firebase/fetchPage';
+import { DEFAULT_PAGE_SIZE, fetchPage } from '@/shared/firebase/fetchPage';
 import { getCollection, watchDocuments } from '@/shared/firebase/firestoreReads';
 import type { LiveQuery } from '@/shared/query/liveQuery';
 import type { PagedQuery } from '@/shared/query/usePagedQuery';
@@ -14,22 +14,50 @@ const MAX_UPCOMING_COUNT = 100;
 export const UPCOMING_KEY = ['upcomingParticipations'];
 
 /** The account's events from today on, soonest first. */
-export function buildUpcomingQuery({ firebase, uid }: Account): LiveQuery<Participation[]> {
+export function buildUpcomingQuery(account: Account): LiveQuery<Participation[]> {
   return {
     queryKey: UPCOMING_KEY,
     subscribe: (observer) =>
-      watchDocuments(
-        query(
-          getCollection(firebase, PARTICIPATIONS),
-          where('userId', '==', uid),
-          where('status', '==', 'going'),
-          where('endsAt', '>=', getTodayStart()),
-          orderBy('endsAt'),
-          limit(MAX_UPCOMING_COUNT),
-        ),
-        observer,
-      ),
+      watchDocuments(buildUpcomingParticipations(account, MAX_UPCOMING_COUNT), observer),
   };
+}
+
+/** Keeps the start of the cached upcoming list current, at a cost that its length does not raise. */
+export function buildFirstUpcomingPageQuery(account: Account): LiveQuery<Participation[]> {
+  return {
+    queryKey: ['firstUpcomingPage'],
+    subscribe: ({ onValue, onError }) =>
+      watchDocuments(buildUpcomingParticipations(account, DEFAULT_PAGE_SIZE), {
+        onValue(page) {
+          replaceFirstUpcomingPage(account, page);
+          onValue(page);
+        },
+        onError,
+      }),
+  };
+}
+
+function buildUpcomingParticipations(
+  { firebase, uid }: Account,
+  maxCount: number,
+): Query<Participation> {
+  return query(
+    getCollection(firebase, PARTICIPATIONS),
+    where('userId', '==', uid),
+    where('status', '==', 'going'),
+    where('endsAt', '>=', getTodayStart()),
+    orderBy('endsAt'),
+    limit(maxCount),
+  );
+}
+
+function replaceFirstUpcomingPage({ queryClient }: Account, page: Participation[]): void {
+  const pageEnd = page[DEFAULT_PAGE_SIZE - 1]?.endsAt;
+  const pageIds = new Set(page.map(({ eventId }) => eventId));
+  queryClient.setQueryData<Participation[]>(UPCOMING_KEY, (list = []) => [
+    ...page,
+    ...list.filter(({ eventId, endsAt }) => pageEnd && endsAt >= pageEnd && !pageIds.has(eventId)),
+  ]);
 }
 
 /** The ids of the account's events before today, latest first. */
