@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getJstMonth, shiftMonth } from '@/domain/time/calendar';
-import { OptionSheet } from '@/shared/components/ui/OptionSheet';
-import { SelectButton } from '@/shared/components/ui/SelectButton';
-import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { OptionSelect } from '@/shared/components/ui/OptionSelect';
 import { formatDate } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
 import { formatMonth } from '../services/areaFormat';
@@ -17,7 +15,6 @@ interface MonthSelectProps {
 
 export function MonthSelect({ month, onSelect }: MonthSelectProps): ReactNode {
   const { t } = useTranslation();
-  const sheet = useOverlay();
   const currentMonth = getJstMonth(useNow());
   const options = Array.from({ length: MONTH_COUNT }, (_, index) => {
     const value = shiftMonth(currentMonth, -index);
@@ -25,15 +22,12 @@ export function MonthSelect({ month, onSelect }: MonthSelectProps): ReactNode {
   });
 
   return (
-    <>
-      <SelectButton fieldName={t('areas.month')} value={formatMonth(month)} onPress={sheet.open} />
-      <OptionSheet
-        {...sheet.props}
-        title={t('areas.month')}
-        options={options}
-        selectedValue={month}
-        onSelect={onSelect}
-      />
-    </>
+    <OptionSelect
+      title={t('areas.month')}
+      options={options}
+      selectedValue={month}
+      selectedLabel={formatMonth(month)}
+      onSelect={onSelect}
+    />
   );
 }

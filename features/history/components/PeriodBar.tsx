@@ -10,10 +10,8 @@ import {
   type Period,
 } from '@/domain/history/period';
 import { useCurrentUser } from '@/shared/account/currentUser';
-import { OptionSheet, type OptionSheetProps } from '@/shared/components/ui/OptionSheet';
+import { OptionSelect } from '@/shared/components/ui/OptionSelect';
 import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
-import { SelectButton } from '@/shared/components/ui/SelectButton';
-import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { useNow } from '@/shared/time/useNow';
 import { formatMonthName } from '../services/periodLabels';
 
@@ -46,38 +44,19 @@ export function PeriodBar({ period, onChange }: PeriodBarProps): ReactNode {
         hasNext={hasStarted(shiftPeriod(period, 1), now)}
         onStep={(offset) => onChange(shiftPeriod(period, offset))}
       >
-        <OptionPicker
+        <OptionSelect
           title={t('history.year')}
           options={years.map((year) => ({ value: year, label: t('history.yearLabel', { year }) }))}
           selectedValue={period.year}
-          selectedLabel={t('history.yearLabel', { year: period.year })}
           onSelect={selectYear}
         />
-        <OptionPicker
+        <OptionSelect
           title={t('history.month')}
           options={[{ value: null, label: t('history.allMonths') }, ...monthOptions]}
           selectedValue={isMonth ? period.month : null}
-          selectedLabel={isMonth ? formatMonthName(period) : t('history.allMonths')}
           onSelect={(month) => onChange(month ? { ...period, kind: 'month', month } : wholeYear)}
         />
       </PeriodStepper>
     </View>
-  );
-}
-
-interface OptionPickerProps<Value> extends Omit<OptionSheetProps<Value>, 'isVisible' | 'onClose'> {
-  selectedLabel: string;
-}
-
-function OptionPicker<Value>({
-  selectedLabel,
-  ...sheetProps
-}: OptionPickerProps<Value>): ReactNode {
-  const sheet = useOverlay();
-  return (
-    <>
-      <SelectButton fieldName={sheetProps.title} value={selectedLabel} onPress={sheet.open} />
-      <OptionSheet {...sheetProps} {...sheet.props} />
-    </>
   );
 }

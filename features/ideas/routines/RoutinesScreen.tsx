@@ -6,8 +6,8 @@ import { MAX_ROUTINE_COUNT, type Routine } from '@/domain/habits/routines';
 import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
-import { ErrorView } from '@/shared/components/ui/ErrorView';
 import { IconButton } from '@/shared/components/ui/IconButton';
+import { LoadingView } from '@/shared/components/ui/LoadingView';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
@@ -16,7 +16,6 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { RowsSkeleton } from '@/shared/components/ui/RowsSkeleton';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { Touchable } from '@/shared/components/ui/Touchable';
-import { useIsOnline } from '@/shared/network/connectivity';
 import { EmptyRoutinesView } from './EmptyRoutinesView';
 import { moveRoutine } from './routineRepository';
 import { RoutineSummary } from './RoutineSummary';
@@ -25,31 +24,20 @@ import { useRoutines } from './useRoutines';
 export function RoutinesScreen(): ReactNode {
   const { t } = useTranslation();
   const { data: routines, error, retry } = useRoutines();
-  const isOnline = useIsOnline();
-
-  function renderContent(): ReactNode {
-    if (!routines) {
-      return error || !isOnline ? (
-        <ErrorView error={error} onRetry={retry} />
-      ) : (
-        <RowsSkeleton rowCount={3} />
-      );
-    }
-    return (
-      <PageBody>
-        {routines.length === 0 ? (
-          <EmptyRoutinesView onAdd={openNewRoutine} />
-        ) : (
-          <RoutineList routines={routines} />
-        )}
-      </PageBody>
-    );
-  }
-
   return (
     <Page>
       <PageHeader title={t('routines.title')} />
-      {renderContent()}
+      {routines ? (
+        <PageBody>
+          {routines.length === 0 ? (
+            <EmptyRoutinesView onAdd={openNewRoutine} />
+          ) : (
+            <RoutineList routines={routines} />
+          )}
+        </PageBody>
+      ) : (
+        <LoadingView error={error} onRetry={retry} skeleton={<RowsSkeleton rowCount={3} />} />
+      )}
     </Page>
   );
 }

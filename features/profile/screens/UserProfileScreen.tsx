@@ -11,11 +11,10 @@ import { useLiveUser } from '@/features/users/hooks/useUser';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
-import { ErrorView } from '@/shared/components/ui/ErrorView';
+import { LoadingView } from '@/shared/components/ui/LoadingView';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { goBack } from '@/shared/navigation/goBack';
-import { useIsOnline } from '@/shared/network/connectivity';
 import { BadgesRow } from '../components/BadgesRow';
 import { HeaderButton } from '../components/HeaderButton';
 import { ProfileView } from '../components/ProfileView';
@@ -26,7 +25,6 @@ export function UserProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { userId } = useLocalSearchParams<{ userId: string }>();
   const viewer = useCurrentUser();
-  const isOnline = useIsOnline();
   const isBlocked = useBlockedUserIds().has(userId);
   const { data: user, error, retry } = useLiveUser(userId);
 
@@ -34,23 +32,21 @@ export function UserProfileScreen(): ReactNode {
   if (isBlocked) return <BlockedProfileScreen userId={userId} />;
   if (user && canViewProfile(viewer, user)) return <MemberProfile user={user} />;
 
-  function renderPlaceholder(): ReactNode {
-    if (error || (user === undefined && !isOnline)) {
-      return <ErrorView error={error} onRetry={retry} />;
-    }
-    if (user === undefined) return <StatisticsSkeleton />;
-    return (
-      <EmptyView
-        scene="signpost"
-        title={t('profile.unavailableTitle')}
-        message={t('profile.unavailableMessage')}
-      >
-        <Button label={t('profile.goBack')} variant="soft" onPress={goBack} />
-      </EmptyView>
-    );
-  }
-
-  return <ScrollPage title={t('shell.tabs.profile')}>{renderPlaceholder()}</ScrollPage>;
+  return (
+    <ScrollPage title={t('shell.tabs.profile')}>
+      {error || user === undefined ? (
+        <LoadingView error={error} onRetry={retry} skeleton={<StatisticsSkeleton />} />
+      ) : (
+        <EmptyView
+          scene="signpost"
+          title={t('profile.unavailableTitle')}
+          message={t('profile.unavailableMessage')}
+        >
+          <Button label={t('profile.goBack')} variant="soft" onPress={goBack} />
+        </EmptyView>
+      )}
+    </ScrollPage>
+  );
 }
 
 /** Only moderators see a user who is suspended or under review. */

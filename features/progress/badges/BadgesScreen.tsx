@@ -8,12 +8,11 @@ import { useStatistics } from '@/features/users/hooks/useStatistics';
 import { useLiveUser, useUserSummary } from '@/features/users/hooks/useUser';
 import { useAccount } from '@/shared/account/account';
 import { Card } from '@/shared/components/ui/Card';
-import { ErrorView } from '@/shared/components/ui/ErrorView';
+import { LoadingView } from '@/shared/components/ui/LoadingView';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
-import { useIsOnline } from '@/shared/network/connectivity';
 import { BadgeGroup } from './BadgeGroup';
 
 const METRICS = [...new Set(BADGES.map(({ metric }) => metric))];
@@ -28,21 +27,11 @@ export function BadgesScreen({ ownHeader }: { ownHeader: ReactNode }): ReactNode
   const { userId = uid } = useLocalSearchParams<{ userId?: string }>();
   const { displayName } = useUserSummary(userId);
   const { data: statistics, error, retry } = useStatistics(userId);
-  const isOnline = useIsOnline();
   const isBlocked = useBlockedUserIds().has(userId);
   const isUnavailable = useLiveUser(userId).data === null;
 
   if (isBlocked || isUnavailable) {
     return <Redirect href={{ pathname: '/user/[userId]', params: { userId } }} />;
-  }
-
-  function renderContent(): ReactNode {
-    if (statistics) return <BadgeCollection entries={getBadgeProgress(statistics)} />;
-    return error || !isOnline ? (
-      <ErrorView error={error} onRetry={retry} />
-    ) : (
-      <CollectionSkeleton />
-    );
   }
 
   return (
@@ -54,7 +43,11 @@ export function BadgesScreen({ ownHeader }: { ownHeader: ReactNode }): ReactNode
       }
     >
       {userId === uid && ownHeader}
-      {renderContent()}
+      {statistics ? (
+        <BadgeCollection entries={getBadgeProgress(statistics)} />
+      ) : (
+        <LoadingView error={error} onRetry={retry} skeleton={<CollectionSkeleton />} />
+      )}
     </ScrollPage>
   );
 }

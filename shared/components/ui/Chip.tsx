@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Color } from '@/shared/theme/tokens';
-import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -10,8 +8,6 @@ interface ChipProps {
   isSelected: boolean;
   onPress: () => void;
   accessibilityLabel?: string;
-  icon?: IconName;
-  iconColor?: Color;
   /** `block` chips are taller and share their row's width. Their touch targets include the gaps. */
   shape?: 'pill' | 'block';
   role?: 'radio' | 'checkbox';
@@ -24,8 +20,6 @@ export function Chip(props: ChipProps): ReactNode {
     isSelected,
     onPress,
     accessibilityLabel = label,
-    icon,
-    iconColor,
     shape = 'pill',
     role = 'radio',
   } = props;
@@ -44,7 +38,6 @@ export function Chip(props: ChipProps): ReactNode {
       <View
         className={`flex-row items-center justify-center gap-1.5 border ${colorClasses} ${shapeClasses}`}
       >
-        {icon && <Icon name={icon} size={15} color={isSelected ? 'on-primary' : iconColor} />}
         <Typography
           variant={shape === 'pill' ? 'label' : 'strong'}
           color={isSelected ? 'on-primary' : 'text'}

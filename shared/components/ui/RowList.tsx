@@ -2,11 +2,10 @@ import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsOnline } from '@/shared/network/connectivity';
 import type { PagedItems } from '@/shared/query/pagedItems';
 import { Card } from './Card';
-import { ErrorView } from './ErrorView';
 import { GroupedRow } from './GroupedRow';
+import { LoadingView } from './LoadingView';
 import { PagingFooter } from './PagingFooter';
 import { RowsSkeleton } from './RowsSkeleton';
 import { SectionLabel } from './SectionLabel';
@@ -37,7 +36,6 @@ export function RowList<Item>(props: RowListProps<Item>): ReactNode {
   const { source, getKey, renderRow, emptyView, header, getSectionTitle, testID } = props;
   const { items, error } = source;
   const insets = useSafeAreaInsets();
-  const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(source.isRefreshing, source.refreshItems);
 
   function isSameSection(item: Item, otherItem: Item | undefined): boolean {
@@ -63,11 +61,8 @@ export function RowList<Item>(props: RowListProps<Item>): ReactNode {
 
   function renderPlaceholder(): ReactElement | null {
     if (items) return emptyView;
-    return error || !isOnline ? (
-      <ErrorView error={error} onRetry={source.retryRequest} />
-    ) : (
-      (props.skeleton ?? <RowsSkeleton />)
-    );
+    const skeleton = props.skeleton ?? <RowsSkeleton />;
+    return <LoadingView error={error} onRetry={source.retryRequest} skeleton={skeleton} />;
   }
 
   return (
