@@ -1,17 +1,12 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CHALLENGE_DAY_COUNT } from '@/domain/habits/challenges';
 import { listMonthlyCelebrations } from '@/domain/habits/monthlyCelebrations';
-import { CelebrationBackdrop } from '@/features/progress/celebrations/CelebrationBackdrop';
-import { FallingPetals } from '@/features/progress/celebrations/FallingPetals';
-import { Button } from '@/shared/components/ui/Button';
-import { LightStatusBar } from '@/shared/components/ui/LightStatusBar';
+import { CelebrationPage } from '@/features/progress/celebrations/CelebrationPage';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
-import { goBack } from '@/shared/navigation/goBack';
 import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import { useOwnActivity } from '../today/useOwnActivity';
 import { formatChallengeMonth } from './challengeLabels';
@@ -20,7 +15,6 @@ import { Stamp } from './Stamp';
 /** Celebrates the stamp of the `month` parameter. */
 export function StampEarnedScreen(): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { month } = useLocalSearchParams<{ month?: string }>();
   const { today, activeDates } = useOwnActivity();
@@ -30,31 +24,24 @@ export function StampEarnedScreen(): ReactNode {
   if (!challenge?.isCompleted) return <Redirect href="/badges" />;
 
   return (
-    <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-      <LightStatusBar />
-      <CelebrationBackdrop centerX="50%" centerY="34%" />
-      <FallingPetals />
-      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-3 p-6">
-        <View className="grow items-center justify-center gap-2 pb-3">
-          <Animated.View entering={ZoomIn.delay(MOTION_DURATION_MS).duration(MOTION_DURATION_MS)}>
-            <Stamp challenge={challenge} size={Math.round(height * 0.28)} />
-          </Animated.View>
-          <PhraseText variant="strong" color="highlight" className="mt-5 text-center">
-            {t(`challenges.themes.${challenge.name}.title`)}
-          </PhraseText>
-          <PhraseText role="heading" variant="title" color="on-media" className="text-center">
-            {t('challenges.completedTitle', { month: formatChallengeMonth(challenge) })}
-          </PhraseText>
-          <PhraseText color="on-media" className="text-center">
-            {t('challenges.completedMessage', {
-              count: CHALLENGE_DAY_COUNT,
-              stamp: t(`challenges.themes.${challenge.name}.stamp`),
-            })}
-          </PhraseText>
-        </View>
-        <Button label={t('challenges.openStampCard')} onPress={() => router.replace('/badges')} />
-        <Button label={t('celebrations.continue')} variant="onMedia" onPress={goBack} />
-      </ScrollView>
-    </View>
+    <CelebrationPage
+      action={{ label: t('challenges.openStampCard'), onPress: () => router.replace('/badges') }}
+    >
+      <Animated.View entering={ZoomIn.delay(MOTION_DURATION_MS).duration(MOTION_DURATION_MS)}>
+        <Stamp challenge={challenge} size={Math.round(height * 0.28)} />
+      </Animated.View>
+      <PhraseText variant="strong" color="highlight" className="mt-5 text-center">
+        {t(`challenges.themes.${challenge.name}.title`)}
+      </PhraseText>
+      <PhraseText role="heading" variant="title" color="on-media" className="text-center">
+        {t('challenges.completedTitle', { month: formatChallengeMonth(challenge) })}
+      </PhraseText>
+      <PhraseText color="on-media" className="text-center">
+        {t('challenges.completedMessage', {
+          count: CHALLENGE_DAY_COUNT,
+          stamp: t(`challenges.themes.${challenge.name}.stamp`),
+        })}
+      </PhraseText>
+    </CelebrationPage>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Routine } from '@/domain/habits/routines';
 import type { PostFormApi } from '@/features/composer/form/postForm';
@@ -9,7 +9,11 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
-import { useOverlay, type VisibilityProps } from '@/shared/components/ui/useOverlay';
+import {
+  useActionAfterClose,
+  useOverlay,
+  type VisibilityProps,
+} from '@/shared/components/ui/useOverlay';
 import { applyRoutine } from './applyRoutine';
 import { EmptyRoutinesView } from './EmptyRoutinesView';
 import { RoutineSummary } from './RoutineSummary';
@@ -67,20 +71,10 @@ interface RoutineSheetProps extends VisibilityProps {
 
 function RoutineSheet({ routines, onSelect, ...sheetProps }: RoutineSheetProps): ReactNode {
   const { t } = useTranslation();
-  const pendingActionRef = useRef<() => void>(null);
-
-  function closeAndRun(action: () => void): void {
-    pendingActionRef.current = action;
-    sheetProps.onClose();
-  }
-
-  function runPendingAction(): void {
-    pendingActionRef.current?.();
-    pendingActionRef.current = null;
-  }
+  const { closeAndRun, onHidden } = useActionAfterClose(sheetProps.onClose);
 
   return (
-    <Sheet {...sheetProps} title={t('routines.title')} onHidden={runPendingAction}>
+    <Sheet {...sheetProps} title={t('routines.title')} onHidden={onHidden}>
       {routines.length === 0 ? (
         <EmptyRoutinesView onAdd={() => closeAndRun(() => router.navigate('/edit-routine'))} />
       ) : (

@@ -1,29 +1,23 @@
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getNextRank, RANK_THRESHOLDS, type Rank } from '@/domain/points/ranks';
 import type { User } from '@/domain/users/user';
 import { useStatistics } from '@/features/users/hooks/useStatistics';
 import { useCurrentUser } from '@/shared/account/currentUser';
-import { Button } from '@/shared/components/ui/Button';
-import { LightStatusBar } from '@/shared/components/ui/LightStatusBar';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
-import { goBack } from '@/shared/navigation/goBack';
 import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { RankShareSheet } from '../points/RankShareSheet';
-import { CelebrationBackdrop } from './CelebrationBackdrop';
-import { FallingPetals } from './FallingPetals';
+import { CelebrationPage } from './CelebrationPage';
 
 export function RankUpScreen(): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const isNarrow = useIsNarrow();
   // A snapshot, so that an unlike at the threshold does not change the rank on screen.
   const [user] = useState(useCurrentUser());
@@ -31,31 +25,26 @@ export function RankUpScreen(): ReactNode {
   if (user.rank === 'C') return <Redirect href="/profile" />;
 
   return (
-    <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-      <LightStatusBar />
-      <CelebrationBackdrop centerX="50%" centerY="34%" />
-      <FallingPetals />
-      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-3 p-6">
-        <View className="grow items-center justify-center gap-2 pb-3">
-          <RankEmblem rank={user.rank} />
-          <Typography variant="strong" color="highlight" className="mt-3 uppercase tracking-[3px]">
-            {t('celebrations.rankUp')}
-          </Typography>
-          <Typography
-            role="heading"
-            variant={isNarrow ? 'title' : 'display'}
-            color="on-media"
-            className="text-center"
-          >
-            {t(`ranks.titles.${user.rank}`)}
-          </Typography>
-          <RankUpSummary user={user} />
-        </View>
-        <Button label={t('shareCards.share')} icon="share-outline" onPress={shareCard.open} />
-        <Button label={t('celebrations.continue')} variant="onMedia" onPress={goBack} />
-      </ScrollView>
+    <>
+      <CelebrationPage
+        action={{ label: t('shareCards.share'), icon: 'share-outline', onPress: shareCard.open }}
+      >
+        <RankEmblem rank={user.rank} />
+        <Typography variant="strong" color="highlight" className="mt-3 uppercase tracking-[3px]">
+          {t('celebrations.rankUp')}
+        </Typography>
+        <Typography
+          role="heading"
+          variant={isNarrow ? 'title' : 'display'}
+          color="on-media"
+          className="text-center"
+        >
+          {t(`ranks.titles.${user.rank}`)}
+        </Typography>
+        <RankUpSummary user={user} />
+      </CelebrationPage>
       <RankShareSheet {...shareCard.props} />
-    </View>
+    </>
   );
 }
 

@@ -1,8 +1,8 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActionRow, type ActionRowProps } from './ActionRow';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
-import type { VisibilityProps } from './useOverlay';
+import { useActionAfterClose, type VisibilityProps } from './useOverlay';
 
 interface ActionSheetProps extends VisibilityProps {
   title?: string;
@@ -11,23 +11,13 @@ interface ActionSheetProps extends VisibilityProps {
 
 /** A menu. An action runs once the sheet is hidden, so that it can open another modal on iOS. */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
-  const selectedActionRef = useRef<ActionRowProps>(null);
-
-  function selectAction(action: ActionRowProps): void {
-    selectedActionRef.current = action;
-    sheetProps.onClose();
-  }
-
-  function runSelectedAction(): void {
-    selectedActionRef.current?.onPress();
-    selectedActionRef.current = null;
-  }
+  const { closeAndRun, onHidden } = useActionAfterClose(sheetProps.onClose);
 
   return (
-    <Sheet {...sheetProps} onHidden={runSelectedAction}>
+    <Sheet {...sheetProps} onHidden={onHidden}>
       <RowGroup>
         {actions.map((action) => (
-          <ActionRow key={action.label} {...action} onPress={() => selectAction(action)} />
+          <ActionRow key={action.label} {...action} onPress={() => closeAndRun(action.onPress)} />
         ))}
       </RowGroup>
     </Sheet>

@@ -1,5 +1,6 @@
-import { useRef, type ComponentProps, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { Dialog } from './Dialog';
+import { useActionAfterClose } from './useOverlay';
 
 interface RemovalDialogProps extends Pick<
   ComponentProps<typeof Dialog>,
@@ -11,24 +12,14 @@ interface RemovalDialogProps extends Pick<
 
 /** Confirms a destructive action that unmounts the dialog's own parent, so it closes first. */
 export function RemovalDialog({ onConfirmed, ...dialogProps }: RemovalDialogProps): ReactNode {
-  const isConfirmedRef = useRef(false);
-
-  function confirmAction(): void {
-    isConfirmedRef.current = true;
-    dialogProps.onClose();
-  }
-
-  function reportConfirmation(): void {
-    if (isConfirmedRef.current) onConfirmed();
-    isConfirmedRef.current = false;
-  }
+  const { closeAndRun, onHidden } = useActionAfterClose(dialogProps.onClose);
 
   return (
     <Dialog
       {...dialogProps}
       isDestructive
-      onConfirm={confirmAction}
-      onHidden={reportConfirmation}
+      onConfirm={() => closeAndRun(onConfirmed)}
+      onHidden={onHidden}
     />
   );
 }
