@@ -22,16 +22,17 @@ const RECOVERY_STEPS = [
 export function DeviceRejectedScreen(): ReactNode {
   const { t } = useTranslation();
   const { deviceCheck } = useServices();
-  const {
-    mutate: renewToken,
-    isPending,
-    error,
-  } = useMutation({ mutationFn: deviceCheck.renewToken });
+  const renewal = useMutation({ mutationFn: deviceCheck.renewToken });
 
   const footer = (
     <>
-      <InlineError error={error} />
-      <Button label={t('ui.retry')} icon="refresh" isBusy={isPending} onPress={renewToken} />
+      <InlineError error={renewal.error} />
+      <Button
+        label={t('ui.retry')}
+        icon="refresh"
+        isBusy={renewal.isPending}
+        onPress={renewal.mutate}
+      />
     </>
   );
 

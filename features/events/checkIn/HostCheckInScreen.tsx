@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,14 +29,7 @@ import { useParticipantRemoval } from './useParticipantRemoval';
 
 /** The host's list of participants: before check-in opens, during it, and for a correction. */
 export function HostCheckInScreen(): ReactNode {
-  const { eventId } = useLocalSearchParams<{ eventId: string }>();
-  return (
-    <EventLoader
-      eventId={eventId}
-      isHostOnly
-      renderEvent={(event) => <HostCheckIn event={event} />}
-    />
-  );
+  return <EventLoader isHostOnly renderEvent={(event) => <HostCheckIn event={event} />} />;
 }
 
 function HostCheckIn({ event }: { event: GroupEvent }): ReactNode {

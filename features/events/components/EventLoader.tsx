@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
@@ -14,14 +15,17 @@ import { buildLiveEventQuery } from '../services/eventRepository';
 import { FindEventsButton } from './FindEventsButton';
 
 interface EventLoaderProps {
-  eventId: string;
+  /** Defaults to the route's `eventId`. */
+  eventId?: string;
   /** Treats another member's event as unavailable. */
   isHostOnly?: boolean;
   renderEvent: (event: GroupEvent) => ReactNode;
 }
 
 /** Keeps an event current, and is the whole screen while it is loading, failed or unavailable. */
-export function EventLoader({ eventId, isHostOnly, renderEvent }: EventLoaderProps): ReactNode {
+export function EventLoader(props: EventLoaderProps): ReactNode {
+  const params = useLocalSearchParams<{ eventId: string }>();
+  const { eventId = params.eventId, isHostOnly, renderEvent } = props;
   const { t } = useTranslation();
   const account = useAccount();
   const isOnline = useIsOnline();

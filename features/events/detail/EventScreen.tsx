@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { GroupEvent } from '@/domain/events/event';
 import { useAccount } from '@/shared/account/account';
@@ -14,8 +13,7 @@ import { ParticipantBar } from './ParticipantBar';
 import { useEventMenus } from './useEventMenus';
 
 export function EventScreen(): ReactNode {
-  const { eventId } = useLocalSearchParams<{ eventId: string }>();
-  return <EventLoader eventId={eventId} renderEvent={(event) => <LoadedEvent event={event} />} />;
+  return <EventLoader renderEvent={(event) => <LoadedEvent event={event} />} />;
 }
 
 function LoadedEvent({ event }: { event: GroupEvent }): ReactNode {

@@ -7,7 +7,6 @@ import { usePhotoSources } from '@/features/photos/hooks/usePhotoSources';
 import { preparePhoto } from '@/features/photos/services/preparePhoto';
 import { useAccount } from '@/shared/account/account';
 import { StoredImage } from '@/shared/components/StoredImage';
-import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { Icon } from '@/shared/components/ui/Icon';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
@@ -27,16 +26,11 @@ export function CoverField({ control }: EventFieldProps): ReactNode {
     field: { value: cover, onChange },
   } = useController({ control, name: 'cover' });
   const sheet = useOverlay();
-  const { openSource, isBusy, errorMessage, modals } = usePhotoSources({}, async ([sourceUri]) => {
+  const { openSource, isBusy, error, modals } = usePhotoSources({}, async ([sourceUri]) => {
     if (sourceUri === undefined) return;
     onChange({ fileName: await fileStore.save(uid, await preparePhoto(sourceUri)), url: null });
   });
-  const removeAction: ActionRowProps = {
-    icon: 'trash',
-    label: t('eventForm.removeCover'),
-    isDestructive: true,
-    onPress: () => onChange(null),
-  };
+  const removal = { label: t('eventForm.removeCover'), onPress: () => onChange(null) };
 
   return (
     <View>
@@ -64,11 +58,11 @@ export function CoverField({ control }: EventFieldProps): ReactNode {
             />
           )}
         </Touchable>
-        <InlineError message={errorMessage} />
+        <InlineError error={error} />
       </View>
       <PhotoSourceSheet
         {...sheet.props}
-        extraActions={cover ? [removeAction] : []}
+        removal={cover ? removal : undefined}
         onSelect={openSource}
       />
       {modals}

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,14 +19,7 @@ import { EventForm } from './EventForm';
 import { useSaveEvent } from './useSaveEvent';
 
 export function EditEventScreen(): ReactNode {
-  const { eventId } = useLocalSearchParams<{ eventId: string }>();
-  return (
-    <EventLoader
-      eventId={eventId}
-      isHostOnly
-      renderEvent={(event) => <EventEditor event={event} />}
-    />
-  );
+  return <EventLoader isHostOnly renderEvent={(event) => <EventEditor event={event} />} />;
 }
 
 function EventEditor({ event }: { event: GroupEvent }): ReactNode {

@@ -26,7 +26,7 @@ export function PhotoPicker<Photo>(props: PhotoPickerProps<Photo>): ReactNode {
   const { photos, isHidden, onChange, getUrl, createPhoto } = props;
   const { t } = useTranslation();
   const freeCount = MAX_PHOTO_COUNT - photos.length;
-  const { openSource, isBusy, errorMessage, modals } = usePhotoSources(
+  const { openSource, isBusy, error, modals } = usePhotoSources(
     { allowsMultipleSelection: true, orderedSelection: true, selectionLimit: freeCount },
     addPhotos,
   );
@@ -69,7 +69,7 @@ export function PhotoPicker<Photo>(props: PhotoPickerProps<Photo>): ReactNode {
           <SourceTiles freeCount={freeCount} isBusy={isBusy} onSelect={openSource} />
         </View>
         {photos.length > 1 && <Typography variant="caption">{t('photos.coverHint')}</Typography>}
-        <InlineError message={errorMessage} />
+        <InlineError error={error} />
       </View>
       {modals}
     </View>

@@ -7,15 +7,18 @@ import type { PhotoSource } from '../hooks/usePhotoSources';
 
 interface PhotoSourceSheetProps extends VisibilityProps {
   onSelect: (source: PhotoSource) => void;
-  extraActions?: ActionRowProps[];
+  /** Adds an action that removes the current photo. */
+  removal?: Pick<ActionRowProps, 'label' | 'onPress'>;
 }
 
 export function PhotoSourceSheet(props: PhotoSourceSheetProps): ReactNode {
-  const { onSelect, extraActions = [], ...sheetProps } = props;
+  const { onSelect, removal, ...sheetProps } = props;
   const { t } = useTranslation();
   const actions: ActionRowProps[] = [
     { icon: 'camera', label: t('photos.takePhoto'), onPress: () => onSelect('camera') },
     { icon: 'images', label: t('photos.chooseFromLibrary'), onPress: () => onSelect('library') },
   ];
-  return <ActionSheet {...sheetProps} actions={[...actions, ...extraActions]} />;
+  if (removal) actions.push({ ...removal, icon: 'trash', isDestructive: true });
+
+  return <ActionSheet {...sheetProps} actions={actions} />;
 }

@@ -11,7 +11,6 @@ import { Platform } from 'react-native';
 import { ApiError } from '@/domain/api/errors';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { FullScreenModal } from '@/shared/components/ui/FullScreenModal';
-import { translateError } from '@/shared/i18n/errorMessages';
 import { useServices } from '@/shared/services/appServices';
 import { CameraScreen } from '../screens/CameraScreen';
 
@@ -22,7 +21,7 @@ export type PhotoSource = 'camera' | 'library';
 interface PhotoSources {
   openSource: (source: PhotoSource) => void;
   isBusy: boolean;
-  errorMessage: string | null;
+  error: Error | null;
   /** The camera screen and the permission dialog, which the caller renders. */
   modals: ReactNode;
 }
@@ -36,11 +35,10 @@ export function usePhotoSources(
   const { openSystemSettings } = useServices();
   const [source, setSource] = useState<PhotoSource>('camera');
   const [modal, setModal] = useState<'camera' | 'permission' | null>(null);
-  const {
-    mutate: runTask,
-    isPending,
-    error,
-  } = useMutation({ mutationKey: MUTATION_KEY, mutationFn: (task: () => Promise<void>) => task() });
+  const picking = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: (task: () => Promise<void>) => task(),
+  });
 
   async function openCamera(): Promise<void> {
     const { granted } = await Camera.requestCameraPermissionsAsync();
@@ -57,7 +55,7 @@ export function usePhotoSources(
 
   function openSource(selectedSource: PhotoSource): void {
     setSource(selectedSource);
-    runTask(selectedSource === 'camera' ? openCamera : openLibrary);
+    picking.mutate(selectedSource === 'camera' ? openCamera : openLibrary);
   }
 
   function closeModal(): void {
@@ -71,7 +69,7 @@ export function usePhotoSources(
           onClose={closeModal}
           onConfirm={(uri) => {
             closeModal();
-            runTask(() => importPhotos([uri]));
+            picking.mutate(() => importPhotos([uri]));
           }}
         />
       </FullScreenModal>
@@ -89,7 +87,7 @@ export function usePhotoSources(
     </>
   );
 
-  return { openSource, isBusy: isPending, errorMessage: error && translateError(error), modals };
+  return { openSource, isBusy: picking.isPending, error: picking.error, modals };
 }
 
 /** Android's picker needs no permission, and app.config.js blocks those that Android 12 would ask for. */

@@ -6,7 +6,6 @@ import type { ProfileInput } from '@/domain/users/profile';
 import { PhotoSourceSheet } from '@/features/photos/components/PhotoSourceSheet';
 import { usePhotoSources } from '@/features/photos/hooks/usePhotoSources';
 import { prepareAvatar } from '@/features/photos/services/preparePhoto';
-import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { Icon } from '@/shared/components/ui/Icon';
 import { InlineError } from '@/shared/components/ui/InlineError';
@@ -21,7 +20,7 @@ export function AvatarField({ control }: { control: Control<ProfileInput> }): Re
   const { field } = useController({ control, name: 'avatarUrl' });
   const displayName = useWatch({ control, name: 'displayName' }).trim();
   const sheet = useOverlay();
-  const { openSource, isBusy, errorMessage, modals } = usePhotoSources(
+  const { openSource, isBusy, error, modals } = usePhotoSources(
     { allowsEditing: true, aspect: [1, 1] },
     async ([sourceUri]) => {
       if (sourceUri !== undefined) field.onChange(await prepareAvatar(sourceUri));
@@ -29,12 +28,7 @@ export function AvatarField({ control }: { control: Control<ProfileInput> }): Re
   );
 
   const label = field.value ? t('profileForm.changePhoto') : t('profileForm.addPhoto');
-  const removeAction: ActionRowProps = {
-    icon: 'trash',
-    label: t('profileForm.removePhoto'),
-    isDestructive: true,
-    onPress: () => field.onChange(null),
-  };
+  const removal = { label: t('profileForm.removePhoto'), onPress: () => field.onChange(null) };
 
   return (
     <View>
@@ -59,10 +53,10 @@ export function AvatarField({ control }: { control: Control<ProfileInput> }): Re
           {label}
         </Typography>
       </Touchable>
-      <InlineError message={errorMessage} />
+      <InlineError error={error} />
       <PhotoSourceSheet
         {...sheet.props}
-        extraActions={field.value ? [removeAction] : []}
+        removal={field.value ? removal : undefined}
         onSelect={openSource}
       />
       {modals}

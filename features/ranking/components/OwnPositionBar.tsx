@@ -32,13 +32,7 @@ export function OwnPositionBar({ result, ...scopeProps }: OwnPositionBarProps): 
   }
   if (result.data === null && !isOutdated) return <UnrankedBar {...scopeProps} />;
   if (!result.error) {
-    return (
-      <PinnedBar
-        title={t('ranking.you')}
-        message={t('ranking.loadingPosition')}
-        onPress={openOwnProfile}
-      />
-    );
+    return <PinnedBar message={t('ranking.loadingPosition')} />;
   }
   return (
     <PinnedBar
@@ -75,11 +69,9 @@ function RankedBar({ ownPosition, isFinal }: RankedBarProps): ReactNode {
 
   return (
     <PinnedBar
-      title={t('ranking.you')}
       message={describeDistance()}
       ownPosition={ownPosition}
       accessibilityLabel={labelParts.join(', ')}
-      onPress={openOwnProfile}
     />
   );
 }
@@ -93,7 +85,6 @@ function UnrankedBar({ isFinal, prefecture, onSelectPrefecture }: ScopeProps): R
   if (!user.isRanked) {
     return (
       <PinnedBar
-        title={t('ranking.you')}
         message={t('privacy.leftRankings')}
         actionIcon="chevron-forward"
         onPress={() => router.navigate('/privacy')}
@@ -101,21 +92,11 @@ function UnrankedBar({ isFinal, prefecture, onSelectPrefecture }: ScopeProps): R
     );
   }
   if (!isListed) {
-    return (
-      <PinnedBar
-        title={t('ranking.you')}
-        message={t('ranking.unlisted')}
-        onPress={openOwnProfile}
-      />
-    );
+    return <PinnedBar message={t('ranking.unlisted')} />;
   }
   if (prefecture === null || prefecture === homePrefecture) {
     return isFinal ? (
-      <PinnedBar
-        title={t('ranking.you')}
-        message={t('ranking.finalUnranked')}
-        onPress={openOwnProfile}
-      />
+      <PinnedBar message={t('ranking.finalUnranked')} />
     ) : (
       <PinnedBar
         title={t('ranking.unrankedTitle')}
@@ -145,8 +126,4 @@ function UnrankedBar({ isFinal, prefecture, onSelectPrefecture }: ScopeProps): R
       onPress={() => onSelectPrefecture(homePrefecture)}
     />
   );
-}
-
-function openOwnProfile(): void {
-  router.navigate('/profile');
 }

@@ -1,5 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { OwnPosition } from '@/domain/points/ranking';
 import { useCurrentUser } from '@/shared/account/currentUser';
@@ -15,9 +17,11 @@ import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 const TEXT_PROPS = { color: 'on-media', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
 interface PinnedBarProps {
-  title: string;
+  /** Defaults to "You". */
+  title?: string;
   message: string;
-  onPress: () => void;
+  /** Defaults to opening the user's profile. */
+  onPress?: () => void;
   ownPosition?: OwnPosition;
   actionIcon?: IconName;
   accessibilityLabel?: string;
@@ -25,15 +29,16 @@ interface PinnedBarProps {
 
 /** The signed-in user's row, which floats over the end of the list. */
 export function PinnedBar(props: PinnedBarProps): ReactNode {
-  const { title, message, onPress, ownPosition, actionIcon, accessibilityLabel = title } = props;
+  const { t } = useTranslation();
+  const { title = t('ranking.you'), message, onPress, ownPosition, actionIcon } = props;
   const user = useCurrentUser();
   const isNarrow = useIsNarrow();
 
   return (
     <View className="mx-2.5 -mt-5 mb-2 rounded-card" style={FLOATING_SHADOW}>
       <Touchable
-        aria-label={`${accessibilityLabel}, ${message}`}
-        onPress={() => onPress()}
+        aria-label={`${props.accessibilityLabel ?? title}, ${message}`}
+        onPress={() => (onPress ? onPress() : router.navigate('/profile'))}
         className="min-h-16 flex-row items-center gap-2.5 overflow-hidden rounded-card px-4 py-2"
       >
         <LinearGradient

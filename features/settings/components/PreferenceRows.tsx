@@ -13,50 +13,35 @@ import {
 
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();
-  return (
-    <PreferenceRow
-      name="language"
-      icon="language"
-      title={t('settings.language')}
-      options={[
-        { value: 'system', label: t('settings.system') },
-        // Each language names itself, so that someone who cannot read the current one finds theirs.
-        { value: 'ja', label: '日本語' },
-        { value: 'en', label: 'English' },
-      ]}
-    />
-  );
+  // Each language names itself, so that someone who cannot read the current one finds theirs.
+  const labels = { system: t('settings.system'), ja: '日本語', en: 'English' };
+
+  return <PreferenceRow name="language" icon="language" labels={labels} />;
 }
 
 export function AppearanceRow(): ReactNode {
   const { t } = useTranslation();
-  const options = (['system', 'light', 'dark'] as const).map((value) => ({
-    value,
-    label: t(`settings.${value}`),
-  }));
-  return (
-    <PreferenceRow
-      name="appearance"
-      icon="contrast"
-      title={t('settings.appearance')}
-      options={options}
-    />
-  );
+  const labels = {
+    system: t('settings.system'),
+    light: t('settings.light'),
+    dark: t('settings.dark'),
+  };
+
+  return <PreferenceRow name="appearance" icon="contrast" labels={labels} />;
 }
 
 interface PreferenceRowProps<Name extends keyof Preferences> {
   name: Name;
   icon: IconName;
-  title: string;
-  options: { value: Preferences[Name]; label: string }[];
+  labels: Record<Preferences[Name], string>;
 }
 
 function PreferenceRow<Name extends keyof Preferences>({
   name,
   icon,
-  title,
-  options,
+  labels,
 }: PreferenceRowProps<Name>): ReactNode {
+  const { t } = useTranslation();
   const selectedValue = usePreferences((preferences) => preferences[name]);
   const sheet = useOverlay();
 
@@ -65,14 +50,14 @@ function PreferenceRow<Name extends keyof Preferences>({
       <LinkRow
         icon={icon}
         tone="secondary"
-        label={title}
-        value={options.find(({ value }) => value === selectedValue)?.label}
+        label={t(`settings.${name}`)}
+        value={labels[selectedValue]}
         onPress={sheet.open}
       />
       <OptionSheet
         {...sheet.props}
-        title={title}
-        options={options}
+        title={t(`settings.${name}`)}
+        options={Object.entries<string>(labels).map(([value, label]) => ({ value, label }))}
         selectedValue={selectedValue}
         onSelect={(value) => void savePreferences({ [name]: value }).catch(showErrorToast)}
       />
