@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,11 +28,7 @@ export function LocalControls({ areaCode, onOpenPicker }: LocalControlsProps): R
         </Typography>
         <Icon name="chevron-down" size={16} color="on-media" />
       </Touchable>
-      <Touchable
-        aria-label={t('areas.map')}
-        onPress={() => router.navigate('/map')}
-        className="min-h-11 justify-center"
-      >
+      <Touchable aria-label={t('areas.map')} href="/map" className="min-h-11 justify-center">
         <View className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-white/15 px-3">
           <Icon name="map" size={14} color="on-media" />
           <Typography variant="label" color="on-media">

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -75,7 +74,7 @@ function TownPrompt({ onOpenPicker }: { onOpenPicker: () => void }): ReactNode {
     <ScrollView>
       <EmptyView scene="signpost" title={t('areas.promptTitle')} message={t('areas.promptMessage')}>
         <Button icon="home" label={t('areas.chooseTown')} onPress={onOpenPicker} />
-        <Button variant="text" label={t('areas.seeMap')} onPress={() => router.navigate('/map')} />
+        <Button variant="text" label={t('areas.seeMap')} href="/map" />
       </EmptyView>
     </ScrollView>
   );

@@ -64,7 +64,7 @@ export function WelcomeScreen(): ReactNode {
             icon="mail"
             variant="soft"
             isDisabled={signIn.isPending}
-            onPress={() => router.navigate('/sign-in')}
+            href="/sign-in"
           />
           <ConsentNotice />
         </View>

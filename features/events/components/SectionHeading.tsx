@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/shared/components/ui/Button';
@@ -16,13 +15,7 @@ export function SectionHeading({ title, link }: SectionHeadingProps): ReactNode 
         {title}
       </Typography>
       {link && (
-        <Button
-          label={link.label}
-          variant="text"
-          isCompact
-          onPress={() => router.navigate(link.path)}
-          className="-mr-3"
-        />
+        <Button label={link.label} variant="text" isCompact href={link.path} className="-mr-3" />
       )}
     </View>
   );

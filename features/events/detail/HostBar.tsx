@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
@@ -26,7 +25,7 @@ export function HostBar({ event }: { event: GroupEvent }): ReactNode {
         <Button
           icon="repeat"
           label={t('events.hostAgain')}
-          onPress={() => router.navigate(`/new-event?sourceId=${event.id}`)}
+          href={`/new-event?sourceId=${event.id}`}
         />
       </BottomBar>
     );
@@ -38,7 +37,7 @@ export function HostBar({ event }: { event: GroupEvent }): ReactNode {
         <Button
           icon={isTakingAttendance ? 'qr-code' : 'people'}
           label={isTakingAttendance ? t('checkIn.title') : t('checkIn.participants')}
-          onPress={() => router.navigate(`/check-in/${event.id}`)}
+          href={`/check-in/${event.id}`}
           className="grow-[3]"
         />
       </BottomBar>

@@ -39,8 +39,7 @@ export function StartField({ control }: EventFieldProps): ReactNode {
   return (
     <View>
       <View className="gap-2">
-        <SectionLabel>{t('eventForm.labels.start')}</SectionLabel>
-        <RowGroup>
+        <RowGroup title={t('eventForm.labels.start')}>
           <LinkRow
             icon="calendar"
             fieldName={t('eventForm.labels.date')}
@@ -88,8 +87,7 @@ export function LandmarkField({ form }: { form: EventFormApi }): ReactNode {
 
   return (
     <View className="gap-2">
-      <SectionLabel>{t('eventForm.labels.landmark')}</SectionLabel>
-      <RowGroup>
+      <RowGroup title={t('eventForm.labels.landmark')}>
         <PlaceRow
           emptyLabel={t('eventForm.choosePlace')}
           place={field.value && { landmark: field.value, label: null, isNearby: false }}

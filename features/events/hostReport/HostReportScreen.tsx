@@ -15,7 +15,6 @@ import { Card } from '@/shared/components/ui/Card';
 import { FigureRow } from '@/shared/components/ui/FigureRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
-import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
@@ -57,8 +56,7 @@ export function HostReportScreen(): ReactNode {
           <DateRangeRows range={range} onChange={setRange} />
         </RowGroup>
       )}
-      <SectionLabel>{t('activityReport.contentSection')}</SectionLabel>
-      <RowGroup>
+      <RowGroup title={t('activityReport.contentSection')}>
         <SwitchRow
           icon="images"
           tone="secondary"

@@ -1,5 +1,4 @@
 import { parseISO } from 'date-fns/parseISO';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -59,7 +58,7 @@ export function EventRow({ event, now, picture }: EventRowProps): ReactNode {
     <Touchable
       role="link"
       aria-label={joinDetails(event.title, formatEventDate(event.date), ...details, roleLabel)}
-      onPress={() => router.navigate(`/event/${event.id}`)}
+      href={`/event/${event.id}`}
     >
       {picture}
       <View className="flex-row items-center gap-3 px-3.5 py-3">

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -57,13 +56,7 @@ function EventSearch({ category, initialAreaCode }: EventSearchProps): ReactNode
           <EventAreaSelect areaCode={areaCode} onChange={setAreaCode} />
           <DateFilterSelect filter={dateFilter} onChange={setDateFilter} />
         </View>
-        <Button
-          icon="add"
-          label={t('events.host')}
-          variant="soft"
-          isCompact
-          onPress={openNewEvent}
-        />
+        <Button icon="add" label={t('events.host')} variant="soft" isCompact href="/new-event" />
       </View>
     </View>
   );
@@ -73,15 +66,11 @@ function EventSearch({ category, initialAreaCode }: EventSearchProps): ReactNode
       title={category || dateFilter !== 'any' ? t('events.noMatchTitle') : t('events.emptyTitle')}
       message={t('events.emptyMessage')}
     >
-      <Button icon="add" label={t('eventForm.newTitle')} onPress={openNewEvent} />
+      <Button icon="add" label={t('eventForm.newTitle')} href="/new-event" />
       {areaCode !== null && (
         <Button variant="text" label={t('events.searchJapan')} onPress={() => setAreaCode(null)} />
       )}
     </EmptyView>
   );
   return <EventList source={events} header={header} emptyView={emptyView} />;
-}
-
-function openNewEvent(): void {
-  router.navigate('/new-event');
 }

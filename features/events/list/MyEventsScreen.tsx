@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,7 +37,7 @@ export function MyEventsScreen(): ReactNode {
           label={t('hostReport.title')}
           variant="text"
           isCompact
-          onPress={() => router.navigate('/host-report')}
+          href="/host-report"
           className="-mr-3"
         />
       </PageHeader>

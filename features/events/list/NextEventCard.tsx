@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,11 +27,7 @@ export function NextEventCard(): ReactNode {
   if (!event) {
     return (
       <Card className="mt-3">
-        <LinkRow
-          icon="calendar"
-          label={t('events.myEvents')}
-          onPress={() => router.navigate('/my-events')}
-        />
+        <LinkRow icon="calendar" label={t('events.myEvents')} href="/my-events" />
       </Card>
     );
   }

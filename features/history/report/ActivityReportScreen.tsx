@@ -9,7 +9,6 @@ import { Card } from '@/shared/components/ui/Card';
 import { FigureRow } from '@/shared/components/ui/FigureRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
-import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import { useServices } from '@/shared/services/appServices';
 import type { MediaStore } from '@/shared/services/mediaStore/mediaStore';
@@ -73,16 +72,14 @@ export function ActivityReportScreen(): ReactNode {
           message={t('activityReport.hiddenCount', { count: hiddenPostCount })}
         />
       )}
-      <SectionLabel>{t('activityReport.scopeSection')}</SectionLabel>
-      <RowGroup>
+      <RowGroup title={t('activityReport.scopeSection')}>
         <DateRangeRows range={options.range} onChange={(range) => changeOptions({ range })} />
         <CategoriesRow
           categories={options.categories}
           onChange={(categories) => changeOptions({ categories })}
         />
       </RowGroup>
-      <SectionLabel>{t('activityReport.contentSection')}</SectionLabel>
-      <RowGroup>
+      <RowGroup title={t('activityReport.contentSection')}>
         <IdentityRow identity={identity} onSaved={setEditedIdentity} />
         <SwitchRow
           icon="lock-closed"

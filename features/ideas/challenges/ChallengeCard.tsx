@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,7 +28,7 @@ export function ChallengeCard(): ReactNode {
   return (
     <Touchable
       aria-label={`${name}, ${title}, ${formatChallengeProgress(challenge)}`}
-      onPress={() => router.navigate('/badges')}
+      href="/badges"
       className="gap-1 rounded-card px-4 py-3"
       style={{ backgroundColor: background }}
     >

@@ -1,14 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { useReminderSettings } from './useReminderSettings';
-
-function openReminderSettings(): void {
-  router.navigate('/reminder');
-}
 
 function useReminderTime(): string | null {
   const { settings } = useReminderSettings();
@@ -22,7 +17,7 @@ export function ReminderButton(): ReactNode {
   return (
     <Touchable
       aria-label={`${t('reminder.title')}, ${time ?? t('reminder.off')}`}
-      onPress={openReminderSettings}
+      href="/reminder"
       className="min-h-11 max-w-[50%] justify-center"
     >
       <Tag icon="alarm" tone="secondary" label={time ?? t('reminder.title')} />
@@ -39,7 +34,7 @@ export function ReminderRow(): ReactNode {
       tone="secondary"
       label={t('reminder.title')}
       value={useReminderTime() ?? t('reminder.off')}
-      onPress={openReminderSettings}
+      href="/reminder"
     />
   );
 }

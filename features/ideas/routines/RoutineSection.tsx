@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -32,7 +31,7 @@ export function RoutineSection(): ReactNode {
             label={t('routines.edit')}
             variant="text"
             isCompact
-            onPress={() => router.navigate('/routines')}
+            href="/routines"
             className="-mr-3"
           />
         )}

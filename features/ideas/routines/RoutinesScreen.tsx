@@ -93,7 +93,7 @@ function EditableRow({ routine, isFirst, isLast, onMove }: EditableRowProps): Re
     <View className="flex-row items-center pr-1">
       <Touchable
         aria-label={t('routines.editLabel', { text })}
-        onPress={() => router.navigate({ pathname: '/edit-routine', params: { routineId } })}
+        href={{ pathname: '/edit-routine', params: { routineId } }}
         className="flex-1 flex-row"
       >
         <RoutineSummary routine={routine} />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -31,7 +30,7 @@ export function WeekRow({ today, activeDates, streakWeekCount }: OwnActivity): R
     <Touchable
       testID="week-row"
       aria-label={labels.filter(Boolean).join(', ')}
-      onPress={() => router.navigate('/ideas')}
+      href="/ideas"
       className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1.5 px-3.5 py-2"
     >
       <View className="grow flex-row justify-between">

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +17,7 @@ export function NotificationBell(): ReactNode {
       aria-label={
         unreadCount > 0 ? t('notifications.bell', { countText }) : t('notifications.title')
       }
-      onPress={() => router.navigate('/notifications')}
+      href="/notifications"
       className="h-11 w-11 items-center justify-center"
     >
       <Icon name="notifications-outline" size={26} />

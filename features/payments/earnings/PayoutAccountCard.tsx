@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -35,7 +34,7 @@ export function PayoutAccountCard({
       <Touchable
         aria-label={`${t('earnings.account')}, ${stateLabel}`}
         disabled={state === 'rejected'}
-        onPress={openPayoutAccount}
+        href="/payout-account"
         className="flex-row items-center gap-3 px-3.5 py-3"
       >
         <IconTile icon="card" tone={STATE_STYLES[state].tone} size={36} />
@@ -55,7 +54,7 @@ export function PayoutAccountCard({
               label={t(`earnings.accountActions.${state}`)}
               variant="soft"
               isCompact
-              onPress={openPayoutAccount}
+              href="/payout-account"
             />
           )}
         </View>
@@ -73,8 +72,4 @@ function getAccountState(payoutAccount: PayoutAccount | null): keyof typeof STAT
   if (!payoutAccount) return 'missing';
   if (payoutAccount.isRejected) return 'rejected';
   return payoutAccount.isVerifying ? 'verifying' : payoutAccount.status;
-}
-
-function openPayoutAccount(): void {
-  router.navigate('/payout-account');
 }

@@ -10,7 +10,6 @@ import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
-import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { AreaSearchResults } from './AreaSearchResults';
 import { CurrentLocationButton } from './CurrentLocationButton';
@@ -66,8 +65,7 @@ function AreaPickerPage({ townCode, onSelect, onClose }: AreaPickerProps): React
           />
           {nearestLandmark && (
             <View className="gap-2 pt-2">
-              <SectionLabel>{t('places.areaPicker.nearest')}</SectionLabel>
-              <RowGroup>
+              <RowGroup title={t('places.areaPicker.nearest')}>
                 <PlaceResultRow
                   kind="spot"
                   names={listLandmarkNames({ ...nearestLandmark, station: null }, i18n.language)}
@@ -78,8 +76,7 @@ function AreaPickerPage({ townCode, onSelect, onClose }: AreaPickerProps): React
           )}
           {townCode !== null && (
             <View className="gap-2 pt-2">
-              <SectionLabel>{t('places.areaPicker.ownAreas')}</SectionLabel>
-              <RowGroup>
+              <RowGroup title={t('places.areaPicker.ownAreas')}>
                 {[...new Set([townCode, getPrefectureCode(townCode)])].map((areaCode) => (
                   <PlaceResultRow
                     key={areaCode}

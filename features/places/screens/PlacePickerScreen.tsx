@@ -17,7 +17,6 @@ import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
-import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { CurrentLocationButton } from '../components/CurrentLocationButton';
 import { PlaceEditor } from '../components/PlaceEditor';
 import { PlaceSearchField } from '../components/PlaceSearchField';
@@ -84,8 +83,7 @@ export function PlacePickerScreen(props: PlacePickerScreenProps): ReactNode {
           )}
           {recentPlaces.length > 0 && (
             <View className="gap-2 pt-2">
-              <SectionLabel>{t('places.recent')}</SectionLabel>
-              <RowGroup>
+              <RowGroup title={t('places.recent')}>
                 {recentPlaces.map((recentPlace, index) => (
                   <ActionRow
                     key={index}

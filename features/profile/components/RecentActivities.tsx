@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -65,7 +64,7 @@ export function RecentActivities(props: RecentActivitiesProps): ReactNode {
             label={t('profile.seeAll')}
             variant="text"
             isCompact
-            onPress={() => router.navigate(ownStatistics ? '/history' : `/activities/${userId}`)}
+            href={ownStatistics ? '/history' : `/activities/${userId}`}
             className="-mr-3"
           />
         )}

@@ -8,7 +8,6 @@ import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { OptionSheet } from '@/shared/components/ui/OptionSheet';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
-import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { AvatarField } from './AvatarField';
 
@@ -48,8 +47,7 @@ function PrefectureField({ control }: FieldProps): ReactNode {
 
   return (
     <View className="gap-2">
-      <SectionLabel>{t('profileForm.optionalPrefecture')}</SectionLabel>
-      <RowGroup>
+      <RowGroup title={t('profileForm.optionalPrefecture')}>
         <LinkRow
           icon="location"
           fieldName={t('profileForm.prefecture')}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/ui/Button';
@@ -6,11 +5,5 @@ import { Button } from '@/shared/components/ui/Button';
 /** The next action wherever a user has no points yet. */
 export function PostActivityButton(): ReactNode {
   const { t } = useTranslation();
-  return (
-    <Button
-      icon="add"
-      label={t('ranks.postActivity')}
-      onPress={() => router.navigate('/new-post')}
-    />
-  );
+  return <Button icon="add" label={t('ranks.postActivity')} href="/new-post" />;
 }

@@ -16,7 +16,6 @@ import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
-import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { HEADER_GRADIENT } from '@/shared/theme/tokens';
@@ -58,8 +57,7 @@ export function RanksSheet({ isVisible, onClose }: VisibilityProps): ReactNode {
         />
       </RowGroup>
 
-      <SectionLabel>{t('ranks.earningTitle')}</SectionLabel>
-      <RowGroup>
+      <RowGroup title={t('ranks.earningTitle')}>
         {EARNING_RULES.map(({ name, icon, tone, points }) => (
           <ExplanationRow
             key={name}
@@ -71,8 +69,7 @@ export function RanksSheet({ isVisible, onClose }: VisibilityProps): ReactNode {
         ))}
       </RowGroup>
 
-      <SectionLabel>{t('ranks.ranksTitle')}</SectionLabel>
-      <RowGroup>
+      <RowGroup title={t('ranks.ranksTitle')}>
         {RANKS.map((rank) => (
           <ExplanationRow
             key={rank}

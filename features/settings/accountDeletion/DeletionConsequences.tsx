@@ -7,7 +7,6 @@ import type { IconName } from '@/shared/components/ui/Icon';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
-import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
 import type { Tone } from '@/shared/theme/tokens';
@@ -18,13 +17,11 @@ export function DeletionConsequences({ wallet }: { wallet: Wallet }): ReactNode 
 
   return (
     <>
-      <SectionLabel>{t('accountDeletion.removedTitle')}</SectionLabel>
-      <RowGroup>
+      <RowGroup title={t('accountDeletion.removedTitle')}>
         <ConsequenceRow icon="person" tone="danger" text={t('accountDeletion.removedProfile')} />
         <ConsequenceRow icon="images" tone="danger" text={t('accountDeletion.removedContent')} />
       </RowGroup>
-      <SectionLabel>{t('accountDeletion.forfeitedTitle')}</SectionLabel>
-      <RowGroup>
+      <RowGroup title={t('accountDeletion.forfeitedTitle')}>
         <ConsequenceRow
           icon="sparkles"
           tone="points"
@@ -44,8 +41,7 @@ export function DeletionConsequences({ wallet }: { wallet: Wallet }): ReactNode 
           amount={wallet.receivedBalance}
         />
       </RowGroup>
-      <SectionLabel>{t('accountDeletion.keptTitle')}</SectionLabel>
-      <RowGroup>
+      <RowGroup title={t('accountDeletion.keptTitle')}>
         <ConsequenceRow icon="heart" tone="primary" text={t('accountDeletion.keptPoints')} />
         <ConsequenceRow icon="receipt" tone="secondary" text={t('accountDeletion.keptRecords')} />
         {status === 'suspended' && (

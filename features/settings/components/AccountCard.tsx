@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -55,12 +54,7 @@ function LinkInvitationCard({ user: { totalPoints } }: { user: User }): ReactNod
           <PhraseText variant="caption">{t('settings.linkBenefit')}</PhraseText>
         </View>
       </View>
-      <Button
-        label={t('auth.linkEmail')}
-        variant="secondary"
-        isCompact
-        onPress={() => router.navigate('/link-email')}
-      />
+      <Button label={t('auth.linkEmail')} variant="secondary" isCompact href="/link-email" />
     </View>
   );
 }

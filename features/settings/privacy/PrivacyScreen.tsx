@@ -55,8 +55,7 @@ export function PrivacyScreen(): ReactNode {
         />
       </RowGroup>
 
-      <SectionLabel>{t('privacy.dataTitle')}</SectionLabel>
-      <RowGroup>
+      <RowGroup title={t('privacy.dataTitle')}>
         <LinkRow
           icon="eye"
           tone="secondary"

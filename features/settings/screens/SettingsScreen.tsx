@@ -7,7 +7,6 @@ import { useCurrentUser } from '@/shared/account/currentUser';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
-import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { DeleteAccountRow } from '../accountDeletion/DeleteAccountRow';
 import { AccountCard } from '../components/AccountCard';
 import { AppearanceRow, LanguageRow } from '../components/PreferenceRows';
@@ -22,16 +21,14 @@ export function SettingsScreen(): ReactNode {
       <AccountCard />
       <PushSection />
 
-      <SectionLabel>{t('settings.accountTitle')}</SectionLabel>
-      <RowGroup>
+      <RowGroup title={t('settings.accountTitle')}>
         <LinkRow icon="person" tone="secondary" label={t('profile.edit')} href="/edit-profile" />
         <LinkRow icon="lock-closed" tone="secondary" label={t('privacy.title')} href="/privacy" />
         <BlockedUsersRow />
         {role === 'moderator' && <ModerationRow />}
       </RowGroup>
 
-      <SectionLabel>{t('settings.appTitle')}</SectionLabel>
-      <RowGroup>
+      <RowGroup title={t('settings.appTitle')}>
         <ReminderRow />
         <LanguageRow />
         <AppearanceRow />

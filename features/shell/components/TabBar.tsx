@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -87,7 +86,7 @@ function NewPostButton(): ReactNode {
   return (
     <Touchable
       aria-label={t('shell.newPost')}
-      onPress={() => router.navigate('/new-post')}
+      href="/new-post"
       className={`h-11 w-14 items-center justify-center rounded-button bg-primary ${marginClass}`}
       style={FLOATING_SHADOW}
     >

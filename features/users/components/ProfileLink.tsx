@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { PressableProps } from 'react-native';
 import { Touchable } from '@/shared/components/ui/Touchable';
@@ -9,12 +8,5 @@ interface ProfileLinkProps extends Omit<PressableProps, 'onPress'> {
 
 /** Opens a user's profile from their name or avatar. Around an avatar alone it needs `aria-label`. */
 export function ProfileLink({ userId, ...props }: ProfileLinkProps): ReactNode {
-  return (
-    <Touchable
-      role="link"
-      hitSlop={4}
-      {...props}
-      onPress={() => router.navigate(`/user/${userId}`)}
-    />
-  );
+  return <Touchable role="link" hitSlop={4} {...props} href={`/user/${userId}`} />;
 }

@@ -5,7 +5,7 @@ import { useCheckPhase } from '@/shared/outcomes/confirmOutcome';
 import { useColor } from '@/shared/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { PhraseText } from './PhraseText';
-import { Touchable } from './Touchable';
+import { Touchable, type PressAction } from './Touchable';
 
 const VARIANTS = {
   primary: { background: 'bg-primary', color: 'on-primary' },
@@ -21,7 +21,6 @@ const VARIANTS = {
 
 interface ButtonProps {
   label: string;
-  onPress: () => void;
   /** For a `label` that repeats in each row of a list. */
   accessibilityLabel?: string;
   variant?: keyof typeof VARIANTS;
@@ -33,16 +32,8 @@ interface ButtonProps {
   className?: string;
 }
 
-export function Button(props: ButtonProps): ReactNode {
-  const {
-    onPress,
-    variant = 'primary',
-    icon,
-    isCompact,
-    isBusy,
-    isDisabled,
-    className = '',
-  } = props;
+export function Button(props: ButtonProps & PressAction): ReactNode {
+  const { variant = 'primary', icon, isCompact, isBusy, isDisabled, className = '' } = props;
   const checkPhase = useCheckPhase();
   const label = isBusy && checkPhase ? i18n.t(`outcomes.${checkPhase}`) : props.label;
   const color = useColor(VARIANTS[variant].color);
@@ -56,7 +47,8 @@ export function Button(props: ButtonProps): ReactNode {
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
-      onPress={() => onPress()}
+      href={props.href}
+      onPress={() => props.onPress?.()}
       className={`max-w-full flex-row items-center justify-center gap-2 py-2 ${sizeClasses} ${opacityClass} ${VARIANTS[variant].background} ${className}`}
     >
       {isBusy ? <ActivityIndicator color={color} /> : icon && <Icon name={icon} color={color} />}

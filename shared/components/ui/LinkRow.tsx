@@ -1,11 +1,10 @@
-import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/shared/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { RowLabel } from './RowLabel';
-import { Touchable } from './Touchable';
+import { Touchable, type PressAction } from './Touchable';
 import { Typography } from './Typography';
 
 interface LinkRowProps {
@@ -19,14 +18,13 @@ interface LinkRowProps {
 }
 
 /** A row that opens a screen or a picker. */
-export function LinkRow(
-  props: LinkRowProps & ({ href: Href } | { onPress: () => void }),
-): ReactNode {
+export function LinkRow(props: LinkRowProps & PressAction): ReactNode {
   const { icon, label, description, fieldName, value, tone } = props;
   return (
     <Touchable
       aria-label={[fieldName, label, description, value].filter(Boolean).join(', ')}
-      onPress={() => ('href' in props ? router.navigate(props.href) : props.onPress())}
+      href={props.href}
+      onPress={() => props.onPress?.()}
       className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2"
     >
       <IconTile icon={icon} tone={tone} />
