@@ -78,7 +78,7 @@ export async function captureSettingsLoading(context: ScenarioContext): Promise<
   await openApp('/profile', 'haruka');
   await locateText(page, t('profile.recentActivities')).waitFor();
   await stallReads(page);
-  await pressButton(page, t('profile.settings'));
+  await pressButton(page, t('settings.title'));
   await capture('settings-loading');
 }
 

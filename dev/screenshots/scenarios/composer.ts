@@ -24,7 +24,7 @@ export async function captureOutbox(context: ScenarioContext): Promise<void> {
   await openApp('/', (await arrangeThread(server)).uid);
   await page.getByTestId('post-card').first().hover();
   await page.mouse.wheel(0, 900);
-  await pressButton(page, t('shell.newPost'));
+  await pressButton(page, t('composer.title'));
   await fillPostForm(context);
   await capture('composer-filled');
 
@@ -74,7 +74,7 @@ export async function captureDamagedOutbox(context: ScenarioContext): Promise<vo
   const { uid } = await arrangeThread(server);
   await page.route('**/uploadPhoto', (route) => route.abort());
   await openApp('/', uid);
-  await pressButton(page, t('shell.newPost'));
+  await pressButton(page, t('composer.title'));
   await fillPostForm(context);
   await pressButton(page, t('composer.submit'));
   await locateText(page, t('outbox.willRetry')).waitFor();
@@ -93,14 +93,14 @@ export async function captureDraft(context: ScenarioContext): Promise<void> {
   async function reopenAfter(dayCount: number): Promise<void> {
     await page.clock.setSystemTime(addDays(new Date(), dayCount));
     await pressButton(page, t('ui.close'));
-    await pressButton(page, t('shell.newPost'));
+    await pressButton(page, t('composer.title'));
     await locateText(page, t('composer.startOver')).waitFor();
     await locateText(page, t('composer.dailyProgress', { position: 1, limit: 5 })).waitFor();
   }
 
   await page.clock.install();
   await openApp('/', (await arrangeThread(server)).uid);
-  await pressButton(page, t('shell.newPost'));
+  await pressButton(page, t('composer.title'));
   await locateField(page, t('composer.description')).fill('Walked the children to school.');
   await page
     .getByRole('radio', { name: t('categories.children.full') })

@@ -24,7 +24,7 @@ export async function captureFirstPost(context: ScenarioContext): Promise<void> 
   await pressButton(page, t('profileForm.start'));
 
   const submitButton = page.getByRole('button', { name: t('composer.submit'), exact: true });
-  await pressButton(page, t('shell.newPost'));
+  await pressButton(page, t('composer.title'));
   await submitButton.click();
   await capture('new-post-invalid');
 

@@ -6,7 +6,7 @@ export async function capturePlacePicker(context: ScenarioContext): Promise<void
   const { page, t, server, openApp, capture } = context;
   const placeRow = page.getByRole('button', { name: `${t('places.title')}, ` });
   const locationButton = page.getByRole('button', { name: t('places.useCurrentLocation') });
-  const doneButton = page.getByRole('button', { name: t('places.done') });
+  const doneButton = page.getByRole('button', { name: t('ui.done') });
   const searchField = locateField(page, t('places.search'));
 
   await page.context().grantPermissions([]);

@@ -23,7 +23,7 @@ export async function captureReporting(context: ScenarioContext): Promise<void> 
 export async function captureBlocking(context: ScenarioContext): Promise<void> {
   const { page, t, server, openApp, capture } = context;
   await openApp('/user/shonan', await createMember(server));
-  await page.getByRole('button', { name: t('safety.userMenu') }).click();
+  await page.getByRole('button', { name: t('posts.menu') }).click();
   await page.getByRole('button', { name: t('safety.blockAction') }).click();
   await page.getByRole('alertdialog').waitFor();
   await capture('block-dialog');

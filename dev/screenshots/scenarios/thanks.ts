@@ -11,7 +11,7 @@ const POST_TEXT = selectSeedText({
 });
 
 async function composeFlagDuty({ page, t }: ScenarioContext): Promise<void> {
-  await pressButton(page, t('shell.newPost'));
+  await pressButton(page, t('composer.title'));
   await page.getByRole('radio', { name: t('categories.traffic.full') }).click();
   await locateField(page, t('composer.description')).fill(POST_TEXT);
   await page.getByRole('radio', { name: t('units.minutes', { count: 30 }) }).click();

@@ -19,8 +19,8 @@ export function AreaFigureRow({ figures }: { figures: AreaFigures | undefined })
   return (
     <FigureRow
       figures={[
-        { label: t('areas.timeGiven'), value: formatTotalTime(figures.minutes) },
-        { label: t('areas.activities'), value: formatNumber(figures.postCount) },
+        { label: t('history.timeGiven'), value: formatTotalTime(figures.minutes) },
+        { label: t('history.activities'), value: formatNumber(figures.postCount) },
       ]}
     />
   );

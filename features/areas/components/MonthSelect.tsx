@@ -23,7 +23,7 @@ export function MonthSelect({ month, onSelect }: MonthSelectProps): ReactNode {
 
   return (
     <OptionSelect
-      title={t('areas.month')}
+      title={t('history.month')}
       options={options}
       selectedValue={month}
       selectedLabel={formatMonth(month)}

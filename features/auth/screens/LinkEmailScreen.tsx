@@ -15,7 +15,7 @@ export function LinkEmailScreen(): ReactNode {
     <ScrollPage title={t('auth.linkEmail')}>
       {emailVerified ? (
         <EmptyView scene="postbox" title={t('auth.linkedTitle')} message={t('auth.linkedMessage')}>
-          <Button label={t('auth.done')} icon="checkmark" onPress={goBack} />
+          <Button label={t('ui.done')} icon="checkmark" onPress={goBack} />
         </EmptyView>
       ) : (
         <LinkEmailFlow />

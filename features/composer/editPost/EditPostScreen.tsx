@@ -19,7 +19,7 @@ export function EditPostScreen(): ReactNode {
 
   return (
     <Page>
-      <PageHeader title={t('composer.editTitle')} exit="close" />
+      <PageHeader title={t('posts.edit')} exit="close" />
       {queuedPost ? <QueuedPostForm post={queuedPost} /> : <PublishedPostEditor postId={postId} />}
     </Page>
   );

@@ -112,7 +112,7 @@ function RestoredDraftBanner({ onDiscard }: { onDiscard: () => void }): ReactNod
   return (
     <Banner icon="document-text" tone="secondary" message={t('eventForm.draftRestored')}>
       <Button
-        label={t('eventForm.startOver')}
+        label={t('composer.startOver')}
         variant="text"
         isCompact
         onPress={dialog.open}
@@ -120,7 +120,7 @@ function RestoredDraftBanner({ onDiscard }: { onDiscard: () => void }): ReactNod
       />
       <RemovalDialog
         {...dialog.props}
-        title={t('eventForm.discardTitle')}
+        title={t('composer.startOverTitle')}
         message={t('eventForm.discardMessage')}
         confirmLabel={t('unsavedChanges.discard')}
         onConfirmed={onDiscard}

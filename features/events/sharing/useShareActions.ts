@@ -32,7 +32,7 @@ export function useShareActions(event: GroupEvent): ActionRowProps[] {
 
   const linkAction: ActionRowProps = {
     icon: 'link',
-    label: t('events.shareLink'),
+    label: t('posts.shareLink'),
     onPress: shareLink,
   };
   if (!isUpcoming(event, now)) return [linkAction];

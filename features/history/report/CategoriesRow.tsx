@@ -62,7 +62,7 @@ export function CategoriesRow({ categories, onChange }: CategoriesRowProps): Rea
             </CheckChip>
           ))}
         </View>
-        <Button label={t('activityReport.done')} onPress={sheet.close} />
+        <Button label={t('ui.done')} onPress={sheet.close} />
       </Sheet>
     </>
   );

@@ -13,7 +13,7 @@ export function RoutineSummary({ routine, monthPostCount = 0 }: RoutineSummaryPr
   const { t } = useTranslation();
   const caption = joinDetails(
     formatDuration(routine.minutes),
-    routine.audience === 'private' && t('routines.private'),
+    routine.audience === 'private' && t('privacy.audience.private.label'),
     monthPostCount > 0 && t('routines.monthCount', { count: monthPostCount }),
   );
   return (

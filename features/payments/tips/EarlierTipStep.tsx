@@ -20,7 +20,7 @@ export function EarlierTipStep({ outcomes, onContinue, onClose }: EarlierTipStep
     return (
       <>
         <IconHeading icon="gift" title={t('tips.earlierTitle')} message={messages.join('\n')} />
-        <Button label={t('tips.done')} onPress={onClose} />
+        <Button label={t('ui.done')} onPress={onClose} />
         <Button label={t('tips.sendAnother')} variant="neutral" onPress={onContinue} />
       </>
     );

@@ -58,7 +58,7 @@ export function TipSuccessStep({ recipient, amount, onClose }: TipSuccessStepPro
           {message}
         </PhraseText>
       </View>
-      <Button label={t('tips.done')} onPress={onClose} />
+      <Button label={t('ui.done')} onPress={onClose} />
     </>
   );
 }

@@ -68,7 +68,7 @@ export function PlacePickerScreen(props: PlacePickerScreenProps): ReactNode {
           <PlaceSearchResults query={deferredQuery} onSelect={selectPlace} />
         </PageBody>
       ) : (
-        <PageBody footer={<Button label={t('places.done')} onPress={onClose} />}>
+        <PageBody footer={<Button label={t('ui.done')} onPress={onClose} />}>
           {place && <PlaceEditor place={place} errorMessage={errorMessage} onChange={onChange} />}
           <CurrentLocationButton
             privacyNote={t('places.locationPrivacy')}

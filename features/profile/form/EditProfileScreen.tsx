@@ -49,7 +49,7 @@ export function EditProfileScreen(): ReactNode {
 
   return (
     <Page>
-      <PageHeader title={t('profileForm.editTitle')} />
+      <PageHeader title={t('profile.edit')} />
       <PageBody footer={footer}>
         <ProfileFields control={form.control} />
         <View className="pt-2">

@@ -20,7 +20,7 @@ export function OwnProfileScreen({ isStacked = false }: { isStacked?: boolean })
   const headerActions = (
     <HeaderButton
       icon="settings-outline"
-      label={t('profile.settings')}
+      label={t('settings.title')}
       onPress={() => router.navigate('/settings')}
     />
   );

@@ -2,7 +2,7 @@ import { useId, type ComponentProps, type PropsWithChildren, type ReactNode } fr
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { Button } from '@/shared/components/ui/Button';
 import { LightStatusBar } from '@/shared/components/ui/LightStatusBar';
 import { goBack } from '@/shared/navigation/goBack';

@@ -33,10 +33,7 @@ export function RankShareSheet(sheetProps: VisibilityProps): ReactNode {
               {t(`ranks.titles.${rank}`)}
             </CardText>
             <CardText variant="small" color="primary" numberOfLines={2}>
-              {joinDetails(
-                t('ranks.label', { rank }),
-                t('shareCards.totalPoints', { count: totalPoints }),
-              )}
+              {joinDetails(t('ranks.label', { rank }), t('ranking.points', { count: totalPoints }))}
             </CardText>
           </View>
         </View>

@@ -22,7 +22,7 @@ export function UserMenu({ userId, MenuButton = IconButton }: UserMenuProps): Re
 
   return (
     <>
-      <MenuButton icon="ellipsis-horizontal" label={t('safety.userMenu')} onPress={sheet.open} />
+      <MenuButton icon="ellipsis-horizontal" label={t('posts.menu')} onPress={sheet.open} />
       <ActionSheet {...sheet.props} actions={actions} />
       {overlays}
     </>

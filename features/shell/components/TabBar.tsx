@@ -85,7 +85,7 @@ function NewPostButton(): ReactNode {
   const marginClass = useIsNarrow() ? 'mx-0.5' : 'mx-2.5';
   return (
     <Touchable
-      aria-label={t('shell.newPost')}
+      aria-label={t('composer.title')}
       href="/new-post"
       className={`h-11 w-14 items-center justify-center rounded-button bg-primary ${marginClass}`}
       style={FLOATING_SHADOW}

@@ -26,7 +26,6 @@ export const auth = defineMessages({
     linkEmail: 'Link an e-mail address',
     linkedTitle: 'Your address is linked',
     linkedMessage: 'You can now sign in on any phone, tip heroes and cash out.',
-    done: 'Done',
     takenTitle: 'This address already has an account',
     takenMessage: 'Accounts cannot be merged. Use another address, or switch to the account of',
     switchWarningTitle: 'If you switch',
@@ -103,7 +102,6 @@ export const auth = defineMessages({
     linkEmail: 'メールアドレスを登録',
     linkedTitle: '登録が完了しました',
     linkedMessage: 'ほかの端末でもログインでき、\n応援や出金も使えます。',
-    done: '完了',
     takenTitle: '登録済みのアドレスです',
     takenMessage:
       'アカウントは統合できません。別のアドレスを使うか、次のアカウントに切り替えてください。',

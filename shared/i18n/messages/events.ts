@@ -76,7 +76,6 @@ export const events = defineMessages({
     stay: 'Keep my place',
 
     share: 'Share',
-    shareLink: 'Share link',
     more: 'More',
     hostAgain: 'Host again',
     cancel: 'Cancel event',
@@ -177,7 +176,6 @@ export const events = defineMessages({
     stay: '参加のままにする',
 
     share: 'シェア',
-    shareLink: 'リンクをシェア',
     more: 'その他',
     hostAgain: '次回を企画する',
     cancel: 'イベントを中止',

@@ -4,7 +4,6 @@ export const places = defineMessages({
   en: {
     title: 'Place',
     add: 'Add a place (optional)',
-    done: 'Done',
     remove: 'Remove place',
     map: 'Map of {{name}}',
     recent: 'Recent places',
@@ -51,7 +50,6 @@ export const places = defineMessages({
   ja: {
     title: '場所',
     add: '場所を追加（任意）',
-    done: '完了',
     remove: '場所を削除',
     map: '{{name}}の地図',
     recent: '最近使った場所',

@@ -2,7 +2,6 @@ import { defineMessages } from '../defineMessages';
 
 export const profile = defineMessages({
   en: {
-    settings: 'Settings',
     edit: 'Edit profile',
     streak: '{{count}}-week streak',
     badgesAndStamps: 'Badges and stamps',
@@ -23,7 +22,6 @@ export const profile = defineMessages({
     goBack: 'Go back',
   },
   ja: {
-    settings: '設定',
     edit: 'プロフィールを編集',
     streak: '{{count}}週連続',
     badgesAndStamps: 'バッジとスタンプ',

@@ -15,7 +15,6 @@ export const profileForm = defineMessages({
     changePhoto: 'Change photo',
     removePhoto: 'Remove photo',
     start: 'Get started',
-    editTitle: 'Edit profile',
     visibility:
       'Everyone on Ichizen can see your photo, name, prefecture and what you write about yourself.',
     save: 'Save',
@@ -35,7 +34,6 @@ export const profileForm = defineMessages({
     changePhoto: '写真を変更',
     removePhoto: '写真を削除',
     start: 'はじめる',
-    editTitle: 'プロフィールを編集',
     visibility: '写真・表示名・都道府県・自己紹介は全員に公開されます。',
     save: '保存する',
     saved: 'プロフィールを更新しました',

@@ -8,8 +8,6 @@ export const shareCards = defineMessages({
     share: 'Share',
     shareImage: 'Share image',
     shareFailed: 'The image could not be created. Please try again.',
-    totalPoints_one: '{{count, number}} point',
-    totalPoints_other: '{{count, number}} points',
   },
   ja: {
     activityTitle: '画像でシェア',
@@ -18,6 +16,5 @@ export const shareCards = defineMessages({
     share: 'シェアする',
     shareImage: '画像をシェア',
     shareFailed: '画像を作成できませんでした。もう一度お試しください。',
-    totalPoints_other: '{{count, number}} pt',
   },
 });

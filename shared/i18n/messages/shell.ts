@@ -3,7 +3,6 @@ import { defineMessages } from '../defineMessages';
 export const shell = defineMessages({
   en: {
     tabs: { index: 'Timeline', ranking: 'Ranking', history: 'History', profile: 'Profile' },
-    newPost: 'New activity',
     notFoundTitle: 'This page does not exist',
     notFoundMessage: 'The link may be old or mistyped.',
     goHome: 'Back to Ichizen',
@@ -26,7 +25,6 @@ export const shell = defineMessages({
       history: '記録',
       profile: 'プロフィール',
     },
-    newPost: '活動を投稿',
     notFoundTitle: 'ページが見つかりません',
     notFoundMessage: 'リンクが古いか、\n間違っている可能性があります。',
     goHome: 'ホームに戻る',

@@ -3,7 +3,6 @@ import { defineMessages } from '../defineMessages';
 export const timeline = defineMessages({
   en: {
     tabs: { japan: 'Japan', local: 'Local', events: 'Events' },
-    allCategories: 'All',
     newActivities: 'New activities',
     emptyTitle: 'No activities yet — post the first one',
     emptyMessage: 'Even five minutes counts.',
@@ -12,7 +11,6 @@ export const timeline = defineMessages({
   },
   ja: {
     tabs: { japan: '全国', local: '地元', events: 'イベント' },
-    allCategories: 'すべて',
     newActivities: '新しい活動',
     emptyTitle: 'まだ活動がありません\n最初の投稿をしましょう',
     emptyMessage: 'たった5分でも、立派な一善です。',

@@ -31,7 +31,6 @@ export const tips = defineMessages({
     earlierSent_other: 'You sent {{count, number}} points.',
     earlierNotSent: 'Your earlier tip was not sent, and no points were taken.',
     sendAnother: 'Send a new tip',
-    done: 'Done',
   },
   ja: {
     action: '応援を贈る',
@@ -58,6 +57,5 @@ export const tips = defineMessages({
     earlierSent_other: '{{count, number}}応援ポイントを贈りました。',
     earlierNotSent: '先ほどの応援は送信されませんでした。応援ポイントは減っていません。',
     sendAnother: '新しく応援を贈る',
-    done: '完了',
   },
 });
