@@ -12,6 +12,7 @@ import { instantSchema } from '@/domain/documents';
 import { reportError } from '@/shared/errors/reportError';
 import { getAppLanguage } from '@/shared/i18n/i18n';
 import type { DeviceStorage } from '@/shared/storage/deviceStorage';
+import { getNow } from '@/shared/time/clock';
 
 /** An address that awaits its code. It is saved, since the system may end the app meanwhile. */
 const pendingCodeSchema = z.object({
@@ -45,7 +46,7 @@ export async function sendCode(
   const pendingCode = {
     email,
     requestId: randomUUID(),
-    sentAt: subSeconds(new Date(), ageSeconds),
+    sentAt: subSeconds(getNow(), ageSeconds),
   };
   storage.writeInBackground(PENDING_CODE, pendingCode);
   return pendingCode;
@@ -54,7 +55,7 @@ export async function sendCode(
 /** Resolves to `null`, and forgets the address, once the code has expired. */
 export async function loadPendingCode(storage: DeviceStorage): Promise<PendingCode | null> {
   const pendingCode = await storage.read(PENDING_CODE);
-  if (!pendingCode || addMinutes(pendingCode.sentAt, CODE_LIFETIME_MINUTES) > new Date())
+  if (!pendingCode || addMinutes(pendingCode.sentAt, CODE_LIFETIME_MINUTES) > getNow())
     return pendingCode;
   await clearPendingCode(storage);
   return null;
