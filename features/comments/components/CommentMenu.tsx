@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteCommentContract, type Comment } from '@/domain/comments/comment';
 import { useSafetyActions } from '@/features/safety/hooks/useSafetyActions';
@@ -7,7 +7,7 @@ import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { showToast } from '@/shared/components/ui/toastStore';
-import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
+import { useOverlay, type VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { useChange } from '@/shared/outcomes/useChange';
 import { removePendingComment } from '../services/pendingComments';
 
@@ -23,7 +23,7 @@ export function CommentMenu({ comment, isVisible, onClose }: CommentMenuProps): 
   const deletion = useChange(deleteCommentContract, {
     onSuccess: (_, { commentId }) => removePendingComment(account, commentId),
   });
-  const [isConfirming, setIsConfirming] = useState(false);
+  const dialog = useOverlay();
   const safety = useSafetyActions(
     comment ? { targetType: 'comment', targetId: comment.id, ownerId: comment.authorId } : null,
   );
@@ -34,11 +34,11 @@ export function CommentMenu({ comment, isVisible, onClose }: CommentMenuProps): 
     icon: 'trash',
     label: t('comments.delete'),
     isDestructive: true,
-    onPress: () => setIsConfirming(true),
+    onPress: dialog.open,
   };
 
   function handleDeleted(): void {
-    setIsConfirming(false);
+    dialog.close();
     showToast(t('comments.deleted'));
   }
 
@@ -50,7 +50,7 @@ export function CommentMenu({ comment, isVisible, onClose }: CommentMenuProps): 
         onClose={onClose}
       />
       <Dialog
-        isVisible={isConfirming}
+        {...dialog.props}
         title={t('comments.deleteTitle')}
         message={t('comments.deleteMessage')}
         confirmLabel={t('comments.deleteConfirm')}
@@ -58,7 +58,6 @@ export function CommentMenu({ comment, isVisible, onClose }: CommentMenuProps): 
         isBusy={deletion.isPending}
         error={deletion.error}
         onConfirm={() => deletion.mutate({ commentId: comment.id }, { onSuccess: handleDeleted })}
-        onClose={() => setIsConfirming(deletion.isPending)}
         onHidden={deletion.reset}
       />
       {safety.overlays}
