@@ -10,7 +10,9 @@ import { categorySchema } from '../posts/categories';
 export const confirmationSchema = z.object({
   userId: z.string(),
   eventId: z.string(),
+  /** Empty while the event is hidden. */
   eventTitle: z.string(),
+  /** Empty while the host is hidden or suspended. */
   hostName: z.string(),
   groupName: z.string().nullable(),
   category: categorySchema,

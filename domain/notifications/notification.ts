@@ -4,6 +4,14 @@ import { rankSchema } from '../points/ranks';
 
 const baseSchema = z.object({ userId: z.string(), targetId: z.string() });
 
+/** `targetId` is the event. */
+const eventBaseSchema = baseSchema.extend({
+  /** Empty while the event is hidden. */
+  eventTitle: z.string(),
+  /** Identifies an event without a title. */
+  eventDate: z.string().optional(),
+});
+
 const contentSchema = z.discriminatedUnion('type', [
   /** `targetId` is the user. */
   baseSchema.extend({ type: z.literal('rank-up'), rank: rankSchema }),
@@ -28,17 +36,14 @@ const contentSchema = z.discriminatedUnion('type', [
     postId: z.string().nullable(),
     amount: z.int(),
   }),
-  /** `targetId` is the event. The row keeps the title, because the event can become unreadable. */
-  baseSchema.extend({
+  eventBaseSchema.extend({
     type: z.literal('event'),
     notice: z.enum(['changed', 'cancelled', 'reminder', 'confirmed', 'removed']),
-    eventTitle: z.string(),
   }),
-  /** `targetId` is the event, and `actorId` its host. */
-  baseSchema.extend({
+  /** `actorId` is the host. */
+  eventBaseSchema.extend({
     type: z.literal('announcement'),
     actorId: z.string(),
-    eventTitle: z.string(),
     text: z.string(),
   }),
   /** `targetId` is the post, comment, event or user. `postId` is the post, or the comment's post. */

@@ -1,3 +1,11 @@
+import { EVENTS } from '@/domain/events/event';
+import { NOTIFICATIONS } from '@/domain/notifications/notification';
+import { POSTS } from '@/domain/posts/post';
+import { EVENT_JOBS } from '@/functions/src/events/eventJobs';
+import { runEventJob } from '@/functions/src/events/runEventJob';
+import { runMigrations } from '@/functions/src/migrations/runMigrations';
+import { buildPushMessage } from '@/functions/src/push/buildPushMessage';
+import { formatWebDate } from '@/functions/src/web/formatWebValues';
 import { CHECK_IN_CODES } from '@/domain/events/checkInCode';
 import { PARTICIPATIONS } from '@/domain/events/participation';
 import { buildBlock } from '@/domain/safety/block';
@@ -30,7 +38,7 @@ import {
   readCase,
 } from '../support/moderation';
 import { createTestPost } from '../support/posts';
-import { readDocument, readDocuments, server } from '../support/server';
+import { readDocument, readDocuments, server, writeDocument } from '../support/server';
 
 async function blockUser(blocker, blocked) {
   await arrangeBlock(blocker, blocked);
@@ -162,6 +170,73 @@ test.each(['event', 'user'])(
   },
 );
 
+test('an announcement whose event is hidden before its delivery stays hidden', async () => {
+  const event = await createTestEvent();
+  const participant = await addParticipant(event);
+  await event.host.call(sendAnnouncement, { eventId: event.id, id: 'key', text: 'Bring cash.' });
+  await addReports(buildTarget('event', event), 3);
+  const [visibilityJob] = await readDocuments(EVENT_JOBS, { 'change.kind': 'visibility' });
+
+  await runEventJob(server, visibilityJob.id);
+
+  expect(await readNotices(participant)).toEqual([]);
+});
+
+describe("a participant's confirmation, mark and notification", () => {
+  let event;
+  let participant;
+
+  beforeEach(async () => {
+    ({ event, participant } = await arrangeConfirmedParticipant());
+    await createTestPost(participant, { eventId: event.id, activityDate: event.date });
+    await addReports(buildTarget('event', event), 1);
+  });
+
+  async function expectCopies({ eventTitle, hostName }) {
+    await runEventJobs();
+    const confirmedMark = { eventTitle, hostName };
+    expect(await readConfirmation(event, participant)).toMatchObject({
+      ...confirmedMark,
+      place: { label: eventTitle ? event.place.label : null },
+      minutes: 120,
+    });
+    expect(await readDocuments(POSTS)).toMatchObject([{ confirmedMark }]);
+    expect(await readDocuments(NOTIFICATIONS, { userId: participant.id })).toMatchObject([
+      { eventTitle, eventDate: event.date },
+    ]);
+  }
+
+  test('omit the text of a hidden event', async () => {
+    await decideEventCase(event, 'hide');
+
+    await expectCopies({ eventTitle: '', hostName: 'Takeshi' });
+  });
+
+  test('omit the name of a suspended host, also after their deletion', async () => {
+    await decideEventCase(event, 'suspend');
+    await deleteUser(event.host);
+
+    await expectCopies({ eventTitle: '', hostName: '' });
+  });
+
+  test('are restored when a suspension is undone', async () => {
+    await decideEventCase(event, 'suspend');
+    await expectCopies({ eventTitle: '', hostName: '' });
+
+    await decideEventCase(event, null);
+
+    await expectCopies({ eventTitle: event.title, hostName: 'Takeshi' });
+  });
+
+  test('omit the text of an event that was hidden before the migration', async () => {
+    await writeDocument(EVENTS, event.id, { status: 'hidden', hiddenReason: 'moderator' });
+
+    await runMigrations(server);
+
+    await expectCopies({ eventTitle: '', hostName: 'Takeshi' });
+  });
+});
+
 describe('suspending a host', () => {
   let event;
   let participant;
@@ -176,6 +251,13 @@ describe('suspending a host', () => {
   test('hides and cancels their upcoming event', async () => {
     expect(await readEvent(event)).toMatchObject({ status: 'hidden', state: 'cancelled' });
     expect(await readNotices(participant)).toEqual(['cancelled']);
+  });
+
+  test('identifies the cancelled event by its date alone', async () => {
+    await runEventJobs();
+
+    const [notification] = await readDocuments(NOTIFICATIONS, { userId: participant.id });
+    expect(buildPushMessage(notification, 'en').title).toBe(formatWebDate(event.date, 'en'));
   });
 
   test('leaves the event cancelled when it is undone', async () => {

@@ -1,3 +1,4 @@
+import { formatHostName } from '@/features/posts/services/confirmationLabels';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -41,7 +42,7 @@ export function OwnTimeCard({ event, minutes }: { event: GroupEvent; minutes: nu
           </PhraseText>
           <Typography variant="caption">
             {confirmation
-              ? t('eventResult.confirmedMessage', { name: confirmation.hostName })
+              ? t('eventResult.confirmedMessage', { name: formatHostName(confirmation) })
               : t('eventResult.hostMessage')}
           </Typography>
         </View>

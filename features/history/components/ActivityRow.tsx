@@ -1,3 +1,5 @@
+import { formatDescription } from '../services/totalsLabels';
+import { formatEventTitle, formatHostName } from '@/features/posts/services/confirmationLabels';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,7 +50,7 @@ export function ActivityRow({ activity }: { activity: Activity }): ReactNode {
       <PostThumbnail post={post ?? { category, photoUrls: [] }} size={54} />
       <View className="flex-1 gap-0.5">
         <Typography variant="strong" numberOfLines={2}>
-          {activity.text}
+          {formatDescription(activity)}
         </Typography>
         <DetailLine
           details={details}
@@ -80,7 +82,7 @@ function ConfirmationLine({ activity }: { activity: Activity }): ReactNode {
   const statement = t(
     minutes > confirmation.minutes ? 'history.partlyConfirmedBy' : 'history.confirmedBy',
     {
-      name: confirmation.hostName,
+      name: formatHostName(confirmation),
       duration: formatDuration(confirmation.minutes),
     },
   );
@@ -93,7 +95,7 @@ function ConfirmationLine({ activity }: { activity: Activity }): ReactNode {
         </Typography>
         {text !== confirmation.eventTitle && (
           <Typography variant="caption" color="success" numberOfLines={1}>
-            {confirmation.eventTitle}
+            {formatEventTitle(confirmation)}
           </Typography>
         )}
       </View>

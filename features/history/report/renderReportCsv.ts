@@ -1,8 +1,9 @@
+import { formatEventTitle } from '@/features/posts/services/confirmationLabels';
 import type { Activity } from '@/domain/history/activity';
 import { formatPlaceName } from '@/domain/places/place';
 import { i18n } from '@/shared/i18n/i18n';
 import { renderCsv, type CsvColumn } from '../export/renderCsv';
-import { convertToHours, formatHost } from '../services/totalsLabels';
+import { convertToHours, formatDescription, formatHost } from '../services/totalsLabels';
 import type { ActivityReport } from './activityReport';
 
 export function renderReportCsv({ activities, options }: ActivityReport): string {
@@ -13,7 +14,7 @@ export function renderReportCsv({ activities, options }: ActivityReport): string
       heading: headings.category,
       getValue: ({ category }) => i18n.t(`categories.${category}.full`),
     },
-    { heading: headings.description, getValue: ({ text }) => text },
+    { heading: headings.description, getValue: formatDescription },
     {
       heading: headings.place,
       getValue: ({ place }) => (place ? formatPlaceName(place, i18n.language) : ''),
@@ -24,7 +25,7 @@ export function renderReportCsv({ activities, options }: ActivityReport): string
       heading: headings.confirmedHours,
       getValue: ({ confirmedMinutes }) => convertToHours(confirmedMinutes),
     },
-    { heading: headings.event, getValue: ({ confirmation }) => confirmation?.eventTitle ?? '' },
+    { heading: headings.event, getValue: ({ confirmation }) => (confirmation ? formatEventTitle(confirmation) : '') },
     {
       heading: headings.host,
       getValue: ({ confirmation }) => (confirmation ? formatHost(confirmation) : ''),

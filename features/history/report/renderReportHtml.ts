@@ -1,3 +1,4 @@
+import { formatEventTitle } from '@/features/posts/services/confirmationLabels';
 import type { Activity } from '@/domain/history/activity';
 import type { CategoryTotals } from '@/domain/history/activityTotals';
 import { CATEGORY_SYMBOLS } from '@/domain/illustrations/categorySymbols';
@@ -16,7 +17,7 @@ import {
 } from '../export/renderDocument';
 import { renderMonthChart } from '../export/renderMonthChart';
 import { formatFullDate, formatFullRange } from '../services/periodLabels';
-import { formatHost } from '../services/totalsLabels';
+import { formatDescription, formatHost } from '../services/totalsLabels';
 import { formatReportTotals, type ActivityReport } from './activityReport';
 import type { ReportIdentity } from './reportIdentity';
 
@@ -120,13 +121,15 @@ function listColumns(
   return columns;
 }
 
-function renderDescription({ text, confirmation }: Activity, photoUri: string | undefined): string {
+function renderDescription(activity: Activity, photoUri: string | undefined): string {
+  const { confirmation } = activity;
+  const text = formatDescription(activity);
   const photo = photoUri ? `<img alt="" src="${escapeHtml(photoUri)}">` : '';
   if (!confirmation) return photo + escapeHtml(text);
   const statement = i18n.t('activityReport.confirmation', {
     duration: formatDuration(confirmation.minutes),
     host: formatHost(confirmation),
-    event: confirmation.eventTitle,
+    event: formatEventTitle(confirmation),
   });
   return `${photo}${escapeHtml(text)}<div class="confirmed">✓ ${escapeHtml(statement)}</div>`;
 }

@@ -1,3 +1,5 @@
+import type { Activity } from '@/domain/history/activity';
+import { formatEventTitle, formatHostName } from '@/features/posts/services/confirmationLabels';
 import type { Confirmation } from '@/domain/events/confirmation';
 import type { ActivityTotals } from '@/domain/history/activityTotals';
 import { formatDuration, formatNumber } from '@/shared/i18n/format';
@@ -40,6 +42,12 @@ export function formatBarHours(minutes: number): string {
 }
 
 /** Formats the host as "Takeshi", or as "Takeshi (Ishikawa Neighbourhood Association)". */
-export function formatHost({ hostName, groupName }: Confirmation): string {
+export function formatHost(confirmation: Confirmation): string {
+  const { groupName } = confirmation;
+  const hostName = formatHostName(confirmation);
   return groupName ? i18n.t('history.hostOfGroup', { hostName, groupName }) : hostName;
+}
+
+export function formatDescription({ text, post, confirmation }: Activity): string {
+  return confirmation && !post ? formatEventTitle(confirmation) : text;
 }

@@ -1,3 +1,5 @@
+import { formatDay } from '@/shared/i18n/format';
+import { getNow } from '@/shared/time/clock';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
@@ -52,7 +54,7 @@ export function NotificationMessage({ notification }: { notification: Notificati
         <Trans
           t={t}
           i18nKey={`notifications.event.${notification.notice}`}
-          components={{ event: <EventTitle title={notification.eventTitle} /> }}
+          components={{ event: <EventTitle title={notification.eventTitle} date={notification.eventDate} /> }}
         />
       );
     case 'announcement':
@@ -61,7 +63,7 @@ export function NotificationMessage({ notification }: { notification: Notificati
           t={t}
           i18nKey="notifications.announcement"
           components={{
-            event: <EventTitle title={notification.eventTitle} />,
+            event: <EventTitle title={notification.eventTitle} date={notification.eventDate} />,
             excerpt: <Excerpt text={notification.text} />,
           }}
         />
@@ -93,8 +95,10 @@ function ActorName({ actorId }: { actorId: string }): ReactNode {
   return <Bold>{formatPersonName(useUserSummary(actorId).displayName, getAppLanguage())}</Bold>;
 }
 
-function EventTitle({ title }: { title: string }): ReactNode {
-  return <Bold>{title}</Bold>;
+function EventTitle({ title, date }: { title: string; date?: string }): ReactNode {
+  const { t } = useTranslation();
+  if (title || !date) return <Bold>{title}</Bold>;
+  return <Bold>{t('notifications.hiddenEventTitle', { date: formatDay(date, getNow()) })}</Bold>;
 }
 
 function Excerpt({ text }: { text: string }): ReactNode {

@@ -1,3 +1,4 @@
+import { formatEventTitle, formatHostName } from '../services/confirmationLabels';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ interface PostEventLineProps {
   isLink?: boolean;
 }
 
-/** The mark of confirmed time, which always names the host and the event. */
+/** The mark of confirmed time, which names the host and the event. */
 export function PostEventLine({
   post: { eventId, confirmedMark },
   isLink,
@@ -28,8 +29,8 @@ export function PostEventLine({
       <Typography variant="small" color="success" className="shrink">
         {confirmedMark
           ? joinDetails(
-              t('eventResult.mark', { name: confirmedMark.hostName }),
-              confirmedMark.eventTitle,
+              t('eventResult.mark', { name: formatHostName(confirmedMark) }),
+              formatEventTitle(confirmedMark),
             )
           : t('eventResult.openEvent')}
       </Typography>

@@ -1,4 +1,6 @@
 import { defineCollection, instantSchema } from '@/domain/documents';
+import { isUserHidden } from '@/domain/moderation/visibility';
+import type { User } from '@/domain/users/user';
 import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 import { getCollection, type Writer } from '../runtime/database';
@@ -10,7 +12,7 @@ const RETENTION_DAYS = 30;
 const changeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(['changed', 'cancelled', 'reminder']) }),
   z.object({ kind: z.literal('announcement'), text: z.string() }),
-  z.object({ kind: z.literal('finished'), hostName: z.string() }),
+  z.object({ kind: z.enum(['finished', 'visibility']), hostName: z.string() }),
 ]);
 
 /** Delivers one change of an event to each participant. */
@@ -39,4 +41,19 @@ export function addEventJob(
   const createdAt = services.getNow();
   const expiresAt = addDays(createdAt, RETENTION_DAYS);
   writer.create(jobs.doc(id), { ...job, id, lastUserId: '', isDone: false, createdAt, expiresAt });
+}
+
+/** Adds the job that hides or restores the copies of an event's text and of its host's name. */
+export function addVisibilityJob(
+  services: ServerServices,
+  writer: Writer,
+  eventId: string,
+  host: User,
+): void {
+  const change = { kind: 'visibility', hostName: getVisibleName(host) } as const;
+  addEventJob(services, writer, { eventId, change });
+}
+
+export function getVisibleName(host: User): string {
+  return isUserHidden(host) ? '' : host.displayName;
 }

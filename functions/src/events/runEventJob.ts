@@ -1,18 +1,27 @@
 import { EVENTS, type GroupEvent } from '@/domain/events/event';
 import { PARTICIPATIONS, type Participation } from '@/domain/events/participation';
 import { getCheckInStart, getEventEnd } from '@/domain/events/schedule';
-import type { NotificationContent } from '@/domain/notifications/notification';
+import { getHiddenRecipientId, type NotificationContent } from '@/domain/notifications/notification';
 import { getJstDate } from '@/domain/time/calendar';
+import { USERS } from '@/domain/users/user';
 import { addNotification } from '../notifications/addNotification';
-import { getCollection, readDocument, repeatTransaction } from '../runtime/database';
-import { parseRows } from '../runtime/parseOrReport';
+import { fetchDocument, getCollection, readDocument, repeatTransaction } from '../runtime/database';
+import { parseOrReport, parseRows } from '../runtime/parseOrReport';
 import type { ServerServices } from '../runtime/services';
-import { EVENT_JOBS, type EventJob } from './eventJobs';
+import { EVENT_JOBS, getVisibleName, type EventJob } from './eventJobs';
+import { buildNotificationFields, syncEventNotifications } from './eventNotifications';
 import { saveParticipation } from './participations';
 import { MAX_SYNC_COUNT, syncConfirmations } from './syncConfirmations';
 
+export async function runEventJob(services: ServerServices, jobId: string): Promise<void> {
+  const job = await fetchDocument(services, EVENT_JOBS, jobId);
+  if (!job || job.isDone) return;
+  if (job.change.kind === 'visibility') await syncEventNotifications(services, job.eventId);
+  await processParticipants(services, jobId);
+}
+
 /** Each batch commits with the job's cursor, so a repeated or resumed run notifies nobody twice. */
-export function runEventJob(services: ServerServices, jobId: string): Promise<void> {
+function processParticipants(services: ServerServices, jobId: string): Promise<void> {
   return repeatTransaction(services, async (transaction) => {
     const job = await readDocument(services, transaction, EVENT_JOBS, jobId);
     if (!job || job.isDone) return { isDone: true };
@@ -29,8 +38,11 @@ export function runEventJob(services: ServerServices, jobId: string): Promise<vo
     const participations = parseRows(docs);
 
     const { change } = job;
-    if (change.kind === 'finished') {
-      const { hostName } = change;
+    if ('hostName' in change) {
+      const hostReference = getCollection(services, USERS).doc(event.hostId);
+      const host = parseOrReport(await transaction.get(hostReference));
+      // Jobs can run out of order, so the current profile decides while there is one.
+      const hostName = host && host.status !== 'deleted' ? getVisibleName(host) : change.hostName;
       await syncConfirmations(services, transaction, { event, hostName, participations });
     } else {
       for (const before of participations) {
@@ -62,11 +74,18 @@ function applySchedule(participation: Participation, event: GroupEvent): Partici
 
 function buildNotification(
   event: GroupEvent,
-  change: Exclude<EventJob['change'], { kind: 'finished' }>,
+  change: Exclude<EventJob['change'], { hostName: string }>,
   userId: string,
 ): NotificationContent {
-  const fields = { userId, targetId: event.id, eventTitle: event.title };
-  return change.kind === 'announcement'
-    ? { ...fields, type: 'announcement', actorId: event.hostId, text: change.text }
-    : { ...fields, type: 'event', notice: change.kind };
+  const fields = buildNotificationFields(event);
+  if (change.kind !== 'announcement') {
+    return { ...fields, userId, type: 'event', notice: change.kind };
+  }
+  return {
+    ...fields,
+    userId: event.status === 'visible' ? userId : getHiddenRecipientId(userId),
+    type: 'announcement',
+    actorId: event.hostId,
+    text: change.text,
+  };
 }

@@ -10,6 +10,7 @@ import { defineCallable } from '../runtime/callable';
 import { getCollection } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 import { assertHost, assertNotHidden, assertScheduled } from './eventAssertions';
+import { buildNotificationFields } from './eventNotifications';
 import { endParticipation, readParticipation, saveParticipation } from './participations';
 import { runEventTransaction } from './runEventTransaction';
 import { syncConfirmations } from './syncConfirmations';
@@ -49,7 +50,7 @@ function removeParticipant(
     throw new ApiError('permission-denied', `userId (${userId}) hosts eventId (${event.id})`);
   }
   endParticipation(services, transaction, participation, 'removed');
-  const fields = { userId, targetId: event.id, eventTitle: event.title };
+  const fields = { ...buildNotificationFields(event), userId };
   addNotification(services, transaction, { ...fields, type: 'event', notice: 'removed' });
 }
 

@@ -13,6 +13,7 @@ import { getCollection } from '../runtime/database';
 import { parseRows } from '../runtime/parseOrReport';
 import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
+import { buildNotificationFields } from './eventNotifications';
 
 /** The size limit of an `in` filter. */
 export const MAX_SYNC_COUNT = 30;
@@ -68,7 +69,7 @@ export async function syncConfirmations(
       const recipientId = after ? userId : getHiddenRecipientId(userId);
       transaction.update(notification.ref, { userId: recipientId });
     } else if (after) {
-      const fields = { id: notificationId, userId, targetId: event.id, eventTitle: event.title };
+      const fields = { ...buildNotificationFields(event), id: notificationId, userId };
       addNotification(services, transaction, { ...fields, type: 'event', notice: 'confirmed' });
     }
     for (const post of posts.filter(({ authorId }) => authorId === userId)) {
@@ -84,7 +85,7 @@ function getNotificationId({ eventId, userId }: Participation): string {
   return `confirmed_${getParticipationId(eventId, userId)}`;
 }
 
-/** A host's own time stays self-reported. */
+/** A host's own time stays self-reported. A hidden event's time stays, without the host's text. */
 function buildConfirmation(
   { event, hostName }: Attendance,
   { userId, checkIn }: Participation,
@@ -100,5 +101,10 @@ function buildConfirmation(
     place: event.place,
     activityDate: event.date,
     minutes: event.result.minutes,
+    ...(event.status !== 'visible' && {
+      eventTitle: '',
+      groupName: null,
+      place: { ...event.place, label: null },
+    }),
   };
 }

@@ -7,8 +7,8 @@ import { parseOrReport } from '../runtime/parseOrReport';
 import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
 import { saveCancellation } from './cancelEvent';
+import { addVisibilityJob } from './eventJobs';
 import { runEventTransaction } from './runEventTransaction';
-import { syncAnnouncementNotifications } from './syncAnnouncementNotifications';
 
 /**
  * Hides or restores a user's events to match their profile, and cancels the upcoming ones of a
@@ -20,14 +20,16 @@ export async function syncHostedEvents(services: ServerServices, hostId: string)
     await runEventTransaction(services, id, async (transaction, event) => {
       const host = parseOrReport(await transaction.get(getCollection(services, USERS).doc(hostId)));
       if (!host || !event) return;
+      if (host.status !== 'active' && isUpcoming(event, services.getNow())) {
+        saveCancellation(services, transaction, id);
+      }
+      // A deletion hides nothing from the participants' records, and erases the event afterwards.
+      if (host.status === 'deleted') return;
       if (event.status === 'visible' || event.hiddenReason === 'author') {
         const after = { ...event, ...resolveVisibility(host) };
         saveChanges(transaction, ref, { before: event, after });
       }
-      if (host.status !== 'active' && isUpcoming(event, services.getNow())) {
-        saveCancellation(services, transaction, id);
-      }
+      addVisibilityJob(services, transaction, id, host);
     });
-    await syncAnnouncementNotifications(services, id);
   }
 }

@@ -1,6 +1,7 @@
 import { BLOCK_LISTS_MIGRATION } from './blockListsMigration';
 import { CASE_COUNTS_MIGRATION } from './caseCountsMigration';
 import { COMMENT_BLOCKS_MIGRATION } from './commentBlocksMigration';
+import { HIDDEN_EVENTS_MIGRATION } from './hiddenEventsMigration';
 import type { Migration } from './migration';
 import { OWN_STATISTICS_MIGRATION } from './ownStatisticsMigration';
 import { POST_AREAS_MIGRATION } from './postAreasMigration';
@@ -14,4 +15,5 @@ export const MIGRATIONS: Migration[] = [
   POST_AREAS_MIGRATION,
   COMMENT_BLOCKS_MIGRATION,
   CASE_COUNTS_MIGRATION,
+  HIDDEN_EVENTS_MIGRATION,
 ];

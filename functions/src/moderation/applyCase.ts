@@ -4,6 +4,7 @@ import { getCaseHiddenReason, resolveVisibility } from '@/domain/moderation/visi
 import { USERS, type User } from '@/domain/users/user';
 import type { Transaction } from 'firebase-admin/firestore';
 import { saveComments } from '../comments/saveComments';
+import { addVisibilityJob } from '../events/eventJobs';
 import { savePost } from '../posts/savePost';
 import { getCollection } from '../runtime/database';
 import { saveChanges } from '../runtime/saveChanges';
@@ -46,7 +47,10 @@ export async function applyCase(
       after: { ...post, ...visibility },
     });
   }
-  if (event) transaction.update(getCollection(services, EVENTS).doc(event.id), visibility);
+  if (event && event.hiddenReason !== visibility.hiddenReason) {
+    transaction.update(getCollection(services, EVENTS).doc(event.id), visibility);
+    addVisibilityJob(services, transaction, event.id, owner);
+  }
 
   notifyOwner(services, transaction, change, owner);
   return owner;

@@ -1,6 +1,5 @@
 import { MODERATION_CASES, type ModerationCase } from '@/domain/moderation/moderationCase';
 import { getCaseHiddenReason } from '@/domain/moderation/visibility';
-import { syncAnnouncementNotifications } from '../events/syncAnnouncementNotifications';
 import { syncHostedEvents } from '../events/syncHostedEvents';
 import { defineTrigger } from '../runtime/trigger';
 import { syncAuthorVisibility } from './syncAuthorVisibility';
@@ -10,12 +9,9 @@ export const onModerationCaseWritten = defineTrigger({
   collection: MODERATION_CASES,
   options: { timeoutSeconds: 540 },
   handle: async (services, { before, after }) => {
-    if (!before || !after) return;
-    if (after.targetType === 'event') await syncAnnouncementNotifications(services, after.targetId);
-    if (getOwnerState(before) !== getOwnerState(after)) {
-      await syncHostedEvents(services, after.ownerId);
-      await syncAuthorVisibility(services, after.ownerId);
-    }
+    if (!before || !after || getOwnerState(before) === getOwnerState(after)) return;
+    await syncHostedEvents(services, after.ownerId);
+    await syncAuthorVisibility(services, after.ownerId);
   },
 });
 

@@ -4,6 +4,7 @@ import type { Notification } from '@/domain/notifications/notification';
 import { getNotificationTarget } from '@/domain/notifications/target';
 import { formatPersonName } from '@/domain/users/personName';
 import type { Language } from '@/domain/users/settings';
+import { formatWebDate } from '../web/formatWebValues';
 import type { PushMessage } from './pushSender';
 import { PUSH_TEXTS } from './pushTexts';
 
@@ -37,8 +38,11 @@ function buildText(
       return { body: texts.tip(notification.amount) };
     case 'rank-up':
       return { title: texts.rankUpTitle(notification.rank), body: texts.rankUpBody };
-    case 'event':
-      return { title: notification.eventTitle, body: texts.event[notification.notice] };
+    case 'event': {
+      const { eventTitle, eventDate, notice } = notification;
+      const title = !eventTitle && eventDate ? formatWebDate(eventDate, language) : eventTitle;
+      return { title, body: texts.event[notice] };
+    }
     case 'announcement': {
       const body = texts.announcement(buildExcerpt(notification.text));
       return { title: notification.eventTitle, body };

@@ -17,6 +17,8 @@ export const eventResult = defineMessages({
     noPostsTitle: 'No posts yet',
     noPostsMessage: 'Public posts by the people who took part appear here.',
     mark: 'Confirmed by {{name, person}}',
+    hiddenEventTitle: 'Group event',
+    hiddenHostName: 'a neighbour',
     openEvent: 'See the event',
 
     finish: 'Finish event',
@@ -52,6 +54,8 @@ export const eventResult = defineMessages({
     noPostsTitle: '投稿はまだありません',
     noPostsMessage: '参加した人の公開投稿がここに並びます。',
     mark: '{{name, person}}が確認',
+    hiddenEventTitle: '地域のイベント',
+    hiddenHostName: 'ご近所さん',
     openEvent: 'イベントを見る',
 
     finish: 'イベントを終了する',

@@ -26,6 +26,7 @@ export const notifications = defineMessages({
       confirmed: 'The host of <event/> confirmed your time. Thank you for coming!',
       removed: 'You are no longer on the list for <event/>.',
     },
+    hiddenEventTitle: 'Group event ({{date}})',
     announcement: 'From the host of <event/>: “<excerpt/>”',
     'under-review': {
       post: 'Your post was reported, and is hidden while we review it.',
@@ -77,6 +78,7 @@ export const notifications = defineMessages({
       confirmed: '「<event/>」の活動時間を主催者が確認しました。',
       removed: '「<event/>」への参加が取り消されました。',
     },
+    hiddenEventTitle: '{{date}}のイベント',
     announcement: '「<event/>」の主催者より：<excerpt/>',
     'under-review': {
       post: '通報があったため、確認が終わるまであなたの活動を非表示にしています。',
