@@ -1,3 +1,4 @@
+import { buildActivities, buildPostActivity } from '../history/activity';
 import { buildRecap } from './recap';
 
 const POST = {
@@ -9,7 +10,9 @@ const POST = {
 };
 
 test('buildRecap counts a day with two posts once', () => {
-  expect(buildRecap([POST, { ...POST, category: 'patrol', minutes: 60 }])).toMatchObject({
+  const posts = [POST, { ...POST, category: 'patrol', minutes: 60 }];
+
+  expect(buildRecap(posts.map(buildPostActivity))).toMatchObject({
     dayCount: 1,
     minutes: 90,
     likeCount: 4,
@@ -21,5 +24,11 @@ test.each([
   ['private', { dayCount: 1, minutes: 30, likeCount: 0 }],
   ['hidden', { dayCount: 0, minutes: 0, likeCount: 0 }],
 ])('buildRecap counts a %s post as %j', (status, expected) => {
-  expect(buildRecap([{ ...POST, status }])).toMatchObject(expected);
+  expect(buildRecap([buildPostActivity({ ...POST, status })])).toMatchObject(expected);
+});
+
+test('buildRecap includes confirmed time that has no post', () => {
+  const confirmation = { eventId: 'river', category: 'litter', activityDate: '2027-03-02' };
+
+  expect(buildRecap(buildActivities([POST], [{ ...confirmation, minutes: 120 }])).minutes).toBe(150);
 });

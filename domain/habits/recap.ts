@@ -1,6 +1,5 @@
-import { buildPostActivity, filterCountedActivities } from '../history/activity';
+import { filterCountedActivities, type Activity } from '../history/activity';
 import { sumActivities, sumByCategory, type CategoryTotals } from '../history/activityTotals';
-import type { Post } from '../posts/post';
 
 export interface Recap {
   dayCount: number;
@@ -10,12 +9,12 @@ export interface Recap {
   categories: CategoryTotals[];
 }
 
-/** Sums one month's `posts`. A private post counts, but not the likes that it hides. */
-export function buildRecap(posts: Post[]): Recap {
+/** Sums one month. Its days are those with a post, as in the challenge. Private likes are omitted. */
+export function buildRecap(activities: Activity[]): Recap {
+  const posts = filterCountedActivities(activities).flatMap(({ post }) => post ?? []);
   const visiblePosts = posts.filter(({ status }) => status === 'visible');
-  const activities = filterCountedActivities(posts.map(buildPostActivity));
   return {
-    dayCount: new Set(activities.map(({ activityDate }) => activityDate)).size,
+    dayCount: new Set(posts.map(({ activityDate }) => activityDate)).size,
     minutes: sumActivities(activities).minutes,
     likeCount: visiblePosts.reduce((sum, post) => sum + post.likeCount, 0),
     categories: sumByCategory(activities),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countsSchema, type Counts } from '../counts';
+import { countsSchema, diffCounts, type Counts } from '../counts';
 import { defineCollection } from '../documents';
 import type { Post } from '../posts/post';
 import { getWeekStart } from '../time/calendar';
@@ -22,6 +22,10 @@ export const ownStatisticsSchema = z.object({
   postCountByWeek: countsSchema.default({}),
   /** Keyed by `YYYY-MM`. */
   months: z.record(z.string(), monthStatisticsSchema).default({}),
+  /** The minutes of the user's one post about each event, keyed by getEventKey. */
+  postedMinutesByEvent: countsSchema.default({}),
+  /** Keyed by getEventKey. */
+  confirmedMinutesByEvent: countsSchema.default({}),
 });
 export type OwnStatistics = z.infer<typeof ownStatisticsSchema>;
 
@@ -32,7 +36,21 @@ export function isCountedForOwner({ status }: Pick<Post, 'status'>): boolean {
   return status === 'visible' || status === 'private';
 }
 
-/** Calculates the document from all of one user's posts. savePost maintains it by increments. */
+/** A post on another date than its event's is another activity. */
+export function getEventKey(eventId: string, activityDate: string): string {
+  return `${activityDate}_${eventId}`;
+}
+
+/** Adds the confirmed time that no post covers, so that the result equals the sum of History. */
+export function calculateTotalMinutes(statistics: OwnStatistics): number {
+  const { minutes, postedMinutesByEvent, confirmedMinutesByEvent } = statistics;
+  return diffCounts(postedMinutesByEvent, confirmedMinutesByEvent).reduce(
+    (sum, [, difference]) => sum + Math.max(0, difference),
+    minutes,
+  );
+}
+
+/** Calculates the totals from all of one user's posts. savePost maintains them by increments. */
 export function buildOwnStatistics(posts: Post[]): OwnStatistics {
   const statistics = ownStatisticsSchema.parse({});
   for (const { activityDate, category, minutes } of posts.filter(isCountedForOwner)) {

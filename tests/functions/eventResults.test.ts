@@ -1,3 +1,7 @@
+import { buildActivities } from '@/domain/history/activity';
+import { sumActivities } from '@/domain/history/activityTotals';
+import { calculateTotalMinutes, OWN_STATISTICS } from '@/domain/users/ownStatistics';
+import { runMigrations } from '@/functions/src/migrations/runMigrations';
 import { CONFIRMATIONS } from '@/domain/events/confirmation';
 import { calculateEventTotals } from '@/domain/events/event';
 import { NOTIFICATIONS } from '@/domain/notifications/notification';
@@ -192,4 +196,56 @@ test('a member who did not check in cannot link or mark a post', async () => {
   const post = await createEventPost(absentee, event, { confirmedMark: MARK });
 
   expect(post).toMatchObject({ eventId: null, confirmedMark: null });
+});
+
+describe("a participant's total time, with 120 minutes confirmed,", () => {
+  let event;
+  let participant;
+
+  beforeEach(async () => {
+    ({ event, participant } = await arrangeFinishedEvent());
+  });
+
+  /** Compares Profile's total with the sum of History's rows, which the report also lists. */
+  async function expectTotalMinutes(expectedMinutes) {
+    const activities = buildActivities(await readDocuments(POSTS), await readDocuments(CONFIRMATIONS));
+    const statistics = await readDocument(OWN_STATISTICS, participant.id);
+    expect(sumActivities(activities).minutes).toBe(expectedMinutes);
+    expect(calculateTotalMinutes(statistics)).toBe(expectedMinutes);
+  }
+
+  test.each([
+    [120, { minutes: 60 }],
+    [180, { minutes: 180, audience: 'private' }],
+    [180, { minutes: 60, activityDate: '2027-03-27' }],
+    [180, { minutes: 60, eventId: null }],
+  ])('is %d minutes with a post of %j', async (expectedMinutes, fields) => {
+    await createEventPost(participant, event, fields);
+
+    await expectTotalMinutes(expectedMinutes);
+  });
+
+  test('keeps them when the post is deleted', async () => {
+    const post = await createEventPost(participant, event);
+
+    await participant.call(deletePost, { postId: post.id });
+
+    await expectTotalMinutes(120);
+  });
+
+  test('loses them when the host unticks the participant', async () => {
+    await setTestAttendance(event, participant, 'absent');
+
+    await expectTotalMinutes(0);
+  });
+
+  test('includes them once after the migration', async () => {
+    await createEventPost(participant, event, { minutes: 60 });
+    const emptyFields = { postedMinutesByEvent: {}, confirmedMinutesByEvent: {} };
+    await writeDocument(OWN_STATISTICS, participant.id, emptyFields);
+
+    await runMigrations(server);
+
+    await expectTotalMinutes(120);
+  });
 });

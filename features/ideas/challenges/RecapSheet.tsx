@@ -5,9 +5,8 @@ import type { Challenge } from '@/domain/habits/challenges';
 import { buildRecap, type Recap } from '@/domain/habits/recap';
 import { getPeriodAt } from '@/domain/history/period';
 import { getJstDayStart } from '@/domain/time/calendar';
-import { buildPeriodPostsQuery } from '@/features/history/services/historyRepository';
+import { usePeriodActivities } from '@/features/history/hooks/usePeriodActivities';
 import { formatPeriod } from '@/features/history/services/periodLabels';
-import { useAccount } from '@/shared/account/account';
 import { CategorySymbol } from '@/shared/components/CategorySymbol';
 import { CardText } from '@/shared/components/shareCard/CardText';
 import { ShareCardSheet } from '@/shared/components/shareCard/ShareCardSheet';
@@ -15,13 +14,12 @@ import { ErrorView } from '@/shared/components/ui/ErrorView';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { formatDuration, formatNumber } from '@/shared/i18n/format';
 import { useIsOnline } from '@/shared/network/connectivity';
-import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { formatChallengeMonth } from './challengeLabels';
 import { Stamp } from './Stamp';
 
 const MAX_CATEGORY_ROW_COUNT = 3;
 
-/** The month of `challenge` as a share card. It reads that month's posts only while visible. */
+/** The month of `challenge` as a share card. It reads that month only while visible. */
 export function RecapSheet({
   challenge,
   ...sheetProps
@@ -29,17 +27,13 @@ export function RecapSheet({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const period = getPeriodAt(getJstDayStart(`${challenge.month}-01`));
-  const {
-    data: posts,
-    error,
-    retry,
-  } = useLiveQuery(buildPeriodPostsQuery(useAccount(), period), {
+  const { items, error, retryRequest } = usePeriodActivities(period, {
     isEnabled: sheetProps.isVisible,
   });
-  const recap = posts && buildRecap(posts);
+  const recap = items && buildRecap(items);
   const title = t('challenges.recapTitle', { month: formatChallengeMonth(challenge) });
 
-  const errorView = !recap && (error || !isOnline) && <ErrorView error={error} onRetry={retry} />;
+  const errorView = !recap && (error || !isOnline) && <ErrorView error={error} onRetry={retryRequest} />;
   return (
     <ShareCardSheet {...sheetProps} title={title} isLoading={!recap} errorView={errorView}>
       <View className="h-[92px] flex-row items-center pb-2">

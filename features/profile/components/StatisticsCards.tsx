@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { OwnStatistics } from '@/domain/users/ownStatistics';
+import { calculateTotalMinutes, type OwnStatistics } from '@/domain/users/ownStatistics';
 import type { Statistics } from '@/domain/users/statistics';
 import { FigureRow } from '@/shared/components/ui/FigureRow';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
@@ -31,7 +31,8 @@ export function StatisticsCards({ statistics, ownStatistics }: StatisticsCardsPr
       <StatisticsSkeleton />
     );
   }
-  const { minutes, postCount } = ownStatistics ?? data;
+  const { postCount } = ownStatistics ?? data;
+  const minutes = ownStatistics ? calculateTotalMinutes(ownStatistics) : data.minutes;
   const shownMinutes = minutes > MAX_EXACT_MINUTES ? minutes - (minutes % 60) : minutes;
   const figures = [
     { label: t('profile.timeGiven'), value: formatDuration(shownMinutes) },

@@ -13,6 +13,7 @@ import { getCollection } from '../runtime/database';
 import { parseRows } from '../runtime/parseOrReport';
 import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
+import { saveEventMinutes } from '../users/ownStatistics';
 import { buildNotificationFields } from './eventNotifications';
 
 /** The size limit of an `in` filter. */
@@ -26,8 +27,8 @@ interface Attendance {
 }
 
 /**
- * Derives each participant's confirmation, its notification and the mark on their post. It reads
- * and then writes.
+ * Derives each participant's confirmation, its notification, their own statistics and the mark
+ * on their post. It reads and then writes.
  */
 export async function syncConfirmations(
   services: ServerServices,
@@ -62,6 +63,13 @@ export async function syncConfirmations(
     const after = buildConfirmation(attendance, participation);
     if (after) saveChanges(transaction, reference, { before, after });
     else if (before) transaction.delete(reference);
+    if (before?.minutes !== after?.minutes) {
+      saveEventMinutes(services, transaction, 'confirmedMinutesByEvent', {
+        ...participation,
+        activityDate: event.date,
+        minutes: after?.minutes ?? 0,
+      });
+    }
 
     const notificationId = getNotificationId(participation);
     const notification = notifications.find((document) => document.id === notificationId);

@@ -1,6 +1,7 @@
 import { BLOCK_LISTS_MIGRATION } from './blockListsMigration';
 import { CASE_COUNTS_MIGRATION } from './caseCountsMigration';
 import { COMMENT_BLOCKS_MIGRATION } from './commentBlocksMigration';
+import { CONFIRMED_MINUTES_MIGRATION, POSTED_MINUTES_MIGRATION } from './eventMinutesMigrations';
 import { HIDDEN_EVENTS_MIGRATION } from './hiddenEventsMigration';
 import type { Migration } from './migration';
 import { OWN_STATISTICS_MIGRATION } from './ownStatisticsMigration';
@@ -16,4 +17,6 @@ export const MIGRATIONS: Migration[] = [
   COMMENT_BLOCKS_MIGRATION,
   CASE_COUNTS_MIGRATION,
   HIDDEN_EVENTS_MIGRATION,
+  POSTED_MINUTES_MIGRATION,
+  CONFIRMED_MINUTES_MIGRATION,
 ];

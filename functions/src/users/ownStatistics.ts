@@ -1,6 +1,6 @@
 import type { Post } from '@/domain/posts/post';
 import { getWeekStart } from '@/domain/time/calendar';
-import { isCountedForOwner, OWN_STATISTICS } from '@/domain/users/ownStatistics';
+import { getEventKey, isCountedForOwner, OWN_STATISTICS } from '@/domain/users/ownStatistics';
 import { FieldValue } from 'firebase-admin/firestore';
 import { getCollection, type Writer } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
@@ -25,6 +25,29 @@ export function incrementOwnStatistics(
       postCountByWeek: { [getWeekStart(post.activityDate)]: postCount },
       months: { [post.activityDate.slice(0, 7)]: { postCount, minutes, postCountByCategory } },
     },
+    { merge: true },
+  );
+  saveEventMinutes(services, writer, 'postedMinutesByEvent', {
+    ...post,
+    userId: post.authorId,
+    minutes: sign === 1 ? post.minutes : 0,
+  });
+}
+
+interface EventMinutes extends Pick<Post, 'eventId' | 'activityDate' | 'minutes'> {
+  userId: string;
+}
+
+export function saveEventMinutes(
+  services: ServerServices,
+  writer: Writer,
+  field: 'postedMinutesByEvent' | 'confirmedMinutesByEvent',
+  { userId, eventId, activityDate, minutes }: EventMinutes,
+): void {
+  if (eventId === null) return;
+  writer.set(
+    getCollection(services, OWN_STATISTICS).doc(userId),
+    { [field]: { [getEventKey(eventId, activityDate)]: minutes } },
     { merge: true },
   );
 }
