@@ -15,12 +15,12 @@ export function calculatePayoutYen(points: number): number {
 
 const payoutSchema = z.object({
   id: z.string(),
-  /** `null` once the account is deleted, which waits for a pending payout. */
+  /** `null` once the account is deleted. Such a payout is never pending. */
   userId: z.string().nullable(),
   points: z.int(),
   yenAmount: z.int(),
   status: z.enum(['requested', 'processing', 'paid', 'failed']),
-  /** The operator made it fail. */
+  /** The operator, or the deletion of a suspended account, made it fail. */
   isCancelled: z.boolean().default(false),
   /** The id of Stripe's transfer. */
   providerRef: z.string().nullable(),

@@ -1,3 +1,7 @@
+import * as logger from 'firebase-functions/logger';
+import { PURCHASES } from '@/domain/money/purchase';
+import { USERS } from '@/domain/users/user';
+import { runDeletion } from '../support/accountDeletion';
 import { cashOutPoints, purchasePack, tipUser } from '@/dev/billing/moneyActions';
 import { PAYOUTS } from '@/domain/money/payout';
 import { deleteAccount } from '@/functions/src/accountDeletion/deleteAccount';
@@ -16,7 +20,7 @@ import {
   readWallet,
   retryPayoutsAfter,
 } from '../support/money';
-import { readDocument, server, setServerTime } from '../support/server';
+import { readDocument, readDocuments, server, setServerTime, writeDocument } from '../support/server';
 
 jest.mock('firebase-functions/logger');
 
@@ -192,4 +196,32 @@ test('cancel-payout rejects a payout that Stripe may still execute', async () =>
 
 test.each(['release-payout', 'cancel-payout'])('%s rejects an unknown id', async (command) => {
   await expect(runCommand(command, 'unknown')).rejects.toThrow('matches no payout');
+});
+
+test('a refund to a buyer who was deleted under 1.0.0 is recorded once, with a warning', async () => {
+  await deleteBuyer();
+  await server.firestore.recursiveDelete(server.firestore.collection('deletedBuyers'));
+  logger.warn.mockClear();
+
+  await refundPurchase();
+  await refundPurchase();
+
+  expect(await readDocuments(PURCHASES)).toMatchObject([{ userId: null, refundedPoints: 3_400 }]);
+  expect(logger.warn).toHaveBeenCalledTimes(1);
+});
+
+describe("a suspended hero's deletion", () => {
+  beforeEach(() => writeDocument(USERS, hero.id, { status: 'suspended' }));
+
+  test('cancels their waiting payout', async () => {
+    await runDeletion(hero);
+
+    expect(await readDocument(PAYOUTS, payoutId)).toMatchObject({ status: 'failed', userId: null });
+  });
+
+  test('is rejected while Stripe may have made the transfer', async () => {
+    await writeDocument(PAYOUTS, payoutId, { unknownOutcomeAt: server.getNow() });
+
+    await expect(runDeletion(hero)).rejects.toMatchObject({ code: 'payout-pending' });
+  });
 });

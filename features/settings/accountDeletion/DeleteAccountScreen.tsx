@@ -1,3 +1,7 @@
+import { isPayoutPending } from '@/domain/money/payout';
+import { buildLatestPayoutQuery } from '@/features/payments/wallet/walletRepository';
+import { useCurrentUser } from '@/shared/account/currentUser';
+import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,6 +41,7 @@ function DeleteAccountBody(): ReactNode {
     return (
       <PageBody footer={<DeleteAccountButton />}>
         <UnfinishedPurchaseWarning />
+        <PendingPayoutWarning />
         <DeletionConsequences wallet={wallet} />
       </PageBody>
     );
@@ -58,6 +63,18 @@ function UnfinishedPurchaseWarning(): ReactNode {
   const message = hasUnconfirmedPurchase(recovery)
     ? t('accountDeletion.unconfirmedPurchase')
     : t('errors.purchase-pending');
+  return <Banner icon="warning" message={message} />;
+}
+
+function PendingPayoutWarning(): ReactNode {
+  const { t } = useTranslation();
+  const isSuspended = useCurrentUser().status === 'suspended';
+  const { data: payout } = useLiveQuery(buildLatestPayoutQuery(useAccount()));
+  if (!payout || !isPayoutPending(payout)) return null;
+
+  const message = isSuspended
+    ? t('accountDeletion.cancelledPayout', { points: payout.points })
+    : t('accountDeletion.pendingPayout');
   return <Banner icon="warning" message={message} />;
 }
 

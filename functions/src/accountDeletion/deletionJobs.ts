@@ -2,7 +2,7 @@ import { defineCollection, instantSchema } from '@/domain/documents';
 import { buildUserTombstone } from '@/domain/users/deletion';
 import { USERS } from '@/domain/users/user';
 import { z } from 'zod';
-import { assertNoPendingPayout } from '../payouts/assertNoPendingPayout';
+import { assertNoPendingPayout, cancelPendingPayout } from '../payouts/pendingPayouts';
 import { getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 
@@ -20,7 +20,10 @@ export function startAccountDeletion(services: ServerServices, userId: string): 
   return runTransaction(services, async (transaction) => {
     const user = await transaction.get(getCollection(services, USERS).doc(userId));
     if (user.get('status') === 'deleted') return;
-    await assertNoPendingPayout(services, transaction, userId);
+    const wasSuspended = user.get('status') === 'suspended';
+    // A suspended user's payout would fail at the end of its waiting period.
+    if (wasSuspended) await cancelPendingPayout(services, transaction, userId);
+    else await assertNoPendingPayout(services, transaction, userId);
     const requestedAt = services.getNow();
     transaction.set(
       getCollection(services, USERS).doc(userId),
@@ -29,7 +32,7 @@ export function startAccountDeletion(services: ServerServices, userId: string): 
     transaction.set(getCollection(services, DELETION_JOBS).doc(userId), {
       userId,
       requestedAt,
-      wasSuspended: user.get('status') === 'suspended',
+      wasSuspended,
     });
   });
 }

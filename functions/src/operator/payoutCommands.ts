@@ -3,7 +3,7 @@ import { PAYOUTS, PENDING_PAYOUT_STATUSES, type Payout } from '@/domain/money/pa
 import { PURCHASES } from '@/domain/money/purchase';
 import { WALLETS } from '@/domain/money/wallet';
 import { getJstDate } from '@/domain/time/calendar';
-import { addPayoutRow } from '../ledger/supportRows';
+import { savePayoutCancellation } from '../payouts/pendingPayouts';
 import { hasUnresolvedAttempt } from '../payouts/payoutTransitions';
 import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
 import { parseOrReport } from '../runtime/parseOrReport';
@@ -42,8 +42,7 @@ export async function cancelPayout(services: ServerServices, operands: string[])
   return runTransaction(services, async (transaction) => {
     const payout = requireRequested((await transaction.get(reference)).data());
     await assertNotTransferred(services, payout);
-    transaction.update(reference, { status: 'failed', isCancelled: true, nextAttemptAt: null });
-    addPayoutRow(services, transaction, payout, 'reversal');
+    savePayoutCancellation(services, transaction, payout);
     return `Payout ${payout.id} is cancelled, and its ${payout.points} points are returned.`;
   });
 }

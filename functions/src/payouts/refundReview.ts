@@ -3,6 +3,7 @@ import { TIPS, type Tip } from '@/domain/money/tip';
 import { WALLETS } from '@/domain/money/wallet';
 import { min } from 'date-fns/min';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { readDeletedBuyer, type Buyer } from '../purchases/deletedBuyers';
 import { getCollection, readDocument } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
@@ -21,7 +22,12 @@ export async function holdAffectedPayouts(
   const buyer =
     (await readDeletedBuyer(services, transaction, purchase.id)) ??
     (await readBuyer(services, transaction, purchase.userId));
-  if (!buyer || buyer.supportBalance >= debitedPoints) return;
+  if (!buyer) {
+    // Version 1.0.0 kept no link between a deleted account's purchases and its tips.
+    logger.warn(`the tips of refunded purchase (${purchase.id}) are unknown, so no payout is held`);
+    return;
+  }
+  if (buyer.supportBalance >= debitedPoints) return;
 
   // A later purchase can cover an earlier refund until it is refunded too.
   const refundedPurchases = buyer.purchases.filter(({ refundedPoints }) => refundedPoints > 0);

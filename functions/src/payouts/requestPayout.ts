@@ -8,7 +8,7 @@ import { requireVerifiedUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
-import { assertNoPendingPayout } from './assertNoPendingPayout';
+import { assertNoPendingPayout } from './pendingPayouts';
 import { calculateTransferAt } from './payoutDelay';
 
 /** Debits the points and stores the payout as `requested`. Its transfer follows the waiting period. */

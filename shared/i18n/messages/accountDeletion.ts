@@ -17,6 +17,9 @@ export const accountDeletion = defineMessages({
     keptRecords: 'Records of points and payments, no longer linked to you',
     unconfirmedPurchase:
       'A purchase is not confirmed yet. If you delete now, you forfeit its points too.',
+    pendingPayout: 'You can delete your account once your cash-out has finished.',
+    cancelledPayout:
+      'If you delete now, your cash-out is cancelled, and you forfeit its {{points, number}} points too.',
     start: 'Delete my account',
     confirmTitle: 'Delete your account?',
     confirmMessage: 'This cannot be undone. Your activities and points cannot be restored.',
@@ -37,6 +40,9 @@ export const accountDeletion = defineMessages({
     keptSuspension: '利用停止の記録（1年間保管し、その間は同じメールアドレスで登録できません）',
     keptRecords: 'ポイントと支払いの記録（匿名化して保管します）',
     unconfirmedPurchase: '確認中の購入があります。今削除すると、その応援ポイントも失効します。',
+    pendingPayout: '出金の手続きが完了すると、アカウントを削除できます。',
+    cancelledPayout:
+      '今削除すると、申請中の出金は取り消され、その{{points, number}}応援ポイントも失効します。',
     start: 'アカウントを削除する',
     confirmTitle: '本当に削除しますか？',
     confirmMessage: '活動の記録やポイントは、\n元に戻せません。',
