@@ -41,7 +41,9 @@ test('a repeated change does not overwrite a later one', async () => {
 test('a repeated change succeeds while it is the latest', async () => {
   await submitName('First', EARLIER_TIME);
 
-  await expect(submitName('First', EARLIER_TIME)).resolves.toBeNull();
+  await submitName('First', EARLIER_TIME);
+
+  expect(await readName()).toBe('First');
 });
 
 test('a rejected change supersedes no earlier one', async () => {

@@ -1,11 +1,11 @@
-import { buildActivities } from '@/domain/history/activity';
-import { sumActivities } from '@/domain/history/activityTotals';
-import { calculateTotalMinutes, OWN_STATISTICS } from '@/domain/users/ownStatistics';
-import { runMigrations } from '@/functions/src/migrations/runMigrations';
 import { CONFIRMATIONS } from '@/domain/events/confirmation';
 import { calculateEventTotals } from '@/domain/events/event';
+import { buildActivities } from '@/domain/history/activity';
+import { sumActivities } from '@/domain/history/activityTotals';
 import { NOTIFICATIONS } from '@/domain/notifications/notification';
 import { POSTS } from '@/domain/posts/post';
+import { calculateTotalMinutes, OWN_STATISTICS } from '@/domain/users/ownStatistics';
+import { runMigrations } from '@/functions/src/migrations/runMigrations';
 import { deletePost } from '@/functions/src/posts/deletePost';
 import { editPost } from '@/functions/src/posts/editPost';
 import {
@@ -20,7 +20,13 @@ import {
   setTestAttendance,
 } from '../support/events';
 import { createTestPost } from '../support/posts';
-import { readDocument, readDocuments, server, setServerTime } from '../support/server';
+import {
+  readDocument,
+  readDocuments,
+  server,
+  setServerTime,
+  writeDocument,
+} from '../support/server';
 import { createTestUsers } from '../support/users';
 
 const MARK = { eventTitle: 'Hikiji River clean-up', hostName: 'Takeshi' };
@@ -208,7 +214,10 @@ describe("a participant's total time, with 120 minutes confirmed,", () => {
 
   /** Compares Profile's total with the sum of History's rows, which the report also lists. */
   async function expectTotalMinutes(expectedMinutes) {
-    const activities = buildActivities(await readDocuments(POSTS), await readDocuments(CONFIRMATIONS));
+    const activities = buildActivities(
+      await readDocuments(POSTS),
+      await readDocuments(CONFIRMATIONS),
+    );
     const statistics = await readDocument(OWN_STATISTICS, participant.id);
     expect(sumActivities(activities).minutes).toBe(expectedMinutes);
     expect(calculateTotalMinutes(statistics)).toBe(expectedMinutes);

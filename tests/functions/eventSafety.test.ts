@@ -1,21 +1,21 @@
+import { CHECK_IN_CODES } from '@/domain/events/checkInCode';
 import { EVENTS } from '@/domain/events/event';
+import { PARTICIPATIONS } from '@/domain/events/participation';
 import { NOTIFICATIONS } from '@/domain/notifications/notification';
 import { POSTS } from '@/domain/posts/post';
-import { EVENT_JOBS } from '@/functions/src/events/eventJobs';
-import { runEventJob } from '@/functions/src/events/runEventJob';
-import { runMigrations } from '@/functions/src/migrations/runMigrations';
-import { buildPushMessage } from '@/functions/src/push/buildPushMessage';
-import { formatWebDate } from '@/functions/src/web/formatWebValues';
-import { CHECK_IN_CODES } from '@/domain/events/checkInCode';
-import { PARTICIPATIONS } from '@/domain/events/participation';
 import { buildBlock } from '@/domain/safety/block';
 import { REPORTS } from '@/domain/safety/report';
 import { deleteAccount } from '@/functions/src/accountDeletion/deleteAccount';
 import { DELETION_JOBS } from '@/functions/src/accountDeletion/deletionJobs';
 import { removeAccountData } from '@/functions/src/accountDeletion/removeAccountData';
+import { EVENT_JOBS } from '@/functions/src/events/eventJobs';
+import { runEventJob } from '@/functions/src/events/runEventJob';
 import { sendAnnouncement } from '@/functions/src/events/sendAnnouncement';
+import { runMigrations } from '@/functions/src/migrations/runMigrations';
 import { onModerationCaseWritten } from '@/functions/src/moderation/onModerationCaseWritten';
+import { buildPushMessage } from '@/functions/src/push/buildPushMessage';
 import { onBlockWritten } from '@/functions/src/safety/onBlockWritten';
+import { formatWebDate } from '@/functions/src/web/formatWebValues';
 import {
   addParticipant,
   checkInToEvent,

@@ -1,9 +1,8 @@
 import * as logger from 'firebase-functions/logger';
-import { PURCHASES } from '@/domain/money/purchase';
-import { USERS } from '@/domain/users/user';
-import { runDeletion } from '../support/accountDeletion';
 import { cashOutPoints, purchasePack, tipUser } from '@/dev/billing/moneyActions';
 import { PAYOUTS } from '@/domain/money/payout';
+import { PURCHASES } from '@/domain/money/purchase';
+import { USERS } from '@/domain/users/user';
 import { deleteAccount } from '@/functions/src/accountDeletion/deleteAccount';
 import { finishAccountDeletions } from '@/functions/src/accountDeletion/finishAccountDeletions';
 import { runOperatorCommand } from '@/functions/src/operator/runOperatorCommand';
@@ -11,6 +10,7 @@ import { getTransferDate } from '@/functions/src/payouts/getTransferDate';
 import { readPayoutDelayDays } from '@/functions/src/payouts/payoutDelay';
 import { processPayout } from '@/functions/src/payouts/processPayout';
 import { recordRefund } from '@/functions/src/purchases/refunds';
+import { runDeletion } from '../support/accountDeletion';
 import {
   configureStripe,
   createHero,
@@ -20,7 +20,13 @@ import {
   readWallet,
   retryPayoutsAfter,
 } from '../support/money';
-import { readDocument, readDocuments, server, setServerTime, writeDocument } from '../support/server';
+import {
+  readDocument,
+  readDocuments,
+  server,
+  setServerTime,
+  writeDocument,
+} from '../support/server';
 
 jest.mock('firebase-functions/logger');
 

@@ -1,4 +1,3 @@
-import { formatHostName } from '@/features/posts/services/confirmationLabels';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { getActivityDateRange, isDateInRange } from '@/domain/posts/activityDate
 import { openPrefilledPost } from '@/features/composer/newPost/prefill';
 import { usePublishedTodayCount } from '@/features/composer/newPost/usePublishedTodayCount';
 import { useUnsentPosts } from '@/features/composer/outbox/useUnsentPosts';
+import { formatHostName } from '@/features/posts/services/confirmationLabels';
 import { openPost } from '@/features/posts/services/openPost';
 import { useDefaultAudience } from '@/features/users/hooks/useSettings';
 import { useAccount } from '@/shared/account/account';

@@ -1,5 +1,3 @@
-import { formatDescription } from '../services/totalsLabels';
-import { formatEventTitle, formatHostName } from '@/features/posts/services/confirmationLabels';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +6,7 @@ import type { Activity } from '@/domain/history/activity';
 import type { Post } from '@/domain/posts/post';
 import { PostThumbnail } from '@/features/posts/components/PostThumbnail';
 import { useHiddenNotice } from '@/features/posts/hooks/useHiddenNotice';
+import { formatEventTitle, formatHostName } from '@/features/posts/services/confirmationLabels';
 import { openPost } from '@/features/posts/services/openPost';
 import { postCache } from '@/features/posts/services/postRepository';
 import { useAccount } from '@/shared/account/account';
@@ -18,6 +17,7 @@ import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDate, formatDuration, joinDetails } from '@/shared/i18n/format';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
+import { formatDescription } from '../services/totalsLabels';
 
 export function ActivityRow({ activity }: { activity: Activity }): ReactNode {
   const { post, confirmation, category, points } = activity;

@@ -10,7 +10,10 @@ import {
 } from '../services/historyRepository';
 
 /** Returns the user's posts and confirmed time in `period` for RowList, complete and live. */
-export function usePeriodActivities(period: Period, options?: { isEnabled: boolean }): PagedItems<Activity> {
+export function usePeriodActivities(
+  period: Period,
+  options?: { isEnabled: boolean },
+): PagedItems<Activity> {
   const account = useAccount();
   const posts = useLiveQuery(buildPeriodPostsQuery(account, period), options);
   const confirmations = useLiveQuery(buildPeriodConfirmationsQuery(account, period), options);

@@ -1,6 +1,6 @@
-import { formatEventTitle } from '@/features/posts/services/confirmationLabels';
 import type { Activity } from '@/domain/history/activity';
 import { formatPlaceName } from '@/domain/places/place';
+import { formatEventTitle } from '@/features/posts/services/confirmationLabels';
 import { i18n } from '@/shared/i18n/i18n';
 import { renderCsv, type CsvColumn } from '../export/renderCsv';
 import { convertToHours, formatDescription, formatHost } from '../services/totalsLabels';
@@ -25,7 +25,10 @@ export function renderReportCsv({ activities, options }: ActivityReport): string
       heading: headings.confirmedHours,
       getValue: ({ confirmedMinutes }) => convertToHours(confirmedMinutes),
     },
-    { heading: headings.event, getValue: ({ confirmation }) => (confirmation ? formatEventTitle(confirmation) : '') },
+    {
+      heading: headings.event,
+      getValue: ({ confirmation }) => (confirmation ? formatEventTitle(confirmation) : ''),
+    },
     {
       heading: headings.host,
       getValue: ({ confirmation }) => (confirmation ? formatHost(confirmation) : ''),

@@ -1,7 +1,7 @@
-import type { Activity } from '@/domain/history/activity';
-import { formatEventTitle, formatHostName } from '@/features/posts/services/confirmationLabels';
 import type { Confirmation } from '@/domain/events/confirmation';
+import type { Activity } from '@/domain/history/activity';
 import type { ActivityTotals } from '@/domain/history/activityTotals';
+import { formatEventTitle, formatHostName } from '@/features/posts/services/confirmationLabels';
 import { formatDuration, formatNumber } from '@/shared/i18n/format';
 import { i18n } from '@/shared/i18n/i18n';
 

@@ -33,7 +33,9 @@ export function RecapSheet({
   const recap = items && buildRecap(items);
   const title = t('challenges.recapTitle', { month: formatChallengeMonth(challenge) });
 
-  const errorView = !recap && (error || !isOnline) && <ErrorView error={error} onRetry={retryRequest} />;
+  const errorView = !recap && (error || !isOnline) && (
+    <ErrorView error={error} onRetry={retryRequest} />
+  );
   return (
     <ShareCardSheet {...sheetProps} title={title} isLoading={!recap} errorView={errorView}>
       <View className="h-[92px] flex-row items-center pb-2">

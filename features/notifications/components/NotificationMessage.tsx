@@ -1,5 +1,3 @@
-import { formatDay } from '@/shared/i18n/format';
-import { getNow } from '@/shared/time/clock';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
@@ -8,7 +6,9 @@ import type { Notification } from '@/domain/notifications/notification';
 import { formatPersonName } from '@/domain/users/personName';
 import { useCachedPost } from '@/features/posts/hooks/useCachedPost';
 import { useUserSummary } from '@/features/users/hooks/useUser';
+import { formatDay } from '@/shared/i18n/format';
 import { getAppLanguage } from '@/shared/i18n/i18n';
+import { getNow } from '@/shared/time/clock';
 
 // Trans parses and interpolates its `values` again, so users' text enters only as component props.
 
@@ -54,7 +54,9 @@ export function NotificationMessage({ notification }: { notification: Notificati
         <Trans
           t={t}
           i18nKey={`notifications.event.${notification.notice}`}
-          components={{ event: <EventTitle title={notification.eventTitle} date={notification.eventDate} /> }}
+          components={{
+            event: <EventTitle title={notification.eventTitle} date={notification.eventDate} />,
+          }}
         />
       );
     case 'announcement':

@@ -1,4 +1,3 @@
-import { formatEventTitle, formatHostName } from '../services/confirmationLabels';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { joinDetails } from '@/shared/i18n/format';
+import { formatEventTitle, formatHostName } from '../services/confirmationLabels';
 
 interface PostEventLineProps {
   post: Pick<Post, 'eventId' | 'confirmedMark'>;

@@ -1,14 +1,13 @@
-import { isPayoutPending } from '@/domain/money/payout';
-import { buildLatestPayoutQuery } from '@/features/payments/wallet/walletRepository';
-import { useCurrentUser } from '@/shared/account/currentUser';
-import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isPayoutPending } from '@/domain/money/payout';
 import { hasUnconfirmedPurchase } from '@/features/payments/shop/purchaseFlow';
 import { usePurchaseRecovery } from '@/features/payments/shop/usePurchaseRecovery';
 import { useWallet } from '@/features/payments/wallet/useWallet';
+import { buildLatestPayoutQuery } from '@/features/payments/wallet/walletRepository';
 import { useAccount } from '@/shared/account/account';
+import { useCurrentUser } from '@/shared/account/currentUser';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { Dialog } from '@/shared/components/ui/Dialog';
@@ -19,6 +18,7 @@ import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowsSkeleton } from '@/shared/components/ui/RowsSkeleton';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { useIsOnline } from '@/shared/network/connectivity';
+import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { DeletionConsequences } from './DeletionConsequences';
 import { requestAccountDeletion } from './requestAccountDeletion';
 

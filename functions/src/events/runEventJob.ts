@@ -1,7 +1,10 @@
 import { EVENTS, type GroupEvent } from '@/domain/events/event';
 import { PARTICIPATIONS, type Participation } from '@/domain/events/participation';
 import { getCheckInStart, getEventEnd } from '@/domain/events/schedule';
-import { getHiddenRecipientId, type NotificationContent } from '@/domain/notifications/notification';
+import {
+  getHiddenRecipientId,
+  type NotificationContent,
+} from '@/domain/notifications/notification';
 import { getJstDate } from '@/domain/time/calendar';
 import { USERS } from '@/domain/users/user';
 import { addNotification } from '../notifications/addNotification';

@@ -3,8 +3,8 @@ import { PAYOUTS, PENDING_PAYOUT_STATUSES, type Payout } from '@/domain/money/pa
 import { PURCHASES } from '@/domain/money/purchase';
 import { WALLETS } from '@/domain/money/wallet';
 import { getJstDate } from '@/domain/time/calendar';
-import { savePayoutCancellation } from '../payouts/pendingPayouts';
 import { hasUnresolvedAttempt } from '../payouts/payoutTransitions';
+import { savePayoutCancellation } from '../payouts/pendingPayouts';
 import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
 import { parseOrReport } from '../runtime/parseOrReport';
 import type { ServerServices } from '../runtime/services';

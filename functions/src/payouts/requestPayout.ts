@@ -8,8 +8,8 @@ import { requireVerifiedUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
-import { assertNoPendingPayout } from './pendingPayouts';
 import { calculateTransferAt } from './payoutDelay';
+import { assertNoPendingPayout } from './pendingPayouts';
 
 /** Debits the points and stores the payout as `requested`. Its transfer follows the waiting period. */
 export const requestPayout = defineCallable({
