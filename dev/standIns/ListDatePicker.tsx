@@ -2,7 +2,7 @@ import { isDateInRange } from '@/domain/posts/activityDate';
 import { shiftDate } from '@/domain/time/calendar';
 import { OptionSheet } from '@/shared/components/ui/OptionSheet';
 import { formatDate } from '@/shared/i18n/format';
-import type { DatePickerProps } from '@/shared/services/datePicker/datePickerProps';
+import type { DatePickerProps } from '@/shared/services/pickers/pickerProps';
 import type { ReactNode } from 'react';
 
 const MAX_DISTANCE_DAYS = 366;

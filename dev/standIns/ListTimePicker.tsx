@@ -1,6 +1,6 @@
 import { formatLocalTime, parseLocalTime } from '@/domain/time/timeOfDay';
 import { OptionSheet } from '@/shared/components/ui/OptionSheet';
-import type { TimePickerProps } from '@/shared/services/timePicker/timePickerProps';
+import type { TimePickerProps } from '@/shared/services/pickers/pickerProps';
 import { eachMinuteOfInterval } from 'date-fns/eachMinuteOfInterval';
 import type { ReactNode } from 'react';
 

@@ -2,16 +2,15 @@ import { createContext, use, type ComponentType } from 'react';
 import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
 import type { Billing } from './billing/billing';
 import type { Browser } from './browser/browser';
-import type { DatePickerProps } from './datePicker/datePickerProps';
 import type { DeviceCheck } from './deviceCheck/deviceCheck';
 import type { FileSharer } from './fileSharer/fileSharer';
 import type { FileStore } from './fileStore/fileStore';
 import type { MapProps } from './map/mapProps';
 import type { MediaStore } from './mediaStore/mediaStore';
+import type { DatePickerProps, TimePickerProps } from './pickers/pickerProps';
 import type { PushService } from './push/pushService';
 import type { ReminderService } from './reminders/reminderService';
 import type { SecureStore } from './secureStore/secureStore';
-import type { TimePickerProps } from './timePicker/timePickerProps';
 
 /** What only a phone provides. The browser preview and the tests hand in stand-ins. */
 export interface DeviceServices {

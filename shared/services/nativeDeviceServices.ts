@@ -3,14 +3,12 @@ import * as SecureStore from 'expo-secure-store';
 import { Appearance, Platform } from 'react-native';
 import type { DeviceServices } from './appServices';
 import { NATIVE_BROWSER } from './browser/nativeBrowser';
-import { AndroidDatePicker } from './datePicker/AndroidDatePicker';
-import { IosDatePicker } from './datePicker/IosDatePicker';
 import { NATIVE_FILE_SHARER } from './fileSharer/nativeFileSharer';
 import { NATIVE_FILE_STORE } from './fileStore/nativeFileStore';
 import { canShowNativeMap, NativeMap } from './map/NativeMap';
+import { AndroidDatePicker, AndroidTimePicker } from './pickers/AndroidPickers';
+import { IosDatePicker, IosTimePicker } from './pickers/IosPickers';
 import { createExpoReminderService } from './reminders/expoReminderService';
-import { AndroidTimePicker } from './timePicker/AndroidTimePicker';
-import { IosTimePicker } from './timePicker/IosTimePicker';
 
 export const NATIVE_DEVICE_SERVICES: DeviceServices = {
   browser: NATIVE_BROWSER,

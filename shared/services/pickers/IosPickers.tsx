@@ -6,7 +6,27 @@ import { formatLocalTime, parseLocalTime } from '@/domain/time/timeOfDay';
 import { Button } from '@/shared/components/ui/Button';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { useTheme } from '@/shared/theme/useTheme';
-import type { TimePickerProps } from './timePickerProps';
+import { buildPickerOptions } from './buildPickerOptions';
+import type { DatePickerProps, TimePickerProps } from './pickerProps';
+
+export function IosDatePicker(props: DatePickerProps): ReactNode {
+  const { i18n } = useTranslation();
+  const { scheme, colors } = useTheme();
+
+  return (
+    <Sheet isVisible={props.isVisible} title={props.title} onClose={props.onClose}>
+      <View className="items-center">
+        <DateTimePicker
+          {...buildPickerOptions(props)}
+          display="inline"
+          locale={i18n.language}
+          accentColor={colors.primary}
+          themeVariant={scheme}
+        />
+      </View>
+    </Sheet>
+  );
+}
 
 export function IosTimePicker(props: TimePickerProps): ReactNode {
   return (

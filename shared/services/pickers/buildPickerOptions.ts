@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { formatLocalDate } from '@/domain/time/calendar';
-import type { DatePickerProps } from './datePickerProps';
+import type { DatePickerProps } from './pickerProps';
 
 interface PickerOptions {
   value: Date;
