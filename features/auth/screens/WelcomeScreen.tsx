@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
@@ -9,13 +10,15 @@ import { ConsentNotice } from '@/features/about/components/ConsentNotice';
 import { Logo } from '@/shared/components/brand/Logo';
 import { Wordmark } from '@/shared/components/brand/Wordmark';
 import { IllustrationImage } from '@/shared/components/illustrations/IllustrationImage';
+import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
-import { EndedSessionNotice } from '../components/EndedSessionNotice';
+import { useServices } from '@/shared/services/appServices';
 import { useAnonymousSignIn } from '../hooks/useAnonymousSignIn';
 import { signInStorage } from '../services/deviceData';
+import { resolveEndedSession } from '../services/endedSession';
 import { loadPendingCode } from '../services/pendingCode';
 
 /** The height from the mountain's peak to the bottom edge, as a fraction of the width. */
@@ -94,5 +97,22 @@ function WelcomePicture(): ReactNode {
         <IllustrationImage illustration={WELCOME} width={width} />
       </View>
     </View>
+  );
+}
+
+/** Explains a sign-out that the member did not ask for on this device. */
+function EndedSessionNotice(): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { data: reason } = useQuery({
+    queryKey: ['endedSession'],
+    queryFn: () => resolveEndedSession(services),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+  if (!reason) return null;
+  return (
+    <Banner icon="information-circle" tone="secondary" message={t(`auth.endReasons.${reason}`)} />
   );
 }

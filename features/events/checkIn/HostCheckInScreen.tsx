@@ -2,17 +2,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { buildCheckInLink } from '@/domain/events/checkInCode';
 import type { GroupEvent } from '@/domain/events/event';
 import { canRecordAttendance, isCheckInOpen } from '@/domain/events/schedule';
 import { useAccount } from '@/shared/account/account';
+import { QrCode } from '@/shared/components/QrCode';
 import { Banner } from '@/shared/components/ui/Banner';
 import { BottomBar } from '@/shared/components/ui/BottomBar';
 import { Button } from '@/shared/components/ui/Button';
+import { Card } from '@/shared/components/ui/Card';
+import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowList } from '@/shared/components/ui/RowList';
+import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
+import { Typography } from '@/shared/components/ui/Typography';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useIsOnline } from '@/shared/network/connectivity';
 import { buildSinglePage } from '@/shared/query/pagedItems';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { useNow } from '@/shared/time/useNow';
@@ -20,8 +28,7 @@ import { EventLoader } from '../components/EventLoader';
 import { SectionHeading } from '../components/SectionHeading';
 import { formatGoingCount } from '../services/eventLabels';
 import { applyTicks, getAttendanceStore, setGuestCount } from './attendanceStore';
-import { CheckInCodeCard } from './CheckInCodeCard';
-import { buildParticipantsQuery } from './checkInRepository';
+import { buildCheckInCodeQuery, buildParticipantsQuery } from './checkInRepository';
 import { FinishSheet } from './FinishSheet';
 import { GuestStepper } from './GuestStepper';
 import { ParticipantRow } from './ParticipantRow';
@@ -106,5 +113,32 @@ function HostCheckIn({ event }: { event: GroupEvent }): ReactNode {
       />
       {removal.dialog}
     </Page>
+  );
+}
+
+function CheckInCodeCard({ eventId }: { eventId: string }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { data, error, retry } = useLiveQuery(buildCheckInCodeQuery(useAccount(), eventId));
+  if (!data && !isOnline) return null;
+  if (!data && error) return <LoadErrorBanner error={error} onRetry={retry} />;
+  if (!data)
+    return (
+      <Skeleton>
+        <SkeletonBlock className="h-64 rounded-card" />
+      </Skeleton>
+    );
+
+  const { code } = data;
+  return (
+    <Card className="items-center gap-1 px-4 pb-4 pt-3">
+      <QrCode text={buildCheckInLink(eventId, code)} size={184} label={t('checkIn.qrCode')} />
+      <Typography variant="title" aria-label={[...code].join(' ')} className="tracking-[4px]">
+        {`${code.slice(0, 3)} ${code.slice(3)}`}
+      </Typography>
+      <PhraseText variant="caption" className="text-center">
+        {t('checkIn.codeHint')}
+      </PhraseText>
+    </Card>
   );
 }

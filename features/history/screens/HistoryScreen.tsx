@@ -1,18 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { filterCountedActivities } from '@/domain/history/activity';
+import { View } from 'react-native';
+import { filterCountedActivities, type Activity } from '@/domain/history/activity';
 import { sumActivities, sumByMonth } from '@/domain/history/activityTotals';
 import { getPeriodAt, getPeriodRange, type Period } from '@/domain/history/period';
 import type { Category } from '@/domain/posts/categories';
 import { CategoryFilter } from '@/features/posts/feed/CategoryFilter';
 import { Card } from '@/shared/components/ui/Card';
+import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { FigureRow } from '@/shared/components/ui/FigureRow';
+import { IconButton } from '@/shared/components/ui/IconButton';
 import { Page } from '@/shared/components/ui/Page';
 import { TabHeader } from '@/shared/components/ui/TabHeader';
+import { Typography } from '@/shared/components/ui/Typography';
+import { formatDate, formatDuration } from '@/shared/i18n/format';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useNow } from '@/shared/time/useNow';
 import { ActivityList } from '../components/ActivityList';
-import { DaySummary } from '../components/DaySummary';
 import { EmptyPeriodView } from '../components/EmptyPeriodView';
 import { HistoryMenu } from '../components/HistoryMenu';
 import { HoursChart } from '../components/HoursChart';
@@ -88,5 +92,40 @@ export function HistoryScreen(): ReactNode {
         }
       />
     </Page>
+  );
+}
+
+interface DaySummaryProps {
+  date: string;
+  activities: Activity[];
+  onClose: () => void;
+}
+
+/** The name and totals of the day that is selected in the calendar. */
+function DaySummary({ date, activities, onClose }: DaySummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { activityCount, minutes, points } = sumActivities(activities);
+  return (
+    <View className="-my-1 flex-row items-center">
+      <View className="flex-1">
+        <Typography role="heading" variant="heading">
+          {formatDate(date, { weekday: 'long', day: 'numeric', month: 'long' })}
+        </Typography>
+        <DetailLine
+          details={[
+            t('history.activityCount', { count: activityCount }),
+            formatDuration(minutes),
+            points > 0 && t('units.pointsEarnedShort', { count: points }),
+          ]}
+        />
+      </View>
+      <IconButton
+        icon="close-circle"
+        color="text-muted"
+        label={t('history.showMonth')}
+        onPress={onClose}
+        className="-mr-2"
+      />
+    </View>
   );
 }

@@ -1,15 +1,20 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Payout } from '@/domain/money/payout';
+import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
+import { IconButton } from '@/shared/components/ui/IconButton';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { translateError } from '@/shared/i18n/errorMessages';
+import { formatDay } from '@/shared/i18n/format';
+import { useNow } from '@/shared/time/useNow';
 import { FeeBreakdown } from './FeeBreakdown';
-import { TransferDateNotice } from './TransferDateNotice';
 import { useRequestPayout } from './useRequestPayout';
 import { useTransferDate } from './useTransferDate';
 
@@ -77,5 +82,34 @@ export function CashOutButton({
         />
       </Sheet>
     </>
+  );
+}
+
+interface TransferDateNoticeProps {
+  transferDate: UseQueryResult<string>;
+  isUnderReview: boolean;
+}
+
+function TransferDateNotice({ transferDate, isUnderReview }: TransferDateNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { data: date, error, refetch } = transferDate;
+
+  if (date) {
+    const key = isUnderReview ? 'earnings.transferAfterReview' : 'earnings.transferDate';
+    return (
+      <Banner icon="calendar" tone="secondary" message={t(key, { date: formatDay(date, now) })} />
+    );
+  }
+  if (!error) return <Banner icon="calendar" tone="secondary" message={t('ui.loading')} />;
+  return (
+    <Banner icon="alert-circle" tone="danger" message={translateError(error)}>
+      <IconButton
+        icon="refresh"
+        color="danger"
+        label={t('ui.retry')}
+        onPress={() => void refetch()}
+      />
+    </Banner>
   );
 }

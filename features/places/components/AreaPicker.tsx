@@ -1,17 +1,18 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { getPrefectureCode } from '@/domain/areas/areaCode';
 import { getAreaCode, getAreaName } from '@/domain/areas/areas';
+import { searchAreas } from '@/domain/areas/searchAreas';
 import { listLandmarkNames, type Landmark } from '@/domain/places/place';
 import { measureText } from '@/domain/text/userText';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { FullScreenModal } from '@/shared/components/ui/FullScreenModal';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
-import { AreaSearchResults } from './AreaSearchResults';
 import { CurrentLocationButton } from './CurrentLocationButton';
 import { PlaceResultRow } from './PlaceResultRow';
 import { PlaceSearchField } from './PlaceSearchField';
@@ -91,5 +92,39 @@ function AreaPickerPage({ townCode, onSelect, onClose }: AreaPickerProps): React
         </PageBody>
       )}
     </Page>
+  );
+}
+
+interface AreaSearchResultsProps {
+  query: string;
+  onSelect: (areaCode: string) => void;
+}
+
+function AreaSearchResults({ query, onSelect }: AreaSearchResultsProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const matches = useMemo(() => searchAreas(query), [query]);
+
+  if (matches.length === 0) {
+    return (
+      <EmptyView
+        scene="signpost"
+        title={t('places.areaPicker.noResultsTitle')}
+        message={t('places.areaPicker.noResultsMessage')}
+      />
+    );
+  }
+  return (
+    <RowGroup>
+      {matches.map(({ areaCode, landmark }) => (
+        <PlaceResultRow
+          key={areaCode}
+          kind="area"
+          names={listLandmarkNames({ ...landmark, station: null }, i18n.language).concat(
+            landmark.station ?? [],
+          )}
+          onPress={() => onSelect(areaCode)}
+        />
+      ))}
+    </RowGroup>
   );
 }

@@ -1,9 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useFocusEffect, useScrollToTop } from 'expo-router';
+import { use, useCallback, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import type { Post } from '@/domain/posts/post';
+import { useAccount } from '@/shared/account/account';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
 import { Icon } from '@/shared/components/ui/Icon';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
@@ -13,14 +16,17 @@ import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useRefreshControl } from '@/shared/components/ui/useRefreshControl';
 import { VirtualList } from '@/shared/components/ui/VirtualList';
+import { IsPanelSelected } from '@/shared/navigation/TabPanel';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { FLOATING_SHADOW, MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import type { PostActionsProps } from '../components/PostActions';
 import { PostCard } from '../components/PostCard';
 import { PostCardSkeleton } from '../components/PostCardSkeleton';
+import { getTimelineView } from './timelineView';
 import type { PostFeed } from './usePostFeed';
 import { usePostListeners } from './usePostListeners';
-import { useScrollReset } from './useScrollReset';
+
+const EMPTY_REF = { current: null };
 
 /** `null` is the header. FlashList compensates for a row that resizes above the viewport, but not for its own header. */
 type FeedRow = Post | null;
@@ -147,5 +153,19 @@ function NewActivitiesPill({ onPress }: { onPress: () => void }): ReactNode {
         </Typography>
       </Touchable>
     </Animated.View>
+  );
+}
+
+/** Scrolls to the top on a press of the active tab, and on focus after openTimelineTop. */
+function useScrollReset<Item>(listRef: RefObject<FlashListRef<Item> | null>): void {
+  const resetCount = useStore(getTimelineView(useAccount()), (view) => view.resetCount);
+  const handledCount = useRef(resetCount);
+  useScrollToTop(use(IsPanelSelected) ? listRef : EMPTY_REF);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (handledCount.current !== resetCount) listRef.current?.scrollToTop({ animated: false });
+      handledCount.current = resetCount;
+    }, [listRef, resetCount]),
   );
 }

@@ -3,22 +3,37 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LikeHistogram } from '@/domain/users/likeHistogram';
-import { calculateRadarScores } from '@/domain/users/radar';
-import type { Statistics } from '@/domain/users/statistics';
+import {
+  calculateRadarScores,
+  CONTINUITY_WEEK_COUNT,
+  RADAR_AXES,
+  type RadarScores,
+} from '@/domain/users/radar';
+import { WINDOW_DAY_COUNT, type Statistics } from '@/domain/users/statistics';
+import { ExplanationRow } from '@/features/progress/points/ExplanationRow';
 import { useAccount } from '@/shared/account/account';
 import { Card } from '@/shared/components/ui/Card';
 import { IconButton } from '@/shared/components/ui/IconButton';
+import { IconTile } from '@/shared/components/ui/IconTile';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { Sheet } from '@/shared/components/ui/Sheet';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
-import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useOverlay, type VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { useNow } from '@/shared/time/useNow';
 import { fetchLikeHistogram } from '../services/profileRepository';
 import { RadarChart } from './RadarChart';
-import { RadarSheet } from './RadarSheet';
 import { RadarSkeletonBlock } from './StatisticsSkeleton';
 
 const MAX_BEGINNER_POST_COUNT = 4;
+
+const AXIS_TILES = {
+  contribution: { icon: 'time', tone: 'success' },
+  continuity: { icon: 'flame', tone: 'points' },
+  popularity: { icon: 'heart', tone: 'primary' },
+  speed: { icon: 'flash', tone: 'secondary' },
+} as const;
 
 export function RadarCard({ statistics }: { statistics: Statistics }): ReactNode {
   const { t } = useTranslation();
@@ -66,4 +81,31 @@ function useLikeHistogram(): UseQueryResult<LikeHistogram> {
     queryFn: () => fetchLikeHistogram(firebase),
     staleTime: STALE_TIME_MS,
   });
+}
+
+interface RadarSheetProps extends VisibilityProps {
+  scores: RadarScores | undefined;
+}
+
+function RadarSheet({ scores, ...sheetProps }: RadarSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const windows = { dayCount: WINDOW_DAY_COUNT, weekCount: CONTINUITY_WEEK_COUNT };
+  return (
+    <Sheet {...sheetProps} title={t('radar.explanationTitle')}>
+      <RowGroup>
+        {RADAR_AXES.map((axis) => (
+          <ExplanationRow
+            key={axis}
+            icon={<IconTile {...AXIS_TILES[axis]} size={36} />}
+            title={t(`radar.axes.${axis}.name`)}
+            description={t(`radar.axes.${axis}.description`, windows)}
+            value={scores?.[axis]}
+          />
+        ))}
+      </RowGroup>
+      <PhraseText variant="caption" className="text-center">
+        {t('radar.footnote')}
+      </PhraseText>
+    </Sheet>
+  );
 }

@@ -5,15 +5,19 @@ import type { OwnStatistics } from '@/domain/users/ownStatistics';
 import { ActivityTile } from '@/features/posts/components/ActivityTile';
 import type { PostFeed } from '@/features/posts/feed/usePostFeed';
 import { buildLivePostQuery } from '@/features/posts/services/postRepository';
+import { PostActivityButton } from '@/features/progress/points/PostActivityButton';
 import { useAccount } from '@/shared/account/account';
+import { Scene } from '@/shared/components/illustrations/Scene';
 import { Button } from '@/shared/components/ui/Button';
+import { Card } from '@/shared/components/ui/Card';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useIsScreenActive } from '@/shared/navigation/useIsScreenActive';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useListeners } from '@/shared/query/useLiveQuery';
-import { NoActivitiesCard } from './NoActivitiesCard';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 
 const TILE_COUNT = 3;
 // Two gutters of 16 and two gaps of 6.
@@ -79,5 +83,30 @@ export function RecentActivities(props: RecentActivitiesProps): ReactNode {
         </View>
       )}
     </View>
+  );
+}
+
+/** Replaces the tiles of a profile without a public post. `ownStatistics` marks the member's own. */
+function NoActivitiesCard({ ownStatistics }: { ownStatistics?: OwnStatistics }): ReactNode {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const hasPrivatePosts = Boolean(ownStatistics?.postCount);
+  const ownMessage = t(hasPrivatePosts ? 'profile.onlyPrivateMessage' : 'profile.noOwnActivities');
+
+  return (
+    <Card className="gap-3 p-3.5">
+      <View className={`items-center gap-3 ${isNarrow ? 'flex-col' : 'flex-row'}`}>
+        <Scene name="environment" width={120} />
+        <View className="shrink gap-1">
+          <PhraseText variant="strong">
+            {t(hasPrivatePosts ? 'profile.onlyPrivateTitle' : 'profile.noActivitiesTitle')}
+          </PhraseText>
+          <PhraseText variant="caption">
+            {ownStatistics ? ownMessage : t('profile.noMemberActivities')}
+          </PhraseText>
+        </View>
+      </View>
+      {ownStatistics?.postCount === 0 && <PostActivityButton />}
+    </Card>
   );
 }

@@ -1,15 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { ProfileLink } from '@/features/users/components/ProfileLink';
+import { useAccount } from '@/shared/account/account';
+import { Avatar } from '@/shared/components/ui/Avatar';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { RowList } from '@/shared/components/ui/RowList';
+import { Typography } from '@/shared/components/ui/Typography';
+import { UserName } from '@/shared/components/ui/UserName';
+import { formatNumber } from '@/shared/i18n/format';
 import { useIsOnline } from '@/shared/network/connectivity';
 import type { PagedItems } from '@/shared/query/pagedItems';
+import { MAX_FONT_SCALE } from '@/shared/theme/tokens';
+import { useRankedUser } from '../hooks/useRankedUser';
 import type { RankingEntry } from '../services/rankingEntries';
-import { RankingRow } from './RankingRow';
 import { TopThree, TopThreeSkeleton } from './TopThree';
 
 const MEDAL_COUNT = 3;
+
+// At the default text size. With less room, the points wrap below the name.
+const MIN_NAME_WIDTH = 76;
 
 interface RankingListProps {
   entries: PagedItems<RankingEntry>;
@@ -46,5 +57,35 @@ export function RankingList({ entries, isFinal }: RankingListProps): ReactNode {
       renderRow={(entry) => <RankingRow entry={entry} />}
       emptyView={items?.length === 0 ? emptyView : null}
     />
+  );
+}
+
+function RankingRow({ entry }: { entry: RankingEntry }): ReactNode {
+  const { user, prefectureName, isMasked, accessibilityLabel } = useRankedUser(entry);
+  const { fontScale } = useWindowDimensions();
+  const backgroundClass = useAccount().uid === entry.userId ? 'bg-primary-soft' : 'bg-surface';
+
+  return (
+    <ProfileLink
+      userId={entry.userId}
+      disabled={isMasked}
+      aria-label={accessibilityLabel}
+      className={`min-h-[62px] flex-row items-center gap-2.5 py-2 pl-2.5 pr-3.5 ${backgroundClass}`}
+    >
+      <Typography variant="strong" color="text-muted" className="min-w-6 text-center">
+        {formatNumber(entry.position)}
+      </Typography>
+      <Avatar user={user} />
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
+        <View
+          className="flex-1"
+          style={{ minWidth: MIN_NAME_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }}
+        >
+          <UserName user={user} color={isMasked ? 'text-muted' : 'text'} />
+          {prefectureName !== null && <Typography variant="caption">{prefectureName}</Typography>}
+        </View>
+        <Typography variant="strong">{formatNumber(entry.points)}</Typography>
+      </View>
+    </ProfileLink>
   );
 }

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getPrefectureName, PREFECTURES } from '@/domain/places/prefectures';
 import { ALL_TIME_PERIOD } from '@/domain/points/scores';
 import { getJstMonth, shiftMonth } from '@/domain/time/calendar';
+import { useCurrentUser } from '@/shared/account/currentUser';
+import { OptionSelect } from '@/shared/components/ui/OptionSelect';
 import { Page } from '@/shared/components/ui/Page';
 import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
@@ -11,7 +14,6 @@ import { Tag } from '@/shared/components/ui/Tag';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDate } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
-import { AreaSelect } from '../components/AreaSelect';
 import { OwnPositionBar } from '../components/OwnPositionBar';
 import { RankingList } from '../components/RankingList';
 import { useRanking } from '../hooks/useRanking';
@@ -96,5 +98,32 @@ function MonthStepper({ month, isFinal, onSelect }: MonthStepperProps): ReactNod
       </Typography>
       {isFinal && <Tag tone="points" label={t('ranking.finalStandings')} />}
     </PeriodStepper>
+  );
+}
+
+interface AreaSelectProps {
+  /** `null` means nationwide. */
+  prefecture: string | null;
+  onSelect: (prefecture: string | null) => void;
+}
+
+/** Offers nationwide, then the user's own prefecture, then the others. */
+function AreaSelect({ prefecture, onSelect }: AreaSelectProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { prefecture: homePrefecture } = useCurrentUser();
+  const areas = [...new Set([null, homePrefecture, ...PREFECTURES.map(({ code }) => code)])];
+
+  function getAreaName(code: string | null): string {
+    return code === null ? t('ranking.nationwide') : getPrefectureName(code, i18n.language);
+  }
+
+  return (
+    <OptionSelect
+      icon="location"
+      title={t('ranking.area')}
+      options={areas.map((value) => ({ value, label: getAreaName(value) }))}
+      selectedValue={prefecture}
+      onSelect={onSelect}
+    />
   );
 }

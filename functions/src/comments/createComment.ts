@@ -16,7 +16,7 @@ import type { ServerServices } from '../runtime/services';
 import { assertNoBlockedTerm } from '../safety/assertNoBlockedTerm';
 import { assertNotBlocked } from '../safety/assertNotBlocked';
 import { assertAccepted } from '../users/assertAccepted';
-import { incrementCommentCount } from './incrementCommentCount';
+import { incrementCommentCount } from './saveComments';
 
 export const createComment = defineCallable({
   contract: createCommentContract,

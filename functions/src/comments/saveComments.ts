@@ -1,10 +1,10 @@
 import { COMMENTS, type Comment } from '@/domain/comments/comment';
-import type { Transaction } from 'firebase-admin/firestore';
+import { POSTS } from '@/domain/posts/post';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { syncCommentNotifications } from '../notifications/commentNotifications';
-import { getCollection } from '../runtime/database';
+import { getCollection, type Writer } from '../runtime/database';
 import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
-import { incrementCommentCount } from './incrementCommentCount';
 
 /**
  * Deletes, hides or restores `comments`, as read in `transaction`, together with their posts' counts
@@ -40,4 +40,16 @@ function applyChanges(before: Comment, changes: Partial<Comment>): Comment {
     return { ...after, status: 'deleted', hiddenReason: null, text: '' };
   }
   return after.isBlocked ? { ...after, status: 'hidden' } : after;
+}
+
+/** Reads nothing, because transactions that read one popular post abort each other. */
+export function incrementCommentCount(
+  services: ServerServices,
+  writer: Writer,
+  postId: string,
+  difference: number,
+): void {
+  writer.update(getCollection(services, POSTS).doc(postId), {
+    commentCount: FieldValue.increment(difference),
+  });
 }

@@ -10,13 +10,17 @@ import {
   type Report,
 } from '@/domain/safety/report';
 import { measureText } from '@/domain/text/userText';
+import { subDays } from 'date-fns/subDays';
+import type { Transaction } from 'firebase-admin/firestore';
 import { requireActiveUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
 import { getCollection, readDocument, runTransaction } from '../runtime/database';
+import type { ServerServices } from '../runtime/services';
 import { applyCase } from './applyCase';
-import { isRecentlyDismissed } from './isRecentlyDismissed';
 import { readTarget, type TargetDocuments } from './readTarget';
 import { saveCase } from './saveCase';
+
+const DISMISSAL_VALIDITY_DAYS = 30;
 
 export const createReport = defineCallable({
   contract: createReportContract,
@@ -90,4 +94,25 @@ function assertNotRepeated(report: Report, { id, status, snapshot }: Report): vo
   if (status === 'dismissed' && isDeepStrictEqual(snapshot, report.snapshot)) {
     throw new ApiError('report-dismissed', `report (${id}) on the same content was dismissed`);
   }
+}
+
+/** Tells whether a dismissal of the last 30 days covers the content in the snapshot of `report`. */
+async function isRecentlyDismissed(
+  services: ServerServices,
+  transaction: Transaction,
+  { targetType, targetId, snapshot, createdAt }: Report,
+): Promise<boolean> {
+  const dismissedCases = await transaction.get(
+    getCollection(services, MODERATION_CASES)
+      .where('targetType', '==', targetType)
+      .where('targetId', '==', targetId)
+      .where('decision', '==', 'dismiss'),
+  );
+  for (const { reportIds, updatedAt } of dismissedCases.docs.map((document) => document.data())) {
+    const latestReportId = reportIds.at(-1);
+    if (!latestReportId || updatedAt <= subDays(createdAt, DISMISSAL_VALIDITY_DAYS)) continue;
+    const latestReport = await readDocument(services, transaction, REPORTS, latestReportId);
+    if (isDeepStrictEqual(latestReport?.snapshot, snapshot)) return true;
+  }
+  return false;
 }
