@@ -8,10 +8,10 @@ import { Scene } from '@/shared/components/illustrations/Scene';
 import { StoredImage } from '@/shared/components/StoredImage';
 import { Card } from '@/shared/components/ui/Card';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
+import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Tag } from '@/shared/components/ui/Tag';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { useNow } from '@/shared/time/useNow';
-import { SectionHeading } from '../components/SectionHeading';
 import { useNextEvents } from '../hooks/useUpcomingEvents';
 import { EventRow } from './EventRow';
 

@@ -6,10 +6,10 @@ import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useAccount } from '@/shared/account/account';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { useIsScreenActive } from '@/shared/navigation/useIsScreenActive';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
-import { SectionHeading } from '../components/SectionHeading';
 import { buildLatestEventPostsQuery } from './resultRepository';
 
 const COLUMN_COUNT = 3;

@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { isSameDeed, type Routine } from '@/domain/habits/routines';
 import { getPeriodAt } from '@/domain/history/period';
 import { isCountedForOwner } from '@/domain/users/ownStatistics';
-import { usePeriodPosts } from '@/features/history/hooks/usePeriodPosts';
+import { buildPeriodPostsQuery } from '@/features/history/services/historyRepository';
+import { useAccount } from '@/shared/account/account';
 import { Button } from '@/shared/components/ui/Button';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
-import { Typography } from '@/shared/components/ui/Typography';
+import { SectionHeading } from '@/shared/components/ui/SectionHeading';
+import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { useNow } from '@/shared/time/useNow';
 import { RoutineSummary } from './RoutineSummary';
 import { useRoutinePosting } from './useRoutinePosting';
@@ -22,20 +24,10 @@ export function RoutineSection(): ReactNode {
 
   return (
     <>
-      <View className="min-h-11 flex-row items-center justify-between">
-        <Typography role="heading" variant="heading" className="shrink">
-          {t('routines.listTitle')}
-        </Typography>
-        {hasRoutines && (
-          <Button
-            label={t('routines.edit')}
-            variant="text"
-            isCompact
-            href="/routines"
-            className="-mr-3"
-          />
-        )}
-      </View>
+      <SectionHeading
+        title={t('routines.listTitle')}
+        link={hasRoutines ? { label: t('routines.edit'), path: '/routines' } : undefined}
+      />
       {hasRoutines ? (
         <RoutineRows routines={routines} />
       ) : (
@@ -54,7 +46,10 @@ export function RoutineSection(): ReactNode {
 }
 
 function RoutineRows({ routines }: { routines: Routine[] }): ReactNode {
-  const monthPosts = usePeriodPosts(getPeriodAt(useNow())).items?.filter(isCountedForOwner) ?? [];
+  const { data: posts = [] } = useLiveQuery(
+    buildPeriodPostsQuery(useAccount(), getPeriodAt(useNow())),
+  );
+  const monthPosts = posts.filter(isCountedForOwner);
   return (
     <RowGroup>
       {routines.map((routine) => (

@@ -8,12 +8,11 @@ import { buildLivePostQuery } from '@/features/posts/services/postRepository';
 import { PostActivityButton } from '@/features/progress/points/PostActivityButton';
 import { useAccount } from '@/shared/account/account';
 import { Scene } from '@/shared/components/illustrations/Scene';
-import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
-import { Typography } from '@/shared/components/ui/Typography';
 import { useIsScreenActive } from '@/shared/navigation/useIsScreenActive';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useListeners } from '@/shared/query/useLiveQuery';
@@ -39,6 +38,7 @@ export function RecentActivities(props: RecentActivitiesProps): ReactNode {
   const tileSize = (useWindowDimensions().width - ROW_SPACING) / TILE_COUNT;
   const latestPosts = posts.items?.slice(0, TILE_COUNT) ?? [];
   const hasMore = latestPosts.length > 0 || Boolean(ownStatistics?.postCount);
+  const morePath = ownStatistics ? '/history' : `/activities/${userId}`;
   useListeners(
     useIsScreenActive() ? latestPosts.map(({ id }) => buildLivePostQuery(account, id)) : [],
   );
@@ -59,20 +59,10 @@ export function RecentActivities(props: RecentActivitiesProps): ReactNode {
 
   return (
     <View className="-mt-2">
-      <View className="min-h-11 flex-row items-center justify-between">
-        <Typography role="heading" variant="heading" className="shrink">
-          {t('profile.recentActivities')}
-        </Typography>
-        {hasMore && (
-          <Button
-            label={t('profile.seeAll')}
-            variant="text"
-            isCompact
-            href={ownStatistics ? '/history' : `/activities/${userId}`}
-            className="-mr-3"
-          />
-        )}
-      </View>
+      <SectionHeading
+        title={t('profile.recentActivities')}
+        link={hasMore ? { label: t('profile.seeAll'), path: morePath } : undefined}
+      />
       {latestPosts.length === 0 ? (
         renderPlaceholder()
       ) : (

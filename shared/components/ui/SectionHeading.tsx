@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/shared/components/ui/Button';
-import { Typography } from '@/shared/components/ui/Typography';
+import { Button } from './Button';
+import { Typography } from './Typography';
 
 interface SectionHeadingProps {
   title: string;
@@ -10,8 +10,8 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, link }: SectionHeadingProps): ReactNode {
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between">
-      <Typography role="heading" variant="heading">
+    <View className="min-h-11 flex-row items-center justify-between">
+      <Typography role="heading" variant="heading" className="shrink">
         {title}
       </Typography>
       {link && (
