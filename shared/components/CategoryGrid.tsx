@@ -26,9 +26,20 @@ interface CategoryGridProps {
 /** A single choice among all categories. */
 export function CategoryGrid(props: CategoryGridProps): ReactNode {
   const { label, selectedCategory, onSelect, onSelectAll } = props;
+  const { t } = useTranslation();
+  const allColors = useColorPair('primary');
   return (
     <View role="radiogroup" aria-label={label} className="-m-[3px] flex-row flex-wrap">
-      {onSelectAll && <AllOption isSelected={selectedCategory === null} onPress={onSelectAll} />}
+      {onSelectAll && (
+        <OptionTile
+          label={t('categories.filter.all')}
+          selectedColors={allColors}
+          isSelected={selectedCategory === null}
+          onPress={onSelectAll}
+        >
+          <Logo size={SYMBOL_SIZE} color="petal" />
+        </OptionTile>
+      )}
       {CATEGORIES.map((category) => (
         <CategoryOption
           key={category}
@@ -44,19 +55,6 @@ export function CategoryGrid(props: CategoryGridProps): ReactNode {
 interface OptionProps {
   isSelected: boolean;
   onPress: () => void;
-}
-
-function AllOption(props: OptionProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <OptionTile
-      {...props}
-      label={t('categories.filter.all')}
-      selectedColors={useColorPair('primary')}
-    >
-      <Logo size={SYMBOL_SIZE} color="petal" />
-    </OptionTile>
-  );
 }
 
 function CategoryOption({ category, ...props }: OptionProps & { category: Category }): ReactNode {

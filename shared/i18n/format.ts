@@ -2,6 +2,8 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { getJstDate, getJstDayStart } from '@/domain/time/calendar';
 import { getAppLanguage, i18n } from './i18n';
 
+const MAX_EXACT_MINUTES = 10 * 60;
+
 // These read the current language. A component that calls useTranslation re-renders on a change.
 
 function getLocale(): string {
@@ -31,6 +33,11 @@ export function formatDuration(totalMinutes: number): string {
   const minutes = totalMinutes % 60;
   if (hours === 0) return i18n.t('units.minutes', { count: minutes });
   return i18n.t(minutes === 0 ? 'units.hours' : 'units.hoursAndMinutes', { hours, minutes });
+}
+
+/** Like formatDuration, but in completed hours from ten hours on. */
+export function formatTotalTime(minutes: number): string {
+  return formatDuration(minutes < MAX_EXACT_MINUTES ? minutes : minutes - (minutes % 60));
 }
 
 /** Formats a `YYYY-MM-DD` date. */

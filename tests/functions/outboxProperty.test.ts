@@ -136,7 +136,7 @@ function loseRequest() {
   pendingRequests.shift()?.reject(NO_REPLY);
 }
 
-async function loseReply() {
+async function loseResponse() {
   await Promise.allSettled([pendingRequests[0]?.execute()]);
   loseRequest();
 }
@@ -163,7 +163,7 @@ const EVENTS = {
   restartApp,
   completeRequest,
   loseRequest,
-  loseReply,
+  loseResponse,
   delayRequest,
   executeDelayedRequest,
   expireUploads,
@@ -199,7 +199,12 @@ function listKeptPosts() {
 
 test('the outbox publishes each kept post exactly once, with its last edit and all its photos', async () => {
   const event = record({
-    name: constantFrom(...Object.keys(EVENTS), 'completeRequest', 'completeRequest', 'loseReply'),
+    name: constantFrom(
+      ...Object.keys(EVENTS),
+      'completeRequest',
+      'completeRequest',
+      'loseResponse',
+    ),
     variant: nat(300),
   });
 

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureRow, FigureRowSkeleton } from '@/shared/components/ui/FigureRow';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
-import { formatNumber } from '@/shared/i18n/format';
-import { formatTotalTime } from '../services/areaFormat';
+import { formatNumber, formatTotalTime } from '@/shared/i18n/format';
 import type { AreaFigures } from '../services/areaRepository';
 
 /** `figures` is `undefined` while it loads. */

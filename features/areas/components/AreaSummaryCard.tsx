@@ -13,8 +13,9 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { formatTotalTime } from '@/shared/i18n/format';
 import type { AreaSummary } from '../hooks/useAreaSummary';
-import { formatMonth, formatTotalTime } from '../services/areaFormat';
+import { formatMonth } from '../services/areaFormat';
 
 interface AreaSummaryProps {
   areaCode: string;

@@ -10,8 +10,8 @@ import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { RowList } from '@/shared/components/ui/RowList';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { formatTotalTime } from '@/shared/i18n/format';
 import type { PagedItems } from '@/shared/query/pagedItems';
-import { formatTotalTime } from '../services/areaFormat';
 
 type AreaTime = Pick<AreaTotal, 'areaCode' | 'minutes'>;
 

@@ -5,9 +5,9 @@ import Svg, { Path } from 'react-native-svg';
 import type { AreaTotal } from '@/domain/areas/areaTotals';
 import { FontScaleLimit } from '@/shared/components/ui/FontScaleLimit';
 import { Typography } from '@/shared/components/ui/Typography';
+import { formatTotalTime } from '@/shared/i18n/format';
 import { MAP_SCALE_COLORS, MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
-import { formatTotalTime } from '../services/areaFormat';
 
 // It borders no prefecture, and a border line would cover its small islands.
 const OKINAWA_CODE = '47';

@@ -15,8 +15,8 @@ export function formatPeriod(period: Period): string {
   return i18n.t(`history.${period.kind}Label`, { year: getStartYear(period) });
 }
 
-export function formatMonthName(month: Period, length: 'long' | 'short' = 'long'): string {
-  return formatDate(getPeriodRange(month).firstDate, { month: length });
+export function formatMonthName(month: Period): string {
+  return formatDate(getPeriodRange(month).firstDate, { month: 'long' });
 }
 
 export function formatFullDate(date: string): string {

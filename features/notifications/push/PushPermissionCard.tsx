@@ -28,8 +28,8 @@ export function PushPermissionCard({
   const permission = usePushPermission();
   const request = useMutation({
     mutationFn: () => push.requestPermission(),
-    onSuccess(answer) {
-      queryClient.setQueryData(pushKeys.permission, answer);
+    onSuccess(newPermission) {
+      queryClient.setQueryData(pushKeys.permission, newPermission);
       onAnswered?.();
     },
     onError: showErrorToast,

@@ -41,7 +41,7 @@ export function ZoomablePhoto({
           style={[{ flex: 1, alignItems: 'center', justifyContent: 'center' }, zoomStyle]}
         >
           <Icon name="image" size={56} color={DARK_COLORS.border} />
-          {/* The card's variant is cached, so it shows at once, and offline. */}
+          {/* The card's variant is cached, so it shows immediately, and offline. */}
           <StoredImage
             {...imageProps}
             variant="card"

@@ -26,15 +26,19 @@ export function PostMetadata({ post, isExpanded }: PostMetadataProps): ReactNode
       {isNarrow && (
         <CategoryTag category={post.category} nameLength={isExpanded ? 'full' : 'short'} />
       )}
-      {post.place && <Fact icon="location" text={formatPlaceName(post.place, i18n.language)} />}
-      <Fact icon="time" text={formatDuration(post.minutes)} />
-      {isDateShown && <Fact icon="calendar" text={formatDay(post.activityDate, post.createdAt)} />}
+      {post.place && (
+        <MetadataItem icon="location" text={formatPlaceName(post.place, i18n.language)} />
+      )}
+      <MetadataItem icon="time" text={formatDuration(post.minutes)} />
+      {isDateShown && (
+        <MetadataItem icon="calendar" text={formatDay(post.activityDate, post.createdAt)} />
+      )}
       <PostEventLine post={post} isLink={isExpanded} />
     </View>
   );
 }
 
-function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
+function MetadataItem({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <View className="max-w-full flex-row items-center gap-1">
       <Icon name={icon} size={14} color="text-muted" />

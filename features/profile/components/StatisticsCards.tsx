@@ -5,14 +5,11 @@ import { calculateTotalMinutes, type OwnStatistics } from '@/domain/users/ownSta
 import type { Statistics } from '@/domain/users/statistics';
 import { FigureRow } from '@/shared/components/ui/FigureRow';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
-import { formatDuration, formatNumber } from '@/shared/i18n/format';
+import { formatNumber, formatTotalTime } from '@/shared/i18n/format';
 import { useIsOnline } from '@/shared/network/connectivity';
 import type { LiveResult } from '@/shared/query/useLiveQuery';
 import { RadarCard } from './RadarCard';
 import { StatisticsSkeleton } from './StatisticsSkeleton';
-
-// A longer total is shown in completed hours.
-const MAX_EXACT_MINUTES = 600;
 
 interface StatisticsCardsProps {
   statistics: LiveResult<Statistics>;
@@ -33,9 +30,8 @@ export function StatisticsCards({ statistics, ownStatistics }: StatisticsCardsPr
   }
   const { postCount } = ownStatistics ?? data;
   const minutes = ownStatistics ? calculateTotalMinutes(ownStatistics) : data.minutes;
-  const shownMinutes = minutes > MAX_EXACT_MINUTES ? minutes - (minutes % 60) : minutes;
   const figures = [
-    { label: t('profile.timeGiven'), value: formatDuration(shownMinutes) },
+    { label: t('profile.timeGiven'), value: formatTotalTime(minutes) },
     { label: t('profile.postCount'), value: formatNumber(postCount) },
     { label: t('profile.likeCount'), value: formatNumber(data.likeCount) },
     { label: t('profile.tipCount'), value: formatNumber(data.tipCount) },

@@ -11,24 +11,18 @@ interface BlockDialogProps extends VisibilityProps {
   onConfirmed: (choice: { isReporting: boolean }) => void;
 }
 
-export function BlockDialog({
-  userId,
-  isVisible,
-  onConfirmed,
-  onClose,
-}: BlockDialogProps): ReactNode {
+export function BlockDialog({ userId, onConfirmed, ...dialogProps }: BlockDialogProps): ReactNode {
   const { t } = useTranslation();
   const { displayName } = useUserSummary(userId);
   const [isReporting, setIsReporting] = useState(false);
 
   return (
     <RemovalDialog
-      isVisible={isVisible}
+      {...dialogProps}
       title={t('safety.blockTitle', { name: displayName })}
       message={t('safety.blockMessage')}
       confirmLabel={t('safety.block')}
       onConfirmed={() => onConfirmed({ isReporting })}
-      onClose={onClose}
     >
       <RowGroup>
         <SwitchRow

@@ -8,18 +8,14 @@ import { useOutgoingBlockIds } from './useBlockedUserIds';
 export function useBlockedUsers(): PagedItems<string> {
   const account = useAccount();
   const blockedIds = useOutgoingBlockIds();
-  const {
-    data: sortedIds,
-    error,
-    refetch,
-  } = useQuery({
+  const sortedIds = useQuery({
     queryKey: ['blockedUsers', blockedIds],
     queryFn: () => sortByName(account, blockedIds),
     placeholderData: keepPreviousData,
   });
 
-  const data = sortedIds?.filter((userId) => blockedIds.includes(userId));
-  return buildSinglePage({ data, error, retry: () => void refetch() });
+  const data = sortedIds.data?.filter((userId) => blockedIds.includes(userId));
+  return buildSinglePage({ data, error: sortedIds.error, retry: () => void sortedIds.refetch() });
 }
 
 async function sortByName(account: Account, userIds: string[]): Promise<string[]> {

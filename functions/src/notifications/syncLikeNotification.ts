@@ -38,7 +38,7 @@ export function syncLikeNotification(
       : await readDocument(services, transaction, LIKES, getLikeId(post.id, like.userId));
     const updatedRow =
       isNewLike && post.status === 'visible'
-        ? announceLike(row, like)
+        ? addNewLike(row, like)
         : setActor(row, like.userId, currentLike !== undefined);
 
     const hasActors = updatedRow.actorIds.length > 0;
@@ -57,7 +57,7 @@ function buildEmptyRow({ id: targetId, authorId: userId }: Post, { createdAt }: 
 }
 
 /** The new `createdAt` makes the row a new event, which is pushed. */
-function announceLike(row: LikeRow, { userId, createdAt }: Like): LikeRow {
+function addNewLike(row: LikeRow, { userId, createdAt }: Like): LikeRow {
   const actorIds = [userId, ...row.actorIds].slice(0, MAX_ACTOR_COUNT);
   return { ...row, actorIds, read: false, createdAt };
 }

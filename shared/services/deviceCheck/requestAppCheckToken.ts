@@ -30,7 +30,7 @@ async function callEndpoint<Input extends z.ZodType, Output extends z.ZodType>(
   const details = errorDetailsSchema.safeParse(body).data;
   throw new ApiError(
     details?.code ?? 'internal',
-    `${name} answered with status (${status})`,
+    `${name} responded with status (${status})`,
     details?.values,
   );
 }

@@ -6,7 +6,7 @@ import { getWeekStart } from '@/domain/time/calendar';
 import { excludeDeleted, findDocument, selectDocuments, sumField } from './aggregation';
 
 export const CONTENT_INVARIANTS = {
-  *'each accepted request has its document, and no refused one has'(database, workload) {
+  *'each accepted request has its document, and no rejected one has'(database, workload) {
     for (const name of ['posts', 'comments', 'tips', 'payouts']) {
       yield [name, database[name].length, workload[name].length];
       for (const { id } of workload[name]) yield [name, findDocument(database[name], id)?.id, id];
