@@ -14,3 +14,10 @@ export function diffCounts(current: Counts, target: Counts): [key: string, diffe
 export function sumCounts(counts: Counts): number {
   return Object.values(counts).reduce((sum, count) => sum + count, 0);
 }
+
+/** Returns the keys whose count is positive, in ascending order. */
+export function listCountedKeys(counts: Counts): string[] {
+  return Object.entries(counts)
+    .flatMap(([key, count]) => (count > 0 ? key : []))
+    .sort();
+}

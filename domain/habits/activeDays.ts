@@ -1,4 +1,5 @@
 import { daysInWeek } from 'date-fns/constants';
+import { listCountedKeys } from '../counts';
 import { getWeekStart, shiftDate } from '../time/calendar';
 import type { OwnStatistics } from '../users/ownStatistics';
 import { calculateCurrentStreak } from '../users/streak';
@@ -8,10 +9,7 @@ export function listActiveDates(
   { postCountByDay }: Pick<OwnStatistics, 'postCountByDay'>,
   unsentDates: string[] = [],
 ): string[] {
-  const savedDates = Object.entries(postCountByDay)
-    .filter(([, postCount]) => postCount > 0)
-    .map(([date]) => date);
-  return [...new Set([...savedDates, ...unsentDates])].sort();
+  return [...new Set([...listCountedKeys(postCountByDay), ...unsentDates])].sort();
 }
 
 /** Returns the dates of the week that contains `date`, from Monday. */

@@ -47,14 +47,8 @@ export function buildPostActivity(post: Post): Activity {
 
 function buildConfirmedActivity(confirmation: Confirmation): Activity {
   const { eventId, eventTitle, activityDate, category, place, minutes } = confirmation;
-  const fields = {
-    id: `event/${eventId}`,
-    activityDate,
-    category,
-    text: eventTitle,
-    place,
-    minutes,
-  };
+  const id = `event/${eventId}`;
+  const fields = { id, activityDate, category, text: eventTitle, place, minutes };
   return { ...fields, points: 0, confirmedMinutes: minutes, post: null, confirmation };
 }
 

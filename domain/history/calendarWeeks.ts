@@ -1,4 +1,5 @@
 import { daysInWeek } from 'date-fns/constants';
+import { listWeekDates } from '../habits/activeDays';
 import { isDateInRange } from '../posts/activityDate';
 import { getWeekStart, shiftDate } from '../time/calendar';
 import { filterCountedActivities, type Activity } from './activity';
@@ -29,9 +30,7 @@ export function buildCalendarWeeks(month: Period, activities: Activity[]): Calen
   const weeks: CalendarDay[][] = [];
   let monday = getWeekStart(range.firstDate);
   while (monday <= range.lastDate) {
-    weeks.push(
-      Array.from({ length: daysInWeek }, (_, index) => buildDay(shiftDate(monday, index))),
-    );
+    weeks.push(listWeekDates(monday).map(buildDay));
     monday = shiftDate(monday, daysInWeek);
   }
   return weeks;

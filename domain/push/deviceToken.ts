@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { platformSchema } from '../appVersions/minimumVersion';
 import { defineCollection, instantSchema } from '../documents';
 
 const pushTokenSchema = z.object({
   /** `ios` is an APNs token, and `android` an FCM token. */
-  platform: z.enum(['ios', 'android']),
+  platform: platformSchema,
   // An APNs token becomes part of a request path.
   token: z.string().regex(/^[\w:-]{1,1024}$/),
 });

@@ -1,6 +1,7 @@
+import { listCountedKeys } from '../counts';
 import type { LikeHistogram } from './likeHistogram';
 import { sumRecentDays, type Statistics } from './statistics';
-import { getActiveWeeks, getPastWeekStart } from './streak';
+import { getPastWeekStart } from './streak';
 
 /** Clockwise from the top of the chart. */
 export const RADAR_AXES = ['contribution', 'continuity', 'popularity', 'speed'] as const;
@@ -19,7 +20,8 @@ export function calculateRadarScores(
 ): RadarScores {
   const { minutes, likeCount, postCount, promptPostCount } = sumRecentDays(statistics, now);
   const firstWeekStart = getPastWeekStart(now, CONTINUITY_WEEK_COUNT - 1);
-  const recentWeeks = getActiveWeeks(statistics).filter((weekStart) => weekStart >= firstWeekStart);
+  const activeWeeks = listCountedKeys(statistics.postCountByWeek);
+  const recentWeeks = activeWeeks.filter((weekStart) => weekStart >= firstWeekStart);
   return {
     contribution: Math.min(MAX_RADAR_SCORE, Math.round(minutes / 60)),
     continuity: calculatePercentage(recentWeeks.length, CONTINUITY_WEEK_COUNT),

@@ -1,8 +1,9 @@
 import { daysInWeek } from 'date-fns/constants';
+import { listCountedKeys } from '../counts';
 import { getJstDate, getWeekStart, shiftDate } from '../time/calendar';
 import type { Statistics } from './statistics';
 
-type WeeklyCounts = Pick<Statistics, 'postCountByWeek'>;
+export type WeeklyCounts = Pick<Statistics, 'postCountByWeek'>;
 
 /** A shorter streak is not shown. */
 export const MIN_SHOWN_STREAK = 2;
@@ -12,18 +13,10 @@ export function getPastWeekStart(now: Date, weekOffset: number): string {
   return getWeekStart(shiftDate(getJstDate(now), -weekOffset * daysInWeek));
 }
 
-/** Returns the Mondays of the weeks that have a visible post, in ascending order. */
-export function getActiveWeeks({ postCountByWeek }: WeeklyCounts): string[] {
-  return Object.entries(postCountByWeek)
-    .filter(([, postCount]) => postCount > 0)
-    .map(([weekStart]) => weekStart)
-    .sort();
-}
-
 /** Maps each active week to the length of the streak that ends with it. */
 function getStreakLengths(statistics: WeeklyCounts): Map<string, number> {
   const lengths = new Map<string, number>();
-  for (const weekStart of getActiveWeeks(statistics)) {
+  for (const weekStart of listCountedKeys(statistics.postCountByWeek)) {
     lengths.set(weekStart, (lengths.get(shiftDate(weekStart, -daysInWeek)) ?? 0) + 1);
   }
   return lengths;

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPrefectureName } from '@/domain/places/prefectures';
 import { countGraphemes, measureText } from '@/domain/text/userText';
-import type { Statistics } from '@/domain/users/statistics';
-import { calculateCurrentStreak, MIN_SHOWN_STREAK } from '@/domain/users/streak';
+import { calculateCurrentStreak, MIN_SHOWN_STREAK, type WeeklyCounts } from '@/domain/users/streak';
 import type { User } from '@/domain/users/user';
 import { RankProgress } from '@/features/progress/points/RankProgress';
 import { Avatar } from '@/shared/components/ui/Avatar';
@@ -13,8 +12,6 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { useNow } from '@/shared/time/useNow';
 
 const MAX_LARGE_NAME_LENGTH = 7;
-
-type WeeklyCounts = Pick<Statistics, 'postCountByWeek'>;
 
 interface ProfileHeaderProps {
   user: User;

@@ -8,7 +8,7 @@ import { subDays } from 'date-fns/subDays';
 import { FieldValue, type CollectionReference, type Transaction } from 'firebase-admin/firestore';
 import { savePostPoints } from '../posts/savePost';
 import { getCollection } from '../runtime/database';
-import { parseOrReport } from '../runtime/parseOrReport';
+import { parseOrReport, parseRows } from '../runtime/parseOrReport';
 import { processInBatches } from '../runtime/processInBatches';
 import type { ServerServices } from '../runtime/services';
 import type { DeletionJob } from './deletionJobs';
@@ -26,7 +26,7 @@ export function removeLikes(
     services,
     getCollection(services, LIKES).where('userId', '==', userId),
     async (transaction, documents) => {
-      const likes = documents.flatMap((document) => parseOrReport(document) ?? []);
+      const likes = parseRows(documents);
       const postIds = likes.map((like) => like.postId);
       const posts = await readAll(transaction, getCollection(services, POSTS), postIds);
       const authorIds = posts.map((post) => post.authorId);
@@ -62,7 +62,7 @@ async function readAll<Document>(
 ): Promise<Document[]> {
   if (ids.length === 0) return [];
   const documents = await transaction.getAll(...[...new Set(ids)].map((id) => collection.doc(id)));
-  return documents.flatMap((document) => parseOrReport(document) ?? []);
+  return parseRows(documents);
 }
 
 export async function removeFromLikeNotifications(

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@/domain/api/errors';
 import { USERS } from '@/domain/users/user';
-import { FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
 import { startAccountDeletion } from '../accountDeletion/deletionJobs';
 import { fetchDocument, getCollection, runTransaction } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
@@ -13,7 +12,7 @@ export async function resolveEmailOwner(
   email: string,
 ): Promise<string | null> {
   await assertAddressNotBanned(services, email);
-  const authUser = await findAuthUser(services, email);
+  const [authUser] = (await services.auth.getUsers([{ email }])).users;
   if (!authUser) return null;
   if (authUser.emailVerified) return authUser.uid;
 
@@ -48,13 +47,4 @@ export function markProfileVerified(services: ServerServices, uid: string): Prom
       transaction.update(reference, { emailVerified: true, isAnonymous: false });
     }
   });
-}
-
-async function findAuthUser({ auth }: ServerServices, email: string): Promise<UserRecord | null> {
-  try {
-    return await auth.getUserByEmail(email);
-  } catch (error) {
-    if (error instanceof FirebaseAuthError && error.code === 'auth/user-not-found') return null;
-    throw error;
-  }
 }

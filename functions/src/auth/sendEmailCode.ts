@@ -1,16 +1,15 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, type CodeRequest } from '@/domain/auth/emailCode';
 import { secondsInHour } from 'date-fns/constants';
-import { consumeQuotas, refundQuotas, type Quota } from '../runtime/quotas';
+import { consumeQuotas, refundQuotas } from '../runtime/quotas';
 import type { ServerServices } from '../runtime/services';
 import { buildCodeMail } from './buildCodeMail';
 import { buildResendQuota, saveEmailCode } from './emailCodes';
 
-const HOURLY_CODES_PER_ADDRESS = 5;
-// A mobile carrier or an event's Wi-Fi puts many phones behind one IP address.
-const HOURLY_CODES_PER_IP = 60;
-
 const HOURLY_QUOTA = { windowSeconds: secondsInHour, errorCode: 'code-requests-exceeded' } as const;
+const ADDRESS_QUOTA = { ...HOURLY_QUOTA, name: 'codes-per-address', limit: 5 };
+// A mobile carrier or an event's Wi-Fi puts many phones behind one IP address.
+const IP_QUOTA = { ...HOURLY_QUOTA, name: 'codes-per-ip', limit: 60 };
 
 interface CodeDelivery extends CodeRequest {
   /** The account that asks to link the address; `null` for a sign-in. */
@@ -23,14 +22,8 @@ export async function sendEmailCode(
   services: ServerServices,
   { email, language, userId, clientIp }: CodeDelivery,
 ): Promise<void> {
-  const ipQuota = {
-    ...HOURLY_QUOTA,
-    name: 'codes-per-ip',
-    subject: clientIp,
-    limit: HOURLY_CODES_PER_IP,
-  };
-  const addressQuotas = buildAddressQuotas(email, userId);
-  await consumeQuotas(services, [...addressQuotas, ipQuota]);
+  const addressQuotas = [buildResendQuota({ email, userId }), { ...ADDRESS_QUOTA, subject: email }];
+  await consumeQuotas(services, [...addressQuotas, { ...IP_QUOTA, subject: clientIp }]);
 
   const code = generateCode();
   const purpose = userId === null ? 'signIn' : 'link';
@@ -46,11 +39,4 @@ export async function sendEmailCode(
 
 export function generateCode(): string {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-}
-
-function buildAddressQuotas(email: string, userId: string | null): Quota[] {
-  return [
-    buildResendQuota({ email, userId }),
-    { ...HOURLY_QUOTA, name: 'codes-per-address', subject: email, limit: HOURLY_CODES_PER_ADDRESS },
-  ];
 }

@@ -1,11 +1,10 @@
-import { randomInt } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@/domain/api/errors';
-import { CODE_LENGTH } from '@/domain/auth/emailCode';
 import { CHECK_IN_CODES } from '@/domain/events/checkInCode';
 import type { GroupEvent } from '@/domain/events/event';
 import { createEventContract } from '@/domain/events/eventInput';
 import type { Transaction } from 'firebase-admin/firestore';
+import { generateCode } from '../auth/sendEmailCode';
 import { readAuthorVisibility } from '../moderation/readAuthorVisibility';
 import { requireVerifiedUser } from '../runtime/access';
 import { defineCallable } from '../runtime/callable';
@@ -53,7 +52,7 @@ async function publishEvent(
 ): Promise<void> {
   const { id, hostId, createdAt } = event;
   await saveEventContent(services, transaction, { after: event });
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const code = generateCode();
   transaction.create(getCollection(services, CHECK_IN_CODES).doc(id), { hostId, code });
   // The host counts as present unless they untick themself.
   saveParticipation(services, transaction, {

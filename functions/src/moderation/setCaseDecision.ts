@@ -58,9 +58,16 @@ export const setCaseDecision = defineCallable({
       const before = isArchived
         ? await readDocument(services, transaction, MODERATION_CASES, getCaseId(selectedCase))
         : selectedCase;
-      const after = isArchived
+      const after: ModerationCase = isArchived
         ? { ...addReportsToCase(before, selectedCase, now), repeatedReportIds: [] }
-        : buildDecidedCase(selectedCase, { decision, moderatorId: caller.id, updatedAt: now });
+        : {
+            ...selectedCase,
+            status: decision ? 'resolved' : 'open',
+            decision,
+            moderatorId: decision && caller.id,
+            revision: revision + 1,
+            updatedAt: now,
+          };
       const target = await readTarget(services, transaction, after);
       const owner = target && (await applyCase(services, transaction, { target, before, after }));
       saveCase(services, transaction, { before, after });
@@ -82,21 +89,3 @@ export const setCaseDecision = defineCallable({
       return { isOwnerSuspended: owner?.status === 'suspended' };
     }),
 });
-
-function buildDecidedCase(
-  current: ModerationCase,
-  {
-    decision,
-    moderatorId,
-    updatedAt,
-  }: Pick<ModerationCase, 'decision' | 'moderatorId' | 'updatedAt'>,
-): ModerationCase {
-  return {
-    ...current,
-    status: decision ? 'resolved' : 'open',
-    decision,
-    moderatorId: decision && moderatorId,
-    revision: current.revision + 1,
-    updatedAt,
-  };
-}

@@ -23,37 +23,30 @@ Commands:
   add-terms <term>...
   remove-terms <term>...`;
 
+type Command = (services: ServerServices, operands: string[]) => Promise<string>;
+
+const COMMANDS = new Map<string, Command>([
+  ['grant-moderator', (services, operands) => setRole(services, operands, 'moderator')],
+  ['revoke-moderator', (services, operands) => setRole(services, operands, 'member')],
+  ['delete-account', requestDeletion],
+  ['list-payouts', listPayouts],
+  ['release-payout', releasePayout],
+  ['cancel-payout', cancelPayout],
+  ['migrate', (services) => runMigrations(services)],
+  ['set-minimum-version', setMinimumVersion],
+  ['list-terms', listTerms],
+  ['add-terms', (services, operands) => changeTerms(services, operands, 'add')],
+  ['remove-terms', (services, operands) => changeTerms(services, operands, 'remove')],
+]);
+
 /** Runs one command, and resolves to its output. */
 export async function runOperatorCommand(
   services: ServerServices,
-  [command, ...operands]: string[],
+  [name, ...operands]: string[],
 ): Promise<string> {
-  switch (command) {
-    case 'grant-moderator':
-      return setRole(services, operands, 'moderator');
-    case 'revoke-moderator':
-      return setRole(services, operands, 'member');
-    case 'delete-account':
-      return requestDeletion(services, operands);
-    case 'list-payouts':
-      return listPayouts(services);
-    case 'release-payout':
-      return releasePayout(services, operands);
-    case 'cancel-payout':
-      return cancelPayout(services, operands);
-    case 'migrate':
-      return runMigrations(services);
-    case 'set-minimum-version':
-      return setMinimumVersion(services, operands);
-    case 'list-terms':
-      return listTerms(services);
-    case 'add-terms':
-      return changeTerms(services, operands, 'add');
-    case 'remove-terms':
-      return changeTerms(services, operands, 'remove');
-    default:
-      throw new Error(`command (${command}) is unknown\n\n${USAGE}`);
-  }
+  const runCommand = name && COMMANDS.get(name);
+  if (!runCommand) throw new Error(`command (${name}) is unknown\n\n${USAGE}`);
+  return runCommand(services, operands);
 }
 
 async function requestDeletion(services: ServerServices, operands: string[]): Promise<string> {

@@ -29,14 +29,6 @@ export async function syncPayoutAccount(
 }
 
 function getAccountStatus(state: AccountState, wasEnabled: boolean): PayoutAccount['status'] {
-  switch (state) {
-    case 'active':
-      return 'enabled';
-    case 'verifying':
-      return 'pending';
-    case 'incomplete':
-      return wasEnabled ? 'restricted' : 'pending';
-    case 'rejected':
-      return 'restricted';
-  }
+  if (state === 'active') return 'enabled';
+  return state === 'rejected' || (state === 'incomplete' && wasEnabled) ? 'restricted' : 'pending';
 }
