@@ -11,6 +11,7 @@ import {
   RESEND_INTERVAL_SECONDS,
 } from '@/domain/auth/emailCode';
 import { Button } from '@/shared/components/ui/Button';
+import { Footnote } from '@/shared/components/ui/Footnote';
 import { IconHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
@@ -82,9 +83,7 @@ export function CodeStep({
           onPress={onChangeAddress}
         />
       </View>
-      <PhraseText variant="caption" className="px-2 text-center">
-        {t('auth.deliveryHint')}
-      </PhraseText>
+      <Footnote className="px-2">{t('auth.deliveryHint')}</Footnote>
     </View>
   );
 }

@@ -11,11 +11,11 @@ import { Banner } from '@/shared/components/ui/Banner';
 import { BottomBar } from '@/shared/components/ui/BottomBar';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
+import { Footnote } from '@/shared/components/ui/Footnote';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
-import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowList } from '@/shared/components/ui/RowList';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
@@ -136,9 +136,7 @@ function CheckInCodeCard({ eventId }: { eventId: string }): ReactNode {
       <Typography variant="title" aria-label={[...code].join(' ')} className="tracking-[4px]">
         {`${code.slice(0, 3)} ${code.slice(3)}`}
       </Typography>
-      <PhraseText variant="caption" className="text-center">
-        {t('checkIn.codeHint')}
-      </PhraseText>
+      <Footnote>{t('checkIn.codeHint')}</Footnote>
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { checkInContract } from '@/domain/events/eventInput';
 import { CodeField } from '@/features/auth/components/CodeField';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
+import { Footnote } from '@/shared/components/ui/Footnote';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
@@ -95,9 +96,7 @@ export function ParticipantCheckInScreen({
       ) : (
         <CodeField text={text} onChangeText={changeText} errorMessage={errorMessage} />
       )}
-      <PhraseText variant="caption" className="text-center">
-        {t('checkIn.noSignalHint')}
-      </PhraseText>
+      <Footnote>{t('checkIn.noSignalHint')}</Footnote>
     </ScrollPage>
   );
 }

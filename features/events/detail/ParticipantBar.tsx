@@ -9,10 +9,10 @@ import { isCheckInOpen, isUpcoming } from '@/domain/events/schedule';
 import { BottomBar } from '@/shared/components/ui/BottomBar';
 import { Button } from '@/shared/components/ui/Button';
 import { Dialog } from '@/shared/components/ui/Dialog';
+import { Footnote } from '@/shared/components/ui/Footnote';
 import { FullScreenModal } from '@/shared/components/ui/FullScreenModal';
 import { Icon } from '@/shared/components/ui/Icon';
 import { InlineError } from '@/shared/components/ui/InlineError';
-import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useIsOnline } from '@/shared/network/connectivity';
@@ -103,9 +103,7 @@ export function ParticipantBar({ event, participation }: ParticipantBarProps): R
             onPress={() => change.mutate({ eventId: event.id, isGoing: true })}
           />
         )}
-        <PhraseText variant="caption" className="text-center">
-          {getCaption()}
-        </PhraseText>
+        <Footnote>{getCaption()}</Footnote>
       </BottomBar>
       <Dialog
         isVisible={overlay === 'leave'}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Scene } from '@/shared/components/illustrations/Scene';
 import { Card } from '@/shared/components/ui/Card';
 import { FigureRowSkeleton } from '@/shared/components/ui/FigureRow';
+import { Footnote } from '@/shared/components/ui/Footnote';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
@@ -40,9 +41,7 @@ export function EmptySummary({ message }: { message: string }): ReactNode {
       <PhraseText role="heading" variant="heading" className="text-center">
         {t('activityReport.emptyTitle')}
       </PhraseText>
-      <PhraseText variant="caption" className="text-center">
-        {message}
-      </PhraseText>
+      <Footnote>{message}</Footnote>
     </Card>
   );
 }

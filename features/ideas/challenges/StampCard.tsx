@@ -7,8 +7,8 @@ import { getMonthOfDate, getYearNumber } from '@/domain/time/calendar';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
 import { FontScaleLimit } from '@/shared/components/ui/FontScaleLimit';
+import { Footnote } from '@/shared/components/ui/Footnote';
 import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
-import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { MAX_TILE_FONT_SCALE } from '@/shared/theme/tokens';
@@ -48,9 +48,9 @@ export function StampCard(): ReactNode {
           ))}
         </FontScaleLimit>
       </View>
-      <PhraseText variant="caption" className="px-1.5 pt-1 text-center">
+      <Footnote className="px-1.5 pt-1">
         {t('challenges.stampCardHint', { count: CHALLENGE_DAY_COUNT })}
-      </PhraseText>
+      </Footnote>
       {recap && <RecapButton challenge={recap.challenge} />}
     </Card>
   );

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import type { Payout } from '@/domain/money/payout';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
+import { Footnote } from '@/shared/components/ui/Footnote';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { InlineError } from '@/shared/components/ui/InlineError';
-import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { translateError } from '@/shared/i18n/errorMessages';
@@ -64,9 +64,7 @@ export function CashOutButton({
           <FeeBreakdown points={request.points} />
         </View>
         <TransferDateNotice transferDate={transferDate} isUnderReview={isUnderReview} />
-        <PhraseText variant="caption" className="text-center">
-          {t('earnings.confirmNotice')}
-        </PhraseText>
+        <Footnote>{t('earnings.confirmNotice')}</Footnote>
         <InlineError error={error} />
         <Button
           label={t('earnings.confirm')}

@@ -6,9 +6,9 @@ import { ApiError } from '@/domain/api/errors';
 import { BottomBar } from '@/shared/components/ui/BottomBar';
 import { Button } from '@/shared/components/ui/Button';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
+import { Footnote } from '@/shared/components/ui/Footnote';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
-import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowsSkeleton } from '@/shared/components/ui/RowsSkeleton';
 import { goBack } from '@/shared/navigation/goBack';
 import { useServices } from '@/shared/services/appServices';
@@ -52,9 +52,7 @@ export function PayoutAccountScreen(): ReactNode {
         {renderContent()}
       </KeyboardAvoidingView>
       <BottomBar>
-        <PhraseText variant="caption" className="text-center">
-          {t('earnings.browserHint')}
-        </PhraseText>
+        <Footnote>{t('earnings.browserHint')}</Footnote>
         <Button
           label={t('earnings.openInBrowser')}
           icon="open-outline"

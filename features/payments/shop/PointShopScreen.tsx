@@ -6,6 +6,7 @@ import { VerifyEmailPrompt } from '@/features/auth/components/VerifyEmailPrompt'
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Card } from '@/shared/components/ui/Card';
+import { Footnote } from '@/shared/components/ui/Footnote';
 import { Icon } from '@/shared/components/ui/Icon';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { Page } from '@/shared/components/ui/Page';
@@ -64,9 +65,7 @@ function VerifiedShop(): ReactNode {
         {t('shop.choosePack')}
       </Typography>
       {billing ? <PackList billing={billing} /> : <PacksUnavailableCard />}
-      <PhraseText variant="caption" className="mb-2 px-4 text-center">
-        {t('shop.notice')}
-      </PhraseText>
+      <Footnote className="mb-2 px-4">{t('shop.notice')}</Footnote>
     </WalletRecordList>
   );
 }

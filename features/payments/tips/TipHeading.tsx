@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { User } from '@/domain/users/user';
 import { Avatar } from '@/shared/components/ui/Avatar';
+import { Footnote } from '@/shared/components/ui/Footnote';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 
 export type TipRecipient = Pick<User, 'displayName' | 'avatarUrl'>;
@@ -21,9 +22,7 @@ export function TipHeading({
       <PhraseText role="heading" variant="subtitle" className="text-center">
         {title}
       </PhraseText>
-      <PhraseText variant="caption" className="text-center">
-        {t('tips.notice')}
-      </PhraseText>
+      <Footnote>{t('tips.notice')}</Footnote>
     </View>
   );
 }

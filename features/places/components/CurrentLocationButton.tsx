@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Landmark } from '@/domain/places/place';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
-import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { Footnote } from '@/shared/components/ui/Footnote';
 import { useServices } from '@/shared/services/appServices';
 import { locateNearestLandmark } from '../services/locateNearestLandmark';
 
@@ -43,9 +43,7 @@ export function CurrentLocationButton({
       {typeof outcome === 'string' ? (
         <Banner icon="information-circle" message={t(`places.locationFailures.${outcome}`)} />
       ) : (
-        <PhraseText variant="caption" className="px-2 text-center">
-          {privacyNote}
-        </PhraseText>
+        <Footnote className="px-2">{privacyNote}</Footnote>
       )}
       {outcome === 'denied' && (
         <Button

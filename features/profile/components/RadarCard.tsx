@@ -13,6 +13,7 @@ import { WINDOW_DAY_COUNT, type Statistics } from '@/domain/users/statistics';
 import { ExplanationRow } from '@/features/progress/points/ExplanationRow';
 import { useAccount } from '@/shared/account/account';
 import { Card } from '@/shared/components/ui/Card';
+import { Footnote } from '@/shared/components/ui/Footnote';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
@@ -103,9 +104,7 @@ function RadarSheet({ scores, ...sheetProps }: RadarSheetProps): ReactNode {
           />
         ))}
       </RowGroup>
-      <PhraseText variant="caption" className="text-center">
-        {t('radar.footnote')}
-      </PhraseText>
+      <Footnote>{t('radar.footnote')}</Footnote>
     </Sheet>
   );
 }

@@ -11,9 +11,9 @@ import {
 } from '@/domain/points/activityPoints';
 import { RANK_THRESHOLDS, RANKS } from '@/domain/points/ranks';
 import { useCurrentUser } from '@/shared/account/currentUser';
+import { Footnote } from '@/shared/components/ui/Footnote';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
-import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Sheet } from '@/shared/components/ui/Sheet';
@@ -80,9 +80,7 @@ export function RanksSheet({ isVisible, onClose }: VisibilityProps): ReactNode {
           />
         ))}
       </RowGroup>
-      <PhraseText variant="caption" className="text-center">
-        {t('ranks.footnote')}
-      </PhraseText>
+      <Footnote>{t('ranks.footnote')}</Footnote>
     </Sheet>
   );
 }

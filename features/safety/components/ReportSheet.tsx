@@ -12,9 +12,9 @@ import {
 import { userCache } from '@/features/users/services/userRepository';
 import { useAccount } from '@/shared/account/account';
 import { Button } from '@/shared/components/ui/Button';
+import { Footnote } from '@/shared/components/ui/Footnote';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { InlineError } from '@/shared/components/ui/InlineError';
-import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { showToast } from '@/shared/components/ui/toastStore';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
@@ -57,9 +57,7 @@ export function ReportSheet({ target, isVisible, onClose }: ReportSheetProps): R
       title={t(`safety.report.${target.targetType}`)}
       onClose={onClose}
     >
-      <PhraseText variant="caption" className="text-center">
-        {t('safety.reportPrivacy')}
-      </PhraseText>
+      <Footnote>{t('safety.reportPrivacy')}</Footnote>
       <ReportReasonField control={control} />
       <FormTextField
         control={control}

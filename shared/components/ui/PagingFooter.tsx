@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { useColor } from '@/shared/theme/useTheme';
 import { Button } from './Button';
-import { PhraseText } from './PhraseText';
+import { Footnote } from './Footnote';
 
 interface PagingFooterProps {
   isLoading: boolean;
@@ -30,11 +30,7 @@ export function PagingFooter({
   }
   return (
     <View className="items-center gap-2 px-6 pb-6 pt-2">
-      {message !== undefined && (
-        <PhraseText variant="caption" className="text-center">
-          {message}
-        </PhraseText>
-      )}
+      {message !== undefined && <Footnote>{message}</Footnote>}
       {Boolean(error) && (
         <Button label={t('ui.retry')} variant="soft" isCompact onPress={onRetry} />
       )}
