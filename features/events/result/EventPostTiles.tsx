@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { ActivityTile } from '@/features/posts/components/ActivityTile';
+import { View } from 'react-native';
+import { ActivityTileGrid, TILES_PER_ROW } from '@/features/posts/components/ActivityTileGrid';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useAccount } from '@/shared/account/account';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
@@ -12,10 +12,7 @@ import { useIsScreenActive } from '@/shared/navigation/useIsScreenActive';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { buildLatestEventPostsQuery } from './resultRepository';
 
-const COLUMN_COUNT = 3;
-const MAX_TILE_COUNT = 6;
-// Two gutters of 16 and two gaps of 6.
-const ROW_SPACING = 44;
+const MAX_TILE_COUNT = 2 * TILES_PER_ROW;
 
 /** The latest public posts about an event. */
 export function EventPostTiles({ eventId }: { eventId: string }): ReactNode {
@@ -26,7 +23,6 @@ export function EventPostTiles({ eventId }: { eventId: string }): ReactNode {
     { isEnabled: useIsScreenActive() },
   );
   const posts = data?.filter(({ authorId }) => !blockedIds.has(authorId));
-  const tileSize = Math.floor((useWindowDimensions().width - ROW_SPACING) / COLUMN_COUNT);
   const link = { label: t('eventResult.seeAll'), path: `/event-posts/${eventId}` };
 
   function renderTiles(): ReactNode {
@@ -39,13 +35,7 @@ export function EventPostTiles({ eventId }: { eventId: string }): ReactNode {
       );
     if (posts.length === 0)
       return <PhraseText color="text-muted">{t('eventResult.noPostsMessage')}</PhraseText>;
-    return (
-      <View className="flex-row flex-wrap gap-1.5">
-        {posts.slice(0, MAX_TILE_COUNT).map((post) => (
-          <ActivityTile key={post.id} post={post} size={tileSize} />
-        ))}
-      </View>
-    );
+    return <ActivityTileGrid posts={posts.slice(0, MAX_TILE_COUNT)} />;
   }
 
   return (

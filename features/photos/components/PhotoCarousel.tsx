@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FullScreenModal } from '@/shared/components/ui/FullScreenModal';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
@@ -23,7 +22,6 @@ export function PhotoCarousel(props: PhotoCarouselProps): ReactNode {
 }
 
 function CarouselPages({ photoUrls, isHidden }: PhotoCarouselProps): ReactNode {
-  const { t } = useTranslation();
   const [index, setIndex] = useState(0);
   const viewer = useOverlay();
 
@@ -33,13 +31,8 @@ function CarouselPages({ photoUrls, isHidden }: PhotoCarouselProps): ReactNode {
         photoUrls={photoUrls}
         index={index}
         onIndexChange={setIndex}
-        renderPhoto={(url, photoIndex) => (
-          <PhotoFrame
-            url={url}
-            isHidden={isHidden}
-            label={t('photos.position', { number: photoIndex + 1, total: photoUrls.length })}
-            onPress={viewer.open}
-          />
+        renderPhoto={(url, label) => (
+          <PhotoFrame url={url} isHidden={isHidden} label={label} onPress={viewer.open} />
         )}
       />
       <View className="pointer-events-none absolute right-2.5 top-2.5">

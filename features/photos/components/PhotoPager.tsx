@@ -1,4 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
@@ -8,13 +9,14 @@ interface PhotoPagerProps {
   /** The page to show when the pager is laid out. */
   index: number;
   onIndexChange: (index: number) => void;
-  renderPhoto: (url: string, index: number) => ReactNode;
+  renderPhoto: (url: string, label: string) => ReactNode;
   isLocked?: boolean;
 }
 
 /** Pages through photos. It mounts a photo only when the one before it is reached. */
 export function PhotoPager(props: PhotoPagerProps): ReactNode {
   const { photoUrls, index, onIndexChange, renderPhoto, isLocked } = props;
+  const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   const [pageSize, setPageSize] = useState({ width: 0, height: 0 });
   const pageCount = photoUrls.length;
@@ -43,7 +45,8 @@ export function PhotoPager(props: PhotoPagerProps): ReactNode {
     >
       {photoUrls.map((url, pageIndex) => (
         <View key={url} className="overflow-hidden" style={pageSize}>
-          {pageIndex <= index + 1 && renderPhoto(url, pageIndex)}
+          {pageIndex <= index + 1 &&
+            renderPhoto(url, t('photos.position', { number: pageIndex + 1, total: pageCount }))}
         </View>
       ))}
     </ScrollView>

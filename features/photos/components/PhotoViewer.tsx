@@ -29,11 +29,11 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
         index={index}
         onIndexChange={setIndex}
         isLocked={isZoomed}
-        renderPhoto={(url, photoIndex) => (
+        renderPhoto={(url, label) => (
           <ZoomablePhoto
             url={url}
             isHidden={isHidden}
-            label={t('photos.position', { number: photoIndex + 1, total: photoUrls.length })}
+            label={label}
             isZoomed={isZoomed}
             onZoomChange={setIsZoomed}
             onDismiss={onClose}

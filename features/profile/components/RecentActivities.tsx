@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { OwnStatistics } from '@/domain/users/ownStatistics';
-import { ActivityTile } from '@/features/posts/components/ActivityTile';
+import { ActivityTileGrid, TILES_PER_ROW } from '@/features/posts/components/ActivityTileGrid';
 import type { PostFeed } from '@/features/posts/feed/usePostFeed';
 import { buildLivePostQuery } from '@/features/posts/services/postRepository';
 import { PostActivityButton } from '@/features/progress/points/PostActivityButton';
@@ -18,10 +18,6 @@ import { useIsOnline } from '@/shared/network/connectivity';
 import { useListeners } from '@/shared/query/useLiveQuery';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 
-const TILE_COUNT = 3;
-// Two gutters of 16 and two gaps of 6.
-const ROW_SPACING = 44;
-
 interface RecentActivitiesProps {
   userId: string;
   posts: PostFeed;
@@ -35,8 +31,7 @@ export function RecentActivities(props: RecentActivitiesProps): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const isOnline = useIsOnline();
-  const tileSize = (useWindowDimensions().width - ROW_SPACING) / TILE_COUNT;
-  const latestPosts = posts.items?.slice(0, TILE_COUNT) ?? [];
+  const latestPosts = posts.items?.slice(0, TILES_PER_ROW) ?? [];
   const hasMore = latestPosts.length > 0 || Boolean(ownStatistics?.postCount);
   const morePath = ownStatistics ? '/history' : `/activities/${userId}`;
   useListeners(
@@ -50,7 +45,7 @@ export function RecentActivities(props: RecentActivitiesProps): ReactNode {
     }
     return (
       <Skeleton className="flex-row gap-1.5">
-        {Array.from({ length: TILE_COUNT }, (_, index) => (
+        {Array.from({ length: TILES_PER_ROW }, (_, index) => (
           <SkeletonBlock key={index} className="aspect-square flex-1 rounded-button" />
         ))}
       </Skeleton>
@@ -63,15 +58,7 @@ export function RecentActivities(props: RecentActivitiesProps): ReactNode {
         title={t('profile.recentActivities')}
         link={hasMore ? { label: t('profile.seeAll'), path: morePath } : undefined}
       />
-      {latestPosts.length === 0 ? (
-        renderPlaceholder()
-      ) : (
-        <View className="flex-row gap-1.5">
-          {latestPosts.map((post) => (
-            <ActivityTile key={post.id} post={post} size={tileSize} />
-          ))}
-        </View>
-      )}
+      {latestPosts.length === 0 ? renderPlaceholder() : <ActivityTileGrid posts={latestPosts} />}
     </View>
   );
 }

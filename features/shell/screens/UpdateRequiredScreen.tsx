@@ -2,15 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { ContactRow } from '@/features/about/components/ContactRow';
+import { BlockingPage } from '@/features/about/components/BlockingPage';
 import { Button } from '@/shared/components/ui/Button';
-import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { InlineError } from '@/shared/components/ui/InlineError';
-import { Page } from '@/shared/components/ui/Page';
-import { PageBody } from '@/shared/components/ui/PageBody';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
-import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { useServices } from '@/shared/services/appServices';
 import { useRequiredUpdate } from '../hooks/useRequiredUpdate';
 
@@ -37,25 +33,16 @@ export function UpdateRequiredScreen(): ReactNode {
   );
 
   return (
-    <Page>
-      <PageBody footer={footer}>
-        <View className="-mb-10">
-          <EmptyView
-            scene="environment"
-            title={t('shell.update.title')}
-            message={t('shell.update.message', { version: update.version })}
-          />
-        </View>
-        <RowGroup>
-          <View className="flex-row items-center gap-3 p-3.5">
-            <IconTile icon="cloud-upload" tone="secondary" />
-            <PhraseText className="flex-1">{t('shell.update.dataKept')}</PhraseText>
-          </View>
-        </RowGroup>
-        <RowGroup>
-          <ContactRow />
-        </RowGroup>
-      </PageBody>
-    </Page>
+    <BlockingPage
+      scene="environment"
+      title={t('shell.update.title')}
+      message={t('shell.update.message', { version: update.version })}
+      footer={footer}
+    >
+      <View className="flex-row items-center gap-3 p-3.5">
+        <IconTile icon="cloud-upload" tone="secondary" />
+        <PhraseText className="flex-1">{t('shell.update.dataKept')}</PhraseText>
+      </View>
+    </BlockingPage>
   );
 }
