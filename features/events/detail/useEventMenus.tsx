@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
@@ -35,11 +34,7 @@ export function useEventMenus(event: GroupEvent): { actions: BarAction[]; overla
   function listHostActions(): ActionRowProps[] {
     if (event.state !== 'scheduled') return [];
     const hostActions: ActionRowProps[] = [
-      {
-        icon: 'repeat',
-        label: t('events.hostAgain'),
-        onPress: () => router.navigate(`/new-event?sourceId=${event.id}`),
-      },
+      { icon: 'repeat', label: t('events.hostAgain'), href: `/new-event?sourceId=${event.id}` },
       {
         icon: 'close-circle',
         label: t('events.cancel'),
@@ -49,11 +44,7 @@ export function useEventMenus(event: GroupEvent): { actions: BarAction[]; overla
     ];
     if (!isUpcoming(event, now)) return hostActions;
     return [
-      {
-        icon: 'create',
-        label: t('eventForm.editTitle'),
-        onPress: () => router.navigate(`/edit-event/${event.id}`),
-      },
+      { icon: 'create', label: t('eventForm.editTitle'), href: `/edit-event/${event.id}` },
       ...hostActions,
     ];
   }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Activity } from '@/domain/history/activity';
@@ -23,8 +22,7 @@ export function HistoryMenu({ period, activities }: HistoryMenuProps): ReactNode
     {
       icon: 'document-text',
       label: t('history.openReport'),
-      onPress: () =>
-        router.navigate({ pathname: '/activity-report', params: { ...getPeriodRange(period) } }),
+      href: { pathname: '/activity-report', params: { ...getPeriodRange(period) } },
     },
   ];
   if (period.kind === 'month' && publicActivities.length > 0) {

@@ -33,6 +33,6 @@ export function useRoutineAction(post: Post): ActionRowProps {
   return {
     icon: 'repeat',
     label: t('routines.editTitle'),
-    onPress: () => router.navigate({ pathname: '/edit-routine', params: { routineId } }),
+    href: { pathname: '/edit-routine', params: { routineId } },
   };
 }

@@ -8,7 +8,7 @@ import type { PhotoSource } from '../hooks/usePhotoSources';
 interface PhotoSourceSheetProps extends VisibilityProps {
   onSelect: (source: PhotoSource) => void;
   /** Adds an action that removes the current photo. */
-  removal?: Pick<ActionRowProps, 'label' | 'onPress'>;
+  removal?: { label: string; onPress: () => void };
 }
 
 export function PhotoSourceSheet(props: PhotoSourceSheetProps): ReactNode {

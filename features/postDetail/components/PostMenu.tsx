@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@/domain/posts/post';
@@ -29,11 +28,7 @@ export function PostMenu({ post, onDelete }: PostMenuProps): ReactNode {
 
   const actions: ActionRowProps[] = [];
   if (isOwn && post.status !== 'hidden') {
-    actions.push({
-      icon: 'create',
-      label: t('posts.edit'),
-      onPress: () => router.navigate(`/edit-post/${post.id}`),
-    });
+    actions.push({ icon: 'create', label: t('posts.edit'), href: `/edit-post/${post.id}` });
     actions.push(routineAction);
   }
   if (isOwn) {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRow } from '@/shared/components/ui/ActionRow';
@@ -10,7 +9,7 @@ export function DeleteAccountRow(): ReactNode {
       icon="trash"
       label={t('accountDeletion.title')}
       isDestructive
-      onPress={() => router.navigate('/delete-account')}
+      href="/delete-account"
     />
   );
 }

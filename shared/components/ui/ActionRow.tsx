@@ -2,20 +2,21 @@ import type { ReactNode } from 'react';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { PhraseText } from './PhraseText';
-import { Touchable } from './Touchable';
+import { Touchable, type PressAction } from './Touchable';
 
-export interface ActionRowProps {
+export type ActionRowProps = PressAction & {
   icon: IconName;
   label: string;
-  onPress: () => void;
   isDestructive?: boolean;
-}
+};
 
-export function ActionRow({ icon, label, onPress, isDestructive }: ActionRowProps): ReactNode {
+export function ActionRow(props: ActionRowProps): ReactNode {
+  const { icon, label, href, onPress, isDestructive } = props;
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      href={href}
+      onPress={() => onPress?.()}
       className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2"
     >
       <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActionRow, type ActionRowProps } from './ActionRow';
 import { RowGroup } from './RowGroup';
@@ -16,8 +17,12 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
   return (
     <Sheet {...sheetProps} onHidden={onHidden}>
       <RowGroup>
-        {actions.map((action) => (
-          <ActionRow key={action.label} {...action} onPress={() => closeAndRun(action.onPress)} />
+        {actions.map(({ href, onPress, ...action }) => (
+          <ActionRow
+            key={action.label}
+            {...action}
+            onPress={() => closeAndRun(onPress ?? (() => router.navigate(href)))}
+          />
         ))}
       </RowGroup>
     </Sheet>
