@@ -6,15 +6,14 @@ const RETRY_DELAY_MS = 10_000;
 /** An error ends a Firestore listener. This reports the error, and subscribes again after a delay. */
 export function watchWithRetry<Value>(
   subscribe: (observer: Observer<Value>) => () => void,
-  { onValue, onError }: Pick<Observer<Value>, 'onValue'> & Partial<Observer<Value>>,
+  { onValue, onError }: Observer<Value>,
 ): () => void {
   let isActive = true;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let unsubscribe = startListener();
 
   function startListener(): () => void {
-    const observer = { onValue, onError: scheduleRetry };
-    return watchWithTimeout(subscribe, observer, (timeoutError) => onError?.(timeoutError));
+    return watchWithTimeout(subscribe, { onValue, onError: scheduleRetry }, onError);
   }
 
   function scheduleRetry(error: Error): void {
@@ -24,7 +23,7 @@ export function watchWithRetry<Value>(
       unsubscribe();
       unsubscribe = startListener();
     }, RETRY_DELAY_MS);
-    onError?.(error);
+    onError(error);
   }
 
   return () => {

@@ -60,6 +60,8 @@ export function FinishSheet({
     onSuccess: sheetProps.onClose,
   });
 
+  const numberFieldProps = { control, keyboardType: 'number-pad' } as const;
+
   return (
     <Sheet
       {...sheetProps}
@@ -67,25 +69,14 @@ export function FinishSheet({
       isBusy={isPending}
       onHidden={() => isSuccess && router.dismissTo(`/event/${event.id}`)}
     >
-      <FormTextField
-        control={control}
-        name="minutes"
-        label={t('eventResult.minutes')}
-        keyboardType="number-pad"
-      />
-      <FormTextField
-        control={control}
-        name="guestCount"
-        label={t('eventResult.guestCount')}
-        keyboardType="number-pad"
-      />
+      <FormTextField {...numberFieldProps} name="minutes" label={t('eventResult.minutes')} />
+      <FormTextField {...numberFieldProps} name="guestCount" label={t('eventResult.guestCount')} />
       <View className="flex-row gap-3">
         <View className="flex-1">
           <FormTextField
-            control={control}
+            {...numberFieldProps}
             name="quantity.amount"
             label={t('eventResult.amount')}
-            keyboardType="number-pad"
           />
         </View>
         <View className="flex-1">

@@ -45,16 +45,12 @@ export function NewEventScreen(): ReactNode {
 
 function DraftLoader({ source }: { source?: GroupEvent }): ReactNode {
   const account = useAccount();
-  const {
-    data: draft,
-    error,
-    refetch,
-  } = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: ['eventDraft', useId()],
     queryFn: () => loadEventDraft(account),
     staleTime: Infinity,
     gcTime: 0,
   });
-  if (draft !== undefined) return <NewEventForm draft={draft} source={source} />;
+  if (data !== undefined) return <NewEventForm draft={data} source={source} />;
   return error ? <ErrorView error={error} onRetry={() => void refetch()} /> : <RowsSkeleton />;
 }

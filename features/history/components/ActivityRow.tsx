@@ -68,7 +68,7 @@ function StatusTag({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const { name, tone } = useHiddenNotice(post);
   if (post.status === 'private') {
-    return <Tag icon="lock-closed" tone="secondary" label={t('history.private')} />;
+    return <Tag icon="lock-closed" tone="secondary" label={t('privacy.audience.private.label')} />;
   }
   return <Tag tone={tone} label={t(`posts.${name}.title`)} />;
 }

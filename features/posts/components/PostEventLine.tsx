@@ -29,7 +29,7 @@ export function PostEventLine({
       <Typography variant="small" color="success" className="shrink">
         {confirmedMark
           ? joinDetails(
-              t('eventResult.mark', { name: formatHostName(confirmedMark) }),
+              t('history.confirmedBy', { name: formatHostName(confirmedMark) }),
               formatEventTitle(confirmedMark),
             )
           : t('eventResult.openEvent')}

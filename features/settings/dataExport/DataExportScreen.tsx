@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
@@ -11,7 +13,10 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { Typography } from '@/shared/components/ui/Typography';
-import { useDataExport, type ExportKind } from './useDataExport';
+import { useServices } from '@/shared/services/appServices';
+import { exportPhotos, exportRecords, type ExportProgress } from './dataExport';
+
+const EXPORTERS = { records: exportRecords, photos: exportPhotos };
 
 export function DataExportScreen(): ReactNode {
   const { t } = useTranslation();
@@ -24,10 +29,28 @@ export function DataExportScreen(): ReactNode {
   );
 }
 
-function ExportCard({ kind, icon }: { kind: ExportKind; icon: IconName }): ReactNode {
+/** Unmounting cancels the export, so that no share sheet opens over another screen. */
+function ExportCard({ kind, icon }: { kind: keyof typeof EXPORTERS; icon: IconName }): ReactNode {
   const { t } = useTranslation();
-  const { startExport, isRunning, progress, error } = useDataExport(kind);
+  const [progress, setProgress] = useState<ExportProgress | null>(null);
+  const isMountedRef = useRef(false);
+  const request = { account: useAccount(), services: useServices(), onProgress: reportProgress };
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => EXPORTERS[kind](request),
+    onMutate: () => setProgress(null),
+    onError: () => setProgress(null),
+  });
   const title = t(`privacy.download.${kind}Title`);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => void (isMountedRef.current = false);
+  }, []);
+
+  function reportProgress(nextProgress: ExportProgress): void {
+    if (!isMountedRef.current) throw new Error(`the export of ${kind} is cancelled`);
+    setProgress(nextProgress);
+  }
 
   function describeProgress(): string {
     if (!progress) return t('privacy.download.preparing');
@@ -44,15 +67,15 @@ function ExportCard({ kind, icon }: { kind: ExportKind; icon: IconName }): React
         </Typography>
       </View>
       <PhraseText color="text-muted">{t(`privacy.download.${kind}Message`)}</PhraseText>
-      {isRunning && <ProgressBar fraction={progress?.fraction ?? 0} label={title} />}
-      {(isRunning || progress) && <Typography variant="label">{describeProgress()}</Typography>}
+      {isPending && <ProgressBar fraction={progress?.fraction ?? 0} label={title} />}
+      {(isPending || progress) && <Typography variant="label">{describeProgress()}</Typography>}
       <InlineError error={error} />
       <Button
         label={t(`privacy.download.${kind}Action`)}
         icon="download-outline"
         variant={kind === 'records' ? 'primary' : 'soft'}
-        isBusy={isRunning}
-        onPress={startExport}
+        isBusy={isPending}
+        onPress={mutate}
       />
     </Card>
   );

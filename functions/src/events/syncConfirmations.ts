@@ -13,7 +13,7 @@ import { getCollection } from '../runtime/database';
 import { parseRows } from '../runtime/parseOrReport';
 import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
-import { saveEventMinutes } from '../users/ownStatistics';
+import { saveEventMinutes } from '../users/statistics';
 import { buildNotificationFields } from './eventNotifications';
 
 /** The size limit of an `in` filter. */

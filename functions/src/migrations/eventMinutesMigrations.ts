@@ -1,7 +1,7 @@
 import { confirmationSchema } from '@/domain/events/confirmation';
 import { postSchema } from '@/domain/posts/post';
 import { isCountedForOwner } from '@/domain/users/ownStatistics';
-import { saveEventMinutes } from '../users/ownStatistics';
+import { saveEventMinutes } from '../users/statistics';
 import type { Migration } from './migration';
 
 /** Copies the minutes of each post about an event to its author's own statistics. */

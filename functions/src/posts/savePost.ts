@@ -10,8 +10,11 @@ import { addHeroRow } from '../ledger/ledger';
 import { getCollection } from '../runtime/database';
 import { saveChanges } from '../runtime/saveChanges';
 import type { ServerServices } from '../runtime/services';
-import { incrementOwnStatistics } from '../users/ownStatistics';
-import { incrementLikeStatistics, incrementPostStatistics } from '../users/statistics';
+import {
+  incrementLikeStatistics,
+  incrementOwnStatistics,
+  incrementPostStatistics,
+} from '../users/statistics';
 
 interface PostChange {
   author: User;
