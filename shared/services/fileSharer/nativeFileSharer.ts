@@ -35,8 +35,12 @@ export const NATIVE_FILE_SHARER: FileSharer = {
   },
 
   async shareViewImage(viewRef) {
-    const uri = await captureRef(viewRef, { format: 'png' });
-    await shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' });
+    // The default result is a temporary file outside EXPORT_DIRECTORY, which a sign-out would miss.
+    const base64 = await captureRef(viewRef, { format: 'png', result: 'base64' });
+    const file = prepareExportFile(`ichizen-${Date.now()}.png`);
+    file.create({ overwrite: true });
+    file.write(base64, { encoding: 'base64' });
+    await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png' });
   },
 };
 

@@ -6,8 +6,8 @@ import { EXPORT_DIRECTORY } from '../fileSharer/nativeFileSharer';
 import type { FileStore } from './fileStore';
 
 const ROOT_DIRECTORY = 'photos';
-// Expo's camera, picker and manipulator leave a copy of each photo in the cache.
-const CACHE_DIRECTORIES = [EXPORT_DIRECTORY, 'Camera', 'ImagePicker', 'ImageManipulator'];
+// Expo's camera, picker and manipulator leave a copy of each photo, and an interrupted print its PDF.
+const CACHE_DIRECTORIES = [EXPORT_DIRECTORY, 'Camera', 'ImagePicker', 'ImageManipulator', 'Print'];
 
 export const NATIVE_FILE_STORE: FileStore = {
   async save(uid, sourceUri) {
