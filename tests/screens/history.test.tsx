@@ -1,3 +1,6 @@
+import { getJstMonth, shiftMonth } from '@/domain/time/calendar';
+import { setAirplaneMode } from '../support/app/network';
+import { waitUntilSaved } from '../support/app/savedQueries';
 import { screen, within } from '@testing-library/react-native';
 import { pressButton, selectOption } from '../support/app/actions';
 import { LAST_YEAR, selectMonth, selectYear } from '../support/app/history';
@@ -127,5 +130,36 @@ describe('a share card', () => {
     expect(
       within(await screen.findByTestId('share-card')).getByText('Rank C · 480 points'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('History after an offline restart', () => {
+  test('shows last month if it has been opened', async () => {
+    const lastMonth = shiftMonth(getJstMonth(new Date()), -1);
+    await createPostOn(user, `${lastMonth}-10`, { text: 'Night round', audience: 'private' });
+    await launchApp({ user, path: '/history' });
+    await pressButton('Previous month');
+    await waitUntilSaved(user, 'Night round');
+    await screen.findByText('Night round');
+
+    await setAirplaneMode(true);
+    await launchApp({ path: '/history' });
+    await pressButton('Previous month');
+
+    expect(await screen.findByText('Night round')).toBeOnTheScreen();
+  });
+
+  test('says that a month will load, if it was saved before its first post', async () => {
+    await launchApp({ user, path: '/history' });
+    await screen.findByText(/^No activities in/);
+    await waitUntilSaved(user, 'periodPosts');
+    await launchApp();
+    const { activityDate } = await createTestPost(user, { audience: 'private' });
+    await waitUntilSaved(user, `"${activityDate}":1`);
+
+    await setAirplaneMode(true);
+    await launchApp({ path: '/history' });
+
+    expect(await screen.findByText('This will load when you are back online.')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,10 @@
+import { listActiveDates } from '@/domain/habits/activeDays';
+import { isDateInRange } from '@/domain/posts/activityDate';
+import { useOwnStatistics } from '@/features/users/hooks/useOwnStatistics';
+import { useIsOnline } from '@/shared/network/connectivity';
 import { useMemo } from 'react';
 import { buildActivities, type Activity } from '@/domain/history/activity';
-import type { Period } from '@/domain/history/period';
+import { getPeriodRange, type Period } from '@/domain/history/period';
 import { useAccount } from '@/shared/account/account';
 import { buildSinglePage, type PagedItems } from '@/shared/query/pagedItems';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
@@ -22,8 +26,17 @@ export function usePeriodActivities(
     [posts.data, confirmations.data],
   );
 
+  // A period that was saved before its first post must not look empty.
+  const { data: statistics } = useOwnStatistics();
+  const isOnline = useIsOnline();
+  const isOutdated =
+    !isOnline &&
+    data?.length === 0 &&
+    statistics !== undefined &&
+    listActiveDates(statistics).some((date) => isDateInRange(date, getPeriodRange(period)));
+
   return buildSinglePage({
-    data,
+    data: isOutdated ? undefined : data,
     error: posts.error ?? confirmations.error,
     retry() {
       posts.retry();

@@ -1,6 +1,6 @@
 import { documentId, orderBy, query, where, type Query } from 'firebase/firestore';
 import { CONFIRMATIONS, confirmationSchema, type Confirmation } from '@/domain/events/confirmation';
-import { getPeriodAt, getPeriodRange, splitIntoMonths, type Period } from '@/domain/history/period';
+import { getPeriodAt, getPeriodRange, shiftPeriod, splitIntoMonths, type Period } from '@/domain/history/period';
 import type { DateRange } from '@/domain/posts/activityDate';
 import { POSTS, postSchema, type Post } from '@/domain/posts/post';
 import type { Account } from '@/shared/account/account';
@@ -14,25 +14,31 @@ import { getNow } from '@/shared/time/clock';
 
 // The largest list that the security rules allow.
 const MAX_PAGE_SIZE = 100;
+// Each start parses the saved months before its first screen.
+const SAVED_MONTH_OFFSETS = [0, -1, -2];
 
 // watchPages tells rows apart by `id`.
 const confirmationRowSchema = confirmationSchema.transform((row) => ({ ...row, id: row.eventId }));
 
 type Author = Pick<Account, 'firebase' | 'uid'>;
 
-/** No feed has private posts, so the current month is what keeps them available offline. */
+/** No feed has private posts, so History is what keeps them available offline. */
 export const PERSISTED_HISTORY: PersistedQuery[] = [
   {
     rootKey: ['periodPosts'],
     schema: postSchema.array(),
-    listKeys: (account) => [buildPeriodPostsQuery(account, getPeriodAt(getNow())).queryKey],
+    listKeys: (account) => listSavedMonths().map((month) => buildPeriodPostsQuery(account, month).queryKey),
   },
   {
     rootKey: ['periodConfirmations'],
     schema: confirmationSchema.array(),
-    listKeys: (account) => [buildPeriodConfirmationsQuery(account, getPeriodAt(getNow())).queryKey],
+    listKeys: (account) => listSavedMonths().map((month) => buildPeriodConfirmationsQuery(account, month).queryKey),
   },
 ];
+
+function listSavedMonths(): Period[] {
+  return SAVED_MONTH_OFFSETS.map((offset) => shiftPeriod(getPeriodAt(getNow()), offset));
+}
 
 /** All of the author's visible, private and hidden posts in `period`, newest activity first. */
 export function buildPeriodPostsQuery(author: Author, period: Period): LiveQuery<Post[]> {
