@@ -1,5 +1,5 @@
+import { shareText } from '@/shared/components/ui/shareText';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 import type { GroupEvent } from '@/domain/events/event';
 import { isUpcoming } from '@/domain/events/schedule';
 import { buildEventLink } from '@/domain/web/links';
@@ -22,7 +22,7 @@ export function useShareActions(event: GroupEvent): ActionRowProps[] {
 
   function shareLink(): void {
     const message = [event.title, formatEventSchedule(event), url].join('\n');
-    Share.share({ message }).catch(showErrorToast);
+    shareText(message);
   }
 
   function sharePoster(): void {

@@ -1,12 +1,12 @@
+import { shareText } from '@/shared/components/ui/shareText';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { hasWebPage } from '@/domain/posts/webSharing';
 import { buildPostLink } from '@/domain/web/links';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
-import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
+import { showToast } from '@/shared/components/ui/toastStore';
 import { useServices } from '@/shared/services/appServices';
 import { WebSharingDialog } from '../components/WebSharingDialog';
 
@@ -28,7 +28,7 @@ export function useLinkActions(post: Post): LinkActions {
   function shareLink(): void {
     const category = t(`categories.${post.category}.full`);
     const url = buildPostLink(webOrigin, post.id);
-    Share.share({ message: t('posts.linkMessage', { category, url }) }).catch(showErrorToast);
+    shareText(t('posts.linkMessage', { category, url }));
   }
 
   function finishRequest(isConfirmed: boolean): void {

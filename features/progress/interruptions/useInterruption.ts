@@ -1,3 +1,4 @@
+import { useHasOpenModal } from '@/shared/components/ui/openModals';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { createStore, useStore } from 'zustand';
@@ -23,8 +24,8 @@ const getQueue = defineAccountValue(() =>
 
 /**
  * Queues `kind` while `isPending`. Calls `onStart` once it has the highest priority, the caller's
- * screen is focused, and no toast or other interruption shows. Returns the function that ends it.
- * An interruption that opens a route can end immediately, because the tabs then lose focus.
+ * screen is focused, and no toast, modal or other interruption shows. Returns the function that ends
+ * it. An interruption that opens a route can end immediately, because the tabs then lose focus.
  */
 export function useInterruption(
   kind: InterruptionKind,
@@ -35,7 +36,8 @@ export function useInterruption(
   const isNext = useStore(queue, (state) => selectNextKind(state) === kind);
   const isFocused = useIsFocused();
   const hasToast = useHasToast();
-  const canStart = isPending && isNext && isFocused && !hasToast;
+  const hasOpenModal = useHasOpenModal();
+  const canStart = isPending && isNext && isFocused && !hasToast && !hasOpenModal;
 
   const endInterruption = useCallback(() => {
     if (queue.getState().activeKind === kind) queue.setState({ activeKind: null });

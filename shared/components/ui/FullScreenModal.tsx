@@ -1,3 +1,4 @@
+import { useModalRegistration } from './openModals';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Modal } from 'react-native';
@@ -17,6 +18,7 @@ interface FullScreenModalProps extends PropsWithChildren {
 export function FullScreenModal(props: FullScreenModalProps): ReactNode {
   const { isVisible, onClose, isBlack, children } = props;
   const animationType = isBlack ? 'fade' : 'slide';
+  useModalRegistration(isVisible);
 
   return (
     <Modal

@@ -1,3 +1,4 @@
+import { useModalRegistration } from './openModals';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
@@ -39,6 +40,7 @@ export function Overlay(props: OverlayProps & { placement: keyof typeof PLACEMEN
   // react-native-modal replaces a duration of 0 with its default.
   const duration = useReducedMotion() ? 1 : MOTION_DURATION_MS;
   const { className, ...animations } = PLACEMENTS[placement];
+  useModalRegistration(isVisible);
 
   return (
     <Modal
