@@ -1,6 +1,7 @@
+import { GuardedTextInput } from '@/shared/components/ui/GuardedTextInput';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { MAX_COMMENT_LENGTH } from '@/domain/comments/comment';
 import { measureText } from '@/domain/text/userText';
 import { LengthCounter } from '@/shared/components/ui/TextField';
@@ -23,7 +24,7 @@ export function CommentField({ value, ...inputProps }: CommentFieldProps): React
 
   return (
     <View className="flex-1 rounded-[22px] bg-surface-muted">
-      <TextInput
+      <GuardedTextInput
         {...inputProps}
         value={value}
         multiline

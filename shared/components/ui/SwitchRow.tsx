@@ -1,3 +1,4 @@
+import { useTouchGuard } from './useGuardedPress';
 import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 import type { Tone } from '@/shared/theme/tokens';
@@ -20,6 +21,7 @@ interface SwitchRowProps {
 export function SwitchRow(props: SwitchRowProps): ReactNode {
   const { icon, tone, label, description, isOn, onChange } = props;
   const { colors } = useTheme();
+  const { onTouchStart, isAccidental } = useTouchGuard();
   const offColor = `${colors['text-muted']}66`;
   return (
     <View className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-2">
@@ -32,7 +34,10 @@ export function SwitchRow(props: SwitchRowProps): ReactNode {
           <Switch
             aria-label={label}
             value={isOn}
-            onValueChange={onChange}
+            onTouchStart={onTouchStart}
+            onValueChange={(value) => {
+              if (!isAccidental()) onChange(value);
+            }}
             thumbColor={colors['on-media']}
             trackColor={{ false: offColor, true: colors.primary }}
           />

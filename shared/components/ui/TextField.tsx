@@ -1,5 +1,6 @@
+import { GuardedTextInput } from './GuardedTextInput';
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 import { measureText } from '@/domain/text/userText';
 import { MAX_FONT_SCALE } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
@@ -39,7 +40,7 @@ export function TextField(props: TextFieldProps): ReactNode {
             <Icon name={icon} size={18} color="text-muted" />
           </View>
         )}
-        <TextInput
+        <GuardedTextInput
           {...inputProps}
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -1,3 +1,5 @@
+import { SwitchRow } from './SwitchRow';
+import { TextField } from './TextField';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Touchable } from './Touchable';
 
@@ -27,4 +29,31 @@ test.each([
   tapControl(name, secondTap);
 
   expect(onPress).toHaveBeenCalledTimes(expectedCount);
+});
+
+describe.each([
+  ['ignores a double tap that reaches it', 150, 0],
+  ['counts a later tap at the same position', 400, 1],
+])('a native control %s', (_, elapsedMs, expectedCount) => {
+  test.each([
+    ['SwitchRow', 'valueChange'],
+    ['TextField', 'focus'],
+  ])('in a %s', (label, eventName) => {
+    const onActivate = jest.fn();
+    startMs += 10_000;
+    render(
+      <>
+        <Touchable aria-label="first" onPress={jest.fn()} />
+        <SwitchRow label="SwitchRow" icon="heart" tone="primary" isOn onChange={onActivate} />
+        <TextField label="TextField" value="" onFocus={onActivate} />
+      </>,
+    );
+
+    tapControl('first', {});
+    const nativeEvent = { pageX: 100, pageY: 500, timestamp: startMs + elapsedMs };
+    fireEvent(screen.getByLabelText(label), 'touchStart', { nativeEvent });
+    fireEvent(screen.getByLabelText(label), eventName);
+
+    expect(onActivate).toHaveBeenCalledTimes(expectedCount);
+  });
 });

@@ -1,8 +1,9 @@
-import { useId } from 'react';
+import { useId, useRef } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
 const DOUBLE_TAP_DISTANCE = 24;
+const MAX_TAP_DURATION_MS = 500;
 
 type PressHandler = (event: GestureResponderEvent) => void;
 
@@ -24,6 +25,26 @@ export function useGuardedPress(onPress?: PressHandler | null): PressHandler | u
   if (!onPress) return undefined;
   return (event) => {
     if (registerTap(controlId, event)) onPress(event);
+  };
+}
+
+interface TouchGuard {
+  onTouchStart: PressHandler;
+  /** Tells whether the current touch is the second tap of a double tap on another control. */
+  isAccidental: () => boolean;
+}
+
+/** The same guard for a native control, whose change and focus events have no position. */
+export function useTouchGuard(): TouchGuard {
+  const controlId = useId();
+  const accidentalUntilMs = useRef(0);
+  return {
+    onTouchStart(event) {
+      accidentalUntilMs.current = registerTap(controlId, event)
+        ? 0
+        : Date.now() + MAX_TAP_DURATION_MS;
+    },
+    isAccidental: () => Date.now() < accidentalUntilMs.current,
   };
 }
 
