@@ -209,3 +209,22 @@ test('an account that Auth no longer has returns to Welcome at the next start', 
 
   expect(await screen.findByRole('button', { name: 'Continue anonymously' })).toBeOnTheScreen();
 });
+
+test("a launch link opens when the saved profile is not that of Auth's user", async () => {
+  await launchApp({ user: await createTestUser() });
+  await screen.findByRole('tab', { name: 'Timeline' });
+  const earlierEntries = await AsyncStorage.multiGet(
+    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('ichizen/')),
+  );
+  await launchApp({ user: await createTestUser({ displayName: 'Second user' }) });
+  await screen.findByRole('tab', { name: 'Timeline' });
+  await quitApp();
+  await AsyncStorage.multiRemove(
+    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('ichizen/')),
+  );
+  await AsyncStorage.multiSet(earlierEntries);
+
+  await launchApp({ path: '/edit-profile' });
+
+  expect(await screen.findByDisplayValue('Second user')).toBeOnTheScreen();
+});

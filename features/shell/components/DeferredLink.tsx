@@ -15,18 +15,20 @@ const LINK_PREFIX = /^(https:\/\/[^/]+\/?|[^:]+:\/*([^/]+\/--\/)?)/;
  */
 export function DeferredLink(): ReactNode {
   const { auth } = useServices().firebase;
-  const isReady = useSession().status === 'ready';
+  const session = useSession();
+  const readyUid = session.status === 'ready' ? session.account.uid : null;
+  const isReady = readyUid !== null;
   const isGuardedRoute = useSegments()[0] === '(app)';
   const href = useUnstableGlobalHref();
-  const [launch] = useState({ href: isGuardedRoute && href !== '/' ? href : null, isReady });
+  const [launch] = useState({ href: isGuardedRoute && href !== '/' ? href : null, readyUid });
 
   useEffect(() => {
     const launchHref = launch.href;
     if (launchHref === null) return;
-    if (!launch.isReady) saveDeferredLink(launchHref);
-    // The saved profile opens the link before Auth can report that its session has ended.
+    if (launch.readyUid === null) return saveDeferredLink(launchHref);
+    // The saved profile opens the link before Auth can report no session, or another user's.
     void auth.authStateReady().then(() => {
-      if (!auth.currentUser) saveDeferredLink(launchHref);
+      if (auth.currentUser?.uid !== launch.readyUid) saveDeferredLink(launchHref);
     });
   }, [auth, launch]);
 
@@ -47,13 +49,14 @@ export function DeferredLink(): ReactNode {
   }, [isGuardedRoute, href]);
 
   useEffect(() => {
-    if (!isReady || !isGuardedRoute) return;
+    if (readyUid === null || !isGuardedRoute) return;
     void readDeferredLink().then((deferredHref) => {
-      if (deferredHref === null) return;
+      const isSessionReplaced = auth.currentUser !== null && auth.currentUser.uid !== readyUid;
+      if (deferredHref === null || isSessionReplaced) return;
       clearDeferredLink();
       router.navigate(deferredHref, { withAnchor: true });
     });
-  }, [isReady, isGuardedRoute]);
+  }, [auth, readyUid, isGuardedRoute]);
 
   return null;
 }
