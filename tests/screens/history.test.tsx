@@ -1,10 +1,10 @@
-import { getJstMonth, shiftMonth } from '@/domain/time/calendar';
-import { setAirplaneMode } from '../support/app/network';
-import { waitUntilSaved } from '../support/app/savedQueries';
 import { screen, within } from '@testing-library/react-native';
+import { getJstMonth, shiftMonth } from '@/domain/time/calendar';
 import { pressButton, selectOption } from '../support/app/actions';
 import { LAST_YEAR, selectMonth, selectYear } from '../support/app/history';
 import { launchApp } from '../support/app/launchApp';
+import { setAirplaneMode } from '../support/app/network';
+import { waitUntilSaved } from '../support/app/savedQueries';
 import { createPostOn, writePostsOn } from '../support/history';
 import { changeTestPost, createTestPost } from '../support/posts';
 import { createTestUser, grantPoints } from '../support/users';

@@ -1,10 +1,10 @@
-import { shareText } from '@/shared/components/ui/shareText';
 import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
 import { isUpcoming } from '@/domain/events/schedule';
 import { buildEventLink } from '@/domain/web/links';
 import { useUserSummary } from '@/features/users/hooks/useUser';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
+import { shareText } from '@/shared/components/ui/shareText';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { useServices } from '@/shared/services/appServices';
 import { useNow } from '@/shared/time/useNow';

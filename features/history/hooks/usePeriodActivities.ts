@@ -1,11 +1,11 @@
-import { listActiveDates } from '@/domain/habits/activeDays';
-import { isDateInRange } from '@/domain/posts/activityDate';
-import { useOwnStatistics } from '@/features/users/hooks/useOwnStatistics';
-import { useIsOnline } from '@/shared/network/connectivity';
 import { useMemo } from 'react';
+import { listActiveDates } from '@/domain/habits/activeDays';
 import { buildActivities, type Activity } from '@/domain/history/activity';
 import { getPeriodRange, type Period } from '@/domain/history/period';
+import { isDateInRange } from '@/domain/posts/activityDate';
+import { useOwnStatistics } from '@/features/users/hooks/useOwnStatistics';
 import { useAccount } from '@/shared/account/account';
+import { useIsOnline } from '@/shared/network/connectivity';
 import { buildSinglePage, type PagedItems } from '@/shared/query/pagedItems';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import {

@@ -1,6 +1,12 @@
 import { documentId, orderBy, query, where, type Query } from 'firebase/firestore';
 import { CONFIRMATIONS, confirmationSchema, type Confirmation } from '@/domain/events/confirmation';
-import { getPeriodAt, getPeriodRange, shiftPeriod, splitIntoMonths, type Period } from '@/domain/history/period';
+import {
+  getPeriodAt,
+  getPeriodRange,
+  shiftPeriod,
+  splitIntoMonths,
+  type Period,
+} from '@/domain/history/period';
 import type { DateRange } from '@/domain/posts/activityDate';
 import { POSTS, postSchema, type Post } from '@/domain/posts/post';
 import type { Account } from '@/shared/account/account';
@@ -27,12 +33,14 @@ export const PERSISTED_HISTORY: PersistedQuery[] = [
   {
     rootKey: ['periodPosts'],
     schema: postSchema.array(),
-    listKeys: (account) => listSavedMonths().map((month) => buildPeriodPostsQuery(account, month).queryKey),
+    listKeys: (account) =>
+      listSavedMonths().map((month) => buildPeriodPostsQuery(account, month).queryKey),
   },
   {
     rootKey: ['periodConfirmations'],
     schema: confirmationSchema.array(),
-    listKeys: (account) => listSavedMonths().map((month) => buildPeriodConfirmationsQuery(account, month).queryKey),
+    listKeys: (account) =>
+      listSavedMonths().map((month) => buildPeriodConfirmationsQuery(account, month).queryKey),
   },
 ];
 

@@ -1,4 +1,3 @@
-import { shareText } from '@/shared/components/ui/shareText';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@/domain/posts/post';
@@ -6,6 +5,7 @@ import { hasWebPage } from '@/domain/posts/webSharing';
 import { buildPostLink } from '@/domain/web/links';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
+import { shareText } from '@/shared/components/ui/shareText';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { useServices } from '@/shared/services/appServices';
 import { WebSharingDialog } from '../components/WebSharingDialog';

@@ -1,8 +1,8 @@
-import { useHasOpenModal } from '@/shared/components/ui/openModals';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { createStore, useStore } from 'zustand';
 import { defineAccountValue, useAccount } from '@/shared/account/account';
+import { useHasOpenModal } from '@/shared/components/ui/openModals';
 import { useToastStore } from '@/shared/components/ui/toastStore';
 import { getAwardStore } from '../points/showPointsToast';
 

@@ -1,10 +1,10 @@
-import { useModalRegistration } from './openModals';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ThemeScope } from '@/shared/theme/ThemeScope';
+import { useModalRegistration } from './openModals';
 
 interface FullScreenModalProps extends PropsWithChildren {
   isVisible: boolean;

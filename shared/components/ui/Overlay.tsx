@@ -1,4 +1,3 @@
-import { useModalRegistration } from './openModals';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
@@ -10,6 +9,7 @@ import { ThemeScope } from '@/shared/theme/ThemeScope';
 import { MAX_FONT_SCALE, MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import { FontScaleLimit } from './FontScaleLimit';
+import { useModalRegistration } from './openModals';
 import { useGuardedPress } from './useGuardedPress';
 
 const PLACEMENTS = {

@@ -1,4 +1,3 @@
-import { useTouchGuard } from './useGuardedPress';
 import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 import type { Tone } from '@/shared/theme/tokens';
@@ -7,6 +6,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { RowLabel } from './RowLabel';
 import { SkeletonBlock } from './Skeleton';
+import { useTouchGuard } from './useGuardedPress';
 
 interface SwitchRowProps {
   icon: IconName;

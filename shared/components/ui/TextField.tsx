@@ -1,9 +1,9 @@
-import { GuardedTextInput } from './GuardedTextInput';
 import { useState, type ReactNode, type Ref } from 'react';
 import { View, type TextInput, type TextInputProps } from 'react-native';
 import { measureText } from '@/domain/text/userText';
 import { MAX_FONT_SCALE } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
+import { GuardedTextInput } from './GuardedTextInput';
 import { Icon, type IconName } from './Icon';
 import { InlineError } from './InlineError';
 import { SectionLabel } from './SectionLabel';

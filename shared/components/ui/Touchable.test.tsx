@@ -1,6 +1,6 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SwitchRow } from './SwitchRow';
 import { TextField } from './TextField';
-import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Touchable } from './Touchable';
 
 let startMs = 0;
