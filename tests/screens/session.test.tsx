@@ -3,9 +3,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { grantBalance } from '@/dev/billing/moneyActions';
 import { POSTS } from '@/domain/posts/post';
 import { USERS } from '@/domain/users/user';
+import { SAVED_PROFILE, saveSessionUid } from '@/features/auth/services/deviceData';
+import { createDeviceStorage } from '@/shared/storage/deviceStorage';
 import { composeLitterPickup, fillField, findAlert, pressButton } from '../support/app/actions';
 import { verifyAddress } from '../support/app/emailCodes';
 import { launchApp, quitApp } from '../support/app/launchApp';
+import { dropNextRequest } from '../support/app/lostResponses';
 import { setAirplaneMode } from '../support/app/network';
 import { createTestPost } from '../support/posts';
 import { readDocuments, server, writeDocument } from '../support/server';
@@ -211,20 +214,16 @@ test('an account that Auth no longer has returns to Welcome at the next start', 
 });
 
 test("a launch link opens when the saved profile is not that of Auth's user", async () => {
-  await launchApp({ user: await createTestUser() });
-  await screen.findByRole('tab', { name: 'Timeline' });
-  const earlierEntries = await AsyncStorage.multiGet(
-    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('ichizen/')),
-  );
   await launchApp({ user: await createTestUser({ displayName: 'Second user' }) });
   await screen.findByRole('tab', { name: 'Timeline' });
   await quitApp();
-  await AsyncStorage.multiRemove(
-    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('ichizen/')),
-  );
-  await AsyncStorage.multiSet(earlierEntries);
+  await saveSessionUid(user.id);
+  await createDeviceStorage(user.id).write(SAVED_PROFILE, await user.readProfile());
+  // Auth reports its user only after the saved profile has opened the link.
+  const lookup = dropNextRequest('accounts:lookup', () => screen.findByDisplayValue('Test member'));
 
   await launchApp({ path: '/edit-profile' });
+  await lookup;
 
   expect(await screen.findByDisplayValue('Second user')).toBeOnTheScreen();
 });

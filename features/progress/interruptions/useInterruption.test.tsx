@@ -5,6 +5,7 @@ import { Overlay } from '@/shared/components/ui/Overlay';
 import { useInterruption } from './useInterruption';
 
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: (key) => key }) }));
 
 const ACCOUNT = {};
 
