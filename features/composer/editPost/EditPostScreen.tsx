@@ -1,15 +1,23 @@
+import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PostDetailPlaceholder } from '@/features/posts/components/PostDetailPlaceholder';
 import { useLivePost } from '@/features/posts/hooks/useLivePost';
 import { useAccount } from '@/shared/account/account';
+import { InlineError } from '@/shared/components/ui/InlineError';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { convertToFormValues, usePostForm } from '../form/postForm';
+import { PostForm } from '../form/PostForm';
+import { reviseQueuedPost } from '../outbox/outboxActions';
+import { getOutbox } from '../outbox/outboxStore';
+import { needsNewDate, type LocalContent, type QueuedPost } from '../outbox/queuedPost';
+import { usePausedUpload } from '../outbox/usePausedUpload';
 import { useUnsentPosts } from '../outbox/useUnsentPosts';
+import { EditorExit } from './EditorExit';
 import { PublishedPostForm } from './PublishedPostForm';
-import { QueuedPostForm } from './QueuedPostForm';
 
 /** Edits the user's own post, whether it is published or waits in the outbox. */
 export function EditPostScreen(): ReactNode {
@@ -34,5 +42,30 @@ function PublishedPostEditor({ postId }: { postId: string }): ReactNode {
     <PageBody>
       <PostDetailPlaceholder isUnavailable={post !== undefined} error={error} onRetry={retry} />
     </PageBody>
+  );
+}
+
+function QueuedPostForm({ post }: { post: QueuedPost }): ReactNode {
+  const { t } = useTranslation();
+  const outbox = getOutbox(useAccount());
+  const composedAt = needsNewDate(post) ? null : new Date(post.composedAt);
+  const form = usePostForm(convertToFormValues(post.content), composedAt);
+  const submission = useMutation({
+    mutationFn: (content: LocalContent) => reviseQueuedPost(outbox, post.id, content),
+  });
+  usePausedUpload(post.id);
+
+  return (
+    <>
+      <PostForm
+        form={form}
+        composedAt={composedAt}
+        status={submission.isError && <InlineError message={t('errors.storage-failed')} />}
+        submitLabel={t('composer.save')}
+        isSubmitting={submission.isPending || submission.isSuccess}
+        onSubmit={submission.mutate}
+      />
+      <EditorExit control={form.control} isSaved={submission.isSuccess} />
+    </>
   );
 }
