@@ -13,7 +13,7 @@ export type PhotoVariant = z.infer<typeof photoVariantSchema>;
 /** The longest edge of each variant, in pixels. */
 export const MAX_PHOTO_EDGES: Record<PhotoVariant, number> = {
   full: 1_600,
-  card: 1_080,
+  card: 900,
   thumbnail: 240,
 };
 

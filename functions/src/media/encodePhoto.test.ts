@@ -19,7 +19,7 @@ test('encodePhoto turns 4032×3024 with orientation 6 into upright variants', as
 
   expect(await readSizes(await encodePhoto(source))).toEqual([
     'webp 1200×1600',
-    'webp 810×1080',
+    'webp 675×900',
     'webp 180×240',
   ]);
 });

@@ -1,12 +1,14 @@
 import { ApiError } from '@/domain/api/errors';
 import { MAX_PHOTO_EDGES, MAX_UPLOAD_PIXELS, type PhotoVariant } from '@/domain/media/photos';
 import pLimit from 'p-limit';
-import type { default as createSharp, OutputInfo, Sharp } from 'sharp';
+import type { default as createSharp, OutputInfo, Sharp, WebpOptions } from 'sharp';
 
 // Leaves room for the document's name under Firestore's limit of 1 MiB.
 const MAX_FILE_BYTES = 1_000_000;
 const OVERSIZE_SCALE = 0.75;
-const WEBP_QUALITY = 72;
+const FULL_ENCODING = { quality: 72 };
+// Lists download these most, and draw them at over 2 pixels per point, which hides the artefacts.
+const LIST_ENCODING = { quality: 55, effort: 6 };
 const RESIZE_OPTIONS = { fit: 'inside', withoutEnlargement: true } as const;
 
 // Every other decoder, such as SVG's, stays closed to uploaded bytes.
@@ -34,9 +36,9 @@ export async function encodePhoto(source: Buffer): Promise<PhotoFiles> {
     const { width, height, channels } = info;
     const pixels = sharp(data, { raw: { width, height, channels } });
     const [full, card, thumbnail] = await Promise.all([
-      encodeVariant(pixels, MAX_PHOTO_EDGES.full),
-      encodeVariant(pixels, MAX_PHOTO_EDGES.card),
-      encodeVariant(pixels, MAX_PHOTO_EDGES.thumbnail),
+      encodeVariant(pixels, MAX_PHOTO_EDGES.full, FULL_ENCODING),
+      encodeVariant(pixels, MAX_PHOTO_EDGES.card, LIST_ENCODING),
+      encodeVariant(pixels, MAX_PHOTO_EDGES.thumbnail, LIST_ENCODING),
     ]);
     return { full, card, thumbnail };
   } catch (error) {
@@ -78,13 +80,17 @@ function decodeImage(image: Sharp): Promise<{ data: Buffer; info: OutputInfo }> 
     .toBuffer({ resolveWithObject: true });
 }
 
-async function encodeVariant(image: Sharp, maxEdge: number): Promise<Buffer> {
+async function encodeVariant(
+  image: Sharp,
+  maxEdge: number,
+  encoding: WebpOptions,
+): Promise<Buffer> {
   const bytes = await image
     .clone()
     .resize(maxEdge, maxEdge, RESIZE_OPTIONS)
-    .webp({ quality: WEBP_QUALITY })
+    .webp(encoding)
     .toBuffer();
   return bytes.length <= MAX_FILE_BYTES
     ? bytes
-    : encodeVariant(image, Math.floor(maxEdge * OVERSIZE_SCALE));
+    : encodeVariant(image, Math.floor(maxEdge * OVERSIZE_SCALE), encoding);
 }
