@@ -51,6 +51,5 @@ const supportRowSchema = baseRowSchema.extend({
 export type SupportRow = z.infer<typeof supportRowSchema>;
 
 const ledgerRowSchema = z.discriminatedUnion('wallet', [heroRowSchema, supportRowSchema]);
-export type LedgerRow = z.infer<typeof ledgerRowSchema>;
 
 export const LEDGER = defineCollection('ledger', ledgerRowSchema);

@@ -39,7 +39,7 @@ export function CelebrationHost(): ReactNode {
   const closeBanner = useCallback(() => {
     setVisibleBadges([]);
     endBadgeInterruption();
-  }, [endBadgeInterruption]);
+  }, [setVisibleBadges, endBadgeInterruption]);
 
   if (visibleBadges.length === 0) return null;
   return <BadgeUnlockBanner badges={visibleBadges} onClose={closeBanner} />;
