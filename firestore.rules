@@ -124,7 +124,7 @@ service cloud.firestore {
     }
 
     match /likes/{likeId} {
-      allow list: if isOwner(resource.data.userId) && hasLimit(30);
+      allow list: if isOwner(resource.data.userId) && hasLimit(50);
     }
 
     match /comments/{commentId} {

@@ -1,26 +1,36 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { userCache } from '@/features/users/services/userRepository';
-import { useAccount, type Account } from '@/shared/account/account';
+import { useAccount } from '@/shared/account/account';
+import { DEFAULT_PAGE_SIZE } from '@/shared/firebase/fetchPage';
 import { buildSinglePage, type PagedItems } from '@/shared/query/pagedItems';
 import { useOutgoingBlockIds } from './useBlockedUserIds';
 
-/** Returns the ids of the users whom the account blocks, by name, as a single page. */
+/** Pages the ids of the users whom the account blocks, latest first, and caches their profiles. */
 export function useBlockedUsers(): PagedItems<string> {
   const account = useAccount();
   const blockedIds = useOutgoingBlockIds();
-  const sortedIds = useQuery({
-    queryKey: ['blockedUsers', blockedIds],
-    queryFn: () => sortByName(account, blockedIds),
+  const [maxCount, setMaxCount] = useState(DEFAULT_PAGE_SIZE);
+  const latestIds = blockedIds.slice(-maxCount).reverse();
+  const {
+    data: loadedIds,
+    error,
+    isPlaceholderData,
+    refetch,
+  } = useQuery({
+    queryKey: ['blockedUsers', latestIds],
+    queryFn: () => userCache.preloadValues(account, latestIds).then(() => latestIds),
     placeholderData: keepPreviousData,
   });
+  const data = loadedIds?.filter((userId) => blockedIds.includes(userId));
+  const hasNextPage = data !== undefined && data.length < blockedIds.length;
 
-  const data = sortedIds.data?.filter((userId) => blockedIds.includes(userId));
-  return buildSinglePage({ data, error: sortedIds.error, retry: () => void sortedIds.refetch() });
-}
-
-async function sortByName(account: Account, userIds: string[]): Promise<string[]> {
-  await userCache.preloadValues(account, userIds);
-  const getName = (userId: string): string =>
-    userCache.getValue(account, userId)?.displayName ?? '';
-  return [...userIds].sort((first, second) => getName(first).localeCompare(getName(second)));
+  return {
+    ...buildSinglePage({ data, error, retry: () => void refetch() }),
+    hasNextPage,
+    isLoadingNextPage: hasNextPage && isPlaceholderData,
+    loadNextPage() {
+      if (hasNextPage) setMaxCount(data.length + DEFAULT_PAGE_SIZE);
+    },
+  };
 }

@@ -33,22 +33,27 @@ interface ArchiveEntry {
 export async function exportRecords(request: ExportRequest): Promise<void> {
   const { account, services, onProgress } = request;
   const sections = Object.entries(EXPORT_SECTIONS);
-  const data: Record<string, unknown> = { exportedAt: getNow() };
+  const exportedAt = getNow();
   let count = 0;
-  for (const [index, [name, fetchSection]] of sections.entries()) {
-    data[name] = await fetchSection({
-      account,
-      onRecords(recordCount) {
-        count += recordCount;
-        onProgress({ fraction: index / sections.length, count });
-      },
-    });
+  let finishedSectionCount = 0;
+
+  function onRecords(recordCount: number): void {
+    count += recordCount;
+    onProgress({ fraction: finishedSectionCount / sections.length, count });
   }
+
+  const entries = await Promise.all(
+    sections.map(async ([name, fetchSection]) => {
+      const value = await fetchSection({ account, onRecords });
+      finishedSectionCount += 1;
+      return [name, value] as const;
+    }),
+  );
   onProgress({ fraction: 1, count });
   await services.fileSharer.shareFile({
     fileName: `ichizen-data-${getJstDate(getNow())}.json`,
     mimeType: 'application/json',
-    content: JSON.stringify(data, null, 2),
+    content: JSON.stringify({ exportedAt, ...Object.fromEntries(entries) }, null, 2),
   });
 }
 

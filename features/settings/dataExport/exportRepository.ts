@@ -5,7 +5,7 @@ import { fetchPage, type PageCursor, type ResultPage } from '@/shared/firebase/f
 import { fetchDocument, getCollection } from '@/shared/firebase/firestoreReads';
 
 // The security rules allow a list of this size in every collection.
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 50;
 
 export interface ExportContext {
   account: Pick<Account, 'firebase' | 'uid'>;
