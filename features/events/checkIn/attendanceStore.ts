@@ -4,6 +4,7 @@ import { countsSchema } from '@/domain/counts';
 import type { Participation } from '@/domain/events/participation';
 import { defineAccountValue, type Account } from '@/shared/account/account';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
+import { buildFilteredArraySchema } from '@/shared/storage/buildFilteredArraySchema';
 import type { StorageEntry } from '@/shared/storage/deviceStorage';
 import { getNow } from '@/shared/time/clock';
 
@@ -11,7 +12,7 @@ const tickSchema = z.object({
   eventId: z.string(),
   userId: z.string(),
   isPresent: z.boolean(),
-  submittedAt: z.string().optional(),
+  submittedAt: z.iso.datetime().optional().catch(undefined),
 });
 /** A host's tick or untick that the server has not confirmed. */
 export type Tick = z.infer<typeof tickSchema>;
@@ -27,6 +28,10 @@ const SAVED_ATTENDANCE: StorageEntry<Attendance> = {
   name: 'attendance',
   version: 1,
   schema: attendanceSchema,
+  recoverySchema: z.object({
+    ticks: buildFilteredArraySchema(tickSchema),
+    guestCounts: countsSchema.catch({}),
+  }),
 };
 
 export const getAttendanceStore = defineAccountValue(() =>
@@ -35,7 +40,8 @@ export const getAttendanceStore = defineAccountValue(() =>
 
 /** Adds the state of earlier runs to the store, once. */
 export const restoreAttendance = defineAccountValue(async (account) => {
-  const saved = await account.storage.read(SAVED_ATTENDANCE);
+  // `read` reports an I/O error, which must not stop this run's ticks.
+  const saved = await account.storage.read(SAVED_ATTENDANCE).catch(() => null);
   getAttendanceStore(account).setState(({ ticks, guestCounts }) => ({
     ticks: [...(saved?.ticks ?? []), ...ticks],
     guestCounts: { ...saved?.guestCounts, ...guestCounts },

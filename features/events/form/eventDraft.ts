@@ -2,8 +2,9 @@ import { onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { Account } from '@/shared/account/account';
 import { waitForChanges } from '@/shared/outcomes/submitChange';
+import { getNow } from '@/shared/time/clock';
 import { eventCache } from '../services/eventRepository';
-import { eventFormValuesSchema } from './eventForm';
+import { buildEmptyEventForm, eventFormValuesSchema, type EventFormValues } from './eventForm';
 
 const draftSchema = z.object({
   values: eventFormValuesSchema,
@@ -13,7 +14,26 @@ const draftSchema = z.object({
 
 export type EventDraft = z.infer<typeof draftSchema>;
 
-export const SAVED_EVENT_DRAFT = { name: 'eventDraft', version: 1, schema: draftSchema };
+const recoverySchema = z.object({
+  values: z.record(z.string(), z.unknown()).transform(recoverValues),
+  submittedId: z.uuid().nullable().catch(null),
+});
+
+export const SAVED_EVENT_DRAFT = {
+  name: 'eventDraft',
+  version: 1,
+  schema: draftSchema,
+  recoverySchema,
+};
+
+/** Gives each missing or unreadable field the value that it has in an empty form. */
+function recoverValues(values: Record<string, unknown>): EventFormValues {
+  const { shape } = eventFormValuesSchema.extend({ date: z.iso.date(), time: z.iso.time() });
+  const readableEntries = Object.entries(shape)
+    .filter(([name, schema]) => schema.safeParse(values[name]).success)
+    .map(([name]) => [name, values[name]] as const);
+  return { ...buildEmptyEventForm(getNow()), ...Object.fromEntries(readableEntries) };
+}
 
 /** Resolves to `null` without a draft, or if the draft has been published. */
 export async function loadEventDraft(account: Account): Promise<EventDraft | null> {
