@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { eventContentSchema } from '@/domain/events/eventInput';
 import { useAccount } from '@/shared/account/account';
+import { confirmOutcomeBriefly } from '@/shared/outcomes/confirmOutcome';
 import { useServices } from '@/shared/services/appServices';
 import { createPhotoUploader } from '@/shared/services/mediaStore/photoUploader';
 import { EVENT_LIST_KEY } from '../services/eventRepository';
@@ -15,7 +16,7 @@ export function useSaveEvent(
   const { queryClient } = useAccount();
   const { fileStore, mediaStore } = useServices();
   const [uploader] = useState(() =>
-    createPhotoUploader((fileName) => mediaStore.upload(fileStore.resolveUri(fileName))),
+    createPhotoUploader((fileName) => confirmOutcomeBriefly(() => mediaStore.upload(fileStore.resolveUri(fileName)))),
   );
 
   return useMutation({
