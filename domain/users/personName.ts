@@ -8,11 +8,16 @@ const BIDIRECTIONAL_CHARACTER =
 
 /**
  * Formats a member's `name` for use inside a sentence. Japanese adds さん unless `name` ends in an
- * honorific. A name that could reorder the text around it is wrapped in U+2068 and U+2069.
+ * honorific.
  */
 export function formatPersonName(name: string, language: Language): string {
   // The name is empty while its profile loads.
   if (name === '') return name;
-  const isolatedName = BIDIRECTIONAL_CHARACTER.test(name) ? `\u2068${name}\u2069` : name;
+  const isolatedName = isolateDirection(name);
   return language === 'ja' && !HONORIFIC_SUFFIX.test(name) ? `${isolatedName}さん` : isolatedName;
+}
+
+/** Wraps `text` in U+2068 and U+2069 if it could reorder the sentence around it. */
+export function isolateDirection(text: string): string {
+  return BIDIRECTIONAL_CHARACTER.test(text) ? `\u2068${text}\u2069` : text;
 }

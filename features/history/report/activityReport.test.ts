@@ -143,6 +143,15 @@ describe('renderReportHtml', () => {
     expect(renderHtml()).not.toContain('Points');
   });
 
+  test.each([
+    ['a hidden host and event', { hostName: '', eventTitle: '' }, 'by a neighbour, host of “Group event”'],
+    ['a right-to-left name', { hostName: 'علي' }, 'by \u2068علي\u2069, host of'],
+  ])('keeps the sentence of confirmed time readable with %s', (_name, fields, expectedText) => {
+    const confirmations = [{ ...CONFIRMATION, groupName: null, ...fields }];
+
+    expect(renderHtml({ confirmations })).toContain(expectedText);
+  });
+
   test('names the event and the host of confirmed time', () => {
     expect(renderHtml({ confirmations: [CONFIRMATION] })).toContain(
       '2 h confirmed by Takeshi (Honmachi Association), host of “Fire watch”',

@@ -1,3 +1,4 @@
+import { isolateDirection } from '@/domain/users/personName';
 import type { Activity } from '@/domain/history/activity';
 import type { CategoryTotals } from '@/domain/history/activityTotals';
 import { CATEGORY_SYMBOLS } from '@/domain/illustrations/categorySymbols';
@@ -128,8 +129,8 @@ function renderDescription(activity: Activity, photoUri: string | undefined): st
   if (!confirmation) return photo + escapeHtml(text);
   const statement = i18n.t('activityReport.confirmation', {
     duration: formatDuration(confirmation.minutes),
-    host: formatHost(confirmation),
-    event: formatEventTitle(confirmation),
+    host: isolateDirection(formatHost(confirmation)),
+    event: isolateDirection(formatEventTitle(confirmation)),
   });
   return `${photo}${escapeHtml(text)}<div class="confirmed">✓ ${escapeHtml(statement)}</div>`;
 }

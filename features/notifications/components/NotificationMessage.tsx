@@ -3,7 +3,7 @@ import { Trans, useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { buildExcerpt } from '@/domain/notifications/excerpt';
 import type { Notification } from '@/domain/notifications/notification';
-import { formatPersonName } from '@/domain/users/personName';
+import { formatPersonName, isolateDirection } from '@/domain/users/personName';
 import { useCachedPost } from '@/features/posts/hooks/useCachedPost';
 import { useUserSummary } from '@/features/users/hooks/useUser';
 import { formatDay } from '@/shared/i18n/format';
@@ -99,7 +99,7 @@ function ActorName({ actorId }: { actorId: string }): ReactNode {
 
 function EventTitle({ title, date }: { title: string; date?: string }): ReactNode {
   const { t } = useTranslation();
-  if (title || !date) return <Bold>{title}</Bold>;
+  if (title || !date) return <Bold>{isolateDirection(title)}</Bold>;
   return <Bold>{t('notifications.hiddenEventTitle', { date: formatDay(date, getNow()) })}</Bold>;
 }
 
