@@ -1,6 +1,8 @@
+import { SETTINGS } from '@/domain/users/settings';
+import { writeDocument } from '../support/server';
 import { screen, within } from '@testing-library/react-native';
 import { getJstMonth, shiftMonth } from '@/domain/time/calendar';
-import { pressButton, selectOption } from '../support/app/actions';
+import { composeLitterPickup, pressButton, selectOption } from '../support/app/actions';
 import { LAST_YEAR, selectMonth, selectYear } from '../support/app/history';
 import { launchApp } from '../support/app/launchApp';
 import { setAirplaneMode } from '../support/app/network';
@@ -147,6 +149,20 @@ describe('History after an offline restart', () => {
     await pressButton('Previous month');
 
     expect(await screen.findByText('Night round')).toBeOnTheScreen();
+  });
+
+  test('shows a new private post, although History has never been opened', async () => {
+    await writeDocument(SETTINGS, user.id, { defaultAudience: 'private' });
+    await launchApp({ user });
+    await composeLitterPickup('Night round');
+    await pressButton('Post');
+    await waitUntilSaved(user, 'Night round');
+    await waitUntilSaved(user, 'periodConfirmations');
+
+    await setAirplaneMode(true);
+    await launchApp({ path: '/history' });
+
+    expect(await screen.findByTestId('activity-row')).toHaveTextContent(/Night round/);
   });
 
   test('says that a month will load, if it was saved before its first post', async () => {

@@ -1,3 +1,4 @@
+import { PrivatePostSync } from '../components/PrivatePostSync';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -38,6 +39,7 @@ export function TimelineScreen(): ReactNode {
           <EventsTab category={category} />
         </TabPanel>
       </View>
+      <PrivatePostSync />
     </Page>
   );
 }
