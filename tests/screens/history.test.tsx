@@ -1,7 +1,6 @@
-import { SETTINGS } from '@/domain/users/settings';
-import { writeDocument } from '../support/server';
 import { screen, within } from '@testing-library/react-native';
 import { getJstMonth, shiftMonth } from '@/domain/time/calendar';
+import { SETTINGS } from '@/domain/users/settings';
 import { composeLitterPickup, pressButton, selectOption } from '../support/app/actions';
 import { LAST_YEAR, selectMonth, selectYear } from '../support/app/history';
 import { launchApp } from '../support/app/launchApp';
@@ -9,6 +8,7 @@ import { setAirplaneMode } from '../support/app/network';
 import { waitUntilSaved } from '../support/app/savedQueries';
 import { createPostOn, writePostsOn } from '../support/history';
 import { changeTestPost, createTestPost } from '../support/posts';
+import { writeDocument } from '../support/server';
 import { createTestUser, grantPoints } from '../support/users';
 
 let user;

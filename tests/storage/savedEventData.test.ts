@@ -1,4 +1,8 @@
-import { addTick, getAttendanceStore, restoreAttendance } from '@/features/events/checkIn/attendanceStore';
+import {
+  addTick,
+  getAttendanceStore,
+  restoreAttendance,
+} from '@/features/events/checkIn/attendanceStore';
 import { SAVED_EVENT_DRAFT } from '@/features/events/form/eventDraft';
 import { buildEmptyEventForm } from '@/features/events/form/eventForm';
 import { createMemoryStorage } from '../support/memoryStorage';
@@ -16,7 +20,9 @@ test("a host's ticks that are truncated in the last one keep the others", async 
 
   await restoreAttendance(restartedAccount);
 
-  expect(getAttendanceStore(restartedAccount).getState().ticks).toMatchObject([{ userId: 'first' }]);
+  expect(getAttendanceStore(restartedAccount).getState().ticks).toMatchObject([
+    { userId: 'first' },
+  ]);
 });
 
 test('an event draft that is truncated in its date keeps its text, with the default date', async () => {

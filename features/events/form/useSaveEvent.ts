@@ -16,7 +16,9 @@ export function useSaveEvent(
   const { queryClient } = useAccount();
   const { fileStore, mediaStore } = useServices();
   const [uploader] = useState(() =>
-    createPhotoUploader((fileName) => confirmOutcomeBriefly(() => mediaStore.upload(fileStore.resolveUri(fileName)))),
+    createPhotoUploader((fileName) =>
+      confirmOutcomeBriefly(() => mediaStore.upload(fileStore.resolveUri(fileName))),
+    ),
   );
 
   return useMutation({

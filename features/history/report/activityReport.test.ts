@@ -144,7 +144,11 @@ describe('renderReportHtml', () => {
   });
 
   test.each([
-    ['a hidden host and event', { hostName: '', eventTitle: '' }, 'by a neighbour, host of “Group event”'],
+    [
+      'a hidden host and event',
+      { hostName: '', eventTitle: '' },
+      'by a neighbour, host of “Group event”',
+    ],
     ['a right-to-left name', { hostName: 'علي' }, 'by \u2068علي\u2069, host of'],
   ])('keeps the sentence of confirmed time readable with %s', (_name, fields, expectedText) => {
     const confirmations = [{ ...CONFIRMATION, groupName: null, ...fields }];

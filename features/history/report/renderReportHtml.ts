@@ -1,10 +1,10 @@
-import { isolateDirection } from '@/domain/users/personName';
 import type { Activity } from '@/domain/history/activity';
 import type { CategoryTotals } from '@/domain/history/activityTotals';
 import { CATEGORY_SYMBOLS } from '@/domain/illustrations/categorySymbols';
 import { renderSvg } from '@/domain/illustrations/illustration';
 import { formatPlaceName } from '@/domain/places/place';
 import { escapeHtml } from '@/domain/text/escapeHtml';
+import { isolateDirection } from '@/domain/users/personName';
 import { formatEventTitle } from '@/features/posts/services/confirmationLabels';
 import { formatDuration, formatNumber, joinDetails } from '@/shared/i18n/format';
 import { i18n } from '@/shared/i18n/i18n';

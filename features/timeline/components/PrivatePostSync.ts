@@ -2,7 +2,10 @@ import { useState } from 'react';
 import { getPeriodAt } from '@/domain/history/period';
 import { getJstDayStart } from '@/domain/time/calendar';
 import { useUnsentPosts } from '@/features/composer/outbox/useUnsentPosts';
-import { buildPeriodConfirmationsQuery, buildPeriodPostsQuery } from '@/features/history/services/historyRepository';
+import {
+  buildPeriodConfirmationsQuery,
+  buildPeriodPostsQuery,
+} from '@/features/history/services/historyRepository';
 import { useAccount } from '@/shared/account/account';
 import { useListeners } from '@/shared/query/useLiveQuery';
 

@@ -1,4 +1,3 @@
-import { PrivatePostSync } from '../components/PrivatePostSync';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -13,6 +12,7 @@ import { useAccount } from '@/shared/account/account';
 import { Wordmark } from '@/shared/components/brand/Wordmark';
 import { Page } from '@/shared/components/ui/Page';
 import { TabPanel } from '@/shared/navigation/TabPanel';
+import { PrivatePostSync } from '../components/PrivatePostSync';
 import { TimelineList } from '../components/TimelineList';
 import { TimelineTabBar } from '../components/TimelineTabBar';
 
