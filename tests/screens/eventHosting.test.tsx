@@ -38,7 +38,7 @@ test('a draft survives a restart, and is published with its cover photo', async 
   await pressButton(/Choose a place/);
   await fillField(places.en.search, '藤沢市');
   fireEvent.press((await screen.findAllByRole('button', { name: /^Fujisawa/ }))[0]);
-  await pressButton(places.en.done);
+  await pressButton('Done');
   await fillField('Meeting point', 'East gate');
   await fillField('Capacity (optional)', '２５人');
   fireEvent(screen.getByLabelText('I am 18 or over'), 'valueChange', true);
