@@ -3,6 +3,7 @@ import type { ServerServices } from '@/functions/src/runtime/services';
 import type { DocumentData } from 'firebase-admin/firestore';
 
 const BATCH_SIZE = 500;
+const CONCURRENT_BATCH_COUNT = 3;
 
 export interface SeedWriter {
   /** A later call for the same document replaces the earlier one. */
@@ -23,12 +24,17 @@ export function createSeedWriter({ firestore }: ServerServices): SeedWriter {
     },
     async commitAll() {
       const pending = [...documentsByPath];
-      while (pending.length > 0) {
-        const batch = firestore.batch();
-        for (const [path, document] of pending.splice(0, BATCH_SIZE))
-          batch.set(firestore.doc(path), document);
-        await batch.commit();
+
+      async function commitPendingBatches(): Promise<void> {
+        while (pending.length > 0) {
+          const batch = firestore.batch();
+          for (const [path, document] of pending.splice(0, BATCH_SIZE))
+            batch.set(firestore.doc(path), document);
+          await batch.commit();
+        }
       }
+
+      await Promise.all(Array.from({ length: CONCURRENT_BATCH_COUNT }, commitPendingBatches));
       return documentsByPath.size;
     },
   };

@@ -30,8 +30,11 @@ export function buildParticipantsQuery(
     subscribe: ({ onValue, onError }) =>
       watchDocuments(buildGoingQuery(account, eventId), {
         onValue(participants) {
-          const userIds = participants.map(({ userId }) => userId);
-          userCache.preloadValues(account, userIds).catch(onError);
+          // Each check-in is a snapshot, which must not fetch every stale name again.
+          const uncachedIds = participants
+            .map(({ userId }) => userId)
+            .filter((userId) => userCache.getValue(account, userId) === undefined);
+          userCache.preloadValues(account, uncachedIds).catch(onError);
           onValue(
             participants.sort((first, second) => compareAsc(first.joinedAt, second.joinedAt)),
           );
