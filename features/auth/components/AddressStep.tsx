@@ -9,7 +9,7 @@ import { emailSchema } from '@/domain/auth/emailCode';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
-import { IconHeading } from '@/shared/components/ui/IconHeading';
+import { SceneHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
 
 const addressFormSchema = z.object({ email: emailSchema });
@@ -33,7 +33,7 @@ export function AddressStep({ message, initialEmail, onSend }: AddressStepProps)
 
   return (
     <View className="gap-4">
-      <IconHeading icon="mail" title={t('auth.addressTitle')} message={message} />
+      <SceneHeading scene="letter" title={t('auth.addressTitle')} message={message} />
       <FormTextField
         control={control}
         name="email"

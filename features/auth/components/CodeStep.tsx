@@ -12,7 +12,7 @@ import {
 } from '@/domain/auth/emailCode';
 import { Button } from '@/shared/components/ui/Button';
 import { Footnote } from '@/shared/components/ui/Footnote';
-import { IconHeading } from '@/shared/components/ui/IconHeading';
+import { SceneHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { translateError, translateIssue } from '@/shared/i18n/errorMessages';
@@ -61,8 +61,8 @@ export function CodeStep({
 
   return (
     <View className="gap-4">
-      <IconHeading
-        icon="mail-unread"
+      <SceneHeading
+        scene="openLetter"
         title={t('auth.codeTitle')}
         message={t('auth.codeMessage')}
         value={email}

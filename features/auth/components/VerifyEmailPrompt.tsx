@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/shared/components/ui/Button';
-import { IconHeading } from '@/shared/components/ui/IconHeading';
+import { SceneHeading } from '@/shared/components/ui/IconHeading';
 import { LinkEmailFlow } from './LinkEmailFlow';
 
 /**
@@ -20,9 +20,8 @@ export function VerifyEmailPrompt({
   if (isLinking) return <LinkEmailFlow />;
   return (
     <View className="gap-4">
-      <IconHeading
-        icon="shield-checkmark"
-        tone="secondary"
+      <SceneHeading
+        scene="amulet"
         title={t('auth.promptTitle')}
         message={t(`auth.promptMessages.${reason}`)}
       />

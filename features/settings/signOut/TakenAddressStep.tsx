@@ -7,7 +7,7 @@ import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
-import { IconHeading } from '@/shared/components/ui/IconHeading';
+import { SceneHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { useServices } from '@/shared/services/appServices';
 import { switchAccount } from './signOut';
@@ -29,9 +29,8 @@ export function TakenAddressStep({
 
   return (
     <View className="gap-3">
-      <IconHeading
-        icon="people"
-        tone="points"
+      <SceneHeading
+        scene="signpost"
         title={t('auth.takenTitle')}
         message={t('auth.takenMessage')}
         value={email}

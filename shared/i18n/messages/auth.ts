@@ -8,9 +8,9 @@ export const auth = defineMessages({
     signInWithEmail: 'Sign in with e-mail',
 
     addressTitle: 'What is your e-mail address?',
-    signInMessage: 'We will send you a 6-digit code. New here? The same code creates your account.',
-    linkMessage: 'We will send you a 6-digit code. Your posts, points and rank stay as they are.',
-    addressPrivacy: 'Other members and moderators never see your address.',
+    signInMessage: 'We will send you a 6-digit code.\nNew here? It creates your account.',
+    linkMessage: 'We will send you a 6-digit code.\nYou keep your posts, points and rank.',
+    addressPrivacy: 'No other member or moderator can see it.',
     email: 'E-mail address',
     sendCode: 'Send code',
 
@@ -26,7 +26,7 @@ export const auth = defineMessages({
     linkEmail: 'Link an e-mail address',
     linkedTitle: 'Your address is linked',
     linkedMessage: 'You can now sign in on any phone, tip heroes and cash out.',
-    takenTitle: 'This address already has an account',
+    takenTitle: 'This address is in use',
     takenMessage: 'Accounts cannot be merged. Use another address, or switch to the account of',
     switchWarningTitle: 'If you switch',
     switchAccount: 'Switch and lose this account',
@@ -71,7 +71,7 @@ export const auth = defineMessages({
     rejectedMessage:
       'To keep points and tips fair, Ichizen runs only as the official app. Your account and unsent posts are kept.',
     recoverySteps: {
-      store: 'Update Ichizen in your phone’s app store.',
+      store: 'Update Ichizen in the app store.',
       system: 'Install your phone’s system updates.',
       device: 'Use a phone that is not rooted or jailbroken.',
     },
