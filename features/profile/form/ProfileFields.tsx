@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getPrefectureName, PREFECTURES } from '@/domain/places/prefectures';
+import { getPrefectureName } from '@/domain/places/prefectures';
 import { MAX_DISPLAY_NAME_LENGTH, type ProfileInput } from '@/domain/users/profile';
+import { PrefectureSheet } from '@/shared/components/PrefectureSheet';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
-import { OptionSheet } from '@/shared/components/ui/OptionSheet';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { AvatarField } from './AvatarField';
@@ -39,11 +39,7 @@ function PrefectureField({ control }: FieldProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { field } = useController({ control, name: 'prefecture' });
   const sheet = useOverlay();
-  const codes = [null, ...PREFECTURES.map(({ code }) => code)];
-
-  function getLabel(code: string | null): string {
-    return code ? getPrefectureName(code, i18n.language) : t('profileForm.noPrefecture');
-  }
+  const nullLabel = t('profileForm.noPrefecture');
 
   return (
     <View className="gap-2">
@@ -51,14 +47,14 @@ function PrefectureField({ control }: FieldProps): ReactNode {
         <LinkRow
           icon="location"
           fieldName={t('profileForm.prefecture')}
-          label={getLabel(field.value)}
+          label={field.value ? getPrefectureName(field.value, i18n.language) : nullLabel}
           onPress={sheet.open}
         />
       </RowGroup>
-      <OptionSheet
+      <PrefectureSheet
         {...sheet.props}
         title={t('profileForm.prefecture')}
-        options={codes.map((value) => ({ value, label: getLabel(value) }))}
+        nullLabel={nullLabel}
         selectedValue={field.value}
         onSelect={field.onChange}
       />

@@ -8,7 +8,7 @@ export const places = defineMessages({
     map: 'Map of {{name}}',
     recent: 'Recent places',
     emptyTitle: 'Where did you help?',
-    emptyMessage: 'Places that you choose are kept here for next time.',
+    emptyMessage: 'Your recent places will appear here.',
 
     search: 'Search places',
     searchPlaceholder: 'Station, town or spot',
@@ -26,6 +26,14 @@ export const places = defineMessages({
       east: '{{name}} (east)',
       west: '{{name}} (west)',
     },
+    regions: {
+      hokkaidoTohoku: 'Hokkaido and Tohoku',
+      kanto: 'Kanto',
+      chubu: 'Chubu',
+      kinki: 'Kansai',
+      chugokuShikoku: 'Chugoku and Shikoku',
+      kyushuOkinawa: 'Kyushu and Okinawa',
+    },
 
     areaPicker: {
       title: 'Choose a town',
@@ -42,7 +50,7 @@ export const places = defineMessages({
     locationPrivacy:
       'Only the nearest station or town is shown. Your exact position never leaves this phone.',
     locationFailures: {
-      denied: 'Location access is off. You can still search for a place.',
+      denied: 'Location access is off. You can still search.',
       unavailable: 'Your location could not be found. Try again, or search for a place.',
       distant: 'No station or town is near you. Search for a place, or type its name.',
     },
@@ -69,6 +77,14 @@ export const places = defineMessages({
       south: '{{name}}（南側）',
       east: '{{name}}（東側）',
       west: '{{name}}（西側）',
+    },
+    regions: {
+      hokkaidoTohoku: '北海道・東北',
+      kanto: '関東',
+      chubu: '中部',
+      kinki: '近畿',
+      chugokuShikoku: '中国・四国',
+      kyushuOkinawa: '九州・沖縄',
     },
 
     areaPicker: {

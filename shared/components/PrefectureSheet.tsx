@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getPrefectureName, PREFECTURES } from '@/domain/places/prefectures';
+import { Chip } from './ui/Chip';
+import type { OptionSheetProps } from './ui/OptionSheet';
+import { SectionLabel } from './ui/SectionLabel';
+import { Sheet } from './ui/Sheet';
+
+const REGIONS = [
+  { name: 'hokkaidoTohoku', firstCode: '01', lastCode: '07' },
+  { name: 'kanto', firstCode: '08', lastCode: '14' },
+  { name: 'chubu', firstCode: '15', lastCode: '23' },
+  { name: 'kinki', firstCode: '24', lastCode: '30' },
+  { name: 'chugokuShikoku', firstCode: '31', lastCode: '39' },
+  { name: 'kyushuOkinawa', firstCode: '40', lastCode: '47' },
+] as const;
+
+interface PrefectureSheetProps extends Omit<OptionSheetProps<string | null>, 'options'> {
+  /** The label of the first option, whose value is `null`. */
+  nullLabel: string;
+}
+
+/** A sheet for choosing a prefecture's code, grouped by region. It closes on a choice. */
+export function PrefectureSheet(props: PrefectureSheetProps): ReactNode {
+  const { isVisible, title, nullLabel, selectedValue, onSelect, onClose } = props;
+  const { t, i18n } = useTranslation();
+
+  function renderOption(code: string | null): ReactNode {
+    return (
+      <Chip
+        key={code}
+        label={code === null ? nullLabel : getPrefectureName(code, i18n.language)}
+        isSelected={code === selectedValue}
+        onPress={() => {
+          onClose();
+          onSelect(code);
+        }}
+      />
+    );
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title={title} onClose={onClose}>
+      <View role="radiogroup" className="gap-3">
+        <View className="flex-row">{renderOption(null)}</View>
+        {REGIONS.map(({ name, firstCode, lastCode }) => (
+          <View key={name} className="gap-0.5">
+            <SectionLabel>{t(`places.regions.${name}`)}</SectionLabel>
+            <View className="flex-row flex-wrap gap-x-1.5">
+              {PREFECTURES.filter(({ code }) => code >= firstCode && code <= lastCode).map(
+                ({ code }) => renderOption(code),
+              )}
+            </View>
+          </View>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
