@@ -8,6 +8,7 @@ import { savePost } from '@/functions/src/posts/savePost';
 import { requireActiveUser } from '@/functions/src/runtime/access';
 import { fetchDocument, getCollection, runTransaction } from '@/functions/src/runtime/database';
 import type { ServerServices } from '@/functions/src/runtime/services';
+import { selectSeedText } from '../seed/language';
 import { buildIdentity, callAsUser } from '../server/callAsUser';
 import { createMember } from './createMember';
 
@@ -31,7 +32,10 @@ export async function arrangeThread(server: ServerServices): Promise<ArrangedThr
     id: randomUUID(),
     authorId: author.id,
     category: 'litter',
-    text: 'Four bags from the riverbank before the blossom crowds arrive.',
+    text: selectSeedText({
+      en: 'Four bags from the riverbank before the blossom crowds arrive.',
+      ja: 'お花見の前に、河川敷でごみを4袋拾いました。',
+    }),
     minutes: 90,
     activityDate: '2026-04-03',
     composedAt: createdAt,

@@ -1,8 +1,15 @@
+import { selectSeedText } from '../../seed/language';
 import { getSeedName } from '../../seed/people';
 import { arrangeThread } from '../arrangeThread';
 import { locateField, locateText } from '../pageActions';
 import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
+
+const ROOT_TEXT = selectSeedText({
+  en: 'I walked there today. Spotless!',
+  ja: '今日通りました。ぴかぴかでした！',
+});
+const REPLY_TEXT = selectSeedText({ en: 'Come along on Saturday.', ja: '土曜日もぜひどうぞ。' });
 
 export async function captureCommentThread(context: ScenarioContext): Promise<void> {
   const { page, t, server, openApp, capture } = context;
@@ -11,8 +18,8 @@ export async function captureCommentThread(context: ScenarioContext): Promise<vo
   await locateText(page, t('comments.empty')).waitFor();
   await capture('comments-empty');
 
-  const rootId = await addComment('naomi', 'I walked there today. Spotless!');
-  const replyId = await addComment(uid, 'Come along on Saturday.', rootId);
+  const rootId = await addComment('naomi', ROOT_TEXT);
+  const replyId = await addComment(uid, REPLY_TEXT, rootId);
   await addComment('shonan', '私たちも参加します！', replyId);
   await addComment('kenji', 'Thank you for doing this.');
   await page.getByText('Thank you for doing this.').scrollIntoViewIfNeeded();
@@ -40,7 +47,7 @@ export async function captureCommentForm(context: ScenarioContext): Promise<void
   const { uid, postId, addComment } = await arrangeThread(server);
   const field = locateField(page, t('comments.field'));
   const sendButton = page.getByRole('button', { name: t('comments.send') });
-  await addComment('naomi', 'I walked there today. Spotless!');
+  await addComment('naomi', ROOT_TEXT);
   await openApp(`/post/${postId}`, uid);
 
   await page
@@ -50,20 +57,17 @@ export async function captureCommentForm(context: ScenarioContext): Promise<void
   await sendButton.click();
   await capture('comments-too-long');
 
-  await field.fill('Come along on Saturday.');
+  await field.fill(REPLY_TEXT);
   await capture('comments-replying');
 
-  await page.route('**/createComment', async (route) => {
-    await capture('comments-sending');
-    await route.abort();
-  });
+  await page.route('**/createComment', () => undefined);
   await sendButton.click();
-  await page.getByRole('button', { name: t('ui.retry') }).scrollIntoViewIfNeeded();
-  await capture('comments-failed');
+  await capture('comments-sending');
 
   await page.context().setOffline(true);
   await field.fill('See you there.');
   await sendButton.click();
+  await page.getByRole('button', { name: t('ui.retry') }).waitFor();
   await capture('comments-offline');
 }
 

@@ -3,13 +3,17 @@ import { POSTS } from '@/domain/posts/post';
 import { getJstDate } from '@/domain/time/calendar';
 import { createPost } from '@/functions/src/posts/createPost';
 import { getCollection } from '@/functions/src/runtime/database';
+import { selectSeedText } from '../../seed/language';
 import { callAsUser } from '../../server/callAsUser';
 import { openTimeline } from '../openTimeline';
 import { locateText, pressButton } from '../pageActions';
 import { abortReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
-const LONG_TEXT = 'Carried a pram up the station stairs, then showed a visitor the way. '.repeat(7);
+const LONG_TEXT = selectSeedText({
+  en: 'Carried a pram up the station stairs, then showed a visitor the way. ',
+  ja: '駅の階段でベビーカーを運んだあと、観光で来た方に道を案内しました。',
+}).repeat(7);
 
 export async function captureTimeline(context: ScenarioContext): Promise<void> {
   const { page, t, openApp, capture } = context;
@@ -65,7 +69,7 @@ export async function captureTimelineFailures(context: ScenarioContext): Promise
   await expireListenerTimeout();
   await capture('timeline-error-cached');
 
-  await page.evaluate(() => localStorage.removeItem('ichizen/haruka/timeline/v1'));
+  await page.addInitScript(() => localStorage.removeItem('ichizen/haruka/queries/v1'));
   await page.reload();
   await page.getByRole('progressbar', { name: t('ui.loading') }).waitFor();
   await capture('timeline-loading');
