@@ -11,6 +11,11 @@ textarea {
   outline: none;
 }
 
+/* iOS's standard line break strategy leaves no word alone on the last line. */
+[dir='auto'] {
+  text-wrap-style: pretty;
+}
+
 /* A phone's list keeps its offset when content above the viewport changes. */
 * {
   overflow-anchor: none;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PLACE_ATTRIBUTIONS, PLACE_LICENCES } from '@/domain/places/attribution';
 import { Card } from '@/shared/components/ui/Card';
+import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { Typography } from '@/shared/components/ui/Typography';
@@ -15,9 +16,9 @@ export function CreditsScreen(): ReactNode {
       <SectionLabel>{t('about.placeCredits', { name })}</SectionLabel>
       <Card className="gap-3 p-4">
         {PLACE_ATTRIBUTIONS.map((attribution) => (
-          <Typography key={attribution} selectable>
+          <PhraseText key={attribution} selectable>
             {attribution}
-          </Typography>
+          </PhraseText>
         ))}
       </Card>
       {PLACE_LICENCES.map(({ title, text }) => (

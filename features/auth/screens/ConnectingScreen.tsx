@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { Logo } from '@/shared/components/brand/Logo';
+import { CenteredPage } from '@/shared/components/ui/CenteredPage';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
-import { Page } from '@/shared/components/ui/Page';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useSession } from '../hooks/useSession';
@@ -14,19 +13,14 @@ export function ConnectingScreen(): ReactNode {
   const hasFailed = session.status === 'connecting' && (session.error !== undefined || !isOnline);
 
   return (
-    <Page>
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerClassName="grow items-center justify-center"
-      >
-        {hasFailed ? (
-          <ErrorView error={session.error} onRetry={session.retry} />
-        ) : (
-          <Skeleton>
-            <Logo size={96} />
-          </Skeleton>
-        )}
-      </ScrollView>
-    </Page>
+    <CenteredPage>
+      {hasFailed ? (
+        <ErrorView error={session.error} onRetry={session.retry} />
+      ) : (
+        <Skeleton className="items-center">
+          <Logo size={96} />
+        </Skeleton>
+      )}
+    </CenteredPage>
   );
 }

@@ -86,7 +86,7 @@ function WelcomePicture(): ReactNode {
     <View
       className="overflow-hidden"
       style={{
-        flexGrow: 3,
+        flexGrow: 12,
         minHeight: insets.top + width * MIN_HEIGHT_RATIO,
         backgroundColor: WELCOME_SKY_COLOR,
       }}

@@ -17,6 +17,7 @@ import { needsNewDate, type LocalContent, type QueuedPost } from '../outbox/queu
 import { usePausedUpload } from '../outbox/usePausedUpload';
 import { useUnsentPosts } from '../outbox/useUnsentPosts';
 import { EditorExit } from './EditorExit';
+import { PostFormSkeleton } from './PostFormSkeleton';
 import { PublishedPostForm } from './PublishedPostForm';
 
 /** Edits the user's own post, whether it is published or waits in the outbox. */
@@ -40,7 +41,12 @@ function PublishedPostEditor({ postId }: { postId: string }): ReactNode {
   if (post?.authorId === uid) return <PublishedPostForm post={post} />;
   return (
     <PageBody>
-      <PostDetailPlaceholder isUnavailable={post !== undefined} error={error} onRetry={retry} />
+      <PostDetailPlaceholder
+        isUnavailable={post !== undefined}
+        error={error}
+        onRetry={retry}
+        skeleton={<PostFormSkeleton />}
+      />
     </PageBody>
   );
 }

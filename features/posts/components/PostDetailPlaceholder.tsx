@@ -3,25 +3,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
-import { ErrorView } from '@/shared/components/ui/ErrorView';
+import { LoadingView } from '@/shared/components/ui/LoadingView';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
-import { useIsOnline } from '@/shared/network/connectivity';
 import { PostCardSkeleton } from './PostCardSkeleton';
 
 interface PostDetailPlaceholderProps {
   isUnavailable: boolean;
   error: unknown;
   onRetry: () => void;
+  skeleton?: ReactNode;
 }
 
-/** What Post Detail shows without a post: unavailable, failed, offline or loading. */
+/** What a post's screen shows without a post: unavailable, failed, offline or loading. */
 export function PostDetailPlaceholder({
   isUnavailable,
   error,
   onRetry,
+  skeleton = <PostCardSkeleton />,
 }: PostDetailPlaceholderProps): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
 
   if (isUnavailable) {
     return (
@@ -38,10 +38,5 @@ export function PostDetailPlaceholder({
       </EmptyView>
     );
   }
-  if (error || !isOnline) return <ErrorView error={error} onRetry={onRetry} />;
-  return (
-    <Skeleton>
-      <PostCardSkeleton />
-    </Skeleton>
-  );
+  return <LoadingView error={error} onRetry={onRetry} skeleton={<Skeleton>{skeleton}</Skeleton>} />;
 }

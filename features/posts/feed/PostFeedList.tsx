@@ -110,7 +110,7 @@ export function PostFeedList({
           error={!feed.isNextPageError && feed.error}
           onRetry={feed.retryRequest}
           offlineMessage={t('timeline.offlineMessage')}
-          className="mx-4 mb-3"
+          className="mx-4 mt-3"
         />
       )}
       <VirtualList

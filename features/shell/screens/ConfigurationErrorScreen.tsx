@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CenteredPage } from '@/shared/components/ui/CenteredPage';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
-import { Page } from '@/shared/components/ui/Page';
-import { PageBody } from '@/shared/components/ui/PageBody';
 import { Tag } from '@/shared/components/ui/Tag';
 import { i18n } from '@/shared/i18n/i18n';
 import { UiProviders } from '../components/UiProviders';
@@ -16,19 +15,17 @@ export function ConfigurationErrorScreen({
   return (
     <SafeAreaProvider>
       <UiProviders>
-        <Page>
-          <PageBody>
-            <EmptyView
-              scene="roadworks"
-              title={i18n.t('shell.configurationTitle')}
-              message={i18n.t('shell.configurationMessage')}
-            >
-              {missingVariables.map((name) => (
-                <Tag key={name} label={name} tone="danger" />
-              ))}
-            </EmptyView>
-          </PageBody>
-        </Page>
+        <CenteredPage>
+          <EmptyView
+            scene="roadworks"
+            title={i18n.t('shell.configurationTitle')}
+            message={i18n.t('shell.configurationMessage')}
+          >
+            {missingVariables.map((name) => (
+              <Tag key={name} label={name} tone="danger" />
+            ))}
+          </EmptyView>
+        </CenteredPage>
       </UiProviders>
     </SafeAreaProvider>
   );

@@ -1,9 +1,8 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { ApiError } from '@/domain/api/errors';
+import { CenteredPage } from '@/shared/components/ui/CenteredPage';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
-import { Page } from '@/shared/components/ui/Page';
-import { PageBody } from '@/shared/components/ui/PageBody';
 import { reportError } from '@/shared/errors/reportError';
 import { UiProviders } from '../components/UiProviders';
 
@@ -15,11 +14,9 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
 
   return (
     <UiProviders>
-      <Page>
-        <PageBody>
-          <ErrorView error={RENDER_ERROR} onRetry={() => void retry()} />
-        </PageBody>
-      </Page>
+      <CenteredPage>
+        <ErrorView error={RENDER_ERROR} onRetry={() => void retry()} />
+      </CenteredPage>
     </UiProviders>
   );
 }

@@ -3,28 +3,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHomePath } from '@/features/auth/hooks/useSession';
 import { Button } from '@/shared/components/ui/Button';
+import { CenteredPage } from '@/shared/components/ui/CenteredPage';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
-import { Page } from '@/shared/components/ui/Page';
-import { PageBody } from '@/shared/components/ui/PageBody';
 
 export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();
   const homePath = useHomePath();
   return (
-    <Page>
-      <PageBody>
-        <EmptyView
-          scene="signpost"
-          title={t('shell.notFoundTitle')}
-          message={t('shell.notFoundMessage')}
-        >
-          <Button
-            label={t('shell.goHome')}
-            icon="home"
-            onPress={() => router.dismissTo(homePath)}
-          />
-        </EmptyView>
-      </PageBody>
-    </Page>
+    <CenteredPage>
+      <EmptyView
+        scene="signpost"
+        title={t('shell.notFoundTitle')}
+        message={t('shell.notFoundMessage')}
+      >
+        <Button label={t('shell.goHome')} icon="home" onPress={() => router.dismissTo(homePath)} />
+      </EmptyView>
+    </CenteredPage>
   );
 }

@@ -14,6 +14,8 @@ export function PhraseText({
     <Typography
       // Screen readers get the words without the joiners inside them.
       aria-label={joinedText === text ? undefined : text}
+      // Android's counterpart of Typography's iOS strategy, which leaves no word alone on a line.
+      textBreakStrategy="balanced"
       className={`min-w-0 max-w-full ${className}`}
       {...props}
     >

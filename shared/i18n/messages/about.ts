@@ -4,7 +4,7 @@ import { defineMessages } from '../defineMessages';
 export const about = defineMessages({
   en: {
     title: 'About Ichizen',
-    nameOrigin: 'Named after the saying ichinichi ichizen: one good deed a day.',
+    nameOrigin: 'Named after “ichinichi ichizen”:\none good deed a day.',
     version: 'Version {{version}}',
     documents: LEGAL_DOCUMENT_TITLES.en,
     consent:

@@ -33,9 +33,9 @@ export const posts = defineMessages({
     deleteTitle: 'Delete this activity?',
     deleteMessage: 'You keep any tips. This cannot be undone.',
     deletePointsMessage_one:
-      'You lose the {{count, number}} point it earned, and keep any tips. This cannot be undone.',
+      'You lose the {{count, number}} point from it and its likes, but keep any tips. This cannot be undone.',
     deletePointsMessage_other:
-      'You lose the {{count, number}} points it earned, and keep any tips. This cannot be undone.',
+      'You lose the {{count, number}} points from it and its likes, but keep any tips. This cannot be undone.',
     deleteConfirm: 'Delete',
     deleted: 'Activity deleted',
   },
@@ -71,7 +71,7 @@ export const posts = defineMessages({
     deleteTitle: '活動を削除しますか？',
     deleteMessage: '受け取った応援は残ります。この操作は元に戻せません。',
     deletePointsMessage_other:
-      '獲得した{{count, number}} ptは取り消されます。受け取った応援は残ります。この操作は元に戻せません。',
+      'いいねの分を含む{{count, number}} ptが取り消されます。受け取った応援は残ります。この操作は元に戻せません。',
     deleteConfirm: '削除する',
     deleted: '活動を削除しました',
   },
