@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Scene } from '@/shared/components/illustrations/Scene';
 import { Card } from '@/shared/components/ui/Card';
+import { EmptyCard } from '@/shared/components/ui/EmptyCard';
 import { FigureRowSkeleton } from '@/shared/components/ui/FigureRow';
-import { Footnote } from '@/shared/components/ui/Footnote';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
-import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
 import type { Progress } from './mapWithProgress';
 import { ProgressLine } from './ProgressLine';
@@ -35,13 +33,5 @@ export function LoadingSummary({ progress, error, onRetry }: LoadingSummaryProps
 
 export function EmptySummary({ message }: { message: string }): ReactNode {
   const { t } = useTranslation();
-  return (
-    <Card className="min-h-[224px] items-center justify-center gap-1 p-4">
-      <Scene name="box" width={168} />
-      <PhraseText role="heading" variant="heading" className="text-center">
-        {t('activityReport.emptyTitle')}
-      </PhraseText>
-      <Footnote>{message}</Footnote>
-    </Card>
-  );
+  return <EmptyCard scene="box" title={t('activityReport.emptyTitle')} message={message} />;
 }

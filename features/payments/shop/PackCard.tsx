@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { getGiftSymbol } from '@/domain/illustrations/gifts';
 import { POINT_PACKS, type PointPack } from '@/domain/money/packs';
-import { IconTile } from '@/shared/components/ui/IconTile';
+import { IllustrationImage } from '@/shared/components/illustrations/IllustrationImage';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
@@ -10,7 +11,6 @@ import { joinDetails } from '@/shared/i18n/format';
 import { CARD_SHADOW } from '@/shared/theme/tokens';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useColor } from '@/shared/theme/useTheme';
-import { getTierIcon } from '../wallet/tierIcons';
 
 interface PackCardProps {
   pack: PointPack;
@@ -54,7 +54,9 @@ export function PackCard({
         style={CARD_SHADOW}
       >
         {!isNarrow && (
-          <IconTile icon={getTierIcon(POINT_PACKS.indexOf(pack))} tone="secondary" size={52} />
+          <View className="rounded-button bg-secondary-soft p-1.5">
+            <IllustrationImage illustration={getGiftSymbol(POINT_PACKS.indexOf(pack))} width={40} />
+          </View>
         )}
         <View className={`items-start gap-0.5 ${isNarrow ? 'max-w-full grow' : 'flex-1'}`}>
           <Typography variant="heading">{t('wallet.points', { count: basePoints })}</Typography>

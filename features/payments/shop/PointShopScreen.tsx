@@ -2,12 +2,13 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GIFT_BOX } from '@/domain/illustrations/gifts';
 import { VerifyEmailPrompt } from '@/features/auth/components/VerifyEmailPrompt';
 import { useCurrentUser } from '@/shared/account/currentUser';
+import { IllustrationImage } from '@/shared/components/illustrations/IllustrationImage';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Card } from '@/shared/components/ui/Card';
 import { Footnote } from '@/shared/components/ui/Footnote';
-import { Icon } from '@/shared/components/ui/Icon';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
@@ -94,7 +95,7 @@ function SupportBalanceCard({ balance }: { balance: number | undefined }): React
         </Typography>
         <PhraseText color="on-media">{t('shop.balancePurpose')}</PhraseText>
       </View>
-      <Icon name="gift" size={54} color="on-media" />
+      <IllustrationImage illustration={GIFT_BOX} width={72} />
     </View>
   );
 }

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { Icon } from '@/shared/components/ui/Icon';
+import { getGiftSymbol } from '@/domain/illustrations/gifts';
+import { IllustrationImage } from '@/shared/components/illustrations/IllustrationImage';
 import { TextField } from '@/shared/components/ui/TextField';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { translateIssue } from '@/shared/i18n/errorMessages';
-import { getTierIcon } from '../wallet/tierIcons';
 import type { TipForm } from './tipForm';
 
 const PRESET_AMOUNTS = ['10', '50', '100', '500'];
@@ -30,7 +30,9 @@ export function TipAmountField({ control }: Pick<TipForm, 'control'>): ReactNode
 
   function renderPreset(preset: string, index: number): ReactNode {
     const isSelected = !isCustom.value && amount.value === preset;
-    const color = isSelected ? 'on-primary' : 'secondary';
+    const colorClasses = isSelected
+      ? 'border-secondary bg-secondary-soft'
+      : 'border-border bg-surface';
     return (
       <Touchable
         key={preset}
@@ -38,10 +40,10 @@ export function TipAmountField({ control }: Pick<TipForm, 'control'>): ReactNode
         aria-checked={isSelected}
         aria-label={t('wallet.points', { count: Number(preset) })}
         onPress={() => selectPreset(preset)}
-        className={`flex-1 items-center gap-0.5 rounded-button pb-2.5 pt-3 ${isSelected ? 'bg-secondary' : 'bg-secondary-soft'}`}
+        className={`flex-1 items-center rounded-button border-2 py-1.5 ${colorClasses}`}
       >
-        <Icon name={getTierIcon(index)} size={22} color={color} />
-        <Typography variant="heading" color={color}>
+        <IllustrationImage illustration={getGiftSymbol(index)} width={38} />
+        <Typography variant="heading" color={isSelected ? 'secondary' : 'text'}>
           {preset}
         </Typography>
       </Touchable>

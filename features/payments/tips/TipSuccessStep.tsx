@@ -2,9 +2,10 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
+import { getGiftSymbol } from '@/domain/illustrations/gifts';
+import { IllustrationImage } from '@/shared/components/illustrations/IllustrationImage';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { Button } from '@/shared/components/ui/Button';
-import { Icon } from '@/shared/components/ui/Icon';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
@@ -13,12 +14,11 @@ import type { TipRecipient } from './TipHeading';
 const DECORATION_DELAY_MS = 60;
 
 const DECORATIONS = [
-  { name: 'heart', color: 'primary', size: 30, left: 8, top: 26 },
-  { name: 'sparkles', color: 'highlight', size: 28, left: 190, top: 8 },
-  { name: 'flower', color: 'petal', size: 22, left: 22, top: 108 },
-  { name: 'gift', color: 'secondary', size: 30, left: 194, top: 100 },
-  { name: 'heart', color: 'petal', size: 16, left: 218, top: 60 },
-] as const;
+  { left: 6, top: 14 },
+  { left: 194, top: 92 },
+  { left: 8, top: 92 },
+  { left: 192, top: 8 },
+];
 
 interface TipSuccessStepProps {
   recipient: TipRecipient;
@@ -41,13 +41,13 @@ export function TipSuccessStep({ recipient, amount, onClose }: TipSuccessStepPro
               <Avatar user={recipient} size={96} />
             </View>
           </View>
-          {DECORATIONS.map(({ left, top, ...icon }, index) => (
+          {DECORATIONS.map(({ left, top }, index) => (
             <Animated.View
               key={index}
               entering={ZoomIn.duration(MOTION_DURATION_MS).delay(index * DECORATION_DELAY_MS)}
               style={{ position: 'absolute', left, top }}
             >
-              <Icon {...icon} />
+              <IllustrationImage illustration={getGiftSymbol(index)} width={40} />
             </Animated.View>
           ))}
         </View>

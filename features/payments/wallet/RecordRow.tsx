@@ -1,7 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatAge } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
@@ -24,33 +22,30 @@ export function RecordRow({
   createdAt,
   children,
 }: RecordRowProps): ReactNode {
-  const { t } = useTranslation();
-  const age = formatAge(createdAt, useNow());
+  const numberOfLines = isTruncated ? 1 : undefined;
+  const lineClasses = `flex-row items-center justify-between gap-x-3 ${isTruncated ? 'flex-nowrap' : 'flex-wrap'}`;
 
   return (
-    <View
-      testID="wallet-record"
-      className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 px-3.5 py-2.5"
-    >
+    <View testID="wallet-record" className="flex-row items-center gap-3 px-3.5 py-2.5">
       {image}
-      <View className="min-w-28 flex-1">
-        <Typography variant="strong" numberOfLines={isTruncated ? 1 : undefined}>
-          {title}
-        </Typography>
-        {isTruncated && detail ? (
-          <View className="flex-row">
-            <Typography variant="caption" numberOfLines={1} className="shrink">
+      <View className="flex-1 gap-0.5">
+        <View className={lineClasses}>
+          <Typography variant="strong" numberOfLines={numberOfLines} className="shrink">
+            {title}
+          </Typography>
+          {children}
+        </View>
+        <View className={lineClasses}>
+          {detail !== undefined && (
+            <Typography variant="caption" numberOfLines={numberOfLines} className="shrink">
               {detail}
             </Typography>
-            <Typography variant="caption" className="max-w-[70%] shrink-0">
-              {t('ui.separator') + age}
-            </Typography>
-          </View>
-        ) : (
-          <DetailLine details={[detail ?? null, age]} />
-        )}
+          )}
+          <Typography variant="caption" className="max-w-full shrink-0">
+            {formatAge(createdAt, useNow())}
+          </Typography>
+        </View>
       </View>
-      {children}
     </View>
   );
 }

@@ -2,8 +2,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/shared/account/account';
-import { Card } from '@/shared/components/ui/Card';
-import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { EmptyCard } from '@/shared/components/ui/EmptyCard';
 import { RowList } from '@/shared/components/ui/RowList';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
 import { useLivePages } from '@/shared/query/pagedItems';
@@ -46,13 +45,13 @@ export function WalletRecordList({ listNames, children }: WalletRecordListProps)
         </View>
       }
       emptyView={
-        <Card className="mx-4 p-4">
-          <EmptyView
+        <View className="px-4">
+          <EmptyCard
             scene={EMPTY_SCENES[listName]}
             title={t(`wallet.emptyTitles.${listName}`)}
             message={t(`wallet.emptyMessages.${listName}`)}
           />
-        </Card>
+        </View>
       }
     />
   );

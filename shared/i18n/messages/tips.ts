@@ -53,7 +53,7 @@ export const tips = defineMessages({
     thanksTitle: '応援ありがとう！',
     sent_other: '{{name, person}}に{{count, number}}応援ポイントを贈りました。',
     earlierTitle: '先ほどの応援',
-    earlierUnknown: '二重に送らないよう、届いたかどうかを確認しています。',
+    earlierUnknown: '二重に贈らないよう、届いたかどうかを確認しています。',
     earlierSent_other: '{{count, number}}応援ポイントを贈りました。',
     earlierNotSent: '先ほどの応援は送信されませんでした。応援ポイントは減っていません。',
     sendAnother: '新しく応援を贈る',

@@ -66,6 +66,6 @@ export const wallet = defineMessages({
       failed: '失敗',
       cancelled: '取り消し',
     },
-    pointsReturned: '{{count, number}}応援ポイント返還済み',
+    pointsReturned: '{{count, number}}応援ポイントを返還',
   },
 });
