@@ -17,24 +17,32 @@ const SYMBOL_SIZE = 36;
 interface CategoryGridProps {
   /** Names the group for screen readers, where no heading does. */
   label?: string;
-  selectedCategory: Category | null;
+  /** An array makes the tiles checkboxes. */
+  selectedCategory: Category | Category[] | null;
   onSelect: (category: Category) => void;
-  /** Adds a first tile, "All", which is selected while `selectedCategory` is `null`. */
+  /** Adds a first tile, "All", which is selected while no category is. */
   onSelectAll?: () => void;
 }
 
-/** A single choice among all categories. */
+/** A choice among all categories. */
 export function CategoryGrid(props: CategoryGridProps): ReactNode {
   const { label, selectedCategory, onSelect, onSelectAll } = props;
   const { t } = useTranslation();
   const allColors = useColorPair('primary');
+  const role = Array.isArray(selectedCategory) ? 'checkbox' : 'radio';
+  const selectedCategories = [selectedCategory ?? []].flat();
   return (
-    <View role="radiogroup" aria-label={label} className="-m-[3px] flex-row flex-wrap">
+    <View
+      role={role === 'radio' ? 'radiogroup' : 'group'}
+      aria-label={label}
+      className="-m-[3px] flex-row flex-wrap"
+    >
       {onSelectAll && (
         <OptionTile
           label={t('categories.filter.all')}
           selectedColors={allColors}
-          isSelected={selectedCategory === null}
+          role={role}
+          isSelected={selectedCategories.length === 0}
           onPress={onSelectAll}
         >
           <Logo size={SYMBOL_SIZE} color="petal" />
@@ -44,7 +52,8 @@ export function CategoryGrid(props: CategoryGridProps): ReactNode {
         <CategoryOption
           key={category}
           category={category}
-          isSelected={selectedCategory === category}
+          role={role}
+          isSelected={selectedCategories.includes(category)}
           onPress={() => onSelect(category)}
         />
       ))}
@@ -53,6 +62,7 @@ export function CategoryGrid(props: CategoryGridProps): ReactNode {
 }
 
 interface OptionProps {
+  role: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress: () => void;
 }
@@ -86,7 +96,7 @@ function OptionTile(props: OptionTileProps): ReactNode {
   return (
     <View className="p-[3px]" style={{ width: `${100 / columnCount}%` }}>
       <Touchable
-        role="radio"
+        role={props.role}
         aria-checked={isSelected}
         aria-label={accessibilityLabel}
         onPress={() => onPress()}

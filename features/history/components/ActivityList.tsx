@@ -13,7 +13,7 @@ import type { PagedItems } from '@/shared/query/pagedItems';
 import { formatPeriod } from '../services/periodLabels';
 import { ActivityRow } from './ActivityRow';
 
-const TILE_COUNT = 12;
+const SKELETON_DAY_COUNT = 31;
 
 interface ActivityListProps {
   period: Period;
@@ -62,9 +62,9 @@ function SummarySkeleton(): ReactNode {
       <Card>
         <FigureRowSkeleton />
         <View className="flex-row flex-wrap px-2.5 pb-2.5">
-          {Array.from({ length: TILE_COUNT }, (_, index) => (
-            <View key={index} className="w-1/4 p-[3px]">
-              <SkeletonBlock className="h-14 rounded-input" />
+          {Array.from({ length: SKELETON_DAY_COUNT }, (_, index) => (
+            <View key={index} className="w-[14.28%] p-[3px]">
+              <SkeletonBlock className="h-12 rounded-input" />
             </View>
           ))}
         </View>

@@ -18,7 +18,8 @@ interface EmptyPeriodViewProps {
 export function EmptyPeriodView(props: EmptyPeriodViewProps): ReactNode {
   const { period, category, onChangePeriod, onClearCategory } = props;
   const { t } = useTranslation();
-  const title = t('history.emptyTitle', { period: formatPeriod(period) });
+  // The no-break space keeps a month and its year on one line.
+  const title = t('history.emptyTitle', { period: formatPeriod(period).replace(' ', '\u00a0') });
   const wholeYear: Period = { ...period, kind: 'year' };
 
   if (category) {

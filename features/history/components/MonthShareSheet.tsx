@@ -25,7 +25,11 @@ export function MonthShareSheet({
 }: MonthShareSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <ShareCardSheet {...sheetProps} title={t('shareCards.monthTitle')}>
+    <ShareCardSheet
+      {...sheetProps}
+      title={t('shareCards.monthTitle')}
+      footnote={t('shareCards.publicOnly')}
+    >
       <CardText variant="title">{formatPeriod(month)}</CardText>
       <View className="flex-row justify-between pb-2.5 pt-1.5">
         {formatTotals(sumActivities(activities), { hasPoints: true }).map(({ label, value }) => (

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { getPeriodAt, getPeriodRange, PERIOD_KINDS, shiftPeriod } from '@/domain/history/period';
 import { getActivityDateRange, type DateRange } from '@/domain/posts/activityDate';
 import { getJstDate } from '@/domain/time/calendar';
@@ -76,7 +77,7 @@ function DateRow({
   }
 
   return (
-    <>
+    <View className="border-t border-border">
       <LinkRow
         icon={field === 'firstDate' ? 'play' : 'flag'}
         label={t(`activityReport.${field}`)}
@@ -90,7 +91,7 @@ function DateRow({
         range={{ firstDate: `${firstYear}-01-01`, lastDate: `${lastYear}-12-31` }}
         onSelect={selectDate}
       />
-    </>
+    </View>
   );
 }
 

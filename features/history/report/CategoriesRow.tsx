@@ -1,18 +1,12 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { CATEGORIES, type Category } from '@/domain/posts/categories';
-import { Logo } from '@/shared/components/brand/Logo';
-import { CategorySymbol } from '@/shared/components/CategorySymbol';
+import type { Category } from '@/domain/posts/categories';
+import { CategoryGrid } from '@/shared/components/CategoryGrid';
 import { Button } from '@/shared/components/ui/Button';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { Sheet } from '@/shared/components/ui/Sheet';
-import { Touchable } from '@/shared/components/ui/Touchable';
-import { Typography } from '@/shared/components/ui/Typography';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { joinDetails } from '@/shared/i18n/format';
-
-const SYMBOL_SIZE = 26;
 
 interface CategoriesRowProps {
   /** Empty for all categories. */
@@ -43,51 +37,13 @@ export function CategoriesRow({ categories, onChange }: CategoriesRowProps): Rea
         onPress={sheet.open}
       />
       <Sheet {...sheet.props} title={t('activityReport.categories')}>
-        <View className="flex-row flex-wrap gap-2 pb-1">
-          <CheckChip
-            label={t('categories.filter.all')}
-            isChecked={categories.length === 0}
-            onPress={() => onChange([])}
-          >
-            <Logo size={SYMBOL_SIZE} color="petal" />
-          </CheckChip>
-          {CATEGORIES.map((category) => (
-            <CheckChip
-              key={category}
-              label={t(`categories.${category}.short`)}
-              isChecked={categories.includes(category)}
-              onPress={() => toggleCategory(category)}
-            >
-              <CategorySymbol category={category} size={SYMBOL_SIZE} />
-            </CheckChip>
-          ))}
-        </View>
+        <CategoryGrid
+          selectedCategory={categories}
+          onSelect={toggleCategory}
+          onSelectAll={() => onChange([])}
+        />
         <Button label={t('ui.done')} onPress={sheet.close} />
       </Sheet>
     </>
-  );
-}
-
-interface CheckChipProps extends PropsWithChildren {
-  label: string;
-  isChecked: boolean;
-  onPress: () => void;
-}
-
-function CheckChip({ label, isChecked, onPress, children }: CheckChipProps): ReactNode {
-  const colorClasses = isChecked ? 'border-primary bg-primary-soft' : 'border-border bg-surface';
-  return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isChecked}
-      aria-label={label}
-      onPress={() => onPress()}
-      className={`min-h-11 flex-row items-center gap-1.5 rounded-full border-2 pl-2.5 pr-3.5 ${colorClasses}`}
-    >
-      {children}
-      <Typography variant="label" color={isChecked ? 'primary' : 'text'}>
-        {label}
-      </Typography>
-    </Touchable>
   );
 }

@@ -9,6 +9,7 @@ import { Logo } from '@/shared/components/brand/Logo';
 import { Wordmark } from '@/shared/components/brand/Wordmark';
 import { QrCode } from '@/shared/components/QrCode';
 import { Button } from '@/shared/components/ui/Button';
+import { Footnote } from '@/shared/components/ui/Footnote';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { useServices } from '@/shared/services/appServices';
@@ -25,6 +26,8 @@ interface ShareCardSheetProps extends VisibilityProps, PropsWithChildren {
   isLoading?: boolean;
   /** The target of the QR code. It defaults to the member's profile. */
   link?: string;
+  /** Shown under the card, and not shared. */
+  footnote?: string;
   /** Replaces the card in the same sheet: iOS cannot present a modal while it dismisses another. */
   errorView?: ReactNode;
 }
@@ -33,6 +36,7 @@ interface ShareCardSheetProps extends VisibilityProps, PropsWithChildren {
 export function ShareCardSheet({
   isLoading,
   link,
+  footnote,
   errorView,
   children,
   ...sheetProps
@@ -73,6 +77,7 @@ export function ShareCardSheet({
           </View>
         </View>
       </View>
+      {footnote !== undefined && <Footnote>{footnote}</Footnote>}
       <InlineError message={sharing.error && t('shareCards.shareFailed')} />
       <Button
         label={t('shareCards.shareImage')}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { SkeletonBlock } from './Skeleton';
 import { Typography } from './Typography';
 
@@ -14,11 +14,28 @@ export function FigureRow({ figures }: { figures: { label: string; value: string
           aria-label={`${label}, ${value}`}
           className="grow items-center"
         >
-          <Typography variant="subtitle">{value}</Typography>
+          <FigureValue value={value} />
           <Typography variant="caption">{label}</Typography>
         </View>
       ))}
     </View>
+  );
+}
+
+/** Sets the units smaller than the numbers, so that "228 h 30 min" reads as one figure. */
+function FigureValue({ value }: { value: string }): ReactNode {
+  return (
+    <Typography variant="subtitle">
+      {value.split(/([^\d+,.]+)/).map((part, index) =>
+        index % 2 === 0 ? (
+          part
+        ) : (
+          <Text key={index} className="text-[14px]">
+            {part}
+          </Text>
+        ),
+      )}
+    </Typography>
   );
 }
 

@@ -8,11 +8,12 @@ interface GroupedRowProps extends PropsWithChildren {
 
 /** One row of a virtualised list. Consecutive rows look like a single RowGroup. */
 export function GroupedRow({ isFirst, isLast, children }: GroupedRowProps): ReactNode {
-  const topClasses = isFirst ? 'rounded-t-card border-t' : 'rounded-t-none border-t-0';
+  const topClass = isFirst ? 'rounded-t-card' : 'rounded-t-none';
   const bottomClass = isLast ? 'rounded-b-card' : 'rounded-b-none';
+  // Adjacent borders overlap, because FlashList ignores a height change of 1 in a recycled row.
   return (
     <View
-      className={`mx-4 overflow-hidden border-x border-b border-border bg-surface ${topClasses} ${bottomClass}`}
+      className={`mx-4 -mb-px overflow-hidden border border-border bg-surface ${topClass} ${bottomClass}`}
     >
       {children}
     </View>
