@@ -31,9 +31,7 @@ test.each([
     await writeTiedUsers(otherIds, { points: 10 });
     await openRanking(await createRankedUser({ points: 16 }));
 
-    expect(
-      await screen.findByLabelText('You, 1st, 16 points, You are in the lead'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByLabelText('You, 1st, 16 points, In the lead')).toBeOnTheScreen();
     expect(screen.getAllByText('Still open')).toHaveLength(vacantCount);
   },
 );
@@ -113,14 +111,14 @@ describe('a link to a prefecture and a past month', () => {
   });
 
   test('opens their final standings', async () => {
-    expect(await screen.findByText('You finished 1st')).toBeOnTheScreen();
+    expect(await screen.findByText('Finished 1st')).toBeOnTheScreen();
   });
 
   test('keeps the month when the area changes', async () => {
     await pressButton('Area, Kanagawa');
     await selectOption('Nationwide');
 
-    expect(await screen.findByText('You finished 2nd')).toBeOnTheScreen();
+    expect(await screen.findByText('Finished 2nd')).toBeOnTheScreen();
   });
 });
 

@@ -10,6 +10,7 @@ import { useAccount } from '@/shared/account/account';
 import { BrandBackdrop } from '@/shared/components/brand/BrandBackdrop';
 import { LightStatusBar } from '@/shared/components/ui/LightStatusBar';
 import { useRefreshControl } from '@/shared/components/ui/useRefreshControl';
+import { useIsOnline } from '@/shared/network/connectivity';
 import { HEADER_GRADIENT } from '@/shared/theme/tokens';
 import { PROFILE_BAR_HEIGHT, ProfileBar } from './ProfileBar';
 import { ProfileHeader } from './ProfileHeader';
@@ -39,6 +40,8 @@ export function ProfileView(props: ProfileViewProps): ReactNode {
   const posts = useRecentPosts(user.id, statistics.data?.postCount);
   const refreshControl = useRefreshControl(posts.isRefreshing, posts.refreshItems);
   const [isScrolled, setIsScrolled] = useState(false);
+  // The statistics' offline banner then covers both sections.
+  const isUnavailableOffline = !useIsOnline() && !statistics.data && !posts.items;
 
   return (
     <View className="flex-1 bg-canvas">
@@ -71,7 +74,9 @@ export function ProfileView(props: ProfileViewProps): ReactNode {
         >
           {banner}
           <StatisticsCards statistics={statistics} ownStatistics={ownStatistics} />
-          <RecentActivities userId={user.id} posts={posts} ownStatistics={ownStatistics} />
+          {!isUnavailableOffline && (
+            <RecentActivities userId={user.id} posts={posts} ownStatistics={ownStatistics} />
+          )}
           {children}
         </View>
       </ScrollView>

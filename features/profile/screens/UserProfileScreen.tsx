@@ -35,7 +35,7 @@ export function UserProfileScreen(): ReactNode {
   return (
     <ScrollPage title={t('shell.tabs.profile')}>
       {error || user === undefined ? (
-        <LoadingView error={error} onRetry={retry} skeleton={<StatisticsSkeleton />} />
+        <LoadingView error={error} onRetry={retry} skeleton={<StatisticsSkeleton hasHeader />} />
       ) : (
         <EmptyView
           scene="signpost"

@@ -6,6 +6,7 @@ import { getJstMonth } from '@/domain/time/calendar';
 import { isCountedForOwner } from '@/domain/users/ownStatistics';
 import { useCachedPost } from '@/features/posts/hooks/useCachedPost';
 import { openPost } from '@/features/posts/services/openPost';
+import { CategorySymbolTile } from '@/shared/components/CategorySymbol';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Tag } from '@/shared/components/ui/Tag';
@@ -38,7 +39,11 @@ export function PointHistoryRow({ entry }: { entry: PointEntry }): ReactNode {
       onPress={() => openPost(entry.refId)}
       className="flex-row items-center gap-3 px-3.5 py-2.5"
     >
-      <IconTile {...REASON_TILES[entry.reason]} size={40} />
+      {entry.reason === 'post-published' && post ? (
+        <CategorySymbolTile category={post.category} size={40} />
+      ) : (
+        <IconTile {...REASON_TILES[entry.reason]} size={40} />
+      )}
       <View className="flex-1">
         <PhraseText variant="strong">
           {t(`pointHistory.reasons.${entry.reason}`, { count: entry.rowCount })}

@@ -51,7 +51,7 @@ export function RanksSheet({ isVisible, onClose }: VisibilityProps): ReactNode {
         </View>
         <LinkRow
           icon="receipt"
-          tone="secondary"
+          tone="points"
           label={t('pointHistory.title')}
           onPress={openPointHistory}
         />

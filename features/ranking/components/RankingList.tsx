@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
 import { useAccount } from '@/shared/account/account';
 import { Avatar } from '@/shared/components/ui/Avatar';
+import { EmptyCard } from '@/shared/components/ui/EmptyCard';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { RowList } from '@/shared/components/ui/RowList';
@@ -47,6 +48,15 @@ export function RankingList({ entries, isFinal }: RankingListProps): ReactNode {
       message={t(isFinal ? 'ranking.finalEmptyMessage' : 'ranking.emptyMessage')}
     />
   );
+  const invitation = isFinal ? null : (
+    <View className="px-4">
+      <EmptyCard
+        scene="community"
+        title={t('ranking.inviteTitle')}
+        message={t('ranking.inviteMessage')}
+      />
+    </View>
+  );
 
   return (
     <RowList
@@ -55,7 +65,7 @@ export function RankingList({ entries, isFinal }: RankingListProps): ReactNode {
       header={header}
       getKey={(entry) => entry.userId}
       renderRow={(entry) => <RankingRow entry={entry} />}
-      emptyView={items?.length === 0 ? emptyView : null}
+      emptyView={items?.length === 0 ? emptyView : invitation}
     />
   );
 }

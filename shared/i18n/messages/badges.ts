@@ -5,7 +5,7 @@ export const badges = defineMessages({
     title: 'Badges',
     memberTitle: '{{name, person}}’s badges',
     earnedCount: '{{count}} earned',
-    summary: '{{earnedCount}} of {{totalCount}} earned',
+    summary: '{{earnedCount}} of {{totalCount}} badges',
     earned: 'Earned',
     progress: '{{value, number}} / {{target, number}}',
     metrics: {
@@ -58,7 +58,7 @@ export const badges = defineMessages({
     title: 'バッジ',
     memberTitle: '{{name, person}}のバッジ',
     earnedCount: '{{count}}個獲得',
-    summary: '{{totalCount}}個中{{earnedCount}}個を獲得',
+    summary: 'バッジ {{totalCount}}個中{{earnedCount}}個',
     earned: '獲得済み',
     progress: '{{value, number}} / {{target, number}}',
     metrics: {
