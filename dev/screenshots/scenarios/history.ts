@@ -39,6 +39,24 @@ export async function captureHistory(context: ScenarioContext): Promise<void> {
   await capture('share-card-month');
 }
 
+export async function captureCurrentHistory(context: ScenarioContext): Promise<void> {
+  const { page, t, openApp, capture } = context;
+  await openApp('/history', 'haruka');
+  await page.getByTestId('activity-row').first().hover();
+  await capture('history');
+  await page.mouse.wheel(0, 420);
+  await capture('history-private-and-confirmed');
+
+  await page
+    .getByRole('button', {
+      name: t('categories.filter.button', { category: t('categories.filter.all') }),
+    })
+    .click();
+  await page.getByRole('radio', { name: t('categories.disaster.full') }).click();
+  await locateText(page, t('history.clearCategory')).waitFor();
+  await capture('history-filtered-empty');
+}
+
 export async function captureEmptyHistory(context: ScenarioContext): Promise<void> {
   const { page, t, openApp, capture } = context;
   const year = t('history.yearLabel', { year: getPeriodAt(new Date()).year });

@@ -142,7 +142,7 @@ export async function capturePayoutOnboarding(context: ScenarioContext): Promise
 
   await page.route('**/createPayoutAccountLink', (route) => route.abort());
   await pressButton(page, t('earnings.accountActions.verifying'));
-  await locateText(page, t('ui.retry')).waitFor();
+  await page.getByRole('button', { name: t('ui.retry') }).waitFor();
   await capture('earnings-onboarding-error');
   await page.unroute('**/createPayoutAccountLink');
   await pressButton(page, t('ui.retry'));

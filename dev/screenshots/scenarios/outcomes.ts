@@ -99,7 +99,9 @@ export async function captureEndedSession(context: ScenarioContext): Promise<voi
   await locateText(page, t('outcomes.waitingMessage')).waitFor();
   await capture('edit-profile-waiting');
 
-  await page.goto('about:blank');
+  // On about:blank, the script that signs the page in has no localStorage.
+  await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/blank');
   await startAccountDeletion(server, uid);
   await server.auth.deleteUsers([uid]);
   await openApp('/');

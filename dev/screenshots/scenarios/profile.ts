@@ -1,6 +1,8 @@
 import { CELEBRATIONS } from '@/domain/celebrations/celebrations';
+import { deletePost } from '@/functions/src/posts/deletePost';
 import { getCollection } from '@/functions/src/runtime/database';
 import { FieldValue } from 'firebase-admin/firestore';
+import { callAsUser } from '../../server/callAsUser';
 import { locateText, pressButton } from '../pageActions';
 import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
@@ -89,6 +91,15 @@ export async function capturePointHistory(context: ScenarioContext): Promise<voi
   await page.context().setOffline(true);
   await capture('point-history-offline');
 }
+
+export async function capturePointReversal(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
+  await callAsUser(server, 'sora', deletePost, { postId: 'sora-1' });
+  await openApp('/point-history', 'sora');
+  await locateText(page, t('pointHistory.reasons.post-deleted')).first().waitFor();
+  await capture('point-history-reversal');
+}
+capturePointReversal.changesSharedData = true;
 
 export async function captureCelebrations(context: ScenarioContext): Promise<void> {
   const { page, t, server, openApp, capture } = context;

@@ -22,7 +22,7 @@ export async function captureActivityReport(context: ScenarioContext): Promise<v
   await exportReport(context, 'activity-report');
 
   await page.getByRole('button', { name: t('activityReport.categories') }).click();
-  await page.getByRole('checkbox', { name: t('categories.litter.short') }).click();
+  await page.getByRole('checkbox', { name: t('categories.litter.full') }).click();
   await capture('activity-report-categories');
 }
 
