@@ -1,4 +1,4 @@
-import { buildPostLink } from '@/domain/web/links';
+import { buildEventLink, buildPostLink } from '@/domain/web/links';
 import { setWebSharing } from '@/functions/src/posts/setWebSharing';
 import { callAsUser } from '../../server/callAsUser';
 import { arrangeThread } from '../arrangeThread';
@@ -56,4 +56,6 @@ export async function captureWebPages({ page, server, capture }: ScenarioContext
     await page.goto(buildPostLink(server.getWebOrigin(), id));
     await capture(`web-page-${name}`);
   }
+  await page.goto(buildEventLink(server.getWebOrigin(), 'river'));
+  await capture('web-page-event');
 }

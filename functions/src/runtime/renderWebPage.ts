@@ -1,6 +1,7 @@
 import { renderSvg } from '@/domain/illustrations/illustration';
 import { LOGO } from '@/domain/illustrations/marks';
 import { WELCOME } from '@/domain/illustrations/welcome';
+import { WORDMARK } from '@/domain/illustrations/wordmark';
 import type { Language } from '@/domain/users/settings';
 
 interface PageOptions {
@@ -20,20 +21,25 @@ export function renderWebPage(title: string, body: string, options: PageOptions 
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>${title}</title>
   <style>
-    body { max-width: 600px; margin: 0 auto; padding: 16px; background: #FFF7F9; color: #2A1622; font: 16px/1.7 system-ui; }
-    section { margin-bottom: 16px; padding: 4px 20px; border: 1px solid #F2DAE4; border-radius: 20px; background: #FFF; }
-    h1 { font-size: 22px; line-height: 1.4; word-break: keep-all; overflow-wrap: anywhere; }
+    :root { color-scheme: light dark; --canvas: #FFF7F9; --surface: #FFFFFF; --panel: #FFEBF1; --border: #F2DAE4; --text: #2A1622; --text-muted: #755D6B; --primary: #CE1A5E; --on-primary: #FFFFFF; }
+    @media (prefers-color-scheme: dark) {
+      :root { --canvas: #181017; --surface: #251A23; --panel: #32242F; --border: #3D2C39; --text: #FBEFF4; --text-muted: #B9A3B0; --primary: #FF7AA8; --on-primary: #2B0A17; }
+    }
+    body { max-width: 600px; margin: 0 auto; padding: 16px; background: var(--canvas); color: var(--text); font: 16px/1.6 system-ui; }
+    section { margin-bottom: 16px; padding: 4px 20px; border: 1px solid var(--border); border-radius: 20px; background: var(--surface); }
+    h1 { font-size: 22px; line-height: 1.35; word-break: keep-all; overflow-wrap: anywhere; }
     h2 { margin: 24px 0 0; font-size: 17px; }
     h2 + p { margin-top: 6px; }
-    h1, a { color: #CE1A5E; }
-    .brand { display: flex; align-items: center; gap: 8px; margin-bottom: 12px; color: #CE1A5E; font: italic 700 26px/1.4 Georgia, serif; }
+    a, .brand { color: var(--primary); }
+    .brand { display: flex; align-items: center; gap: 8px; margin-bottom: 16px; }
+    .brand path { fill: currentColor; }
     .welcome { margin-bottom: 16px; overflow: hidden; border-radius: 20px; }
     .welcome svg { display: block; width: 100%; height: auto; margin: -31% 0 -7%; }
     .centered { word-break: auto-phrase; text-align: center; }
-    .button { display: inline-block; margin-top: 12px; padding: 14px 24px; border-radius: 16px; background: #CE1A5E; color: #FFF; font-weight: 700; text-decoration: none; }
+    .button { display: inline-block; margin-top: 12px; padding: 14px 24px; border-radius: 16px; background: var(--primary); color: var(--on-primary); font-weight: 700; text-decoration: none; }
   </style>
   ${head}
-  <header class="brand">${renderSvg(LOGO, 32)}Ichizen</header>
+  <div class="brand" role="img" aria-label="Ichizen">${renderSvg(LOGO, 32)}${renderSvg(WORDMARK, 90)}</div>
   ${hasOwnPicture ? '' : `<div class="welcome">${renderSvg(WELCOME)}</div>`}
   ${body}
 </html>`;

@@ -34,8 +34,8 @@ export const loadEventPage: PageLoader = async (services, { id, language, pageUr
   return {
     title: event.title,
     description: `${isOpen ? when : status} · ${where}`,
-    body: `<h1>${escapeHtml(event.title)}</h1>
-      <p><b>${status}</b></p>
+    body: `<p class="tag">${status}</p>
+      <h1>${escapeHtml(event.title)}</h1>
       ${renderField(texts.when, when)}
       ${renderField(texts.where, where)}
       ${renderField(texts.host, hostName)}

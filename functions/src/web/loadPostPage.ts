@@ -16,15 +16,15 @@ export const loadPostPage: PageLoader = async (services, { id, language }) => {
   const author = post && (await fetchDocument(services, USERS, post.authorId));
   if (!author || !hasWebPage(post, author)) return null;
 
-  const title = WEB_TEXTS[language].formatPostTitle(
-    formatPersonName(author.displayName, language),
-    CATEGORY_NAMES[language][post.category].full,
-  );
+  const { formatPostHeading, titleSeparator } = WEB_TEXTS[language];
+  const heading = formatPostHeading(formatPersonName(author.displayName, language));
+  const categoryName = CATEGORY_NAMES[language][post.category].full;
   const date = formatWebDate(post.activityDate, language);
   return {
-    title,
+    title: heading + titleSeparator + categoryName,
     description: buildExcerpt(post.text),
-    body: `<h1>${escapeHtml(title)}</h1>
+    body: `<p class="tag">${escapeHtml(categoryName)}</p>
+      <h1>${escapeHtml(heading)}</h1>
       <p class="user-text">${escapeHtml(post.text)}</p>
       <p class="details">${date} · ${formatWebDuration(post.minutes, language)}</p>`,
     scene: post.category,

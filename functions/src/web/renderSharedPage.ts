@@ -17,17 +17,19 @@ interface PageContext {
 }
 
 const STYLE = `<style>
-  .shared { padding: 0; overflow: hidden; }
-  .shared > div:last-child { padding: 4px 20px 8px; overflow-wrap: anywhere; }
+  .shared { margin-bottom: 0; padding: 0; overflow: hidden; }
+  .shared > div:last-child { padding: 6px 18px; overflow-wrap: anywhere; }
+  .shared p, .shared h1 { margin: 10px 0; }
   .shared h1 { word-break: normal; word-break: auto-phrase; }
   .photos { display: flex; flex-wrap: wrap; gap: 2px; }
   .photos img { flex: 1 1 30%; min-width: 0; height: 132px; object-fit: cover; }
   .photos img:first-child { flex-basis: 100%; height: auto; aspect-ratio: 4 / 3; }
-  .scene { padding: 20px 20px 0; }
+  .scene { padding: 4px 20px 8px; background: var(--panel); }
   .scene svg { display: block; max-width: 100%; height: auto; margin: 0 auto; }
   .cover svg { display: block; width: 100%; height: auto; margin-top: -30%; }
   .user-text { white-space: pre-wrap; unicode-bidi: plaintext; overflow: hidden; }
-  .details { font-size: 14px; opacity: 0.8; }
+  .details { color: var(--text-muted); font-size: 14px; }
+  .tag { width: fit-content; padding: 4px 12px; border-radius: 16px; background: var(--panel); color: var(--primary); font-size: 14px; font-weight: 700; }
   .app-links, .cover + div { text-align: center; word-break: auto-phrase; }
   .app-links .button { display: block; }
   .app-links p { margin: 16px 0 0; }
@@ -47,7 +49,7 @@ export function renderSharedPage(
   const picture =
     photos.length > 0
       ? `<div class="photos">${photos.join('')}</div>`
-      : `<div class="scene">${renderSvg(SCENES[page.scene], 280)}</div>`;
+      : `<div class="scene">${renderSvg(SCENES[page.scene], 240)}</div>`;
   return renderDocument(services, context, {
     ...page,
     imageUrl: `${pageUrl}/${PREVIEW_FILE_NAME}`,

@@ -6,7 +6,8 @@ export const WEB_TEXTS = {
     openApp: 'Open in Ichizen',
     getApp: 'No app yet? It is free.',
     formatPhotoLabel: (number: number): string => `Photo ${number}`,
-    formatPostTitle: (name: string, category: string): string => `${name}’s good deed: ${category}`,
+    formatPostHeading: (name: string): string => `${name}’s good deed`,
+    titleSeparator: ': ',
   },
   ja: {
     locale: 'ja_JP',
@@ -15,6 +16,7 @@ export const WEB_TEXTS = {
     openApp: 'Ichizenで開く',
     getApp: 'アプリは無料でダウンロードできます',
     formatPhotoLabel: (number: number): string => `写真${number}`,
-    formatPostTitle: (name: string, category: string): string => `${name}の一善：${category}`,
+    formatPostHeading: (name: string): string => `${name}の一善`,
+    titleSeparator: '：',
   },
 };
