@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import type { CreatePostInput } from '@/domain/posts/postInput';
 import { prependOwnPost } from '@/features/posts/feed/feedRepository';
 import { postCache } from '@/features/posts/services/postRepository';
-import { showPointsToast } from '@/features/progress/points/showPointsToast';
+import { getAwardStore, showPointsToast } from '@/features/progress/points/showPointsToast';
 import { useAccount } from '@/shared/account/account';
 import { useServices } from '@/shared/services/appServices';
 import { refetchDailyPostCount } from '../newPost/dailyPostCount';
@@ -17,6 +17,7 @@ export function useOutboxSender(): void {
 
   useEffect(() => {
     const transport = createOutboxTransport(services);
+    const awardStore = getAwardStore(account);
 
     /** The feeds receive the post before it leaves the outbox, so that its card never disappears. */
     async function publishPost(input: CreatePostInput): ReturnType<typeof transport.publishPost> {
@@ -33,7 +34,13 @@ export function useOutboxSender(): void {
 
     return startOutboxSender({
       outbox: getOutbox(account),
-      transport: { ...transport, publishPost },
+      transport: {
+        ...transport,
+        publishPost(input) {
+          awardStore.setState({ isPublishing: true });
+          return publishPost(input).finally(() => awardStore.setState({ isPublishing: false }));
+        },
+      },
       onPublished: (award, { category, audience }) => {
         showPointsToast(account, { ...award, category, audience });
         refetchDailyPostCount(account);

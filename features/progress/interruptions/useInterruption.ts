@@ -10,7 +10,7 @@ import { getAwardStore } from '../points/showPointsToast';
 const INTERRUPTION_KINDS = ['rank', 'badges', 'challenge', 'recap'] as const;
 type InterruptionKind = (typeof INTERRUPTION_KINDS)[number];
 
-// Statistics can change before createPost returns. The delay lets the points toast start first.
+// Also spans the interval between the end of `isPublishing` and the start of the points toast.
 const START_DELAY_MS = 1_200;
 
 interface InterruptionQueue {
@@ -82,7 +82,11 @@ function selectNextKind({
   return activeKind ? undefined : INTERRUPTION_KINDS.find((kind) => pendingKinds.includes(kind));
 }
 
+/** Includes the toast of a post in flight, because statistics change before createPost returns. */
 function useHasToast(): boolean {
-  const hasPointsToast = useStore(getAwardStore(useAccount()), (state) => state.isToastVisible);
+  const hasPointsToast = useStore(
+    getAwardStore(useAccount()),
+    (state) => state.isPublishing || state.isToastVisible,
+  );
   return useToastStore((state) => state.toast !== null) || hasPointsToast;
 }

@@ -10,9 +10,16 @@ export interface Award extends Pick<Post, 'category' | 'audience' | 'pointsAward
   postId: string;
 }
 
+interface AwardState {
+  award?: Award;
+  /** A post is being published, so its toast can start at any moment. */
+  isPublishing: boolean;
+  isToastVisible: boolean;
+}
+
 /** The latest post published in this run of the app, for PointsToastHost and PointsPill. */
 export const getAwardStore = defineAccountValue(() =>
-  createStore<{ award?: Award; isToastVisible: boolean }>(() => ({ isToastVisible: false })),
+  createStore<AwardState>(() => ({ isPublishing: false, isToastVisible: false })),
 );
 
 /** Thanks the user for a published post, in place of any current toast. */
