@@ -13,9 +13,8 @@ export async function captureEventSearch({
   await locateText(page, t('events.next')).waitFor();
   await capture('events');
 
-  await pressButton(page, new RegExp(`^${t('events.dateFilter.title')}, `));
+  await page.getByRole('radio', { name: t('events.dateFilter.nextWeekend') }).click();
   await capture('events-date-filter');
-  await pressButton(page, t('events.dateFilter.nextWeekend'));
   await pressButton(page, t('events.myEvents'));
   await capture('my-events');
 
@@ -85,7 +84,7 @@ export async function captureEventForm({
   capture,
 }: ScenarioContext): Promise<void> {
   await openApp('/event/river-finished', 'takeshi');
-  await locateText(page, t('eventResult.hostTitle')).waitFor();
+  await locateText(page, t('eventResult.seeAll')).waitFor();
   await capture('event-result-host');
 
   await pressButton(page, t('events.hostAgain'));
@@ -95,4 +94,6 @@ export async function captureEventForm({
   await locateField(page, t('eventForm.labels.minutes')).fill('5');
   await pressButton(page, t('eventForm.publish'));
   await capture('event-form-invalid');
+  await locateText(page, t('eventForm.publicNote')).scrollIntoViewIfNeeded();
+  await capture('event-form-end');
 }

@@ -71,7 +71,7 @@ export function EventPage({ event, scene, actions, footer, children }: EventPage
       >
         {/* The status bar stays on the tint, because a photo can be of any brightness. */}
         <View style={{ paddingTop: insets.top, backgroundColor: background }}>
-          <View className="items-center justify-end" style={{ height: PICTURE_HEIGHT }}>
+          <View className="items-center justify-end pb-1.5" style={{ height: PICTURE_HEIGHT }}>
             <Scene name={scene ?? event.category} width={SCENE_WIDTH} />
             {coverUrl !== null && (
               <StoredImage url={coverUrl} variant="card" isHidden={event.status === 'hidden'} />

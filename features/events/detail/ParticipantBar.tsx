@@ -19,6 +19,7 @@ import { useIsOnline } from '@/shared/network/connectivity';
 import { useChange } from '@/shared/outcomes/useChange';
 import { useNow } from '@/shared/time/useNow';
 import { ParticipantCheckInScreen } from '../checkIn/ParticipantCheckInScreen';
+import { FindEventsButton } from '../components/FindEventsButton';
 
 interface ParticipantBarProps {
   event: GroupEvent;
@@ -38,7 +39,13 @@ export function ParticipantBar({ event, participation }: ParticipantBarProps): R
     successMessage: isGoing ? t('events.left') : t('events.joined'),
     onSuccess: () => setOverlay(null),
   });
-  if (event.state === 'cancelled') return null;
+  if (event.state === 'cancelled') {
+    return (
+      <BottomBar>
+        <FindEventsButton />
+      </BottomBar>
+    );
+  }
   if (participation === undefined && isOnline) {
     return (
       <BottomBar>
@@ -59,7 +66,7 @@ export function ParticipantBar({ event, participation }: ParticipantBarProps): R
     if (isRemoved) return t('errors.participant-removed');
     if (isCheckedIn) return t('events.awaitingResult');
     if (!isUpcoming(event, now)) return t('events.endedNotice');
-    if (!isGoing) return t('events.privacyNote');
+    if (!isGoing) return isFull ? t('events.fullNote') : t('events.privacyNote');
     return canCheckIn ? t('checkIn.noSignalHint') : t('checkIn.opensHint');
   }
 
@@ -87,21 +94,27 @@ export function ParticipantBar({ event, participation }: ParticipantBarProps): R
             />
           </View>
         )}
-        {canCheckIn && (
-          <Button
-            icon="qr-code"
-            label={t('checkIn.action')}
-            onPress={() => setOverlay('checkIn')}
-          />
-        )}
-        {canJoin && (
-          <Button
-            label={isFull ? t('events.full') : t('events.join')}
-            variant={canCheckIn ? 'soft' : 'primary'}
-            isBusy={change.isPending}
-            isDisabled={isFull}
-            onPress={() => change.mutate({ eventId: event.id, isGoing: true })}
-          />
+        {(canJoin || canCheckIn) && (
+          <View className="flex-row flex-wrap gap-2">
+            {canJoin && (
+              <Button
+                label={isFull ? t('events.full') : t('events.join')}
+                variant={canCheckIn ? 'soft' : 'primary'}
+                isBusy={change.isPending}
+                isDisabled={isFull}
+                onPress={() => change.mutate({ eventId: event.id, isGoing: true })}
+                className="grow"
+              />
+            )}
+            {canCheckIn && (
+              <Button
+                icon="qr-code"
+                label={t('checkIn.action')}
+                onPress={() => setOverlay('checkIn')}
+                className="grow-[3]"
+              />
+            )}
+          </View>
         )}
         <Footnote>{getCaption()}</Footnote>
       </BottomBar>

@@ -29,6 +29,7 @@ function EventEditor({ event }: { event: GroupEvent }): ReactNode {
   const form = useForm({
     resolver: zodResolver(buildEventFormSchema(event.startsAt)),
     defaultValues: convertToEventForm(event),
+    shouldFocusError: false,
   });
   const submission = useSaveEvent(async (content) => {
     await submitChange(

@@ -48,6 +48,7 @@ export function NewEventForm({ draft, source }: NewEventFormProps): ReactNode {
     defaultValues: source
       ? buildRepeatForm(source)
       : (draft?.values ?? buildEmptyEventForm(getNow())),
+    shouldFocusError: false,
   });
   const { getValues, subscribe, formState } = form;
 

@@ -8,6 +8,7 @@ import { listLandmarkNames } from '@/domain/places/place';
 import { useAccount } from '@/shared/account/account';
 import { CategorySymbol } from '@/shared/components/CategorySymbol';
 import { DetailLine } from '@/shared/components/ui/DetailLine';
+import { Icon } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDate, formatTime, joinDetails } from '@/shared/i18n/format';
@@ -73,9 +74,12 @@ export function EventRow({ event, now, picture }: EventRowProps): ReactNode {
           </Typography>
           <DetailLine details={details} />
           {!picture && roleLabel && (
-            <Typography variant="small" color="success">
-              {roleLabel}
-            </Typography>
+            <View className="mt-0.5 flex-row items-center gap-1">
+              <Icon name="checkmark-circle" size={14} color="success" />
+              <Typography variant="small" color="success">
+                {roleLabel}
+              </Typography>
+            </View>
           )}
         </View>
         {!isNarrow && <CategorySymbol category={event.category} size={36} />}

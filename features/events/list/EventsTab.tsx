@@ -15,7 +15,7 @@ import { useNow } from '@/shared/time/useNow';
 import { useEventList } from '../hooks/useEventList';
 import { buildEventListQuery } from '../services/eventRepository';
 import { resolveDateFilter, type DateFilter } from './dateFilter';
-import { DateFilterSelect } from './DateFilterSelect';
+import { DateFilterChips } from './DateFilterChips';
 import { EventAreaSelect } from './EventAreaSelect';
 import { EventList } from './EventList';
 import { NextEventCard } from './NextEventCard';
@@ -48,17 +48,17 @@ function EventSearch({ category, initialAreaCode }: EventSearchProps): ReactNode
   );
 
   const header = (
-    <View className="px-4">
-      <OfflineBanner className="mt-3" />
-      <NextEventCard />
-      <View className="mt-2.5 flex-row items-start gap-2 pb-1">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+    <>
+      <View className="px-4">
+        <OfflineBanner className="mt-3" />
+        <NextEventCard />
+        <View className="mt-3 flex-row items-center justify-between gap-2">
           <EventAreaSelect areaCode={areaCode} onChange={setAreaCode} />
-          <DateFilterSelect filter={dateFilter} onChange={setDateFilter} />
+          <Button icon="add" label={t('events.host')} variant="soft" isCompact href="/new-event" />
         </View>
-        <Button icon="add" label={t('events.host')} variant="soft" isCompact href="/new-event" />
       </View>
-    </View>
+      <DateFilterChips filter={dateFilter} onChange={setDateFilter} />
+    </>
   );
   const emptyView = (
     <EmptyView

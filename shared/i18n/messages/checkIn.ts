@@ -18,7 +18,7 @@ export const checkIn = defineMessages({
     participants: 'Participants',
     qrCode: 'Check-in QR code',
     codeHint: 'Ask people to scan this or type the code.',
-    offlineMessage: 'Your ticks are saved, and sent when you are back online.',
+    offlineMessage: 'Your ticks are saved and will be sent later.',
     presentCount_one: '{{count, number}} of {{total, number}} is here',
     presentCount_other: '{{count, number}} of {{total, number}} are here',
     joinedOn: 'Joined on {{day}}',
@@ -37,7 +37,7 @@ export const checkIn = defineMessages({
   },
   ja: {
     title: 'チェックイン',
-    action: 'チェックインする',
+    action: 'チェックイン',
     checkedIn: 'チェックイン済み',
     welcome: 'チェックインしました。ご参加ありがとうございます！',
     opensHint: 'チェックインは開始の1時間前からです。',
@@ -51,7 +51,7 @@ export const checkIn = defineMessages({
 
     participants: '参加者',
     qrCode: 'チェックイン用QRコード',
-    codeHint: '読み取るか、コードを入力してもらってください。',
+    codeHint: '参加者にこの画面を見せてください。',
     offlineMessage: '出席は保存され、接続が戻ると送信されます。',
     presentCount_other: '{{total, number}}人中{{count, number}}人が出席',
     joinedOn: '{{day}}に申し込み',

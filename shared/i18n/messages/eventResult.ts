@@ -24,7 +24,7 @@ export const eventResult = defineMessages({
     correct: 'Correct the result',
     editFigures: 'Edit the figures',
     formTitle: 'How did it go?',
-    minutes: 'Real length in minutes',
+    minutes: 'Actual length in minutes',
     guestCount: 'People without the app',
     amount: 'Quantity (optional)',
     unit: 'Unit',

@@ -7,7 +7,7 @@ export const hostReport = defineMessages({
     events: 'Events',
     people: 'People in total',
     totalTime: 'Time in total',
-    photosHint: 'Up to {{count}}, from public posts and covers',
+    photosHint: 'Up to {{count}} public photos',
     names: 'Participants’ names',
     namesHint: 'Ask them before you include these',
 
@@ -39,7 +39,7 @@ export const hostReport = defineMessages({
     events: 'イベント',
     people: '延べ人数',
     totalTime: '延べ時間',
-    photosHint: '公開の投稿とカバーから{{count}}枚まで',
+    photosHint: '公開中の写真から{{count}}枚まで',
     names: '参加者の名前',
     namesHint: '本人の了承を得てから載せましょう',
 
