@@ -98,7 +98,7 @@ function FirstDeedInvitation({ areaCode, category }: FirstDeedInvitationProps): 
 
   return (
     <EmptyView
-      scene={category ?? 'community'}
+      scene={category ?? 'environment'}
       title={t('areas.emptyTitle', { area })}
       message={
         category

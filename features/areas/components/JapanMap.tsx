@@ -8,6 +8,7 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { formatTotalTime } from '@/shared/i18n/format';
 import { MAP_SCALE_COLORS, MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
+import { loadPrefectureOutlines } from '../services/prefectureOutlines';
 
 // It borders no prefecture, and a border line would cover its small islands.
 const OKINAWA_CODE = '47';
@@ -76,12 +77,4 @@ function MapLegend(props: { scaleColors: readonly string[]; maxMinutes: number }
       </FontScaleLimit>
     </View>
   );
-}
-
-type PrefectureOutlines = typeof import('@/domain/places/data/prefectureOutlines.json');
-
-/** Returns each prefecture's code and SVG path. */
-function loadPrefectureOutlines(): PrefectureOutlines {
-  // An import is evaluated at launch.
-  return require('@/domain/places/data/prefectureOutlines.json') as PrefectureOutlines;
 }

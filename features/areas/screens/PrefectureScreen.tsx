@@ -17,6 +17,7 @@ import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { AreaFigureRow } from '../components/AreaFigureRow';
 import { AreaTotalList } from '../components/AreaTotalList';
 import { MonthSelect } from '../components/MonthSelect';
+import { PrefectureMap } from '../components/PrefectureMap';
 import { useAreaParams } from '../hooks/useAreaParams';
 import { useChildTotals } from '../hooks/useChildTotals';
 import { buildAreaTotalQuery } from '../services/areaRepository';
@@ -56,6 +57,7 @@ function MunicipalityList(props: { prefectureCode: string; month: string }): Rea
   const header = (
     <View className="gap-4 px-4 pb-2">
       <RowGroup>
+        <PrefectureMap prefectureCode={prefectureCode} />
         {!total.isLoadingError && <AreaFigureRow figures={total.data} />}
         <LinkRow
           icon="newspaper"

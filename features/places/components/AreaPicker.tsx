@@ -107,7 +107,7 @@ function AreaSearchResults({ query, onSelect }: AreaSearchResultsProps): ReactNo
   if (matches.length === 0) {
     return (
       <EmptyView
-        scene="signpost"
+        scene="box"
         title={t('places.areaPicker.noResultsTitle')}
         message={t('places.areaPicker.noResultsMessage')}
       />

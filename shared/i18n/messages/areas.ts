@@ -26,8 +26,8 @@ export const areas = defineMessages({
     noTime: 'No activities',
     allActivities: 'All activities in {{area}}',
     byTown: 'By town',
-    byTownNote: 'A town counts the activities that have a place in it.',
-    noTownsTitle: 'No town has an activity in this month',
+    byTownNote: 'Add a place to count towards a town.',
+    noTownsTitle: 'No towns this month',
   },
   ja: {
     promptTitle: 'あなたのまちはどこですか？',
@@ -54,6 +54,6 @@ export const areas = defineMessages({
     allActivities: '{{area}}の活動をすべて見る',
     byTown: '市区町村別',
     byTownNote: '場所をつけた活動が、そのまちの時間になります。',
-    noTownsTitle: 'この月は、まちごとの記録がありません',
+    noTownsTitle: 'まちごとの記録はありません',
   },
 });
