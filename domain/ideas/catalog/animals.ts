@@ -9,7 +9,7 @@ export const ANIMALS_IDEAS: IdeaContent[] = [
     en: {
       title: 'Gather old towels for an animal shelter',
       postText: 'Gathered old towels for an animal shelter.',
-      tip: "Check the shelter's wish list first. Wash them without scented softener.",
+      tip: 'Check the shelter’s wish list first. Wash them without scented softener.',
     },
     ja: {
       title: '保護施設に送る古タオルを集めよう',
@@ -22,9 +22,9 @@ export const ANIMALS_IDEAS: IdeaContent[] = [
     minutes: 5,
     isAtHome: true,
     en: {
-      title: "Share a shelter animal's adoption notice",
+      title: 'Share a shelter animal’s adoption notice',
       postText: 'Shared the notice of a shelter animal that needs a home.',
-      tip: "Link to the shelter's own page, so that people see when the animal has found a home.",
+      tip: 'Link to the shelter’s own page, so that people see when the animal has found a home.',
     },
     ja: {
       title: '保護犬・保護猫の里親募集を広めよう',
@@ -67,7 +67,7 @@ export const ANIMALS_IDEAS: IdeaContent[] = [
     minutes: 30,
     en: {
       title: 'Walk the dog of a busy friend',
-      postText: "Walked a friend's dog.",
+      postText: 'Walked a friend’s dog.',
       tip: 'Go with the owner the first time. Take bags and water, and in summer feel the asphalt with your hand.',
     },
     ja: {
@@ -113,9 +113,9 @@ export const ANIMALS_IDEAS: IdeaContent[] = [
     months: [4, 5, 6, 7],
     isChildFriendly: true,
     en: {
-      title: "Keep it clean under a swallows' nest",
-      postText: "Cleaned up under a swallows' nest.",
-      tip: "With the owner's consent, lay cardboard on the ground below. Never touch the nest or the chicks.",
+      title: 'Keep it clean under a swallows’ nest',
+      postText: 'Cleaned up under a swallows’ nest.',
+      tip: 'With the owner’s consent, lay cardboard on the ground below. Never touch the nest or the chicks.',
     },
     ja: {
       title: 'ツバメの巣の下をきれいにしよう',

@@ -22,8 +22,8 @@ export const CHILDREN_IDEAS: IdeaContent[] = [
     minutes: 15,
     isChildFriendly: true,
     en: {
-      title: "Give food to a children's cafeteria",
-      postText: "Gave food to a food drive for children's cafeterias.",
+      title: 'Give food to a children’s cafeteria',
+      postText: 'Gave food to a food drive for children’s cafeterias.',
       tip: 'Town offices and supermarkets run food drives. Bring unopened food that keeps for two more months.',
     },
     ja: {
@@ -84,7 +84,7 @@ export const CHILDREN_IDEAS: IdeaContent[] = [
     minutes: 15,
     isAtHome: true,
     en: {
-      title: "Check a room from a toddler's height",
+      title: 'Check a room from a toddler’s height',
       postText: 'Checked our home for dangers to small children.',
       tip: 'Look for button batteries, magnets and blind cords, and for anything to climb on near a window.',
     },
@@ -116,8 +116,8 @@ export const CHILDREN_IDEAS: IdeaContent[] = [
     minutes: 20,
     months: [11, 12],
     en: {
-      title: "Give a book through a children's charity",
-      postText: "Gave a book to a children's charity.",
+      title: 'Give a book through a children’s charity',
+      postText: 'Gave a book to a children’s charity.',
       tip: 'Many bookshops collect new books before Christmas, and the charity delivers them. Choose one that you loved.',
     },
     ja: {

@@ -82,7 +82,7 @@ export const COMMUNITY_IDEAS: IdeaContent[] = [
     en: {
       title: 'Tidy a space that your neighbours share',
       postText: 'Tidied a space that we share with our neighbours.',
-      tip: "Try the entrance, the letter boxes or the notice board. Leave other people's belongings where they are.",
+      tip: 'Try the entrance, the letter boxes or the notice board. Leave other people’s belongings where they are.',
     },
     ja: {
       title: 'みんなで使う場所を整えよう',

@@ -104,7 +104,7 @@ export const ENVIRONMENT_IDEAS: IdeaContent[] = [
     en: {
       title: 'Plant a green curtain for summer',
       postText: 'Planted a green curtain for the summer.',
-      tip: "Bitter gourd and morning glory climb fast. Tie the net firmly, and keep a balcony's escape hatch clear.",
+      tip: 'Bitter gourd and morning glory climb fast. Tie the net firmly, and keep a balcony’s escape hatch clear.',
     },
     ja: {
       title: '緑のカーテンを植えよう',

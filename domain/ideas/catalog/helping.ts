@@ -110,8 +110,8 @@ export const HELPING_IDEAS: IdeaContent[] = [
     minutes: 30,
     months: [12, 1, 2],
     en: {
-      title: "Shovel the snow at a neighbour's door",
-      postText: "Shovelled the snow at a neighbour's door.",
+      title: 'Shovel the snow at a neighbour’s door',
+      postText: 'Shovelled the snow at a neighbour’s door.',
       tip: 'Work in pairs, in daylight, and rest often. Stay off roofs and clear of the eaves.',
     },
     ja: {

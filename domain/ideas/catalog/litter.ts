@@ -23,7 +23,7 @@ export const LITTER_IDEAS: IdeaContent[] = [
     en: {
       title: 'Sweep the street outside your home',
       postText: 'Swept the street outside our home.',
-      tip: "Go a step past your neighbour's boundary, and no further. Sprinkle some water first to keep the dust down.",
+      tip: 'Go a step past your neighbour’s boundary, and no further. Sprinkle some water first to keep the dust down.',
     },
     ja: {
       title: '家の前の道を掃いてみよう',
@@ -37,7 +37,7 @@ export const LITTER_IDEAS: IdeaContent[] = [
     en: {
       title: 'Tidy the rubbish collection point',
       postText: 'Tidied our rubbish collection point.',
-      tip: "Go after the truck has been. Fold the crow net and sweep up, without opening anyone's bags.",
+      tip: 'Go after the truck has been. Fold the crow net and sweep up, without opening anyone’s bags.',
     },
     ja: {
       title: 'ごみ集積所を整えよう',

@@ -96,7 +96,7 @@ export const PATROL_IDEAS: IdeaContent[] = [
     en: {
       title: 'Join the neighbourhood fire watch',
       postText: 'Joined the neighbourhood fire-watch round.',
-      tip: "Go with the neighbourhood association's group, never alone. Wear something warm and reflective.",
+      tip: 'Go with the neighbourhood association’s group, never alone. Wear something warm and reflective.',
     },
     ja: {
       title: '「火の用心」の夜回りに参加しよう',
@@ -110,7 +110,7 @@ export const PATROL_IDEAS: IdeaContent[] = [
     months: [1, 5, 8, 12],
     en: {
       title: 'Watch the home of a neighbour who is away',
-      postText: "Kept an eye on a neighbour's home over the holidays.",
+      postText: 'Kept an eye on a neighbour’s home over the holidays.',
       tip: 'Offer before they leave, and look from the street. Post only once they are back, without the place.',
     },
     ja: {

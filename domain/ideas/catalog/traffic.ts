@@ -21,9 +21,9 @@ export const TRAFFIC_IDEAS: IdeaContent[] = [
     isAtHome: true,
     isChildFriendly: true,
     en: {
-      title: "Check a family member's bicycle",
+      title: 'Check a family member’s bicycle',
       postText: 'Checked the brakes, tyres and lights of our bicycles.',
-      tip: "Go through the brakes, tyres, reflectors, frame and bell. Check the helmet's strap too.",
+      tip: 'Go through the brakes, tyres, reflectors, frame and bell. Check the helmet’s strap too.',
     },
     ja: {
       title: '家族の自転車を点検しよう',
@@ -113,7 +113,7 @@ export const TRAFFIC_IDEAS: IdeaContent[] = [
     isAtHome: true,
     isChildFriendly: true,
     en: {
-      title: "Put a reflector on a loved one's bag",
+      title: 'Put a reflector on a loved one’s bag',
       postText: 'Put reflectors on our bags and shoes.',
       tip: 'Dusk is the most dangerous hour. Headlights catch low, moving things first, such as shoes.',
     },

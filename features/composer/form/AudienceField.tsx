@@ -7,6 +7,8 @@ import { OptionSheet } from '@/shared/components/ui/OptionSheet';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import type { PostFieldProps } from './postForm';
 
+const AUDIENCE_ICONS = { public: 'earth', private: 'lock-closed' } as const;
+
 export function AudienceField({ control }: PostFieldProps): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'audience' });
@@ -15,7 +17,7 @@ export function AudienceField({ control }: PostFieldProps): ReactNode {
   return (
     <>
       <LinkRow
-        icon={field.value === 'public' ? 'earth' : 'lock-closed'}
+        icon={AUDIENCE_ICONS[field.value]}
         tone="secondary"
         fieldName={t('privacy.audience.title')}
         label={t(`privacy.audience.${field.value}.label`)}
@@ -27,6 +29,7 @@ export function AudienceField({ control }: PostFieldProps): ReactNode {
         title={t('privacy.audience.title')}
         options={audienceSchema.options.map((value) => ({
           value,
+          icon: AUDIENCE_ICONS[value],
           label: t(`privacy.audience.${value}.label`),
           description: t(`privacy.audience.${value}.description`),
         }))}

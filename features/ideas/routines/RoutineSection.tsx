@@ -6,12 +6,12 @@ import { getPeriodAt } from '@/domain/history/period';
 import { isCountedForOwner } from '@/domain/users/ownStatistics';
 import { buildPeriodPostsQuery } from '@/features/history/services/historyRepository';
 import { useAccount } from '@/shared/account/account';
-import { Button } from '@/shared/components/ui/Button';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { useNow } from '@/shared/time/useNow';
+import { DeedButton } from '../catalog/DeedButton';
 import { RoutineSummary } from './RoutineSummary';
 import { useRoutinePosting } from './useRoutinePosting';
 import { useRoutines } from './useRoutines';
@@ -71,12 +71,11 @@ function RoutineRow(props: { routine: Routine; monthPostCount: number }): ReactN
   return (
     <View className="flex-row items-center pr-3.5">
       <RoutineSummary {...props} />
-      <Button
+      <DeedButton
         label={t('routines.post')}
         accessibilityLabel={accessibilityLabel}
         icon={isPostedToday ? 'checkmark' : undefined}
-        variant={isPostedToday ? 'soft' : 'primary'}
-        isCompact
+        isSoft={isPostedToday}
         onPress={postRoutine}
       />
       {dialog}

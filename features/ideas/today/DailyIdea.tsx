@@ -11,6 +11,7 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { formatDuration, joinDetails } from '@/shared/i18n/format';
 import { getAppLanguage } from '@/shared/i18n/i18n';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
+import { DeedButton } from '../catalog/DeedButton';
 import { openIdea, openIdeaPost } from '../catalog/ideaNavigation';
 
 export function DailyIdea({ idea }: { idea: Idea }): ReactNode {
@@ -36,18 +37,13 @@ export function DailyIdea({ idea }: { idea: Idea }): ReactNode {
           </View>
           <PhraseText variant="heading">{title}</PhraseText>
         </Touchable>
-        <Touchable
-          aria-label={t('ideas.didIt')}
-          onPress={() => openIdeaPost(account, idea)}
-          className="mt-1 min-h-11 justify-center self-start"
-        >
-          <View className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-primary px-4">
-            <Icon name="checkmark" size={17} color="on-primary" />
-            <Typography variant="strong" color="on-primary">
-              {t('ideas.didIt')}
-            </Typography>
-          </View>
-        </Touchable>
+        <View className="mt-1 items-start">
+          <DeedButton
+            label={t('ideas.didIt')}
+            icon="checkmark"
+            onPress={() => openIdeaPost(account, idea)}
+          />
+        </View>
       </View>
       <Scene name={idea.category} width={isNarrow ? 96 : 138} />
     </View>

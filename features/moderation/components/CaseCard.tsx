@@ -33,9 +33,11 @@ export function CaseCard({ item }: { item: QueueItem }): ReactNode {
       >
         {latestReport && <SnapshotPreview report={latestReport} />}
         <View>
-          <Typography variant="caption" numberOfLines={2}>
-            {note ? t('moderation.quotedNote', { note }) : t('moderation.noNote')}
-          </Typography>
+          {note ? (
+            <Typography variant="caption" color="text" numberOfLines={2}>
+              {t('moderation.quotedNote', { note })}
+            </Typography>
+          ) : null}
           <Typography variant="caption">
             {t('moderation.firstReported', { age: formatAge(item.openedAt, now) })}
           </Typography>

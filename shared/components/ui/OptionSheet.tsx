@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -8,7 +8,7 @@ import type { VisibilityProps } from './useOverlay';
 
 export interface OptionSheetProps<Value> extends VisibilityProps {
   title: string;
-  options: { value: Value; label: string; description?: string }[];
+  options: { value: Value; label: string; description?: string; icon?: IconName }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
 }
@@ -25,7 +25,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactNode {
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
       <View role="radiogroup">
-        {options.map(({ value, label, description }, index) => {
+        {options.map(({ value, label, description, icon }, index) => {
           const isSelected = value === selectedValue;
           return (
             <Touchable
@@ -35,8 +35,9 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactNode {
               aria-label={label}
               accessibilityHint={description}
               onPress={() => selectValue(value)}
-              className={`min-h-12 flex-row items-center rounded-input px-3.5 py-2 ${isSelected ? 'bg-primary-soft' : 'bg-surface'}`}
+              className={`min-h-12 flex-row items-center gap-3 rounded-input px-3.5 py-2 ${isSelected ? 'bg-primary-soft' : 'bg-surface'}`}
             >
+              {icon && <Icon name={icon} color={isSelected ? 'primary' : 'text-muted'} />}
               <View className="flex-1">
                 <Typography
                   variant={isSelected ? 'strong' : 'body'}

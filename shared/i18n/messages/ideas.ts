@@ -5,7 +5,7 @@ export const ideas = defineMessages({
     title: 'Ideas',
     shortTitle: 'Ideas',
     detailTitle: 'Idea',
-    today: "Today's idea",
+    today: 'Today’s idea',
     didIt: 'I did it',
     introduction:
       'Each deed that you share earns {{points}} points or more. Reach {{threshold, number}} for rank B.',
@@ -22,7 +22,7 @@ export const ideas = defineMessages({
     tip: 'Good to know',
     more: 'More ideas',
     emptyTitle: 'No idea fits all of these',
-    emptyMessage: 'Try it with fewer filters.',
+    emptyMessage: 'Try fewer filters.',
     clearFilters: 'Clear filters',
   },
   ja: {
@@ -32,7 +32,7 @@ export const ideas = defineMessages({
     today: '今日の一善',
     didIt: 'やった！',
     introduction:
-      '活動を公開すると{{points}} pt以上。{{threshold, number}} ptでBランクになります。',
+      '活動を公開すると{{points}} pt以上。{{threshold, number}} ptでランクBになります。',
     weekSummary_other: '今週は{{count}}日活動しました',
     streak: '{{count}}週連続',
     streakLabel: '{{count}}週連続',

@@ -4,8 +4,8 @@ export const reminder = defineMessages({
   en: {
     title: 'Daily reminder',
     off: 'Off',
-    introTitle: 'An idea at your time',
-    introMessage: 'It stays silent on a day when you have already done a good deed.',
+    introTitle: 'One idea a day',
+    introMessage: 'You choose the time. It skips days when you have posted.',
     toggle: 'Remind me',
     time: 'Time',
     weekdays: 'Days',

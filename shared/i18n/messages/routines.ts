@@ -27,7 +27,7 @@ export const routines = defineMessages({
     repeatMessage: 'You have already posted this routine today.',
     repeatConfirm: 'Post again',
     replaceTitle: 'Replace what you have written?',
-    replaceMessage: "The routine's description will be used instead.",
+    replaceMessage: 'The routine’s description will be used instead.',
     replaceConfirm: 'Replace',
     moveUp: 'Move “{{text}}” up',
     moveDown: 'Move “{{text}}” down',
