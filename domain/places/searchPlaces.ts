@@ -16,10 +16,17 @@ interface IndexEntry extends LandmarkRecord {
   addressKeys: string;
 }
 
-let searchIndex: IndexEntry[] | undefined;
+/** One indexOf over `text` is several times faster than one for each entry. */
+interface SearchIndex {
+  /** One line of `addressKeys` for each entry. */
+  text: string;
+  entriesByLineEnd: Map<number, IndexEntry>;
+}
+
+let searchIndex: SearchIndex | undefined;
 
 /** Builds the index on the first call. */
-export function loadSearchIndex(): IndexEntry[] {
+export function loadSearchIndex(): SearchIndex {
   searchIndex ??= buildSearchIndex();
   return searchIndex;
 }
@@ -68,8 +75,7 @@ function findMatches(
   const [firstTerm = '', ...otherTerms] = terms;
   const stationName = text.replace(/駅?$/, '駅');
   const matchesByScore: Landmark[][] = [];
-  for (const { landmark, searchKeys, addressKeys } of loadSearchIndex()) {
-    if (!addressKeys.includes(firstTerm)) continue;
+  for (const { landmark, searchKeys, addressKeys } of findEntries(firstTerm)) {
     if (!otherTerms.every((term) => addressKeys.includes(term))) continue;
     let keyScore = 0;
     for (const term of terms) keyScore += scoreMatch(searchKeys, term);
@@ -80,6 +86,20 @@ function findMatches(
     if (matches.length < MAX_RESULT_COUNT) matches.push(landmark);
   }
   return matchesByScore.slice(minScore).reverse().flat().slice(0, MAX_RESULT_COUNT);
+}
+
+/** Returns the entries whose `addressKeys` contain `term`. */
+function findEntries(term: string): IndexEntry[] {
+  const { text, entriesByLineEnd } = loadSearchIndex();
+  const entries: IndexEntry[] = [];
+  let matchStart = text.indexOf(term);
+  while (matchStart >= 0 && matchStart < text.length) {
+    const lineEnd = text.indexOf('\n', matchStart);
+    const entry = entriesByLineEnd.get(lineEnd);
+    if (entry) entries.push(entry);
+    matchStart = text.indexOf(term, lineEnd + 1);
+  }
+  return entries;
 }
 
 /** Scores 3 for a whole name, 2 for its start, 1 for a part, and 0 for a match of the address only. */
@@ -93,8 +113,17 @@ function scoreMatch(searchKeys: string[], term: string): number {
   return score;
 }
 
+function buildSearchIndex(): SearchIndex {
+  const index: SearchIndex = { text: '', entriesByLineEnd: new Map() };
+  for (const entry of listIndexEntries()) {
+    index.text += `${entry.addressKeys}\n`;
+    index.entriesByLineEnd.set(index.text.length - 1, entry);
+  }
+  return index;
+}
+
 /** Lists prefectures, designated cities, municipalities and stations: the order of equal scores. */
-function buildSearchIndex(): IndexEntry[] {
+function listIndexEntries(): IndexEntry[] {
   let prefectureKeys: string[] = [];
   let municipalityKeys: string[] = [];
 
