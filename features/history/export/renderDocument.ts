@@ -1,6 +1,7 @@
 import { renderSvg } from '@/domain/illustrations/illustration';
 import { LOGO } from '@/domain/illustrations/marks';
 import { SCENES, type SceneName } from '@/domain/illustrations/scenes';
+import { WORDMARK } from '@/domain/illustrations/wordmark';
 import { escapeHtml } from '@/domain/text/escapeHtml';
 import { i18n } from '@/shared/i18n/i18n';
 import type { Figure } from '../services/totalsLabels';
@@ -30,7 +31,7 @@ export function renderDocument({ title, source, scene, sections }: ReportDocumen
 <body>
   <header>
     <div>
-      <div class="brand">${renderSvg(LOGO, 20)}Ichizen</div>
+      <div class="brand">${renderSvg(LOGO, 20)}${renderSvg(WORDMARK, 58)}</div>
       <h1>${title}</h1>
       <div class="source">${source}</div>
     </div>

@@ -13,6 +13,7 @@ body {
   color: ${COLORS.text};
   font: 9pt/1.5 -apple-system, Roboto, 'Hiragino Sans', 'Noto Sans CJK JP', sans-serif;
   overflow-wrap: anywhere;
+  word-break: auto-phrase;
   -webkit-text-size-adjust: none;
 }
 header {
@@ -31,7 +32,7 @@ dl { display: flex; gap: 12pt; margin: 8pt 0 0; }
 dl > div { flex: 1; }
 dt { font-size: 8pt; }
 dd { margin: 0; min-height: 17pt; font-size: 10.5pt; font-weight: bold; }
-.brand { display: flex; align-items: center; gap: 3pt; color: ${COLORS.primary}; font-size: 11pt; font-weight: bold; }
+.brand { display: flex; align-items: center; gap: 4pt; color: ${COLORS.primary}; }
 .details > div { border-bottom: 0.5pt solid ${COLORS['text-muted']}; }
 .totals { gap: 8pt; margin-top: 14pt; }
 .totals > div { flex: auto; padding: 7pt 12pt; border-radius: 8pt; background: ${COLORS['primary-soft']}; }
@@ -63,7 +64,7 @@ dd { margin: 0; min-height: 17pt; font-size: 10.5pt; font-weight: bold; }
 .list tbody tr:last-child { break-before: avoid; }
 .list .date { width: 12%; white-space: nowrap; }
 .list .category { width: 15%; }
-.list .place { width: 18%; }
+.list .place { width: 16%; }
 .list .description { white-space: pre-wrap; }
 .list .duration { width: 14%; text-align: right; }
 .list .number { width: 10%; text-align: right; }

@@ -133,7 +133,7 @@ describe('renderReportHtml', () => {
     'Shonan High School',
     '1 April 2026 – 31 March 2027',
     'Hours by month',
-    'Crime-prevention patrol',
+    'Patrol',
     'Seal',
   ])('states %j', (expected) => {
     expect(renderHtml()).toContain(`>${expected}<`);

@@ -92,7 +92,7 @@ function listColumns(
     {
       className: 'category',
       heading: headings.category,
-      renderCell: ({ category }) => i18n.t(`categories.${category}.full`),
+      renderCell: ({ category }) => i18n.t(`categories.${category}.short`),
     },
     {
       className: 'description',
