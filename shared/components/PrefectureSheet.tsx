@@ -19,11 +19,13 @@ const REGIONS = [
 interface PrefectureSheetProps extends Omit<OptionSheetProps<string | null>, 'options'> {
   /** The label of the first option, whose value is `null`. */
   nullLabel: string;
+  /** Moves this prefecture from its region to the first row. */
+  pinnedCode?: string | null;
 }
 
 /** A sheet for choosing a prefecture's code, grouped by region. It closes on a choice. */
 export function PrefectureSheet(props: PrefectureSheetProps): ReactNode {
-  const { isVisible, title, nullLabel, selectedValue, onSelect, onClose } = props;
+  const { isVisible, title, nullLabel, pinnedCode, selectedValue, onSelect, onClose } = props;
   const { t, i18n } = useTranslation();
 
   function renderOption(code: string | null): ReactNode {
@@ -43,13 +45,16 @@ export function PrefectureSheet(props: PrefectureSheetProps): ReactNode {
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
       <View role="radiogroup" className="gap-3">
-        <View className="flex-row">{renderOption(null)}</View>
+        <View className="flex-row flex-wrap gap-x-1.5">
+          {renderOption(null)}
+          {pinnedCode && renderOption(pinnedCode)}
+        </View>
         {REGIONS.map(({ name, firstCode, lastCode }) => (
           <View key={name} className="gap-0.5">
             <SectionLabel>{t(`places.regions.${name}`)}</SectionLabel>
             <View className="flex-row flex-wrap gap-x-1.5">
               {PREFECTURES.filter(({ code }) => code >= firstCode && code <= lastCode).map(
-                ({ code }) => renderOption(code),
+                ({ code }) => code !== pinnedCode && renderOption(code),
               )}
             </View>
           </View>

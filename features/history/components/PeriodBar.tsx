@@ -6,14 +6,13 @@ import {
   hasStarted,
   listYears,
   shiftPeriod,
-  splitIntoMonths,
   type Period,
 } from '@/domain/history/period';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { OptionSelect } from '@/shared/components/ui/OptionSelect';
 import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
 import { useNow } from '@/shared/time/useNow';
-import { formatMonthName } from '../services/periodLabels';
+import { MonthPicker } from './MonthPicker';
 
 interface PeriodBarProps {
   /** A month or a calendar year. */
@@ -26,11 +25,6 @@ export function PeriodBar({ period, onChange }: PeriodBarProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const years = listYears(useCurrentUser().createdAt, now);
-  const isMonth = period.kind === 'month';
-  const wholeYear: Period = { ...period, kind: 'year' };
-  const monthOptions = splitIntoMonths(wholeYear)
-    .filter((month) => hasStarted(month, now))
-    .map((month) => ({ value: month.month, label: formatMonthName(month) }));
 
   function selectYear(year: number): void {
     onChange(hasStarted({ ...period, year }, now) ? { ...period, year } : getPeriodAt(now));
@@ -39,7 +33,7 @@ export function PeriodBar({ period, onChange }: PeriodBarProps): ReactNode {
   return (
     <View className="px-1.5 pb-2">
       <PeriodStepper
-        unit={isMonth ? 'month' : 'year'}
+        unit={period.kind === 'month' ? 'month' : 'year'}
         hasPrevious={years.includes(shiftPeriod(period, -1).year)}
         hasNext={hasStarted(shiftPeriod(period, 1), now)}
         onStep={(offset) => onChange(shiftPeriod(period, offset))}
@@ -50,12 +44,7 @@ export function PeriodBar({ period, onChange }: PeriodBarProps): ReactNode {
           selectedValue={period.year}
           onSelect={selectYear}
         />
-        <OptionSelect
-          title={t('history.month')}
-          options={[{ value: null, label: t('history.allMonths') }, ...monthOptions]}
-          selectedValue={isMonth ? period.month : null}
-          onSelect={(month) => onChange(month ? { ...period, kind: 'month', month } : wholeYear)}
-        />
+        <MonthPicker period={period} onChange={onChange} />
       </PeriodStepper>
     </View>
   );

@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getPrefectureName, PREFECTURES } from '@/domain/places/prefectures';
+import { getPrefectureName } from '@/domain/places/prefectures';
 import { ALL_TIME_PERIOD } from '@/domain/points/scores';
 import { getJstMonth, shiftMonth } from '@/domain/time/calendar';
 import { useCurrentUser } from '@/shared/account/currentUser';
-import { OptionSelect } from '@/shared/components/ui/OptionSelect';
+import { PrefectureSheet } from '@/shared/components/PrefectureSheet';
 import { Page } from '@/shared/components/ui/Page';
 import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
+import { SelectButton } from '@/shared/components/ui/SelectButton';
 import { TabHeader } from '@/shared/components/ui/TabHeader';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { formatDate } from '@/shared/i18n/format';
 import { useNow } from '@/shared/time/useNow';
 import { OwnPositionBar } from '../components/OwnPositionBar';
@@ -111,19 +113,25 @@ interface AreaSelectProps {
 function AreaSelect({ prefecture, onSelect }: AreaSelectProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { prefecture: homePrefecture } = useCurrentUser();
-  const areas = [...new Set([null, homePrefecture, ...PREFECTURES.map(({ code }) => code)])];
-
-  function getAreaName(code: string | null): string {
-    return code === null ? t('ranking.nationwide') : getPrefectureName(code, i18n.language);
-  }
+  const sheet = useOverlay();
+  const nationwide = t('ranking.nationwide');
 
   return (
-    <OptionSelect
-      icon="location"
-      title={t('ranking.area')}
-      options={areas.map((value) => ({ value, label: getAreaName(value) }))}
-      selectedValue={prefecture}
-      onSelect={onSelect}
-    />
+    <>
+      <SelectButton
+        icon="location"
+        fieldName={t('ranking.area')}
+        value={prefecture === null ? nationwide : getPrefectureName(prefecture, i18n.language)}
+        onPress={sheet.open}
+      />
+      <PrefectureSheet
+        {...sheet.props}
+        title={t('ranking.area')}
+        nullLabel={nationwide}
+        pinnedCode={homePrefecture}
+        selectedValue={prefecture}
+        onSelect={onSelect}
+      />
+    </>
   );
 }
