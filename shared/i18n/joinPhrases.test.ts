@@ -5,6 +5,7 @@ test.each([
   [['データを', '破棄して', 'ログアウト']],
   [['権限が', 'ありません']],
   [['接続してから', 'お試しください']],
+  [['2027年1月23日に', '送金します']],
   [['5ポイントを', 'もらいました']],
 ])('joinPhrases allows a line break only between %j', (phrases) => {
   const expected = phrases.map((phrase) => [...phrase].join('\u2060')).join('');

@@ -130,7 +130,7 @@ export async function capturePayoutOnboarding(context: ScenarioContext): Promise
   const { page, t, server, openApp, capture } = context;
   const stripePage = page.frameLocator('iframe');
   await openApp('/earnings', await createMember(server, { emailVerified: true }));
-  await locateText(page, t('wallet.emptyTitles.tipsReceived')).waitFor();
+  await locateText(page, t('wallet.emptyMessages.tipsReceived')).hover();
   await capture('earnings-empty');
 
   await pressButton(page, t('earnings.accountActions.missing'));
@@ -169,6 +169,6 @@ export async function capturePayoutStatuses(context: ScenarioContext): Promise<v
   await page.reload();
   await pressButton(page, t('earnings.request'));
   await pressButton(page, t('earnings.confirm'));
-  await locateText(page, t('earnings.payoutDelayed')).waitFor();
+  await locateText(page, t('earnings.payoutDelayed')).hover();
   await capture('earnings-payout-delayed');
 }

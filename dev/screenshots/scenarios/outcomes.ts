@@ -84,6 +84,8 @@ export async function capturePayoutReview(context: ScenarioContext): Promise<voi
   await cancelPayout(server, [payoutId]);
   await locateText(page, t('earnings.payoutCancelled')).waitFor();
   await capture('earnings-payout-cancelled');
+  await page.getByTestId('wallet-record').scrollIntoViewIfNeeded();
+  await capture('earnings-payout-row');
 
   await pressButton(page, t('earnings.request'));
   await capture('earnings-confirmation-under-review');

@@ -16,8 +16,12 @@ async function captureLoadedRanking(
   await capture(stateName);
 }
 
-async function selectPrefecture({ page, t }: ScenarioContext, name: RegExp): Promise<void> {
+async function selectPrefecture(
+  { page, t, capture }: ScenarioContext,
+  name: RegExp,
+): Promise<void> {
   await page.getByRole('button', { name: `${t('ranking.area')},` }).click();
+  await capture('ranking-areas');
   // A scroll event cancels a press, so the hover scrolls the option into view first.
   await page.getByRole('radio', { name }).hover();
   await page.getByRole('radio', { name }).click();

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/ui/Button';
-import { IconHeading } from '@/shared/components/ui/IconHeading';
+import { SceneHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
 
 interface EarlierTipStepProps {
@@ -19,7 +19,11 @@ export function EarlierTipStep({ outcomes, onContinue, onClose }: EarlierTipStep
   if (messages) {
     return (
       <>
-        <IconHeading icon="gift" title={t('tips.earlierTitle')} message={messages.join('\n')} />
+        <SceneHeading
+          scene="postbox"
+          title={t('tips.earlierTitle')}
+          message={messages.join('\n')}
+        />
         <Button label={t('ui.done')} onPress={onClose} />
         <Button label={t('tips.sendAnother')} variant="neutral" onPress={onContinue} />
       </>
@@ -27,9 +31,8 @@ export function EarlierTipStep({ outcomes, onContinue, onClose }: EarlierTipStep
   }
   return (
     <>
-      <IconHeading
-        icon="time"
-        tone="points"
+      <SceneHeading
+        scene="postbox"
         title={t('tips.earlierTitle')}
         message={t('tips.earlierUnknown')}
       />

@@ -27,7 +27,9 @@ export function AmountBreakdown({
       </View>
       <View accessible className={`${LINE_CLASSES} border-t border-border pt-2`}>
         <Typography variant="strong">{net.label}</Typography>
-        <Typography variant="subtitle">{net.value}</Typography>
+        <Typography variant="subtitle" className="grow text-right">
+          {net.value}
+        </Typography>
       </View>
     </View>
   );

@@ -11,6 +11,7 @@ import {
 } from '@/domain/users/radar';
 import { Logo } from '@/shared/components/brand/Logo';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useTheme } from '@/shared/theme/useTheme';
 
 // The origin is the chart's centre.
@@ -31,6 +32,8 @@ const LABEL_CLASSES = {
   popularity: 'justify-center',
   speed: 'flex-1 justify-end',
 };
+// On a narrow screen, both side labels put the score under the name.
+const STACKED_LABEL_CLASSES = 'flex-1 flex-col items-center';
 const GROW_DURATION_MS = 350;
 const MAX_LABEL_SCALE = 1.3;
 
@@ -57,11 +60,16 @@ export function RadarChart({ scores }: { scores: RadarScores }): ReactNode {
 function AxisLabel({ axis, scores }: { axis: RadarAxis; scores: RadarScores }): ReactNode {
   const { t } = useTranslation();
   const name = t(`radar.axes.${axis}.name`);
+  const isStacked = useIsNarrow() && AXIS_VECTORS[axis].x !== 0;
   return (
     <View
       accessible
       aria-label={t('radar.score', { name, score: scores[axis], maxScore: MAX_RADAR_SCORE })}
-      className={`flex-row flex-wrap items-baseline gap-x-1 px-1 ${LABEL_CLASSES[axis]}`}
+      className={
+        isStacked
+          ? STACKED_LABEL_CLASSES
+          : `flex-row flex-wrap items-baseline gap-x-1 px-1 ${LABEL_CLASSES[axis]}`
+      }
     >
       <Typography variant="caption" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {name}

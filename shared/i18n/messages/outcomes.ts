@@ -12,8 +12,7 @@ export const outcomes = defineMessages({
   ja: {
     checking: '結果を確認しています…',
     waiting: '接続を待っています…',
-    waitingMessage:
-      '完了したかどうか、まだ確認できていません。接続が戻りしだい処理を終えて、お知らせします。',
+    waitingMessage: '結果をまだ確認できていません。接続が戻ったら処理を終えて、お知らせします。',
     applied: '先ほどの操作は完了しました。',
     rejected: '先ほどの操作は完了しませんでした。{{reason}}',
   },

@@ -50,7 +50,6 @@ export const shop = defineMessages({
     pending: '支払い待ちの購入があります。お支払いが完了すると応援ポイントが届きます。',
     unconfirmed: '確認中の購入があります。自動で再確認します。二重に請求されることはありません。',
     unavailableTitle: '現在購入できません',
-    unavailableMessage:
-      'ただいまパックを販売していません。お手持ちの応援ポイントは引き続き使えます。',
+    unavailableMessage: 'ただいまパックを販売していません。\nお手持ちの応援ポイントは使えます。',
   },
 });

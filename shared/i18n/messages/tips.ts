@@ -47,7 +47,7 @@ export const tips = defineMessages({
     openShop: 'ショップへ',
     offline: '応援を贈るには接続が必要です。',
     confirmTitle_other: '{{name, person}}に{{count, number}}応援ポイントを贈りますか？',
-    balanceAfter: '贈ったあとの残高',
+    balanceAfter: '残り',
     confirm: '確定して贈る',
     changeAmount: '選び直す',
     thanksTitle: '応援ありがとう！',
