@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getPrefectureName, PREFECTURES } from '@/domain/places/prefectures';
+import { getPrefectureCode } from '@/domain/areas/areaCode';
+import { getAreaName } from '@/domain/areas/areas';
+import { PREFECTURES } from '@/domain/places/prefectures';
 import { Chip } from './ui/Chip';
 import type { OptionSheetProps } from './ui/OptionSheet';
 import { SectionLabel } from './ui/SectionLabel';
@@ -19,20 +21,29 @@ const REGIONS = [
 interface PrefectureSheetProps extends Omit<OptionSheetProps<string | null>, 'options'> {
   /** The label of the first option, whose value is `null`. */
   nullLabel: string;
-  /** Moves this prefecture from its region to the first row. */
+  /** A prefecture or town for the first row. A town is followed by its prefecture. */
   pinnedCode?: string | null;
 }
 
 /** A sheet for choosing a prefecture's code, grouped by region. It closes on a choice. */
 export function PrefectureSheet(props: PrefectureSheetProps): ReactNode {
-  const { isVisible, title, nullLabel, pinnedCode, selectedValue, onSelect, onClose } = props;
+  const {
+    isVisible,
+    title,
+    nullLabel,
+    pinnedCode = null,
+    selectedValue,
+    onSelect,
+    onClose,
+  } = props;
   const { t, i18n } = useTranslation();
+  const firstRowCodes = new Set([null, pinnedCode, pinnedCode && getPrefectureCode(pinnedCode)]);
 
   function renderOption(code: string | null): ReactNode {
     return (
       <Chip
         key={code}
-        label={code === null ? nullLabel : getPrefectureName(code, i18n.language)}
+        label={code === null ? nullLabel : getAreaName(code, i18n.language)}
         isSelected={code === selectedValue}
         onPress={() => {
           onClose();
@@ -45,16 +56,13 @@ export function PrefectureSheet(props: PrefectureSheetProps): ReactNode {
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
       <View role="radiogroup" className="gap-3">
-        <View className="flex-row flex-wrap gap-x-1.5">
-          {renderOption(null)}
-          {pinnedCode && renderOption(pinnedCode)}
-        </View>
+        <View className="flex-row flex-wrap gap-x-1.5">{[...firstRowCodes].map(renderOption)}</View>
         {REGIONS.map(({ name, firstCode, lastCode }) => (
           <View key={name} className="gap-0.5">
             <SectionLabel>{t(`places.regions.${name}`)}</SectionLabel>
             <View className="flex-row flex-wrap gap-x-1.5">
               {PREFECTURES.filter(({ code }) => code >= firstCode && code <= lastCode).map(
-                ({ code }) => code !== pinnedCode && renderOption(code),
+                ({ code }) => !firstRowCodes.has(code) && renderOption(code),
               )}
             </View>
           </View>

@@ -37,6 +37,7 @@ export async function captureEmptyEvents(context: ScenarioContext): Promise<void
 
   await pressButton(page, t('events.find'));
   await page.getByRole('button', { name: t('events.inJapan') }).click();
+  await capture('events-area');
   await page.getByRole('radio', { name: /^(Aomori|青森県)$/ }).click();
   await locateText(page, t('events.emptyTitle')).waitFor();
   await capture('events-empty');
@@ -72,6 +73,7 @@ export async function captureEventCancellation(context: ScenarioContext): Promis
   const { eventId, hostId } = await arrangeEvent(server);
   await openApp(`/event/${eventId}`, hostId);
   await pressButton(page, t('checkIn.participants'));
+  await page.getByRole('heading', { name: t('events.nobodyGoing') }).waitFor();
   await capture('event-participants');
   await pressButton(page, t('ui.back'));
   await pressButton(page, t('events.announce'));

@@ -102,7 +102,7 @@ export const ANIMALS_IDEAS: IdeaContent[] = [
       tip: 'Cats sleep by warm engines and on tyres. Tap gently, then listen for a moment.',
     },
     ja: {
-      title: '車に乗る前に「猫バンバン」しよう',
+      title: '車に乗る前に「猫バンバン」をしよう',
       postText: '車に乗る前に、猫がいないか確かめました。',
       tip: '寒い日は、エンジンルームやタイヤの上に猫がいることも。やさしくたたいて、耳をすませましょう。',
     },

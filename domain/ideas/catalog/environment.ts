@@ -59,7 +59,7 @@ export const ENVIRONMENT_IDEAS: IdeaContent[] = [
       tip: 'If you will eat it today, take the one with the nearest date.',
     },
     ja: {
-      title: 'すぐ食べるものは「てまえどり」しよう',
+      title: 'すぐ食べるものは「てまえどり」に',
       postText: '食品ロスを減らすため、棚の手前から選びました。',
       tip: '今日食べるものなら、期限の近いものから選びましょう。',
     },

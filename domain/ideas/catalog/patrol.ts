@@ -40,7 +40,7 @@ export const PATROL_IDEAS: IdeaContent[] = [
       tip: 'A nod is enough. Burglars avoid streets where people notice each other.',
     },
     ja: {
-      title: 'ご近所の3人にあいさつしよう',
+      title: 'ご近所の3人にあいさつをしよう',
       postText: 'ご近所の方3人にあいさつしました。',
       tip: '会釈だけでも十分です。声をかけ合う町は、空き巣に狙われにくくなります。',
     },
@@ -84,7 +84,7 @@ export const PATROL_IDEAS: IdeaContent[] = [
       tip: 'Go when it is quiet. Photograph only the damage, and leave the repair to the park office.',
     },
     ja: {
-      title: '公園に壊れた所がないか見てみよう',
+      title: '公園の傷んだ所を見つけよう',
       postText: '公園のベンチや遊具に壊れた所がないか見て回りました。',
       tip: '人の少ない時間に。写真は壊れた所だけを撮り、修理は公園の管理者に任せましょう。',
     },

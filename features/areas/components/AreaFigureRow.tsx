@@ -11,7 +11,7 @@ export function AreaFigureRow({ figures }: { figures: AreaFigures | undefined })
   if (!figures) {
     return (
       <Skeleton>
-        <FigureRowSkeleton />
+        <FigureRowSkeleton figureCount={2} />
       </Skeleton>
     );
   }

@@ -5,6 +5,7 @@ import { IconButton } from '@/shared/components/ui/IconButton';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 
 interface GuestStepperProps {
   guestCount: number;
@@ -13,9 +14,10 @@ interface GuestStepperProps {
 
 export function GuestStepper({ guestCount, onChange }: GuestStepperProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <View className="flex-row items-center gap-1">
-      <IconTile icon="people" tone="secondary" />
+      {!isNarrow && <IconTile icon="people" tone="secondary" />}
       <PhraseText className="ml-2 flex-1">{t('checkIn.guests')}</PhraseText>
       <IconButton
         icon="remove"

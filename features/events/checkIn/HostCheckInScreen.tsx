@@ -53,7 +53,7 @@ function HostCheckIn({ event }: { event: GroupEvent }): ReactNode {
   const canTick = canRecordAttendance(event, now);
 
   const header = (
-    <View className="gap-2 px-4 pt-1">
+    <View className={`gap-2 px-4 pt-1 ${participants ? 'pb-0' : 'pb-3'}`}>
       <OfflineBanner message={t('checkIn.offlineMessage')} />
       {isCheckInOpen(event, now) && <CheckInCodeCard eventId={event.id} />}
       {!canTick && event.state === 'scheduled' && (
@@ -133,7 +133,7 @@ function CheckInCodeCard({ eventId }: { eventId: string }): ReactNode {
   return (
     <Card className="items-center gap-1 px-4 pb-4 pt-3">
       <QrCode text={buildCheckInLink(eventId, code)} size={184} label={t('checkIn.qrCode')} />
-      <Typography variant="title" aria-label={[...code].join(' ')} className="tracking-[4px]">
+      <Typography variant="title" aria-label={[...code].join(' ')} className="mt-1 tracking-[4px]">
         {`${code.slice(0, 3)} ${code.slice(3)}`}
       </Typography>
       <Footnote>{t('checkIn.codeHint')}</Footnote>

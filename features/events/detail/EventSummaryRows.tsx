@@ -35,7 +35,8 @@ export function EventSummaryRows({ event }: { event: GroupEvent }): ReactNode {
     <RowGroup>
       <SummaryRow
         icon="calendar"
-        title={formatEventSchedule(event)}
+        // U+2060 prevents a line break inside the hours.
+        title={formatEventSchedule(event).replace(/[–〜]/, '$&\u2060')}
         caption={isOpen ? t('events.addToCalendar') : undefined}
         // iOS imports a calendar file from the browser, and not from the share sheet.
         onPress={isOpen ? () => openLink(buildCalendarLink(webOrigin, event.id)) : undefined}

@@ -35,7 +35,7 @@ export function HostBar({ event }: { event: GroupEvent }): ReactNode {
       <BottomBar className="flex-row flex-wrap">
         <Button label={t('events.announce')} variant="soft" onPress={sheet.open} className="grow" />
         <Button
-          icon={isTakingAttendance ? 'qr-code' : 'people'}
+          icon={isTakingAttendance ? 'qr-code' : undefined}
           label={isTakingAttendance ? t('checkIn.title') : t('checkIn.participants')}
           href={`/check-in/${event.id}`}
           className="grow-[3]"

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getPrefectureCode } from '@/domain/areas/areaCode';
 import { getAreaName } from '@/domain/areas/areas';
-import { PREFECTURES } from '@/domain/places/prefectures';
 import { useViewedArea } from '@/features/users/hooks/useViewedArea';
+import { PrefectureSheet } from '@/shared/components/PrefectureSheet';
 import { Icon } from '@/shared/components/ui/Icon';
-import { OptionSheet } from '@/shared/components/ui/OptionSheet';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
@@ -21,12 +19,6 @@ export function EventAreaSelect({ areaCode, onChange }: EventAreaSelectProps): R
   const { t, i18n } = useTranslation();
   const localCode = useViewedArea().areaCode;
   const sheet = useOverlay();
-  const codes = new Set([
-    localCode,
-    localCode && getPrefectureCode(localCode),
-    null,
-    ...PREFECTURES.map(({ code }) => code),
-  ]);
 
   return (
     <>
@@ -38,13 +30,11 @@ export function EventAreaSelect({ areaCode, onChange }: EventAreaSelectProps): R
         </Typography>
         <Icon name="chevron-down" size={16} />
       </Touchable>
-      <OptionSheet
+      <PrefectureSheet
         {...sheet.props}
         title={t('events.area')}
-        options={[...codes].map((value) => ({
-          value,
-          label: value ? getAreaName(value, i18n.language) : t('events.allJapan'),
-        }))}
+        nullLabel={t('events.allJapan')}
+        pinnedCode={localCode}
         selectedValue={areaCode}
         onSelect={onChange}
       />

@@ -40,7 +40,7 @@ export function EventRow({ event, now, picture }: EventRowProps): ReactNode {
   const isGoing = useUpcomingParticipation(event.id) !== undefined && isUpcoming(event, now);
   const [town = ''] = listLandmarkNames({ ...event.place.landmark, station: null }, i18n.language);
   const details = [
-    picture ? formatEventHours(event) : formatTime(event.startsAt),
+    picture && !isNarrow ? formatEventHours(event) : formatTime(event.startsAt),
     town,
     formatStatus(),
   ];
@@ -67,6 +67,7 @@ export function EventRow({ event, now, picture }: EventRowProps): ReactNode {
         <View className="flex-1">
           <Typography
             variant="strong"
+            color={event.state === 'cancelled' ? 'text-muted' : 'text'}
             numberOfLines={2}
             className={event.state === 'cancelled' ? 'line-through' : 'no-underline'}
           >

@@ -14,7 +14,6 @@ import { useAccount } from '@/shared/account/account';
 import { Button } from '@/shared/components/ui/Button';
 import { Icon } from '@/shared/components/ui/Icon';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
-import { Typography } from '@/shared/components/ui/Typography';
 import { formatDuration, joinDetails } from '@/shared/i18n/format';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { useNow } from '@/shared/time/useNow';
@@ -40,11 +39,11 @@ export function OwnTimeCard({ event, minutes }: { event: GroupEvent; minutes: nu
               ? t('eventResult.confirmedTitle', { duration })
               : t('eventResult.hostTitle')}
           </PhraseText>
-          <Typography variant="caption">
+          <PhraseText variant="caption">
             {confirmation
               ? t('eventResult.confirmedMessage', { name: formatHostName(confirmation) })
               : t('eventResult.hostMessage')}
-          </Typography>
+          </PhraseText>
         </View>
       </View>
       <PostOffer event={event} minutes={confirmation?.minutes ?? minutes} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Category } from '@/domain/posts/categories';
 import { CategorySymbolTile } from '@/shared/components/CategorySymbol';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 
 interface DeedSummaryProps {
   category: Category;
@@ -21,7 +22,7 @@ export function DeedSummary({
 }: DeedSummaryProps): ReactNode {
   return (
     <View className="flex-1 flex-row items-center gap-3 py-2.5 pl-3.5 pr-2">
-      <CategorySymbolTile category={category} size={46} />
+      <CategorySymbolTile category={category} size={useIsNarrow() ? 36 : 46} />
       <View className="flex-1">
         <Typography variant="strong" numberOfLines={maxLineCount}>
           {title}

@@ -11,6 +11,7 @@ import { useAccount } from '@/shared/account/account';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatAge, formatTime } from '@/shared/i18n/format';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { openNotification } from '../services/openNotification';
 import { NotificationIcon } from './NotificationIcon';
 import { NotificationMessage } from './NotificationMessage';
@@ -26,7 +27,9 @@ export function NotificationRow({ notification, now }: NotificationRowProps): Re
   const { t } = useTranslation();
   const account = useAccount();
   const { id, read, createdAt } = notification;
-  const postId = getRelatedPostId(notification);
+  const isNarrow = useIsNarrow();
+  const hasQuote = 'text' in notification;
+  const postId = hasQuote && isNarrow ? null : getRelatedPostId(notification);
   const isToday = getJstDate(createdAt) === getJstDate(now);
 
   return (
@@ -39,7 +42,7 @@ export function NotificationRow({ notification, now }: NotificationRowProps): Re
         className="min-h-[68px] flex-1 flex-row items-center gap-3 py-3 pl-3 pr-3.5"
       >
         <View className="flex-1">
-          <Typography numberOfLines={'text' in notification ? MAX_QUOTE_LINE_COUNT : undefined}>
+          <Typography numberOfLines={hasQuote ? MAX_QUOTE_LINE_COUNT : undefined}>
             <NotificationMessage notification={notification} />
           </Typography>
           <View className="flex-row items-center gap-1.5">

@@ -27,7 +27,7 @@ export function renderWebPage(title: string, body: string, options: PageOptions 
     }
     body { max-width: 600px; margin: 0 auto; padding: 16px; background: var(--canvas); color: var(--text); font: 16px/1.6 system-ui; }
     section { margin-bottom: 16px; padding: 4px 20px; border: 1px solid var(--border); border-radius: 20px; background: var(--surface); }
-    h1 { font-size: 22px; line-height: 1.35; word-break: keep-all; overflow-wrap: anywhere; }
+    h1 { font-size: 22px; line-height: 1.35; text-wrap: balance; word-break: keep-all; overflow-wrap: anywhere; }
     h2 { margin: 24px 0 0; font-size: 17px; }
     h2 + p { margin-top: 6px; }
     a, .brand { color: var(--primary); }

@@ -12,7 +12,7 @@ export function FigureRow({ figures }: { figures: { label: string; value: string
           key={label}
           accessible
           aria-label={`${label}, ${value}`}
-          className="grow items-center"
+          className="grow items-center justify-between"
         >
           <FigureValue value={value} />
           <Typography variant="caption">{label}</Typography>
@@ -39,12 +39,12 @@ function FigureValue({ value }: { value: string }): ReactNode {
   );
 }
 
-export function FigureRowSkeleton(): ReactNode {
+export function FigureRowSkeleton({ figureCount = 3 }: { figureCount?: number }): ReactNode {
   return (
     <View className="flex-row justify-around py-4">
-      <SkeletonBlock className="h-10 w-16 rounded-input" />
-      <SkeletonBlock className="h-10 w-16 rounded-input" />
-      <SkeletonBlock className="h-10 w-16 rounded-input" />
+      {Array.from({ length: figureCount }, (_, index) => (
+        <SkeletonBlock key={index} className="h-10 w-16 rounded-input" />
+      ))}
     </View>
   );
 }

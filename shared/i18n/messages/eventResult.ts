@@ -28,7 +28,7 @@ export const eventResult = defineMessages({
     guestCount: 'People without the app',
     amount: 'Quantity (optional)',
     unit: 'Unit',
-    unitPlaceholder: 'Bags, kg, trees',
+    unitPlaceholder: 'Bags, kg',
     totals_one: '{{count, number}} person, {{duration}} in total',
     totals_other: '{{count, number}} people, {{duration}} in total',
     finishNote:
@@ -43,7 +43,7 @@ export const eventResult = defineMessages({
     confirmedTitle: '{{duration}}の活動が確認されました',
     confirmedMessage: '主催の{{name, person}}が確認しました。活動レポートにも載ります。',
     hostTitle: '主催おつかれさまでした',
-    hostMessage: '主催者本人の時間は自己申告になります。',
+    hostMessage: 'ご自身の時間は自己申告です。',
     notCheckedIn:
       'チェックインの記録がありません。参加した場合は、主催者に出席をつけてもらってください。',
     post: '活動を投稿する',

@@ -54,7 +54,7 @@ export const events = defineMessages({
     needsResult: 'Record the result',
 
     unavailableTitle: 'This event is no longer available',
-    unavailableMessage: 'It may have been removed. There may be others near you.',
+    unavailableMessage: 'It may have been removed. Try another one near you.',
     hidden: {
       reports: 'This event was reported, and is hidden from others while we review it.',
       moderator: 'We hid this event from others, because it breaks our rules.',
@@ -145,7 +145,7 @@ export const events = defineMessages({
     hosting: 'あなたが主催',
     checkInOpen: 'チェックイン受付中',
     nobodyGoing: '参加者募集中',
-    goingCount: '{{count, number}}人が参加予定',
+    goingCount: '{{count, number}}人参加予定',
     peopleCount: '{{count, number}}人が参加',
     placesLeft_other: '残り{{count, number}}人',
     full: '満員',

@@ -66,7 +66,7 @@ export const notifications = defineMessages({
     emptyMessage: '活動へのいいね、コメント、応援が\nここに届きます。',
 
     like: '<actor/>がいいねしました',
-    likes_other: '<actor/>と<bold>ほか{{count, number}}人</bold>がいいねしました',
+    likes_other: '<actor/>、<bold>ほか{{count, number}}人</bold>がいいねしました',
     comment: '<actor/>からのコメント「<excerpt/>」',
     reply: '<actor/>からの返信「<excerpt/>」',
     tip_other: '<actor/>から<bold>{{count, number}}応援ポイント</bold>が届きました',

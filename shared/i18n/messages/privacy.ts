@@ -64,15 +64,15 @@ export const privacy = defineMessages({
     title: 'プライバシー',
     audience: {
       title: '公開範囲',
-      public: { label: 'みんなに公開', description: '本文・写真・場所が表示されます' },
-      private: { label: '自分のみ', description: '記録に残ります。ptはつきません' },
+      public: { label: 'みんなに公開', description: '本文・写真・場所を公開' },
+      private: { label: '自分のみ', description: '記録にだけ残す（ptなし）' },
     },
     noPoints: 'ptなし',
     tooOldForPoints: '1週間より前の活動です',
     reactionsHidden: 'いいね・コメントも非表示',
     reactionsRestored: 'いいね・コメントも再表示',
     privateNotice: 'この活動はほかの人には見えません。',
-    introductionTitle: 'ひそかな善行も、一善',
+    introductionTitle: 'ひそかな善行も一善',
     introduction: '「自分のみ」の活動もカレンダーやレポートに残ります。ほかの人には見えません。',
     defaultAudience: '新しい活動の公開範囲',
     optionsTitle: 'ほかのメンバーとの関わり',
@@ -87,13 +87,13 @@ export const privacy = defineMessages({
     saved: 'プライバシー設定を保存しました',
     leftRankings: 'ランキングへの表示はオフです',
     dataTitle: 'あなたのデータ',
-    previewProfile: 'プロフィールの見え方を確認',
-    previewNotice: 'ほかのメンバーにはこのように見えます。',
+    previewProfile: 'プロフィールの見え方',
+    previewNotice: 'ほかの人にはこのように見えます。',
     download: {
       title: 'データをダウンロード',
       recordsTitle: '記録',
       recordsMessage:
-        'プロフィール、設定、活動、コメント、ポイントの記録、支払いを1つのJSONファイルにまとめます。',
+        'プロフィール、設定、活動、コメント、ポイント、支払いの記録をJSONファイルにまとめます。',
       recordsAction: '記録をダウンロード',
       recordsProgress: '{{count, number}}件を取得しました',
       photosTitle: '写真',
@@ -108,7 +108,7 @@ export const privacy = defineMessages({
     webLink: {
       shareTitle: 'ウェブでシェアしますか？',
       shareMessage:
-        'リンクを知っている人は、あなたの名前とこの活動、写真を見られます。場所は表示されません。シェアはいつでも停止できます。',
+        'リンクを知っている人に、名前・本文・写真が公開されます。\n場所は表示されません。\nいつでも停止できます。',
       stop: 'ウェブでのシェアを停止',
       stopTitle: 'シェアを停止しますか？',
       stopMessage:

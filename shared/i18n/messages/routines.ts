@@ -49,7 +49,7 @@ export const routines = defineMessages({
     editTitle: 'いつもの活動を編集',
     add: 'いつもの活動を追加',
     addHint: 'よくする活動をワンタップで投稿',
-    save: '保存',
+    save: '保存する',
     saveFromPost: 'いつもの活動に追加',
     saved: 'いつもの活動に保存しました',
     limitReached: '登録できるのは{{count}}件までです。追加するには、どれかを削除してください。',
