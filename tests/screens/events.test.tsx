@@ -15,6 +15,7 @@ import {
   createTestEvent,
   finishTestEvent,
 } from '../support/events';
+import { createTestPost } from '../support/posts';
 import { createTestUser } from '../support/users';
 
 const TITLE = 'Hikiji River clean-up';
@@ -117,4 +118,17 @@ test('the result offers a prefilled post, whose card names the host and the even
   expect(
     await screen.findByText(/^Confirmed by .?Takeshi.? · Hikiji River clean-up$/),
   ).toBeOnTheScreen();
+});
+
+test("an open result shows a participant's new post", async () => {
+  const event = await createRunningEvent();
+  const participant = await createTestUser();
+  await checkInToEvent(participant, event);
+  await finishTestEvent(event);
+  await launchApp({ user: event.host, path: `/event/${event.id}` });
+  await screen.findByText('Host again');
+
+  const post = await createTestPost(participant, { eventId: event.id });
+
+  expect(await screen.findByRole('link', { name: post.text })).toBeOnTheScreen();
 });

@@ -1,10 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { BLOCK_LISTS } from '@/domain/safety/block';
 import { REPORTS } from '@/domain/safety/report';
 import { USERS } from '@/domain/users/user';
 import { createComment } from '@/functions/src/comments/createComment';
 import { updateBlockedTerms } from '@/functions/src/operator/updateBlockedTerms';
-import { fillField, findAlert, pressButton, selectOption } from '../support/app/actions';
+import {
+  fillField,
+  findAlert,
+  pressButton,
+  scrollList,
+  selectOption,
+} from '../support/app/actions';
 import { launchApp } from '../support/app/launchApp';
 import { setAirplaneMode } from '../support/app/network';
 import { addReports, arrangeBlock, buildTarget } from '../support/moderation';
@@ -117,6 +124,17 @@ describe('blocking', () => {
 
     expect(await screen.findByText('A neighbour')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Unblock' })).toBeOnTheScreen();
+  });
+
+  test('scrolling the list reaches the oldest block', async () => {
+    const laterIds = Array.from({ length: 20 }, (_, index) => `blocked-${index}`);
+    await writeDocument(BLOCK_LISTS, user.id, { blockedIds: [author.id, ...laterIds] });
+    await launchApp({ user, path: '/blocked-users' });
+    await screen.findAllByText('A neighbour');
+
+    scrollList('blocked-user-list', 1_200);
+
+    expect(await screen.findByText('Riku')).toBeOnTheScreen();
   });
 
   test('unblocking in the list brings the posts back', async () => {

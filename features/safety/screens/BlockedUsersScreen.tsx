@@ -25,6 +25,7 @@ export function BlockedUsersScreen(): ReactNode {
     <Page>
       <PageHeader title={t('safety.blockedUsers')} />
       <RowList
+        testID="blocked-user-list"
         source={users}
         header={users.items?.length ? explanation : undefined}
         getKey={(userId) => userId}
