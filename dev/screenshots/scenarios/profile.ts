@@ -86,7 +86,7 @@ export async function capturePointHistory(context: ScenarioContext): Promise<voi
   await capture('ranks-sheet');
 
   await page.getByRole('button', { name: t('pointHistory.title') }).click();
-  await locateText(page, t('pointHistory.reasons.post-published')).first().waitFor();
+  await locateText(page, t('pointHistory.reasons.post-published')).nth(4).waitFor();
   await capture('point-history');
   await page.context().setOffline(true);
   await capture('point-history-offline');

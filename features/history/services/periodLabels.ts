@@ -49,10 +49,12 @@ export function buildAxisLabels(
   format: 'narrow' | 'short' | 'year',
 ): { label: string; barCount: number }[] {
   if (format !== 'year') {
-    return months.map(({ month }) => ({
-      label: formatDate(`${month}-01`, { month: format }),
-      barCount: 1,
-    }));
+    return months.map(({ month }, index) => {
+      const name = formatDate(`${month}-01`, { month: format });
+      // "10月" is wider than a bar on a phone, so only the first label keeps the unit.
+      const hasUnit = format === 'short' || index === 0;
+      return { label: hasUnit ? name : name.replace('月', ''), barCount: 1 };
+    });
   }
   const years = months.map(({ month }) => month.slice(0, 'YYYY'.length));
   return [...new Set(years)].map((year) => {

@@ -7,16 +7,13 @@ import type { PostFeed } from '@/features/posts/feed/usePostFeed';
 import { buildLivePostQuery } from '@/features/posts/services/postRepository';
 import { PostActivityButton } from '@/features/progress/points/PostActivityButton';
 import { useAccount } from '@/shared/account/account';
-import { Scene } from '@/shared/components/illustrations/Scene';
-import { Card } from '@/shared/components/ui/Card';
+import { EmptyCard } from '@/shared/components/ui/EmptyCard';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
-import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { useIsScreenActive } from '@/shared/navigation/useIsScreenActive';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useListeners } from '@/shared/query/useLiveQuery';
-import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 
 interface RecentActivitiesProps {
   userId: string;
@@ -66,24 +63,20 @@ export function RecentActivities(props: RecentActivitiesProps): ReactNode {
 /** Replaces the tiles of a profile without a public post. `ownStatistics` marks the member's own. */
 function NoActivitiesCard({ ownStatistics }: { ownStatistics?: OwnStatistics }): ReactNode {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
   const hasPrivatePosts = Boolean(ownStatistics?.postCount);
   const ownMessage = t(hasPrivatePosts ? 'profile.onlyPrivateMessage' : 'profile.noOwnActivities');
 
   return (
-    <Card className="gap-3 p-3.5">
-      <View className={`items-center gap-3 ${isNarrow ? 'flex-col' : 'flex-row'}`}>
-        <Scene name="environment" width={120} />
-        <View className="shrink gap-1">
-          <PhraseText variant="strong">
-            {t(hasPrivatePosts ? 'profile.onlyPrivateTitle' : 'profile.noActivitiesTitle')}
-          </PhraseText>
-          <PhraseText variant="caption">
-            {ownStatistics ? ownMessage : t('profile.noMemberActivities')}
-          </PhraseText>
+    <EmptyCard
+      scene="environment"
+      title={t(hasPrivatePosts ? 'profile.onlyPrivateTitle' : 'profile.noActivitiesTitle')}
+      message={ownStatistics ? ownMessage : t('profile.noMemberActivities')}
+    >
+      {ownStatistics?.postCount === 0 && (
+        <View className="mb-2 self-stretch">
+          <PostActivityButton />
         </View>
-      </View>
-      {ownStatistics?.postCount === 0 && <PostActivityButton />}
-    </Card>
+      )}
+    </EmptyCard>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
 import { useAccount } from '@/shared/account/account';
 import { Avatar } from '@/shared/components/ui/Avatar';
@@ -13,15 +13,12 @@ import { UserName } from '@/shared/components/ui/UserName';
 import { formatNumber } from '@/shared/i18n/format';
 import { useIsOnline } from '@/shared/network/connectivity';
 import type { PagedItems } from '@/shared/query/pagedItems';
-import { MAX_FONT_SCALE } from '@/shared/theme/tokens';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useRankedUser } from '../hooks/useRankedUser';
 import type { RankingEntry } from '../services/rankingEntries';
 import { TopThree, TopThreeSkeleton } from './TopThree';
 
 const MEDAL_COUNT = 3;
-
-// At the default text size. With less room, the points wrap below the name.
-const MIN_NAME_WIDTH = 76;
 
 interface RankingListProps {
   entries: PagedItems<RankingEntry>;
@@ -72,8 +69,13 @@ export function RankingList({ entries, isFinal }: RankingListProps): ReactNode {
 
 function RankingRow({ entry }: { entry: RankingEntry }): ReactNode {
   const { user, prefectureName, isMasked, accessibilityLabel } = useRankedUser(entry);
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const backgroundClass = useAccount().uid === entry.userId ? 'bg-primary-soft' : 'bg-surface';
+  const points = (
+    <Typography variant="strong" className="ml-auto">
+      {formatNumber(entry.points)}
+    </Typography>
+  );
 
   return (
     <ProfileLink
@@ -86,16 +88,14 @@ function RankingRow({ entry }: { entry: RankingEntry }): ReactNode {
         {formatNumber(entry.position)}
       </Typography>
       <Avatar user={user} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
-        <View
-          className="flex-1"
-          style={{ minWidth: MIN_NAME_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }}
-        >
-          <UserName user={user} color={isMasked ? 'text-muted' : 'text'} />
+      <View className="flex-1">
+        <UserName user={user} color={isMasked ? 'text-muted' : 'text'} />
+        <View className="flex-row flex-wrap items-center gap-x-2">
           {prefectureName !== null && <Typography variant="caption">{prefectureName}</Typography>}
+          {isNarrow && points}
         </View>
-        <Typography variant="strong">{formatNumber(entry.points)}</Typography>
       </View>
+      {!isNarrow && points}
     </ProfileLink>
   );
 }

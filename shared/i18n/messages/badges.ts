@@ -57,7 +57,7 @@ export const badges = defineMessages({
   ja: {
     title: 'バッジ',
     memberTitle: '{{name, person}}のバッジ',
-    earnedCount: '{{count}}個獲得',
+    earnedCount: '{{count}}個',
     summary: 'バッジ {{totalCount}}個中{{earnedCount}}個',
     earned: '獲得済み',
     progress: '{{value, number}} / {{target, number}}',

@@ -38,7 +38,7 @@ export const profile = defineMessages({
     noOwnActivities: '5分の活動でも大丈夫。最初の投稿でポイントとバッジがもらえます。',
     noMemberActivities: '活動が投稿されると、ここに表示されます。',
     unavailableTitle: 'このユーザーは表示できません',
-    unavailableMessage: 'アカウントが非表示になっているか、削除された可能性があります。',
+    unavailableMessage: '非表示になっているか、\n削除された可能性があります。',
     goBack: '前の画面に戻る',
   },
 });

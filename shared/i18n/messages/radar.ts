@@ -43,7 +43,7 @@ export const radar = defineMessages({
       popularity: {
         name: '人気',
         description:
-          '活動中のユーザーのうち、直近{{dayCount}}日間のいいねが本人より少ない人の割合です。',
+          '直近{{dayCount}}日間のいいねの数で、活動中のユーザーの何%を上回ったかを表します。',
       },
       speed: {
         name: 'スピード',

@@ -37,7 +37,7 @@ export const shop = defineMessages({
     bestValue: 'お得',
     buy: '{{count, number}}応援ポイントを{{price}}で購入',
     notice: 'ヒーローへの応援にだけ使えます。\n期限はなく、ランクには影響しません。',
-    offline: '応援ポイントの購入には接続が必要です。',
+    offline: '購入には接続が必要です。',
     negativeBalance: '返金により残高がマイナスです。プラスに戻ると、また応援を贈れます。',
     outcomes: {
       credited: '{{count, number}}応援ポイントを購入しました',
