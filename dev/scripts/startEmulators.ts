@@ -19,7 +19,9 @@ export async function startEmulators(
   options: EmulatorOptions,
 ): Promise<() => Promise<void>> {
   const { hasFunctions = true, importDirectory, exportDirectory } = options;
-  execSync('npm run --silent build:functions --workspace dev', { stdio: 'inherit' });
+  if (hasFunctions) {
+    execSync('npm run --silent build:functions --workspace dev', { stdio: 'inherit' });
+  }
 
   // The CLI accepts paths only below its configuration file, which must therefore be in the root.
   const configPath = `firebase.emulators-${endpoints.ports.app}.json`;

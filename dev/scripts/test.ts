@@ -1,8 +1,13 @@
 import { startFunctionsHost } from '../functionsHost/startFunctionsHost';
 import { runStack } from './runStack';
 
-// Tests often wait for the emulators, so no core is reserved for those. Each file leaks its modules.
+// Tests often wait for the emulators, so no core is reserved for those.
 const JEST_OPTIONS = ['--maxWorkers=100%', '--workerIdleMemoryLimit=1500MB'];
+
+// A larger young generation saves garbage collections.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+// In a run of a few minutes, Java's second compiler and parallel collector cost more than they save.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 async function runTests(): Promise<void> {
   await runStack({

@@ -14,6 +14,7 @@ const sourceFiles = ts.sys
   .readDirectory(ROOT_DIRECTORY, ['.ts', '.tsx'], ['**/*.test.*'], SOURCE_DIRECTORIES)
   .map((file) => ts.createSourceFile(file, ts.sys.readFile(file), ts.ScriptTarget.Latest, true));
 const nodes = sourceFiles.flatMap(listDescendants);
+const variableNodes = nodes.filter(isVariable);
 
 /**
  * Reads the queries of both Firestore SDKs from the source. A query is `{ collection, clauses }`,
@@ -90,7 +91,7 @@ function combineVariants(queries, parts) {
 
 /** `node` is a CollectionDefinition or the name of one. */
 function readDefinitionPath(node) {
-  const definition = ts.isIdentifier(node) ? findConstantValue(node, nodes) : node;
+  const definition = ts.isIdentifier(node) ? findConstantValue(node, variableNodes) : node;
   if (getCalleeName(definition) === 'defineCollection') return readPath(definition.arguments[0]);
   return readPath(definition.properties?.find(({ name }) => name?.text === 'path')?.initializer);
 }
@@ -112,9 +113,7 @@ function readString(node) {
 /** Resolves `identifier` if `candidates` has exactly one declaration of its name, a `const`. */
 function findConstantValue(identifier, candidates) {
   const declarations = candidates.filter(
-    (node) =>
-      (ts.isVariableDeclaration(node) || ts.isParameter(node) || ts.isBindingElement(node)) &&
-      node.name.text === identifier.text,
+    (node) => isVariable(node) && node.name.text === identifier.text,
   );
   const [declaration] = declarations;
   const isConstant = declarations.length === 1 && declaration.parent.flags & ts.NodeFlags.Const;
@@ -131,6 +130,10 @@ function findReturnValues(call) {
   return listDescendants(declaration)
     .filter(ts.isReturnStatement)
     .map(({ expression }) => expression);
+}
+
+function isVariable(node) {
+  return ts.isVariableDeclaration(node) || ts.isParameter(node) || ts.isBindingElement(node);
 }
 
 function isQueryMethodCall(node) {

@@ -3,6 +3,8 @@ import { WriteBatch } from 'firebase-admin/firestore';
 import { server } from '../support/server';
 
 const writtenPathStorage = new AsyncLocalStorage();
+// An enabled storage slows every promise in the worker.
+afterAll(() => writtenPathStorage.disable());
 
 // Transactions and document references also write through a WriteBatch.
 for (const methodName of ['create', 'set', 'update', 'delete']) {
@@ -11,6 +13,8 @@ for (const methodName of ['create', 'set', 'update', 'delete']) {
     writtenPathStorage.getStore()?.add(reference.path);
     return addWrite.call(this, reference, ...parameters);
   };
+  // The worker's later test files use the same class.
+  afterAll(() => void (WriteBatch.prototype[methodName] = addWrite));
 }
 
 /**

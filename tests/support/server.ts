@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { deleteApp, getApps } from 'firebase-admin/app';
 import { createTestProjectServices } from '@/dev/functionsHost/createTestProjectServices';
 import { getStackEndpoints } from '@/dev/stacks';
 import { fetchDocument, getCollection } from '@/functions/src/runtime/database';
@@ -53,3 +54,5 @@ export async function clearEmulators() {
 }
 
 beforeEach(clearEmulators);
+// The Admin SDK outlives the test file, whose modules an app would keep in memory.
+afterAll(() => Promise.all(getApps().map(deleteApp)));

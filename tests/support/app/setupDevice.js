@@ -20,6 +20,7 @@ XMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
 require('react-native-gesture-handler/jestSetup');
 require('./mediaMocks');
+require('./reducePresetOverhead');
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -3,9 +3,6 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// React's development build captures a stack for each element, and Jest's limit is 100 frames.
-Error.stackTraceLimit = 15;
-
 // Listeners on the emulators update the screen at any time, which no act() call can enclose.
 const logError = console.error;
 console.error = (message, ...details) => {
