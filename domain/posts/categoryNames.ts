@@ -15,7 +15,7 @@ export const CATEGORY_NAMES = {
   },
   ja: {
     litter: { short: 'ごみ拾い', full: 'ごみ拾い' },
-    patrol: { short: '防犯パトロール', full: '防犯パトロール' },
+    patrol: { short: 'パトロール', full: '防犯パトロール' },
     helping: { short: '人助け', full: '人助け' },
     environment: { short: '環境活動', full: '環境活動' },
     children: { short: '子ども支援', full: '子ども支援' },

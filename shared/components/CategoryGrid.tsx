@@ -11,7 +11,7 @@ import { useColorPair, useTheme } from '@/shared/theme/useTheme';
 import { CategorySymbol } from './CategorySymbol';
 
 // The window width that one column needs for the longest label at the default text size.
-const MIN_COLUMN_WIDTH = 96;
+const MIN_COLUMN_WIDTH = 90;
 const SYMBOL_SIZE = 36;
 
 interface CategoryGridProps {
@@ -111,7 +111,7 @@ function OptionTile(props: OptionTileProps): ReactNode {
         <Typography
           variant="small"
           color={isSelected ? selectedColors.foreground : 'text'}
-          className="text-center tracking-[-0.6px]"
+          className="text-center tracking-[-0.2px]"
         >
           {label}
         </Typography>

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { fetchLatestCode } from '../../mail/fetchLatestCode';
 import { createMember } from '../createMember';
 import { getPageEndpoints, locateField, locateText, pressButton } from '../pageActions';
-import { stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
 export async function captureEmailSignIn(context: ScenarioContext): Promise<void> {
@@ -71,15 +70,6 @@ export async function captureLinkedSettings(context: ScenarioContext): Promise<v
 
   await page.getByRole('button', { name: t('settings.appearance') }).click();
   await capture('settings-appearance');
-}
-
-export async function captureSettingsLoading(context: ScenarioContext): Promise<void> {
-  const { page, t, openApp, capture } = context;
-  await openApp('/profile', 'haruka');
-  await locateText(page, t('profile.recentActivities')).waitFor();
-  await stallReads(page);
-  await pressButton(page, t('settings.title'));
-  await capture('settings-loading');
 }
 
 export async function captureAbout(context: ScenarioContext): Promise<void> {

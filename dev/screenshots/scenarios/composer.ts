@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { selectSeedText } from '../../seed/language';
 import { arrangeThread } from '../arrangeThread';
 import { openTimeline } from '../openTimeline';
 import { getPhotoPath, locateField, locateText, pickPhotos, pressButton } from '../pageActions';
@@ -12,7 +13,10 @@ async function fillPostForm({ page, t }: ScenarioContext): Promise<void> {
     .last()
     .click();
   await locateField(page, t('composer.description')).fill(
-    'Cleared the beach path with two neighbours.',
+    selectSeedText({
+      en: 'Cleared the beach path with two neighbours.',
+      ja: 'ご近所のお二人と、海沿いの道をそうじしました。',
+    }),
   );
   await pickPhotos(page, t('photos.library'), PHOTO_PATHS);
   await locateText(page, t('photos.coverHint')).waitFor();
@@ -101,7 +105,12 @@ export async function captureDraft(context: ScenarioContext): Promise<void> {
   await page.clock.install();
   await openApp('/', (await arrangeThread(server)).uid);
   await pressButton(page, t('composer.title'));
-  await locateField(page, t('composer.description')).fill('Walked the children to school.');
+  await locateField(page, t('composer.description')).fill(
+    selectSeedText({
+      en: 'Walked the children to school.',
+      ja: '子どもたちの登校に付き添いました。',
+    }),
+  );
   await page
     .getByRole('radio', { name: t('categories.children.full') })
     .last()
@@ -122,7 +131,9 @@ export async function captureEditPost(context: ScenarioContext): Promise<void> {
   await openTimeline(context);
   await openApp('/edit-post/haruka-0');
   await page.getByRole('radio', { name: t('units.minutes', { count: 15 }) }).click();
-  await locateField(page, t('composer.description')).fill('It was quicker than I thought.');
+  await locateField(page, t('composer.description')).fill(
+    selectSeedText({ en: 'It was quicker than I thought.', ja: '思ったより早く終わりました。' }),
+  );
   await capture('edit-post');
 
   await page.context().setOffline(true);

@@ -52,6 +52,7 @@ export async function captureRoutines(context: ScenarioContext): Promise<void> {
   await pressButton(page, new RegExp(t('routines.editLabel', { text: '.+' })));
   await capture('routine-editor');
 }
+captureRoutines.changesSharedData = true;
 
 export async function captureStampCard(context: ScenarioContext): Promise<void> {
   const { page, t, openApp, capture } = context;

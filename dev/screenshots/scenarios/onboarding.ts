@@ -1,3 +1,4 @@
+import { selectSeedText } from '../../seed/language';
 import { locateField, locateText, pressButton } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
 
@@ -30,7 +31,10 @@ export async function captureFirstPost(context: ScenarioContext): Promise<void> 
 
   await page.getByRole('radio', { name: t('categories.litter.full') }).click();
   await locateField(page, t('composer.description')).fill(
-    'Cleared the beach path with two neighbours.',
+    selectSeedText({
+      en: 'Cleared the beach path with two neighbours.',
+      ja: 'ご近所のお二人と、海沿いの道をそうじしました。',
+    }),
   );
   await page.getByRole('radio', { name: t('units.minutes', { count: 60 }) }).click();
   await capture('new-post');

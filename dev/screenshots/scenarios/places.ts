@@ -1,3 +1,4 @@
+import { selectSeedText } from '../../seed/language';
 import { arrangeThread } from '../arrangeThread';
 import { locateField, locateText } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
@@ -26,7 +27,9 @@ export async function capturePlacePicker(context: ScenarioContext): Promise<void
   await searchField.fill('fujisawa');
   await capture('places-results');
   await page.getByRole('button', { name: /^藤沢駅/ }).click();
-  await locateField(page, t('places.label')).fill('Kugenuma Beach');
+  await locateField(page, t('places.label')).fill(
+    selectSeedText({ en: 'Kugenuma Beach', ja: '鵠沼海岸' }),
+  );
   await doneButton.click();
   await capture('places-row');
 

@@ -3,12 +3,18 @@ import { savePost } from '@/functions/src/posts/savePost';
 import { requireActiveUser } from '@/functions/src/runtime/access';
 import { fetchDocument, runTransaction } from '@/functions/src/runtime/database';
 import type { ServerServices } from '@/functions/src/runtime/services';
+import { selectSeedText } from '../../seed/language';
 import { buildIdentity } from '../../server/callAsUser';
 import { arrangeThread } from '../arrangeThread';
 import { locateText, pressButton } from '../pageActions';
 import type { ScenarioContext } from '../scenario';
 
-const LONG_TEXT = 'Walked the school route, the "dark" lane and the park.\n'.repeat(9).trim();
+const LONG_TEXT = selectSeedText({
+  en: 'Walked the school route, the "dark" lane and the park.\n',
+  ja: '通学路と「暗い」と言われる路地、公園を見回りました。\n',
+})
+  .repeat(9)
+  .trim();
 
 async function changePost(
   server: ServerServices,

@@ -48,11 +48,13 @@ function SuggestionRow({ place, onPress }: { place: Place; onPress: () => void }
   }
 
   const [name = '', ...areaNames] = listLandmarkNames(landmark, i18n.language);
+  // A Japanese address starts with the prefecture.
+  const address = i18n.language === 'ja' ? [areaNames.reverse().join('')] : areaNames;
   const direction = getNamesakeDirection(landmark);
   return (
     <PlaceResultRow
       kind={landmark.station === null ? 'area' : 'station'}
-      names={[direction ? t(`places.namesakes.${direction}`, { name }) : name, ...areaNames]}
+      names={[direction ? t(`places.namesakes.${direction}`, { name }) : name, ...address]}
       onPress={onPress}
     />
   );

@@ -22,14 +22,17 @@ export function PostMetadata({ post, isExpanded }: PostMetadataProps): ReactNode
   const isNarrow = useIsNarrow();
   const isDateShown = !isExpanded && post.activityDate !== getJstDate(post.createdAt);
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
       {isNarrow && (
         <CategoryTag category={post.category} nameLength={isExpanded ? 'full' : 'short'} />
       )}
-      {post.place && (
-        <MetadataItem icon="location" text={formatPlaceName(post.place, i18n.language)} />
-      )}
-      <MetadataItem icon="time" text={formatDuration(post.minutes)} />
+      {/* The place and the duration wrap below the category together. */}
+      <View className="max-w-full flex-row flex-wrap gap-x-3 gap-y-1">
+        {post.place && (
+          <MetadataItem icon="location" text={formatPlaceName(post.place, i18n.language)} />
+        )}
+        <MetadataItem icon="time" text={formatDuration(post.minutes)} />
+      </View>
       {isDateShown && (
         <MetadataItem icon="calendar" text={formatDay(post.activityDate, post.createdAt)} />
       )}

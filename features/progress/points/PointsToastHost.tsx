@@ -67,24 +67,26 @@ function AwardSummary({ award }: { award: Award }): ReactNode {
   const { title, thanks, note } = formatAward(award);
 
   return (
-    <View className="flex-row items-center gap-3">
-      <HanamaruStamp size={isNarrow ? 64 : 86} />
-      <View className="flex-1 gap-0.5">
-        <PhraseText
-          role={note ? undefined : 'alert'}
-          variant={note ? 'subtitle' : 'title'}
-          color="primary"
-        >
-          {title}
-        </PhraseText>
-        <PhraseText variant="strong">{thanks}</PhraseText>
-        {note !== null && (
-          <PhraseText role="alert" variant="caption">
-            {note}
+    <>
+      <View className="flex-row items-center gap-3">
+        <HanamaruStamp size={isNarrow ? 60 : 86} />
+        <View className="flex-1 gap-0.5">
+          <PhraseText
+            role={note ? undefined : 'alert'}
+            variant={note ? 'subtitle' : 'title'}
+            color="primary"
+          >
+            {title}
           </PhraseText>
-        )}
+          <PhraseText variant="strong">{thanks}</PhraseText>
+        </View>
       </View>
-    </View>
+      {note !== null && (
+        <PhraseText role="alert" variant="caption">
+          {note}
+        </PhraseText>
+      )}
+    </>
   );
 }
 

@@ -82,12 +82,12 @@ function TabButton({
 
 function NewPostButton(): ReactNode {
   const { t } = useTranslation();
-  const marginClass = useIsNarrow() ? 'mx-0.5' : 'mx-2.5';
+  const widthClasses = useIsNarrow() ? 'mx-1 w-11' : 'mx-2.5 w-14';
   return (
     <Touchable
       aria-label={t('composer.title')}
       href="/new-post"
-      className={`h-11 w-14 items-center justify-center rounded-button bg-primary ${marginClass}`}
+      className={`h-11 items-center justify-center rounded-button bg-primary ${widthClasses}`}
       style={FLOATING_SHADOW}
     >
       <Icon name="add" size={26} color="on-primary" />

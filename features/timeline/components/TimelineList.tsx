@@ -44,7 +44,7 @@ export function TimelineList({ category }: { category: Category | null }): React
   );
 
   const emptyView = queuedPosts.length === 0 && (
-    <View className="pt-10">
+    <View className="pt-4">
       <EmptyView
         scene={category ?? 'helping'}
         title={t('timeline.emptyTitle')}

@@ -14,7 +14,7 @@ const TEXTS = {
     subject: '【Ichizen】認証コード：',
     signIn: 'Ichizenにログインするには、次の認証コードをアプリに入力してください。',
     link: 'このメールアドレスをIchizenのアカウントに登録するには、次の認証コードをアプリに入力してください。',
-    validity: `コードは${CODE_LIFETIME_MINUTES}分間、1回だけ有効です。運営がお尋ねすることはありませんので、誰にも教えないでください。`,
+    validity: `コードは${CODE_LIFETIME_MINUTES}分間、1回だけ有効です。誰にも教えないでください。運営からお尋ねすることもありません。`,
     unrequested: 'お心当たりのない場合は、このメールを破棄してください。',
     tagline: '一日一善',
   },
@@ -37,7 +37,7 @@ export function buildCodeMail({ email, language, code, purpose }: CodeMailFields
 <html lang="${language}">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>Ichizen</title></head>
 <body style="margin:0;padding:24px 12px;background:#FFF7F9;font-family:-apple-system,'Hiragino Sans',Meiryo,sans-serif">
-<table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width:440px;text-align:center">
+<table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width:440px;text-align:center;word-break:auto-phrase">
 <tr><td style="padding:22px;border-radius:20px 20px 0 0;background:#CE1A5E;color:#FFFFFF">
 <div style="font:italic bold 30px Georgia,serif">Ichizen</div>
 <div style="margin-top:4px;font-size:13px">${tagline}</div>

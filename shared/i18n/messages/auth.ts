@@ -85,7 +85,7 @@ export const auth = defineMessages({
     addressTitle: 'メールアドレスを入力',
     signInMessage: '6桁の認証コードをお送りします。\nはじめての方もこちらからどうぞ。',
     linkMessage: '6桁の認証コードをお送りします。\n投稿やポイントはそのままです。',
-    addressPrivacy: 'アドレスがほかのユーザーや運営スタッフに表示されることはありません。',
+    addressPrivacy: 'アドレスは、ほかのユーザーにも運営スタッフにも表示されません。',
     email: 'メールアドレス',
     sendCode: 'コードを送信',
 
@@ -104,7 +104,7 @@ export const auth = defineMessages({
     linkedMessage: 'ほかの端末でもログインでき、\n応援や出金も使えます。',
     takenTitle: '登録済みのアドレスです',
     takenMessage:
-      'アカウントは統合できません。別のアドレスを使うか、次のアカウントに切り替えてください。',
+      'アカウントは統合できません。\n別のアドレスを使うか、次のアカウントに切り替えてください。',
     switchWarningTitle: '切り替える前にご確認ください',
     switchAccount: 'データを破棄して切り替える',
 
@@ -130,22 +130,22 @@ export const auth = defineMessages({
     signOutTitle: 'ログアウトしますか？',
     linkedWarning: 'メールアドレスで、いつでもログインし直せます。',
     unlinkedWarning_zero:
-      'メールアドレスが未登録のため、今のアカウントには二度とログインできません。アカウントとすべてのデータが削除されます。',
+      'メールアドレスが未登録のため、このアカウントには戻れません。データもすべて削除されます。',
     unlinkedWarning_other:
-      'メールアドレスが未登録のため、今のアカウントには二度とログインできません。投稿と{{count, number}} ptも削除されます。',
-    tipsWarning: '届いた応援ポイント（¥{{yen, number}}分）も出金できなくなります。',
-    unknownTipsWarning: '届いた応援ポイントがある場合は、出金できなくなります。',
+      'メールアドレスが未登録のため、このアカウントには戻れません。投稿と{{count, number}} ptも削除されます。',
+    tipsWarning: '受け取った応援（{{yen, number}}円分）も出金できなくなります。',
+    unknownTipsWarning: '受け取った応援がある場合は、出金できなくなります。',
     draftWarning: '下書きや未送信のコメントは破棄されます。',
-    unsentWarning_other: 'アップロード待ちの投稿{{count}}件は破棄されます。',
+    unsentWarning_other: '送信待ちの投稿{{count}}件は破棄されます。',
     confirmSignOut: 'ログアウトする',
     confirmDataLoss: '破棄してログアウト',
     leaveSetup: '別のアカウントを使う',
 
     rejectedTitle: '端末を確認できません',
     rejectedMessage:
-      '不正を防ぐため、Ichizenは正規のアプリでのみ動作します。アカウントと未送信の投稿は残っています。',
+      '不正を防ぐため、正規のアプリでのみご利用いただけます。アカウントと未送信の投稿は残っています。',
     recoverySteps: {
-      store: '公式ストアでIchizenを更新する',
+      store: 'ストアでアプリを更新する',
       system: '端末のシステムを更新する',
       device: 'root化や脱獄をしていない端末を使う',
     },

@@ -46,7 +46,7 @@ export const comments = defineMessages({
     showMore: 'コメントをもっと見る',
     removed: 'このコメントは表示できません。',
     omitted_other: '表示できないコメントが{{count, number}}件あります。',
-    hidden: 'あなたにだけ表示されています。',
+    hidden: 'あなたにだけ見えます。',
 
     field: 'コメント',
     placeholder: 'ひとこと伝えよう',

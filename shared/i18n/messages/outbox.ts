@@ -22,13 +22,13 @@ export const outbox = defineMessages({
   },
   ja: {
     phases: {
-      waiting: 'アップロード待ち',
-      uploading: 'アップロード中',
+      waiting: '送信待ち',
+      uploading: '送信中',
       rejected: '未投稿',
     },
-    photoProgress: '写真 {{position}}/{{total}}枚目',
+    photoProgress: '写真{{total}}枚中{{position}}枚目',
     finishing: 'まもなく完了します',
-    willRetry: '送信できませんでした。投稿は保存されており、自動で再送します。',
+    willRetry: '送信できませんでした。保存してあるので、自動で再送します。',
     limitReached: '本日の上限に達しました。投稿は保存されており、あとで自動で送信します。',
     storageFull: '端末のストレージが不足しています。空き容量を確保すると、自動で送信します。',
     textUnreadable: '本文を読み込めませんでした',
@@ -36,7 +36,7 @@ export const outbox = defineMessages({
     edit: '編集',
     discard: '破棄',
     discardTitle: '投稿を破棄しますか？',
-    discardMessage: '投稿は公開されず、元に戻せません。',
+    discardMessage: '投稿は公開されません。\nこの操作は元に戻せません。',
     discardConfirm: '投稿を破棄',
   },
 });

@@ -10,7 +10,7 @@ export const outcomes = defineMessages({
     rejected: 'Your earlier request did not go through. {{reason}}',
   },
   ja: {
-    checking: '結果を確認しています…',
+    checking: '結果を確認中…',
     waiting: '接続を待っています…',
     waitingMessage: '結果をまだ確認できていません。接続が戻ったら処理を終えて、お知らせします。',
     applied: '先ほどの操作は完了しました。',

@@ -62,12 +62,12 @@ export const places = defineMessages({
     map: '{{name}}の地図',
     recent: '最近使った場所',
     emptyTitle: 'どこで活動しましたか？',
-    emptyMessage: '選んだ場所は、次回からすぐ使えます。',
+    emptyMessage: '最近使った場所がここに並びます。',
 
     search: '場所を検索',
     searchPlaceholder: '駅名・市区町村・場所の名前',
     useLabel: '「{{label}}」を使う',
-    noResults: '駅や市区町村は見つかりませんでした。入力した名前をそのまま使うこともできます。',
+    noResults: '駅や市区町村は見つかりませんでした。\n入力した名前をそのまま使うこともできます。',
     label: '場所の名前（任意）',
     labelPlaceholder: '例：鵠沼海岸',
     labelOnlyHint: '「藤沢市 長久保公園」のように検索すると、地図に表示できます。',
@@ -99,7 +99,7 @@ export const places = defineMessages({
     },
 
     useCurrentLocation: '現在地を使う',
-    locationPrivacy: '表示されるのは最寄りの駅や市区町村だけです。正確な位置は送信されません。',
+    locationPrivacy: '最寄りの駅や市区町村だけを表示します。\n正確な位置は送信されません。',
     locationFailures: {
       denied: '位置情報がオフです。検索でも選べます。',
       unavailable: '現在地を取得できませんでした。もう一度試すか、場所を検索してください。',

@@ -50,7 +50,7 @@ export const posts = defineMessages({
     unavailableAction: 'ほかの活動を見る',
     underReview: {
       title: '確認中',
-      message: 'この活動は現在あなたにだけ表示されています。ポイントはそのままです。',
+      message: '現在、あなたにだけ表示されています。ポイントはそのままです。',
     },
     authorHidden: {
       title: '非表示',

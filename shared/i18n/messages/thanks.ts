@@ -24,7 +24,7 @@ export const thanks = defineMessages({
     capped: 'ポイントがつくのは1日{{limit}}件までのため、今回は0 ptです。',
     private: '記録に残しました。あなたにだけ表示されます。',
     categories: {
-      litter: 'まちをきれいにしてくれて、ありがとう。',
+      litter: 'きれいなまちを、ありがとう。',
       patrol: 'まちを見守ってくれて、ありがとう。',
       helping: '手を差しのべてくれて、ありがとう。',
       environment: '自然を守ってくれて、ありがとう。',
@@ -32,7 +32,7 @@ export const thanks = defineMessages({
       elderly: 'そばに寄り添ってくれて、ありがとう。',
       animals: '小さな命を守ってくれて、ありがとう。',
       disaster: 'もしもの時の支えを、ありがとう。',
-      traffic: 'みんなの安全を守ってくれて、ありがとう。',
+      traffic: '安全を見守ってくれて、ありがとう。',
       education: '学びを支えてくれて、ありがとう。',
       community: 'まちをつないでくれて、ありがとう。',
     },
