@@ -5,7 +5,7 @@ const NO_BREAK_SPACE = '\u00A0';
 const CHARACTER_PAIR = /[0-9A-Za-zぁ-ゖァ-ヺー一-鿿」）](?=([ぁ-ゖァ-ヺー一-鿿]))/g;
 
 /** A particle or verb ending, and the first character of the next word. */
-const PHRASE_BOUNDARY = /を.|[はが]あ|[はがにでとのへもやらてたるく](?:[^ぁ-ゖー]|[おご])/;
+const PHRASE_BOUNDARY = /を.|[はが]あ|はほ|[はがにでとのへもやらてたるく](?:[^ぁ-ゖー]|[おご])/;
 
 /** A word that belongs to the next one: a determiner, or the start of a date or an amount. */
 const PREFIX = /[こそ別]の(?=[ァ-ヺ一-鿿])|(?:[年月日]|あと)(?=\d)/g;

@@ -29,6 +29,10 @@ export async function captureLocalAndMap(context: ScenarioContext): Promise<void
   await townRow.click();
   await waitForAreaPosts(context);
   await capture('map-town');
+
+  await openApp('/map/03');
+  await locateText(page, t('areas.noTownsTitle')).waitFor();
+  await capture('map-prefecture-empty');
 }
 
 export async function captureFirstTown(context: ScenarioContext): Promise<void> {

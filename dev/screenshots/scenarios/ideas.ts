@@ -54,6 +54,16 @@ export async function captureRoutines(context: ScenarioContext): Promise<void> {
 }
 captureRoutines.changesSharedData = true;
 
+export async function captureFirstIdeas(context: ScenarioContext): Promise<void> {
+  const { page, t, server, openApp, capture } = context;
+  await openApp('/ideas', await createMember(server));
+  await page.getByTestId('idea-row').first().waitFor();
+  await capture('ideas-new-member');
+  await openApp('/routines');
+  await locateText(page, t('routines.emptyTitle')).waitFor();
+  await capture('routines-empty');
+}
+
 export async function captureStampCard(context: ScenarioContext): Promise<void> {
   const { page, t, openApp, capture } = context;
   await openApp('/badges', 'haruka');

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUserSummary } from '@/features/users/hooks/useUser';
 import { Avatar } from '@/shared/components/ui/Avatar';
+import { Banner } from '@/shared/components/ui/Banner';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
-import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowList } from '@/shared/components/ui/RowList';
 import { Typography } from '@/shared/components/ui/Typography';
 import { UnblockButton } from '../components/UnblockButton';
@@ -16,9 +16,12 @@ export function BlockedUsersScreen(): ReactNode {
   const { t } = useTranslation();
   const users = useBlockedUsers();
   const explanation = (
-    <PhraseText variant="caption" className="px-4 pb-3">
-      {t('safety.blockMessage')}
-    </PhraseText>
+    <Banner
+      icon="ban"
+      tone="secondary"
+      message={t('safety.blockedUsersNote')}
+      className="mx-4 mb-3"
+    />
   );
 
   return (

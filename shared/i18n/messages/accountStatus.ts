@@ -23,7 +23,7 @@ export const accountStatus = defineMessages({
     reviewMessage: '現在、プロフィール・投稿・コメントはほかの人に表示されません。',
     hiddenTitle: '運営が非表示にしました',
     hiddenMessage:
-      'プロフィール・投稿・コメントはほかの人に表示されません。心当たりがない場合は、設定の「Ichizenについて」からお問い合わせください。',
+      'プロフィール・投稿・コメントはほかの人に表示されません。お問い合わせは、設定の「Ichizenについて」からお願いします。',
 
     suspendedTitle: '利用停止中です',
     suspendedMessage:

@@ -13,6 +13,8 @@ export const safety = defineMessages({
     unblockAction: 'Unblock this user',
     unblocked: 'Unblocked',
     blockedUsers: 'Blocked users',
+    blockedUsersNote:
+      'You and these users cannot see or react to each other’s posts. They are not notified.',
     noBlocksTitle: 'You have not blocked anyone',
     noBlocksMessage: 'To block someone, open the menu on their post, comment or profile.',
     blockedProfileTitle: 'You have blocked {{name, person}}',
@@ -49,6 +51,7 @@ export const safety = defineMessages({
     unblockAction: 'ブロックを解除',
     unblocked: 'ブロックを解除しました',
     blockedUsers: 'ブロック中のユーザー',
+    blockedUsersNote: 'お互いの投稿は表示されません。\n相手には通知されません。',
     noBlocksTitle: 'ブロック中の人はいません',
     noBlocksMessage: '投稿・コメント・プロフィールのメニューからブロックできます。',
     blockedProfileTitle: '{{name, person}}をブロック中です',
