@@ -1,5 +1,6 @@
 import { FUNCTIONS_REGION } from '@/domain/api/contract';
 import { WEB_FUNCTION_NAME } from '@/domain/web/webOrigin';
+import { createLazyClients } from '@/shared/firebase/firebaseClients';
 import type { AppServices, DeviceServices } from '@/shared/services/appServices';
 import { createFirebaseMediaStore } from '@/shared/services/mediaStore/firebaseMediaStore';
 import type { Persistence } from 'firebase/auth';
@@ -25,7 +26,7 @@ export function createDevServices({
   deviceServices,
   projectId = getEndpoints(Number(appUrl.port)).projectId,
 }: DevServiceOptions): AppServices {
-  const firebase = connectEmulators(appUrl, persistence, projectId);
+  const firebase = createLazyClients(() => connectEmulators(appUrl, persistence, projectId));
   const { ports } = getEndpoints(Number(appUrl.port));
   const functionsUrl = `http://${appUrl.hostname}:${ports.functions}/${projectId}/${FUNCTIONS_REGION}`;
   return {

@@ -10,6 +10,23 @@ export interface FirebaseClients {
   functions: Functions;
 }
 
+/** Calls `createClients` on the first use of a client, so that a start does not load the SDK. */
+export function createLazyClients(createClients: () => FirebaseClients): FirebaseClients {
+  let clients: FirebaseClients | undefined;
+  const getClients = (): FirebaseClients => (clients ??= createClients());
+  return {
+    get auth() {
+      return getClients().auth;
+    },
+    get firestore() {
+      return getClients().firestore;
+    },
+    get functions() {
+      return getClients().functions;
+    },
+  };
+}
+
 export function createFirebaseClients(app: FirebaseApp, persistence: Persistence): FirebaseClients {
   return {
     auth: initializeAuth(app, { persistence }),

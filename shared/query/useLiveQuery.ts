@@ -1,4 +1,4 @@
-import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
+import { hashKey, skipToken, useIsRestoring, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccount } from '@/shared/account/account';
 import { restartListener, retainListener, type LiveQuery } from './liveQuery';
@@ -25,11 +25,13 @@ export function useLiveQuery<Data>(
 /** Keeps the cached data of `liveQueries` current, without rendering on its changes. */
 export function useListeners<Data>(liveQueries: LiveQuery<Data>[]): void {
   const account = useAccount();
+  const isRestoring = useIsRestoring();
   const keysHash = hashKey(liveQueries.map(({ queryKey }) => queryKey));
 
   useEffect(() => {
+    if (isRestoring) return undefined;
     const releaseFunctions = liveQueries.map((liveQuery) => retainListener(account, liveQuery));
     return () => releaseFunctions.forEach((release) => release());
     // eslint-disable-next-line react-hooks/exhaustive-deps -- The keys determine `liveQueries`.
-  }, [account, keysHash]);
+  }, [account, keysHash, isRestoring]);
 }

@@ -2,7 +2,7 @@ import { initializeApp } from 'firebase/app';
 import { FUNCTIONS_REGION } from '@/domain/api/contract';
 import { getProjectNumber, type Configuration } from '@/shared/config/configuration';
 import { createAuthPersistence } from '@/shared/firebase/createAuthPersistence';
-import { createFirebaseClients } from '@/shared/firebase/firebaseClients';
+import { createFirebaseClients, createLazyClients } from '@/shared/firebase/firebaseClients';
 import type { AppServices } from './appServices';
 import { connectAppCheck } from './deviceCheck/connectAppCheck';
 import { createNativeDeviceCheck } from './deviceCheck/nativeDeviceCheck';
@@ -11,15 +11,18 @@ import { NATIVE_DEVICE_SERVICES } from './nativeDeviceServices';
 import { createExpoPushService } from './push/expoPushService';
 
 export function createProductionServices(configuration: Configuration): AppServices {
-  const app = initializeApp({
-    apiKey: configuration.EXPO_PUBLIC_FIREBASE_API_KEY,
-    projectId: configuration.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
-    appId: configuration.EXPO_PUBLIC_FIREBASE_APP_ID,
-  });
-  const functionsUrl = `https://${FUNCTIONS_REGION}-${app.options.projectId}.cloudfunctions.net`;
+  const projectId = configuration.EXPO_PUBLIC_FIREBASE_PROJECT_ID;
+  const functionsUrl = `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`;
   const deviceCheck = createNativeDeviceCheck(functionsUrl, getProjectNumber(configuration));
-  connectAppCheck(app, deviceCheck);
-  const firebase = createFirebaseClients(app, createAuthPersistence());
+  const firebase = createLazyClients(() => {
+    const app = initializeApp({
+      apiKey: configuration.EXPO_PUBLIC_FIREBASE_API_KEY,
+      projectId,
+      appId: configuration.EXPO_PUBLIC_FIREBASE_APP_ID,
+    });
+    connectAppCheck(app, deviceCheck);
+    return createFirebaseClients(app, createAuthPersistence());
+  });
   return {
     ...NATIVE_DEVICE_SERVICES,
     billing: null,

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import type { Account } from '@/shared/account/account';
 import { createQueryClient } from '@/shared/network/createQueryClient';
 import { useServices } from '@/shared/services/appServices';
 import { SessionContext } from '../hooks/useSession';
@@ -9,8 +10,13 @@ import { watchSession } from '../services/watchSession';
 
 const REJECTED_SESSION: Session = { status: 'device-rejected' };
 
+interface SessionProviderProps extends PropsWithChildren {
+  /** Fills an account's query cache from the device, before its first screen. It must not reject. */
+  restoreCache: (account: Account) => Promise<void>;
+}
+
 /** Renders its children once the stored sign-in has been read. */
-export function SessionProvider({ children }: PropsWithChildren): ReactNode {
+export function SessionProvider({ restoreCache, children }: SessionProviderProps): ReactNode {
   const services = useServices();
   const isDeviceRejected = useIsDeviceRejected();
   const [session, setSession] = useState<Session>();
@@ -19,8 +25,8 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 
   // Firestore ends a rejected device's listeners, so watching starts again once it passes.
   useEffect(
-    () => (isDeviceRejected ? undefined : watchSession(services, setSession)),
-    [services, isDeviceRejected],
+    () => (isDeviceRejected ? undefined : watchSession(services, restoreCache, setSession)),
+    [services, restoreCache, isDeviceRejected],
   );
 
   const currentSession = isDeviceRejected ? REJECTED_SESSION : session;

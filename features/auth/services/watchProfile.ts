@@ -7,13 +7,15 @@ import { getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
 import { watchWithRetry } from '@/shared/firebase/watchWithRetry';
 import { i18n } from '@/shared/i18n/i18n';
 import type { AppServices } from '@/shared/services/appServices';
+import { runAfterStartup } from '@/shared/startup/startup';
 import { endSession, SAVED_PROFILE } from './deviceData';
 import type { SessionListener } from './session';
 
-/** Reports the session of a signed-in `account` as its profile changes. */
+/** Reports the session of a signed-in `account` as its profile changes, after `cacheRestoration`. */
 export function watchProfile(
   services: AppServices,
   account: Account,
+  cacheRestoration: Promise<void>,
   onSession: SessionListener,
 ): () => void {
   let isActive = true;
@@ -23,10 +25,10 @@ export function watchProfile(
   function restartListener(): void {
     reportConnecting();
     unsubscribe?.();
-    unsubscribe = watchWithRetry<User | null>(
+    unsubscribe = runAfterStartup(() => watchWithRetry<User | null>(
       (observer) => watchDocument(getCollection(account.firebase, USERS), account.uid, observer),
       { onValue: handleServerProfile, onError: reportConnecting },
-    );
+    ));
   }
 
   /** Once the profile's status is known, a failed listener must not close the open screens. */
@@ -57,7 +59,7 @@ export function watchProfile(
   }
 
   // The saved profile opens the app without a connection.
-  void account.storage.read(SAVED_PROFILE).then((savedUser) => {
+  void Promise.all([account.storage.read(SAVED_PROFILE), cacheRestoration]).then(([savedUser]) => {
     if (!isActive) return;
     if (savedUser) reportProfile(savedUser);
     restartListener();

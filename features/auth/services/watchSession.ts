@@ -1,13 +1,14 @@
 import { onAuthStateChanged } from 'firebase/auth';
-import { createAccount } from '@/shared/account/account';
+import { createAccount, type Account } from '@/shared/account/account';
 import { reportError } from '@/shared/errors/reportError';
 import type { AppServices } from '@/shared/services/appServices';
+import { finishStartup, runAfterStartup } from '@/shared/startup/startup';
 import { clearPreviousAccount, readSessionUid, saveSessionUid } from './deviceData';
 import type { SessionListener } from './session';
 import { watchProfile } from './watchProfile';
 
 /** Reports each change of the signed-in account and its profile. Returns an unsubscribe function. */
-export function watchSession(services: AppServices, onSession: SessionListener): () => void {
+export function watchSession(services: AppServices, restoreCache: (account: Account) => Promise<void>, onSession: SessionListener): () => void {
   const { firebase } = services;
   let isActive = true;
   /** `undefined` until Auth or the device's storage has responded. */
@@ -19,21 +20,24 @@ export function watchSession(services: AppServices, onSession: SessionListener):
     currentUid = uid;
     unsubscribeFromProfile?.();
     if (uid === null) return onSession({ status: 'signed-out' });
-    unsubscribeFromProfile = watchProfile(services, createAccount(uid, firebase), onSession);
+    const account = createAccount(uid, firebase);
+    unsubscribeFromProfile = watchProfile(services, account, restoreCache(account), onSession);
   }
 
   // Auth reports a stored sign-in only after a network request, which takes up to a minute on a
   // weak signal. The saved uid opens the cached screens meanwhile; their requests wait for Auth.
   void readSessionUid().then((uid) => {
-    if (isActive && uid && currentUid === undefined && !firebase.auth.currentUser) setUid(uid);
+    if (!isActive || currentUid !== undefined) return;
+    if (uid) setUid(uid);
+    else finishStartup();
   });
 
-  const unsubscribeFromAuth = onAuthStateChanged(firebase.auth, (authUser) => {
+  const unsubscribeFromAuth = runAfterStartup(() => onAuthStateChanged(firebase.auth, (authUser) => {
     const uid = authUser?.uid ?? null;
     setUid(uid);
     saveSessionUid(uid).catch(reportStorageError);
     if (uid) clearPreviousAccount(services, uid).catch(reportStorageError);
-  });
+  }));
 
   return () => {
     isActive = false;

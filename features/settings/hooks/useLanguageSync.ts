@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { languageSchema } from '@/domain/users/settings';
-import { useSession } from '@/features/auth/hooks/useSession';
 import { fetchSettings, saveSettings } from '@/features/users/services/settingsRepository';
-import type { Account } from '@/shared/account/account';
+import { useAccount, type Account } from '@/shared/account/account';
+import { useCurrentUser } from '@/shared/account/currentUser';
 import { getAppLanguage } from '@/shared/i18n/i18n';
 import { useIsOnline } from '@/shared/network/connectivity';
 
@@ -11,16 +11,15 @@ const SYNCED_LANGUAGE = { name: 'synced-language', version: 1, schema: languageS
 
 /** Tells the server which language the app shows, so that push notifications match it. */
 export function useLanguageSync(): void {
-  const session = useSession();
+  const account = useAccount();
+  const isActive = useCurrentUser().status === 'active';
   const { language } = useTranslation().i18n;
   const isOnline = useIsOnline();
-  const account =
-    session.status === 'ready' && session.user.status === 'active' ? session.account : null;
 
   useEffect(() => {
     // A failure needs no message: the next start or reconnection repeats the write.
-    if (account && isOnline) syncLanguage(account).catch(() => undefined);
-  }, [account, isOnline, language]);
+    if (isActive && isOnline) syncLanguage(account).catch(() => undefined);
+  }, [account, isActive, isOnline, language]);
 }
 
 async function syncLanguage(account: Account): Promise<void> {

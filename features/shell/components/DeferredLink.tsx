@@ -14,7 +14,7 @@ const LINK_PREFIX = /^(https:\/\/[^/]+\/?|[^:]+:\/*([^/]+\/--\/)?)/;
  * replaces the route that launched the app.
  */
 export function DeferredLink(): ReactNode {
-  const { auth } = useServices().firebase;
+  const { firebase } = useServices();
   const session = useSession();
   const readyUid = session.status === 'ready' ? session.account.uid : null;
   const isReady = readyUid !== null;
@@ -27,10 +27,10 @@ export function DeferredLink(): ReactNode {
     if (launchHref === null) return;
     if (launch.readyUid === null) return saveDeferredLink(launchHref);
     // The saved profile opens the link before Auth can report no session, or another user's.
-    void auth.authStateReady().then(() => {
-      if (auth.currentUser?.uid !== launch.readyUid) saveDeferredLink(launchHref);
+    void firebase.auth.authStateReady().then(() => {
+      if (firebase.auth.currentUser?.uid !== launch.readyUid) saveDeferredLink(launchHref);
     });
-  }, [auth, launch]);
+  }, [firebase, launch]);
 
   useEffect(() => {
     if (isReady) return undefined;
@@ -51,12 +51,14 @@ export function DeferredLink(): ReactNode {
   useEffect(() => {
     if (readyUid === null || !isGuardedRoute) return;
     void readDeferredLink().then((deferredHref) => {
-      const isSessionReplaced = auth.currentUser !== null && auth.currentUser.uid !== readyUid;
-      if (deferredHref === null || isSessionReplaced) return;
+      if (deferredHref === null) return;
+      const { currentUser } = firebase.auth;
+      const isSessionReplaced = currentUser !== null && currentUser.uid !== readyUid;
+      if (isSessionReplaced) return;
       clearDeferredLink();
       router.navigate(deferredHref, { withAnchor: true });
     });
-  }, [auth, readyUid, isGuardedRoute]);
+  }, [firebase, readyUid, isGuardedRoute]);
 
   return null;
 }

@@ -1,19 +1,21 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { IsRestoringProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { SessionProvider } from '@/features/auth/components/SessionProvider';
 import { useSession } from '@/features/auth/hooks/useSession';
-import { useLanguageSync } from '@/features/settings/hooks/useLanguageSync';
 import { WORDMARK_FONT } from '@/shared/components/brand/Wordmark';
 import { useFirestoreNetworkSync } from '@/shared/firebase/useFirestoreNetworkSync';
 import { useDeviceStateSync } from '@/shared/network/useDeviceStateSync';
 import { useAppliedPreferences } from '@/shared/preferences/useAppliedPreferences';
+import { finishStartup, useStartup } from '@/shared/startup/startup';
 import { useTheme } from '@/shared/theme/useTheme';
 import { DeferredLink } from '../components/DeferredLink';
 import { UiProviders } from '../components/UiProviders';
 import { useRequiredUpdate } from '../hooks/useRequiredUpdate';
+import { restoreCache } from '../services/persistedQueries';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -21,12 +23,14 @@ export function RootLayout(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...Ionicons.font, ...WORDMARK_FONT });
   const arePreferencesLoaded = useAppliedPreferences();
   const isReady = arePreferencesLoaded && (areFontsLoaded || fontError !== null);
+  const { isStarting } = useStartup();
   useDeviceStateSync();
   useFirestoreNetworkSync();
 
   return (
     <UiProviders>
-      <SessionProvider>{isReady && <RootNavigator />}</SessionProvider>
+      {/* While restoring, queries return their cached data and send no request. */}
+<IsRestoringProvider value={isStarting}><SessionProvider restoreCache={restoreCache}>{isReady && <RootNavigator />}</SessionProvider></IsRestoringProvider>
     </UiProviders>
   );
 }
@@ -36,8 +40,12 @@ function RootNavigator(): ReactNode {
   const status = useRequiredUpdate() ? 'update-required' : session.status;
   const { colors } = useTheme();
 
-  useLanguageSync();
-  useEffect(() => SplashScreen.hide(), []);
+  useEffect(() => {
+    SplashScreen.hide();
+    // A list renders its rows after this effect, in the same task.
+    const timer = setTimeout(finishStartup);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <ThemeProvider

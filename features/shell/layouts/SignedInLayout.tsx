@@ -1,3 +1,4 @@
+import { QueryClientProvider, useIsRestoring } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
@@ -5,44 +6,26 @@ import {
   type TakenAddressProps,
 } from '@/features/auth/components/LinkEmailFlow';
 import { useSession } from '@/features/auth/hooks/useSession';
-import { useCommentPersistence } from '@/features/comments/hooks/useCommentPersistence';
-import { useDraftCleanup } from '@/features/composer/newPost/useDraftCleanup';
-import { UndoBar } from '@/features/composer/outbox/UndoBar';
-import { useOutboxSender } from '@/features/composer/outbox/useOutboxSender';
-import { useTickSender } from '@/features/events/checkIn/tickSender';
-import { listEventDraftFiles } from '@/features/events/form/eventDraft';
-import { ChallengeProgress } from '@/features/ideas/challenges/ChallengeProgress';
-import { useReminders } from '@/features/ideas/reminder/useReminders';
-import { useLastPostedDateSync } from '@/features/ideas/routines/useLastPostedDateSync';
-import { usePush } from '@/features/notifications/push/usePush';
-import { usePurchaseRecovery } from '@/features/payments/shop/usePurchaseRecovery';
-import { TipSheetHost } from '@/features/payments/tips/TipSheetHost';
-import { PointsToastHost } from '@/features/progress/points/PointsToastHost';
 import { TakenAddressStep } from '@/features/settings/signOut/TakenAddressStep';
 import { AccountContext } from '@/shared/account/account';
 import { CurrentUserContext } from '@/shared/account/currentUser';
-import { useChangeRecovery } from '@/shared/outcomes/useChangeRecovery';
-import { AccountQueryProvider } from '../components/AccountQueryProvider';
+import { SessionHosts } from '../components/SessionHosts';
 import { SuspensionGuard } from '../components/SuspensionGuard';
 
 export function SignedInLayout(): ReactNode {
   const session = useSession();
+  const isRestoring = useIsRestoring();
   if (session.status !== 'ready') return null;
 
   return (
     <AccountContext key={session.account.uid} value={session.account}>
       <CurrentUserContext value={session.user}>
-        <AccountQueryProvider>
+        <QueryClientProvider client={session.account.queryClient}>
           <TakenAddressContext value={renderTakenAddress}>
             <SignedInNavigator />
-            <PointsToastHost>
-              <ChallengeProgress />
-            </PointsToastHost>
-            <UndoBar />
-            <TipSheetHost />
-            <HabitSync />
+            {!isRestoring && <SessionHosts />}
           </TakenAddressContext>
-        </AccountQueryProvider>
+        </QueryClientProvider>
       </CurrentUserContext>
     </AccountContext>
   );
@@ -52,21 +35,7 @@ function renderTakenAddress(props: TakenAddressProps): ReactNode {
   return <TakenAddressStep {...props} />;
 }
 
-/** Separate from the navigator, which must not re-render on each change of the outbox. */
-function HabitSync(): null {
-  useLastPostedDateSync();
-  useReminders();
-  return null;
-}
-
 function SignedInNavigator(): ReactNode {
-  useChangeRecovery();
-  useCommentPersistence();
-  useDraftCleanup(listEventDraftFiles);
-  useOutboxSender();
-  usePurchaseRecovery();
-  usePush();
-  useTickSender();
   return (
     <Stack
       screenOptions={{ headerShown: false }}

@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { MonthlyCelebrationHost } from '@/features/ideas/challenges/MonthlyCelebrationHost';
@@ -5,15 +6,16 @@ import { CelebrationHost } from '@/features/progress/celebrations/CelebrationHos
 import { TabBar } from '../components/TabBar';
 
 export function TabsLayout(): ReactNode {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={renderBottomBars} />;
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BottomBars {...props} />} />;
 }
 
 /** A banner above the tab bar shortens the screen, so it covers no control. */
-function renderBottomBars(props: BottomTabBarProps): ReactNode {
+function BottomBars(props: BottomTabBarProps): ReactNode {
+  const isRestoring = useIsRestoring();
   return (
     <>
-      <CelebrationHost />
-      <MonthlyCelebrationHost />
+      {!isRestoring && <CelebrationHost />}
+      {!isRestoring && <MonthlyCelebrationHost />}
       <TabBar {...props} />
     </>
   );

@@ -6,7 +6,9 @@ import { PERSISTED_FEED_QUERIES } from '@/features/posts/feed/persistedFeeds';
 import { PERSISTED_BLOCKS } from '@/features/safety/services/blockRepository';
 import { PERSISTED_OWN_STATISTICS } from '@/features/users/services/ownStatisticsRepository';
 import { PERSISTED_SETTINGS } from '@/features/users/services/settingsRepository';
-import { persistedClientSchema, type PersistenceOptions } from '@/shared/query/queryPersistence';
+import type { Account } from '@/shared/account/account';
+import { reportError } from '@/shared/errors/reportError';
+import { persistedClientSchema, restoreQueries, type PersistenceOptions } from '@/shared/query/queryPersistence';
 import { FORMAT_1_CACHE_MIGRATION } from './format1CacheMigration';
 
 /** The server data that the device keeps for an offline or warm start. */
@@ -28,3 +30,7 @@ export const QUERY_PERSISTENCE: PersistenceOptions = {
     ...PERSISTED_FEED_QUERIES,
   ],
 };
+
+export function restoreCache(account: Account): Promise<void> {
+  return restoreQueries(account, QUERY_PERSISTENCE).catch((error: unknown) => reportError(error, 'restoreQueries'));
+}

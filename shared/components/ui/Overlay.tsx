@@ -1,8 +1,8 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Modal from 'react-native-modal';
+import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeScope } from '@/shared/theme/ThemeScope';
@@ -30,8 +30,16 @@ export interface OverlayProps extends PropsWithChildren {
   onHidden?: () => void;
 }
 
-/** The modal layer under Sheet and Dialog. It keeps its content above the keyboard. */
-export function Overlay(props: OverlayProps & { placement: keyof typeof PLACEMENTS }): ReactNode {
+type PlacedOverlayProps = OverlayProps & { placement: keyof typeof PLACEMENTS };
+
+/** The modal layer under Sheet and Dialog. Most never open, so it mounts on its first opening. */
+export function Overlay(props: PlacedOverlayProps): ReactNode {
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.isVisible && !hasOpened) setHasOpened(true);
+  return hasOpened && <OverlayModal {...props} />;
+}
+
+function OverlayModal(props: PlacedOverlayProps): ReactNode {
   const { isVisible, onClose, onHidden, placement, children } = props;
   const { t } = useTranslation();
   const { scheme } = useTheme();
@@ -43,7 +51,7 @@ export function Overlay(props: OverlayProps & { placement: keyof typeof PLACEMEN
   useModalRegistration(isVisible);
 
   return (
-    <Modal
+    <ReactNativeModal
       {...animations}
       isVisible={isVisible}
       animationInTiming={duration}
@@ -76,6 +84,6 @@ export function Overlay(props: OverlayProps & { placement: keyof typeof PLACEMEN
           </View>
         </ThemeScope>
       </KeyboardAvoidingView>
-    </Modal>
+    </ReactNativeModal>
   );
 }

@@ -7,6 +7,7 @@ import { createDevServices } from '@/dev/client/createDevServices';
 import { hideToast } from '@/shared/components/ui/toastStore';
 import { createAuthPersistence } from '@/shared/firebase/createAuthPersistence';
 import { ServicesContext } from '@/shared/services/appServices';
+import { useStartup } from '@/shared/startup/startup';
 import { endpoints, server } from '../server';
 import { createTestDeviceServices } from './deviceServices';
 import './functionsHost';
@@ -53,6 +54,7 @@ export async function quitApp() {
   if (!runningApp) return;
   await cleanupAsync();
   hideToast();
+  useStartup.setState(useStartup.getInitialState());
   await deleteApp(runningApp);
   runningApp = undefined;
 }
