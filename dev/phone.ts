@@ -7,7 +7,7 @@ import { createDevServices } from './client/createDevServices';
 registerApp(
   createDevServices({
     appUrl: new URL(`http://${Constants.expoConfig?.hostUri}`),
-    persistence: createAuthPersistence(),
+    createPersistence: createAuthPersistence,
     deviceServices: NATIVE_DEVICE_SERVICES,
   }),
 );

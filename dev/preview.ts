@@ -23,7 +23,7 @@ if (appUrl.searchParams.has('missingConfiguration')) {
   registerApp(
     createDevServices({
       appUrl,
-      persistence: browserLocalPersistence,
+      createPersistence: () => browserLocalPersistence,
       deviceServices: {
         browser: FRAME_BROWSER,
         DatePicker: ListDatePicker,

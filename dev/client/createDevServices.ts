@@ -13,7 +13,7 @@ import { redirectLoopback } from './redirectLoopback';
 
 interface DevServiceOptions {
   appUrl: URL;
-  persistence: Persistence;
+  createPersistence: () => Persistence;
   deviceServices: DeviceServices;
   /** Defaults to the project of the stack that serves `appUrl`. */
   projectId?: string;
@@ -22,11 +22,11 @@ interface DevServiceOptions {
 /** Builds the app's services for a phone, the browser preview or a screen test. */
 export function createDevServices({
   appUrl,
-  persistence,
+  createPersistence,
   deviceServices,
   projectId = getEndpoints(Number(appUrl.port)).projectId,
 }: DevServiceOptions): AppServices {
-  const firebase = createLazyClients(() => connectEmulators(appUrl, persistence, projectId));
+  const firebase = createLazyClients(() => connectEmulators(appUrl, createPersistence(), projectId));
   const { ports } = getEndpoints(Number(appUrl.port));
   const functionsUrl = `http://${appUrl.hostname}:${ports.functions}/${projectId}/${FUNCTIONS_REGION}`;
   return {

@@ -1,8 +1,10 @@
 import { hashKey, type QueryKey } from '@tanstack/react-query';
-import type { CollectionReference } from 'firebase/firestore';
+import type { DocumentData } from 'firebase/firestore';
+import type { CollectionDefinition } from '@/domain/documents';
 import { defineAccountValue, type Account } from '@/shared/account/account';
 import { convertToApiError } from '@/shared/firebase/convertToApiError';
-import { watchDocument, type Observer } from '@/shared/firebase/firestoreReads';
+import type { FirebaseClients } from '@/shared/firebase/firebaseClients';
+import { getCollection, watchDocument, type Observer } from '@/shared/firebase/firestoreReads';
 import { watchWithRetry } from '@/shared/firebase/watchWithRetry';
 
 /** A query whose data a Firestore listener writes. Repositories build these. */
@@ -17,16 +19,17 @@ export interface LiveQuery<Data> {
 }
 
 /** Builds the query of one document. Its data is `missingData` while the document does not exist. */
-export function buildDocumentQuery<Document, Missing>(
+export function buildDocumentQuery<Document extends DocumentData, Missing>(
+  firebase: FirebaseClients,
   queryKey: QueryKey,
-  source: CollectionReference<Document>,
+  definition: CollectionDefinition<Document>,
   id: string,
   missingData: Missing,
 ): LiveQuery<Document | Missing> {
   return {
     queryKey,
     subscribe: ({ onValue, onError }) =>
-      watchDocument(source, id, { onValue: (data) => onValue(data ?? missingData), onError }),
+      watchDocument(getCollection(firebase, definition), id, { onValue: (data) => onValue(data ?? missingData), onError }),
   };
 }
 

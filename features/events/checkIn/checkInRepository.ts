@@ -16,8 +16,7 @@ export function buildCheckInCodeQuery(
   { firebase }: Account,
   eventId: string,
 ): LiveQuery<CheckInCode | null> {
-  const codes = getCollection(firebase, CHECK_IN_CODES);
-  return buildDocumentQuery([...CHECK_IN_CODE_KEY, eventId], codes, eventId, null);
+  return buildDocumentQuery(firebase, [...CHECK_IN_CODE_KEY, eventId], CHECK_IN_CODES, eventId, null);
 }
 
 /** Everyone who is going, the host included. It caches every name, for ticking offline. */

@@ -23,15 +23,14 @@ const RECORD_QUERIES: Record<WalletListName, (account: Account) => Query<WalletR
 };
 
 export function buildWalletQuery({ firebase, uid }: Account): LiveQuery<Wallet> {
-  const wallets = getCollection(firebase, WALLETS);
-  return buildDocumentQuery(['wallet'], wallets, uid, buildEmptyWallet(uid));
+  return buildDocumentQuery(firebase, ['wallet'], WALLETS, uid, buildEmptyWallet(uid));
 }
 
 export function buildPayoutAccountQuery({
   firebase,
   uid,
 }: Account): LiveQuery<PayoutAccount | null> {
-  return buildDocumentQuery(['payoutAccount'], getCollection(firebase, PAYOUT_ACCOUNTS), uid, null);
+  return buildDocumentQuery(firebase, ['payoutAccount'], PAYOUT_ACCOUNTS, uid, null);
 }
 
 /** The newest payout is the only one that can be pending. */

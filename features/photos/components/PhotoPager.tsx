@@ -1,7 +1,6 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ComponentType, type ReactNode, type RefAttributes } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 
 interface PhotoPagerProps {
@@ -11,18 +10,20 @@ interface PhotoPagerProps {
   onIndexChange: (index: number) => void;
   renderPhoto: (url: string, label: string) => ReactNode;
   isLocked?: boolean;
+  /** Photos with gestures need Gesture Handler's own ScrollView. */
+  ScrollComponent?: ComponentType<ScrollViewProps & RefAttributes<ScrollView>>;
 }
 
 /** Pages through photos. It mounts a photo only when the one before it is reached. */
 export function PhotoPager(props: PhotoPagerProps): ReactNode {
-  const { photoUrls, index, onIndexChange, renderPhoto, isLocked } = props;
+  const { photoUrls, index, onIndexChange, renderPhoto, isLocked, ScrollComponent = ScrollView } = props;
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   const [pageSize, setPageSize] = useState({ width: 0, height: 0 });
   const pageCount = photoUrls.length;
 
   return (
-    <ScrollView
+    <ScrollComponent
       ref={scrollRef}
       testID="photo-pager"
       horizontal
@@ -49,6 +50,6 @@ export function PhotoPager(props: PhotoPagerProps): ReactNode {
             renderPhoto(url, t('photos.position', { number: pageIndex + 1, total: pageCount }))}
         </View>
       ))}
-    </ScrollView>
+    </ScrollComponent>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { PhotoCounter } from './PhotoCounter';
@@ -28,6 +29,7 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
         photoUrls={photoUrls}
         index={index}
         onIndexChange={setIndex}
+        ScrollComponent={ScrollView}
         isLocked={isZoomed}
         renderPhoto={(url, label) => (
           <ZoomablePhoto

@@ -8,8 +8,7 @@ export function buildCelebrationsQuery({
   firebase,
   uid,
 }: Account): LiveQuery<{ shownIds: string[] }> {
-  const records = getCollection(firebase, CELEBRATIONS);
-  return buildDocumentQuery(['celebrations'], records, uid, { shownIds: [] });
+  return buildDocumentQuery(firebase, ['celebrations'], CELEBRATIONS, uid, { shownIds: [] });
 }
 
 export function saveShownIds({ firebase, uid }: Account, celebrationIds: string[]): Promise<void> {

@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ToastHost } from '@/shared/components/ui/ToastHost';
 import { i18n } from '@/shared/i18n/i18n';
@@ -12,7 +11,7 @@ export function UiProviders({ children }: PropsWithChildren): ReactNode {
   const { scheme } = useTheme();
   return (
     <I18nextProvider i18n={i18n}>
-      <GestureHandlerRootView>
+      
         <KeyboardProvider>
           <ThemeScope className="flex-1 bg-canvas">
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
@@ -20,7 +19,7 @@ export function UiProviders({ children }: PropsWithChildren): ReactNode {
             <ToastHost />
           </ThemeScope>
         </KeyboardProvider>
-      </GestureHandlerRootView>
+      
     </I18nextProvider>
   );
 }

@@ -17,6 +17,5 @@ export const PERSISTED_OWN_STATISTICS: PersistedQuery = {
 };
 
 export function buildOwnStatisticsQuery({ firebase, uid }: Account): LiveQuery<OwnStatistics> {
-  const statistics = getCollection(firebase, OWN_STATISTICS);
-  return buildDocumentQuery(OWN_STATISTICS_KEY, statistics, uid, ownStatisticsSchema.parse({}));
+  return buildDocumentQuery(firebase, OWN_STATISTICS_KEY, OWN_STATISTICS, uid, ownStatisticsSchema.parse({}));
 }

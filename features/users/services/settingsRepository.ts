@@ -15,7 +15,7 @@ export const PERSISTED_SETTINGS: PersistedQuery = {
 };
 
 export function buildSettingsQuery({ firebase, uid }: Account): LiveQuery<Settings> {
-  return buildDocumentQuery(SETTINGS_KEY, getCollection(firebase, SETTINGS), uid, DEFAULT_SETTINGS);
+  return buildDocumentQuery(firebase, SETTINGS_KEY, SETTINGS, uid, DEFAULT_SETTINGS);
 }
 
 export async function fetchSettings({ firebase, uid }: Account): Promise<Settings> {

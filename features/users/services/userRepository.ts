@@ -40,6 +40,5 @@ export function buildLiveUserQuery(account: Account, userId: string): LiveQuery<
 
 /** Has zeros for a user without a statistics document. */
 export function buildStatisticsQuery({ firebase }: Account, userId: string): LiveQuery<Statistics> {
-  const statistics = getCollection(firebase, STATISTICS);
-  return buildDocumentQuery(['statistics', userId], statistics, userId, statisticsSchema.parse({}));
+  return buildDocumentQuery(firebase, ['statistics', userId], STATISTICS, userId, statisticsSchema.parse({}));
 }

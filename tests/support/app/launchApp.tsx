@@ -30,7 +30,7 @@ export async function launchApp({ user, path = '/', services: overrides } = {}) 
   const services = {
     ...createDevServices({
       appUrl: new URL(`http://127.0.0.1:${endpoints.ports.app}`),
-      persistence: createAuthPersistence(),
+      createPersistence: createAuthPersistence,
       deviceServices,
       projectId: endpoints.projectId,
     }),
