@@ -1,6 +1,8 @@
+import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { languageSchema } from '@/domain/users/settings';
+import { i18n, selectLanguage } from '@/shared/i18n/i18n';
 import { createDeviceStorage } from '@/shared/storage/deviceStorage';
 
 const preferencesSchema = z.object({
@@ -15,13 +17,21 @@ const SAVED_PREFERENCES = { name: 'preferences', version: 1, schema: preferences
 const storage = createDeviceStorage('device');
 
 /** These belong to the device, so they also apply before a sign-in and after a sign-out. */
-export const usePreferences = create<Preferences>(() => DEFAULT_PREFERENCES);
+export const usePreferences = create(() => ({ ...DEFAULT_PREFERENCES, isLoaded: false }));
 
 export async function loadPreferences(): Promise<void> {
-  usePreferences.setState((await storage.read(SAVED_PREFERENCES)) ?? DEFAULT_PREFERENCES);
+  const preferences = (await storage.read(SAVED_PREFERENCES)) ?? DEFAULT_PREFERENCES;
+  applyLanguage(preferences.language);
+  usePreferences.setState({ ...preferences, isLoaded: true });
+}
+
+export function applyLanguage(preference: Preferences['language']): void {
+  const language = preference === 'system' ? selectLanguage(getLocales()) : preference;
+  if (language !== i18n.language) void i18n.changeLanguage(language);
 }
 
 export function savePreferences(changes: Partial<Preferences>): Promise<void> {
   usePreferences.setState(changes);
-  return storage.write(SAVED_PREFERENCES, usePreferences.getState());
+  const { language, appearance } = usePreferences.getState();
+  return storage.write(SAVED_PREFERENCES, { language, appearance });
 }

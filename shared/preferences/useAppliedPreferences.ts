@@ -1,24 +1,16 @@
 import { useLocales } from 'expo-localization';
-import { useEffect, useState } from 'react';
-import { i18n, selectLanguage } from '@/shared/i18n/i18n';
+import { useEffect } from 'react';
 import { useServices } from '@/shared/services/appServices';
-import { loadPreferences, usePreferences } from './preferences';
+import { applyLanguage, usePreferences } from './preferences';
 
-/** Loads the preferences and applies each change. Returns whether loading has finished. */
+/** Applies each change of the preferences. Returns whether they have been loaded. */
 export function useAppliedPreferences(): boolean {
   const { setNativeColorScheme } = useServices();
-  const [isLoaded, setIsLoaded] = useState(false);
-  const { language, appearance } = usePreferences();
+  const { language, appearance, isLoaded } = usePreferences();
   // Android can change the system's language without restarting the app.
-  const systemLanguage = selectLanguage(useLocales());
+  const locales = useLocales();
 
-  useEffect(() => {
-    void loadPreferences().finally(() => setIsLoaded(true));
-  }, []);
-
-  useEffect(() => {
-    void i18n.changeLanguage(language === 'system' ? systemLanguage : language);
-  }, [language, systemLanguage]);
+  useEffect(() => applyLanguage(language), [language, locales]);
 
   useEffect(() => {
     setNativeColorScheme(appearance === 'system' ? 'unspecified' : appearance);

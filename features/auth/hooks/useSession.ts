@@ -1,5 +1,5 @@
-import { createContext, use } from 'react';
-import type { Session } from '../services/session';
+import { useStore } from 'zustand';
+import { sessionStore, type Session } from '../services/session';
 
 const HOME_PATHS: Record<Session['status'], string> = {
   ready: '/',
@@ -9,10 +9,10 @@ const HOME_PATHS: Record<Session['status'], string> = {
   'device-rejected': '/device-rejected',
 };
 
-export const SessionContext = createContext<Session>({ status: 'signed-out' });
+const SIGNED_OUT_SESSION: Session = { status: 'signed-out' };
 
 export function useSession(): Session {
-  return use(SessionContext);
+  return useStore(sessionStore).session ?? SIGNED_OUT_SESSION;
 }
 
 /** Returns the first screen that the current session may open. */

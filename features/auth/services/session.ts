@@ -1,3 +1,4 @@
+import { createStore } from 'zustand';
 import type { User } from '@/domain/users/user';
 import type { Account } from '@/shared/account/account';
 
@@ -10,3 +11,6 @@ export type Session =
   | { status: 'ready'; account: Account; user: User };
 
 export type SessionListener = (session: Session) => void;
+
+/** `session` is `null` until the stored sign-in has been read. */
+export const sessionStore = createStore<{ session: Session | null }>(() => ({ session: null }));

@@ -34,7 +34,16 @@ const RULE_VALUES = {
   maxPoints: MAX_DURATION_POINTS,
 };
 
-export function RanksSheet({ isVisible, onClose }: VisibilityProps): ReactNode {
+export function RanksSheet(props: VisibilityProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...props} title={t('ranks.sheetTitle')}>
+      <RanksExplanation onClose={props.onClose} />
+    </Sheet>
+  );
+}
+
+function RanksExplanation({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { totalPoints } = useCurrentUser();
 
@@ -44,7 +53,7 @@ export function RanksSheet({ isVisible, onClose }: VisibilityProps): ReactNode {
   }
 
   return (
-    <Sheet isVisible={isVisible} title={t('ranks.sheetTitle')} onClose={onClose}>
+    <>
       <RowGroup>
         <View style={{ backgroundColor: HEADER_GRADIENT[1] }}>
           <RankProgress totalPoints={totalPoints} />
@@ -81,6 +90,6 @@ export function RanksSheet({ isVisible, onClose }: VisibilityProps): ReactNode {
         ))}
       </RowGroup>
       <Footnote>{t('ranks.footnote')}</Footnote>
-    </Sheet>
+    </>
   );
 }

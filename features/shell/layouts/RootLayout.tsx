@@ -1,36 +1,35 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { IsRestoringProvider } from '@tanstack/react-query';
+import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactNode } from 'react';
-import { SessionProvider } from '@/features/auth/components/SessionProvider';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { useSession } from '@/features/auth/hooks/useSession';
-import { WORDMARK_FONT } from '@/shared/components/brand/Wordmark';
-import { useFirestoreNetworkSync } from '@/shared/firebase/useFirestoreNetworkSync';
-import { useDeviceStateSync } from '@/shared/network/useDeviceStateSync';
+import { sessionStore } from '@/features/auth/services/session';
+import { createQueryClient } from '@/shared/network/createQueryClient';
 import { useAppliedPreferences } from '@/shared/preferences/useAppliedPreferences';
 import { finishStartup, useStartup } from '@/shared/startup/startup';
 import { useTheme } from '@/shared/theme/useTheme';
 import { DeferredLink } from '../components/DeferredLink';
 import { UiProviders } from '../components/UiProviders';
 import { useRequiredUpdate } from '../hooks/useRequiredUpdate';
-import { restoreCache } from '../services/persistedQueries';
+import { FONTS } from '../services/startApp';
 
 void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout(): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts({ ...Ionicons.font, ...WORDMARK_FONT });
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
   const arePreferencesLoaded = useAppliedPreferences();
-  const isReady = arePreferencesLoaded && (areFontsLoaded || fontError !== null);
+  const hasSession = useStore(sessionStore, ({ session }) => session !== null);
+  const isReady = hasSession && arePreferencesLoaded && (areFontsLoaded || fontError !== null);
   const { isStarting } = useStartup();
-  useDeviceStateSync();
-  useFirestoreNetworkSync();
+  // Serves the screens before sign-in. SignedInLayout provides the account's own client.
+  const [queryClient] = useState(createQueryClient);
 
   return (
     <UiProviders>
       {/* While restoring, queries return their cached data and send no request. */}
-<IsRestoringProvider value={isStarting}><SessionProvider restoreCache={restoreCache}>{isReady && <RootNavigator />}</SessionProvider></IsRestoringProvider>
+<IsRestoringProvider value={isStarting}><QueryClientProvider client={queryClient}>{isReady && <RootNavigator />}</QueryClientProvider></IsRestoringProvider>
     </UiProviders>
   );
 }

@@ -4,6 +4,7 @@ import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { deleteApp } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
 import { createDevServices } from '@/dev/client/createDevServices';
+import { startApp } from '@/features/shell/services/startApp';
 import { hideToast } from '@/shared/components/ui/toastStore';
 import { createAuthPersistence } from '@/shared/firebase/createAuthPersistence';
 import { ServicesContext } from '@/shared/services/appServices';
@@ -15,6 +16,7 @@ import './network';
 
 let deviceServices;
 let runningApp;
+let stopApp;
 
 beforeEach(() => {
   deviceServices = createTestDeviceServices();
@@ -41,6 +43,7 @@ export async function launchApp({ user, path = '/', services: overrides } = {}) 
   if (user) await signInWithCustomToken(auth, await server.auth.createCustomToken(user.id));
 
   runningApp = auth.app;
+  stopApp = startApp(services);
   render(
     <ServicesContext value={services}>
       <ExpoRoot context={getMockContext('app')} location={path} />
@@ -53,6 +56,7 @@ export async function launchApp({ user, path = '/', services: overrides } = {}) 
 export async function quitApp() {
   if (!runningApp) return;
   await cleanupAsync();
+  stopApp();
   hideToast();
   useStartup.setState(useStartup.getInitialState());
   await deleteApp(runningApp);
