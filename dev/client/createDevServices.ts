@@ -26,7 +26,9 @@ export function createDevServices({
   deviceServices,
   projectId = getEndpoints(Number(appUrl.port)).projectId,
 }: DevServiceOptions): AppServices {
-  const firebase = createLazyClients(() => connectEmulators(appUrl, createPersistence(), projectId));
+  const firebase = createLazyClients(() =>
+    connectEmulators(appUrl, createPersistence(), projectId),
+  );
   const { ports } = getEndpoints(Number(appUrl.port));
   const functionsUrl = `http://${appUrl.hostname}:${ports.functions}/${projectId}/${FUNCTIONS_REGION}`;
   return {

@@ -29,7 +29,10 @@ export function buildDocumentQuery<Document extends DocumentData, Missing>(
   return {
     queryKey,
     subscribe: ({ onValue, onError }) =>
-      watchDocument(getCollection(firebase, definition), id, { onValue: (data) => onValue(data ?? missingData), onError }),
+      watchDocument(getCollection(firebase, definition), id, {
+        onValue: (data) => onValue(data ?? missingData),
+        onError,
+      }),
   };
 }
 

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
 import { usePreferences } from '@/shared/preferences/preferences';
 import {
@@ -18,7 +19,14 @@ interface Theme {
 const LIGHT_THEME: Theme = { scheme: 'light', colors: LIGHT_COLORS };
 const DARK_THEME: Theme = { scheme: 'dark', colors: DARK_COLORS };
 
+export const ThemeContext = createContext(LIGHT_THEME);
+
 export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Returns the value for ThemeContext. */
+export function usePreferredTheme(): Theme {
   const systemScheme = useColorScheme();
   const appearance = usePreferences((preferences) => preferences.appearance);
   const scheme = appearance === 'system' ? systemScheme : appearance;

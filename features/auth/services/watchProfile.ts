@@ -25,10 +25,12 @@ export function watchProfile(
   function restartListener(): void {
     reportConnecting();
     unsubscribe?.();
-    unsubscribe = runAfterStartup(() => watchWithRetry<User | null>(
-      (observer) => watchDocument(getCollection(account.firebase, USERS), account.uid, observer),
-      { onValue: handleServerProfile, onError: reportConnecting },
-    ));
+    unsubscribe = runAfterStartup(() =>
+      watchWithRetry<User | null>(
+        (observer) => watchDocument(getCollection(account.firebase, USERS), account.uid, observer),
+        { onValue: handleServerProfile, onError: reportConnecting },
+      ),
+    );
   }
 
   /** Once the profile's status is known, a failed listener must not close the open screens. */

@@ -8,7 +8,11 @@ import type { SessionListener } from './session';
 import { watchProfile } from './watchProfile';
 
 /** Reports each change of the signed-in account and its profile. Returns an unsubscribe function. */
-export function watchSession(services: AppServices, restoreCache: (account: Account) => Promise<void>, onSession: SessionListener): () => void {
+export function watchSession(
+  services: AppServices,
+  restoreCache: (account: Account) => Promise<void>,
+  onSession: SessionListener,
+): () => void {
   const { firebase } = services;
   let isActive = true;
   /** `undefined` until Auth or the device's storage has responded. */
@@ -32,12 +36,14 @@ export function watchSession(services: AppServices, restoreCache: (account: Acco
     else finishStartup();
   });
 
-  const unsubscribeFromAuth = runAfterStartup(() => onAuthStateChanged(firebase.auth, (authUser) => {
-    const uid = authUser?.uid ?? null;
-    setUid(uid);
-    saveSessionUid(uid).catch(reportStorageError);
-    if (uid) clearPreviousAccount(services, uid).catch(reportStorageError);
-  }));
+  const unsubscribeFromAuth = runAfterStartup(() =>
+    onAuthStateChanged(firebase.auth, (authUser) => {
+      const uid = authUser?.uid ?? null;
+      setUid(uid);
+      saveSessionUid(uid).catch(reportStorageError);
+      if (uid) clearPreviousAccount(services, uid).catch(reportStorageError);
+    }),
+  );
 
   return () => {
     isActive = false;

@@ -16,7 +16,13 @@ export function buildCheckInCodeQuery(
   { firebase }: Account,
   eventId: string,
 ): LiveQuery<CheckInCode | null> {
-  return buildDocumentQuery(firebase, [...CHECK_IN_CODE_KEY, eventId], CHECK_IN_CODES, eventId, null);
+  return buildDocumentQuery(
+    firebase,
+    [...CHECK_IN_CODE_KEY, eventId],
+    CHECK_IN_CODES,
+    eventId,
+    null,
+  );
 }
 
 /** Everyone who is going, the host included. It caches every name, for ticking offline. */

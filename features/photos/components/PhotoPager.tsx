@@ -16,7 +16,14 @@ interface PhotoPagerProps {
 
 /** Pages through photos. It mounts a photo only when the one before it is reached. */
 export function PhotoPager(props: PhotoPagerProps): ReactNode {
-  const { photoUrls, index, onIndexChange, renderPhoto, isLocked, ScrollComponent = ScrollView } = props;
+  const {
+    photoUrls,
+    index,
+    onIndexChange,
+    renderPhoto,
+    isLocked,
+    ScrollComponent = ScrollView,
+  } = props;
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   const [pageSize, setPageSize] = useState({ width: 0, height: 0 });

@@ -1,6 +1,14 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect, useScrollToTop } from 'expo-router';
-import { use, useCallback, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import {
+  use,
+  useCallback,
+  useDeferredValue,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
@@ -18,6 +26,7 @@ import { useRefreshControl } from '@/shared/components/ui/useRefreshControl';
 import { VirtualList } from '@/shared/components/ui/VirtualList';
 import { IsPanelSelected } from '@/shared/navigation/TabPanel';
 import { useIsOnline } from '@/shared/network/connectivity';
+import { useIsFirstFrame } from '@/shared/startup/useIsFirstFrame';
 import { FLOATING_SHADOW, MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import type { PostActionsProps } from '../components/PostActions';
 import { PostCard } from '../components/PostCard';
@@ -55,6 +64,8 @@ export function PostFeedList({
   const refreshControl = useRefreshControl(feed.isRefreshing, feed.refreshItems);
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   const rows: FeedRow[] = [null, ...(feed.items ?? [])];
+  // FlashList fills its viewport before it draws, so the first frame gets the header and one card.
+  const isFirstFrame = useIsFirstFrame() && rows.length > 2;
   const viewabilityProps = usePostListeners(rows.map((post) => post?.id ?? null));
   useScrollReset(listRef);
 
@@ -117,16 +128,16 @@ export function PostFeedList({
         {...viewabilityProps}
         ref={listRef}
         testID={testID}
-        data={rows}
+        data={isFirstFrame ? rows.slice(0, 2) : rows}
         // No post id contains a colon.
         keyExtractor={(post) => post?.id ?? ':header'}
         getItemType={(post) => (post ? 'post' : 'header')}
         renderItem={renderRow}
         onScroll={feed.onScroll}
-        onEndReached={feed.loadNextPage}
+        onEndReached={isFirstFrame ? undefined : feed.loadNextPage}
         onEndReachedThreshold={1}
         refreshControl={refreshControl}
-        ListFooterComponent={<View>{renderFooter()}</View>}
+        ListFooterComponent={<View>{!isFirstFrame && renderFooter()}</View>}
       />
       {feed.hasNewerPost && <NewActivitiesPill onPress={showNewerPosts} />}
     </View>

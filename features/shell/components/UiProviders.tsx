@@ -4,22 +4,24 @@ import { I18nextProvider } from 'react-i18next';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ToastHost } from '@/shared/components/ui/ToastHost';
 import { i18n } from '@/shared/i18n/i18n';
+import { useStartup } from '@/shared/startup/startup';
 import { ThemeScope } from '@/shared/theme/ThemeScope';
-import { useTheme } from '@/shared/theme/useTheme';
+import { ThemeContext, usePreferredTheme } from '@/shared/theme/useTheme';
 
 export function UiProviders({ children }: PropsWithChildren): ReactNode {
-  const { scheme } = useTheme();
+  const theme = usePreferredTheme();
+  const { isStarting } = useStartup();
   return (
     <I18nextProvider i18n={i18n}>
-      
+      <ThemeContext value={theme}>
         <KeyboardProvider>
           <ThemeScope className="flex-1 bg-canvas">
-            <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+            <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
             {children}
-            <ToastHost />
+            {!isStarting && <ToastHost />}
           </ThemeScope>
         </KeyboardProvider>
-      
+      </ThemeContext>
     </I18nextProvider>
   );
 }

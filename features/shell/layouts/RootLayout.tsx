@@ -9,6 +9,7 @@ import { sessionStore } from '@/features/auth/services/session';
 import { createQueryClient } from '@/shared/network/createQueryClient';
 import { useAppliedPreferences } from '@/shared/preferences/useAppliedPreferences';
 import { finishStartup, useStartup } from '@/shared/startup/startup';
+import { useIsFirstFrame } from '@/shared/startup/useIsFirstFrame';
 import { useTheme } from '@/shared/theme/useTheme';
 import { DeferredLink } from '../components/DeferredLink';
 import { UiProviders } from '../components/UiProviders';
@@ -29,7 +30,11 @@ export function RootLayout(): ReactNode {
   return (
     <UiProviders>
       {/* While restoring, queries return their cached data and send no request. */}
-<IsRestoringProvider value={isStarting}><QueryClientProvider client={queryClient}>{isReady && <RootNavigator />}</QueryClientProvider></IsRestoringProvider>
+      <IsRestoringProvider value={isStarting}>
+        <QueryClientProvider client={queryClient}>
+          {isReady && <RootNavigator />}
+        </QueryClientProvider>
+      </IsRestoringProvider>
     </UiProviders>
   );
 }
@@ -38,19 +43,24 @@ function RootNavigator(): ReactNode {
   const session = useSession();
   const status = useRequiredUpdate() ? 'update-required' : session.status;
   const { colors } = useTheme();
+  const isFirstFrame = useIsFirstFrame();
 
+  useEffect(() => SplashScreen.hide(), []);
   useEffect(() => {
-    SplashScreen.hide();
+    if (isFirstFrame) return undefined;
     // A list renders its rows after this effect, in the same task.
     const timer = setTimeout(finishStartup);
     return () => clearTimeout(timer);
-  }, []);
+  }, [isFirstFrame]);
+
+  // Android reports the launch link after the first frame, and until then no guard may replace it.
+  if (isFirstFrame && status !== 'ready') return null;
 
   return (
     <ThemeProvider
       value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.canvas } }}
     >
-      <DeferredLink />
+      {!isFirstFrame && <DeferredLink />}
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={status === 'ready'}>
           <Stack.Screen name="(app)" options={{ animation: 'fade' }} />

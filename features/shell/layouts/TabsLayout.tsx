@@ -6,7 +6,9 @@ import { CelebrationHost } from '@/features/progress/celebrations/CelebrationHos
 import { TabBar } from '../components/TabBar';
 
 export function TabsLayout(): ReactNode {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BottomBars {...props} />} />;
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BottomBars {...props} />} />
+  );
 }
 
 /** A banner above the tab bar shortens the screen, so it covers no control. */

@@ -8,7 +8,11 @@ import { PERSISTED_OWN_STATISTICS } from '@/features/users/services/ownStatistic
 import { PERSISTED_SETTINGS } from '@/features/users/services/settingsRepository';
 import type { Account } from '@/shared/account/account';
 import { reportError } from '@/shared/errors/reportError';
-import { persistedClientSchema, restoreQueries, type PersistenceOptions } from '@/shared/query/queryPersistence';
+import {
+  persistedClientSchema,
+  restoreQueries,
+  type PersistenceOptions,
+} from '@/shared/query/queryPersistence';
 import { FORMAT_1_CACHE_MIGRATION } from './format1CacheMigration';
 
 /** The server data that the device keeps for an offline or warm start. */
@@ -32,5 +36,7 @@ export const QUERY_PERSISTENCE: PersistenceOptions = {
 };
 
 export function restoreCache(account: Account): Promise<void> {
-  return restoreQueries(account, QUERY_PERSISTENCE).catch((error: unknown) => reportError(error, 'restoreQueries'));
+  return restoreQueries(account, QUERY_PERSISTENCE).catch((error: unknown) =>
+    reportError(error, 'restoreQueries'),
+  );
 }

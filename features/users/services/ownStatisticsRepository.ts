@@ -4,7 +4,6 @@ import {
   type OwnStatistics,
 } from '@/domain/users/ownStatistics';
 import type { Account } from '@/shared/account/account';
-import { getCollection } from '@/shared/firebase/firestoreReads';
 import { buildDocumentQuery, type LiveQuery } from '@/shared/query/liveQuery';
 import type { PersistedQuery } from '@/shared/query/queryPersistence';
 
@@ -17,5 +16,11 @@ export const PERSISTED_OWN_STATISTICS: PersistedQuery = {
 };
 
 export function buildOwnStatisticsQuery({ firebase, uid }: Account): LiveQuery<OwnStatistics> {
-  return buildDocumentQuery(firebase, OWN_STATISTICS_KEY, OWN_STATISTICS, uid, ownStatisticsSchema.parse({}));
+  return buildDocumentQuery(
+    firebase,
+    OWN_STATISTICS_KEY,
+    OWN_STATISTICS,
+    uid,
+    ownStatisticsSchema.parse({}),
+  );
 }

@@ -40,5 +40,11 @@ export function buildLiveUserQuery(account: Account, userId: string): LiveQuery<
 
 /** Has zeros for a user without a statistics document. */
 export function buildStatisticsQuery({ firebase }: Account, userId: string): LiveQuery<Statistics> {
-  return buildDocumentQuery(firebase, ['statistics', userId], STATISTICS, userId, statisticsSchema.parse({}));
+  return buildDocumentQuery(
+    firebase,
+    ['statistics', userId],
+    STATISTICS,
+    userId,
+    statisticsSchema.parse({}),
+  );
 }
