@@ -1,14 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect, useScrollToTop } from 'expo-router';
-import {
-  use,
-  useCallback,
-  useDeferredValue,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-  type RefObject,
-} from 'react';
+import { use, useCallback, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';

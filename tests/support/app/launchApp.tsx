@@ -1,4 +1,4 @@
-import { cleanupAsync, render } from '@testing-library/react-native';
+import { cleanupAsync, render, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { deleteApp } from 'firebase/app';
@@ -49,6 +49,7 @@ export async function launchApp({ user, path = '/', services: overrides } = {}) 
       <ExpoRoot context={getMockContext('app')} location={path} />
     </ServicesContext>,
   );
+  await waitFor(() => expect(useStartup.getState().isStarting).toBe(false));
   return services;
 }
 
