@@ -6,16 +6,15 @@ import { ErrorView } from '@/shared/components/ui/ErrorView';
 import { reportError } from '@/shared/errors/reportError';
 import { UiProviders } from '../components/UiProviders';
 
-const RENDER_ERROR = new ApiError('internal', 'a component failed to render');
-
 /** Replaces the root layout after a render error, so it brings its own providers. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   useEffect(() => reportError(error, 'render'), [error]);
+  const displayedError = new ApiError('internal', 'a component failed to render');
 
   return (
     <UiProviders>
       <CenteredPage>
-        <ErrorView error={RENDER_ERROR} onRetry={() => void retry()} />
+        <ErrorView error={displayedError} onRetry={() => void retry()} />
       </CenteredPage>
     </UiProviders>
   );
