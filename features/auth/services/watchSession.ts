@@ -1,6 +1,7 @@
 import { onAuthStateChanged } from 'firebase/auth';
 import { createAccount, type Account } from '@/shared/account/account';
 import { reportError } from '@/shared/errors/reportError';
+import { abortChecks } from '@/shared/outcomes/confirmOutcome';
 import type { AppServices } from '@/shared/services/appServices';
 import { finishStartup, runAfterStartup } from '@/shared/startup/startup';
 import { clearPreviousAccount, readSessionUid, saveSessionUid } from './deviceData';
@@ -17,15 +18,26 @@ export function watchSession(
   let isActive = true;
   /** `undefined` until Auth or the device's storage has responded. */
   let currentUid: string | null | undefined;
-  let unsubscribeFromProfile: (() => void) | undefined;
+  let closeAccount: (() => void) | undefined;
 
   function setUid(uid: string | null): void {
     if (uid === currentUid) return;
     currentUid = uid;
-    unsubscribeFromProfile?.();
+    closeAccount?.();
     if (uid === null) return onSession({ status: 'signed-out' });
     const account = createAccount(uid, firebase);
-    unsubscribeFromProfile = watchProfile(services, account, restoreCache(account), onSession);
+    const unsubscribeFromProfile = watchProfile(
+      services,
+      account,
+      restoreCache(account),
+      onSession,
+    );
+    closeAccount = () => {
+      closeAccount = undefined;
+      unsubscribeFromProfile();
+      // Not on unmount: the account outlives a render error and a destroyed Android activity.
+      abortChecks();
+    };
   }
 
   // Auth reports a stored sign-in only after a network request, which takes up to a minute on a
@@ -48,7 +60,7 @@ export function watchSession(
   return () => {
     isActive = false;
     unsubscribeFromAuth();
-    unsubscribeFromProfile?.();
+    closeAccount?.();
   };
 }
 
