@@ -35,10 +35,9 @@ function ExportCard({ kind, icon }: { kind: keyof typeof EXPORTERS; icon: IconNa
   const [progress, setProgress] = useState<ExportProgress | null>(null);
   const isMountedRef = useRef(false);
   const request = { account: useAccount(), services: useServices(), onProgress: reportProgress };
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, isSuccess, error } = useMutation({
     mutationFn: () => EXPORTERS[kind](request),
     onMutate: () => setProgress(null),
-    onError: () => setProgress(null),
   });
   const title = t(`privacy.download.${kind}Title`);
 
@@ -68,7 +67,7 @@ function ExportCard({ kind, icon }: { kind: keyof typeof EXPORTERS; icon: IconNa
       </View>
       <PhraseText color="text-muted">{t(`privacy.download.${kind}Message`)}</PhraseText>
       {isPending && <ProgressBar fraction={progress?.fraction ?? 0} label={title} />}
-      {(isPending || progress) && <Typography variant="label">{describeProgress()}</Typography>}
+      {(isPending || isSuccess) && <Typography variant="label">{describeProgress()}</Typography>}
       <InlineError error={error} />
       <Button
         label={t(`privacy.download.${kind}Action`)}
