@@ -1,8 +1,8 @@
 import { noop } from '@tanstack/react-query';
 import { DAILY_POST_COUNTS, type DailyPostCount } from '@/domain/posts/dailyPostCounts';
 import type { Account } from '@/shared/account/account';
-import { fetchDocument, getCollection, watchDocument } from '@/shared/firebase/firestoreReads';
-import type { LiveQuery } from '@/shared/query/liveQuery';
+import { fetchDocument, getCollection } from '@/shared/firebase/firestoreReads';
+import { buildDocumentQuery, type LiveQuery } from '@/shared/query/liveQuery';
 import type { PersistedQuery } from '@/shared/query/queryPersistence';
 
 const QUERY_KEY = ['dailyPostCount'];
@@ -18,11 +18,9 @@ export function buildDailyPostCountQuery({
   firebase,
   uid,
 }: Account): LiveQuery<DailyPostCount | null> {
-  const counts = getCollection(firebase, DAILY_POST_COUNTS);
   return {
-    queryKey: QUERY_KEY,
-    queryFn: () => fetchDocument(counts, uid),
-    subscribe: (observer) => watchDocument(counts, uid, observer),
+    ...buildDocumentQuery(firebase, QUERY_KEY, DAILY_POST_COUNTS, uid, null),
+    queryFn: () => fetchDocument(getCollection(firebase, DAILY_POST_COUNTS), uid),
   };
 }
 

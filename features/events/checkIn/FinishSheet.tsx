@@ -1,14 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
 import { calculateEventTotals, type GroupEvent } from '@/domain/events/event';
-import { finishEventContract } from '@/domain/events/eventInput';
-import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
@@ -16,10 +12,8 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { formatDuration } from '@/shared/i18n/format';
-import { submitChange } from '@/shared/outcomes/submitChange';
-import { setGuestCount } from './attendanceStore';
 import { convertToResultForm, resultFormSchema } from './resultForm';
-import { sendTicks } from './tickSender';
+import { useFinishEvent } from './useFinishEvent';
 
 interface FinishSheetProps extends VisibilityProps {
   event: GroupEvent;
@@ -36,7 +30,6 @@ export function FinishSheet({
   ...sheetProps
 }: FinishSheetProps): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(resultFormSchema),
     values: convertToResultForm(
@@ -46,19 +39,7 @@ export function FinishSheet({
   });
   const figures = resultFormSchema.omit({ quantity: true }).safeParse(useWatch({ control })).data;
   const totals = figures && calculateEventTotals({ ...figures, checkedInCount: presentCount });
-  const { mutate, isPending, isSuccess, error } = useMutation({
-    async mutationFn(input: z.output<typeof resultFormSchema>) {
-      await sendTicks(account);
-      await submitChange(
-        account,
-        finishEventContract,
-        { ...input, eventId: event.id },
-        t('eventResult.saved'),
-      );
-      setGuestCount(account, event.id, 0);
-    },
-    onSuccess: sheetProps.onClose,
-  });
+  const { mutate, isPending, isSuccess, error } = useFinishEvent(event.id, sheetProps.onClose);
 
   const numberFieldProps = { control, keyboardType: 'number-pad' } as const;
 

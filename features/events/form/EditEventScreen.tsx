@@ -3,20 +3,16 @@ import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
-import { editEventContract } from '@/domain/events/eventInput';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
-import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
-import { showToast } from '@/shared/components/ui/toastStore';
 import { goBack } from '@/shared/navigation/goBack';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
-import { submitChange } from '@/shared/outcomes/submitChange';
 import { EventLoader } from '../components/EventLoader';
 import { buildEventFormSchema, convertToEventForm } from './eventForm';
 import { EventForm } from './EventForm';
-import { useSaveEvent } from './useSaveEvent';
+import { useEditEvent } from './useSaveEvent';
 
 export function EditEventScreen(): ReactNode {
   return <EventLoader isHostOnly renderEvent={(event) => <EventEditor event={event} />} />;
@@ -24,22 +20,13 @@ export function EditEventScreen(): ReactNode {
 
 function EventEditor({ event }: { event: GroupEvent }): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
   const isImportingPhotos = useIsImportingPhotos();
   const form = useForm({
     resolver: zodResolver(buildEventFormSchema(event.startsAt)),
     defaultValues: convertToEventForm(event),
     shouldFocusError: false,
   });
-  const submission = useSaveEvent(async (content) => {
-    await submitChange(
-      account,
-      editEventContract,
-      { ...content, eventId: event.id },
-      t('eventForm.saved'),
-    );
-    showToast(t('eventForm.saved'));
-  });
+  const submission = useEditEvent(event.id);
 
   // An effect, because the guard must have rendered as inactive before the screen closes.
   useEffect(() => {

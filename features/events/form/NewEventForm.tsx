@@ -5,19 +5,17 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
-import { createEventContract } from '@/domain/events/eventInput';
 import { getJstDate } from '@/domain/time/calendar';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { RemovalDialog } from '@/shared/components/ui/RemovalDialog';
-import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
+import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
-import { submitChange } from '@/shared/outcomes/submitChange';
 import { getNow } from '@/shared/time/clock';
-import { removePublishedDraft, SAVED_EVENT_DRAFT, type EventDraft } from './eventDraft';
+import { SAVED_EVENT_DRAFT, type EventDraft } from './eventDraft';
 import {
   buildEmptyEventForm,
   buildEventFormSchema,
@@ -26,7 +24,7 @@ import {
   type EventFormValues,
 } from './eventForm';
 import { EventForm } from './EventForm';
-import { useSaveEvent } from './useSaveEvent';
+import { useCreateEvent } from './useSaveEvent';
 
 interface NewEventFormProps {
   draft: EventDraft | null;
@@ -35,9 +33,7 @@ interface NewEventFormProps {
 }
 
 export function NewEventForm({ draft, source }: NewEventFormProps): ReactNode {
-  const { t } = useTranslation();
-  const account = useAccount();
-  const { storage } = account;
+  const { storage } = useAccount();
   const isDraftOwner = !source || !draft;
   // A draft whose submission got no response keeps its id, so that it is published once.
   const [eventId, setEventId] = useState(() => (!source && draft?.submittedId) || randomUUID());
@@ -51,20 +47,7 @@ export function NewEventForm({ draft, source }: NewEventFormProps): ReactNode {
     shouldFocusError: false,
   });
   const { getValues, subscribe, formState } = form;
-
-  const submission = useSaveEvent(async (content) => {
-    if (isDraftOwner)
-      storage.writeInBackground(SAVED_EVENT_DRAFT, { values: getValues(), submittedId: eventId });
-    await submitChange(
-      account,
-      createEventContract,
-      { ...content, eventId, isAdult: true },
-      t('eventForm.published'),
-    );
-    // loadEventDraft ignores a published draft that could not be removed.
-    if (isDraftOwner) await Promise.allSettled([removePublishedDraft(account, eventId)]);
-    showToast(t('eventForm.published'));
-  });
+  const submission = useCreateEvent(eventId, isDraftOwner ? getValues : null);
 
   useEffect(() => {
     function saveValues(): void {

@@ -1,18 +1,55 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { eventContentSchema } from '@/domain/events/eventInput';
+import {
+  createEventContract,
+  editEventContract,
+  eventContentSchema,
+} from '@/domain/events/eventInput';
 import { useAccount } from '@/shared/account/account';
+import { showToast } from '@/shared/components/ui/toastStore';
 import { confirmOutcomeBriefly } from '@/shared/outcomes/confirmOutcome';
+import { submitChange } from '@/shared/outcomes/submitChange';
 import { useServices } from '@/shared/services/appServices';
 import { createPhotoUploader } from '@/shared/services/mediaStore/photoUploader';
 import { EVENT_LIST_KEY } from '../services/eventRepository';
-import { getFormStart, type ValidEventForm } from './eventForm';
+import { removePublishedDraft, SAVED_EVENT_DRAFT } from './eventDraft';
+import { getFormStart, type EventFormValues, type ValidEventForm } from './eventForm';
+
+type EventSubmission = UseMutationResult<void, Error, ValidEventForm>;
+
+/** `getDraftValues` is `null` for a form that does not own the saved draft. */
+export function useCreateEvent(
+  eventId: string,
+  getDraftValues: (() => EventFormValues) | null,
+): EventSubmission {
+  const { t } = useTranslation();
+  const account = useAccount();
+  return useSaveEvent(async (content) => {
+    const draft = getDraftValues && { values: getDraftValues(), submittedId: eventId };
+    if (draft) account.storage.writeInBackground(SAVED_EVENT_DRAFT, draft);
+    const input = { ...content, eventId, isAdult: true } as const;
+    await submitChange(account, createEventContract, input, t('eventForm.published'));
+    // loadEventDraft ignores a published draft that could not be removed.
+    if (draft) await Promise.allSettled([removePublishedDraft(account, eventId)]);
+    showToast(t('eventForm.published'));
+  });
+}
+
+export function useEditEvent(eventId: string): EventSubmission {
+  const { t } = useTranslation();
+  const account = useAccount();
+  return useSaveEvent(async (content) => {
+    await submitChange(account, editEventContract, { ...content, eventId }, t('eventForm.saved'));
+    showToast(t('eventForm.saved'));
+  });
+}
 
 /** Uploads a new cover photo, passes the content to `submitContent`, and reloads the event lists. */
-export function useSaveEvent(
+function useSaveEvent(
   submitContent: (content: z.input<typeof eventContentSchema>) => Promise<unknown>,
-): UseMutationResult<void, Error, ValidEventForm> {
+): EventSubmission {
   const { queryClient } = useAccount();
   const { fileStore, mediaStore } = useServices();
   const [uploader] = useState(() =>

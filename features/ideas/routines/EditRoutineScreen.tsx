@@ -1,19 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  getNextSortIndex,
-  MAX_ROUTINE_COUNT,
-  type Routine,
-  type RoutineContent,
-} from '@/domain/habits/routines';
+import { getNextSortIndex, MAX_ROUTINE_COUNT, type Routine } from '@/domain/habits/routines';
 import { EditorExit } from '@/features/composer/editPost/EditorExit';
 import { buildEmptyPostForm, usePostForm } from '@/features/composer/form/postForm';
 import { PostForm } from '@/features/composer/form/PostForm';
 import { useDefaultAudience } from '@/features/users/hooks/useSettings';
-import { useAccount } from '@/shared/account/account';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Page } from '@/shared/components/ui/Page';
@@ -23,8 +16,7 @@ import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { getNow } from '@/shared/time/clock';
 import { applyRoutine } from './applyRoutine';
-import { removeRoutine, saveRoutine } from './routineRepository';
-import { useRoutines } from './useRoutines';
+import { useRemoveRoutine, useRoutines, useSaveRoutine } from './useRoutines';
 
 /** Edits the routine of the `routineId` parameter, or a new one without it. */
 export function EditRoutineScreen(): ReactNode {
@@ -35,7 +27,6 @@ export function EditRoutineScreen(): ReactNode {
 
 function RoutineEditor({ routines }: { routines: Routine[] }): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
   const { routineId } = useLocalSearchParams<{ routineId?: string }>();
   const [initialRoutine] = useState(routines.find((routine) => routine.id === routineId));
   const [id] = useState(() => initialRoutine?.id ?? randomUUID());
@@ -49,11 +40,8 @@ function RoutineEditor({ routines }: { routines: Routine[] }): ReactNode {
   const currentRoutine = routines.find((routine) => routine.id === id);
   const isLimitReached = !currentRoutine && routines.length >= MAX_ROUTINE_COUNT;
   const newRoutine = { id, sortIndex: getNextSortIndex(routines), lastPostedDate: null };
-  const saving = useMutation({
-    mutationFn: (content: RoutineContent) =>
-      saveRoutine(account, { ...(currentRoutine ?? newRoutine), ...content }),
-  });
-  const removal = useMutation({ mutationFn: () => removeRoutine(account, id) });
+  const saving = useSaveRoutine(currentRoutine ?? newRoutine);
+  const removal = useRemoveRoutine(id);
   const error = saving.error ?? removal.error;
   const errorMessage = isLimitReached
     ? t('routines.limitReached', { count: MAX_ROUTINE_COUNT })

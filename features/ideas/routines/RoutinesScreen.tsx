@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MAX_ROUTINE_COUNT, type Routine } from '@/domain/habits/routines';
-import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { IconButton } from '@/shared/components/ui/IconButton';
@@ -14,12 +13,10 @@ import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { RowsSkeleton } from '@/shared/components/ui/RowsSkeleton';
-import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { EmptyRoutinesView } from './EmptyRoutinesView';
-import { moveRoutine } from './routineRepository';
 import { RoutineSummary } from './RoutineSummary';
-import { useRoutines } from './useRoutines';
+import { useMoveRoutine, useRoutines } from './useRoutines';
 
 export function RoutinesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -48,7 +45,7 @@ function openNewRoutine(): void {
 
 function RoutineList({ routines }: { routines: Routine[] }): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
+  const moveRoutine = useMoveRoutine(routines);
 
   return (
     <>
@@ -60,9 +57,7 @@ function RoutineList({ routines }: { routines: Routine[] }): ReactNode {
             routine={routine}
             isFirst={index === 0}
             isLast={index === routines.length - 1}
-            onMove={(offset) =>
-              void moveRoutine(account, routines, index, index + offset).catch(showErrorToast)
-            }
+            onMove={(offset) => moveRoutine(index, index + offset)}
           />
         ))}
       </RowGroup>

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,16 +11,13 @@ import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowList } from '@/shared/components/ui/RowList';
-import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { formatDay } from '@/shared/i18n/format';
 import { useLivePages, useVisibleItems, type PagedItems } from '@/shared/query/pagedItems';
 import { useNow } from '@/shared/time/useNow';
 import { NotificationRow } from '../components/NotificationRow';
+import { useMarkAllRead } from '../hooks/useMarkAllRead';
 import { useUnreadCount } from '../hooks/useUnreadCount';
-import {
-  buildNotificationPagesQuery,
-  markAllNotificationsRead,
-} from '../services/notificationRepository';
+import { buildNotificationPagesQuery } from '../services/notificationRepository';
 import { omitBlockedActors } from '../services/omitBlockedActors';
 
 export function NotificationsScreen(): ReactNode {
@@ -73,11 +69,7 @@ function useNotifications(): PagedItems<Notification> {
 
 function MarkAllReadButton(): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
-  const { mutate: markAllRead, isPending } = useMutation({
-    mutationFn: () => markAllNotificationsRead(account),
-    onError: showErrorToast,
-  });
+  const { mutate: markAllRead, isPending } = useMarkAllRead();
   return (
     <Button
       label={t('notifications.markAllRead')}

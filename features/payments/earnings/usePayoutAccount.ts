@@ -1,10 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { refreshPayoutAccountContract, type PayoutAccount } from '@/domain/money/payoutAccount';
+import type { PayoutAccount } from '@/domain/money/payoutAccount';
 import { useAccount } from '@/shared/account/account';
-import { callFunction } from '@/shared/firebase/callFunction';
 import { useLiveQuery, type LiveResult } from '@/shared/query/useLiveQuery';
-import { buildPayoutAccountQuery } from '../wallet/walletRepository';
+import { buildPayoutAccountQuery, refreshPayoutAccount } from '../wallet/walletRepository';
 
 /**
  * Subscribes to the payout account. A webhook can be late, so each return to the screen and each
@@ -17,7 +16,7 @@ export function usePayoutAccount(failedPayoutId: string | null): LiveResult<Payo
 
   useQuery({
     queryKey: ['payoutAccountRefresh', failedPayoutId],
-    queryFn: () => callFunction(account.firebase, refreshPayoutAccountContract, null),
+    queryFn: () => refreshPayoutAccount(account),
     enabled: isFocused && Boolean(payoutAccount.data),
     staleTime: 0,
   });

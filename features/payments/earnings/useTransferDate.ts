@@ -1,17 +1,16 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { getTransferDateContract } from '@/domain/money/payout';
 import { getJstDate } from '@/domain/time/calendar';
 import { useAccount } from '@/shared/account/account';
-import { callFunction } from '@/shared/firebase/callFunction';
 import { useNow } from '@/shared/time/useNow';
+import { fetchTransferDate } from '../wallet/walletRepository';
 
 /** Returns the date on which a payout requested today is transferred, which is a server setting. */
 export function useTransferDate(isEnabled: boolean): UseQueryResult<string> {
-  const { firebase } = useAccount();
+  const account = useAccount();
 
   return useQuery({
     queryKey: ['transferDate', getJstDate(useNow())],
-    queryFn: async () => (await callFunction(firebase, getTransferDateContract, null)).transferDate,
+    queryFn: () => fetchTransferDate(account),
     enabled: isEnabled,
   });
 }

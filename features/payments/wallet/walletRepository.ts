@@ -1,13 +1,18 @@
 import { limit, orderBy, query, where, type DocumentData, type Query } from 'firebase/firestore';
 import type { CollectionDefinition } from '@/domain/documents';
-import { PAYOUTS, type Payout } from '@/domain/money/payout';
-import { PAYOUT_ACCOUNTS, type PayoutAccount } from '@/domain/money/payoutAccount';
+import { getTransferDateContract, PAYOUTS, type Payout } from '@/domain/money/payout';
+import {
+  PAYOUT_ACCOUNTS,
+  refreshPayoutAccountContract,
+  type PayoutAccount,
+} from '@/domain/money/payoutAccount';
 import { PURCHASES, type Purchase } from '@/domain/money/purchase';
 import { TIPS, type Tip } from '@/domain/money/tip';
 import { buildEmptyWallet, WALLETS, type Wallet } from '@/domain/money/wallet';
 import { postCache } from '@/features/posts/services/postRepository';
 import { userCache } from '@/features/users/services/userRepository';
 import type { Account } from '@/shared/account/account';
+import { callFunction } from '@/shared/firebase/callFunction';
 import { fetchDocuments, getCollection, watchDocuments } from '@/shared/firebase/firestoreReads';
 import { watchPages, type LivePages } from '@/shared/firebase/watchPages';
 import { buildDocumentQuery, type LiveQuery } from '@/shared/query/liveQuery';
@@ -31,6 +36,15 @@ export function buildPayoutAccountQuery({
   uid,
 }: Account): LiveQuery<PayoutAccount | null> {
   return buildDocumentQuery(firebase, ['payoutAccount'], PAYOUT_ACCOUNTS, uid, null);
+}
+
+/** Has the server fetch the account's state from Stripe. The listener delivers any change. */
+export function refreshPayoutAccount({ firebase }: Account): Promise<null> {
+  return callFunction(firebase, refreshPayoutAccountContract, null);
+}
+
+export async function fetchTransferDate({ firebase }: Account): Promise<string> {
+  return (await callFunction(firebase, getTransferDateContract, null)).transferDate;
 }
 
 /** The newest payout is the only one that can be pending. */

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isPayoutPending } from '@/domain/money/payout';
@@ -20,7 +19,7 @@ import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { DeletionConsequences } from './DeletionConsequences';
-import { requestAccountDeletion } from './requestAccountDeletion';
+import { useDeleteAccount } from './useDeleteAccount';
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
@@ -80,11 +79,7 @@ function PendingPayoutWarning(): ReactNode {
 
 function DeleteAccountButton(): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
-  // The profile listener reports the deletion and signs out, on this device and on every other.
-  const deletion = useMutation({
-    mutationFn: () => requestAccountDeletion(account, { isUnlinkedOnly: false }),
-  });
+  const deletion = useDeleteAccount();
   const dialog = useOverlay();
 
   function openDialog(): void {

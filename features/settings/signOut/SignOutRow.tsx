@@ -1,24 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '@/shared/account/account';
-import { useCurrentUser } from '@/shared/account/currentUser';
 import { ActionRow } from '@/shared/components/ui/ActionRow';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
-import { useServices } from '@/shared/services/appServices';
-import { signOut } from './signOut';
+import { useSignOut } from './useSignOut';
 import { useSignOutWarning } from './useSignOutWarning';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
-  const account = useAccount();
-  const user = useCurrentUser();
   const { message, isDataLost } = useSignOutWarning();
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () => signOut(services, account, user),
-  });
+  const { mutate, isPending, error } = useSignOut();
   const dialog = useOverlay();
   return (
     <>

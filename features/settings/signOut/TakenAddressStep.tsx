@@ -1,16 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TakenAddressProps } from '@/features/auth/components/LinkEmailFlow';
-import { useAccount } from '@/shared/account/account';
-import { useCurrentUser } from '@/shared/account/currentUser';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { SceneHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
-import { useServices } from '@/shared/services/appServices';
-import { switchAccount } from './signOut';
+import { useSwitchAccount } from './useSignOut';
 import { useSignOutWarning } from './useSignOutWarning';
 
 export function TakenAddressStep({
@@ -19,13 +15,8 @@ export function TakenAddressStep({
   onChangeAddress,
 }: TakenAddressProps): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
-  const account = useAccount();
-  const user = useCurrentUser();
   const warning = useSignOutWarning();
-  const switching = useMutation({
-    mutationFn: () => switchAccount(services, account, user, { email, customToken }),
-  });
+  const switching = useSwitchAccount({ email, customToken });
 
   return (
     <View className="gap-3">
