@@ -1,10 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { deleteApp, getApp } from 'firebase-admin/app';
 import { setLogLevel } from 'firebase/firestore';
+import { createDevServerServices } from '@/dev/server/createDevServerServices';
 import { getStackEndpoints } from '@/dev/stacks';
 
 const ROLES = { owner: 'member', member: 'member', moderator: 'moderator' };
 export const ACTORS = [...Object.keys(ROLES), 'signed-out'];
+
+const endpoints = { ...getStackEndpoints('test'), projectId: `demo-ichizen-rules-${process.pid}` };
+const { firestore: adminDatabase } = createDevServerServices(endpoints);
 
 let environment;
 let databases;
@@ -12,10 +17,10 @@ let databases;
 beforeAll(async () => {
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
-    projectId: `demo-ichizen-rules-${process.pid}`,
+    projectId: endpoints.projectId,
     firestore: {
       host: '127.0.0.1',
-      port: getStackEndpoints('test').ports.firestore,
+      port: endpoints.ports.firestore,
       rules: readFileSync('firestore.rules', 'utf8'),
     },
   });
@@ -31,7 +36,7 @@ beforeEach(async () => {
   await arrangeDocuments(Object.fromEntries(profiles));
 });
 
-afterAll(() => environment.cleanup());
+afterAll(() => Promise.all([environment.cleanup(), deleteApp(getApp(endpoints.projectId))]));
 
 function createContext(actor) {
   return actor === 'signed-out'
@@ -46,12 +51,11 @@ export function getDatabase(actor) {
 
 /** Writes documents by path, with the rules off. */
 export function arrangeDocuments(documentsByPath) {
-  return environment.withSecurityRulesDisabled((context) => {
-    const database = context.firestore();
-    const batch = database.batch();
-    Object.entries(documentsByPath).forEach(([path, data]) => batch.set(database.doc(path), data));
-    return batch.commit();
-  });
+  const batch = adminDatabase.batch();
+  for (const [path, data] of Object.entries(documentsByPath)) {
+    batch.set(adminDatabase.doc(path), data);
+  }
+  return batch.commit();
 }
 
 /** Runs `request` as each of ACTORS, and returns those whom the rules allow. */

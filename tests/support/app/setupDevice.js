@@ -30,7 +30,14 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-worklets', () => {
+  const FRAME_DURATION_MS = 16;
+  const worklets = require('react-native-worklets/src/mock');
+  // That mock installs a version that runs animations at 1,000 frames per second.
+  global.requestAnimationFrame = (callback) =>
+    setTimeout(() => callback(performance.now()), FRAME_DURATION_MS);
+  return worklets;
+});
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./modalMock'));
 jest.mock('expo-crypto', () => require('./expoCryptoMock'));
 
