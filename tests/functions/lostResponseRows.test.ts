@@ -4,8 +4,8 @@ import { FUNCTION_DEFINITIONS } from '@/functions/src/definitions';
 /** These change nothing that a member has asked for. Names that start with `get` only read. */
 const EXEMPT_NAMES = ['ensureLikeHistogram', 'logErrorReport', 'preparePurchase'];
 
-test('each callable that changes data has a row in tests/screens/lostResponses.test.tsx', () => {
-  const source = readFileSync('tests/screens/lostResponses.test.tsx', 'utf8');
+test('each callable that changes data has a row in tests/screens/lostResponseRows.ts', () => {
+  const source = readFileSync('tests/screens/lostResponseRows.ts', 'utf8');
   const rowHeaders = source.match(/callables: \[[^\]]+\]/g).join();
 
   const missingNames = FUNCTION_DEFINITIONS.filter(({ execute }) => execute)
