@@ -1,4 +1,4 @@
-/** The AsyncStorage key (localStorage in the preview) that makes the fake billing misbehave. */
+/** The AsyncStorage key (localStorage in the preview) that selects the fake billing's outcome. */
 export const FAKE_BILLING_MODE_KEY = 'dev/billingMode';
 
 export type FakeBillingMode = 'pending' | 'cancelled' | 'failed' | 'unavailable';

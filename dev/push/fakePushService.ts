@@ -8,10 +8,10 @@ interface FakePushService extends PushService {
   emitTap(payload: PushPayload): void;
 }
 
-/** Responds to a permission request with `answer`, and registers a made-up token with the server. */
+/** Responds to a permission request with `requestResult`, and registers a fake token with the server. */
 export function createFakePushService(
   firebase: FirebaseClients,
-  answer: PushPermission,
+  requestResult: PushPermission,
 ): FakePushService {
   const queuedPayloads: PushPayload[] = [];
   let permission: PushPermission = 'undetermined';
@@ -26,7 +26,7 @@ export function createFakePushService(
     ...createTokenRegistration(firebase),
     getPermission: () => Promise.resolve(permission),
     requestPermission() {
-      permission = answer;
+      permission = requestResult;
       return Promise.resolve(permission);
     },
     getToken: () =>

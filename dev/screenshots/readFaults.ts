@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 // Firestore sends one-time reads and listeners over the same channel.
 const READ_REQUESTS = '**/Listen/**';
 
-/** Leaves every later Firestore read unanswered, which keeps a loading state on screen. */
+/** Leaves every later Firestore read pending, which keeps a loading state on screen. */
 export async function stallReads(page: Page): Promise<void> {
   await page.route(READ_REQUESTS, () => undefined);
 }

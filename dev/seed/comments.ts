@@ -10,7 +10,7 @@ import type { SeedWriter } from './seedWriter';
 
 const COMMENTED_POST_COUNT = 3;
 
-/** A comment, the reply of the post's author, and the commenter's answer to that. */
+/** A comment, the reply of the post's author, and the commenter's reply to that. */
 const CONVERSATIONS = selectSeedText({
   en: [
     ['Thank you for doing this.'],

@@ -80,7 +80,7 @@ const errorCodeSchema = z.enum([
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
-/** The part of an ApiError that travels in a callable error's `details`. */
+/** The part of an ApiError that is sent in a callable error's `details`. */
 export const errorDetailsSchema = z.object({
   /** A later server can send a code that this build does not know. */
   code: z.string().pipe(errorCodeSchema.catch('update-required')),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isoInstantSchema } from '../documents';
 
-/** Travels beside the fields of a callable's input. */
+/** Sent beside the fields of a callable's input. */
 export const submissionSchema = z.object({
   /** When the member made the change. A repeated request keeps it. Defaults to its arrival. */
   submittedAt: isoInstantSchema.optional(),

@@ -19,7 +19,7 @@ const contentSchema = z.discriminatedUnion('type', [
   baseSchema.extend({
     type: z.literal('like'),
     actorIds: z.array(z.string()),
-    /** The latest users who took their like back. Their next like is not announced again. */
+    /** The latest users who removed their like. Their next like is not announced again. */
     formerActorIds: z.array(z.string()).optional(),
   }),
   /** `targetId` is the comment. The row quotes it, so it is shown only while that is visible. */
@@ -67,7 +67,7 @@ export const NOTIFICATIONS = defineCollection('notifications', notificationSchem
 const HIDDEN_RECIPIENT_PREFIX = 'hidden:';
 
 /**
- * Returns the `userId` of a row whose cause is hidden or taken back. No rule or query matches it,
+ * Returns the `userId` of a row whose cause is hidden or reversed. No rule or query matches it,
  * and restoring it keeps its `read` and its event id, so that it is not pushed again.
  */
 export function getHiddenRecipientId(userId: string): string {

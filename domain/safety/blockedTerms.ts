@@ -8,7 +8,7 @@ export const BLOCKED_TERM_LIST_ID = 'blocked';
 const LATIN_PAIR = /^\p{Script=Latin}{2}$/u;
 // A change between hiragana and katakana is always a boundary.
 const JAPANESE_PAIR = /^([\p{sc=Han}\p{sc=Hiragana}ー]{2}|[\p{sc=Han}\p{sc=Katakana}ー]{2})$/u;
-// Short terms occur inside many innocent words: ばか in ばかり, くず in 紙くず, 死ね in 必死ね.
+// Short terms occur inside many harmless words: ばか in ばかり, くず in 紙くず, 死ね in 必死ね.
 const MAX_AMBIGUOUS_LENGTH = 3;
 // ICU splits the compounds and inflected forms that its dictionary lacks: 野菜|くず, 死|ね|ない.
 const COMPOUND_JOINT = /^\p{sc=Han}[\p{sc=Hiragana}\p{sc=Katakana}]$/u;

@@ -1,7 +1,7 @@
 import { normalizeTerm } from './blockedTerms';
 
-// Only threats and slurs that have no innocent reading belong here, because nobody can remove one.
-// Reports deal with insults whose meaning depends on the context.
+// Only threats and slurs that have no harmless meaning belong here, because nobody can remove one.
+// Reports handle insults whose meaning depends on the context.
 
 const JAPANESE_THREATS = [
   '死ね',

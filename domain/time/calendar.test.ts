@@ -8,7 +8,7 @@ test.each([
   expect(getJstDate(new Date(instant))).toBe(expected);
 });
 
-test('getJstMonth turns at 00:00 JST', () => {
+test('getJstMonth changes at 00:00 JST', () => {
   expect(getJstMonth(new Date('2027-01-31T15:00:00Z'))).toBe('2027-02');
 });
 

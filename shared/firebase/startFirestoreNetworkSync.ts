@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
 
 /**
- * On React Native, Firestore cannot observe the connection. Left alone, it waits out a backoff of up
+ * On React Native, Firestore cannot observe the connection. By default, it waits for a backoff of up
  * to a minute after a reconnection, and rejects every read meanwhile. Returns a stop function.
  */
 export function startFirestoreNetworkSync(firestore: Firestore): () => void {

@@ -6,7 +6,7 @@ import { Dialog } from '@/shared/components/ui/Dialog';
 
 interface UnsavedChangesGuardProps {
   hasChanges: boolean;
-  /** Delays closing until the photos are in the form, unless the user gives them up. */
+  /** Delays closing until the photos are in the form, unless the user discards them. */
   isImportingPhotos?: boolean;
 }
 

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 /**
- * The first screen renders from the device's cache. Until it has, `isStarting` holds back Firebase,
+ * The first screen renders from the device's cache. Until it has, `isStarting` defers Firebase,
  * every request and all background work, whose modules take as long to load as that screen.
  */
 export const useStartup = create(() => ({ isStarting: true }));

@@ -29,7 +29,7 @@ import { createTestUser, createTestUsers, grantPoints } from '../support/users';
 
 // The checks share one file, because Jest loads the whole app again for each file and platform.
 
-test('1. an anonymous newUser posts 60 minutes, and sees it first with +16 points and rank C', async () => {
+test('1. an anonymous new user posts 60 minutes, and sees it first with +16 points and rank C', async () => {
   await createTestPost(await createTestUser(), { text: 'An earlier activity' });
   await launchApp();
 

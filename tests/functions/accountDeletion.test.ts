@@ -56,7 +56,7 @@ test('a deletion of 1,000 posts that is interrupted halfway leaves nothing of th
   expect(await findDocumentsWithUid(user)).toEqual([]);
 });
 
-test("a deletion leaves another member's points, balances and counts right", async () => {
+test("a deletion leaves another member's points, balances and counts correct", async () => {
   const { user, otherUser, otherPost } = await createFullAccount();
 
   await runDeletion(user);

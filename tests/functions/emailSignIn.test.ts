@@ -164,7 +164,7 @@ describe('a code', () => {
     expect(await submitSignInCode(EMAIL, newCode)).toEqual(expect.any(String));
   });
 
-  test('stays valid when a resend meets an SMTP outage', async () => {
+  test('stays valid when a resend fails in an SMTP outage', async () => {
     setElapsedSeconds(60);
     stopSmtpServer();
     await expect(receiveSignInCode(EMAIL)).rejects.toMatchObject({ code: 'mail-not-sent' });
@@ -173,7 +173,7 @@ describe('a code', () => {
   });
 });
 
-test('a request that met an SMTP outage can be repeated immediately', async () => {
+test('a request that failed in an SMTP outage can be repeated immediately', async () => {
   stopSmtpServer();
   await expect(receiveSignInCode(EMAIL)).rejects.toMatchObject({ code: 'mail-not-sent' });
 

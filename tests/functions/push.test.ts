@@ -105,7 +105,7 @@ describe('onNotificationWritten', () => {
     expect(sends).toEqual([]);
   });
 
-  test('leaves out the name of a user under review', async () => {
+  test('omits the name of a user under review', async () => {
     await writeDocument(USERS, actor.id, { isUnderReview: true });
 
     await deliverEvent({ after: buildNotification('like') });

@@ -55,7 +55,7 @@ test('getOwnPosition returns null for a score that fell to 0', async () => {
   expect(await fetchPosition(user)).toBeNull();
 });
 
-test('getOwnPosition leaves out a suspended user', async () => {
+test('getOwnPosition excludes a suspended user', async () => {
   const suspendedUser = await createRankedUser({ points: 90 });
   const user = await createRankedUser({ points: 10 });
 

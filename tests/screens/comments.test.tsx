@@ -124,7 +124,7 @@ describe('the comment form', () => {
     expect(await screen.findByText('1 comment')).toBeOnTheScreen();
   });
 
-  test('takes a failed comment back for editing', async () => {
+  test('returns a failed comment to the field for editing', async () => {
     await openThread();
     await sendFailingComment('Spotless!');
 

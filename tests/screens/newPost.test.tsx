@@ -107,7 +107,7 @@ test.each(['Child support', 'Elderly support', 'Crime-prevention patrol'])(
   },
 );
 
-test('New Post lands on the unfiltered Timeline from another tab', async () => {
+test('New Post navigates to the unfiltered Timeline from another tab', async () => {
   await pressButton('Category, All');
   await selectOption('Crime-prevention patrol');
   fireEvent.press(screen.getByRole('tab', { name: 'History' }));

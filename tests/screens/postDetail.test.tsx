@@ -49,7 +49,7 @@ describe('Post Detail', () => {
     expect(await screen.findByText('Crime-prevention patrol')).toBeOnTheScreen();
   });
 
-  test("opens from a newUser's link after Profile Setup", async () => {
+  test("opens from a new user's link after Profile Setup", async () => {
     await launchApp({ path: `/post/${post.id}` });
 
     await signUp();

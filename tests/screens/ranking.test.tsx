@@ -62,7 +62,7 @@ describe('a tie of 22 users', () => {
   });
 });
 
-test('This month leaves out points of earlier months', async () => {
+test('This month excludes points of earlier months', async () => {
   const user = await createRankedUser({ displayName: 'Aoi', points: 16 });
   setServerTime('2026-01-10T10:00:00+09:00');
   await createRankedUser({ displayName: 'Takeshi', points: 30 });

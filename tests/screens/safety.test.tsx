@@ -137,7 +137,7 @@ describe('blocking', () => {
     expect(await screen.findByText('Riku')).toBeOnTheScreen();
   });
 
-  test('unblocking in the list brings the posts back', async () => {
+  test('unblocking in the list restores the posts', async () => {
     const post = await createTestPost(author);
     await arrangeBlock(user, author);
     await launchApp({ user, path: '/blocked-users' });

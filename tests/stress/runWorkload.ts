@@ -77,7 +77,7 @@ async function runSchedules({ backend }) {
   await backend.runSchedule(finishAccountDeletions);
 }
 
-/** Stripe recovers, a day later, when it has forgotten its idempotency keys. */
+/** Stripe recovers, a day later, when its idempotency keys have expired. */
 async function finishDeferredWork({ backend, users, payouts }) {
   await backend.deliverAllPending();
   for (const hero of filterVerifiedUsers(users))

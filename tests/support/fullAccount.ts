@@ -29,7 +29,7 @@ import { createTestUser } from './users';
 /** Part of the account's name, address, texts and place. */
 export const PERSONAL_MARKER = 'kitsune';
 
-/** Creates a member with every kind of record, and `otherUser`, who has dealt with them. */
+/** Creates a member with every kind of record, and `otherUser`, who has interacted with them. */
 export async function createFullAccount({ postCount = 1 } = {}) {
   const text = `Written by ${PERSONAL_MARKER}`;
   const user = await createTestUser({ email: `${PERSONAL_MARKER}@example.com` });

@@ -26,7 +26,7 @@ export async function startPushGateway() {
     certificatePem: certificate.toString(),
     sockets,
     requests: [],
-    // `null` leaves each request unanswered.
+    // `null` leaves each request pending.
     response: { status: 200, body: {} },
     stopServer() {
       server.close();

@@ -6,7 +6,7 @@ export function loadPrefectureOutlines(): PrefectureOutlines {
   return require('@/domain/places/data/prefectureOutlines.json') as PrefectureOutlines;
 }
 
-/** Returns the box around the prefecture's largest land mass, which leaves out remote islands. */
+/** Returns the box around the prefecture's largest land mass, which excludes remote islands. */
 export function getMainlandBounds(prefectureCode: string): {
   centerX: number;
   centerY: number;

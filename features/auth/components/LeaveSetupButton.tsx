@@ -6,7 +6,7 @@ import { useServices } from '@/shared/services/appServices';
 import { useSession } from '../hooks/useSession';
 import { endSession } from '../services/deviceData';
 
-/** Returns from Profile Setup to Welcome. An account without a profile has nothing to lose. */
+/** Returns from Profile Setup to Welcome. An account without a profile has no data. */
 export function LeaveSetupButton(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();

@@ -31,7 +31,7 @@ export function useEmailCodeRequests(): EmailCodeRequests {
       confirmOutcomeBriefly(() => callFunction(firebase, verifySignInCodeContract, attempt)),
     requestLinkCode: (request) =>
       confirmOutcomeBriefly(() => callFunction(firebase, requestLinkCodeContract, request)),
-    // A link ends the session, so its check goes on until the new one has arrived.
+    // A link ends the session, so its check continues until the new one has arrived.
     verifyLinkCode: (attempt) =>
       confirmOutcome(() => callFunction(firebase, verifyLinkCodeContract, attempt)),
     signIn: (customToken) =>

@@ -39,7 +39,7 @@ export async function sendCode(
   try {
     await requestCode({ email, language: getAppLanguage() });
   } catch (error) {
-    // After a lost response, or a step back, the code from moments ago is still the one to enter.
+    // After a lost response, or a return to the address step, the previous code is still valid.
     if (!(error instanceof ApiError && error.code === 'code-already-sent')) throw error;
     ageSeconds = RESEND_INTERVAL_SECONDS - Number(error.values.seconds);
   }
@@ -52,7 +52,7 @@ export async function sendCode(
   return pendingCode;
 }
 
-/** Resolves to `null`, and forgets the address, once the code has expired. */
+/** Resolves to `null`, and removes the address, once the code has expired. */
 export async function loadPendingCode(storage: DeviceStorage): Promise<PendingCode | null> {
   const pendingCode = await storage.read(PENDING_CODE);
   if (!pendingCode || addMinutes(pendingCode.sentAt, CODE_LIFETIME_MINUTES) > getNow())

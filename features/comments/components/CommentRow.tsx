@@ -80,7 +80,7 @@ export function CommentRow({
             />
           )}
         </View>
-        {/* The negative margin takes back the padding that the header's touch targets need. */}
+        {/* The negative margin offsets the padding that the header's touch targets need. */}
         <View className="-mt-2.5 gap-2 px-3 pb-2.5">
           <CommentText comment={comment} />
           {comment.status === 'hidden' && <HiddenCommentNotice comment={comment} />}

@@ -65,7 +65,7 @@ interface StaleDateNoticeProps {
   onUseToday: () => void;
 }
 
-/** Points out a date that was set on an earlier day. Only the user changes it. */
+/** Flags a date that was set on an earlier day. Only the user changes it. */
 function StaleDateNotice({ isOutOfRange, onUseToday }: StaleDateNoticeProps): ReactNode {
   const { t } = useTranslation();
   return (

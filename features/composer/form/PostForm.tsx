@@ -33,7 +33,7 @@ interface PostFormProps extends PropsWithChildren {
   status: ReactNode;
   /** Shown beside the submit button. */
   summary?: ReactNode;
-  /** Leaves out the photos and the date, which differ between the posts of a template. */
+  /** Omits the photos and the date, which differ between the posts of a template. */
   isTemplate?: boolean;
   submitLabel: string;
   isSubmitting: boolean;

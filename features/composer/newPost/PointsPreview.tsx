@@ -13,7 +13,7 @@ import { typedMinutesSchema, type PostFieldProps } from '../form/postForm';
 import { useUnsentPosts } from '../outbox/useUnsentPosts';
 import { usePublishedTodayCount } from './usePublishedTodayCount';
 
-/** What the post `postId` will earn, and where it stands against today's cap. */
+/** What the post `postId` will earn, and its position in today's cap. */
 export function PointsPreview({ control, postId }: PostFieldProps & { postId: string }): ReactNode {
   const { t } = useTranslation();
   const publishedCount = usePublishedTodayCount();

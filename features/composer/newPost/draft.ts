@@ -50,8 +50,8 @@ export function saveDraft({ storage }: Account, draft: Draft): Promise<void> {
 }
 
 /**
- * Removes what an earlier run left behind: a draft that was queued just before the app was killed,
- * and the files of photos that were taken out of a form. Call it before any form opens.
+ * Removes an earlier run's stale data: a draft that was queued just before the app was killed,
+ * and the files of photos that were removed from a form. Call it before any form opens.
  */
 export async function cleanUpDraftData(
   account: Account,

@@ -17,7 +17,7 @@ import { useUnsentPosts } from './useUnsentPosts';
 const UNDO_PERIOD_MS = 5_000;
 const TAB_BAR_CLEARANCE = 80;
 
-/** Offers to undo the latest post of enqueueUndoablePost, and lets the sender start afterwards. */
+/** Offers to undo the latest post of enqueueUndoablePost, and then releases it to the sender. */
 export function UndoBar(): ReactNode {
   const { t } = useTranslation();
   const outbox = getOutbox(useAccount());

@@ -56,7 +56,7 @@ export function startOutboxSender(
 
   async function awaitResponse<Result>(request: Promise<Result>): Promise<Result> {
     const response = await applyTimeout(request, RESPONSE_TIMEOUT_MS);
-    // After a sign-out, storing the response would bring back the account's cleared data.
+    // After a sign-out, storing the response would restore the account's cleared data.
     if (isStopped) throw new Error('the outbox sender stopped during a request');
     return response;
   }

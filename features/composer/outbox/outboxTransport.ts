@@ -13,7 +13,7 @@ export interface OutboxTransport {
   removeFile: (fileName: string) => Promise<void>;
   removeUpload: (url: string) => Promise<void>;
   publishPost: (input: CreatePostInput) => Promise<{ pointsAwarded: number }>;
-  /** Ensures that `postId` is not published, whatever became of earlier requests. */
+  /** Ensures that `postId` is not published, whatever the outcome of earlier requests. */
   cancelOrDeletePost: (postId: string) => Promise<void>;
 }
 

@@ -15,7 +15,7 @@ const TRANSIENT_ERROR_CODES: ErrorCode[] = [
   'storage-failed',
 ];
 
-/** Any other error is a rejection, which the same request would meet again. */
+/** Any other error is a rejection, which the same request would receive again. */
 export function isTransientError(error: ApiError): boolean {
   return TRANSIENT_ERROR_CODES.includes(error.code);
 }

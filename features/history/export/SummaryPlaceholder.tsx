@@ -15,7 +15,7 @@ interface LoadingSummaryProps {
   onRetry: () => void;
 }
 
-/** Stands in for a report's totals until all of its rows have loaded. */
+/** The placeholder for a report's totals until all of its rows have loaded. */
 export function LoadingSummary({ progress, error, onRetry }: LoadingSummaryProps): ReactNode {
   const { t } = useTranslation();
   if (error) return <LoadErrorBanner error={error} onRetry={onRetry} />;

@@ -9,7 +9,7 @@ import { REPORT_STYLESHEET } from './reportStylesheet';
 
 interface ReportDocument {
   title: string;
-  /** Says who vouches for the content. It is repeated in each page's footer. */
+  /** States who is responsible for the content. It is repeated in each page's footer. */
   source: string;
   scene: SceneName;
   /** HTML. */

@@ -18,7 +18,7 @@ import { formatChallengeMonth, formatChallengeProgress } from './challengeLabels
 import { RecapSheet } from './RecapSheet';
 import { Stamp } from './Stamp';
 
-/** A year's twelve stamps, and the way back to last month's recap. */
+/** A year's twelve stamps, and the button that reopens last month's recap. */
 export function StampCard(): ReactNode {
   const { t } = useTranslation();
   const { today, activeDates } = useOwnActivity();

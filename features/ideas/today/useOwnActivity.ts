@@ -14,7 +14,7 @@ export interface OwnActivity {
   streakWeekCount: number;
 }
 
-/** Returns the days on which the account has a deed. Queued posts count, so it is right offline. */
+/** Returns the days on which the account has a deed. Queued posts count, so it is correct offline. */
 export function useOwnActivity(): OwnActivity {
   const now = useNow();
   const { data: statistics = EMPTY_STATISTICS } = useOwnStatistics();

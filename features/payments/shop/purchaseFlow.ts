@@ -71,7 +71,7 @@ function isFinalError(error: unknown): boolean {
   return FINAL_ERROR_CODES.includes(convertToApiError(error).code);
 }
 
-/** The store forgets a finished purchase, so `finish` comes only after the server's response. */
+/** The store stops listing a finished purchase, so `finish` runs only after the server's response. */
 async function completePurchase(
   firebase: FirebaseClients,
   billing: Billing,

@@ -10,7 +10,7 @@ import { useServices } from '@/shared/services/appServices';
 import { locateNearestLandmark } from '../services/locateNearestLandmark';
 
 interface CurrentLocationButtonProps {
-  /** Says what becomes of the position. */
+  /** States how the position is used. */
   privacyNote: string;
   onLocate: (landmark: Landmark) => void;
 }

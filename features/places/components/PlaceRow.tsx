@@ -18,7 +18,7 @@ interface PlaceRowProps {
   onChange: (place: Place | null) => void;
 }
 
-/** A form's row, for a RowGroup. Every way out of its picker keeps the selection. */
+/** A form's row, for a RowGroup. Closing its picker in any way keeps the selection. */
 export function PlaceRow({ place, emptyLabel, onChange }: PlaceRowProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { recentPlaces, addRecentPlace } = useRecentPlaces();

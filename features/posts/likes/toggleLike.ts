@@ -38,7 +38,7 @@ export async function toggleLike(
       await sendLike(account, postId, target);
     }
   } catch (error) {
-    // The server may have failed after its write, or the post may be gone.
+    // The server may have failed after its write, or the post may be deleted.
     await Promise.allSettled([
       likeCache.refetchValues(account, [postId]),
       postCache.refetchValues(account, [postId]),

@@ -17,7 +17,7 @@ import { useTheme } from '@/shared/theme/useTheme';
 // The origin is the chart's centre.
 const VIEW_BOX = '-108 -108 216 216';
 const OUTER_RADIUS = 100;
-// A score of 0 lies on the inner ring, so that a beginner's polygon has an area.
+// A score of 0 lies on the inner ring, so that a new user's polygon has an area.
 const INNER_RADIUS = 34;
 const GRID_SCORES = [100, 50, 0];
 const AXIS_VECTORS = {

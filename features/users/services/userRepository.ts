@@ -15,7 +15,7 @@ async function fetchUsers(account: Account, userIds: string[]): Promise<(User | 
   // The session's listener keeps the account's own profile current.
   const viewer = userCache.getValue(account, account.uid);
   const users = getCollection(account.firebase, USERS);
-  // The rules require a member's query to leave out hidden users.
+  // The rules require a member's query to exclude hidden users.
   const readableUsers =
     viewer && isActiveModerator(viewer)
       ? users

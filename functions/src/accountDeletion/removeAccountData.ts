@@ -14,7 +14,7 @@ import { removeComments, removePosts, removeUploads } from './removeContent';
 import { removeHostedEvents, removeParticipations } from './removeEvents';
 import { removeFromLikeNotifications, removeLikes } from './removeLikes';
 
-/** Each step queries for what is left, so a repeated run resumes. What others see goes first. */
+/** Each step queries for what is left, so a repeated run resumes. Public data is removed first. */
 export async function removeAccountData(services: ServerServices, job: DeletionJob): Promise<void> {
   const { userId, requestedAt, wasSuspended } = job;
   if (wasSuspended) await retainSuspension(services, job);

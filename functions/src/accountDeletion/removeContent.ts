@@ -16,7 +16,7 @@ import type { ServerServices } from '../runtime/services';
 
 /** Bypasses savePost: the author's points and statistics are removed whole, not reversed. */
 export function removePosts(services: ServerServices, userId: string): Promise<void> {
-  // Unparsed, so that an unreadable post goes too. Unknown fields may be personal, and are dropped.
+  // Unparsed, so that an unreadable post is erased too. Unknown fields may be personal, and are dropped.
   const query = services.firestore
     .collection(POSTS.path)
     .where('authorId', '==', userId)

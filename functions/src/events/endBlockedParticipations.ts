@@ -7,7 +7,7 @@ import { hasBlockBetween } from '../safety/assertNotBlocked';
 import { endParticipation, readParticipation } from './participations';
 import { runEventTransaction } from './runEventTransaction';
 
-/** Takes each party of a block out of the other's events. A finished event keeps its record. */
+/** Removes each party of a block from the other's events. A finished event keeps its record. */
 export async function endBlockedParticipations(
   services: ServerServices,
   { blockerId, blockedId, userIds }: Block,

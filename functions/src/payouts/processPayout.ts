@@ -64,7 +64,7 @@ async function isUnderReview(
 
 async function attemptTransfer(services: ServerServices, payout: Payout): Promise<TransferResult> {
   const { id, userId, yenAmount, attemptCount, keyIndex } = payout;
-  // Stripe forgets an idempotency key after 24 hours, so the key alone cannot prevent a duplicate.
+  // Stripe expires an idempotency key after 24 hours, so the key alone cannot prevent a duplicate.
   const transferId = attemptCount > 1 && (await services.payoutProvider.findTransferId(id));
   if (transferId) return { outcome: 'transferred', transferId };
 

@@ -9,7 +9,7 @@ import { getCollection, readDocument } from '../runtime/database';
 import type { ServerServices } from '../runtime/services';
 
 /**
- * If taking back `debitedPoints` of `purchase` leaves its buyer negative, holds the payouts of the
+ * If reversing `debitedPoints` of `purchase` leaves its buyer negative, holds the payouts of the
  * heroes whom refunded points may have reached. It reads, so it precedes the transaction's writes.
  */
 export async function holdAffectedPayouts(

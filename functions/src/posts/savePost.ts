@@ -25,7 +25,7 @@ interface PostChange {
 
 /**
  * Writes a post with the ledger rows, statistics and area totals that its change implies. Publishing,
- * editing, deleting, hiding and restoring all go through here, so each post's points are right by month.
+ * editing, deleting, hiding and restoring all go through here, so each post's points are correct by month.
  */
 export function savePost(
   services: ServerServices,

@@ -60,7 +60,7 @@ export function applyRefund(
   return { ...purchase, refundedPoints, status: refundedPoints > 0 ? 'refunded' : 'credited' };
 }
 
-/** Returns the points that a refund takes back. It is negative when the store reverses one. */
+/** Returns the points that a refund debits. It is negative when the store reverses one. */
 function calculateDebit(purchase: Purchase, { fraction }: Refund): number {
   const { status, basePoints, bonusPoints, refundedPoints } = purchase;
   return status === 'pending'

@@ -36,7 +36,7 @@ export async function fetchDeviceTokens(
     if (isSessionValid(authUser, deviceToken.signedInAt ?? deviceToken.registeredAt)) {
       deviceTokens.push(deviceToken);
     } else {
-      // The precondition spares a token that a new session has just registered again.
+      // The precondition keeps a token that a new session has just registered again.
       await document.ref.delete({ lastUpdateTime: document.updateTime });
     }
   }

@@ -9,7 +9,7 @@ import type { ServerServices } from '../runtime/services';
 
 const PAGE_SIZE = 500;
 
-/** Counts every active user, and records each user's bin so that Popularity can leave them out. */
+/** Counts every active user, and records each user's bin so that Popularity can exclude them. */
 export async function rebuildLikeHistogram(services: ServerServices): Promise<LikeHistogram> {
   const now = services.getNow();
   const suspendedIds = await fetchSuspendedUserIds(services);

@@ -10,7 +10,7 @@ const HTTPS_STATUSES: Partial<Record<ErrorCode, HttpsError['code']>> = {
   unauthenticated: 'unauthenticated',
 };
 
-/** Leaves out `message`, which can name the server's configuration or quote a provider's response. */
+/** Omits `message`, which can name the server's configuration or quote a provider's response. */
 export function convertToHttpsError({ code, values }: ApiError): HttpsError {
   return new HttpsError(HTTPS_STATUSES[code] ?? 'failed-precondition', code, { code, values });
 }

@@ -19,7 +19,7 @@ const PAGE_LOADERS: Partial<Record<AppLinkSegment, PageLoader>> = {
 };
 
 const RESPONSE_HEADERS = {
-  // A page and its photos must go as soon as sharing ends.
+  // A page and its photos must be unavailable as soon as sharing ends.
   'Cache-Control': 'no-store',
   'Content-Security-Policy': "script-src 'none'; frame-ancestors 'none'",
   'Referrer-Policy': 'no-referrer',

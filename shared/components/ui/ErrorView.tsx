@@ -10,7 +10,7 @@ interface ErrorViewProps {
   onRetry: () => void;
 }
 
-/** Stands in for content that failed to load, or that cannot load because the device is offline. */
+/** Replaces content that failed to load, or that cannot load because the device is offline. */
 export function ErrorView({ error, onRetry }: ErrorViewProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

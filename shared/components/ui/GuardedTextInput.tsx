@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { Keyboard, TextInput, type TextInputProps } from 'react-native';
 import { useTouchGuard } from './useGuardedPress';
 
-/** A TextInput that gives up the focus from a double tap that began on another control. */
+/** A TextInput that blurs if a double tap that began on another control focuses it. */
 export function GuardedTextInput(props: TextInputProps & { ref?: Ref<TextInput> }): ReactNode {
   const { onTouchStart, isAccidental } = useTouchGuard();
   return (

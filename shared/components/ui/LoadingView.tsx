@@ -6,7 +6,7 @@ interface LoadingViewProps extends ComponentProps<typeof ErrorView> {
   skeleton: ReactNode;
 }
 
-/** Stands in for content that has not loaded: `skeleton`, or an ErrorView if it cannot load. */
+/** Replaces content that has not loaded: `skeleton`, or an ErrorView if it cannot load. */
 export function LoadingView({ skeleton, ...errorProps }: LoadingViewProps): ReactNode {
   return useIsOnline() && !errorProps.error ? skeleton : <ErrorView {...errorProps} />;
 }

@@ -45,7 +45,7 @@ export async function attestIosDevice({
   return issuedToken;
 }
 
-/** A restored backup has the id without its key, and the server forgets a key that goes unused. */
+/** A restored backup has the id without its key, and the server deletes an unused key. */
 function isUnusableKeyError(error: unknown): boolean {
   return !(error instanceof ApiError) || error.code === 'device-rejected';
 }
