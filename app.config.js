@@ -2,7 +2,7 @@ const { ios: purposes } = require('./assets/locales/en.json');
 
 const BRAND_COLOR = '#CE1A5E';
 // Both stores need a higher number for each upload.
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 const APPLICATION_ID = 'jp.ichizen.app';
 const ANDROID_MAP_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const WEB_HOST = process.env.EXPO_PUBLIC_WEB_ORIGIN?.trim().split('/')[2];
