@@ -23,16 +23,16 @@ test('Ranking with no ranked user shows the empty state and an invitation', asyn
 });
 
 test.each([
-  { otherIds: [], vacantCount: 2 },
-  { otherIds: ['ren'], vacantCount: 1 },
+  { otherIds: [], placeholderCount: 2 },
+  { otherIds: ['ren'], placeholderCount: 1 },
 ])(
-  'Ranking with fewer than three users shows $vacantCount vacant cards',
-  async ({ otherIds, vacantCount }) => {
+  'Ranking with fewer than three users shows $placeholderCount placeholder cards',
+  async ({ otherIds, placeholderCount }) => {
     await writeTiedUsers(otherIds, { points: 10 });
     await openRanking(await createRankedUser({ points: 16 }));
 
     expect(await screen.findByLabelText('You, 1st, 16 points, In the lead')).toBeOnTheScreen();
-    expect(screen.getAllByText('Still open')).toHaveLength(vacantCount);
+    expect(screen.getAllByText('Still open')).toHaveLength(placeholderCount);
   },
 );
 
