@@ -7,9 +7,9 @@ import type { Person } from './people';
 
 const PLACES_BY_PERSON: Record<string, [query: string, label?: string][]> = {
   takeshi: [
-    ['富山市', selectSeedText({ en: 'Matsukawa', ja: '松川べり' })],
-    ['富山駅'],
     ['岩瀬浜駅', selectSeedText({ en: 'Iwase', ja: '岩瀬浜' })],
+    ['富山駅'],
+    ['富山市', selectSeedText({ en: 'Matsukawa', ja: '松川べり' })],
   ],
   mei: [
     ['奈良井駅', selectSeedText({ en: 'Narai-juku', ja: '奈良井宿' })],

@@ -10,7 +10,7 @@ export const CATEGORY_SYMBOLS: Record<Category, Illustration> = {
     '<g transform="translate(19 11) scale(0.95)"><path d="M-3 2L-9-6H9L3 2C16 8 20 22 17 30Q0 37-17 30C-20 22-16 8-3 2Z" fill="#8FD0F5"/><path d="M-4 2h8" stroke="#4C93E0" stroke-width="3"/><path d="M-10 15q-3 5-2 10" stroke="#FFFFFF" stroke-width="2.2"/></g><path d="M35 6L36 32M35 6L44 31" stroke="#8F8AA3" stroke-width="2.4"/><g transform="translate(40 36) rotate(-8) scale(0.85)"><rect x="-4.5" y="-7" width="9" height="14" rx="2.5" fill="#E5483F"/><rect x="-4.5" y="-2" width="9" height="4" fill="#FFFFFF"/></g>',
   ),
   patrol: defineSymbol(
-    '<path d="M20 19L31 3Q44 6 46 19L29 29Z" fill="#FFC940" opacity="0.75"/><g transform="translate(14 34) rotate(-43) scale(1.3)"><rect x="-8" y="-3.5" width="16" height="7" rx="2.5" fill="#6670E8"/><path d="M6-3.5L13-7V7L6 3.5Z" fill="#8F8AA3"/></g>',
+    '<path d="M20 19L31 3Q44 6 46 19L29 29Z" fill="#FFC940"/><g transform="translate(14 34) rotate(-43) scale(1.3)"><rect x="-8" y="-3.5" width="16" height="7" rx="2.5" fill="#6670E8"/><path d="M6-3.5L13-7V7L6 3.5Z" fill="#8F8AA3"/></g>',
   ),
   helping: defineSymbol(
     '<path d="M24 20V39q0 5-5 5q-3 0-4-3" stroke="#9A6844" stroke-width="2.8"/><g transform="translate(24 25) scale(.52 .8)"><path d="M-42 0C-38-32 38-32 42 0Q31-7 21 0Q10-7 0 0Q-10-7-21 0Q-31-7-42 0Z" fill="#F0588F"/><path d="M-21 0Q-17-20 0-24Q17-20 21 0Q10-7 0 0Q-10-7-21 0Z" fill="#FFFFFF" opacity="0.35"/><path d="M0-24v-3" stroke="#9A6844" stroke-width="3"/></g><path transform="translate(38 35) scale(0.9)" d="M0-5C4 0 4 4 0 4S-4 0 0-5Z" fill="#8FD0F5"/>',
@@ -37,6 +37,6 @@ export const CATEGORY_SYMBOLS: Record<Category, Illustration> = {
     '<g transform="translate(24 27) scale(1.25)"><path d="M0 10Q-8 5-18 7V-10Q-8-12 0-7Q8-12 18-10V7Q8 5 0 10Z" fill="#4C93E0"/><path d="M0 7Q-7 2-15.5 4V-12Q-7-14 0-9Q7-14 15.5-12V4Q7 2 0 7Z" fill="#FFF4DE"/><path d="M0-8V6M-11-7l7 1M-11-2l7 1M11-7l-7 1M11-2l-7 1" stroke="#E3B27C" stroke-width="1.2"/></g>',
   ),
   community: defineSymbol(
-    '<g transform="translate(24 24) scale(1.65)"><rect x="-4.5" y="-13" width="9" height="26" rx="1.5" fill="#45292F"/><ellipse cx="0" cy="0" rx="9.5" ry="11" fill="#E5483F"/><path d="M-7-5H7M-8.5 0H8.5M-7 5H7" stroke="#FFFFFF" stroke-opacity="0.53" stroke-width="1"/></g>',
+    '<g transform="translate(24 24) scale(1.65)"><rect x="-4.5" y="-13" width="9" height="26" rx="1.5" fill="#9A6844"/><ellipse cx="0" cy="0" rx="9.5" ry="11" fill="#E5483F"/><path d="M-7-5H7M-8.5 0H8.5M-7 5H7" stroke="#FFFFFF" stroke-opacity="0.53" stroke-width="1"/></g>',
   ),
 };

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getPrefectureCode } from '@/domain/areas/areaCode';
 import { getAreaName } from '@/domain/areas/areas';
 import { PREFECTURES } from '@/domain/places/prefectures';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { Chip } from './ui/Chip';
 import type { OptionSheetProps } from './ui/OptionSheet';
 import { SectionLabel } from './ui/SectionLabel';
@@ -37,30 +38,34 @@ export function PrefectureSheet(props: PrefectureSheetProps): ReactNode {
     onClose,
   } = props;
   const { t, i18n } = useTranslation();
+  const isNarrow = useIsNarrow();
+  // Japanese names have at most 4 characters.
+  const columnCount = i18n.language === 'ja' && !isNarrow ? 4 : 3;
   const firstRowCodes = new Set([null, pinnedCode, pinnedCode && getPrefectureCode(pinnedCode)]);
 
   function renderOption(code: string | null): ReactNode {
     return (
-      <Chip
-        key={code}
-        label={code === null ? nullLabel : getAreaName(code, i18n.language)}
-        isSelected={code === selectedValue}
-        onPress={() => {
-          onClose();
-          onSelect(code);
-        }}
-      />
+      <View key={code} className="px-1" style={{ minWidth: `${Math.floor(100 / columnCount)}%` }}>
+        <Chip
+          label={code === null ? nullLabel : getAreaName(code, i18n.language)}
+          isSelected={code === selectedValue}
+          onPress={() => {
+            onClose();
+            onSelect(code);
+          }}
+        />
+      </View>
     );
   }
 
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
       <View role="radiogroup" className="gap-3">
-        <View className="flex-row flex-wrap gap-x-1.5">{[...firstRowCodes].map(renderOption)}</View>
+        <View className="-mx-1 flex-row flex-wrap">{[...firstRowCodes].map(renderOption)}</View>
         {REGIONS.map(({ name, firstCode, lastCode }) => (
           <View key={name} className="gap-0.5">
             <SectionLabel>{t(`places.regions.${name}`)}</SectionLabel>
-            <View className="flex-row flex-wrap gap-x-1.5">
+            <View className="-mx-1 flex-row flex-wrap">
               {PREFECTURES.filter(({ code }) => code >= firstCode && code <= lastCode).map(
                 ({ code }) => !firstRowCodes.has(code) && renderOption(code),
               )}

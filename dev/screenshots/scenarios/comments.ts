@@ -60,14 +60,18 @@ export async function captureCommentForm(context: ScenarioContext): Promise<void
   await field.fill(REPLY_TEXT);
   await capture('comments-replying');
 
-  await page.route('**/createComment', () => undefined);
+  const error = { status: 'RESOURCE_EXHAUSTED', details: { code: 'rate-limited', values: {} } };
+  await page.route('**/createComment', async (route) => {
+    await capture('comments-sending');
+    await route.fulfill({ status: 429, json: { error } });
+  });
   await sendButton.click();
-  await capture('comments-sending');
+  await page.getByRole('button', { name: t('ui.retry') }).waitFor();
+  await capture('comments-failed');
 
   await page.context().setOffline(true);
   await field.fill('See you there.');
   await sendButton.click();
-  await page.getByRole('button', { name: t('ui.retry') }).waitFor();
   await capture('comments-offline');
 }
 

@@ -7,7 +7,7 @@ import { selectSeedText } from '../../seed/language';
 import { callAsUser } from '../../server/callAsUser';
 import { openTimeline } from '../openTimeline';
 import { locateText, pressButton } from '../pageActions';
-import { abortReads } from '../readFaults';
+import { abortReads, stallReads } from '../readFaults';
 import type { ScenarioContext } from '../scenario';
 
 const LONG_TEXT = selectSeedText({
@@ -70,9 +70,14 @@ export async function captureTimelineFailures(context: ScenarioContext): Promise
   await capture('timeline-error-cached');
 
   await page.addInitScript(() => localStorage.removeItem('ichizen/haruka/queries/v1'));
+  await stallReads(page);
   await page.reload();
   await page.getByRole('progressbar', { name: t('ui.loading') }).waitFor();
   await capture('timeline-loading');
+
+  await abortReads(page);
+  await page.reload();
+  await page.getByTestId('timeline-list').waitFor();
   await expireListenerTimeout();
   await capture('timeline-error');
 

@@ -15,7 +15,7 @@ export function BlockingPage({ footer, children, ...explanation }: BlockingPageP
   return (
     <Page>
       <PageBody footer={footer}>
-        <View className="-mb-10">
+        <View className="-mb-7">
           <EmptyView {...explanation} />
         </View>
         <RowGroup>{children}</RowGroup>

@@ -45,15 +45,16 @@ export function CommentRow({
   const state = pending?.state ?? 'sent';
   const isReply = comment.parentId !== null;
   const replyIndentClass = useIsNarrow() ? 'pl-9' : 'pl-[58px]';
-  const opacityClass = state === 'sending' ? 'opacity-70' : 'opacity-100';
+  const borderClasses =
+    state === 'sent' ? 'border-solid border-border' : 'border-dashed border-petal';
   const colorClasses = isHighlighted
     ? 'border-primary bg-primary-soft'
-    : 'border-border bg-surface';
+    : `${borderClasses} bg-surface`;
 
   return (
     <View
       testID={isReply ? 'reply' : 'comment'}
-      className={`flex-row items-start gap-2 pb-2 pr-4 ${isReply ? replyIndentClass : 'pl-4'} ${opacityClass}`}
+      className={`flex-row items-start gap-2 pb-2 pr-4 ${isReply ? replyIndentClass : 'pl-4'}`}
     >
       <ProfileLink userId={comment.authorId} hitSlop={8} aria-hidden>
         <Avatar user={author} size={isReply ? 28 : 34} />

@@ -2,13 +2,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CATEGORIES } from '@/domain/posts/categories';
 import { SkeletonBlock } from '@/shared/components/ui/Skeleton';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 
 export function PostFormSkeleton(): ReactNode {
+  const widthClass = useIsNarrow() ? 'w-1/3' : 'w-1/4';
+
   return (
     <View className="gap-3">
       <View className="-m-[3px] flex-row flex-wrap">
         {CATEGORIES.map((category) => (
-          <View key={category} className="w-1/4 p-[3px]">
+          <View key={category} className={`p-[3px] ${widthClass}`}>
             <SkeletonBlock className="h-16 rounded-input" />
           </View>
         ))}

@@ -37,7 +37,7 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
   return (
     <View
       testID="queued-post-card"
-      className="gap-2 rounded-card border-2 border-dashed border-petal bg-surface px-3.5 pb-1.5 pt-3.5"
+      className="gap-2 rounded-card border border-dashed border-petal bg-surface px-3.5 pb-1.5 pt-3.5"
     >
       <QueuedPostSummary post={post} />
       {phase === 'uploading' && <UploadProgress photos={post.content.photos} />}

@@ -30,7 +30,7 @@ export function PostTextPanel({ post, isExpanded }: PostTextProps): ReactNode {
           post={post}
           isExpanded={isExpanded}
           isShort={isShort}
-          className={isShort ? 'font-medium' : 'font-normal'}
+          className={isShort ? 'font-semibold' : 'font-normal'}
         />
       </View>
       {isShort ? (

@@ -50,7 +50,7 @@ export function PointsToastHost({ children }: PropsWithChildren): ReactNode {
     >
       <View
         testID="points-toast"
-        className="gap-3 rounded-card border border-border bg-surface p-4"
+        className="gap-3 rounded-card border border-petal bg-surface p-4"
         style={FLOATING_SHADOW}
       >
         <FontScaleLimit value={MAX_BAR_FONT_SCALE}>

@@ -4,7 +4,7 @@ export const accountDeletion = defineMessages({
   en: {
     title: 'Delete account',
     removedTitle: 'What goes',
-    removedProfile: 'Your name, photo and e-mail address',
+    removedProfile: 'Your e-mail address, name and photo',
     removedContent: 'Your activities, photos, comments and likes, and any unsent posts',
     forfeitedTitle: 'What you forfeit, without a refund',
     heroPoints: 'Hero points, rank and badges',

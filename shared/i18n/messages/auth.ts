@@ -7,7 +7,7 @@ export const auth = defineMessages({
     continueAnonymously: 'Continue anonymously',
     signInWithEmail: 'Sign in with e-mail',
 
-    addressTitle: 'What is your e-mail address?',
+    addressTitle: 'Enter your e-mail address',
     signInMessage: 'We will send you a 6-digit code.\nNew here? It creates your account.',
     linkMessage: 'We will send you a 6-digit code.\nYou keep your posts, points and rank.',
     addressPrivacy: 'No other member or moderator can see it.',
@@ -142,8 +142,7 @@ export const auth = defineMessages({
     leaveSetup: '別のアカウントを使う',
 
     rejectedTitle: '端末を確認できません',
-    rejectedMessage:
-      '不正を防ぐため、正規のアプリでのみご利用いただけます。アカウントと未送信の投稿は残っています。',
+    rejectedMessage: '正規のアプリでのみ利用できます。\nアカウントと未送信の投稿は残っています。',
     recoverySteps: {
       store: 'ストアでアプリを更新する',
       system: '端末のシステムを更新する',

@@ -41,7 +41,7 @@ export const composer = defineMessages({
     date: '活動した日',
     today: '今日・{{date}}',
     yesterday: '昨日・{{date}}',
-    dailyProgress: '今日{{position}}件目／{{limit}}件',
+    dailyProgress: '今日の投稿 {{position}}/{{limit}}',
     dailyCapReached: '本日の上限（{{limit}}件）に到達',
     dateCarriedOver: '下書きの日付のままです。合っていますか？',
     dateOutOfRange: '7日前までの日付が選べます。',

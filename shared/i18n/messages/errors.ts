@@ -89,7 +89,7 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
   },
   ja: {
     offline: 'オフラインです。接続してからお試しください。',
-    unreachable: '接続できませんでした。通信状況をご確認ください。',
+    unreachable: '接続できません。通信状況をご確認ください。',
     'outcome-unknown': '結果を確認できませんでした。通信状況を確認して、もう一度お試しください。',
     'storage-failed': '端末に保存できませんでした。空き容量を確保して、もう一度お試しください。',
     'queued-post-damaged':

@@ -2,7 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const outcomes = defineMessages({
   en: {
-    checking: 'Checking the result…',
+    checking: 'Checking…',
     waiting: 'Waiting for a connection…',
     waitingMessage:
       'We do not know yet whether this went through. We will finish it and tell you once you are connected.',

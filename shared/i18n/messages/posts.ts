@@ -8,7 +8,7 @@ export const posts = defineMessages({
     edited: 'edited',
 
     title: 'Activity',
-    unavailableTitle: 'This activity is no longer available',
+    unavailableTitle: 'This activity is\nno longer available',
     unavailableMessage: 'It may have been deleted or hidden.',
     unavailableAction: 'See other activities',
     underReview: {
@@ -69,9 +69,9 @@ export const posts = defineMessages({
     edit: '活動を編集',
     delete: '活動を削除',
     deleteTitle: '活動を削除しますか？',
-    deleteMessage: '受け取った応援は残ります。この操作は元に戻せません。',
+    deleteMessage: '受け取った応援は残ります。\nこの操作は元に戻せません。',
     deletePointsMessage_other:
-      'いいねの分を含む{{count, number}} ptが取り消されます。受け取った応援は残ります。この操作は元に戻せません。',
+      'いいねの分を含む{{count, number}} ptが取り消されます。受け取った応援は残ります。\nこの操作は元に戻せません。',
     deleteConfirm: '削除する',
     deleted: '活動を削除しました',
   },
