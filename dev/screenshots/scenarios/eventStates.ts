@@ -73,7 +73,7 @@ export async function captureEventCancellation(context: ScenarioContext): Promis
   const { eventId, hostId } = await arrangeEvent(server);
   await openApp(`/event/${eventId}`, hostId);
   await pressButton(page, t('checkIn.participants'));
-  await page.getByRole('heading', { name: t('events.nobodyGoing') }).waitFor();
+  await locateText(page, t('checkIn.emptyTitle')).waitFor();
   await capture('event-participants');
   await pressButton(page, t('ui.back'));
   await pressButton(page, t('events.announce'));

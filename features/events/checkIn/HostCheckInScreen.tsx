@@ -29,6 +29,7 @@ import { EventLoader } from '../components/EventLoader';
 import { formatGoingCount } from '../services/eventLabels';
 import { applyTicks, getAttendanceStore, setGuestCount } from './attendanceStore';
 import { buildCheckInCodeQuery, buildParticipantsQuery } from './checkInRepository';
+import { EmptyParticipantsView } from './EmptyParticipantsView';
 import { FinishSheet } from './FinishSheet';
 import { GuestStepper } from './GuestStepper';
 import { ParticipantRow } from './ParticipantRow';
@@ -51,6 +52,7 @@ function HostCheckIn({ event }: { event: GroupEvent }): ReactNode {
   const presentCount = participants?.filter(({ checkIn }) => checkIn).length ?? 0;
   const guestCount = guestCounts[event.id] ?? 0;
   const canTick = canRecordAttendance(event, now);
+  const hasOnlyHost = !canTick && participants?.length === 1;
 
   const header = (
     <View className={`gap-2 px-4 pt-1 ${participants ? 'pb-0' : 'pb-3'}`}>
@@ -59,7 +61,7 @@ function HostCheckIn({ event }: { event: GroupEvent }): ReactNode {
       {!canTick && event.state === 'scheduled' && (
         <Banner icon="qr-code" tone="secondary" message={t('checkIn.opensHint')} />
       )}
-      {participants && (
+      {participants && !hasOnlyHost && (
         <SectionHeading
           title={
             canTick
@@ -75,7 +77,7 @@ function HostCheckIn({ event }: { event: GroupEvent }): ReactNode {
     <Page>
       <PageHeader title={canTick ? t('checkIn.title') : t('checkIn.participants')} />
       <RowList
-        source={buildSinglePage({ ...savedList, data: participants })}
+        source={buildSinglePage({ ...savedList, data: hasOnlyHost ? [] : participants })}
         header={header}
         getKey={({ userId }) => userId}
         renderRow={(participant) => (
@@ -88,7 +90,7 @@ function HostCheckIn({ event }: { event: GroupEvent }): ReactNode {
             onRemove={event.state === 'scheduled' ? removal.openDialog : undefined}
           />
         )}
-        emptyView={null}
+        emptyView={<EmptyParticipantsView event={event} />}
       />
       {canTick && (
         <BottomBar>

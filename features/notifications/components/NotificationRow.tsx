@@ -34,7 +34,7 @@ export function NotificationRow({ notification, now }: NotificationRowProps): Re
 
   return (
     // The icon can be a link, which a screen reader cannot reach inside another touchable.
-    <View className={`flex-row items-center pl-3.5 ${read ? 'bg-surface' : 'bg-primary-soft'}`}>
+    <View className="flex-row items-center pl-3.5">
       <NotificationIcon notification={notification} />
       <Touchable
         testID="notification"
@@ -52,7 +52,10 @@ export function NotificationRow({ notification, now }: NotificationRowProps): Re
                 className="h-2 w-2 rounded-full bg-primary"
               />
             )}
-            <Typography variant="caption">
+            <Typography
+              variant={read ? 'caption' : 'label'}
+              color={read ? 'text-muted' : 'primary'}
+            >
               {isToday ? formatAge(createdAt, now) : formatTime(createdAt)}
             </Typography>
           </View>

@@ -31,8 +31,7 @@ const STYLE = `<style>
   .details { color: var(--text-muted); font-size: 14px; }
   .tag { width: fit-content; padding: 4px 12px; border-radius: 16px; background: var(--panel); color: var(--primary); font-size: 14px; font-weight: 700; }
   .app-links, .cover + div { text-align: center; word-break: auto-phrase; }
-  .app-links { display: contents; }
-  .app-links .button { display: block; position: sticky; bottom: 16px; }
+  .app-links .button { display: block; }
   .app-links p { margin: 16px 0 0; }
   .store { display: inline-block; padding: 10px 14px; font-weight: 700; }
 </style>`;
@@ -114,6 +113,6 @@ function renderAppLinks(
   ].join('');
   return `<nav class="app-links">
     <a class="button" href="${appUrlPrefix}${route}">${openApp}</a>
-    ${storeLinks && `<p class="details">${getApp}</p><div>${storeLinks}</div>`}
+    ${storeLinks && `<p class="details">${getApp}</p>${storeLinks}`}
   </nav>`;
 }

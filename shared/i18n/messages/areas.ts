@@ -13,7 +13,7 @@ export const areas = defineMessages({
     monthTotal_one: 'given in {{month}} · {{count, number}} activity',
     monthTotal_other: 'given in {{month}} · {{count, number}} activities',
     reloadTotal: 'Load the month’s total',
-    heroes: '{{area}}’s top heroes',
+    heroes: '{{area}}’s heroes',
     divider: 'More from {{area}}',
     emptyTitle: 'Be the first in {{area}}',
     emptyMessage: 'No posts here yet. Even five minutes counts.',

@@ -16,6 +16,8 @@ export const checkIn = defineMessages({
     foreignCode: 'That is not this event’s check-in code.',
 
     participants: 'Participants',
+    emptyTitle: 'Nobody has joined yet',
+    emptyMessage: 'Send the link to your neighbours, or put up the poster.',
     qrCode: 'Check-in QR code',
     codeHint: 'Ask people to scan this or type the code.',
     offlineMessage: 'Your ticks are saved and will be sent later.',
@@ -50,6 +52,8 @@ export const checkIn = defineMessages({
     foreignCode: 'このイベントのチェックイン用コードではありません。',
 
     participants: '参加者',
+    emptyTitle: '参加者はまだいません',
+    emptyMessage: 'リンクやポスターで、ご近所に声をかけてみましょう。',
     qrCode: 'チェックイン用QRコード',
     codeHint: '参加者にこの画面を見せてください。',
     offlineMessage: '出席は保存され、接続が戻ると送信されます。',
