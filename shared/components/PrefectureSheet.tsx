@@ -40,7 +40,7 @@ export function PrefectureSheet(props: PrefectureSheetProps): ReactNode {
   const { t, i18n } = useTranslation();
   const isNarrow = useIsNarrow();
   // Japanese names have at most 4 characters.
-  const columnCount = i18n.language === 'ja' && !isNarrow ? 4 : 3;
+  const columnCount = (i18n.language === 'ja' ? 4 : 3) - (isNarrow ? 1 : 0);
   const firstRowCodes = new Set([null, pinnedCode, pinnedCode && getPrefectureCode(pinnedCode)]);
 
   function renderOption(code: string | null): ReactNode {

@@ -1,11 +1,14 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import type { BadgeDefinition } from '@/domain/badges/badges';
 import { getPendingCelebrations } from '@/domain/celebrations/celebrations';
 import { useStatistics } from '@/features/users/hooks/useStatistics';
+import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { useInterruption } from '../interruptions/useInterruption';
+import { getAwardStore } from '../points/showPointsToast';
 import { BadgeUnlockBanner } from './BadgeUnlockBanner';
 import { useShownCelebrations } from './useShownCelebrations';
 
@@ -16,6 +19,7 @@ export function CelebrationHost(): ReactNode {
   const { shownIds, markShown } = useShownCelebrations();
   const celebrations =
     statistics && shownIds ? getPendingCelebrations(user.rank, statistics, shownIds) : [];
+  const hasPointsToast = useStore(getAwardStore(useAccount()), (state) => state.isToastVisible);
   const [visibleBadges, setVisibleBadges] = useState<BadgeDefinition[]>([]);
   const ranks = celebrations.filter((celebration) => celebration.type === 'rank');
   const badges = celebrations.filter((celebration) => celebration.type === 'badge');
@@ -41,6 +45,7 @@ export function CelebrationHost(): ReactNode {
     endBadgeInterruption();
   }, [setVisibleBadges, endBadgeInterruption]);
 
-  if (visibleBadges.length === 0) return null;
+  // A later post's toast suspends the banner, which it would cover.
+  if (visibleBadges.length === 0 || hasPointsToast) return null;
   return <BadgeUnlockBanner badges={visibleBadges} onClose={closeBanner} />;
 }

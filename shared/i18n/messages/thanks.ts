@@ -6,7 +6,7 @@ export const thanks = defineMessages({
     capped: 'It earned 0 points: only your first {{limit}} posts each day earn points.',
     private: 'Saved to your History. Only you can see it.',
     categories: {
-      litter: 'Thank you for keeping the neighbourhood clean.',
+      litter: 'Thank you for keeping the streets clean.',
       patrol: 'Thank you for watching over the streets.',
       helping: 'Thank you for lending a hand.',
       environment: 'Thank you for looking after nature.',
