@@ -92,9 +92,9 @@ test('the points pill leads to Point History, which explains each ledger row', a
   await pressButton('Point history');
 
   const [deletion, like, publication] = await screen.findAllByRole('link', { name: /^You / });
-  expect(deletion).toHaveTextContent(/You deleted an activity.*−17/);
-  expect(like).toHaveTextContent(/You received a like.*\+1/);
-  expect(publication).toHaveTextContent(/You posted an activity.*\+16/);
+  expect(deletion).toHaveTextContent(/Activity deleted.*−17/);
+  expect(like).toHaveTextContent(/Like received.*\+1/);
+  expect(publication).toHaveTextContent(/Activity posted.*\+16/);
 });
 
 test("Point History merges a day's likes across its pages", async () => {
@@ -107,7 +107,7 @@ test("Point History merges a day's likes across its pages", async () => {
 
   await launchApp({ user, path: '/point-history' });
 
-  expect(await screen.findByText('You received 45 likes')).toBeOnTheScreen();
+  expect(await screen.findByText('45 likes received')).toBeOnTheScreen();
 });
 
 describe('Badges', () => {

@@ -77,6 +77,7 @@ export async function captureVerificationPrompts(context: ScenarioContext): Prom
   for (const screenName of ['shop', 'earnings']) {
     await openApp(`/${screenName}`);
     await locateText(page, t('auth.promptTitle')).waitFor();
+    await page.getByRole('progressbar', { name: t('ui.loading') }).waitFor({ state: 'hidden' });
     await capture(`${screenName}-anonymous`);
   }
 }

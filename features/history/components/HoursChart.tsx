@@ -37,6 +37,7 @@ export function HoursChart({ months }: { months: MonthTotals[] }): ReactNode {
           className={`w-[78%] max-w-12 justify-end overflow-hidden rounded-t-md ${minutes > 0 ? 'bg-petal' : 'bg-surface-muted'}`}
           style={{ height: Math.max(MIN_BAR_HEIGHT, (minutes / maxMinutes) * MAX_BAR_HEIGHT) }}
         >
+          {confirmedMinutes > 0 && <View className="h-px bg-surface" />}
           <View
             className="bg-success"
             style={{ height: (confirmedMinutes / maxMinutes) * MAX_BAR_HEIGHT }}

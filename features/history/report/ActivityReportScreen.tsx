@@ -10,9 +10,11 @@ import { FigureRow } from '@/shared/components/ui/FigureRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
+import { formatDuration, formatTotalTime } from '@/shared/i18n/format';
 import { useServices } from '@/shared/services/appServices';
 import type { MediaStore } from '@/shared/services/mediaStore/mediaStore';
 import { useStoredValue } from '@/shared/storage/useStoredValue';
+import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { getNow } from '@/shared/time/clock';
 import { HoursChart } from '../components/HoursChart';
 import { DateRangeRows } from '../export/DateRangeRows';
@@ -114,11 +116,12 @@ export function ActivityReportScreen(): ReactNode {
 
 function ReportSummary({ report }: { report: ActivityReport }): ReactNode {
   const { t } = useTranslation();
+  const formatMinutes = useIsNarrow() ? formatTotalTime : formatDuration;
   if (report.activities.length === 0)
     return <EmptySummary message={t('activityReport.emptyMessage')} />;
   return (
     <Card>
-      <FigureRow figures={formatReportTotals(report)} />
+      <FigureRow figures={formatReportTotals(report, formatMinutes)} />
       {report.months.length > 1 && <HoursChart months={report.months} />}
     </Card>
   );

@@ -63,9 +63,10 @@ export function buildActivityReport(
   };
 }
 
-export function formatReportTotals({ totals, options }: ActivityReport): Figure[] {
-  return formatTotals(totals, {
-    hasConfirmedTime: totals.confirmedMinutes > 0,
-    hasPoints: options.hasPoints,
-  });
+export function formatReportTotals(
+  { totals, options }: ActivityReport,
+  formatMinutes?: (minutes: number) => string,
+): Figure[] {
+  const hasConfirmedTime = totals.confirmedMinutes > 0;
+  return formatTotals(totals, { hasConfirmedTime, hasPoints: options.hasPoints }, formatMinutes);
 }

@@ -14,15 +14,16 @@ export interface Figure {
 export function formatTotals(
   { activityCount, minutes, confirmedMinutes, points }: ActivityTotals,
   options: { hasConfirmedTime?: boolean; hasPoints: boolean },
+  formatMinutes = formatDuration,
 ): Figure[] {
   const figures: Figure[] = [
     { label: i18n.t('history.activities'), value: formatNumber(activityCount) },
-    { label: i18n.t('history.timeGiven'), value: formatDuration(minutes) },
+    { label: i18n.t('history.timeGiven'), value: formatMinutes(minutes) },
   ];
   if (options.hasConfirmedTime) {
     figures.push({
       label: i18n.t('history.confirmedTime'),
-      value: formatDuration(confirmedMinutes),
+      value: formatMinutes(confirmedMinutes),
     });
   }
   if (options.hasPoints) {

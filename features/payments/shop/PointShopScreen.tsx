@@ -95,7 +95,7 @@ function SupportBalanceCard({ balance }: { balance: number | undefined }): React
         </Typography>
         <PhraseText color="on-media">{t('shop.balancePurpose')}</PhraseText>
       </View>
-      <IllustrationImage illustration={GIFT_BOX} width={72} />
+      <IllustrationImage illustration={GIFT_BOX} width={64} />
     </View>
   );
 }

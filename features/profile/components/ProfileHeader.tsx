@@ -69,8 +69,13 @@ function StreakTag({ statistics }: { statistics: WeeklyCounts }): ReactNode {
   return (
     <View className="flex-row items-center gap-1 rounded-full bg-black/20 px-2 py-1">
       <Icon name="flame" size={14} color="highlight" />
-      <Typography variant="small" color="on-media" className="shrink">
-        {t('profile.streak', { count: weekCount })}
+      <Typography
+        variant="small"
+        color="on-media"
+        className="shrink"
+        aria-label={t('profile.streak', { count: weekCount })}
+      >
+        {t('ideas.streak', { count: weekCount })}
       </Typography>
     </View>
   );

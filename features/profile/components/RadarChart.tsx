@@ -93,7 +93,8 @@ function RadarGrid(): ReactNode {
           strokeWidth={2}
           strokeLinejoin="round"
           points={formatVertices(() => score)}
-          fill={colors.canvas}
+          fill={colors.primary}
+          fillOpacity={0.04}
         />
       ))}
     </Svg>

@@ -48,11 +48,22 @@ export function PointHistoryRow({ entry }: { entry: PointEntry }): ReactNode {
         <PhraseText variant="strong">
           {t(`pointHistory.reasons.${entry.reason}`, { count: entry.rowCount })}
         </PhraseText>
-        <Typography variant="caption" numberOfLines={post?.status === 'deleted' ? 2 : 1}>
-          {describePost(post, entry)}
-        </Typography>
+        {post?.status === 'deleted' ? (
+          <PhraseText variant="caption">
+            {t('pointHistory.deletedPost', {
+              category: t(`categories.${post.category}.short`),
+              day: formatDay(post.activityDate, entry.createdAt),
+            })}
+          </PhraseText>
+        ) : (
+          <Typography variant="caption" numberOfLines={1}>
+            {post && isCountedForOwner(post) ? post.text : t('pointHistory.postUnavailable')}
+          </Typography>
+        )}
         {entry.reason === 'post-deleted' && post && (
-          <Typography variant="caption">{describeReversal(post, entry)}</Typography>
+          <PhraseText variant="caption" color="danger">
+            {describeReversal(post, entry)}
+          </PhraseText>
         )}
         {entry.month !== getJstMonth(entry.createdAt) && (
           <Typography variant="caption" color="points">
@@ -68,16 +79,6 @@ export function PointHistoryRow({ entry }: { entry: PointEntry }): ReactNode {
       />
     </Touchable>
   );
-}
-
-function describePost(post: Post | undefined, entry: PointEntry): string {
-  if (post?.status === 'deleted') {
-    return i18n.t('pointHistory.deletedPost', {
-      category: i18n.t(`categories.${post.category}.short`),
-      day: formatDay(post.activityDate, entry.createdAt),
-    });
-  }
-  return post && isCountedForOwner(post) ? post.text : i18n.t('pointHistory.postUnavailable');
 }
 
 function describeReversal(post: Post, entry: PointEntry): string {
