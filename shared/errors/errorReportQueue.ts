@@ -6,7 +6,11 @@ import type { DeviceStorage } from '@/shared/storage/deviceStorage';
 /** Limits both the reports of one run of the app and the unsent ones. */
 const MAX_REPORT_COUNT = 10;
 
-const UNSENT_REPORTS = { name: 'unsent', version: 1, schema: z.array(errorReportSchema) };
+const UNSENT_REPORTS = {
+  name: 'unsent',
+  version: 1,
+  schema: z.lazy(() => z.array(errorReportSchema)),
+};
 
 interface ErrorReportQueue {
   /** Starts sending `report`, and resolves once it is saved. Ignores a duplicate. */

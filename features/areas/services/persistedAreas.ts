@@ -21,7 +21,7 @@ import {
 export const PERSISTED_AREA_QUERIES: PersistedQuery[] = [
   {
     rootKey: AREA_TOTAL_KEY,
-    schema: areaTotalSchema.pick({ minutes: true, postCount: true }),
+    schema: z.lazy(() => areaTotalSchema.pick({ minutes: true, postCount: true })),
     listKeys: listLocalKeys,
   },
   { rootKey: AREA_HEROES_KEY, schema: z.array(z.string()) },

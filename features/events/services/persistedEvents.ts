@@ -17,10 +17,14 @@ import { UPCOMING_KEY } from './participationRepository';
 
 /** The account's upcoming events with their hosts, and the check-in data of those that it hosts. */
 export const PERSISTED_EVENT_QUERIES: PersistedQuery[] = [
-  { rootKey: UPCOMING_KEY, schema: z.array(participationSchema), listKeys: listUpcomingKeys },
-  { rootKey: eventCache.rootKey, schema: eventSchema.nullable() },
-  { rootKey: CHECK_IN_CODE_KEY, schema: checkInCodeSchema },
-  { rootKey: PARTICIPANTS_KEY, schema: z.array(participationSchema) },
+  {
+    rootKey: UPCOMING_KEY,
+    schema: z.lazy(() => z.array(participationSchema)),
+    listKeys: listUpcomingKeys,
+  },
+  { rootKey: eventCache.rootKey, schema: z.lazy(() => eventSchema.nullable()) },
+  { rootKey: CHECK_IN_CODE_KEY, schema: z.lazy(() => checkInCodeSchema) },
+  { rootKey: PARTICIPANTS_KEY, schema: z.lazy(() => z.array(participationSchema)) },
 ];
 
 function listUpcomingKeys(account: Account): QueryKey[] {

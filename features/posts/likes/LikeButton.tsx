@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
@@ -27,19 +27,14 @@ export function LikeButton({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const { isLiked, likeCount } = useLikeState(post);
-  const scale = useSharedValue(1);
-  const heartStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const [pressCount, setPressCount] = useState(0);
+  const heart = <Icon name={isLiked ? 'heart' : 'heart-outline'} size={21} color="primary" />;
 
   function handlePress(): void {
     if (post.authorId === account.uid) return showToast(t('errors.self-like'), 'info');
 
     void impactAsync(ImpactFeedbackStyle.Light);
-    scale.set(
-      withSequence(
-        withTiming(1.35, { duration: 90 }),
-        withSpring(1, { duration: MOTION_DURATION_MS, dampingRatio: 0.4 }),
-      ),
-    );
+    setPressCount(pressCount + 1);
     toggleLike(account, post.id, { isLiked, likeCount }).catch(showErrorToast);
   }
 
@@ -51,15 +46,30 @@ export function LikeButton({ post }: { post: Post }): ReactNode {
       className="min-h-11 justify-center"
     >
       <View className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-primary-soft px-3.5">
-        <Animated.View style={heartStyle}>
-          <Icon name={isLiked ? 'heart' : 'heart-outline'} size={21} color="primary" />
-        </Animated.View>
+        {pressCount === 0 ? heart : <Bounce key={pressCount}>{heart}</Bounce>}
         <Typography variant="strong" color="primary">
           {formatNumber(likeCount)}
         </Typography>
       </View>
     </Touchable>
   );
+}
+
+/** Animates once, on mounting. A card that is only read needs no animated view. */
+function Bounce({ children }: PropsWithChildren): ReactNode {
+  const scale = useSharedValue(1);
+  const style = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  useEffect(() => {
+    scale.set(
+      withSequence(
+        withTiming(1.35, { duration: 90 }),
+        withSpring(1, { duration: MOTION_DURATION_MS, dampingRatio: 0.4 }),
+      ),
+    );
+  }, [scale]);
+
+  return <Animated.View style={style}>{children}</Animated.View>;
 }
 
 function useLikeState(post: Post): LikeState {

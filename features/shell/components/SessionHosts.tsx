@@ -18,6 +18,7 @@ import { useAccount } from '@/shared/account/account';
 import { useChangeRecovery } from '@/shared/outcomes/useChangeRecovery';
 import { startSavingQueries } from '@/shared/query/queryPersistence';
 import { useListeners } from '@/shared/query/useLiveQuery';
+import { usePrivatePostSync } from '../hooks/usePrivatePostSync';
 import { QUERY_PERSISTENCE } from '../services/persistedQueries';
 
 /** The background work and the overlays that last as long as the session. */
@@ -32,6 +33,7 @@ export function SessionHosts(): ReactNode {
   useLanguageSync();
   useLastPostedDateSync();
   useOutboxSender();
+  usePrivatePostSync();
   usePurchaseRecovery();
   usePush();
   useReminders();

@@ -12,7 +12,6 @@ import { useAccount } from '@/shared/account/account';
 import { Wordmark } from '@/shared/components/brand/Wordmark';
 import { Page } from '@/shared/components/ui/Page';
 import { TabPanel } from '@/shared/navigation/TabPanel';
-import { PrivatePostSync } from '../components/PrivatePostSync';
 import { TimelineList } from '../components/TimelineList';
 import { TimelineTabBar } from '../components/TimelineTabBar';
 
@@ -39,7 +38,6 @@ export function TimelineScreen(): ReactNode {
           <EventsTab category={category} />
         </TabPanel>
       </View>
-      <PrivatePostSync />
     </Page>
   );
 }

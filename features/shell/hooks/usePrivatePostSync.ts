@@ -10,7 +10,7 @@ import { useAccount } from '@/shared/account/account';
 import { useListeners } from '@/shared/query/useLiveQuery';
 
 /** Loads History's month for each private post of this run, so that the post is available offline. */
-export function PrivatePostSync(): null {
+export function usePrivatePostSync(): void {
   const account = useAccount();
   const [dates, setDates] = useState<string[]>([]);
   const newDates = useUnsentPosts()
@@ -22,5 +22,4 @@ export function PrivatePostSync(): null {
   const months = dates.map((date) => getPeriodAt(getJstDayStart(date)));
   useListeners(months.map((month) => buildPeriodPostsQuery(account, month)));
   useListeners(months.map((month) => buildPeriodConfirmationsQuery(account, month)));
-  return null;
 }
