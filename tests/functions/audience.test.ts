@@ -46,6 +46,8 @@ test("a private post counts in its author's own statistics", async () => {
   expect(await readDocument(OWN_STATISTICS, author.id)).toEqual({
     postCount: 2,
     minutes: 105,
+    confirmedMinutesByEvent: {},
+    postedMinutesByEvent: {},
     postCountByDay: { '2027-01-24': 1, '2027-01-28': 1 },
     postCountByWeek: { '2027-01-18': 1, '2027-01-25': 1 },
     months: {

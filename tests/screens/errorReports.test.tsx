@@ -1,11 +1,15 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
+import { create } from 'zustand';
 import { startErrorReporting } from '@/shared/errors/startErrorReporting';
 import { launchApp } from '../support/app/launchApp';
 import { server } from '../support/server';
 
+const mockUseIsFailing = create(() => false);
+
 jest.mock('@/features/shell/components/DeferredLink', () => ({
   DeferredLink: () => {
-    throw new TypeError('cannot render "private diary"');
+    if (mockUseIsFailing()) throw new TypeError('cannot render "private diary"');
+    return null;
   },
 }));
 
@@ -15,6 +19,7 @@ test('a render error reaches the server without its message', async () => {
 
   const { firebase } = await launchApp();
   const stopErrorReporting = startErrorReporting(firebase);
+  act(() => mockUseIsFailing.setState(true));
   await waitFor(async () =>
     expect((await server.firestore.collection('quotas').get()).size).toBe(1),
   );

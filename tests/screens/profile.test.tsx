@@ -91,7 +91,9 @@ test('the points pill leads to Point History, which explains each ledger row', a
   await pressButton('Rank C, 0 points');
   await pressButton('Point history');
 
-  const [deletion, like, publication] = await screen.findAllByRole('link', { name: /^You / });
+  const [deletion, like, publication] = await screen.findAllByRole('link', {
+    name: /^Litter pickup on /,
+  });
   expect(deletion).toHaveTextContent(/Activity deleted.*−17/);
   expect(like).toHaveTextContent(/Like received.*\+1/);
   expect(publication).toHaveTextContent(/Activity posted.*\+16/);

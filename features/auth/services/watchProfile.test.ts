@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { watchDocument } from '@/shared/firebase/firestoreReads';
+import { finishStartup } from '@/shared/startup/startup';
 import { watchProfile } from './watchProfile';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
@@ -15,9 +16,11 @@ const ERROR = new Error('permission-denied');
 
 let session;
 
+beforeAll(() => finishStartup());
+
 async function startListener({ savedUser = null } = {}) {
   const account = { queryClient: new QueryClient(), storage: { read: async () => savedUser } };
-  watchProfile({}, account, (nextSession) => (session = nextSession));
+  watchProfile({}, account, Promise.resolve(), (nextSession) => (session = nextSession));
   await jest.advanceTimersByTimeAsync(0);
   return watchDocument.mock.lastCall[2];
 }
