@@ -9,7 +9,10 @@ const SHARED_OPTIONS = {
   resolver: '<rootDir>/tests/support/jest/resolver.js',
   testEnvironment: '<rootDir>/tests/support/jest/environment.js',
   setupFiles: ['<rootDir>/tests/support/jest/sharePackages.js'],
-  setupFilesAfterEnv: ['<rootDir>/tests/support/jest/limitStackTraces.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/tests/support/jest/closeConnections.js',
+    '<rootDir>/tests/support/jest/limitStackTraces.js',
+  ],
   // A global lookup in Jest's sandbox is far slower than in plain Node.
   sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'Reflect', 'String'],
 };

@@ -65,6 +65,8 @@ describe('History', () => {
     await createTestPost(user, { category: 'litter', minutes: 90 });
     await createTestPost(user, { category: 'patrol' });
     await launchApp({ user, path: '/history' });
+    // Timeline has the same button, and shows until the app opens the link.
+    await screen.findByRole('button', { name: /^Year, / });
 
     await pressButton(/^Category, /);
     await selectOption('Litter pickup');
