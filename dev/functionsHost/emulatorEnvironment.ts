@@ -4,5 +4,6 @@ process.env.FIREBASE_DEBUG_MODE = 'true';
 process.env.FIREBASE_DEBUG_FEATURES = JSON.stringify({ skipTokenVerification: true });
 process.env.TZ = 'UTC';
 
-// firebase-functions logs each verified request at this level.
+// Each verified request and each rejected one is logged at these levels.
 console.debug = () => undefined;
+console.info = () => undefined;

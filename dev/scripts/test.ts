@@ -1,8 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { startFunctionsHost } from '../functionsHost/startFunctionsHost';
 import { runStack } from './runStack';
 
-// Tests often wait for the emulators, so no core is reserved for those.
-const JEST_OPTIONS = ['--maxWorkers=100%', '--workerIdleMemoryLimit=1500MB'];
+// A worker often waits for an emulator or a timer, so there are more workers than cores.
+const WORKER_COUNT = Math.floor(availableParallelism() * 1.5);
+const JEST_OPTIONS = [`--maxWorkers=${WORKER_COUNT}`, '--workerIdleMemoryLimit=1500MB'];
 
 // A larger young generation saves garbage collections.
 process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;

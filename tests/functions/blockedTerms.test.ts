@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { createComment } from '@/functions/src/comments/createComment';
 import { updateBlockedTerms } from '@/functions/src/operator/updateBlockedTerms';
 import { editPost } from '@/functions/src/posts/editPost';
+import { createProfile } from '@/functions/src/users/createProfile';
 import { updateProfile } from '@/functions/src/users/updateProfile';
 import { buildPostInput, createTestPost } from '../support/posts';
 import { server } from '../support/server';
-import { createTestUser } from '../support/users';
+import { createCaller, createTestUser } from '../support/users';
 
 const text = 'A big ＳＣＡＭ';
 
@@ -19,7 +20,7 @@ beforeEach(async () => {
 });
 
 test.each([
-  ['a new name', () => createTestUser({ displayName: text })],
+  ['a new name', () => createCaller().call(createProfile, { displayName: text, prefecture: null })],
   [
     'a changed name',
     () => user.call(updateProfile, { displayName: text, prefecture: null, avatarUrl: null }),

@@ -20,6 +20,33 @@ async function writeProfile(user, fields) {
   return change;
 }
 
+async function readAccountDocuments({ id }) {
+  const [profile, statistics] = await server.firestore.getAll(
+    server.firestore.doc(`users/${id}`),
+    server.firestore.doc(`statistics/${id}`),
+  );
+  return { profile: profile.data(), statistics: statistics.data() };
+}
+
+test.each([undefined, 'aoi@example.com'])(
+  'createProfile writes the documents that createTestUser arranges, for email %s',
+  async (email) => {
+    setServerTime('2027-01-09T03:00:00Z');
+    const input = { displayName: 'Aoi', prefecture: '14' };
+    const { profile, statistics } = await readAccountDocuments(
+      await createTestUser({ ...input, email }),
+    );
+    const caller = createCaller({ emailVerified: email !== undefined });
+
+    await caller.call(createProfile, input);
+
+    expect(await readAccountDocuments(caller)).toEqual({
+      profile: { ...profile, id: caller.id, authId: caller.id },
+      statistics,
+    });
+  },
+);
+
 test('createProfile ignores privileged fields in its input', async () => {
   const caller = createCaller();
 

@@ -46,11 +46,13 @@ export async function clearEmulators() {
   const tenantPath = `emulator/v1/projects/${stack.projectId}/tenants/${projectId}`;
   const request = { method: 'DELETE' };
   fixedNow = null;
-  await fetch(
-    `http://127.0.0.1:${ports.firestore}/${projectPath}/databases/(default)/documents`,
-    request,
-  );
-  await fetch(`http://127.0.0.1:${ports.auth}/${tenantPath}/accounts`, request);
+  await Promise.all([
+    fetch(
+      `http://127.0.0.1:${ports.firestore}/${projectPath}/databases/(default)/documents`,
+      request,
+    ),
+    fetch(`http://127.0.0.1:${ports.auth}/${tenantPath}/accounts`, request),
+  ]);
 }
 
 beforeEach(clearEmulators);

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { getJstMonth } from '@/domain/time/calendar';
-import { USERS } from '@/domain/users/user';
+import { STATISTICS, statisticsSchema } from '@/domain/users/statistics';
+import { buildNewUser, USERS } from '@/domain/users/user';
 import { addHeroRow } from '@/functions/src/ledger/ledger';
-import { createProfile } from '@/functions/src/users/createProfile';
+import { getCollection } from '@/functions/src/runtime/database';
 import { syncRank } from '@/functions/src/users/syncRank';
 import { readDocument, server } from './server';
 
@@ -21,7 +22,10 @@ export function createCaller({
   };
 }
 
-/** Creates an Auth user and a profile. With `email`, the member is verified. */
+/**
+ * Creates an Auth user and a profile. With `email`, the member is verified. One commit writes what
+ * createProfile writes with several requests, and tests/functions/users.test.ts compares the two.
+ */
 export async function createTestUser({
   displayName = 'Test member',
   prefecture = null,
@@ -29,9 +33,20 @@ export async function createTestUser({
 } = {}) {
   const emailVerified = email !== undefined;
   const { uid } = await server.auth.createUser({ email, emailVerified });
-  const user = createCaller({ uid, emailVerified });
-  await user.call(createProfile, { displayName, prefecture });
-  return user;
+  const createdAt = server.getNow();
+  const profile = buildNewUser({
+    id: uid,
+    displayName,
+    prefecture,
+    emailVerified,
+    createdAt,
+  });
+  await server.firestore
+    .batch()
+    .create(getCollection(server, USERS).doc(uid), profile)
+    .create(getCollection(server, STATISTICS).doc(uid), statisticsSchema.parse({}))
+    .commit();
+  return createCaller({ uid, emailVerified });
 }
 
 export function createTestUsers(userCount) {
