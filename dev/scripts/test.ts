@@ -2,8 +2,10 @@ import { availableParallelism } from 'node:os';
 import { startFunctionsHost } from '../functionsHost/startFunctionsHost';
 import { runStack } from './runStack';
 
+// A worker needs up to 1.5 GB.
+const MAX_WORKER_COUNT = 8;
 // A worker often waits for an emulator or a timer, so there are more workers than cores.
-const WORKER_COUNT = Math.floor(availableParallelism() * 1.5);
+const WORKER_COUNT = Math.min(Math.floor(availableParallelism() * 1.5), MAX_WORKER_COUNT);
 const JEST_OPTIONS = [`--maxWorkers=${WORKER_COUNT}`, '--workerIdleMemoryLimit=1500MB'];
 
 // A larger young generation saves garbage collections.
