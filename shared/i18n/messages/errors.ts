@@ -151,7 +151,7 @@ export const errors = defineMessages<Record<ErrorCode, string>>({
     'tips-disabled': 'この方は応援を受け付けていません。応援ポイントは使われていません。',
     'comment-unavailable': 'このコメントは表示できなくなりました。',
     blocked: 'このユーザーとはやりとりできません。',
-    'blocked-term': '「{{term}}」は使用できない言葉です。書き直してもう一度お試しください。',
+    'blocked-term': '「{{term}}」は使用できない言葉です。書き直してください。',
     'self-report': '自分自身は通報できません。',
     'already-reported': 'すでに通報済みです。運営スタッフが確認します。',
     'report-dismissed': '以前の通報を運営スタッフが確認し、違反はないと判断しました。',
