@@ -39,11 +39,10 @@ export function EventRow({ event, now, picture }: EventRowProps): ReactNode {
   const isHost = event.hostId === useAccount().uid;
   const isGoing = useUpcomingParticipation(event.id) !== undefined && isUpcoming(event, now);
   const [town = ''] = listLandmarkNames({ ...event.place.landmark, station: null }, i18n.language);
-  const details = [
-    picture && !isNarrow ? formatEventHours(event) : formatTime(event.startsAt),
-    town,
-    formatStatus(),
-  ];
+  const details =
+    picture && isUpcoming(event, now)
+      ? [formatEventHours(event), town]
+      : [formatTime(event.startsAt), town, formatStatus()];
   const roleLabel = isHost ? t('events.hosting') : isGoing && t('events.going');
 
   function formatStatus(): string {

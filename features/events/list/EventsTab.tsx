@@ -50,7 +50,7 @@ function EventSearch({ category, initialAreaCode }: EventSearchProps): ReactNode
   const header = (
     <>
       <View className="px-4">
-        <OfflineBanner className="mt-3" />
+        {events.items && <OfflineBanner className="mt-3" />}
         <NextEventCard />
         <View className="mt-3 flex-row items-center justify-between gap-2">
           <EventAreaSelect areaCode={areaCode} onChange={setAreaCode} />

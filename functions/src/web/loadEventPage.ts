@@ -56,7 +56,10 @@ function formatSchedule(event: GroupEvent, language: Language): string {
   const locale = language === 'ja' ? 'ja-JP' : 'en-GB';
   const options = { timeStyle: 'short', timeZone: 'Asia/Tokyo' } as const;
   const start = event.startsAt.toLocaleString(locale, { ...options, dateStyle: 'full' });
-  return `${start}–${getEventEnd(event).toLocaleTimeString(locale, options)}`;
+  const end = getEventEnd(event).toLocaleTimeString(locale, options);
+  if (language === 'en') return `${start}–${end}`;
+  // U+2060 prevents a line break inside the hours.
+  return `${start.replace(/(.)曜日 /, '（$1）')}〜\u2060${end}`;
 }
 
 function formatStatus(event: GroupEvent, language: Language, now: Date): string {

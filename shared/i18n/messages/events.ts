@@ -156,7 +156,7 @@ export const events = defineMessages({
     needsResult: '結果が未入力',
 
     unavailableTitle: 'このイベントは表示できません',
-    unavailableMessage: '削除された可能性があります。ほかのイベントを探してみましょう。',
+    unavailableMessage: '削除された可能性があります。',
     hidden: {
       reports: '通報があったため、確認が終わるまでほかの人には表示されません。',
       moderator: 'ガイドラインに反するため、ほかの人には表示されません。',
@@ -190,8 +190,8 @@ export const events = defineMessages({
     announce: '連絡する',
     announcementTitle: '参加者に連絡',
     announcementLabel: '連絡の内容',
-    announcementPlaceholder: '小雨決行です。雨具をお持ちください。',
-    announcementNote: 'イベントの公開ページにも、最新の連絡として表示されます。',
+    announcementPlaceholder: '小雨決行です。雨具を忘れずに。',
+    announcementNote: 'イベントの公開ページにも表示されます。',
     sendAnnouncement: '送信',
     announcementSent: '参加者に連絡しました',
 

@@ -17,7 +17,7 @@ export const reminder = defineMessages({
   ja: {
     title: 'リマインダー',
     off: 'オフ',
-    introTitle: '好きな時間にヒントをお届け',
+    introTitle: '好きな時間に\nヒントをお届け',
     introMessage: 'すでに活動した日には通知しません。',
     toggle: '通知する',
     time: '時刻',

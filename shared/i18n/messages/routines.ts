@@ -48,7 +48,7 @@ export const routines = defineMessages({
     editLabel: '「{{text}}」を編集',
     editTitle: 'いつもの活動を編集',
     add: 'いつもの活動を追加',
-    addHint: 'よくする活動をワンタップで投稿',
+    addHint: 'ワンタップで投稿できます',
     save: '保存する',
     saveFromPost: 'いつもの活動に追加',
     saved: 'いつもの活動に保存しました',
@@ -72,8 +72,8 @@ export const routines = defineMessages({
     removeTitle: 'いつもの活動から削除しますか？',
     removeMessage: 'これまでの投稿は残ります。',
     removeConfirm: '削除',
-    emptyTitle: 'いつもの活動はまだありません',
+    emptyTitle: 'まだ登録されていません',
     emptyMessage:
-      'よくする活動を登録すると、ワンタップで投稿できます。自分の投稿のメニューからも追加できます。',
+      'よくする活動を登録すると、ワンタップで投稿できます。\n投稿のメニューからも追加できます。',
   },
 });
