@@ -1,6 +1,8 @@
 import type { QueryKey } from '@tanstack/react-query';
 import { endBefore, limit, query } from 'firebase/firestore';
 import type { Post } from '@/domain/posts/post';
+import type { Block } from '@/domain/safety/block';
+import { buildBlocksQuery } from '@/features/safety/services/blockRepository';
 import { userCache } from '@/features/users/services/userRepository';
 import type { Account } from '@/shared/account/account';
 import type { ResultPage } from '@/shared/firebase/fetchPage';
@@ -86,12 +88,22 @@ export function buildNewerPostQuery(
         firstEntry && !firstEntry.isFallback
           ? query(allPosts, endBefore(...getSortValues(descriptor, firstEntry)))
           : allPosts;
-      return watchDocuments(query(newerPosts, limit(1)), {
-        onValue: ([post]) => onValue(post ?? null),
+      const unsubscribe = watchDocuments(query(newerPosts, limit(1)), {
+        onValue([post]) {
+          // Waiting for the next render would cost a read for each post of a burst.
+          if (post && isOtherVisibleAuthor(account, post.authorId)) unsubscribe();
+          onValue(post ?? null);
+        },
         onError,
       });
+      return unsubscribe;
     },
   };
+}
+
+function isOtherVisibleAuthor(account: Account, authorId: string): boolean {
+  const blocks = account.queryClient.getQueryData<Block[]>(buildBlocksQuery(account).queryKey);
+  return authorId !== account.uid && !blocks?.some(({ userIds }) => userIds.includes(authorId));
 }
 
 /** Inserts the account's new `post` at the top of each loaded feed that it belongs to. */
