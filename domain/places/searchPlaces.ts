@@ -17,10 +17,16 @@ interface IndexEntry extends LandmarkRecord {
 }
 
 /** One indexOf over `text` is several times faster than one for each entry. */
-interface SearchIndex {
-  /** One line of `addressKeys` for each entry. */
+interface TextIndex {
+  /** One line for each entry. */
   text: string;
   entriesByLineEnd: Map<number, IndexEntry>;
+}
+
+interface SearchIndex {
+  addresses: TextIndex;
+  /** A space precedes each of an entry's `searchKeys`. */
+  names: TextIndex;
 }
 
 let searchIndex: SearchIndex | undefined;
@@ -72,10 +78,10 @@ function findMatches(
   terms: string[],
   { minScore }: { minScore: number },
 ): Landmark[] {
-  const [firstTerm = '', ...otherTerms] = terms;
+  const otherTerms = terms.slice(1);
   const stationName = text.replace(/駅?$/, '駅');
   const matchesByScore: Landmark[][] = [];
-  for (const { landmark, searchKeys, addressKeys } of findEntries(firstTerm)) {
+  for (const { landmark, searchKeys, addressKeys } of findCandidates(terms)) {
     if (!otherTerms.every((term) => addressKeys.includes(term))) continue;
     let keyScore = 0;
     for (const term of terms) keyScore += scoreMatch(searchKeys, term);
@@ -88,9 +94,14 @@ function findMatches(
   return matchesByScore.slice(minScore).reverse().flat().slice(0, MAX_RESULT_COUNT);
 }
 
-/** Returns the entries whose `addressKeys` contain `term`. */
-function findEntries(term: string): IndexEntry[] {
-  const { text, entriesByLineEnd } = loadSearchIndex();
+/** Names that start with a single term outrank all others, so enough of them end the search. */
+function findCandidates([firstTerm = '', ...otherTerms]: string[]): IndexEntry[] {
+  const { addresses, names } = loadSearchIndex();
+  const nameEntries = otherTerms.length === 0 ? findEntries(names, ` ${firstTerm}`) : [];
+  return nameEntries.length >= MAX_RESULT_COUNT ? nameEntries : findEntries(addresses, firstTerm);
+}
+
+function findEntries({ text, entriesByLineEnd }: TextIndex, term: string): IndexEntry[] {
   const entries: IndexEntry[] = [];
   let matchStart = text.indexOf(term);
   while (matchStart >= 0 && matchStart < text.length) {
@@ -114,9 +125,17 @@ function scoreMatch(searchKeys: string[], term: string): number {
 }
 
 function buildSearchIndex(): SearchIndex {
-  const index: SearchIndex = { text: '', entriesByLineEnd: new Map() };
-  for (const entry of listIndexEntries()) {
-    index.text += `${entry.addressKeys}\n`;
+  const entries = listIndexEntries();
+  return {
+    addresses: buildTextIndex(entries, ({ addressKeys }) => addressKeys),
+    names: buildTextIndex(entries, ({ searchKeys }) => ` ${searchKeys.join(' ')}`),
+  };
+}
+
+function buildTextIndex(entries: IndexEntry[], getLine: (entry: IndexEntry) => string): TextIndex {
+  const index: TextIndex = { text: '', entriesByLineEnd: new Map() };
+  for (const entry of entries) {
+    index.text += `${getLine(entry)}\n`;
     index.entriesByLineEnd.set(index.text.length - 1, entry);
   }
   return index;
