@@ -17,7 +17,7 @@ export function PurchaseRow({ purchase }: { purchase: Purchase }): ReactNode {
     <RecordRow
       image={<IconTile icon="bag-handle" tone="secondary" size={40} />}
       title={t('wallet.points', { count: basePoints })}
-      detail={bonusPoints > 0 ? t('wallet.bonus', { count: bonusPoints }) : undefined}
+      detail={bonusPoints > 0 ? t('wallet.bonus', { count: bonusPoints }) : t('shop.noBonus')}
       createdAt={createdAt}
     >
       <View className="items-end">

@@ -41,7 +41,7 @@ export function RecordRow({
               {detail}
             </Typography>
           )}
-          <Typography variant="caption" className="ml-auto max-w-full shrink-0">
+          <Typography variant="caption" className="max-w-full shrink-0">
             {formatAge(createdAt, useNow())}
           </Typography>
         </View>

@@ -73,7 +73,7 @@ export const earnings = defineMessages({
     total: '受取額',
     remaining_other: '出金まであと{{count, number}}応援ポイント',
     terms:
-      '{{minimum, number}}応援ポイントから出金できます。1応援ポイント＝1円、手数料は{{percent}}%です。',
+      '{{minimum, number}}応援ポイントから出金できます。\n1応援ポイント＝1円、手数料は{{percent}}%です。',
     request: '出金を申請',
     confirmTitle: '{{count, number}}応援ポイントを出金',
     confirmNotice: 'Stripeの入金スケジュールに沿って、銀行口座に振り込まれます。',

@@ -48,7 +48,7 @@ export const shop = defineMessages({
     },
     failed: 'ストアで購入を完了できませんでした。もう一度お試しください。',
     pending: '支払い待ちの購入があります。お支払いが完了すると応援ポイントが届きます。',
-    unconfirmed: '確認中の購入があります。自動で再確認します。二重に請求されることはありません。',
+    unconfirmed: '購入を自動で再確認しています。\n二重請求の心配はありません。',
     unavailableTitle: '現在購入できません',
     unavailableMessage: 'ただいまパックを販売していません。\nお手持ちの応援ポイントは使えます。',
   },
