@@ -62,3 +62,7 @@ test('a format-1 device opens offline with its timeline, outbox, comments and dr
   ]);
   expect(await services.fileStore.list('haruka')).toEqual(Object.keys(files));
 });
+
+test('the Today card shows no week while the statistics, which format 1 lacks, are unknown', async () => {
+  expect(await screen.findByTestId('week-row')).not.toHaveAccessibleName(/This week/);
+});

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PLACE_ATTRIBUTIONS, PLACE_LICENCES } from '@/domain/places/attribution';
 import { Card } from '@/shared/components/ui/Card';
-import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { Typography } from '@/shared/components/ui/Typography';
@@ -16,9 +15,9 @@ export function CreditsScreen(): ReactNode {
       <SectionLabel>{t('about.placeCredits', { name })}</SectionLabel>
       <Card className="gap-3 p-4">
         {PLACE_ATTRIBUTIONS.map((attribution) => (
-          <PhraseText key={attribution} selectable>
+          <Typography key={attribution} selectable>
             {attribution}
-          </PhraseText>
+          </Typography>
         ))}
       </Card>
       {PLACE_LICENCES.map(({ title, text }) => (

@@ -14,13 +14,13 @@ import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import type { OwnActivity } from './useOwnActivity';
 
 /** A blossom for each day of this week that has a deed, and the streak. It opens Ideas. */
-export function WeekRow({ today, activeDates, streakWeekCount }: OwnActivity): ReactNode {
+export function WeekRow({ today, activeDates, streakWeekCount, isLoaded }: OwnActivity): ReactNode {
   const { t } = useTranslation();
-  const dates = listWeekDates(today);
+  const dates = isLoaded ? listWeekDates(today) : [];
   const activeWeekDates = dates.filter((date) => activeDates.includes(date));
   const hasStreak = streakWeekCount >= MIN_SHOWN_STREAK;
   const labels = [
-    t('ideas.weekSummary', { count: activeWeekDates.length }),
+    isLoaded && t('ideas.weekSummary', { count: activeWeekDates.length }),
     ...activeWeekDates.map((date) => formatDate(date, { weekday: 'long' })),
     hasStreak && t('ideas.streakLabel', { count: streakWeekCount }),
     t('ideas.title'),

@@ -12,6 +12,8 @@ export interface OwnActivity {
   today: string;
   activeDates: string[];
   streakWeekCount: number;
+  /** `false` while the account's statistics are unknown, so that `activeDates` is incomplete. */
+  isLoaded: boolean;
 }
 
 /** Returns the days on which the account has a deed. Queued posts count, so it is correct offline. */
@@ -28,5 +30,6 @@ export function useOwnActivity(): OwnActivity {
     today: getJstDate(now),
     activeDates: useMemo(() => listActiveDates(statistics, unsentDates), [statistics, unsentDates]),
     streakWeekCount: calculateOwnStreak(statistics, unsentDates, now),
+    isLoaded: statistics !== EMPTY_STATISTICS,
   };
 }
