@@ -25,7 +25,7 @@ export function renderWebPage(title: string, body: string, options: PageOptions 
     @media (prefers-color-scheme: dark) {
       :root { --canvas: #181017; --surface: #251A23; --panel: #32242F; --border: #3D2C39; --text: #FBEFF4; --text-muted: #B9A3B0; --primary: #FF7AA8; --on-primary: #2B0A17; }
     }
-    body { max-width: 600px; margin: 0 auto; padding: 16px; background: var(--canvas); color: var(--text); font: 16px/1.6 system-ui; }
+    body { max-width: 600px; margin: 0 auto; padding: 16px; background: var(--canvas); color: var(--text); font: 16px/1.6 system-ui; text-wrap: pretty; }
     section { margin-bottom: 16px; padding: 4px 20px; border: 1px solid var(--border); border-radius: 20px; background: var(--surface); }
     h1 { font-size: 22px; line-height: 1.35; text-wrap: balance; word-break: keep-all; overflow-wrap: anywhere; }
     h2 { margin: 24px 0 0; font-size: 17px; }

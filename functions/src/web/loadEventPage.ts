@@ -57,9 +57,9 @@ function formatSchedule(event: GroupEvent, language: Language): string {
   const options = { timeStyle: 'short', timeZone: 'Asia/Tokyo' } as const;
   const start = event.startsAt.toLocaleString(locale, { ...options, dateStyle: 'full' });
   const end = getEventEnd(event).toLocaleTimeString(locale, options);
-  if (language === 'en') return `${start}–${end}`;
+  const prefix = language === 'ja' ? `${start.replace(/(.)曜日 /, '（$1）')}〜` : `${start}–`;
   // U+2060 prevents a line break inside the hours.
-  return `${start.replace(/(.)曜日 /, '（$1）')}〜\u2060${end}`;
+  return `${prefix}\u2060${end}`;
 }
 
 function formatStatus(event: GroupEvent, language: Language, now: Date): string {
