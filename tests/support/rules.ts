@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { deleteApp, getApp } from 'firebase-admin/app';
 import { setLogLevel } from 'firebase/firestore';
+import { deleteApp, getApp } from 'firebase-admin/app';
 import { createDevServerServices } from '@/dev/server/createDevServerServices';
 import { getStackEndpoints } from '@/dev/stacks';
 
