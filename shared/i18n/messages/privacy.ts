@@ -73,7 +73,7 @@ export const privacy = defineMessages({
     reactionsRestored: 'いいね・コメントも再表示',
     privateNotice: 'この活動はほかの人には見えません。',
     introductionTitle: 'ひそかな善行も一善',
-    introduction: '「自分のみ」の活動もカレンダーやレポートに残ります。ほかの人には見えません。',
+    introduction: '「自分のみ」の活動もカレンダーや報告書に残ります。ほかの人には見えません。',
     defaultAudience: '新しい活動の公開範囲',
     optionsTitle: 'ほかのメンバーとの関わり',
     options: {
