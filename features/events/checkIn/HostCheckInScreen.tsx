@@ -53,6 +53,8 @@ function HostCheckIn({ event }: { event: GroupEvent }): ReactNode {
   const guestCount = guestCounts[event.id] ?? 0;
   const canTick = canRecordAttendance(event, now);
   const hasOnlyHost = !canTick && participants?.length === 1;
+  const hasStarted = now >= event.startsAt;
+  const finishLabel = hasStarted ? t('eventResult.finish') : t('eventResult.finishAfterStart');
 
   const header = (
     <View className={`gap-2 px-4 pt-1 ${participants ? 'pb-0' : 'pb-3'}`}>
@@ -101,8 +103,8 @@ function HostCheckIn({ event }: { event: GroupEvent }): ReactNode {
             />
           )}
           <Button
-            label={event.result ? t('eventResult.editFigures') : t('eventResult.finish')}
-            isDisabled={!participants || now < event.startsAt}
+            label={event.result ? t('eventResult.editFigures') : finishLabel}
+            isDisabled={!participants || !hasStarted}
             onPress={sheet.open}
           />
         </BottomBar>

@@ -21,6 +21,7 @@ export const eventResult = defineMessages({
     openEvent: 'See the event',
 
     finish: 'Finish event',
+    finishAfterStart: 'Finish after the start',
     correct: 'Correct the result',
     editFigures: 'Edit the figures',
     formTitle: 'How did it go?',
@@ -41,7 +42,7 @@ export const eventResult = defineMessages({
     people: '参加人数',
     totalTime: '延べ時間',
     confirmedTitle: '{{duration}}の活動が確認されました',
-    confirmedMessage: '主催の{{name, person}}が確認しました。活動レポートにも載ります。',
+    confirmedMessage: '主催の{{name, person}}が確認しました。活動報告書にも載ります。',
     hostTitle: '主催おつかれさまでした',
     hostMessage: 'ご自身の時間は自己申告です。',
     notCheckedIn:
@@ -57,6 +58,7 @@ export const eventResult = defineMessages({
     openEvent: 'イベントを見る',
 
     finish: 'イベントを終了する',
+    finishAfterStart: '開始後に終了できます',
     correct: '結果を修正する',
     editFigures: '時間や人数を修正する',
     formTitle: '活動の結果',
