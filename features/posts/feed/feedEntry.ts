@@ -9,6 +9,8 @@ const positionSchema = postSchema.pick({ id: true, activityDate: true, createdAt
 export const feedEntrySchema = positionSchema.extend({
   /** The position is in the fallback feed. */
   isFallback: z.boolean().optional(),
+  /** prependOwnPost inserted the entry, so posts between it and the fetched page may be missing. */
+  isPrepended: z.boolean().optional(),
 });
 export type FeedEntry = z.infer<typeof feedEntrySchema>;
 

@@ -74,7 +74,7 @@ async function fetchFeedPage(
   return { items: newPosts.map((post) => feedEntrySchema.parse(post)), nextCursor };
 }
 
-/** Has the newest post above the loaded feed, or `null`. */
+/** Has the newest post above the fetched page that the feed lacks, or `null`. */
 export function buildNewerPostQuery(
   account: Account,
   descriptor: FeedDescriptor,
@@ -82,14 +82,17 @@ export function buildNewerPostQuery(
   return {
     queryKey: ['newerPost', descriptor],
     subscribe({ onValue, onError }) {
-      const [firstEntry] = getFirstPageEntries(account, descriptor);
+      const entries = getFirstPageEntries(account, descriptor);
+      const prependedIds = entries.filter(({ isPrepended }) => isPrepended).map(({ id }) => id);
+      const firstEntry = entries.find(({ isPrepended }) => !isPrepended);
       const allPosts = buildPostsQuery(account.firebase, descriptor);
       const newerPosts =
         firstEntry && !firstEntry.isFallback
           ? query(allPosts, endBefore(...getSortValues(descriptor, firstEntry)))
           : allPosts;
-      const unsubscribe = watchDocuments(query(newerPosts, limit(1)), {
-        onValue([post]) {
+      const unsubscribe = watchDocuments(query(newerPosts, limit(prependedIds.length + 1)), {
+        onValue(posts) {
+          const post = posts.find(({ id }) => !prependedIds.includes(id));
           // Waiting for the next render would cost a read for each post of a burst.
           if (post && isOtherVisibleAuthor(account, post.authorId)) unsubscribe();
           onValue(post ?? null);
@@ -132,7 +135,7 @@ export function prependOwnPost(account: Account, post: Post): void {
       continue;
     }
 
-    const items = [feedEntrySchema.parse(post), ...firstPage.items];
+    const items = [{ ...feedEntrySchema.parse(post), isPrepended: true }, ...firstPage.items];
     queryClient.setQueryData(
       queryKey,
       { ...data, pages: [{ ...firstPage, items }, ...laterPages] },
