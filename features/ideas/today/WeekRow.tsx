@@ -16,8 +16,8 @@ import type { OwnActivity } from './useOwnActivity';
 /** A blossom for each day of this week that has a deed, and the streak. It opens Ideas. */
 export function WeekRow({ today, activeDates, streakWeekCount, isLoaded }: OwnActivity): ReactNode {
   const { t } = useTranslation();
-  const dates = isLoaded ? listWeekDates(today) : [];
-  const activeWeekDates = dates.filter((date) => activeDates.includes(date));
+  const dates = listWeekDates(today);
+  const activeWeekDates = dates.filter((date) => isLoaded && activeDates.includes(date));
   const hasStreak = streakWeekCount >= MIN_SHOWN_STREAK;
   const labels = [
     isLoaded && t('ideas.weekSummary', { count: activeWeekDates.length }),
@@ -37,7 +37,7 @@ export function WeekRow({ today, activeDates, streakWeekCount, isLoaded }: OwnAc
         {dates.map((date) => (
           <DayMark
             key={date}
-            date={date}
+            date={isLoaded ? date : null}
             isActive={activeWeekDates.includes(date)}
             isToday={date === today}
           />
@@ -54,7 +54,8 @@ export function WeekRow({ today, activeDates, streakWeekCount, isLoaded }: OwnAc
   );
 }
 
-function DayMark(props: { date: string; isActive: boolean; isToday: boolean }): ReactNode {
+/** A `null` date renders a placeholder. */
+function DayMark(props: { date: string | null; isActive: boolean; isToday: boolean }): ReactNode {
   const { date, isActive, isToday } = props;
   const size = useIsNarrow() ? 22 : 29;
   if (isActive) return <Logo size={size} color={BLOSSOM_COLOR} />;
@@ -68,7 +69,7 @@ function DayMark(props: { date: string; isActive: boolean; isToday: boolean }): 
         color={isToday ? 'primary' : 'text-muted'}
         allowFontScaling={false}
       >
-        {formatDate(date, { weekday: 'narrow' })}
+        {date && formatDate(date, { weekday: 'narrow' })}
       </Typography>
     </View>
   );
