@@ -9,12 +9,13 @@ export interface Recap {
   categories: CategoryTotals[];
 }
 
-/** Sums one month. Its days are those with a post, as in the challenge. Private likes are omitted. */
+/** Sums one month, with its confirmed time and without the likes of private posts. */
 export function buildRecap(activities: Activity[]): Recap {
-  const posts = filterCountedActivities(activities).flatMap(({ post }) => post ?? []);
+  const countedActivities = filterCountedActivities(activities);
+  const posts = countedActivities.flatMap(({ post }) => post ?? []);
   const visiblePosts = posts.filter(({ status }) => status === 'visible');
   return {
-    dayCount: new Set(posts.map(({ activityDate }) => activityDate)).size,
+    dayCount: new Set(countedActivities.map(({ activityDate }) => activityDate)).size,
     minutes: sumActivities(activities).minutes,
     likeCount: visiblePosts.reduce((sum, post) => sum + post.likeCount, 0),
     categories: sumByCategory(activities),

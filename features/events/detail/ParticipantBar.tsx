@@ -116,6 +116,7 @@ export function ParticipantBar({ event, participation }: ParticipantBarProps): R
             )}
           </View>
         )}
+        {canJoin && isFull && <FindEventsButton />}
         <Footnote>{getCaption()}</Footnote>
       </BottomBar>
       <Dialog

@@ -31,13 +31,20 @@ export function RecapSheet({
     isEnabled: sheetProps.isVisible,
   });
   const recap = items && buildRecap(items);
+  const hasUnpublishedActivity = items?.some(({ post }) => !post || post.status === 'private');
   const title = t('challenges.recapTitle', { month: formatChallengeMonth(challenge) });
 
   const errorView = !recap && (error || !isOnline) && (
     <ErrorView error={error} onRetry={retryRequest} />
   );
   return (
-    <ShareCardSheet {...sheetProps} title={title} isLoading={!recap} errorView={errorView}>
+    <ShareCardSheet
+      {...sheetProps}
+      title={title}
+      isLoading={!recap}
+      footnote={hasUnpublishedActivity ? t('shareCards.includesPrivate') : undefined}
+      errorView={errorView}
+    >
       <View className="h-[92px] flex-row items-center pb-2">
         <View className="flex-1">
           <CardText variant="strong" color="highlight">

@@ -5,17 +5,18 @@ import { useStatistics } from '@/features/users/hooks/useStatistics';
 import { useAccount } from '@/shared/account/account';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 
-export function BadgesRow({ userId }: { userId: string }): ReactNode {
+/** Without `userId`, it opens the account's own badges and stamps. */
+export function BadgesRow({ userId }: { userId?: string }): ReactNode {
   const { t } = useTranslation();
-  const isOwnProfile = useAccount().uid === userId;
-  const { data: statistics } = useStatistics(userId);
+  const { uid } = useAccount();
+  const { data: statistics } = useStatistics(userId ?? uid);
   return (
     <LinkRow
       icon="ribbon"
       tone="points"
-      label={t(isOwnProfile ? 'profile.badgesAndStamps' : 'badges.title')}
+      label={t(userId ? 'badges.title' : 'profile.badgesAndStamps')}
       value={statistics && t('badges.earnedCount', { count: getEarnedBadges(statistics).length })}
-      href={{ pathname: '/badges', params: { userId } }}
+      href={userId ? { pathname: '/badges', params: { userId } } : '/badges'}
     />
   );
 }

@@ -34,7 +34,7 @@ export function OwnProfileScreen({ isStacked = false }: { isStacked?: boolean })
       banner={<HiddenProfileBanner />}
     >
       <RowGroup>
-        <BadgesRow userId={user.id} />
+        <BadgesRow />
         <LinkRow
           icon="receipt"
           tone="points"

@@ -18,13 +18,15 @@ import { BadgeGroup } from './BadgeGroup';
 const METRICS = [...new Set(BADGES.map(({ metric }) => metric))];
 
 /**
- * Shows the collection of the `userId` parameter, which defaults to the signed-in user. `ownHeader`
- * goes above that user's own collection.
+ * Shows the collection of the `userId` parameter as others see it. Without the parameter, it shows
+ * the signed-in user's, below `ownHeader`.
  */
 export function BadgesScreen({ ownHeader }: { ownHeader: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { uid } = useAccount();
-  const { userId = uid } = useLocalSearchParams<{ userId?: string }>();
+  const parameters = useLocalSearchParams<{ userId?: string }>();
+  const isOwnView = parameters.userId === undefined;
+  const userId = parameters.userId ?? uid;
   const { displayName } = useUserSummary(userId);
   const { data: statistics, error, retry } = useStatistics(userId);
   const isBlocked = useBlockedUserIds().has(userId);
@@ -37,12 +39,10 @@ export function BadgesScreen({ ownHeader }: { ownHeader: ReactNode }): ReactNode
   return (
     <ScrollPage
       title={
-        userId === uid
-          ? t('profile.badgesAndStamps')
-          : t('badges.memberTitle', { name: displayName })
+        isOwnView ? t('profile.badgesAndStamps') : t('badges.memberTitle', { name: displayName })
       }
     >
-      {userId === uid && ownHeader}
+      {isOwnView && ownHeader}
       {statistics ? (
         <BadgeCollection entries={getBadgeProgress(statistics)} />
       ) : (

@@ -17,11 +17,13 @@ interface SignOutWarning {
 
 /** Describes what leaving the current account costs. */
 export function useSignOutWarning(): SignOutWarning {
+  const { t } = useTranslation();
   const { emailVerified } = useCurrentUser();
   const accountWarnings = useAccountWarnings();
   const deviceWarnings = useDeviceWarnings();
+  const hints = emailVerified ? [] : [t('auth.keepAccountHint')];
   return {
-    message: [...accountWarnings, ...deviceWarnings].join('\n\n'),
+    message: [...accountWarnings, ...hints, ...deviceWarnings].join('\n\n'),
     isDataLost: !emailVerified || deviceWarnings.length > 0,
   };
 }

@@ -58,6 +58,7 @@ export const auth = defineMessages({
       'This account has no e-mail address, so you cannot sign in to it again. You will lose it for good, with its posts and {{count, number}} point.',
     unlinkedWarning_other:
       'This account has no e-mail address, so you cannot sign in to it again. You will lose it for good, with its posts and {{count, number}} points.',
+    keepAccountHint: 'To keep the account, link an e-mail address first.',
     tipsWarning: 'You will also lose the ¥{{yen, number}} in tips that you have received.',
     unknownTipsWarning: 'You will also lose any tips that you have received.',
     draftWarning: 'Your draft and unsent comments will be discarded.',
@@ -133,6 +134,7 @@ export const auth = defineMessages({
       'メールアドレスが未登録のため、このアカウントには戻れません。データもすべて削除されます。',
     unlinkedWarning_other:
       'メールアドレスが未登録のため、このアカウントには戻れません。投稿と{{count, number}} ptも削除されます。',
+    keepAccountHint: 'アカウントを残すには、先にメールアドレスを登録してください。',
     tipsWarning: '受け取った応援（{{yen, number}}円分）も出金できなくなります。',
     unknownTipsWarning: '受け取った応援がある場合は、出金できなくなります。',
     draftWarning: '下書きや未送信のコメントは破棄されます。',
