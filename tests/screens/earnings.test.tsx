@@ -14,6 +14,12 @@ beforeEach(async () => {
   [supporter, hero] = await Promise.all([createSupporter(100), createHero(1_500)]);
 });
 
+async function waitForResponse({ mock }, callableName) {
+  const findCallIndex = () => mock.calls.findIndex(([url]) => String(url).endsWith(callableName));
+  await waitFor(() => expect(findCallIndex()).not.toBe(-1));
+  await mock.results[findCallIndex()].value;
+}
+
 describe('Earnings', () => {
   test('enables a payout account through the hosted onboarding', async () => {
     await launchApp({ user: supporter, path: '/earnings' });
@@ -56,6 +62,21 @@ describe('Earnings', () => {
     expect(await screen.findByLabelText(`Payout account, ${expected}`)).toBeOnTheScreen();
   });
 
+  test('shows that a failed cash-out returned its points', async () => {
+    const fetchSpy = jest.spyOn(globalThis, 'fetch');
+    await launchApp({ user: hero, path: '/earnings' });
+    await pressButton('Request cash-out');
+    // The screen rechecks the account on opening, which must precede the restriction.
+    await waitForResponse(fetchSpy, 'refreshPayoutAccount');
+    fetchSpy.mockRestore();
+    await configureStripe(hero, { status: 'restricted' });
+
+    await pressButton('Confirm cash-out');
+
+    expect(await findAlert('Cash-out of ¥1,350 failed')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Ready to cash out, 1,500 points')).toBeOnTheScreen();
+  });
+
   describe('with the cash-out confirmation open,', () => {
     beforeEach(async () => {
       await launchApp({ user: hero, path: '/earnings' });
@@ -83,15 +104,6 @@ describe('Earnings', () => {
       await pressButton('Confirm cash-out');
 
       expect(await findAlert('¥1,350 sent')).toBeOnTheScreen();
-    });
-
-    test('shows that a failed cash-out returned its points', async () => {
-      await configureStripe(hero, { status: 'restricted' });
-
-      await pressButton('Confirm cash-out');
-
-      expect(await findAlert('Cash-out of ¥1,350 failed')).toBeOnTheScreen();
-      expect(await screen.findByLabelText('Ready to cash out, 1,500 points')).toBeOnTheScreen();
     });
 
     test('rejects the cash-out offline', async () => {
