@@ -33,7 +33,6 @@ const RETRY_MESSAGE_KEYS: Partial<Record<ErrorCode, 'limitReached' | 'storageFul
 export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
   const { t } = useTranslation();
   const { phase, error } = useUploadStatus(post);
-  const needsEdit = isDamaged(post) || error?.code === 'activity-date-out-of-range';
 
   return (
     <View
@@ -50,7 +49,7 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
       )}
       <View className="min-h-11 flex-row flex-wrap content-center items-center">
         <Tag {...PHASE_STYLES[phase]} label={t(`outbox.phases.${phase}`)} />
-        <QueuedPostActions postId={post.id} canRetry={Boolean(error) && !needsEdit} />
+        <QueuedPostActions postId={post.id} canRetry={Boolean(error) && !isDamaged(post)} />
       </View>
     </View>
   );
