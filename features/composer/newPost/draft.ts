@@ -6,7 +6,8 @@ import type { StorageEntry } from '@/shared/storage/deviceStorage';
 import { postFormValuesSchema, type PostFormValues } from '../form/postForm';
 import { getOutbox } from '../outbox/outboxStore';
 import { listFileNames } from '../outbox/queuedPost';
-import { damagedContentSchema, SAVED_OUTBOX, version1AudienceSchema } from '../outbox/savedOutbox';
+import { SAVED_OUTBOX } from '../outbox/savedOutbox';
+import { damagedContentSchema, version1AudienceSchema } from '../outbox/savedPost';
 
 const draftSchema = z.object({
   /** The id that the post gets if this version of the draft is submitted. */

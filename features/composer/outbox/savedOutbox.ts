@@ -1,72 +1,29 @@
 import { z } from 'zod';
-import { idSchema } from '@/domain/documents';
-import { placeSchema } from '@/domain/places/place';
-import { audienceSchema } from '@/domain/posts/audience';
-import { categorySchema } from '@/domain/posts/categories';
-import { getJstDate } from '@/domain/time/calendar';
 import { buildFilteredArraySchema } from '@/shared/storage/buildFilteredArraySchema';
 import type { DeviceStorage, StorageEntry } from '@/shared/storage/deviceStorage';
-import { getNow } from '@/shared/time/clock';
-import { queuedPostSchema, type QueuedPost } from './queuedPost';
+import type { QueuedPost } from './queuedPost';
+import {
+  damagedPostSchema,
+  savedPostSchema,
+  version1PostSchema,
+  type SavedPost,
+} from './savedPost';
 
-/** `permanentError` is stored as `refusal`. */
-const savedPostSchema = queuedPostSchema
-  .omit({ permanentError: true })
-  .extend({ refusal: queuedPostSchema.shape.permanentError });
-type SavedPost = z.infer<typeof savedPostSchema>;
-
-/** Any `url` proves that the `fileName` before it is complete. The URL itself may be truncated. */
-const damagedPhotoSchema = z
-  .object({ fileName: z.string(), url: z.json() })
-  .transform(({ fileName }) => ({ fileName, url: null }));
-
-/** Keeps each readable field, and gives the others a default. */
-export const damagedContentSchema = z.object({
-  category: categorySchema.catch('community'),
-  text: z.string().catch(''),
-  photos: buildFilteredArraySchema(damagedPhotoSchema),
-  minutes: z.int().catch(0),
-  place: placeSchema.nullable().catch(null),
-  activityDate: z.iso.date().catch(() => getJstDate(getNow())),
-  audience: audienceSchema.catch('private'),
-  eventId: idSchema.nullish().catch(null),
-});
-
-/** A damaged post is not sent until the user has checked it in the editor. */
-const damagedPostSchema = z
-  .object({
-    id: idSchema.catch(() => `recovered-${Date.now()}-${Math.random().toString(36).slice(2)}`),
-    content: damagedContentSchema.catch(() => damagedContentSchema.parse({})),
-    composedAt: z.iso.datetime().catch(() => getNow().toISOString()),
-    revision: z.int().catch(0),
-    wasSubmitted: z.boolean().catch(true),
-    isDiscarded: z.boolean().catch(false),
-  })
-  .transform((post): SavedPost => ({
-    ...post,
-    refusal: { code: 'queued-post-damaged', values: {} },
-  }));
-
-/** Version 1 stores no audience. */
-export const version1AudienceSchema = audienceSchema.default('public');
-
-const version1PostSchema = savedPostSchema.extend({
-  content: savedPostSchema.shape.content.extend({ audience: version1AudienceSchema }),
-});
+// Each start reads the outbox, which is usually empty, so the schemas of its posts are lazy.
 
 const VERSION_1_OUTBOX: StorageEntry<SavedPost[]> = {
   name: 'outbox',
   version: 1,
-  schema: z.array(version1PostSchema),
-  recoverySchema: buildFilteredArraySchema(version1PostSchema.or(damagedPostSchema)),
+  schema: z.array(z.lazy(() => version1PostSchema)),
+  recoverySchema: z.lazy(() => buildFilteredArraySchema(version1PostSchema.or(damagedPostSchema))),
 };
 
 /** It requires `audience`, so that a post which has lost it is damaged instead of public. */
 export const SAVED_OUTBOX: StorageEntry<SavedPost[]> = {
   name: 'outbox',
   version: 2,
-  schema: z.array(savedPostSchema),
-  recoverySchema: buildFilteredArraySchema(savedPostSchema.or(damagedPostSchema)),
+  schema: z.array(z.lazy(() => savedPostSchema)),
+  recoverySchema: z.lazy(() => buildFilteredArraySchema(savedPostSchema.or(damagedPostSchema))),
   migration: {
     sources: [VERSION_1_OUTBOX],
     buildValue: (storage) => storage.read(VERSION_1_OUTBOX),
