@@ -1,13 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  useAnimatedReaction,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
@@ -18,17 +11,16 @@ import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { formatNumber } from '@/shared/i18n/format';
 import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { AWARD_ANIMATION_DURATION_MS, AwardAnimation } from './AwardAnimation';
+import { CountAnimation } from './CountAnimation';
 import { RanksSheet } from './RanksSheet';
 import { getAwardStore } from './showPointsToast';
-
-const COUNT_DURATION_MS = 350;
 
 /** The signed-in user's rank and total, in the timeline's header. It opens RanksSheet. */
 export function PointsPill(): ReactNode {
   const { t } = useTranslation();
   const { rank, totalPoints } = useCurrentUser();
   const { award } = useStore(getAwardStore(useAccount()));
-  const displayedPoints = useAnimatedCount(totalPoints, AWARD_ANIMATION_DURATION_MS);
+  const [displayedPoints, setDisplayedPoints] = useState(totalPoints);
   const sheet = useOverlay();
 
   return (
@@ -48,23 +40,15 @@ export function PointsPill(): ReactNode {
       {award && award.pointsAwarded > 0 && (
         <AwardAnimation key={award.postId} points={award.pointsAwarded} />
       )}
+      {displayedPoints !== totalPoints && (
+        <CountAnimation
+          count={displayedPoints}
+          target={totalPoints}
+          delayMs={AWARD_ANIMATION_DURATION_MS}
+          onChange={setDisplayedPoints}
+        />
+      )}
       <RanksSheet {...sheet.props} />
     </View>
   );
-}
-
-/** Returns an integer that counts to `target`, starting `delayMs` after each change. */
-function useAnimatedCount(target: number, delayMs: number): number {
-  const [count, setCount] = useState(target);
-  const animatedValue = useSharedValue(target);
-
-  useEffect(() => {
-    animatedValue.set(withDelay(delayMs, withTiming(target, { duration: COUNT_DURATION_MS })));
-  }, [animatedValue, target, delayMs]);
-
-  useAnimatedReaction(
-    () => Math.round(animatedValue.get()),
-    (value) => scheduleOnRN(setCount, value),
-  );
-  return count;
 }
