@@ -11,11 +11,14 @@ declare module 'i18next' {
   }
 }
 
-function getResources(language: Language): { translation: Record<string, object> } {
-  const entries = Object.entries(messageGroups).map(
-    ([name, group]) => [name, group[language]] as const,
-  );
-  return { translation: Object.fromEntries(entries) };
+/** Each group is a getter, so that its module loads with the first screen that uses it. */
+function getResources(language: Language): { translation: object } {
+  const groups: Record<string, Record<Language, object>> = messageGroups;
+  const translation = {};
+  for (const name of Object.keys(groups)) {
+    Object.defineProperty(translation, name, { get: () => groups[name]?.[language] });
+  }
+  return { translation };
 }
 
 /** A message formats a member's name inside a sentence with `{{name, person}}`. */
