@@ -18,7 +18,6 @@ import { useRefreshControl } from '@/shared/components/ui/useRefreshControl';
 import { VirtualList } from '@/shared/components/ui/VirtualList';
 import { IsPanelSelected } from '@/shared/navigation/TabPanel';
 import { useIsOnline } from '@/shared/network/connectivity';
-import { useIsFirstFrame } from '@/shared/startup/useIsFirstFrame';
 import { FLOATING_SHADOW, MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import type { PostActionsProps } from '../components/PostActions';
 import { PostCard } from '../components/PostCard';
@@ -56,8 +55,6 @@ export function PostFeedList({
   const refreshControl = useRefreshControl(feed.isRefreshing, feed.refreshItems);
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   const rows: FeedRow[] = [null, ...(feed.items ?? [])];
-  // FlashList fills its viewport before it draws, so the first frame gets the header and one card.
-  const isFirstFrame = useIsFirstFrame() && rows.length > 2;
   const viewabilityProps = usePostListeners(rows.map((post) => post?.id ?? null));
   useScrollReset(listRef);
 
@@ -120,16 +117,16 @@ export function PostFeedList({
         {...viewabilityProps}
         ref={listRef}
         testID={testID}
-        data={isFirstFrame ? rows.slice(0, 2) : rows}
+        data={rows}
         // No post id contains a colon.
         keyExtractor={(post) => post?.id ?? ':header'}
         getItemType={(post) => (post ? 'post' : 'header')}
         renderItem={renderRow}
         onScroll={feed.onScroll}
-        onEndReached={isFirstFrame ? undefined : feed.loadNextPage}
+        onEndReached={feed.loadNextPage}
         onEndReachedThreshold={1}
         refreshControl={refreshControl}
-        ListFooterComponent={<View>{!isFirstFrame && renderFooter()}</View>}
+        ListFooterComponent={<View>{renderFooter()}</View>}
       />
       {feed.hasNewerPost && <NewActivitiesPill onPress={showNewerPosts} />}
     </View>

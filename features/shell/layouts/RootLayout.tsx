@@ -2,18 +2,19 @@ import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query'
 import { useFonts } from 'expo-font';
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '@/features/auth/hooks/useSession';
 import { sessionStore } from '@/features/auth/services/session';
 import { createQueryClient } from '@/shared/network/createQueryClient';
 import { useAppliedPreferences } from '@/shared/preferences/useAppliedPreferences';
-import { finishStartup, useStartup } from '@/shared/startup/startup';
-import { useIsFirstFrame } from '@/shared/startup/useIsFirstFrame';
+import { IsFirstFrame } from '@/shared/startup/IsFirstFrame';
+import { useStartup } from '@/shared/startup/startup';
 import { useTheme } from '@/shared/theme/useTheme';
 import { DeferredLink } from '../components/DeferredLink';
 import { UiProviders } from '../components/UiProviders';
 import { useRequiredUpdate } from '../hooks/useRequiredUpdate';
+import { useStartupSequence } from '../hooks/useStartupSequence';
 import { FONTS } from '../services/startApp';
 
 void SplashScreen.preventAutoHideAsync();
@@ -43,15 +44,7 @@ function RootNavigator(): ReactNode {
   const session = useSession();
   const status = useRequiredUpdate() ? 'update-required' : session.status;
   const { colors } = useTheme();
-  const isFirstFrame = useIsFirstFrame();
-
-  useEffect(() => SplashScreen.hide(), []);
-  useEffect(() => {
-    if (isFirstFrame) return undefined;
-    // A list renders its rows after this effect, in the same task.
-    const timer = setTimeout(finishStartup);
-    return () => clearTimeout(timer);
-  }, [isFirstFrame]);
+  const { isFirstFrame } = useStartupSequence();
 
   // Android reports the launch link after the first frame, and until then no guard may replace it.
   if (isFirstFrame && status !== 'ready') return null;
@@ -61,27 +54,29 @@ function RootNavigator(): ReactNode {
       value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.canvas } }}
     >
       {!isFirstFrame && <DeferredLink />}
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={status === 'ready'}>
-          <Stack.Screen name="(app)" options={{ animation: 'fade' }} />
-        </Stack.Protected>
-        <Stack.Protected guard={status === 'signed-out'}>
-          <Stack.Screen name="(auth)/welcome" options={{ animation: 'fade' }} />
-          <Stack.Screen name="(auth)/sign-in" />
-        </Stack.Protected>
-        <Stack.Protected guard={status === 'needs-profile'}>
-          <Stack.Screen name="(auth)/profile-setup" options={{ animation: 'fade' }} />
-        </Stack.Protected>
-        <Stack.Protected guard={status === 'connecting'}>
-          <Stack.Screen name="(auth)/connecting" options={{ animation: 'fade' }} />
-        </Stack.Protected>
-        <Stack.Protected guard={status === 'device-rejected'}>
-          <Stack.Screen name="(auth)/device-rejected" options={{ animation: 'fade' }} />
-        </Stack.Protected>
-        <Stack.Protected guard={status === 'update-required'}>
-          <Stack.Screen name="update-required" options={{ animation: 'fade' }} />
-        </Stack.Protected>
-      </Stack>
+      <IsFirstFrame value={isFirstFrame}>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={status === 'ready'}>
+            <Stack.Screen name="(app)" options={{ animation: 'fade' }} />
+          </Stack.Protected>
+          <Stack.Protected guard={status === 'signed-out'}>
+            <Stack.Screen name="(auth)/welcome" options={{ animation: 'fade' }} />
+            <Stack.Screen name="(auth)/sign-in" />
+          </Stack.Protected>
+          <Stack.Protected guard={status === 'needs-profile'}>
+            <Stack.Screen name="(auth)/profile-setup" options={{ animation: 'fade' }} />
+          </Stack.Protected>
+          <Stack.Protected guard={status === 'connecting'}>
+            <Stack.Screen name="(auth)/connecting" options={{ animation: 'fade' }} />
+          </Stack.Protected>
+          <Stack.Protected guard={status === 'device-rejected'}>
+            <Stack.Screen name="(auth)/device-rejected" options={{ animation: 'fade' }} />
+          </Stack.Protected>
+          <Stack.Protected guard={status === 'update-required'}>
+            <Stack.Screen name="update-required" options={{ animation: 'fade' }} />
+          </Stack.Protected>
+        </Stack>
+      </IsFirstFrame>
     </ThemeProvider>
   );
 }

@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
-import { useMemo, type ReactNode } from 'react';
+import { use, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { renderSvg, type Illustration } from '@/domain/illustrations/illustration';
+import { IsFirstFrame } from '@/shared/startup/IsFirstFrame';
 
 interface IllustrationImageProps {
   illustration: Illustration;
@@ -13,13 +15,17 @@ export function IllustrationImage({ illustration, width }: IllustrationImageProp
     () => ({ uri: `data:image/svg+xml;base64,${btoa(renderSvg(illustration, width))}` }),
     [illustration, width],
   );
+  const size = { width, height: (width * illustration.height) / illustration.width };
+  // An image is decoded after its first frame in any case.
+  if (use(IsFirstFrame)) return <View style={size} />;
+
   return (
     <Image
       source={source}
       accessibilityLabel=""
       cachePolicy="memory"
       contentFit="contain"
-      style={{ width, height: (width * illustration.height) / illustration.width }}
+      style={size}
     />
   );
 }
