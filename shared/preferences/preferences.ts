@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getLocales, type Locale } from 'expo-localization';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { languageSchema } from '@/domain/users/settings';
@@ -21,12 +21,12 @@ export const usePreferences = create(() => ({ ...DEFAULT_PREFERENCES, isLoaded: 
 
 export async function loadPreferences(): Promise<void> {
   const preferences = (await storage.read(SAVED_PREFERENCES)) ?? DEFAULT_PREFERENCES;
-  applyLanguage(preferences.language);
+  applyLanguage(preferences.language, getLocales());
   usePreferences.setState({ ...preferences, isLoaded: true });
 }
 
-export function applyLanguage(preference: Preferences['language']): void {
-  const language = preference === 'system' ? selectLanguage(getLocales()) : preference;
+export function applyLanguage(preference: Preferences['language'], locales: Locale[]): void {
+  const language = preference === 'system' ? selectLanguage(locales) : preference;
   if (language !== i18n.language) void i18n.changeLanguage(language);
 }
 

@@ -10,7 +10,7 @@ export function useAppliedPreferences(): boolean {
   // Android can change the system's language without restarting the app.
   const locales = useLocales();
 
-  useEffect(() => applyLanguage(language), [language, locales]);
+  useEffect(() => applyLanguage(language, locales), [language, locales]);
 
   useEffect(() => {
     setNativeColorScheme(appearance === 'system' ? 'unspecified' : appearance);

@@ -62,7 +62,7 @@ export function PostFeedList({
     // The header has a height even when empty, so that it anchors the list at the top.
     if (!post) return <View className="min-h-px">{header}</View>;
     return (
-      <View>
+      <>
         {post.id === feed.firstFallbackId && (
           <>
             {post === feed.items?.[0] && emptyView}
@@ -72,7 +72,7 @@ export function PostFeedList({
         <View className="px-4 pb-3">
           <PostCard post={post} TipButton={TipButton} />
         </View>
-      </View>
+      </>
     );
   }
 

@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,6 +21,7 @@ import { selectTimelineCards } from '../services/timelineCards';
 /** The nationwide feed, below the account's queued posts. */
 export function TimelineList({ category }: { category: Category | null }): ReactNode {
   const { t } = useTranslation();
+  const isRestoring = useIsRestoring();
   const feed = usePostFeed({ scope: 'japan', category });
   const outbox = useStore(
     getOutbox(useAccount()),
@@ -34,7 +36,7 @@ export function TimelineList({ category }: { category: Category | null }): React
     <View className="pt-3">
       <HiddenProfileBanner className="mx-4 mb-3" />
       {!category && <TodayCard />}
-      <PushPrompt />
+      {!isRestoring && <PushPrompt />}
       {queuedPosts.map((post) => (
         <View key={post.id} className="px-4 pb-3">
           <QueuedPostCard post={post} />
