@@ -61,6 +61,14 @@ module.exports = defineConfig([
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-i18next',
+          importNames: ['useTranslation'],
+          message: 'Import it from @/shared/i18n/useTranslation, which mounts faster.',
+        },
+      ],
     },
   },
   {

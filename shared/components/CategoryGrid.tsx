@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { CATEGORIES, type Category } from '@/domain/posts/categories';
 import { Logo } from '@/shared/components/brand/Logo';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { ColorPair } from '@/shared/theme/tokens';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { useColorPair, useTheme } from '@/shared/theme/useTheme';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Category } from '@/domain/posts/categories';
 import { Tag } from '@/shared/components/ui/Tag';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { CategorySymbol } from './CategorySymbol';
 

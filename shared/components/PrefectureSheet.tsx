@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPrefectureCode } from '@/domain/areas/areaCode';
 import { getAreaName } from '@/domain/areas/areas';
 import { PREFECTURES } from '@/domain/places/prefectures';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { Chip } from './ui/Chip';
 import type { OptionSheetProps } from './ui/OptionSheet';

@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/shared/components/ui/Dialog';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 interface UnsavedChangesGuardProps {
   hasChanges: boolean;

@@ -1,12 +1,12 @@
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/shared/components/ui/Icon';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 
 export function ContactRow(): ReactNode {

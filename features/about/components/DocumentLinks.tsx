@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { documentNameSchema, type DocumentName } from '@/domain/legal/legalDocuments';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 const DOCUMENT_STYLES = {
   guidelines: { icon: 'heart', tone: 'primary' },

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PLACE_ATTRIBUTIONS, PLACE_LICENCES } from '@/domain/places/attribution';
 import { Card } from '@/shared/components/ui/Card';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 
 export function CreditsScreen(): ReactNode {

@@ -1,6 +1,5 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { documentNameSchema, LEGAL_DOCUMENTS } from '@/domain/legal/legalDocuments';
 import { languageSchema } from '@/domain/users/settings';
@@ -8,6 +7,7 @@ import { Card } from '@/shared/components/ui/Card';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DocumentLinks } from '../components/DocumentLinks';
 import { OperatorSection } from '../components/OperatorSection';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPrefectureCode } from '@/domain/areas/areaCode';
 import { findAreaLandmark, getAreaName } from '@/domain/areas/areas';
@@ -13,6 +12,7 @@ import { useAccount } from '@/shared/account/account';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useAreaSummary } from '../hooks/useAreaSummary';
 import { AreaSummaryCard } from './AreaSummaryCard';
 

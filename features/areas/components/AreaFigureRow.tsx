@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FigureRow, FigureRowSkeleton } from '@/shared/components/ui/FigureRow';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
 import { formatNumber, formatTotalTime } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { AreaFigures } from '../services/areaRepository';
 
 /** `figures` is `undefined` while it loads. */

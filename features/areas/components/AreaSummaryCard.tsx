@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPrefectureCode } from '@/domain/areas/areaCode';
 import { getPrefectureName } from '@/domain/places/prefectures';
@@ -14,6 +13,7 @@ import { Skeleton } from '@/shared/components/ui/Skeleton';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatTotalTime } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { AreaSummary } from '../hooks/useAreaSummary';
 import { formatMonth } from '../services/areaFormat';
 

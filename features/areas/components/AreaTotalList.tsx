@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getAreaName, listEnclosingCodes } from '@/domain/areas/areas';
 import type { AreaTotal } from '@/domain/areas/areaTotals';
@@ -11,6 +10,7 @@ import { RowList } from '@/shared/components/ui/RowList';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatTotalTime } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { PagedItems } from '@/shared/query/pagedItems';
 
 type AreaTime = Pick<AreaTotal, 'areaCode' | 'minutes'>;

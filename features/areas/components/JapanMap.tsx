@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { AreaTotal } from '@/domain/areas/areaTotals';
 import { FontScaleLimit } from '@/shared/components/ui/FontScaleLimit';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatTotalTime } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { MAP_SCALE_COLORS, MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 import { loadPrefectureOutlines } from '../services/prefectureOutlines';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getAreaName } from '@/domain/areas/areas';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 interface LocalControlsProps {
   areaCode: string;

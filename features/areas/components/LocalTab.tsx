@@ -1,5 +1,4 @@
 import type { ComponentType, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { isPrefectureCode } from '@/domain/areas/areaCode';
 import type { Category } from '@/domain/posts/categories';
@@ -12,6 +11,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useNow } from '@/shared/time/useNow';
 import { AreaFeed } from './AreaFeed';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getJstMonth, shiftMonth } from '@/domain/time/calendar';
 import { OptionSelect } from '@/shared/components/ui/OptionSelect';
 import { formatDate } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/time/useNow';
 import { formatMonth } from '../services/areaFormat';
 

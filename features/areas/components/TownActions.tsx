@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isPrefectureCode } from '@/domain/areas/areaCode';
 import { getAreaName } from '@/domain/areas/areas';
 import { useSettings } from '@/features/users/hooks/useSettings';
 import { useViewedArea } from '@/features/users/hooks/useViewedArea';
 import { Button } from '@/shared/components/ui/Button';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 interface TownActionsProps {
   areaCode: string;

@@ -1,6 +1,5 @@
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getAreaName } from '@/domain/areas/areas';
@@ -8,6 +7,7 @@ import type { Category } from '@/domain/posts/categories';
 import { CategoryFilter } from '@/features/posts/feed/CategoryFilter';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { AreaFeed } from '../components/AreaFeed';
 import { useAreaParams } from '../hooks/useAreaParams';
 

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { AreaTotal } from '@/domain/areas/areaTotals';
 import { PREFECTURES } from '@/domain/places/prefectures';
@@ -8,6 +7,7 @@ import { Card } from '@/shared/components/ui/Card';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { AreaFigureRow } from '../components/AreaFigureRow';
 import { AreaTotalList } from '../components/AreaTotalList';
 import { JapanMap } from '../components/JapanMap';

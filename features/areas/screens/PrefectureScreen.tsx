@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPrefectureCode } from '@/domain/areas/areaCode';
 import { getPrefectureName } from '@/domain/places/prefectures';
@@ -14,6 +13,7 @@ import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { AreaFigureRow } from '../components/AreaFigureRow';
 import { AreaTotalList } from '../components/AreaTotalList';
 import { MonthSelect } from '../components/MonthSelect';

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { CODE_LENGTH, normalizeCode } from '@/domain/auth/emailCode';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 // iOS sends no touches to a fully transparent view, and so would offer no Paste menu.
 const INVISIBLE_INPUT_STYLE = { opacity: 0.02, color: 'transparent' };

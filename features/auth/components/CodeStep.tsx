@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ApiError } from '@/domain/api/errors';
 import {
@@ -16,6 +15,7 @@ import { SceneHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { translateError, translateIssue } from '@/shared/i18n/errorMessages';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/time/useNow';
 import type { PendingCode } from '../services/pendingCode';
 import { CodeField } from './CodeField';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/ui/Button';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import { useSession } from '../hooks/useSession';
 import { endSession } from '../services/deviceData';

@@ -1,6 +1,6 @@
 import { createContext, use, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/shared/account/account';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useEmailCodeRequests } from '../hooks/useEmailCodeRequests';
 import { EmailCodeFlow } from './EmailCodeFlow';
 

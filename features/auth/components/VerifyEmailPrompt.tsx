@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/shared/components/ui/Button';
 import { SceneHeading } from '@/shared/components/ui/IconHeading';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { LinkEmailFlow } from './LinkEmailFlow';
 
 /**

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlockingPage } from '@/features/about/components/BlockingPage';
 import { Button } from '@/shared/components/ui/Button';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 
 const RECOVERY_STEPS = [

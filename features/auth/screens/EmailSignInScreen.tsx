@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { EmailCodeFlow } from '../components/EmailCodeFlow';
 import { useEmailCodeRequests } from '../hooks/useEmailCodeRequests';
 import { signInStorage } from '../services/deviceData';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { goBack } from '@/shared/navigation/goBack';
 import { LinkEmailFlow } from '../components/LinkEmailFlow';
 

@@ -1,10 +1,10 @@
 import type { ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { MAX_COMMENT_LENGTH } from '@/domain/comments/comment';
 import { measureText } from '@/domain/text/userText';
 import { GuardedTextInput } from '@/shared/components/ui/GuardedTextInput';
 import { LengthCounter } from '@/shared/components/ui/TextField';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';
 

@@ -1,5 +1,4 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { commentTextSchema, type Comment } from '@/domain/comments/comment';
@@ -15,6 +14,7 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { translateIssue } from '@/shared/i18n/errorMessages';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useLiveComment } from '../hooks/useLiveComment';
 import {

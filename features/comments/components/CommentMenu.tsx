@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { deleteCommentContract, type Comment } from '@/domain/comments/comment';
 import { useSafetyActions } from '@/features/safety/hooks/useSafetyActions';
 import { useAccount } from '@/shared/account/account';
@@ -8,6 +7,7 @@ import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { useOverlay, type VisibilityProps } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useChange } from '@/shared/outcomes/useChange';
 import { removePendingComment } from '../services/pendingComments';
 

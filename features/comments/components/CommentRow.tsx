@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Comment } from '@/domain/comments/comment';
@@ -16,6 +15,7 @@ import { Typography } from '@/shared/components/ui/Typography';
 import { UserName } from '@/shared/components/ui/UserName';
 import { formatAge } from '@/shared/i18n/format';
 import { getAppLanguage } from '@/shared/i18n/i18n';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useNow } from '@/shared/time/useNow';
 import { getPendingCommentStore, type PendingComment } from '../services/pendingComments';

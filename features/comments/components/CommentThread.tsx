@@ -1,5 +1,4 @@
 import { useRef, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +11,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Typography } from '@/shared/components/ui/Typography';
 import { VirtualList } from '@/shared/components/ui/VirtualList';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useLinkedComment } from '../hooks/useLinkedComment';
 import { useThread } from '../hooks/useThread';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ApiError, type ErrorCode } from '@/domain/api/errors';
 import { useAccount } from '@/shared/account/account';
 import { Button } from '@/shared/components/ui/Button';
 import { InlineError } from '@/shared/components/ui/InlineError';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import {
   editPendingComment,
   sendPendingComment,

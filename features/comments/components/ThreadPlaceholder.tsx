@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SceneName } from '@/domain/illustrations/scenes';
 import { Scene } from '@/shared/components/illustrations/Scene';
@@ -7,6 +6,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { translateError } from '@/shared/i18n/errorMessages';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsOnline } from '@/shared/network/connectivity';
 import type { Thread } from '../hooks/useThread';
 

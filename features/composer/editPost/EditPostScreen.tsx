@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PostDetailPlaceholder } from '@/features/posts/components/PostDetailPlaceholder';
 import { useLivePost } from '@/features/posts/hooks/useLivePost';
 import { useAccount } from '@/shared/account/account';
@@ -9,6 +8,7 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { convertToFormValues, usePostForm } from '../form/postForm';
 import { PostForm } from '../form/PostForm';
 import { reviseQueuedPost } from '../outbox/outboxActions';

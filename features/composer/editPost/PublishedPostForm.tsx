@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { getActivityDateRange, isDateInRange } from '@/domain/posts/activityDate';
 import { calculateCreditDifference, isFirstPublication } from '@/domain/posts/editing';
 import type { Post } from '@/domain/posts/post';
@@ -8,6 +7,7 @@ import { Banner } from '@/shared/components/ui/Banner';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { UnknownOutcomeNotice } from '@/shared/components/ui/UnknownOutcomeNotice';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/time/useNow';
 import { PointsSummary } from '../form/PointsSummary';
 import {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { audienceSchema } from '@/domain/posts/audience';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { OptionSheet } from '@/shared/components/ui/OptionSheet';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { PostFieldProps } from './postForm';
 
 const AUDIENCE_ICONS = { public: 'earth', private: 'lock-closed' } as const;

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getActivityDateRange, isDateInRange } from '@/domain/posts/activityDate';
 import { getJstDate, shiftDate } from '@/domain/time/calendar';
@@ -10,6 +9,7 @@ import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { formatDay } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import { getNow } from '@/shared/time/clock';
 import { useNow } from '@/shared/time/useNow';

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/shared/components/ui/Chip';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { TextField } from '@/shared/components/ui/TextField';
 import { translateIssue } from '@/shared/i18n/errorMessages';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { PostFieldProps } from './postForm';
 
 const PRESET_MINUTES = ['5', '15', '30', '60', '120'];

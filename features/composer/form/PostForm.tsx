@@ -1,6 +1,5 @@
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useController, type FieldErrors } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { MAX_POST_TEXT_LENGTH } from '@/domain/posts/postInput';
@@ -14,6 +13,7 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { translateIssue } from '@/shared/i18n/errorMessages';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { LocalContent } from '../outbox/queuedPost';
 import { AudienceField } from './AudienceField';
 import { DateField } from './DateField';

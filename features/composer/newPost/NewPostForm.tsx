@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { openTimelineTop } from '@/features/posts/feed/timelineView';
 import { useDefaultAudience } from '@/features/users/hooks/useSettings';
@@ -8,6 +7,7 @@ import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
 import { getNow } from '@/shared/time/clock';
 import {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   calculatePostAward,
   EARNING_POSTS_PER_DAY,
   isDailyCapReached,
 } from '@/domain/points/activityPoints';
 import { getJstDate } from '@/domain/time/calendar';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/time/useNow';
 import { PointsSummary } from '../form/PointsSummary';
 import { typedMinutesSchema, type PostFieldProps } from '../form/postForm';

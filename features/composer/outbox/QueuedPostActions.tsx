@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/shared/account/account';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Color } from '@/shared/theme/tokens';
 import { discardQueuedPost, retryQueuedPost } from './outboxActions';
 import { getOutbox } from './outboxStore';

@@ -1,6 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +8,7 @@ import { useAccount } from '@/shared/account/account';
 import { hideToast, showErrorToast } from '@/shared/components/ui/toastStore';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DARK_COLORS, FLOATING_SHADOW, MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import { discardQueuedPost, endUndoPeriod } from './outboxActions';
 import { getOutbox } from './outboxStore';

@@ -1,9 +1,9 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { parseCheckInLink } from '@/domain/events/checkInCode';
 import { InlineError } from '@/shared/components/ui/InlineError';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 interface CodeScannerProps {
   eventId: string;

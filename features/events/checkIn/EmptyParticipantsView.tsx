@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { GroupEvent } from '@/domain/events/event';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useShareActions } from '../sharing/useShareActions';
 
 export function EmptyParticipantsView({ event }: { event: GroupEvent }): ReactNode {

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { calculateEventTotals, type GroupEvent } from '@/domain/events/event';
 import { Banner } from '@/shared/components/ui/Banner';
@@ -12,6 +11,7 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { formatDuration } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { convertToResultForm, resultFormSchema } from './resultForm';
 import { useFinishEvent } from './useFinishEvent';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { buildCheckInLink } from '@/domain/events/checkInCode';
@@ -21,6 +20,7 @@ import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { buildSinglePage } from '@/shared/query/pagedItems';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { codeSchema } from '@/domain/auth/emailCode';
 import type { GroupEvent } from '@/domain/events/event';
@@ -15,6 +14,7 @@ import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { Typography } from '@/shared/components/ui/Typography';
 import { translateError } from '@/shared/i18n/errorMessages';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useChange } from '@/shared/outcomes/useChange';
 import { CodeScanner } from './CodeScanner';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Participation } from '@/domain/events/participation';
 import { getJstDate } from '@/domain/time/calendar';
@@ -13,6 +12,7 @@ import { IconButton } from '@/shared/components/ui/IconButton';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { UserName } from '@/shared/components/ui/UserName';
 import { formatDay, formatTime } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { getNow } from '@/shared/time/clock';
 import { addTick } from './attendanceStore';
 import type { RemovalTarget } from './useParticipantRemoval';

@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { finishEventContract } from '@/domain/events/eventInput';
 import { useAccount } from '@/shared/account/account';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { submitChange } from '@/shared/outcomes/submitChange';
 import { setGuestCount } from './attendanceStore';
 import { resultFormSchema } from './resultForm';

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { setAttendanceContract } from '@/domain/events/eventInput';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useChange } from '@/shared/outcomes/useChange';
 
 export interface RemovalTarget {

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useAccount } from '@/shared/account/account';
@@ -9,6 +8,7 @@ import { ErrorView } from '@/shared/components/ui/ErrorView';
 import { SkeletonRow } from '@/shared/components/ui/RowsSkeleton';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { buildLiveEventQuery } from '../services/eventRepository';

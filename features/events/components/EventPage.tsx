@@ -1,5 +1,4 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GroupEvent } from '@/domain/events/event';
@@ -11,6 +10,7 @@ import type { IconName } from '@/shared/components/ui/Icon';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { goBack } from '@/shared/navigation/goBack';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getTimelineView } from '@/features/posts/feed/timelineView';
 import { useAccount } from '@/shared/account/account';
 import { Button } from '@/shared/components/ui/Button';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 /** Closes the stacked screens and shows the Events tab. */
 export function FindEventsButton(): ReactNode {

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { MAX_EVENT_TEXT_LENGTHS, sendAnnouncementContract } from '@/domain/events/eventInput';
 import { Button } from '@/shared/components/ui/Button';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
@@ -11,6 +10,7 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { showToast } from '@/shared/components/ui/toastStore';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useChange } from '@/shared/outcomes/useChange';
 
 const formSchema = sendAnnouncementContract.input.pick({ text: true });

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { GroupEvent } from '@/domain/events/event';
 import { isUpcoming } from '@/domain/events/schedule';
@@ -9,6 +8,7 @@ import { FoldedText } from '@/shared/components/ui/FoldedText';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/time/useNow';
 import { HostLine } from '../components/HostLine';
 import { EventSummaryRows } from './EventSummaryRows';

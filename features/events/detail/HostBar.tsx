@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
 import { canRecordAttendance } from '@/domain/events/schedule';
 import { useAccount } from '@/shared/account/account';
 import { BottomBar } from '@/shared/components/ui/BottomBar';
 import { Button } from '@/shared/components/ui/Button';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useListeners } from '@/shared/query/useLiveQuery';
 import { useNow } from '@/shared/time/useNow';
 import { buildCheckInCodeQuery } from '../checkIn/checkInRepository';

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
 import { cancelEventContract } from '@/domain/events/eventInput';
 import { isUpcoming } from '@/domain/events/schedule';
@@ -8,6 +7,7 @@ import { useAccount } from '@/shared/account/account';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { Dialog } from '@/shared/components/ui/Dialog';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useChange } from '@/shared/outcomes/useChange';
 import { useNow } from '@/shared/time/useNow';
 import type { BarAction } from '../components/EventPage';

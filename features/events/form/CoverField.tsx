@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { PhotoSourceSheet } from '@/features/photos/components/PhotoSourceSheet';
 import { usePhotoSources } from '@/features/photos/hooks/usePhotoSources';
@@ -13,6 +12,7 @@ import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import { useColor } from '@/shared/theme/useTheme';
 import type { EventFieldProps } from './eventForm';

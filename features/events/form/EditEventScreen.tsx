@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { goBack } from '@/shared/navigation/goBack';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
 import { EventLoader } from '../components/EventLoader';

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getStartDateRange } from '@/domain/events/schedule';
 import type { Place } from '@/domain/places/place';
@@ -12,6 +11,7 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import { translateIssue } from '@/shared/i18n/errorMessages';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import { useNow } from '@/shared/time/useNow';
 import { formatEventDate } from '../services/eventLabels';

@@ -1,7 +1,6 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { MAX_EVENT_TEXT_LENGTHS } from '@/domain/events/eventInput';
@@ -11,6 +10,7 @@ import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { CoverField } from './CoverField';
 import { AdultField, EventCategoryField, LandmarkField, StartField } from './EventFields';
 import type { EventFormApi, EventFormValues, ValidEventForm } from './eventForm';

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useId, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
 import { VerifyEmailPrompt } from '@/features/auth/components/VerifyEmailPrompt';
 import { useAccount } from '@/shared/account/account';
@@ -11,6 +10,7 @@ import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowsSkeleton } from '@/shared/components/ui/RowsSkeleton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { EventLoader } from '../components/EventLoader';
 import { loadEventDraft } from './eventDraft';
 import { NewEventForm } from './NewEventForm';

@@ -1,6 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
   createEventContract,
@@ -9,6 +8,7 @@ import {
 } from '@/domain/events/eventInput';
 import { useAccount } from '@/shared/account/account';
 import { showToast } from '@/shared/components/ui/toastStore';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { confirmOutcomeBriefly } from '@/shared/outcomes/confirmOutcome';
 import { submitChange } from '@/shared/outcomes/submitChange';
 import { useServices } from '@/shared/services/appServices';

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPeriodAt, getPeriodRange } from '@/domain/history/period';
 import { HoursChart } from '@/features/history/components/HoursChart';
@@ -17,6 +16,7 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { getNow } from '@/shared/time/clock';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { getStartDateRange } from '@/domain/events/schedule';
 import { Chip } from '@/shared/components/ui/Chip';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { formatDay } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import { useNow } from '@/shared/time/useNow';
 import { DATE_PRESETS, type DateFilter } from './dateFilter';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getAreaName } from '@/domain/areas/areas';
 import { useViewedArea } from '@/features/users/hooks/useViewedArea';
 import { PrefectureSheet } from '@/shared/components/PrefectureSheet';
@@ -7,6 +6,7 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 interface EventAreaSelectProps {
   /** `null` is all of Japan. */

@@ -1,6 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { calculateEventTotals, countFreePlaces, type GroupEvent } from '@/domain/events/event';
 import { isUpcoming } from '@/domain/events/schedule';
@@ -12,6 +11,7 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDate, formatTime, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Color } from '@/shared/theme/tokens';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useUpcomingParticipation } from '../hooks/useUpcomingEvents';

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPrefectureCode } from '@/domain/areas/areaCode';
 import { isUpcoming } from '@/domain/events/schedule';
@@ -10,6 +9,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { RowsSkeleton } from '@/shared/components/ui/RowsSkeleton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useNow } from '@/shared/time/useNow';
 import { useEventList } from '../hooks/useEventList';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/shared/account/account';
 import { Button } from '@/shared/components/ui/Button';
@@ -8,6 +7,7 @@ import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { buildSinglePage } from '@/shared/query/pagedItems';
 import { FindEventsButton } from '../components/FindEventsButton';
 import { useEventList } from '../hooks/useEventList';

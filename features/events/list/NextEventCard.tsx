@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { GroupEvent } from '@/domain/events/event';
 import { isCheckInOpen } from '@/domain/events/schedule';
@@ -10,6 +9,7 @@ import { Card } from '@/shared/components/ui/Card';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Tag } from '@/shared/components/ui/Tag';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { useNow } from '@/shared/time/useNow';
 import { useNextEvents } from '../hooks/useUpcomingEvents';

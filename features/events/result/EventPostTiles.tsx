@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityTileGrid, TILES_PER_ROW } from '@/features/posts/components/ActivityTileGrid';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
@@ -8,6 +7,7 @@ import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsScreenActive } from '@/shared/navigation/useIsScreenActive';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { buildLatestEventPostsQuery } from './resultRepository';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { calculateEventTotals, type EventResult, type GroupEvent } from '@/domain/events/event';
 import type { Participation } from '@/domain/events/participation';
@@ -14,6 +13,7 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDay, formatDuration, formatNumber, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/time/useNow';
 import { HostLine } from '../components/HostLine';
 import { EventPostTiles } from './EventPostTiles';

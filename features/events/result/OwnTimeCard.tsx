@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { GroupEvent } from '@/domain/events/event';
 import { calculatePostAward } from '@/domain/points/activityPoints';
@@ -15,6 +14,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { Icon } from '@/shared/components/ui/Icon';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { formatDuration, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { useNow } from '@/shared/time/useNow';
 import { buildOwnConfirmationQuery, buildOwnEventPostQuery } from './resultRepository';

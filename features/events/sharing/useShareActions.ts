@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { GroupEvent } from '@/domain/events/event';
 import { isUpcoming } from '@/domain/events/schedule';
 import { buildEventLink } from '@/domain/web/links';
@@ -6,6 +5,7 @@ import { useUserSummary } from '@/features/users/hooks/useUser';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { shareText } from '@/shared/components/ui/shareText';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import { useNow } from '@/shared/time/useNow';
 import { formatEventSchedule } from '../services/eventLabels';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Activity } from '@/domain/history/activity';
 import type { Post } from '@/domain/posts/post';
@@ -16,6 +15,7 @@ import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDate, formatDuration, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { formatDescription } from '../services/totalsLabels';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Period } from '@/domain/history/period';
 import type { Category } from '@/domain/posts/categories';
 import { PostActivityButton } from '@/features/progress/points/PostActivityButton';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatPeriod } from '../services/periodLabels';
 
 interface EmptyPeriodViewProps {

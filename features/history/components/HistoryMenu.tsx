@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Activity } from '@/domain/history/activity';
 import { getPeriodRange, type Period } from '@/domain/history/period';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { IconButton } from '@/shared/components/ui/IconButton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { MonthShareSheet } from './MonthShareSheet';
 
 interface HistoryMenuProps {

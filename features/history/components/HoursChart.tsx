@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MonthTotals } from '@/domain/history/activityTotals';
 import { FontScaleLimit } from '@/shared/components/ui/FontScaleLimit';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDate, formatDuration } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { buildAxisLabels } from '../services/periodLabels';
 import { formatBarHours } from '../services/totalsLabels';
 

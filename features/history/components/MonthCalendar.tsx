@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Activity } from '@/domain/history/activity';
 import { buildCalendarWeeks, type CalendarDay } from '@/domain/history/calendarWeeks';
@@ -11,6 +10,7 @@ import { FontScaleLimit } from '@/shared/components/ui/FontScaleLimit';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDate } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { MAX_TILE_FONT_SCALE, type ColorToken } from '@/shared/theme/tokens';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { useNow } from '@/shared/time/useNow';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasStarted, splitIntoMonths, type Period } from '@/domain/history/period';
 import { Chip } from '@/shared/components/ui/Chip';
 import { SelectButton } from '@/shared/components/ui/SelectButton';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useNow } from '@/shared/time/useNow';
 import { formatMonthName } from '../services/periodLabels';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Activity } from '@/domain/history/activity';
 import { sumActivities } from '@/domain/history/activityTotals';
@@ -9,6 +8,7 @@ import { CategorySymbol } from '@/shared/components/CategorySymbol';
 import { CardText } from '@/shared/components/shareCard/CardText';
 import { ShareCardSheet } from '@/shared/components/shareCard/ShareCardSheet';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { CATEGORY_COLORS } from '@/shared/theme/categoryColors';
 import { formatPeriod } from '../services/periodLabels';
 import { formatTotals } from '../services/totalsLabels';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   getPeriodAt,
@@ -11,6 +10,7 @@ import {
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { OptionSelect } from '@/shared/components/ui/OptionSelect';
 import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/time/useNow';
 import { MonthPicker } from './MonthPicker';
 

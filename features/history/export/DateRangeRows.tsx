@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPeriodAt, getPeriodRange, PERIOD_KINDS, shiftPeriod } from '@/domain/history/period';
 import { getActivityDateRange, type DateRange } from '@/domain/posts/activityDate';
@@ -9,6 +8,7 @@ import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { OptionSheet } from '@/shared/components/ui/OptionSheet';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { i18n } from '@/shared/i18n/i18n';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import { useNow } from '@/shared/time/useNow';
 import { formatFullDate, formatPeriod, formatShortRange } from '../services/periodLabels';

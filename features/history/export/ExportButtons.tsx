@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/shared/components/ui/Button';
 import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import type { Progress, ProgressListener } from './mapWithProgress';
 import { ProgressLine } from './ProgressLine';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/shared/components/ui/Card';
 import { EmptyCard } from '@/shared/components/ui/EmptyCard';
 import { FigureRowSkeleton } from '@/shared/components/ui/FigureRow';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Progress } from './mapWithProgress';
 import { ProgressLine } from './ProgressLine';
 

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { getPeriodAt, getPeriodRange } from '@/domain/history/period';
 import { getJstDate } from '@/domain/time/calendar';
@@ -11,6 +10,7 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import { formatDuration, formatTotalTime } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import type { MediaStore } from '@/shared/services/mediaStore/mediaStore';
 import { useStoredValue } from '@/shared/storage/useStoredValue';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Category } from '@/domain/posts/categories';
 import { CategoryGrid } from '@/shared/components/CategoryGrid';
 import { Button } from '@/shared/components/ui/Button';
@@ -7,6 +6,7 @@ import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 interface CategoriesRowProps {
   /** Empty for all categories. */

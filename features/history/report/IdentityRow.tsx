@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/shared/account/account';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
@@ -11,6 +10,7 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import {
   MAX_IDENTITY_LENGTH,
   reportIdentityFormSchema,

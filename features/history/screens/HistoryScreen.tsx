@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { filterCountedActivities, type Activity } from '@/domain/history/activity';
 import { sumActivities, sumByMonth } from '@/domain/history/activityTotals';
@@ -14,6 +13,7 @@ import { Page } from '@/shared/components/ui/Page';
 import { TabHeader } from '@/shared/components/ui/TabHeader';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDate, formatDuration } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useNow } from '@/shared/time/useNow';
 import { ActivityList } from '../components/ActivityList';

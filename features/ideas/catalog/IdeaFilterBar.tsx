@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { IdeaFilter } from '@/domain/ideas/filterIdeas';
 import { CategoryFilter } from '@/features/posts/feed/CategoryFilter';
 import { Chip } from '@/shared/components/ui/Chip';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 interface IdeaFilterBarProps {
   filter: IdeaFilter;

@@ -1,6 +1,5 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IDEAS } from '@/domain/ideas/catalog';
 import type { Idea } from '@/domain/ideas/idea';
@@ -16,6 +15,7 @@ import { Tag } from '@/shared/components/ui/Tag';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDuration } from '@/shared/i18n/format';
 import { getAppLanguage } from '@/shared/i18n/i18n';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { openIdeaPost } from './ideaNavigation';
 

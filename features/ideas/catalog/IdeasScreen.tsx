@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EMPTY_IDEA_FILTER, filterIdeas } from '@/domain/ideas/filterIdeas';
@@ -16,6 +15,7 @@ import { VirtualList } from '@/shared/components/ui/VirtualList';
 import { formatDuration } from '@/shared/i18n/format';
 import { getAppLanguage } from '@/shared/i18n/i18n';
 import { joinPhrases } from '@/shared/i18n/joinPhrases';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/time/useNow';
 import { ChallengeCard } from '../challenges/ChallengeCard';
 import { ReminderButton } from '../reminder/ReminderLinks';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CHALLENGE_DAY_COUNT } from '@/domain/habits/challenges';
 import { Scene } from '@/shared/components/illustrations/Scene';
@@ -7,6 +6,7 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useTheme } from '@/shared/theme/useTheme';

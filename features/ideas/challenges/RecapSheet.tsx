@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Challenge } from '@/domain/habits/challenges';
 import { buildRecap, type Recap } from '@/domain/habits/recap';
@@ -13,6 +12,7 @@ import { ShareCardSheet } from '@/shared/components/shareCard/ShareCardSheet';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { formatDuration, formatNumber } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { formatChallengeMonth } from './challengeLabels';
 import { Stamp } from './Stamp';

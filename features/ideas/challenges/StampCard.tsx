@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CHALLENGE_DAY_COUNT, listChallenges, type Challenge } from '@/domain/habits/challenges';
 import { listMonthlyCelebrations } from '@/domain/habits/monthlyCelebrations';
@@ -11,6 +10,7 @@ import { Footnote } from '@/shared/components/ui/Footnote';
 import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { MAX_TILE_FONT_SCALE } from '@/shared/theme/tokens';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useOwnActivity } from '../today/useOwnActivity';

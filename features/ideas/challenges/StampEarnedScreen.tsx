@@ -1,12 +1,12 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { CHALLENGE_DAY_COUNT } from '@/domain/habits/challenges';
 import { listMonthlyCelebrations } from '@/domain/habits/monthlyCelebrations';
 import { CelebrationPage } from '@/features/progress/celebrations/CelebrationPage';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import { useOwnActivity } from '../today/useOwnActivity';
 import { formatChallengeMonth } from './challengeLabels';

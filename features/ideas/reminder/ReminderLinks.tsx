@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useReminderSettings } from './useReminderSettings';
 
 function useReminderTime(): string | null {

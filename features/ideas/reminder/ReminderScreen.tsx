@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { REMINDER_DAY_COUNT, type ReminderSettings } from '@/domain/habits/reminderSchedule';
 import { Scene } from '@/shared/components/illustrations/Scene';
@@ -13,6 +12,7 @@ import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useReminderPermission } from './useReminderPermission';

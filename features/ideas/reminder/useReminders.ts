@@ -1,6 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { buildReminderSchedule } from '@/domain/habits/reminderSchedule';
 import { getDailyIdea } from '@/domain/ideas/dailyIdea';
@@ -9,6 +8,7 @@ import { useCurrentUser } from '@/shared/account/currentUser';
 import { reportError } from '@/shared/errors/reportError';
 import { formatDuration, joinDetails } from '@/shared/i18n/format';
 import { getAppLanguage } from '@/shared/i18n/i18n';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import type { Reminder } from '@/shared/services/reminders/reminderService';
 import { clockStore } from '@/shared/time/clock';

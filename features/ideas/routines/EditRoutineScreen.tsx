@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getNextSortIndex, MAX_ROUTINE_COUNT, type Routine } from '@/domain/habits/routines';
 import { EditorExit } from '@/features/composer/editPost/EditorExit';
 import { buildEmptyPostForm, usePostForm } from '@/features/composer/form/postForm';
@@ -14,6 +13,7 @@ import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RemovalDialog } from '@/shared/components/ui/RemovalDialog';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { translateError } from '@/shared/i18n/errorMessages';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { getNow } from '@/shared/time/clock';
 import { applyRoutine } from './applyRoutine';
 import { useRemoveRoutine, useRoutines, useSaveRoutine } from './useRoutines';

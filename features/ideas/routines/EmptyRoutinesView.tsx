@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 export function EmptyRoutinesView({ onAdd }: { onAdd: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Routine } from '@/domain/habits/routines';
 import type { PostFormApi } from '@/features/composer/form/postForm';
 import { Button } from '@/shared/components/ui/Button';
@@ -14,6 +13,7 @@ import {
   useOverlay,
   type VisibilityProps,
 } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { applyRoutine } from './applyRoutine';
 import { EmptyRoutinesView } from './EmptyRoutinesView';
 import { RoutineSummary } from './RoutineSummary';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isSameDeed, type Routine } from '@/domain/habits/routines';
 import { getPeriodAt } from '@/domain/history/period';
@@ -9,6 +8,7 @@ import { useAccount } from '@/shared/account/account';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { useNow } from '@/shared/time/useNow';
 import { DeedButton } from '../catalog/DeedButton';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Routine } from '@/domain/habits/routines';
 import { formatDuration, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DeedSummary } from '../catalog/DeedSummary';
 
 interface RoutineSummaryProps {

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MAX_ROUTINE_COUNT, type Routine } from '@/domain/habits/routines';
 import { Banner } from '@/shared/components/ui/Banner';
@@ -14,6 +13,7 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { RowsSkeleton } from '@/shared/components/ui/RowsSkeleton';
 import { Touchable } from '@/shared/components/ui/Touchable';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { EmptyRoutinesView } from './EmptyRoutinesView';
 import { RoutineSummary } from './RoutineSummary';
 import { useMoveRoutine, useRoutines } from './useRoutines';

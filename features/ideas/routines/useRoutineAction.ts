@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { getNextSortIndex, isSameDeed, MAX_ROUTINE_COUNT } from '@/domain/habits/routines';
 import type { Post } from '@/domain/posts/post';
 import { useAccount } from '@/shared/account/account';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { saveRoutine } from './routineRepository';
 import { useRoutines } from './useRoutines';
 

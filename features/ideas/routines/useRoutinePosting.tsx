@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isSameDeed, routineContentSchema, type Routine } from '@/domain/habits/routines';
 import { getJstDate } from '@/domain/time/calendar';
 import { enqueueUndoablePost } from '@/features/composer/outbox/outboxActions';
@@ -10,6 +9,7 @@ import { useUnsentPosts } from '@/features/composer/outbox/useUnsentPosts';
 import { useAccount } from '@/shared/account/account';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { getNow } from '@/shared/time/clock';
 import { useOwnActivity } from '../today/useOwnActivity';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Idea } from '@/domain/ideas/idea';
 import { useAccount } from '@/shared/account/account';
@@ -10,6 +9,7 @@ import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDuration, joinDetails } from '@/shared/i18n/format';
 import { getAppLanguage } from '@/shared/i18n/i18n';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { DeedButton } from '../catalog/DeedButton';
 import { openIdea, openIdeaPost } from '../catalog/ideaNavigation';

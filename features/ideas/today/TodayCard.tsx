@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getDailyIdea } from '@/domain/ideas/dailyIdea';
 import { calculateActivityPoints } from '@/domain/points/activityPoints';
 import { RANK_THRESHOLDS } from '@/domain/points/ranks';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Card } from '@/shared/components/ui/Card';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { RoutineChips } from '../routines/RoutineChips';
 import { DailyIdea } from './DailyIdea';
 import { useOwnActivity } from './useOwnActivity';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listWeekDates } from '@/domain/habits/activeDays';
 import { MIN_SHOWN_STREAK } from '@/domain/users/streak';
@@ -9,6 +8,7 @@ import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDate } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { BLOSSOM_COLOR, MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import type { OwnActivity } from './useOwnActivity';

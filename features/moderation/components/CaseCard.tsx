@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getCaseHiddenReason } from '@/domain/moderation/visibility';
 import { REPORT_REASONS } from '@/domain/safety/report';
@@ -9,6 +8,7 @@ import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { formatAge } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/time/useNow';
 import type { QueueItem } from '../services/moderationRepository';
 import { CaseSheet } from './CaseSheet';

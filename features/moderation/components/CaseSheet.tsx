@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getCaseHiddenReason } from '@/domain/moderation/visibility';
 import type { Report } from '@/domain/safety/report';
@@ -13,6 +12,7 @@ import { Sheet } from '@/shared/components/ui/Sheet';
 import { Typography } from '@/shared/components/ui/Typography';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { formatAge, formatDuration, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/time/useNow';
 import type { QueueItem } from '../services/moderationRepository';
 import { SnapshotPreview } from './SnapshotPreview';

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ModerationCase } from '@/domain/moderation/moderationCase';
 import { useUserSummary } from '@/features/users/hooks/useUser';
 import { Button } from '@/shared/components/ui/Button';
 import { RemovalDialog } from '@/shared/components/ui/RemovalDialog';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useCaseDecision } from '../hooks/useCaseDecision';
 

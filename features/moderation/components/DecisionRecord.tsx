@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Decision, ModerationCase } from '@/domain/moderation/moderationCase';
 import { useUserSummary } from '@/features/users/hooks/useUser';
@@ -8,6 +7,7 @@ import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatAge } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/time/useNow';
 import { useCaseDecision } from '../hooks/useCaseDecision';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Banner } from '@/shared/components/ui/Banner';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 /** Tells the signed-in user that others cannot see them. */
 export function HiddenProfileBanner({ className }: { className?: string }): ReactNode {

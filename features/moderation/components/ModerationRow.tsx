@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenCountLabel } from '../hooks/useOpenCountLabel';
 
 export function ModerationRow(): ReactNode {

@@ -1,6 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useTranslation } from 'react-i18next';
 import {
   setCaseDecisionContract,
   type Decision,
@@ -9,6 +8,7 @@ import {
 import { userCache } from '@/features/users/services/userRepository';
 import { useAccount } from '@/shared/account/account';
 import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { submitChange } from '@/shared/outcomes/submitChange';
 import { moderationKeys } from '../services/moderationRepository';
 

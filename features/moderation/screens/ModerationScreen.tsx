@@ -1,6 +1,5 @@
 import { Redirect, useIsFocused } from 'expo-router';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ModerationCase } from '@/domain/moderation/moderationCase';
 import { getCaseReviewStore } from '@/features/safety/services/caseReview';
@@ -16,6 +15,7 @@ import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Tag } from '@/shared/components/ui/Tag';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { CaseCard } from '../components/CaseCard';
 import { useModerationQueue } from '../hooks/useModerationQueue';
 import { useOpenCountLabel } from '../hooks/useOpenCountLabel';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { MAX_EXACT_UNREAD_COUNT, useUnreadCount } from '../hooks/useUnreadCount';
 
 export function NotificationBell(): ReactNode {

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Trans, useTranslation } from 'react-i18next';
+import { Trans } from 'react-i18next';
 import { Text } from 'react-native';
 import { buildExcerpt } from '@/domain/notifications/excerpt';
 import type { Notification } from '@/domain/notifications/notification';
@@ -8,6 +8,7 @@ import { useCachedPost } from '@/features/posts/hooks/useCachedPost';
 import { useUserSummary } from '@/features/users/hooks/useUser';
 import { formatDay } from '@/shared/i18n/format';
 import { getAppLanguage } from '@/shared/i18n/i18n';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { getNow } from '@/shared/time/clock';
 
 // Trans parses and interpolates its `values` again, so users' text enters only as component props.

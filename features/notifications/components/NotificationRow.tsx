@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Notification } from '@/domain/notifications/notification';
 import { getNotificationTarget, getRelatedPostId } from '@/domain/notifications/target';
@@ -11,6 +10,7 @@ import { useAccount } from '@/shared/account/account';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatAge, formatTime } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { openNotification } from '../services/openNotification';
 import { NotificationIcon } from './NotificationIcon';

@@ -1,12 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import { pushKeys } from './queryKeys';
 import { usePushPermission } from './usePushPermission';

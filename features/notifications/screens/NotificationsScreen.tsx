@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Notification } from '@/domain/notifications/notification';
 import { getJstDate, shiftDate } from '@/domain/time/calendar';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
@@ -12,6 +11,7 @@ import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowList } from '@/shared/components/ui/RowList';
 import { formatDay } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useLivePages, useVisibleItems, type PagedItems } from '@/shared/query/pagedItems';
 import { useNow } from '@/shared/time/useNow';
 import { NotificationRow } from '../components/NotificationRow';

@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Payout } from '@/domain/money/payout';
 import { Banner } from '@/shared/components/ui/Banner';
@@ -13,6 +12,7 @@ import { Sheet } from '@/shared/components/ui/Sheet';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { translateError } from '@/shared/i18n/errorMessages';
 import { formatDay } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/time/useNow';
 import { FeeBreakdown } from './FeeBreakdown';
 import { useRequestPayout } from './useRequestPayout';

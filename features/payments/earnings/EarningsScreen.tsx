@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isPayoutPending, MIN_PAYOUT_POINTS } from '@/domain/money/payout';
 import type { Wallet } from '@/domain/money/wallet';
 import { VerifyEmailPrompt } from '@/features/auth/components/VerifyEmailPrompt';
@@ -9,6 +8,7 @@ import { Card } from '@/shared/components/ui/Card';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useLiveQuery, type LiveResult } from '@/shared/query/useLiveQuery';
 import { ConnectionBanner } from '../wallet/ConnectionBanner';
 import { useWallet } from '../wallet/useWallet';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { calculateFeeYen, calculatePayoutYen, PLATFORM_FEE_PERCENT } from '@/domain/money/payout';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { AmountBreakdown } from '../wallet/AmountBreakdown';
 
 export function FeeBreakdown({ points }: { points: number }): ReactNode {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PayoutAccount } from '@/domain/money/payoutAccount';
 import { ContactRow } from '@/features/about/components/ContactRow';
@@ -10,6 +9,7 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 const STATE_STYLES = {
   missing: { tone: 'secondary' },

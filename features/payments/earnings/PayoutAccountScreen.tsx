@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ApiError } from '@/domain/api/errors';
@@ -10,6 +9,7 @@ import { Footnote } from '@/shared/components/ui/Footnote';
 import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowsSkeleton } from '@/shared/components/ui/RowsSkeleton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { goBack } from '@/shared/navigation/goBack';
 import { useServices } from '@/shared/services/appServices';
 import { usePayoutAccountLink } from './usePayoutAccountLink';

@@ -1,10 +1,10 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Payout } from '@/domain/money/payout';
 import { getJstDate } from '@/domain/time/calendar';
 import { Banner } from '@/shared/components/ui/Banner';
 import { formatDay } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/time/useNow';
 import { getShownStatus, PAYOUT_STATUS_STYLES } from '../wallet/PayoutRow';
 

@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MIN_PAYOUT_POINTS, PLATFORM_FEE_PERCENT } from '@/domain/money/payout';
 import type { Wallet } from '@/domain/money/wallet';
@@ -10,6 +9,7 @@ import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsOnline } from '@/shared/network/connectivity';
 import type { LiveResult } from '@/shared/query/useLiveQuery';
 import { FeeBreakdown } from './FeeBreakdown';

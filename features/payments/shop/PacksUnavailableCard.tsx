@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyCard } from '@/shared/components/ui/EmptyCard';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 export function PacksUnavailableCard({ onRetry }: { onRetry?: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GIFT_BOX } from '@/domain/illustrations/gifts';
 import { VerifyEmailPrompt } from '@/features/auth/components/VerifyEmailPrompt';
@@ -16,6 +15,7 @@ import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import { SUPPORT_GRADIENT } from '@/shared/theme/tokens';
 import { ConnectionBanner } from '../wallet/ConnectionBanner';

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/domain/api/errors';
 import { useAccount } from '@/shared/account/account';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { translateError } from '@/shared/i18n/errorMessages';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Billing } from '@/shared/services/billing/billing';
 import { buyPack } from './purchaseFlow';
 import { shopKeys } from './queryKeys';

@@ -1,7 +1,7 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/shared/account/account';
 import { showToast } from '@/shared/components/ui/toastStore';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import type { Billing } from '@/shared/services/billing/billing';
 import { hasUnconfirmedPurchase, recoverPurchases, type RecoveryResult } from './purchaseFlow';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { User } from '@/domain/users/user';
 import { Button } from '@/shared/components/ui/Button';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useTipAction } from './useTipAction';
 
 export function ProfileTipButton({ user }: { user: User }): ReactNode {

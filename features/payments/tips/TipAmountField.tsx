@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { getGiftSymbol } from '@/domain/illustrations/gifts';
 import { IllustrationImage } from '@/shared/components/illustrations/IllustrationImage';
@@ -8,6 +7,7 @@ import { TextField } from '@/shared/components/ui/TextField';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { translateIssue } from '@/shared/i18n/errorMessages';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { TipForm } from './tipForm';
 
 const PRESET_AMOUNTS = ['10', '50', '100', '500'];

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { User } from '@/domain/users/user';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { Footnote } from '@/shared/components/ui/Footnote';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 export type TipRecipient = Pick<User, 'displayName' | 'avatarUrl'>;
 

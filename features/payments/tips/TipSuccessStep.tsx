@@ -1,5 +1,4 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { getGiftSymbol } from '@/domain/illustrations/gifts';
@@ -8,6 +7,7 @@ import { Avatar } from '@/shared/components/ui/Avatar';
 import { Button } from '@/shared/components/ui/Button';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import type { TipRecipient } from './TipHeading';
 

@@ -1,9 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useTranslation } from 'react-i18next';
 import { sendTipContract } from '@/domain/money/tip';
 import { useAccount } from '@/shared/account/account';
 import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { submitChange } from '@/shared/outcomes/submitChange';
 import { useServices } from '@/shared/services/appServices';
 import { buildIdempotencyKey } from './idempotencyKey';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Payout } from '@/domain/money/payout';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { Tag } from '@/shared/components/ui/Tag';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { RecordRow } from './RecordRow';
 
 export const PAYOUT_STATUS_STYLES = {

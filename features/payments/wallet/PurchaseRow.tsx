@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getCreditedPoints, type Purchase } from '@/domain/money/purchase';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { RecordRow } from './RecordRow';
 
 export function PurchaseRow({ purchase }: { purchase: Purchase }): ReactNode {

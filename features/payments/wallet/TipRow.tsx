@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Tip } from '@/domain/money/tip';
 import type { User } from '@/domain/users/user';
 import { useCachedPost } from '@/features/posts/hooks/useCachedPost';
@@ -10,6 +9,7 @@ import { useAccount } from '@/shared/account/account';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { RecordRow } from './RecordRow';
 
 /** A tip sent or received. A deleted or blocked counterpart is unnamed, and the amount stays. */

@@ -1,10 +1,10 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/shared/account/account';
 import { EmptyCard } from '@/shared/components/ui/EmptyCard';
 import { RowList } from '@/shared/components/ui/RowList';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useLivePages } from '@/shared/query/pagedItems';
 import { PayoutRow } from './PayoutRow';
 import { PurchaseRow } from './PurchaseRow';

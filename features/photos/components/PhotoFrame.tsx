@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { StoredImage, type StoredImageProps } from '@/shared/components/StoredImage';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useGuardedPress } from '@/shared/components/ui/useGuardedPress';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsOnline } from '@/shared/network/connectivity';
 
 const FRAME_CLASSES = 'flex-1 items-center justify-center gap-1 px-6';

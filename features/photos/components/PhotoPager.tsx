@@ -1,7 +1,7 @@
 import { useRef, useState, type ComponentType, type ReactNode, type RefAttributes } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { clamp } from 'react-native-reanimated';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 interface PhotoPagerProps {
   photoUrls: string[];

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MAX_PHOTO_COUNT } from '@/domain/media/photos';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { usePhotoSources } from '../hooks/usePhotoSources';
 import { preparePhoto } from '../services/preparePhoto';
 import { PhotoTile } from './PhotoTile';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { PhotoSource } from '../hooks/usePhotoSources';
 
 interface PhotoSourceSheetProps extends VisibilityProps {

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/shared/components/ui/IconButton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { PhotoCounter } from './PhotoCounter';
 import { PhotoPager } from './PhotoPager';
 import { ZoomablePhoto } from './ZoomablePhoto';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Category } from '@/domain/posts/categories';
 import { Banner } from '@/shared/components/ui/Banner';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 const SENSITIVE_CATEGORIES: Category[] = ['children', 'elderly', 'patrol'];
 

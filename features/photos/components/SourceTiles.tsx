@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { MAX_PHOTO_COUNT } from '@/domain/media/photos';
 import { Button } from '@/shared/components/ui/Button';
@@ -7,6 +6,7 @@ import { Icon, type IconName } from '@/shared/components/ui/Icon';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { MAX_TILE_FONT_SCALE } from '@/shared/theme/tokens';
 import { useColor } from '@/shared/theme/useTheme';
 import type { PhotoSource } from '../hooks/usePhotoSources';

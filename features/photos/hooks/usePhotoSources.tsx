@@ -6,11 +6,11 @@ import {
   type ImagePickerOptions,
 } from 'expo-image-picker';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { ApiError } from '@/domain/api/errors';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { FullScreenModal } from '@/shared/components/ui/FullScreenModal';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import { CameraScreen } from '../screens/CameraScreen';
 

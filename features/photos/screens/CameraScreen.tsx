@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { CameraView } from 'expo-camera';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StoredImage } from '@/shared/components/StoredImage';
@@ -9,6 +8,7 @@ import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { Touchable } from '@/shared/components/ui/Touchable';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 interface CameraScreenProps {
   onConfirm: (uri: string) => void;

@@ -1,5 +1,4 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { getPrefectureCode } from '@/domain/areas/areaCode';
 import { getAreaCode, getAreaName } from '@/domain/areas/areas';
@@ -13,6 +12,7 @@ import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { CurrentLocationButton } from './CurrentLocationButton';
 import { PlaceResultRow } from './PlaceResultRow';
 import { PlaceSearchField } from './PlaceSearchField';

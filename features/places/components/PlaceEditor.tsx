@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatPlaceName, type Place } from '@/domain/places/place';
 import { MAX_PLACE_LABEL_LENGTH } from '@/domain/places/placeInput';
@@ -9,6 +8,7 @@ import { IconTile } from '@/shared/components/ui/IconTile';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { TextField } from '@/shared/components/ui/TextField';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { PlaceMap } from './PlaceMap';
 
 interface PlaceEditorProps {

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { formatPlaceName, type Place } from '@/domain/places/place';
 import { placeInputSchema } from '@/domain/places/placeInput';
@@ -7,6 +6,7 @@ import { measureText } from '@/domain/text/userText';
 import { FullScreenModal } from '@/shared/components/ui/FullScreenModal';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { translateIssue } from '@/shared/i18n/errorMessages';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRecentPlaces } from '../hooks/useRecentPlaces';
 import { PlacePickerScreen } from '../screens/PlacePickerScreen';
 

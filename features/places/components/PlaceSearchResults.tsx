@@ -1,11 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getNamesakeDirection } from '@/domain/places/getNamesakeDirection';
 import { formatPlaceName, listLandmarkNames, type Place } from '@/domain/places/place';
 import { suggestPlaces } from '@/domain/places/suggestPlaces';
 import { ActionRow } from '@/shared/components/ui/ActionRow';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { PlaceResultRow } from './PlaceResultRow';
 
 interface PlaceSearchResultsProps {

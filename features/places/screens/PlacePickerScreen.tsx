@@ -5,7 +5,6 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { formatPlaceName, type Landmark, type Place } from '@/domain/places/place';
 import { measureText } from '@/domain/text/userText';
@@ -17,6 +16,7 @@ import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { CurrentLocationButton } from '../components/CurrentLocationButton';
 import { PlaceEditor } from '../components/PlaceEditor';
 import { PlaceSearchField } from '../components/PlaceSearchField';

@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { buildPostLink } from '@/domain/web/links';
@@ -10,6 +9,7 @@ import { CardText } from '@/shared/components/shareCard/CardText';
 import { ShareCardSheet } from '@/shared/components/shareCard/ShareCardSheet';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { formatDuration, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import { CATEGORY_COLORS } from '@/shared/theme/categoryColors';
 

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { deletePostContract, sumCreditedPoints } from '@/domain/posts/deletion';
 import type { Post } from '@/domain/posts/post';
 import { postCache } from '@/features/posts/services/postRepository';
 import { useAccount } from '@/shared/account/account';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { showToast } from '@/shared/components/ui/toastStore';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { goBack } from '@/shared/navigation/goBack';
 import { useChange } from '@/shared/outcomes/useChange';
 import { useServices } from '@/shared/services/appServices';

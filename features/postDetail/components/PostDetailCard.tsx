@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { TipButton } from '@/features/payments/tips/TipButton';
@@ -11,6 +10,7 @@ import { useHiddenNotice } from '@/features/posts/hooks/useHiddenNotice';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Card } from '@/shared/components/ui/Card';
 import { OfflineBanner } from '@/shared/components/ui/OfflineBanner';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 /** The whole post under its status banner. It has no gutter, so that a list can use it as a header. */
 export function PostDetailCard({

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Post } from '@/domain/posts/post';
 import { useRoutineAction } from '@/features/ideas/routines/useRoutineAction';
 import { useSafetyActions } from '@/features/safety/hooks/useSafetyActions';
@@ -8,6 +7,7 @@ import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 interface PostMenuProps {
   post: Post;

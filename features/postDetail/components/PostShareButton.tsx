@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Post } from '@/domain/posts/post';
 import { hasWebPage } from '@/domain/posts/webSharing';
 import { buildPostLink } from '@/domain/web/links';
@@ -10,6 +9,7 @@ import { IconButton } from '@/shared/components/ui/IconButton';
 import { shareText } from '@/shared/components/ui/shareText';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import { ActivityShareSheet } from './ActivityShareSheet';
 import { WebSharingDialog } from './WebSharingDialog';

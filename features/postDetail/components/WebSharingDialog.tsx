@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { setWebSharingContract } from '@/domain/posts/webSharing';
 import { Dialog } from '@/shared/components/ui/Dialog';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useChange } from '@/shared/outcomes/useChange';
 
 interface WebSharingDialogProps {

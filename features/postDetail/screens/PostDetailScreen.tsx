@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Post } from '@/domain/posts/post';
 import { CommentThread } from '@/features/comments/components/CommentThread';
 import { PostDetailPlaceholder } from '@/features/posts/components/PostDetailPlaceholder';
@@ -8,6 +7,7 @@ import { useLivePost } from '@/features/posts/hooks/useLivePost';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DeletePostDialog } from '../components/DeletePostDialog';
 import { PostDetailCard } from '../components/PostDetailCard';
 import { PostMenu } from '../components/PostMenu';

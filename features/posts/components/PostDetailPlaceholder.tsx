@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { LoadingView } from '@/shared/components/ui/LoadingView';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { PostCardSkeleton } from './PostCardSkeleton';
 
 interface PostDetailPlaceholderProps {

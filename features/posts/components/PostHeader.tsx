@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { getActivityPoints } from '@/domain/posts/reconciliation';
@@ -10,6 +9,7 @@ import { Avatar } from '@/shared/components/ui/Avatar';
 import { DetailLine } from '@/shared/components/ui/DetailLine';
 import { UserName } from '@/shared/components/ui/UserName';
 import { formatAge, formatDay } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useNow } from '@/shared/time/useNow';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatPlaceName } from '@/domain/places/place';
 import type { Post } from '@/domain/posts/post';
@@ -8,6 +7,7 @@ import { CategoryTag } from '@/shared/components/CategoryTag';
 import { Icon, type IconName } from '@/shared/components/ui/Icon';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDay, formatDuration } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { PostEventLine } from './PostEventLine';
 

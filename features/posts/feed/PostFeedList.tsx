@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect, useScrollToTop } from 'expo-router';
 import { use, useCallback, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -16,6 +15,7 @@ import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useRefreshControl } from '@/shared/components/ui/useRefreshControl';
 import { VirtualList } from '@/shared/components/ui/VirtualList';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { IsPanelSelected } from '@/shared/navigation/TabPanel';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { FLOATING_SHADOW, MOTION_DURATION_MS } from '@/shared/theme/tokens';

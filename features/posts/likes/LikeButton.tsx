@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -18,6 +17,7 @@ import { showErrorToast, showToast } from '@/shared/components/ui/toastStore';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import { useCachedPost } from '../hooks/useCachedPost';
 import { likeCache } from './likeRepository';

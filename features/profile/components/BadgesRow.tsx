@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getEarnedBadges } from '@/domain/badges/badges';
 import { useStatistics } from '@/features/users/hooks/useStatistics';
 import { useAccount } from '@/shared/account/account';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 /** Without `userId`, it opens the account's own badges and stamps. */
 export function BadgesRow({ userId }: { userId?: string }): ReactNode {

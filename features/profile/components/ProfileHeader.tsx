@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPrefectureName } from '@/domain/places/prefectures';
 import { countGraphemes, measureText } from '@/domain/text/userText';
@@ -9,6 +8,7 @@ import { RankProgress } from '@/features/progress/points/RankProgress';
 import { Avatar } from '@/shared/components/ui/Avatar';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/time/useNow';
 
 const MAX_LARGE_NAME_LENGTH = 7;

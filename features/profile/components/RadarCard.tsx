@@ -1,6 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LikeHistogram } from '@/domain/users/likeHistogram';
 import {
@@ -22,6 +21,7 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { Skeleton } from '@/shared/components/ui/Skeleton';
 import { useOverlay, type VisibilityProps } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/time/useNow';
 import { fetchLikeHistogram } from '../services/profileRepository';
 import { RadarChart } from './RadarChart';

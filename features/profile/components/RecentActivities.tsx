@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { OwnStatistics } from '@/domain/users/ownStatistics';
 import { ActivityTileGrid, TILES_PER_ROW } from '@/features/posts/components/ActivityTileGrid';
@@ -11,6 +10,7 @@ import { EmptyCard } from '@/shared/components/ui/EmptyCard';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsScreenActive } from '@/shared/navigation/useIsScreenActive';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useListeners } from '@/shared/query/useLiveQuery';

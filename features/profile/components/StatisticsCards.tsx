@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { calculateTotalMinutes, type OwnStatistics } from '@/domain/users/ownStatistics';
 import type { Statistics } from '@/domain/users/statistics';
 import { FigureRow } from '@/shared/components/ui/FigureRow';
 import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { formatNumber, formatTotalTime } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsOnline } from '@/shared/network/connectivity';
 import type { LiveResult } from '@/shared/query/useLiveQuery';
 import { RadarCard } from './RadarCard';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import type { ProfileInput } from '@/domain/users/profile';
 import { PhotoSourceSheet } from '@/features/photos/components/PhotoSourceSheet';
@@ -12,6 +11,7 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useColor } from '@/shared/theme/useTheme';
 
 export function AvatarField({ control }: { control: Control<ProfileInput> }): ReactNode {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MAX_BIO_LENGTH } from '@/domain/users/profile';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
@@ -14,6 +13,7 @@ import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { showToast } from '@/shared/components/ui/toastStore';
 import { UnknownOutcomeNotice } from '@/shared/components/ui/UnknownOutcomeNotice';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { goBack } from '@/shared/navigation/goBack';
 import { UnsavedChangesGuard } from '@/shared/navigation/UnsavedChangesGuard';
 import { updateProfile } from '../services/profileRepository';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPrefectureName } from '@/domain/places/prefectures';
 import { MAX_DISPLAY_NAME_LENGTH, type ProfileInput } from '@/domain/users/profile';
@@ -9,6 +8,7 @@ import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { AvatarField } from './AvatarField';
 
 interface FieldProps {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LeaveSetupButton } from '@/features/auth/components/LeaveSetupButton';
 import { useIsImportingPhotos } from '@/features/photos/hooks/usePhotoSources';
@@ -9,6 +8,7 @@ import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import { createProfile } from '../services/profileRepository';
 import { ProfileFields } from './ProfileFields';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HiddenProfileBanner } from '@/features/moderation/components/HiddenProfileBanner';
 import { RankShareSheet } from '@/features/progress/points/RankShareSheet';
 import { useOwnStatistics } from '@/features/users/hooks/useOwnStatistics';
@@ -8,6 +7,7 @@ import { useCurrentUser } from '@/shared/account/currentUser';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { BadgesRow } from '../components/BadgesRow';
 import { HeaderButton } from '../components/HeaderButton';
 import { ProfileView } from '../components/ProfileView';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { Banner } from '@/shared/components/ui/Banner';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { BadgesRow } from '../components/BadgesRow';
 import { ProfileView } from '../components/ProfileView';
 

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { buildPostActivity } from '@/domain/history/activity';
 import { ActivityRow } from '@/features/history/components/ActivityRow';
 import { usePostFeed } from '@/features/posts/feed/usePostFeed';
@@ -13,6 +12,7 @@ import { Page } from '@/shared/components/ui/Page';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowList } from '@/shared/components/ui/RowList';
 import { formatDate } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 /** All of a member's public posts, by month. */
 export function UserActivitiesScreen(): ReactNode {

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isUserHidden } from '@/domain/moderation/visibility';
 import type { User } from '@/domain/users/user';
 import { ProfileTipButton } from '@/features/payments/tips/ProfileTipButton';
@@ -14,6 +13,7 @@ import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { LoadingView } from '@/shared/components/ui/LoadingView';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { goBack } from '@/shared/navigation/goBack';
 import { BadgesRow } from '../components/BadgesRow';
 import { HeaderButton } from '../components/HeaderButton';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { BadgeMetric, BadgeProgress } from '@/domain/badges/badges';
 import { Card } from '@/shared/components/ui/Card';
@@ -8,6 +7,7 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { MAX_TILE_FONT_SCALE } from '@/shared/theme/tokens';
 import { Medallion } from './Medallion';
 

@@ -1,6 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BADGES, getBadgeProgress, type BadgeProgress } from '@/domain/badges/badges';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
@@ -13,6 +12,7 @@ import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
 import { Skeleton, SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { BadgeGroup } from './BadgeGroup';
 
 const METRICS = [...new Set(BADGES.map(({ metric }) => metric))];

@@ -1,10 +1,10 @@
 import { useId, type ComponentProps, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { Button } from '@/shared/components/ui/Button';
 import { LightStatusBar } from '@/shared/components/ui/LightStatusBar';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { goBack } from '@/shared/navigation/goBack';
 import { FallingPetals } from './FallingPetals';
 

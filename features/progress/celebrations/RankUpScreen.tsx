@@ -1,6 +1,5 @@
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { getNextRank, RANK_THRESHOLDS, type Rank } from '@/domain/points/ranks';
@@ -11,6 +10,7 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { RankShareSheet } from '../points/RankShareSheet';

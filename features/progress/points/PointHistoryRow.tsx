@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { getJstMonth } from '@/domain/time/calendar';
@@ -14,6 +13,7 @@ import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatDate, formatDay, formatNumber } from '@/shared/i18n/format';
 import { i18n } from '@/shared/i18n/i18n';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { splitReversal, type PointEntry } from './pointEntries';
 
 const REASON_TILES = {

@@ -1,5 +1,4 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getJstDate } from '@/domain/time/calendar';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
@@ -11,6 +10,7 @@ import { RowList } from '@/shared/components/ui/RowList';
 import { Tag } from '@/shared/components/ui/Tag';
 import { DEFAULT_PAGE_SIZE } from '@/shared/firebase/fetchPage';
 import { formatDay } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useLivePages, type PagedItems } from '@/shared/query/pagedItems';
 import { useNow } from '@/shared/time/useNow';
 import { buildPointEntries, type PointEntry } from './pointEntries';

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '@/shared/account/account';
@@ -9,6 +8,7 @@ import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { formatNumber } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { AWARD_ANIMATION_DURATION_MS, AwardAnimation } from './AwardAnimation';
 import { CountAnimation } from './CountAnimation';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/ui/Button';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 /** The next action wherever a user has no points yet. */
 export function PostActivityButton(): ReactNode {

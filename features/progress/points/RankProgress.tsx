@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getRankProgress, RANK_THRESHOLDS } from '@/domain/points/ranks';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 interface RankProgressProps {
   totalPoints: number;

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WELCOME } from '@/domain/illustrations/welcome';
 import { getRankForPoints } from '@/domain/points/ranks';
@@ -10,6 +9,7 @@ import { ShareCardSheet } from '@/shared/components/shareCard/ShareCardSheet';
 import { RankBadge } from '@/shared/components/ui/RankBadge';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 const PICTURE_WIDTH = 256;
 

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   BASE_POINTS,
@@ -18,6 +17,7 @@ import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { HEADER_GRADIENT } from '@/shared/theme/tokens';
 import { ExplanationRow } from './ExplanationRow';
 import { RankProgress } from './RankProgress';

@@ -1,6 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TROPHY } from '@/domain/illustrations/trophy';
 import { countGraphemes } from '@/domain/text/userText';
@@ -10,6 +9,7 @@ import { Avatar } from '@/shared/components/ui/Avatar';
 import { RankBadge } from '@/shared/components/ui/RankBadge';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { MEDAL_COLORS, type Medal } from '@/shared/theme/medalColors';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { useRankedUser } from '../hooks/useRankedUser';

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getPrefectureName } from '@/domain/places/prefectures';
 import type { OwnPosition } from '@/domain/points/ranking';
 import { getScoreListing } from '@/domain/points/scores';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { translateError } from '@/shared/i18n/errorMessages';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsOnline } from '@/shared/network/connectivity';
 import type { LiveResult } from '@/shared/query/useLiveQuery';
 import { formatPosition } from '../services/formatPosition';

@@ -1,7 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { OwnPosition } from '@/domain/points/ranking';
 import { useCurrentUser } from '@/shared/account/currentUser';
@@ -11,6 +10,7 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { FLOATING_SHADOW, HEADER_GRADIENT, MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProfileLink } from '@/features/users/components/ProfileLink';
 import { useAccount } from '@/shared/account/account';
@@ -11,6 +10,7 @@ import { RowList } from '@/shared/components/ui/RowList';
 import { Typography } from '@/shared/components/ui/Typography';
 import { UserName } from '@/shared/components/ui/UserName';
 import { formatNumber } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsOnline } from '@/shared/network/connectivity';
 import type { PagedItems } from '@/shared/query/pagedItems';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';

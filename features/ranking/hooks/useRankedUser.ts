@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { getPrefectureName } from '@/domain/places/prefectures';
 import { getRankForPoints, isHigherRank, type Rank } from '@/domain/points/ranks';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
 import { useUserSummary } from '@/features/users/hooks/useUser';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatPosition } from '../services/formatPosition';
 import type { RankingEntry } from '../services/rankingEntries';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPrefectureName } from '@/domain/places/prefectures';
 import { ALL_TIME_PERIOD } from '@/domain/points/scores';
@@ -15,6 +14,7 @@ import { Tag } from '@/shared/components/ui/Tag';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
 import { formatDate } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/time/useNow';
 import { OwnPositionBar } from '../components/OwnPositionBar';
 import { RankingList } from '../components/RankingList';

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUserSummary } from '@/features/users/hooks/useUser';
 import { RemovalDialog } from '@/shared/components/ui/RemovalDialog';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 interface BlockDialogProps extends VisibilityProps {
   userId: string;

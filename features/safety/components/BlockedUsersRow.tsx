@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { formatNumber } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOutgoingBlockIds } from '../hooks/useBlockedUserIds';
 
 export function BlockedUsersRow(): ReactNode {

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { REPORT_REASONS, type ReportForm } from '@/domain/safety/report';
 import { Icon } from '@/shared/components/ui/Icon';
@@ -10,6 +9,7 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { translateIssue } from '@/shared/i18n/errorMessages';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 export function ReportReasonField({ control }: { control: Control<ReportForm> }): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   createReportContract,
   MAX_REPORT_NOTE_LENGTH,
@@ -18,6 +17,7 @@ import { InlineError } from '@/shared/components/ui/InlineError';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { showToast } from '@/shared/components/ui/toastStore';
 import type { VisibilityProps } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useChange } from '@/shared/outcomes/useChange';
 import { ReportReasonField } from './ReportReasonField';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/ui/Button';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useSetBlock } from '../hooks/useSetBlock';
 
 export function UnblockButton({

@@ -1,8 +1,8 @@
 import type { ComponentProps, ComponentType, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/shared/components/ui/ActionSheet';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useSafetyActions } from '../hooks/useSafetyActions';
 
 interface UserMenuProps {

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ReportTarget } from '@/domain/safety/report';
 import { useAccount } from '@/shared/account/account';
 import type { ActionRowProps } from '@/shared/components/ui/ActionRow';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { BlockDialog } from '../components/BlockDialog';
 import { ReportSheet } from '../components/ReportSheet';
 import { useOutgoingBlockIds } from './useBlockedUserIds';

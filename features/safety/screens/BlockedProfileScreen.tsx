@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUserSummary } from '@/features/users/hooks/useUser';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { UnblockButton } from '../components/UnblockButton';
 import { UserMenu } from '../components/UserMenu';
 import { useOutgoingBlockIds } from '../hooks/useBlockedUserIds';

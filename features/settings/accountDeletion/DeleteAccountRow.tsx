@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionRow } from '@/shared/components/ui/ActionRow';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 export function DeleteAccountRow(): ReactNode {
   const { t } = useTranslation();

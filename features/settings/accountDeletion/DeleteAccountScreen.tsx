@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isPayoutPending } from '@/domain/money/payout';
 import { hasUnconfirmedPurchase } from '@/features/payments/shop/purchaseFlow';
 import { usePurchaseRecovery } from '@/features/payments/shop/usePurchaseRecovery';
@@ -16,6 +15,7 @@ import { PageBody } from '@/shared/components/ui/PageBody';
 import { PageHeader } from '@/shared/components/ui/PageHeader';
 import { RowsSkeleton } from '@/shared/components/ui/RowsSkeleton';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { useLiveQuery } from '@/shared/query/useLiveQuery';
 import { DeletionConsequences } from './DeletionConsequences';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Wallet } from '@/domain/money/wallet';
 import { useCurrentUser } from '@/shared/account/currentUser';
@@ -9,6 +8,7 @@ import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Typography } from '@/shared/components/ui/Typography';
 import { formatNumber } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Tone } from '@/shared/theme/tokens';
 
 export function DeletionConsequences({ wallet }: { wallet: Wallet }): ReactNode {

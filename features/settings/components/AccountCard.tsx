@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { User } from '@/domain/users/user';
 import { useLinkedEmail } from '@/features/auth/hooks/useLinkedEmail';
@@ -11,6 +10,7 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { Typography } from '@/shared/components/ui/Typography';
 import { UserName } from '@/shared/components/ui/UserName';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 /** Shows the linked address, or invites an anonymous member to link one. */
 export function AccountCard(): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/shared/components/ui/Icon';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { OptionSheet } from '@/shared/components/ui/OptionSheet';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import {
   savePreferences,
   usePreferences,

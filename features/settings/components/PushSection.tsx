@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PushToggle } from '@/domain/users/settings';
 import { PushPermissionCard } from '@/features/notifications/push/PushPermissionCard';
 import { useSettings } from '@/features/users/hooks/useSettings';
@@ -8,6 +7,7 @@ import { LoadErrorBanner } from '@/shared/components/ui/LoadErrorBanner';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Tone } from '@/shared/theme/tokens';
 
 const TOGGLES: { name: PushToggle; icon: IconName; tone: Tone }[] = [

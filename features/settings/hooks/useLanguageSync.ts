@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { languageSchema } from '@/domain/users/settings';
 import { fetchSettings, saveSettings } from '@/features/users/services/settingsRepository';
 import { useAccount, type Account } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import { getAppLanguage } from '@/shared/i18n/i18n';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsOnline } from '@/shared/network/connectivity';
 
 const SYNCED_LANGUAGE = { name: 'synced-language', version: 1, schema: languageSchema };

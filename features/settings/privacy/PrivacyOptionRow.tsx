@@ -1,10 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { setPrivacyOptionContract, type PrivacyOption } from '@/domain/users/privacy';
 import { useCurrentUser } from '@/shared/account/currentUser';
 import type { IconName } from '@/shared/components/ui/Icon';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 import { showErrorToast } from '@/shared/components/ui/toastStore';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useCheckPhase } from '@/shared/outcomes/confirmOutcome';
 import { useChange } from '@/shared/outcomes/useChange';
 import type { Tone } from '@/shared/theme/tokens';

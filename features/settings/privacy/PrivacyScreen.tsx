@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { audienceSchema } from '@/domain/posts/audience';
 import { BlockedUsersRow } from '@/features/safety/components/BlockedUsersRow';
@@ -14,6 +13,7 @@ import { SectionLabel } from '@/shared/components/ui/SectionLabel';
 import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
 import { SkeletonBlock } from '@/shared/components/ui/Skeleton';
 import { UnknownOutcomeNotice } from '@/shared/components/ui/UnknownOutcomeNotice';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useCategoryColors } from '@/shared/theme/useCategoryColors';
 import { useIsNarrow } from '@/shared/theme/useIsNarrow';
 import { PrivacyOptionRow } from './PrivacyOptionRow';

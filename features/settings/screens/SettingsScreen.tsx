@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReminderRow } from '@/features/ideas/reminder/ReminderLinks';
 import { ModerationRow } from '@/features/moderation/components/ModerationRow';
 import { BlockedUsersRow } from '@/features/safety/components/BlockedUsersRow';
@@ -7,6 +6,7 @@ import { useCurrentUser } from '@/shared/account/currentUser';
 import { LinkRow } from '@/shared/components/ui/LinkRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { ScrollPage } from '@/shared/components/ui/ScrollPage';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DeleteAccountRow } from '../accountDeletion/DeleteAccountRow';
 import { AccountCard } from '../components/AccountCard';
 import { AppearanceRow, LanguageRow } from '../components/PreferenceRows';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/shared/components/ui/Card';
 import { Icon } from '@/shared/components/ui/Icon';
@@ -9,6 +8,7 @@ import { Page } from '@/shared/components/ui/Page';
 import { PageBody } from '@/shared/components/ui/PageBody';
 import { PhraseText } from '@/shared/components/ui/PhraseText';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DeleteAccountRow } from '../accountDeletion/DeleteAccountRow';
 import { SignOutRow } from '../signOut/SignOutRow';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionRow } from '@/shared/components/ui/ActionRow';
 import { Dialog } from '@/shared/components/ui/Dialog';
 import { useOverlay } from '@/shared/components/ui/useOverlay';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useSignOut } from './useSignOut';
 import { useSignOutWarning } from './useSignOutWarning';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TakenAddressProps } from '@/features/auth/components/LinkEmailFlow';
 import { Banner } from '@/shared/components/ui/Banner';
 import { Button } from '@/shared/components/ui/Button';
 import { SceneHeading } from '@/shared/components/ui/IconHeading';
 import { InlineError } from '@/shared/components/ui/InlineError';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useSwitchAccount } from './useSignOut';
 import { useSignOutWarning } from './useSignOutWarning';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useHasUnsentComments } from '@/features/comments/hooks/useHasUnsentComments';
 import { SAVED_DRAFT } from '@/features/composer/newPost/draft';
@@ -8,6 +7,7 @@ import { SAVED_EVENT_DRAFT } from '@/features/events/form/eventDraft';
 import { useWallet } from '@/features/payments/wallet/useWallet';
 import { useAccount } from '@/shared/account/account';
 import { useCurrentUser } from '@/shared/account/currentUser';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useStoredValue } from '@/shared/storage/useStoredValue';
 
 interface SignOutWarning {

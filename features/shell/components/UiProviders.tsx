@@ -1,9 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ToastHost } from '@/shared/components/ui/ToastHost';
-import { i18n } from '@/shared/i18n/i18n';
+import { TranslationProvider } from '@/shared/i18n/useTranslation';
 import { useStartup } from '@/shared/startup/startup';
 import { ThemeScope } from '@/shared/theme/ThemeScope';
 import { ThemeContext, usePreferredTheme } from '@/shared/theme/useTheme';
@@ -12,7 +11,7 @@ export function UiProviders({ children }: PropsWithChildren): ReactNode {
   const theme = usePreferredTheme();
   const { isStarting } = useStartup();
   return (
-    <I18nextProvider i18n={i18n}>
+    <TranslationProvider>
       <ThemeContext value={theme}>
         <KeyboardProvider>
           <ThemeScope className="flex-1 bg-canvas">
@@ -22,6 +21,6 @@ export function UiProviders({ children }: PropsWithChildren): ReactNode {
           </ThemeScope>
         </KeyboardProvider>
       </ThemeContext>
-    </I18nextProvider>
+    </TranslationProvider>
   );
 }

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useHomePath } from '@/features/auth/hooks/useSession';
 import { Button } from '@/shared/components/ui/Button';
 import { CenteredPage } from '@/shared/components/ui/CenteredPage';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();

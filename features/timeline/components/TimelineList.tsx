@@ -1,6 +1,5 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -16,6 +15,7 @@ import { usePostFeed } from '@/features/posts/feed/usePostFeed';
 import { PostActivityButton } from '@/features/progress/points/PostActivityButton';
 import { useAccount } from '@/shared/account/account';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { selectTimelineCards } from '../services/timelineCards';
 
 /** The nationwide feed, below the account's queued posts. */

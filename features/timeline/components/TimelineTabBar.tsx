@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TIMELINE_TABS, type TimelineTab } from '@/features/posts/feed/timelineView';
 import { FontScaleLimit } from '@/shared/components/ui/FontScaleLimit';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 
 interface TimelineTabBarProps extends PropsWithChildren {

@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import type { User } from '@/domain/users/user';
 import { useAccount } from '@/shared/account/account';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useLiveQuery, type LiveResult } from '@/shared/query/useLiveQuery';
 import { buildLiveUserQuery, userCache } from '../services/userRepository';
 

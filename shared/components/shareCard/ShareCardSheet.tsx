@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { buildUserLink } from '@/domain/web/links';
 import { useCurrentUser } from '@/shared/account/currentUser';
@@ -12,6 +11,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { Footnote } from '@/shared/components/ui/Footnote';
 import { InlineError } from '@/shared/components/ui/InlineError';
 import { Sheet } from '@/shared/components/ui/Sheet';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useServices } from '@/shared/services/appServices';
 import type { VisibilityProps } from '../ui/useOverlay';
 import { CardText } from './CardText';

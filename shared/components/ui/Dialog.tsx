@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Button } from './Button';
 import { InlineError } from './InlineError';
 import { Overlay, type OverlayProps } from './Overlay';

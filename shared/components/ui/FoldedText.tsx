@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { limitCombiningMarks } from '@/domain/text/userText';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { estimateLineCount } from './estimateLineCount';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';

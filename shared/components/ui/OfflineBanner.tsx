@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useIsOnline } from '@/shared/network/connectivity';
 import { Banner } from './Banner';
 

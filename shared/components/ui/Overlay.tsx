@@ -1,10 +1,10 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { ThemeScope } from '@/shared/theme/ThemeScope';
 import { MAX_FONT_SCALE, MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/useTheme';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { translateError } from '@/shared/i18n/errorMessages';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useColor } from '@/shared/theme/useTheme';
 import { Button } from './Button';
 import { Footnote } from './Footnote';

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { MAX_BAR_FONT_SCALE } from '@/shared/theme/tokens';
 import { FontScaleLimit } from './FontScaleLimit';
 import { Icon } from './Icon';

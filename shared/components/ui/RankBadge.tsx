@@ -1,8 +1,8 @@
 import { useId, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { Defs, LinearGradient, Polygon, Stop, Svg } from 'react-native-svg';
 import type { Rank } from '@/domain/points/ranks';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { RANK_COLORS } from '@/shared/theme/tokens';
 
 const OUTER_HEXAGON = '50,5 89,27.5 89,72.5 50,95 11,72.5 11,27.5';

@@ -1,5 +1,4 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -7,6 +6,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 const PULSE_DURATION_MS = 800;
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useCheckPhase } from '@/shared/outcomes/confirmOutcome';
 import { Banner } from './Banner';
 

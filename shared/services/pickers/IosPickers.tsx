@@ -1,10 +1,10 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatLocalTime, parseLocalTime } from '@/domain/time/timeOfDay';
 import { Button } from '@/shared/components/ui/Button';
 import { Sheet } from '@/shared/components/ui/Sheet';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useTheme } from '@/shared/theme/useTheme';
 import { buildPickerOptions } from './buildPickerOptions';
 import type { DatePickerProps, TimePickerProps } from './pickerProps';
