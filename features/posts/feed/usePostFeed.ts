@@ -1,5 +1,5 @@
-import { noop, useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { use, useState } from 'react';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import type { Post } from '@/domain/posts/post';
 import { useBlockedUserIds } from '@/features/safety/hooks/useBlockedUserIds';
@@ -7,7 +7,6 @@ import { userCache } from '@/features/users/services/userRepository';
 import { useAccount, type Account } from '@/shared/account/account';
 import { useVisibleItems, type PagedItems } from '@/shared/query/pagedItems';
 import { restartPagedQuery, usePagedQuery } from '@/shared/query/usePagedQuery';
-import { IsFirstFrame } from '@/shared/startup/IsFirstFrame';
 import { likeCache } from '../likes/likeRepository';
 import { postCache } from '../services/postRepository';
 import type { FeedDescriptor } from './feedDescriptor';
@@ -33,8 +32,7 @@ export function usePostFeed(descriptor: FeedDescriptor): PostFeed {
   const blockedIds = useBlockedUserIds();
   const [isScrolled, setIsScrolled] = useState(false);
   const feedQuery = buildFeedQuery(account, descriptor);
-  const loadedEntries = usePagedQuery(feedQuery);
-  const entries = use(IsFirstFrame) ? selectFirstEntry(loadedEntries) : loadedEntries;
+  const entries = usePagedQuery(feedQuery);
 
   const items = entries.items ?? getPlaceholderEntries(account, descriptor);
   const posts = useQueries({
@@ -71,11 +69,6 @@ export function usePostFeed(descriptor: FeedDescriptor): PostFeed {
     },
     onScroll: ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET),
   };
-}
-
-/** A list fills its viewport before it draws, so the first frame gets one card and no paging. */
-function selectFirstEntry<Entries extends PagedItems<FeedEntry>>(entries: Entries): Entries {
-  return { ...entries, items: entries.items?.slice(0, 1), hasNextPage: true, loadNextPage: noop };
 }
 
 function selectVisiblePosts(results: UseQueryResult<Post | null>[]): Post[] {
