@@ -9,7 +9,13 @@ import { runMigrations } from '@/functions/src/migrations/runMigrations';
 import { getCollection } from '@/functions/src/runtime/database';
 import { onBlockWritten } from '@/functions/src/safety/onBlockWritten';
 import { changeTestComment, createTestComment, HIDDEN_BY_REPORTS } from '../support/comments';
-import { arrangeBlock, buildTarget, readCase, reportTarget } from '../support/moderation';
+import {
+  arrangeBlock,
+  blockUser,
+  buildTarget,
+  readCase,
+  reportTarget,
+} from '../support/moderation';
 import { createTestPost } from '../support/posts';
 import { readDocument, readDocuments, server, writeDocument } from '../support/server';
 import { createTestUsers } from '../support/users';
@@ -25,11 +31,6 @@ beforeEach(async () => {
   post = await createTestPost(author);
   comment = await createTestComment(commenter, post);
 });
-
-async function blockUser(blocker, blocked) {
-  await arrangeBlock(blocker, blocked);
-  await onBlockWritten.handle(server, { after: buildBlock(blocker.id, blocked.id) });
-}
 
 async function unblockUser(blocker, blocked) {
   await getCollection(server, BLOCKS).doc(getBlockId(blocker.id, blocked.id)).delete();

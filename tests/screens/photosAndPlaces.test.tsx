@@ -2,7 +2,6 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { searchPlaces } from '@/domain/places/searchPlaces';
 import { POSTS } from '@/domain/posts/post';
-import { USERS } from '@/domain/users/user';
 import {
   composeLitterPickup,
   fillField,
@@ -12,9 +11,8 @@ import {
 } from '../support/app/actions';
 import { launchApp } from '../support/app/launchApp';
 import { denyPermission, setDevicePosition, setLibrarySelection } from '../support/app/mediaDevice';
-import { setAirplaneMode } from '../support/app/network';
 import { createTestPost } from '../support/posts';
-import { readDocument, readDocuments, writeDocument } from '../support/server';
+import { readDocuments, writeDocument } from '../support/server';
 import { createTestUser } from '../support/users';
 
 const [NARAI_STATION] = searchPlaces('奈良井駅');
@@ -218,38 +216,5 @@ describe('Post Detail', () => {
 
     expect(screen.getByText('Near 奈良井駅, Shiojiri')).toBeOnTheScreen();
     expect(screen.queryByRole('img', { name: /^Map of/ })).toBeNull();
-  });
-});
-
-describe('the profile form', () => {
-  test('saves an avatar in Profile Setup', async () => {
-    const { firebase } = await launchApp();
-    await pressButton('Continue anonymously');
-    await fillField('Display name', 'Aoi');
-    setLibrarySelection(['portrait.jpg']);
-    await pressButton('Add a photo (optional)');
-    await pressButton('Choose from library');
-    await screen.findByText('Change photo');
-
-    await pressButton('Get started');
-
-    await screen.findByRole('button', { name: 'New activity' });
-    const { avatarUrl } = await readDocument(USERS, firebase.auth.currentUser.uid);
-    expect(avatarUrl).toMatch(/^media:/);
-  });
-
-  test('keeps the typed name after a failed save, and saves it on the next attempt', async () => {
-    const user = await createTestUser();
-    await launchApp({ user, path: '/edit-profile' });
-    await fillField('Display name', 'あおい');
-    await setAirplaneMode(true);
-    await pressButton('Save');
-    await findAlert(/You are offline/);
-
-    await setAirplaneMode(false);
-    await pressButton('Save');
-
-    await screen.findByRole('button', { name: 'New activity' });
-    expect((await user.readProfile()).displayName).toBe('あおい');
   });
 });

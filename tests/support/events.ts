@@ -95,6 +95,14 @@ export async function runEventJobs(services = server) {
   }
 }
 
+export async function arrangeConfirmedParticipant() {
+  const event = await createRunningEvent();
+  const participant = await addParticipant(event);
+  await checkInToEvent(participant, event);
+  await finishTestEvent(event);
+  return { event, participant };
+}
+
 export function readEvent({ id }) {
   return readDocument(EVENTS, id);
 }

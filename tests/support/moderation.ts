@@ -3,6 +3,7 @@ import { BLOCKS, buildBlock, getBlockId } from '@/domain/safety/block';
 import { USERS } from '@/domain/users/user';
 import { createReport } from '@/functions/src/moderation/createReport';
 import { setCaseDecision } from '@/functions/src/moderation/setCaseDecision';
+import { onBlockWritten } from '@/functions/src/safety/onBlockWritten';
 import { readDocument, writeDocument } from './server';
 import { createTestUser, createTestUsers } from './users';
 
@@ -12,6 +13,12 @@ export function arrangeBlock(blocker, blocked) {
     getBlockId(blocker.id, blocked.id),
     buildBlock(blocker.id, blocked.id),
   );
+}
+
+/** Like arrangeBlock, and runs the block's trigger. */
+export async function blockUser(blocker, blocked) {
+  await arrangeBlock(blocker, blocked);
+  await onBlockWritten.handle(server, { after: buildBlock(blocker.id, blocked.id) });
 }
 
 export async function createTestModerator() {
