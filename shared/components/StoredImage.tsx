@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
-import { useEffect, type ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { PhotoVariant } from '@/domain/media/photos';
 import { useServices } from '@/shared/services/appServices';
+import { IsFirstFrame } from '@/shared/startup/IsFirstFrame';
 
 const FADE_DURATION_MS = 150;
 
@@ -22,6 +23,7 @@ export function StoredImage({ isHidden, ...props }: StoredImageProps): ReactNode
   const { url, variant, ...imageProps } = props;
   const { mediaStore } = useServices();
   const transition = useReducedMotion() ? 0 : FADE_DURATION_MS;
+  if (use(IsFirstFrame)) return null;
   if (isHidden) return <HiddenImage {...props} />;
 
   return (

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** `true` in the first frame of a start, which leaves out what can follow without moving anything. */
+/** `true` in a start's first frame. Consumers defer content whose later mount shifts no layout. */
 export const IsFirstFrame = createContext(false);

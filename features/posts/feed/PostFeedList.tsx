@@ -14,11 +14,10 @@ import { Skeleton } from '@/shared/components/ui/Skeleton';
 import { Touchable } from '@/shared/components/ui/Touchable';
 import { Typography } from '@/shared/components/ui/Typography';
 import { useRefreshControl } from '@/shared/components/ui/useRefreshControl';
-import { VirtualList } from '@/shared/components/ui/VirtualList';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { IsPanelSelected } from '@/shared/navigation/TabPanel';
 import { useIsOnline } from '@/shared/network/connectivity';
-import { IsFirstFrame } from '@/shared/startup/IsFirstFrame';
+import { StartupList } from '@/shared/startup/StartupList';
 import { FLOATING_SHADOW, MOTION_DURATION_MS } from '@/shared/theme/tokens';
 import type { PostActionsProps } from '../components/PostActions';
 import { PostCard } from '../components/PostCard';
@@ -52,7 +51,6 @@ export function PostFeedList({
   testID,
 }: PostFeedListProps): ReactNode {
   const { t } = useTranslation();
-  const isFirstFrame = use(IsFirstFrame);
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(feed.isRefreshing, feed.refreshItems);
   const listRef = useRef<FlashListRef<FeedRow>>(null);
@@ -76,11 +74,6 @@ export function PostFeedList({
         </View>
       </>
     );
-  }
-
-  /** FlashList draws nothing until it has measured enough rows to fill its viewport. */
-  function renderFirstRows(): ReactNode {
-    return rows.slice(0, 2).map((item, index) => <View key={index}>{renderRow({ item })}</View>);
   }
 
   function renderFooter(): ReactNode {
@@ -120,25 +113,21 @@ export function PostFeedList({
           className="mx-4 mt-3"
         />
       )}
-      {isFirstFrame ? (
-        renderFirstRows()
-      ) : (
-        <VirtualList
-          {...viewabilityProps}
-          ref={listRef}
-          testID={testID}
-          data={rows}
-          // No post id contains a colon.
-          keyExtractor={(post) => post?.id ?? ':header'}
-          getItemType={(post) => (post ? 'post' : 'header')}
-          renderItem={renderRow}
-          onScroll={feed.onScroll}
-          onEndReached={feed.loadNextPage}
-          onEndReachedThreshold={1}
-          refreshControl={refreshControl}
-          ListFooterComponent={<View>{renderFooter()}</View>}
-        />
-      )}
+      <StartupList
+        {...viewabilityProps}
+        ref={listRef}
+        testID={testID}
+        data={rows}
+        // No post id contains a colon.
+        keyExtractor={(post) => post?.id ?? ':header'}
+        getItemType={(post) => (post ? 'post' : 'header')}
+        renderItem={renderRow}
+        onScroll={feed.onScroll}
+        onEndReached={feed.loadNextPage}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        ListFooterComponent={<View>{renderFooter()}</View>}
+      />
       {feed.hasNewerPost && <NewActivitiesPill onPress={showNewerPosts} />}
     </View>
   );

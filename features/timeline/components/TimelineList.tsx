@@ -36,6 +36,7 @@ export function TimelineList({ category }: { category: Category | null }): React
     <View className="pt-3">
       <HiddenProfileBanner className="mx-4 mb-3" />
       {!category && <TodayCard />}
+      {/* Its queries are paused while restoring. */}
       {!isRestoring && <PushPrompt />}
       {queuedPosts.map((post) => (
         <View key={post.id} className="px-4 pb-3">

@@ -16,7 +16,7 @@ export function IllustrationImage({ illustration, width }: IllustrationImageProp
     [illustration, width],
   );
   const size = { width, height: (width * illustration.height) / illustration.width };
-  // An image is decoded after its first frame in any case.
+  // Decoding is asynchronous, so the first frame could not show the image.
   if (use(IsFirstFrame)) return <View style={size} />;
 
   return (
