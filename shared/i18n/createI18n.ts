@@ -16,7 +16,10 @@ function getResources(language: Language): { translation: object } {
   const groups: Record<string, Record<Language, object>> = messageGroups;
   const translation = {};
   for (const name of Object.keys(groups)) {
-    Object.defineProperty(translation, name, { get: () => groups[name]?.[language] });
+    Object.defineProperty(translation, name, {
+      enumerable: true,
+      get: () => groups[name]?.[language],
+    });
   }
   return { translation };
 }

@@ -6,7 +6,6 @@ import { getAwardStore } from '../points/showPointsToast';
 import { useInterruption } from './useInterruption';
 
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
-jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: (key) => key }) }));
 
 const ACCOUNT = {};
 

@@ -7,7 +7,6 @@ import { Overlay } from './Overlay';
 jest.mock('react-native/Libraries/Modal/Modal', () =>
   jest.requireActual('@react-native/jest-preset/jest/mocks/Modal'),
 );
-jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: (key) => key }) }));
 
 function buildOverlay(props) {
   return (

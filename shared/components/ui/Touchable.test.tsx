@@ -3,8 +3,6 @@ import { SwitchRow } from './SwitchRow';
 import { TextField } from './TextField';
 import { Touchable } from './Touchable';
 
-jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: (key) => key, i18n: {} }) }));
-
 let startMs = 0;
 
 function tapControl(name, { elapsedMs = 0, pageY = 500 }) {
