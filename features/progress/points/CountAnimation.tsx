@@ -10,21 +10,21 @@ import { scheduleOnRN } from 'react-native-worklets';
 const DURATION_MS = 350;
 
 interface CountAnimationProps {
-  count: number;
+  initialCount: number;
   target: number;
   /** Precedes the animation, and starts again with each new `target`. */
   delayMs: number;
   onChange: (count: number) => void;
 }
 
-/** Calls `onChange` with integers from `count` to `target`. */
+/** Calls `onChange` with integers from `initialCount` to `target`. */
 export function CountAnimation({
-  count,
+  initialCount,
   target,
   delayMs,
   onChange,
 }: CountAnimationProps): ReactNode {
-  const animatedValue = useSharedValue(count);
+  const animatedValue = useSharedValue(initialCount);
 
   useEffect(() => {
     animatedValue.set(withDelay(delayMs, withTiming(target, { duration: DURATION_MS })));

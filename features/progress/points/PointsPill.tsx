@@ -42,7 +42,7 @@ export function PointsPill(): ReactNode {
       )}
       {displayedPoints !== totalPoints && (
         <CountAnimation
-          count={displayedPoints}
+          initialCount={displayedPoints}
           target={totalPoints}
           delayMs={AWARD_ANIMATION_DURATION_MS}
           onChange={setDisplayedPoints}
