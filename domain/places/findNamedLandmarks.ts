@@ -70,6 +70,8 @@ function findNameMatches(text: string): NameMatch[] {
       /^[ 郡]?$/.test(text.charAt(start - 1)) || matches.some(({ end }) => end === start);
 
     for (let end = start + 1; end <= Math.min(text.length, start + MAX_KEY_LENGTH); end += 1) {
+      // No key contains a space.
+      if (text[end - 1] === ' ') break;
       // The list has no counties: 三浦郡 is not 三浦市.
       if (text[end] === '郡' && !/[道都府県]/.test(text.charAt(end - 1))) continue;
       const endsWord = end === text.length || text[end] === ' ';

@@ -5,6 +5,7 @@ import { buildSearchKey, isWholeName } from './searchKey';
 
 const MAX_RESULT_COUNT = 30;
 const MAX_QUERY_LENGTH = 100;
+const MAX_SHORT_TERM_LENGTH = 3;
 
 const IGNORED_WORDS = /^\s*JR|[\s-](city|ward|town|village|prefecture)\b/gi;
 const STATION_WORD = /[\s-]+(station\b|sta\b|eki\b|駅)/gi;
@@ -68,21 +69,18 @@ function buildWordKeys(text: string): string[] {
 function findWholeMatches(text: string): Landmark[] {
   const wordKeys = buildWordKeys(text);
   if (wordKeys.length === 0) return [];
-  const nameMatches =
-    wordKeys.length > 1 ? findMatches(text, [buildSearchKey(text)], { minScore: 1 }) : [];
-  return nameMatches.length > 0 ? nameMatches : findMatches(text, wordKeys, { minScore: 0 });
+  if (wordKeys.length > 1) {
+    const nameKey = buildSearchKey(text);
+    const nameEntries = findEntries(loadSearchIndex().names, nameKey);
+    if (nameEntries.length > 0) return rankEntries(nameEntries, text, [nameKey]);
+  }
+  return rankEntries(findCandidates(wordKeys), text, wordKeys);
 }
 
-function findMatches(
-  text: string,
-  terms: string[],
-  { minScore }: { minScore: number },
-): Landmark[] {
-  const otherTerms = terms.slice(1);
+function rankEntries(entries: IndexEntry[], text: string, terms: string[]): Landmark[] {
   const stationName = text.replace(/駅?$/, '駅');
   const matchesByScore: Landmark[][] = [];
-  for (const { landmark, searchKeys, addressKeys } of findCandidates(terms)) {
-    if (!otherTerms.every((term) => addressKeys.includes(term))) continue;
+  for (const { landmark, searchKeys } of entries) {
     let keyScore = 0;
     for (const term of terms) keyScore += scoreMatch(searchKeys, term);
     // The stations 中島 and 中之島 share a key, so the spelling decides between them.
@@ -91,14 +89,19 @@ function findMatches(
     const matches = (matchesByScore[score] ??= []);
     if (matches.length < MAX_RESULT_COUNT) matches.push(landmark);
   }
-  return matchesByScore.slice(minScore).reverse().flat().slice(0, MAX_RESULT_COUNT);
+  return matchesByScore.reverse().flat().slice(0, MAX_RESULT_COUNT);
 }
 
-/** Names that start with a single term outrank all others, so enough of them end the search. */
+/** A short term is in thousands of addresses, which the names that start with it all outrank. */
 function findCandidates([firstTerm = '', ...otherTerms]: string[]): IndexEntry[] {
   const { addresses, names } = loadSearchIndex();
-  const nameEntries = otherTerms.length === 0 ? findEntries(names, ` ${firstTerm}`) : [];
-  return nameEntries.length >= MAX_RESULT_COUNT ? nameEntries : findEntries(addresses, firstTerm);
+  if (otherTerms.length === 0 && firstTerm.length <= MAX_SHORT_TERM_LENGTH) {
+    const nameEntries = findEntries(names, ` ${firstTerm}`);
+    if (nameEntries.length >= MAX_RESULT_COUNT) return nameEntries;
+  }
+  return findEntries(addresses, firstTerm).filter(({ addressKeys }) =>
+    otherTerms.every((term) => addressKeys.includes(term)),
+  );
 }
 
 function findEntries({ text, entriesByLineEnd }: TextIndex, term: string): IndexEntry[] {
