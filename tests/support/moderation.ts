@@ -4,7 +4,7 @@ import { USERS } from '@/domain/users/user';
 import { createReport } from '@/functions/src/moderation/createReport';
 import { setCaseDecision } from '@/functions/src/moderation/setCaseDecision';
 import { onBlockWritten } from '@/functions/src/safety/onBlockWritten';
-import { readDocument, writeDocument } from './server';
+import { readDocument, server, writeDocument } from './server';
 import { createTestUser, createTestUsers } from './users';
 
 export function arrangeBlock(blocker, blocked) {
