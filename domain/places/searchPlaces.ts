@@ -26,7 +26,7 @@ interface TextIndex {
 
 interface SearchIndex {
   addresses: TextIndex;
-  /** A space precedes each of an entry's `searchKeys`. */
+  /** Spaces surround each of an entry's `searchKeys`. */
   names: TextIndex;
 }
 
@@ -96,12 +96,25 @@ function rankEntries(entries: IndexEntry[], text: string, terms: string[]): Land
 function findCandidates([firstTerm = '', ...otherTerms]: string[]): IndexEntry[] {
   const { addresses, names } = loadSearchIndex();
   if (otherTerms.length === 0 && firstTerm.length <= MAX_SHORT_TERM_LENGTH) {
-    const nameEntries = findEntries(names, ` ${firstTerm}`);
+    const nameEntries = findBestNames(names, firstTerm);
     if (nameEntries.length >= MAX_RESULT_COUNT) return nameEntries;
   }
   return findEntries(addresses, firstTerm).filter(({ addressKeys }) =>
     otherTerms.every((term) => addressKeys.includes(term)),
   );
+}
+
+/** Returns the first entries with a name that starts with `term`, and each one whose whole name it is. */
+function findBestNames({ text, entriesByLineEnd }: TextIndex, term: string): IndexEntry[] {
+  const entries = new Set<IndexEntry>();
+  const prefix = ` ${term}`;
+  for (let start = text.indexOf(prefix); start >= 0; start = text.indexOf(prefix, start + 1)) {
+    const key = text.slice(start + 1, text.indexOf(' ', start + 1));
+    if (entries.size >= MAX_RESULT_COUNT && !isWholeName(key, term.length)) continue;
+    const entry = entriesByLineEnd.get(text.indexOf('\n', start));
+    if (entry) entries.add(entry);
+  }
+  return [...entries];
 }
 
 function findEntries({ text, entriesByLineEnd }: TextIndex, term: string): IndexEntry[] {
@@ -131,7 +144,7 @@ function buildSearchIndex(): SearchIndex {
   const entries = listIndexEntries();
   return {
     addresses: buildTextIndex(entries, ({ addressKeys }) => addressKeys),
-    names: buildTextIndex(entries, ({ searchKeys }) => ` ${searchKeys.join(' ')}`),
+    names: buildTextIndex(entries, ({ searchKeys }) => ` ${searchKeys.join(' ')} `),
   };
 }
 
